@@ -1,0 +1,11 @@
+export * from './bulk-file';
+export * from './changes';
+export { systemClock, type Clock } from './clock';
+export * from './cloudflare';
+export * from './compare';
+export * from './json';
+export * from './keys';
+export * from './licence';
+export * from './reading';
+export * from './session';
+export * from './values';
