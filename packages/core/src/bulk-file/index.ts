@@ -1,1 +1,4 @@
-export {};
+export { BulkFileError } from './bulk-file-error';
+export { createBulkFileWriter, type BulkFileWriter, type FileSink } from './bulk-file-writer';
+export { readBulkFile, type BulkFile, type BulkRow } from './read-bulk-file';
+export { recordJson } from './record-json';

@@ -1,1 +1,2 @@
-export {};
+export { compactJson } from './compact-json';
+export { parseWithRawMetadata } from './parse-with-raw-metadata';
