@@ -1,0 +1,87 @@
+const TESTS = '\\.test\\.tsx?$|/test/';
+
+/** Modules that call into the operating system. Ones that only draw, like expo-image, are free. */
+const NATIVE_MODULES =
+  'node_modules/(expo-(?!image/|status-bar/)[^/]+|react-native-share|@react-native-community/[^/]+)/';
+
+const rule = (name, from, to) => ({ name, severity: 'error', from, to });
+
+export default {
+  forbidden: [
+    rule(
+      'only-the-runner-writes',
+      { pathNot: ['^packages/core/src/changes/', TESTS] },
+      { path: '^packages/core/src/cloudflare/writes\\.ts$' },
+    ),
+    rule(
+      'core-is-headless',
+      { path: '^packages/core/src/', pathNot: TESTS },
+      {
+        path: [
+          '^app/',
+          '^packages/(?!core/)',
+          'node_modules/(@?react|@?expo)',
+          'valtio/(esm/)?(index|react)',
+        ],
+      },
+    ),
+    rule(
+      'no-node-on-the-phone',
+      {
+        path: '^(app|packages/core|packages/stand-in)/src/',
+        pathNot: ['/stand-in/src/node/', TESTS],
+      },
+      { dependencyTypes: ['core'] },
+    ),
+    // If the two shared code, their mistakes would cancel out.
+    rule(
+      'stand-in-is-independent',
+      { path: '^packages/stand-in/' },
+      { path: '^(packages/core|app)/' },
+    ),
+    rule(
+      'app-uses-the-public-core',
+      { path: '^app/' },
+      { path: '^packages/core/', pathNot: '^packages/core/src/index\\.ts$' },
+    ),
+    rule(
+      'ui-knows-nothing-of-kv',
+      { path: '^app/src/ui/' },
+      { path: ['^app/src/(features|navigation|state)/', '^packages/'] },
+    ),
+    rule(
+      'state-is-below-the-screens',
+      { path: '^app/src/state/', pathNot: TESTS },
+      { path: '^app/src/(features|navigation|ui)/' },
+    ),
+    rule(
+      'platform-is-below-the-app',
+      { path: '^app/src/platform/' },
+      { path: '^app/src/(features|navigation|state)/' },
+    ),
+    rule(
+      'only-platform-goes-native',
+      { path: '^app/src/', pathNot: ['^app/src/platform/', TESTS] },
+      { path: NATIVE_MODULES },
+    ),
+    rule(
+      'features-meet-at-their-index',
+      { path: '^app/src/features/([^/]+)/', pathNot: TESTS },
+      {
+        path: '^app/src/features/',
+        pathNot: ['^app/src/features/$1/', '^app/src/features/[^/]+/index\\.ts$'],
+      },
+    ),
+    rule('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    rule('no-missing-modules', {}, { couldNotResolve: true }),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+      mainFields: ['module', 'main', 'types'],
+    },
+  },
+};

@@ -1,0 +1,31 @@
+/** The libraries that ship only as ES modules, beyond those that the presets know. */
+const ES_MODULES = [
+  '@noble',
+  '@shopify/flash-list',
+  'jsonc-parser',
+  'lucide-react-native',
+  'sonner-native',
+  'valtio',
+];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [untransformed, ...others] = preset.transformIgnorePatterns;
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
+      ...others,
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/jest/native-modules.js',
+    ],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -1,0 +1,17 @@
+/** What the app is told by its build (on a phone) or by the local server (in a browser). */
+export type AppConfig = {
+  apiBaseUrl: string;
+  oauth: {
+    /** Where the consent page is. */
+    authorizeBaseUrl: string;
+    /** Where the token and revoke calls go: the relay, in a browser. */
+    baseUrl: string;
+    clientId: string;
+    redirectUri: string;
+  } | null;
+  whyNoOauth: string | null;
+  licence: { serverUrl: string; publicKey: string } | null;
+  whyNoLicence: string | null;
+  /** The phone app's URL scheme, without the colon. */
+  scheme: string;
+};

@@ -1,0 +1,3 @@
+export type { AppConfig } from './app-config';
+export { readAppConfig } from './read-app-config';
+export { readSettings, type Settings } from './read-settings';
