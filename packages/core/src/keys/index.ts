@@ -12,3 +12,10 @@ export {
   type NameScope,
 } from './key-scope';
 export { listScope } from './list-scope';
+export { EXPIRY_RANGES, type ExpiryRange } from './expiry-ranges';
+export { compileKeyQuery, type KeyMatcher, type KeyQuery, type NameSyntax } from './key-query';
+export { prefixStem, scopePath, type TreeRow } from './key-tree';
+export { createListing, MANY_KEYS, MANY_LIST_CALLS, type Listing } from './listing';
+export { rowReader, type LoadedKeys } from './loaded-keys';
+export { namespaceInsights, type NamespaceInsights } from './namespace-insights';
+export { searchKeys, type SearchStep } from './search-keys';

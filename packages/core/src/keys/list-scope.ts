@@ -4,7 +4,10 @@ import { SEPARATORS, type KeyScope } from './key-scope';
 import { createPager, PROBE_SIZE } from './pager';
 
 /** Every key of a scope, in Cloudflare's order, a page at a time. No page is empty. */
-export async function* listScope(listPage: ListPage, scope: KeyScope): AsyncGenerator<KeyEntry[]> {
+export async function* listScope(
+  listPage: ListPage,
+  scope: KeyScope,
+): AsyncGenerator<KeyEntry[], void> {
   if (scope.kind === 'prefix') yield* listPrefix(listPage, scope.prefix);
   else if (scope.kind === 'branch') yield* listBranch(listPage, '', scope.segments);
   else if (scope.entries.length > 0) {
@@ -13,7 +16,7 @@ export async function* listScope(listPage: ListPage, scope: KeyScope): AsyncGene
   }
 }
 
-async function* listPrefix(listPage: ListPage, prefix: string): AsyncGenerator<KeyEntry[]> {
+async function* listPrefix(listPage: ListPage, prefix: string): AsyncGenerator<KeyEntry[], void> {
   const pager = createPager(prefix);
   while (!pager.done) {
     const keys = await pager.next(listPage);
@@ -26,7 +29,7 @@ async function* listBranch(
   listPage: ListPage,
   stem: string,
   [segment, ...deeper]: string[],
-): AsyncGenerator<KeyEntry[]> {
+): AsyncGenerator<KeyEntry[], void> {
   if (segment === undefined) return yield* listPrefix(listPage, stem);
   for (const separator of SEPARATORS) {
     const prefix = stem + segment + separator;

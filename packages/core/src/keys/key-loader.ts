@@ -1,0 +1,75 @@
+import { compareKeys } from './compare-keys';
+import { firstGap, type Gap } from './first-gap';
+import type { KeyEntry, ListPage } from './key-entry';
+import { createKeyIndex, type KeyChange } from './key-index';
+import type { NameScope } from './key-scope';
+import { countKeys } from './key-tree';
+import { loadedKeys } from './loaded-keys';
+import { createPager, PAGE_SIZE, PROBE_SIZE, type Pager } from './pager';
+
+/** A cursor cannot skip, so a branch's own walk reads again what is loaded. This much may be. */
+const MAX_KEYS_TO_LIST_AGAIN = 5 * PAGE_SIZE;
+
+export type KeyLoader = ReturnType<typeof createKeyLoader>;
+
+/** Fills an index a page at a time. `correct` puts our own recent writes over a lagging page. */
+export function createKeyLoader(correct: (listed: KeyEntry) => KeyChange) {
+  const index = createKeyIndex();
+  const walks: Pager[] = [];
+  const inFlight = new Map<Pager, Promise<void>>();
+
+  function pagerFor({ prefix }: Gap): Pager {
+    if (countKeys(index, { kind: 'prefix', prefix }) > MAX_KEYS_TO_LIST_AGAIN) {
+      const [furthest] = walks
+        .filter((walk) => prefix.startsWith(walk.prefix) && walk.last?.startsWith(prefix))
+        .sort((a, b) => compareKeys(b.last!, a.last!));
+      if (furthest) return furthest;
+    }
+    const own = walks.find((walk) => walk.prefix === prefix);
+    if (own) return own;
+    const pager = createPager(prefix);
+    walks.push(pager);
+    return pager;
+  }
+
+  async function turnPage(pager: Pager, listPage: ListPage, limit: number) {
+    try {
+      index.apply((await pager.next(listPage, limit)).map(correct));
+    } finally {
+      inFlight.delete(pager);
+    }
+  }
+
+  /** Makes one request towards completing a scope, and returns its walk; `null` if none is due. */
+  async function loadPage(scope: NameScope, listPage: ListPage): Promise<Pager | null> {
+    const gap = firstGap({ index, walks }, scope);
+    if (!gap) return null;
+    const pager = pagerFor(gap);
+    // Two screens may want the same page. A cursor is used once.
+    const page =
+      inFlight.get(pager) ?? turnPage(pager, listPage, gap.probe ? PROBE_SIZE : PAGE_SIZE);
+    inFlight.set(pager, page);
+    await page;
+    return pager;
+  }
+
+  /** Goes on past empty pages and keys loaded before, and into a branch's other spelling. */
+  async function loadNext(scope: NameScope, listPage: ListPage): Promise<void> {
+    const before = countKeys(index, scope);
+    for (let pager; (pager = await loadPage(scope, listPage));) {
+      const gained = countKeys(index, scope) - before;
+      if (gained >= PAGE_SIZE || (gained > 0 && !pager.done)) return;
+    }
+  }
+
+  return {
+    loadPage,
+    loadNext,
+    apply: (changes: KeyChange[]) => index.apply(changes),
+    snapshot: () =>
+      loadedKeys({
+        index: createKeyIndex(index.entries().slice()),
+        walks: walks.map(({ prefix, last, done }) => ({ prefix, last, done })),
+      }),
+  };
+}
