@@ -1,2 +1,17 @@
 export * from './bytes';
+export { decodersFor, decodeValue, type Decoded } from './decoders/decode-value';
+export type { Decoder } from './decoders/decoder';
+export * from './detect-type';
+export type { DiffRow } from './diff/diff-rows';
+export { diffValues, type ValueDifference } from './diff/diff-values';
+export { fromEditable, splitIntoParts, toEditable } from './editable-text';
+export { hexRows } from './hex-rows';
+export { draftToken, fieldDraft, replaceField, type FieldDraft } from './json/edit-field';
+export { formatJson } from './json/format-json';
+export { jsonPath, type JsonField } from './json/json-field';
+export { findJsonRows, jsonRows, type JsonRow } from './json/json-rows';
+export type { Lazy, Row, Span, SpanKind } from './row';
 export * from './stored-value';
+export { lineEndsOf } from './text-lines';
+export { textRows } from './text-rows';
+export { hasUnixTimes, withDates } from './unix-times';

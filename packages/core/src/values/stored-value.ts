@@ -5,6 +5,9 @@ export type StoredValue = { value: string; base64: boolean };
 
 export const BYTE_ORDER_MARK = '\ufeff';
 
+export const withoutByteOrderMark = (text: string) =>
+  text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text;
+
 /** Text only where every decoder gives the same bytes back; base64 otherwise. */
 export function toStoredValue(bytes: Uint8Array): StoredValue {
   const text = decodeUtf8(bytes);
@@ -25,5 +28,7 @@ export function valueSize({ value, base64 }: StoredValue): number {
 export function sameValue(a: StoredValue, b: StoredValue): boolean {
   if (a.base64 === b.base64 && a.value === b.value) return true;
   if (!a.base64 && !b.base64) return false;
-  return valueSize(a) === valueSize(b) && encodeBase64(valueBytes(a)) === encodeBase64(valueBytes(b));
+  return (
+    valueSize(a) === valueSize(b) && encodeBase64(valueBytes(a)) === encodeBase64(valueBytes(b))
+  );
 }

@@ -1,0 +1,48 @@
+import { inspectValue, type InspectedValue } from '../detect-type';
+import type { Lazy } from '../row';
+import { base64 } from './base64';
+import { deflate, gzip } from './compressed';
+import { TooLargeError, type Decoder } from './decoder';
+import { jwt, jwtExpiry } from './jwt';
+import { messagePack } from './message-pack';
+
+export type Decoded =
+  | {
+      value: InspectedValue;
+      /** The encodings that were taken off, outermost first. */
+      layers: string[];
+      /** Set for a JWT, whose signature is never checked. `expiry` is in Unix seconds. */
+      token: { expiry: number | null } | null;
+    }
+  | { problem: string };
+
+const DECODERS = [gzip, deflate, messagePack, jwt, base64];
+const MOST_LAYERS = 3;
+
+/** The decoders worth offering for these bytes. */
+export const decodersFor = (value: InspectedValue) =>
+  DECODERS.filter((decoder) => decoder.fits(value));
+
+/** Decodes a value for viewing, and goes on while the result is binary that another decoder fits. */
+export function* decodeValue(
+  encoded: InspectedValue,
+  decoder: Decoder,
+  outer: string[] = [],
+): Lazy<never, Decoded> {
+  let value: InspectedValue;
+  try {
+    value = inspectValue(yield* decoder.decode(encoded));
+  } catch (error) {
+    return {
+      problem:
+        error instanceof TooLargeError
+          ? `This ${decoder.label} value expands to more than 5 MB, the most that is decoded`
+          : `This value is damaged, or is not ${decoder.label}`,
+    };
+  }
+  const layers = [...outer, decoder.label];
+  const [inner] = value.type === 'binary' && layers.length < MOST_LAYERS ? decodersFor(value) : [];
+  if (inner) return yield* decodeValue(value, inner, layers);
+  const isToken = decoder === jwt && value.type === 'json';
+  return { value, layers, token: isToken ? { expiry: jwtExpiry(value.text ?? '') } : null };
+}

@@ -1,0 +1,40 @@
+import { decodeUtf8 } from './bytes';
+import { withoutByteOrderMark } from './stored-value';
+
+export type ImageType = 'png' | 'jpeg' | 'gif' | 'webp';
+export type ValueType = ImageType | 'json' | 'text' | 'binary';
+
+/** A value, decoded once for all that looks at it. `text` is `null` unless it is valid UTF-8. */
+export type InspectedValue = { bytes: Uint8Array; text: string | null; type: ValueType };
+
+const SIGNATURES: [ImageType, RegExp][] = [
+  ['png', /^\x89PNG/],
+  ['jpeg', /^\xff\xd8\xff/],
+  ['gif', /^GIF8/],
+  ['webp', /^RIFF[^]{4}WEBP/],
+];
+const LONGEST_SIGNATURE = 12;
+
+/** A leading byte-order mark is passed over, as RFC 8259 allows. */
+export function isJson(text: string): boolean {
+  try {
+    JSON.parse(withoutByteOrderMark(text));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function inspectValue(bytes: Uint8Array): InspectedValue {
+  const head = String.fromCharCode(...bytes.subarray(0, LONGEST_SIGNATURE));
+  const image = SIGNATURES.find(([, signature]) => signature.test(head))?.[0];
+  const text = decodeUtf8(bytes);
+  const type = image ?? (text === null ? 'binary' : isJson(text) ? 'json' : 'text');
+  return { bytes, text, type };
+}
+
+/** The type comes from the bytes alone, never from the key's name. */
+export const detectType = (bytes: Uint8Array): ValueType => inspectValue(bytes).type;
+
+export const isImage = (type: ValueType): type is ImageType =>
+  SIGNATURES.some(([image]) => image === type);

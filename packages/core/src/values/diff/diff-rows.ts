@@ -1,0 +1,121 @@
+import { cutPoint } from '../cut-point';
+import { jsonPath } from '../json/json-field';
+import type { Lazy, Row, Span } from '../row';
+import { withoutLineEnd } from '../text-lines';
+import { wrapLine } from '../wrap-line';
+import { excerpts } from './excerpts';
+import type { DiffLine, Layout } from './layouts';
+import { markWords } from './mark-words';
+import type { Stretch } from './match-items';
+import { matchLines } from './match-lines';
+
+type Change = 'same' | 'removed' | 'added';
+
+export type DiffRow =
+  | (Row & { kind: Change })
+  /** Unchanged lines, which its `id` can unfold. `path` is where the next change lies. */
+  | { kind: 'fold'; id: number; lines: number; path: string | null }
+  /** An unchanged stretch too long to count its lines. */
+  | { kind: 'skip'; characters: number }
+  /** Comes once, where whitespace first differs that the layout does not show. */
+  | { kind: 'respaced' };
+
+const CONTEXT_LINES = 3;
+/** An unchanged line is only there to give bearings. */
+const CONTEXT_LINE_CHARS = 300;
+
+/** A line end is shown only when it is part of the change. */
+function* lineRows(kind: Change, spans: Span[], depth: number): Lazy<DiffRow> {
+  const shown = spans.map((span, i) =>
+    i === spans.length - 1 && !span.changed ? { ...span, text: withoutLineEnd(span.text) } : span,
+  );
+  for (const row of wrapLine(shown, depth)) yield { ...row, kind };
+}
+
+function* sameRows(lines: DiffLine[]): Lazy<DiffRow> {
+  for (const { text, depth } of lines) {
+    const spans: Span[] = [
+      { text: text.slice(0, cutPoint(text, CONTEXT_LINE_CHARS)), kind: 'plain' },
+    ];
+    if (text.length > CONTEXT_LINE_CHARS) spans.push({ text: ' ⋯', kind: 'note' });
+    yield* lineRows('same', spans, depth);
+  }
+}
+
+/** A line with no counterpart. One that holds only whitespace would otherwise look like nothing. */
+const wholeLine = ({ text }: DiffLine): Span[] => [
+  { text, kind: 'plain', changed: text.trim() === '' },
+];
+
+function* changedRows({ before, after }: Stretch<DiffLine>): Lazy<DiffRow> {
+  const marked: Span[][] = [];
+  for (const [i, line] of before.entries()) {
+    const counterpart = after[i];
+    const words = counterpart && markWords(line.text, counterpart.text);
+    if (words) marked.push(words.added);
+    yield* lineRows('removed', words?.removed ?? wholeLine(line), line.depth);
+  }
+  for (const [i, line] of after.entries()) {
+    yield* lineRows('added', marked[i] ?? wholeLine(line), line.depth);
+  }
+}
+
+/** The rows of a diff, with unchanged lines folded unless their fold's `id` is in `unfolded`. */
+export function* diffRows(
+  before: string,
+  after: string,
+  layout: Layout,
+  unfolded: ReadonlySet<number>,
+): Lazy<DiffRow> {
+  let folds = 0;
+  let respaced = false;
+
+  function* unchangedRows(
+    lines: DiffLine[],
+    afterChange: boolean,
+    next: DiffLine | null,
+    hasPaths: boolean,
+  ): Lazy<DiffRow> {
+    const id = folds++;
+    const from = afterChange ? CONTEXT_LINES : 0;
+    const to = next ? lines.length - CONTEXT_LINES : lines.length;
+    if (to - from < 2 || unfolded.has(id)) return yield* sameRows(lines);
+    yield* sameRows(lines.slice(0, from));
+    const path = hasPaths && next?.within?.parent ? jsonPath(next.within) : null;
+    yield { kind: 'fold', id, lines: to - from, path };
+    yield* sameRows(lines.slice(to));
+  }
+
+  for (const excerpt of excerpts(before, after, layout)) {
+    if (excerpt.skipped > 0) yield { kind: 'skip', characters: excerpt.skipped };
+    // Paths are known only to a walk that began at the start of the value.
+    const hasPaths = excerpt.skipped === 0;
+    let unchanged: DiffLine[] = [];
+    let afterChange = false;
+
+    for (const stretch of matchLines(layout.lines(excerpt.before), layout.lines(excerpt.after))) {
+      if (stretch.same) {
+        unchanged.push(...stretch.after);
+        if (
+          !respaced &&
+          stretch.before.some((line, i) => line.stored !== stretch.after[i]?.stored)
+        ) {
+          respaced = true;
+          yield { kind: 'respaced' };
+        }
+        yield null;
+      } else {
+        yield* unchangedRows(
+          unchanged,
+          afterChange,
+          stretch.after[0] ?? stretch.before[0] ?? null,
+          hasPaths,
+        );
+        yield* changedRows(stretch);
+        unchanged = [];
+        afterChange = true;
+      }
+    }
+    yield* unchangedRows(unchanged, afterChange, null, hasPaths);
+  }
+}

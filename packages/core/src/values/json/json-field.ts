@@ -1,0 +1,26 @@
+/** One value in a JSON text. It is known by where it is, so two of one name stay apart. */
+export type JsonField = {
+  parent: JsonField | null;
+  /** The name as stored, quotes included; `null` in an array and at the root. */
+  name: string | null;
+  /** Its place among its parent's fields. */
+  index: number;
+  /** Where `token` starts in the text. */
+  start: number;
+  /** The value as stored. An object or array that is not empty has only its opening bracket. */
+  token: string;
+};
+
+const PLAIN_NAME = /^"[A-Za-z_]\w*"$/;
+
+function step({ name, index }: JsonField): string {
+  if (name === null) return `[${index}]`;
+  return PLAIN_NAME.test(name) ? `.${name.slice(1, -1)}` : `[${name}]`;
+}
+
+/** The field's JSONPath, such as `$.flags["new-checkout"].regions[0]`. */
+export function jsonPath(field: JsonField): string {
+  const steps: string[] = [];
+  for (let at = field; at.parent; at = at.parent) steps.push(step(at));
+  return `$${steps.reverse().join('')}`;
+}
