@@ -1,0 +1,3 @@
+export { serve } from './serve';
+export { createSimulatedClock, type SimulatedClock } from './simulated-clock';
+export { runWrangler } from './wrangler';
