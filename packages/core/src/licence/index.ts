@@ -1,1 +1,3 @@
-export {};
+export { licenceCode } from './licence-code';
+export { LicenceError } from './licence-error';
+export { createLicensing, type LicenceState } from './licensing';

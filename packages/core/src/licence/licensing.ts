@@ -1,0 +1,122 @@
+import { proxy } from 'valtio/vanilla';
+import { licenceCode } from './licence-code';
+import { LicenceError } from './licence-error';
+import {
+  createLicenceServer,
+  orderSchema,
+  type LicenceServerOptions,
+  type Order,
+} from './licence-server';
+import { verifyLicence, type Licence } from './verify-licence';
+
+const LICENCE_KEY = 'licence';
+const ORDER_KEY = 'pending-order';
+
+type Options = LicenceServerOptions & {
+  publicKey: string;
+  storage: {
+    get(key: string): Promise<string | null>;
+    set(key: string, value: string): Promise<void>;
+    delete(key: string): Promise<void>;
+  };
+};
+
+export type LicenceState = {
+  licence: Licence | null;
+  /** A checkout that was opened and may yet be paid. */
+  pendingOrder: Order | null;
+  /** How the last order ended, if it ended without a licence. */
+  failedOrder: 'declined' | 'expired' | null;
+};
+
+/**
+ * Buying, restoring and keeping the licence. There are two ways to unlock: the server's answer
+ * about an order that this device opened, or a code that the user typed. A link is neither.
+ */
+export function createLicensing({ publicKey, storage, ...serverOptions }: Options) {
+  const server = createLicenceServer(serverOptions);
+  const state = proxy<LicenceState>({ licence: null, pendingOrder: null, failedOrder: null });
+
+  // One step at a time, so that a double tap or a poll cannot replace an order that may be paid.
+  let lastStep: Promise<unknown> = Promise.resolve();
+  function inTurn<T>(step: () => Promise<T>): Promise<T> {
+    const result = lastStep.then(step);
+    lastStep = result.catch(() => {});
+    return result;
+  }
+
+  const save = (key: string, value: string) =>
+    storage.set(key, value).catch(() => {
+      throw new LicenceError('not-saved');
+    });
+
+  /** Damaged storage reads as empty, and is left as it is. */
+  const readStored = <T>(key: string, parse: (stored: string) => T) =>
+    storage
+      .get(key)
+      .then((stored) => (stored === null ? null : parse(stored)))
+      .catch(() => null);
+
+  const readOrder = () => readStored(ORDER_KEY, (stored) => orderSchema.parse(JSON.parse(stored)));
+
+  async function load() {
+    state.licence = await readStored(LICENCE_KEY, (token) => verifyLicence(token, publicKey));
+    state.pendingOrder = state.licence ? null : await readOrder();
+  }
+
+  async function forgetOrder() {
+    state.pendingOrder = null;
+    // An order left behind is harmless: the next start asks about it again.
+    await storage.delete(ORDER_KEY).catch(() => {});
+  }
+
+  async function unlock(token: string) {
+    const licence = verifyLicence(token, publicKey);
+    if (!licence) throw new LicenceError('untrusted');
+    // The order is the only way back to the licence until that is saved.
+    await save(LICENCE_KEY, token);
+    state.licence = licence;
+    await forgetOrder();
+  }
+
+  async function checkOrder() {
+    if (!state.pendingOrder) return;
+    const order = await server.orderState(state.pendingOrder.orderId);
+    if (order.state === 'pending') return;
+    if (order.state === 'paid') return unlock(order.token);
+    state.failedOrder = order.state;
+    await forgetOrder();
+  }
+
+  async function buy(returnUrl?: string) {
+    // Another tab of the browser build may have bought, or begun to.
+    await load();
+    await checkOrder();
+    if (state.licence) return null;
+    if (!state.pendingOrder) {
+      const order = await server.startCheckout(returnUrl);
+      await save(ORDER_KEY, JSON.stringify(order));
+      state.pendingOrder = order;
+      state.failedOrder = null;
+    }
+    return state.pendingOrder.checkoutUrl;
+  }
+
+  async function redeem(typed: string) {
+    const code = licenceCode.safeParse(typed);
+    if (!code.success) throw new LicenceError('malformed-code');
+    await unlock(await server.tokenFor(code.data));
+  }
+
+  return {
+    state,
+    price: server.price,
+    /** Reads what this device has stored, without the network. */
+    load: () => inTurn(load),
+    /** Asks the server about the pending order, if there is one. */
+    checkOrder: () => inTurn(checkOrder),
+    /** The checkout page to open, or `null` when an earlier order turns out to be paid. */
+    buy: (returnUrl?: string) => inTurn(() => buy(returnUrl)),
+    redeem: (typed: string) => inTurn(() => redeem(typed)),
+  };
+}

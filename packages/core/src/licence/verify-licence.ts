@@ -1,0 +1,38 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { hexToBytes } from '@noble/curves/utils.js';
+import { z } from 'zod';
+import { decodeBase64, decodeUtf8, encodeUtf8 } from '../values/bytes';
+
+export type Licence = {
+  code: string;
+  signedToken: string;
+  /** Unix seconds. */
+  issuedAt: number;
+};
+
+const TOKEN = /^([\w-]{1,256})\.([\w-]{1,1024})\.([\w-]{86})$/;
+
+const headerSchema = z.object({ alg: z.literal('EdDSA') });
+const claimsSchema = z.object({ sub: z.string().min(1), pro: z.literal(true), iat: z.number() });
+
+/**
+ * The licence that a token proves, or `null`. It needs no network and no clock.
+ * The signature is always checked as Ed25519, whatever the token's header asks for.
+ */
+export function verifyLicence(signedToken: string, publicKeyHex: string): Licence | null {
+  const [, header, claims, signature] = TOKEN.exec(signedToken) ?? [];
+  if (!header || !claims || !signature) return null;
+  try {
+    const signed = encodeUtf8(`${header}.${claims}`);
+    if (!ed25519.verify(decodePart(signature), signed, hexToBytes(publicKeyHex))) return null;
+    headerSchema.parse(parsePart(header));
+    const { sub, iat } = claimsSchema.parse(parsePart(claims));
+    return { code: sub, signedToken, issuedAt: iat };
+  } catch {
+    return null;
+  }
+}
+
+const decodePart = (part: string) => decodeBase64(part.replaceAll('-', '+').replaceAll('_', '/'));
+
+const parsePart = (part: string): unknown => JSON.parse(decodeUtf8(decodePart(part)) ?? '');
