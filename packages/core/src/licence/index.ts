@@ -1,3 +1,3 @@
 export { licenceCode } from './licence-code';
 export { LicenceError } from './licence-error';
-export { createLicensing, type LicenceState } from './licensing';
+export { createLicensing } from './licensing';

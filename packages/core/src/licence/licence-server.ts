@@ -6,7 +6,8 @@ import { LicenceError } from './licence-error';
 const TIMEOUT_MS = 15_000;
 
 export type LicenceServerOptions = {
-  serverUrl: string;
+  /** `null` where the app has no server. A stored licence needs none. */
+  serverUrl: string | null;
   clock: Clock;
   fetch(
     url: string,
@@ -19,13 +20,11 @@ export type LicenceServerOptions = {
   ): Promise<{ status: number; text(): Promise<string> }>;
 };
 
-export const orderSchema = z.object({
+export const checkoutSchema = z.object({
   orderId: z.string().regex(/^\w+$/),
   // The app opens this address, so it must be a web page and nothing else.
   checkoutUrl: z.string().regex(/^https?:\/\//),
 });
-
-export type Order = z.infer<typeof orderSchema>;
 
 const priceSchema = z.object({ price: z.string() });
 const tokenSchema = z.object({ token: z.string() });
@@ -38,6 +37,7 @@ const refusalSchema = z.object({ error: z.string() });
 /** The licence server's calls. None of them carries anything of the user's Cloudflare account. */
 export function createLicenceServer({ serverUrl, clock, fetch }: LicenceServerOptions) {
   async function send(path: string, body?: object) {
+    if (serverUrl === null) throw new LicenceError('unavailable');
     const timeout = new AbortController();
     const cancelTimer = clock.setTimer(TIMEOUT_MS, () => timeout.abort());
     try {
@@ -71,7 +71,7 @@ export function createLicenceServer({ serverUrl, clock, fetch }: LicenceServerOp
     price: async () => read(priceSchema, await send('/price')).price,
 
     startCheckout: async (returnUrl?: string) =>
-      read(orderSchema, await send('/licenses/checkout', { returnUrl })),
+      read(checkoutSchema, await send('/licenses/checkout', { returnUrl })),
 
     async orderState(orderId: string) {
       const reply = await send(`/orders/${orderId}`);

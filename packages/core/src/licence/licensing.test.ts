@@ -17,9 +17,9 @@ function device() {
     [CHECKOUT, [201, { orderId: 'A1', checkoutUrl: CHECKOUT_URL }]],
     [ORDER, [200, { state: 'pending' }]],
   ]);
-  async function start(clock = systemClock) {
+  async function start({ clock = systemClock, serverUrl = 'https://licence.test' } = {}) {
     const licensing = createLicensing({
-      serverUrl: '',
+      serverUrl,
       publicKey,
       clock,
       storage: {
@@ -30,7 +30,8 @@ function device() {
           stored.set(key, value);
         },
       },
-      async fetch(path, { method, signal }) {
+      async fetch(url, { method, signal }) {
+        const path = new URL(url).pathname;
         signal.throwIfAborted();
         requests.push(`${method} ${path}`);
         const reply = replies.get(`${method} ${path}`);
@@ -142,6 +143,17 @@ describe('buying', () => {
     expect(licensing.state.licence?.code).toBe(code);
   });
 
+  it('collects a paid order from a server that has moved, and replaces an unpaid one', async () => {
+    const { start, pay, requests } = device();
+    await (await start()).buy();
+
+    await (await start({ serverUrl: 'https://moved.test' })).buy();
+    expect(requests).toEqual([CHECKOUT, ORDER, CHECKOUT]);
+
+    pay();
+    expect(await (await start()).buy()).toBeNull();
+  });
+
   it('refuses a checkout address that is not a web page', async () => {
     const { start, replies } = device();
     replies.set(CHECKOUT, [201, { orderId: 'A1', checkoutUrl: 'javascript:void 0' }]);
@@ -155,7 +167,7 @@ describe('buying', () => {
       setTimer: (_: number, fire: () => void) => (fire(), () => {}),
     };
 
-    await expect((await device().start(timeRunsOut)).buy()).rejects.toMatchObject({
+    await expect((await device().start({ clock: timeRunsOut })).buy()).rejects.toMatchObject({
       kind: 'unavailable',
     });
   });

@@ -1,16 +1,14 @@
 import { proxy } from 'valtio/vanilla';
+import { z } from 'zod';
 import { licenceCode } from './licence-code';
 import { LicenceError } from './licence-error';
-import {
-  createLicenceServer,
-  orderSchema,
-  type LicenceServerOptions,
-  type Order,
-} from './licence-server';
+import { checkoutSchema, createLicenceServer, type LicenceServerOptions } from './licence-server';
 import { verifyLicence, type Licence } from './verify-licence';
 
 const LICENCE_KEY = 'licence';
 const ORDER_KEY = 'pending-order';
+
+const orderSchema = checkoutSchema.extend({ serverUrl: z.string().nullable() });
 
 type Options = LicenceServerOptions & {
   publicKey: string;
@@ -21,10 +19,10 @@ type Options = LicenceServerOptions & {
   };
 };
 
-export type LicenceState = {
+type LicenceState = {
   licence: Licence | null;
   /** A checkout that was opened and may yet be paid. */
-  pendingOrder: Order | null;
+  pendingOrder: z.infer<typeof orderSchema> | null;
   /** How the last order ended, if it ended without a licence. */
   failedOrder: 'declined' | 'expired' | null;
 };
@@ -34,6 +32,7 @@ export type LicenceState = {
  * about an order that this device opened, or a code that the user typed. A link is neither.
  */
 export function createLicensing({ publicKey, storage, ...serverOptions }: Options) {
+  const { serverUrl } = serverOptions;
   const server = createLicenceServer(serverOptions);
   const state = proxy<LicenceState>({ licence: null, pendingOrder: null, failedOrder: null });
 
@@ -82,9 +81,10 @@ export function createLicensing({ publicKey, storage, ...serverOptions }: Option
   async function checkOrder() {
     if (!state.pendingOrder) return;
     const order = await server.orderState(state.pendingOrder.orderId);
-    if (order.state === 'pending') return;
     if (order.state === 'paid') return unlock(order.token);
-    state.failedOrder = order.state;
+    // A local server takes a new port at each start, which strands its old checkout pages.
+    if (order.state === 'pending' && state.pendingOrder.serverUrl === serverUrl) return;
+    state.failedOrder = order.state === 'declined' ? 'declined' : 'expired';
     await forgetOrder();
   }
 
@@ -94,7 +94,7 @@ export function createLicensing({ publicKey, storage, ...serverOptions }: Option
     await checkOrder();
     if (state.licence) return null;
     if (!state.pendingOrder) {
-      const order = await server.startCheckout(returnUrl);
+      const order = { ...(await server.startCheckout(returnUrl)), serverUrl };
       await save(ORDER_KEY, JSON.stringify(order));
       state.pendingOrder = order;
       state.failedOrder = null;

@@ -1,0 +1,3 @@
+export { LicenceSection } from './licence-section';
+export { ProUnlockScreen } from './pro-unlock-screen';
+export { useProGate } from './use-pro-gate';

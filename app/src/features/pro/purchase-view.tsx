@@ -1,0 +1,63 @@
+import { config } from '../../platform/config';
+import { Button, Inline, Notice, Screen, Spinner, Stack, Text } from '../../ui';
+import { ProBenefits } from './pro-benefits';
+import { usePurchase } from './use-purchase';
+
+const FAILED_ORDERS = {
+  declined: 'The purchase was not completed, and no license was issued.',
+  expired: 'That checkout has expired. Buy opens a new one.',
+};
+
+export function PurchaseView({ onRestore }: { onRestore: () => void }) {
+  const { price, problem, isBusy, isWaiting, failedOrder, buy, resume } = usePurchase();
+
+  const footer = (
+    <Stack gap="xs" grow>
+      {isWaiting ? (
+        <Button label="Open checkout" variant="primary" onPress={resume} />
+      ) : (
+        <Button
+          label="Buy"
+          variant="primary"
+          busy={isBusy}
+          disabled={config.whyNoLicence !== null}
+          onPress={buy}
+        />
+      )}
+      <Button label="Restore with license code" variant="plain" onPress={onRestore} />
+    </Stack>
+  );
+
+  return (
+    <Screen title="Pro Unlock" footer={footer}>
+      <Stack gap="xs">
+        <Text variant="title">Work on thousands of keys at once</Text>
+        <Text color="muted">
+          Every run lists its keys before it starts, and stops when you say.
+        </Text>
+      </Stack>
+      <Inline wrap>
+        {price !== null && (
+          <Text variant="display" tabular>
+            {price}
+          </Text>
+        )}
+        {price === null && !problem && <Spinner />}
+        <Text color="muted">one-time, no subscription</Text>
+      </Inline>
+      {problem ? (
+        <Notice tone="danger" title={problem}>
+          {config.whyNoLicence}
+        </Notice>
+      ) : isWaiting ? (
+        <Notice tone="accent" title="Waiting for your checkout">
+          Pro unlocks as soon as the purchase is complete, even if you close the browser or this
+          app.
+        </Notice>
+      ) : (
+        failedOrder && <Notice tone="warning">{FAILED_ORDERS[failedOrder]}</Notice>
+      )}
+      <ProBenefits />
+    </Screen>
+  );
+}

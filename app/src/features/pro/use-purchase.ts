@@ -1,0 +1,54 @@
+import { useCallback, useEffect, useState } from 'react';
+import { buyPro, checkOrder, fetchPrice, resumeCheckout, useLicence } from '../../state/licence';
+import { problemMessage } from './problem-message';
+
+const POLL_MS = 1500;
+
+/** The price, the Buy action and the wait for an open checkout. */
+export function usePurchase() {
+  const { pendingOrder, failedOrder } = useLicence();
+  const isWaiting = pendingOrder !== null;
+  const [price, setPrice] = useState<string | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+  const [isBusy, setIsBusy] = useState(false);
+
+  const attempt = useCallback(
+    (step: () => Promise<unknown>) =>
+      step().then(
+        () => setProblem(null),
+        (error: unknown) => setProblem(problemMessage(error)),
+      ),
+    [],
+  );
+  const loadPrice = useCallback(() => fetchPrice().then(setPrice), []);
+
+  useEffect(() => void attempt(loadPrice), [attempt, loadPrice]);
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    let isAsking = false;
+    const timer = setInterval(async () => {
+      if (isAsking) return;
+      isAsking = true;
+      await attempt(checkOrder);
+      isAsking = false;
+    }, POLL_MS);
+    return () => clearInterval(timer);
+  }, [attempt, isWaiting]);
+
+  async function buy() {
+    setIsBusy(true);
+    await attempt(() => Promise.all([loadPrice(), buyPro()]));
+    setIsBusy(false);
+  }
+
+  return {
+    price,
+    problem,
+    isBusy,
+    isWaiting,
+    failedOrder,
+    buy,
+    resume: () => attempt(resumeCheckout),
+  };
+}

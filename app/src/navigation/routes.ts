@@ -1,0 +1,28 @@
+import type { NameScope } from '@cloud-kv/core';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Every screen and its parameters. These are ids and names only; the data lives in `state/`. */
+export type Routes = {
+  Welcome: undefined;
+  TokenEntry: undefined;
+
+  Sidebar: undefined;
+  NamespaceForm: { accountId: string; namespaceId?: string };
+  Settings: undefined;
+
+  KeyTree: { namespaceId: string; segments: string[] };
+  Search: { namespaceId?: string };
+  Insights: { namespaceId: string };
+
+  KeyDetail: { namespaceId: string; name: string };
+  KeyEditor: { namespaceId: string; name?: string; prefix?: string };
+
+  PlanReview: { planId: string };
+  Activity: undefined;
+
+  /** It ends at the Sidebar, unless the screen below holds work that would be lost. */
+  ProUnlock: { keepPlace: boolean } | undefined;
+  Compare: { namespaceId: string; targetId?: string; scope?: NameScope };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
