@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export { expectAccessible } from './expect-accessible';
+export { test } from './fixtures';
+export { signIn } from './sign-in';
