@@ -1,4 +1,3 @@
-/** Eight bytes at a time would need floats, for which NaN is not itself. */
 const WORD_BYTES = 4;
 
 export function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
