@@ -41,7 +41,7 @@ export function createRateLimit(clock: Clock, switches: Switches) {
     },
 
     /** Counts one call, and gives the headers for its reply. */
-    admit(route: Route) {
+    admit: (route: Route) => {
       const headers: Record<string, string> = {};
       if (switches.rateLimit) {
         spend(1);

@@ -32,11 +32,17 @@ export function checkExpiration(expiration: unknown, ttl: unknown, nowMs: number
   const now = Math.floor(nowMs / 1000);
   if (ttl !== undefined) {
     if (isSeconds(ttl) && ttl >= MIN_LIFE_SECONDS) return now + ttl;
-    throw new ApiError(400, 10034, `Invalid expiration_ttl of ${ttl}. It must be at least 60.`);
+    throw new ApiError(
+      400,
+      10034,
+      `Invalid expiration_ttl of ${JSON.stringify(ttl)}. It must be at least 60.`,
+    );
   }
   if (expiration === undefined) return null;
   if (isSeconds(expiration) && expiration >= now + MIN_LIFE_SECONDS) return expiration;
-  throw invalid(`Invalid expiration of ${expiration}. It must be at least 60 seconds ahead.`);
+  throw invalid(
+    `Invalid expiration of ${JSON.stringify(expiration)}. It must be at least 60 seconds ahead.`,
+  );
 }
 
 const isSeconds = (value: unknown): value is number =>

@@ -31,7 +31,7 @@ const writeCursor = (position: Position) =>
 function readCursor(cursor: string | undefined, prefix: string): Position {
   if (!cursor) return [prefix, null, 0];
   try {
-    const position: Position = JSON.parse(decodeURIComponent(atob(cursor.slice(1))));
+    const position = JSON.parse(decodeURIComponent(atob(cursor.slice(1)))) as Position;
     if (cursor.startsWith('+') && position[0] === prefix) return position;
   } catch {
     // Refused below, like a cursor that belongs to another prefix.

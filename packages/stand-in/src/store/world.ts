@@ -21,14 +21,14 @@ export function createWorld(clock: Clock, switches: Switches) {
     accounts,
     credentials,
 
-    addAccount(name: string) {
+    addAccount: (name: string) => {
       const account = createAccount(clock, newId, name);
       accounts.push(account);
       return account;
     },
 
     /** Returns the bearer token. */
-    addToken(rights: Iterable<[Account, Right]>, options: TokenOptions = {}) {
+    addToken: (rights: Iterable<[Account, Right]>, options: TokenOptions = {}) => {
       const { kind = 'user', token = PREFIXES[kind] + newId(48), ...traits } = options;
       credentials.set(token, {
         id: newId(),

@@ -11,7 +11,7 @@ export type Request = {
 export type Reply = { status: number; headers: Record<string, string>; body: Uint8Array };
 
 /** A reply on its way out. `read` gives `null` at the end, and rejects if the connection breaks. */
-export type StreamedReply = Omit<Reply, 'body'> & { read(): Promise<Uint8Array | null> };
+export type StreamedReply = Omit<Reply, 'body'> & { read: () => Promise<Uint8Array | null> };
 
 /** Rejects where a real server's connection would be lost. */
 export type Handler = (request: Request) => Promise<StreamedReply>;

@@ -1,0 +1,37 @@
+import { createStandIn, type StandInOptions } from '../stand-in';
+import { assetKeys, playgroundKeys } from './assets';
+import { configKeys } from './config';
+import {
+  catalogKeys,
+  pageCacheKeys,
+  redirectKeys,
+  sessionKeys,
+  tradePriceKeys,
+  userKeys,
+} from './shop';
+
+/** Slow enough that a person can press Stop in a run of 5,000 keys. */
+const DEMO_LATENCY = { perRequestMs: 60, perKeyMs: 1.5 };
+
+/** A stand-in that holds a made-up shop. Each namespace is generated when it is first opened. */
+export function createDemo(options: StandInOptions = {}) {
+  const standIn = createStandIn({ latency: DEMO_LATENCY, keepLog: false, ...options });
+  const { main, second, clock, tokens } = standIn;
+  const now = Math.floor(clock.now() / 1000);
+
+  main.addNamespace('ASSETS', { keys: assetKeys(now) });
+  main.addNamespace('CATALOG', { keys: catalogKeys() });
+  main.addNamespace('CONFIG', { keys: configKeys('production', now), boundTo: 'storefront' });
+  main.addNamespace('CONFIG_STAGING', { keys: configKeys('staging', now) });
+  main.addNamespace('PAGE_CACHE', { keys: pageCacheKeys() });
+  main.addNamespace('PLAYGROUND', { keys: playgroundKeys(now) });
+  main.addNamespace('REDIRECTS', { keys: redirectKeys() });
+  main.addNamespace('SCRATCH');
+  main.addNamespace('SESSIONS', { keys: sessionKeys(now) });
+  main.addNamespace('USERS', { keys: userKeys(), jurisdiction: 'eu' });
+  second.addNamespace('PARTNER_LINKS', { keys: redirectKeys() });
+  second.addNamespace('TRADE_PRICES', { keys: tradePriceKeys() });
+
+  /** `token` may write to the first account, and only read the second. */
+  return { ...standIn, token: tokens.mixed };
+}
