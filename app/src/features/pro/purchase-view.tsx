@@ -12,7 +12,7 @@ export function PurchaseView({ onRestore }: { onRestore: () => void }) {
   const { price, problem, isBusy, isWaiting, failedOrder, buy, resume } = usePurchase();
 
   const footer = (
-    <Stack gap="xs" grow>
+    <>
       {isWaiting ? (
         <Button label="Open checkout" variant="primary" onPress={resume} />
       ) : (
@@ -25,7 +25,7 @@ export function PurchaseView({ onRestore }: { onRestore: () => void }) {
         />
       )}
       <Button label="Restore with license code" variant="plain" onPress={onRestore} />
-    </Stack>
+    </>
   );
 
   return (

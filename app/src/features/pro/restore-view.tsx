@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { redeemCode } from '../../state/licence';
-import { Button, FormField, Screen, Stack, Text } from '../../ui';
+import { Button, FormField, Screen, Text } from '../../ui';
 import { problemMessage } from './problem-message';
 
 const resolver = zodResolver(z.object({ code: licenceCode }));
@@ -20,7 +20,7 @@ export function RestoreView({ onCancel }: { onCancel: () => void }) {
   );
 
   const footer = (
-    <Stack gap="xs" grow>
+    <>
       <Button
         label="Restore"
         variant="primary"
@@ -28,7 +28,7 @@ export function RestoreView({ onCancel }: { onCancel: () => void }) {
         onPress={() => restore()}
       />
       <Button label="Cancel" variant="plain" onPress={onCancel} />
-    </Stack>
+    </>
   );
 
   return (
