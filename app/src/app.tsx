@@ -1,0 +1,48 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
+import { RootNavigator } from './navigation/root-navigator';
+import { clearTemporaryFiles } from './platform/temporary-files';
+import { restoreAppLock } from './state/app-lock';
+import { restoreSession } from './state/session';
+import { ConfirmationHost, ErrorBoundary, SafeFrame, ToastHost } from './ui';
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar />
+        <PrivacyCover>
+          <SafeFrame>
+            <ErrorBoundary>{useRestored() && <Workspace />}</ErrorBoundary>
+          </SafeFrame>
+          <ConfirmationHost />
+          <ToastHost />
+        </PrivacyCover>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Workspace() {
+  useDeviceStatus();
+  return (
+    <>
+      <StatusBanners />
+      <RootNavigator />
+    </>
+  );
+}
+
+/** True once the device's storage has been read, so that Welcome never flashes past. */
+function useRestored(): boolean {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    clearTemporaryFiles();
+    // A store that cannot be read leaves its part empty, and the rest of the app usable.
+    void Promise.allSettled([restoreAppLock(), restoreSession()]).then(() => setRestored(true));
+  }, []);
+  return restored;
+}

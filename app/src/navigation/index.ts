@@ -1,0 +1,13 @@
+export {
+  closeScreen,
+  goBack,
+  openBesideTree,
+  openBranch,
+  openKey,
+  openNamespace,
+  openSidebar,
+  push,
+  replace,
+} from './navigate';
+export type { Routes, ScreenProps } from './routes';
+export { useDraftGuard } from './use-draft-guard';

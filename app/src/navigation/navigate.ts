@@ -1,0 +1,69 @@
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
+import type { Routes } from './routes';
+import { branchStack, browsingPart, isSameRoute, reusing, type StackRoute } from './stack';
+
+// These are plain functions because panes, menus and toasts have no screen of their own to ask.
+// Whatever would remove a screen with a draft is held up by that screen's `useDraftGuard`.
+
+export const navigationRef = createNavigationContainerRef<Routes>();
+
+type Destination = {
+  [Name in keyof Routes]: undefined extends Routes[Name]
+    ? [name: Name, params?: Routes[Name]]
+    : [name: Name, params: Routes[Name]];
+}[keyof Routes];
+
+function currentStack(): readonly StackRoute[] {
+  return navigationRef.getRootState()?.routes ?? [];
+}
+
+function show(wanted: StackRoute[]): void {
+  const routes = reusing(currentStack(), wanted);
+  navigationRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+}
+
+/** Opens a screen on top. A double tap opens it once. */
+export function push(...[name, params]: Destination): void {
+  if (isSameRoute(currentStack().at(-1), { name, params })) return;
+  navigationRef.dispatch(StackActions.push(name, params));
+}
+
+export function replace(...[name, params]: Destination): void {
+  navigationRef.dispatch(StackActions.replace(name, params));
+}
+
+export function goBack(): void {
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+}
+
+/** Closes one screen and all above it, or does nothing if it has already gone. */
+export function closeScreen(routeKey: string): void {
+  const routes = currentStack();
+  const index = routes.findIndex((route) => route.key === routeKey);
+  if (index > 0) navigationRef.dispatch(StackActions.pop(routes.length - index));
+}
+
+export function openSidebar(): void {
+  show([{ name: 'Sidebar' }]);
+}
+
+export function openNamespace(namespaceId: string): void {
+  openBranch(namespaceId, []);
+}
+
+export function openBranch(namespaceId: string, segments: readonly string[]): void {
+  show(branchStack(namespaceId, segments));
+}
+
+/** Opens a screen in place of whatever is open above the tree, or beside it on a wide window. */
+export function openBesideTree(...[name, params]: Destination): void {
+  show([...browsingPart(currentStack()), { name, params }]);
+}
+
+export function openKey(namespaceId: string, name: string): void {
+  openBesideTree('KeyDetail', { namespaceId, name });
+}

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useIsSignedIn } from '../state/session';
+import { useLayout, useTheme } from '../ui';
+import { BrowsePanes } from './browse-panes';
+import { KeyTreeScreen, SidebarScreen } from './browse-screens';
+import { navigationRef } from './navigate';
+import { WelcomeScreen } from './pending';
+import type { Routes } from './routes';
+import { asSheet, ScreenLayout } from './screen-layout';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** It has no `linking` on purpose: no link from outside can open a screen, let alone write. */
+export function RootNavigator() {
+  const signedIn = useIsSignedIn();
+  const animation = useLayout() === 'stack' ? 'default' : 'none';
+  const colors = { ...DefaultTheme.colors, background: useTheme().page };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...DefaultTheme, colors }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        layout={({ state, children }) => (
+          <BrowsePanes routes={state.routes}>{children}</BrowsePanes>
+        )}
+        screenLayout={(props) => <ScreenLayout {...props} />}
+      >
+        {signedIn ? (
+          <Stack.Group>
+            <Stack.Screen name="Sidebar" component={SidebarScreen} />
+            <Stack.Screen name="KeyTree" component={KeyTreeScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        {/* Screens for both states. The key closes them on signing in or out. */}
+        <Stack.Group navigationKey={signedIn ? 'signed-in' : 'signed-out'}></Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

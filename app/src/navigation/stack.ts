@@ -1,0 +1,36 @@
+import type { Routes } from './routes';
+
+/** One entry of the stack. An entry that keeps its `key` keeps its screen mounted. */
+export type StackRoute = { key?: string; name: string; params?: object };
+
+type Params<Name extends keyof Routes> = Routes[Name];
+
+export function paramsOf<Name extends keyof Routes>(name: Name, route: StackRoute | undefined) {
+  return route?.name === name ? (route.params as Params<Name>) : undefined;
+}
+
+export function isSameRoute(a: StackRoute | undefined, b: StackRoute): boolean {
+  return a?.name === b.name && JSON.stringify(a.params) === JSON.stringify(b.params);
+}
+
+/** The stack for a branch: the Sidebar, then one screen for each level, so that Back goes up. */
+export function branchStack(namespaceId: string, segments: readonly string[]): StackRoute[] {
+  const levels = Array.from({ length: segments.length + 1 }, (_, depth) => ({
+    name: 'KeyTree',
+    params: { namespaceId, segments: segments.slice(0, depth) },
+  }));
+  return [{ name: 'Sidebar' }, ...levels];
+}
+
+/** `wanted`, with the screens that it shares with the bottom of `current` left as they are. */
+export function reusing(current: readonly StackRoute[], wanted: StackRoute[]): StackRoute[] {
+  const differs = wanted.findIndex((route, index) => !isSameRoute(current[index], route));
+  const shared = differs === -1 ? wanted.length : differs;
+  return [...current.slice(0, shared), ...wanted.slice(shared)];
+}
+
+/** The screens that only browse, from the Sidebar down to the open branch. */
+export function browsingPart<Route extends StackRoute>(routes: readonly Route[]): Route[] {
+  const end = routes.findIndex(({ name }) => name !== 'Sidebar' && name !== 'KeyTree');
+  return routes.slice(0, end === -1 ? undefined : end);
+}

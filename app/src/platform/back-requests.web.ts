@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+
+// Screens have no addresses, since key names must stay out of the browser's history. One spare
+// history entry stands for all of them: Back uses it up, and it is put there again.
+const spareEntry = 'back';
+
+function addSpareEntry() {
+  if (history.state !== spareEntry) history.pushState(spareEntry, '');
+}
+
+export function useBackRequests(canGoBack: boolean, goBack: () => void): void {
+  useEffect(() => {
+    if (!canGoBack) return;
+    const dialogIsOpen = () => document.querySelector('[aria-modal]') !== null;
+
+    function onBack() {
+      addSpareEntry();
+      if (!dialogIsOpen()) goBack();
+    }
+
+    // Dialogs close as Escape is released, so this listens then too, and ahead of them.
+    function onKeyUp({ key, isComposing }: KeyboardEvent) {
+      if (key === 'Escape' && !isComposing && !dialogIsOpen()) goBack();
+    }
+
+    addSpareEntry();
+    window.addEventListener('popstate', onBack);
+    window.addEventListener('keyup', onKeyUp, true);
+    return () => {
+      window.removeEventListener('popstate', onBack);
+      window.removeEventListener('keyup', onKeyUp, true);
+    };
+  }, [canGoBack, goBack]);
+}

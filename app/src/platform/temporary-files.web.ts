@@ -1,0 +1,2 @@
+/** A browser's temporary files are blobs, which go with the page. */
+export function clearTemporaryFiles(): void {}

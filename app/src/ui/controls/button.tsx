@@ -1,0 +1,93 @@
+import { StyleSheet } from 'react-native';
+import { Spinner } from '../feedback/spinner';
+import { Icon, type Glyph } from '../text/icon';
+import { Text } from '../text/text';
+import type { Ink, Theme } from '../theme/themes';
+import { radius, space, touchTarget } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+import { Touchable } from './touchable';
+
+/** What a notice, a state or a toast offers to do next. */
+export type Action = { label: string; onPress: () => void };
+
+type Look = { ink: Ink; fill?: (theme: Theme) => string };
+
+const looks = {
+  primary: { ink: 'onAccent', fill: (theme) => theme.accent },
+  secondary: { ink: 'text', fill: (theme) => theme.tones.neutral.tint },
+  plain: { ink: 'accent' },
+  /** Carries out a loss. */
+  danger: { ink: 'onAccent', fill: (theme) => theme.tones.danger.ink },
+  /** Leads towards a loss, with a review still to come. */
+  destructive: { ink: 'danger', fill: (theme) => theme.tones.danger.tint },
+} satisfies Record<string, Look>;
+
+type Props = Action & {
+  variant?: keyof typeof looks;
+  icon?: Glyph;
+  compact?: boolean;
+  /** Takes a share of the free space in a row. */
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  /** For a label that needs its context spelled out. It should start with the label. */
+  accessibilityLabel?: string;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'secondary',
+  icon,
+  compact,
+  grow,
+  busy,
+  disabled,
+  accessibilityLabel = label,
+}: Props) {
+  const theme = useTheme();
+  const look: Look = looks[variant];
+  const ink = disabled ? 'muted' : look.ink;
+  const fill = look.fill && (disabled ? theme.tones.neutral.tint : look.fill(theme));
+
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        grow && styles.grow,
+        disabled && styles.disabled,
+        { backgroundColor: fill },
+      ]}
+    >
+      {busy ? <Spinner color={ink} /> : icon && <Icon icon={icon} color={ink} size={18} />}
+      <Text variant={compact ? 'label' : 'heading'} color={ink} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: 48,
+    minWidth: touchTarget,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    outlineOffset: 2,
+  },
+  compact: { minHeight: touchTarget, paddingHorizontal: space.md, gap: 6, outlineOffset: -2 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  disabled: { opacity: 0.6 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,90 @@
+import { useState, type ComponentRef, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { makeStyles } from '../theme/make-styles';
+import { radius, space, typography } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+import { FieldFrame, type FieldFrameProps } from './field-frame';
+import { verbatimInput } from './verbatim-input';
+
+export type TextFieldProps = FieldFrameProps &
+  Omit<TextInputProps, 'style'> & {
+    /** For text that will be stored: monospace, and nothing corrected. */
+    verbatim?: boolean;
+    secure?: boolean;
+    /** How many lines a multiline field shows before it scrolls. */
+    lines?: number;
+    ref?: Ref<ComponentRef<typeof TextInput>>;
+  };
+
+export function TextField({
+  label,
+  error,
+  hint,
+  counter,
+  accessory,
+  verbatim,
+  secure,
+  lines = 5,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps) {
+  const theme = useTheme();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const locked = input.readOnly || input.editable === false;
+  const invalid = Boolean(error || counter?.over);
+
+  return (
+    <FieldFrame label={label} error={error} hint={hint} counter={counter} accessory={accessory}>
+      <TextInput
+        {...((verbatim || secure) && verbatimInput)}
+        {...input}
+        aria-label={label}
+        aria-invalid={invalid}
+        accessibilityHint={error || hint}
+        secureTextEntry={secure}
+        placeholderTextColor={theme.muted}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          verbatim || secure ? typography.mono : typography.body,
+          styles.input,
+          input.multiline && {
+            height: lines * typography.mono.lineHeight + 2 * space.md,
+            textAlignVertical: 'top',
+          },
+          locked && styles.locked,
+          focused && styles.focused,
+          invalid && styles.invalid,
+        ]}
+      />
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  input: {
+    minHeight: 48,
+    padding: space.md,
+    color: theme.text,
+    backgroundColor: theme.page,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: theme.control,
+  },
+  locked: { backgroundColor: theme.raised, borderColor: theme.border },
+  focused: {
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -1,
+    outlineColor: theme.accent,
+  },
+  invalid: { borderColor: theme.tones.danger.ink, outlineColor: theme.tones.danger.ink },
+}));

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../text/text';
+import { space } from '../theme/tokens';
+
+/** A named value. The value moves below its name when large text leaves no room beside it. */
+export function Fact({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View style={styles.fact}>
+      <Text variant="caption" color="muted" style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.value}>
+        {typeof children === 'string' ? <Text style={styles.words}>{children}</Text> : children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  label: { minWidth: 80, lineHeight: 20 },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  words: { fontSize: 14, lineHeight: 20 },
+});

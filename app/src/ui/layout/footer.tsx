@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme/make-styles';
+import { hairline, readableWidth, space } from '../theme/tokens';
+
+export function Footer({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  footer: { borderTopWidth: hairline, borderColor: theme.border },
+  content: {
+    width: '100%',
+    maxWidth: readableWidth,
+    alignSelf: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

@@ -1,0 +1,68 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../controls/icon-button';
+import { StoredText } from '../text/stored-text';
+import { Text } from '../text/text';
+import { space } from '../theme/tokens';
+import { WayBackContext } from './way-back';
+
+export type HeaderProps = {
+  title: string;
+  /** The title is a name that the user stored. */
+  storedTitle?: boolean;
+  subtitle?: string;
+  actions?: ReactNode;
+};
+
+const waysBack = {
+  back: { label: 'Back', icon: ChevronLeft, size: 26 },
+  close: { label: 'Close', icon: X, size: 22 },
+};
+
+// Like the platforms' own bars, the header grows less than the content does.
+const maxFontScale = 1.4;
+
+export function Header({ title, storedTitle, subtitle, actions }: HeaderProps) {
+  const wayBack = useContext(WayBackContext);
+  const heading = { role: 'heading', maxFontSizeMultiplier: maxFontScale } as const;
+
+  return (
+    <View style={styles.header}>
+      {wayBack && <IconButton {...waysBack[wayBack.kind]} onPress={wayBack.onPress} />}
+      <View style={[styles.titles, !wayBack && styles.inset]}>
+        {storedTitle ? (
+          <StoredText {...heading} text={title} style={styles.storedTitle} />
+        ) : (
+          <Text {...heading} variant={wayBack || subtitle ? 'heading' : 'title'} numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        {subtitle && (
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: space.xs,
+  },
+  titles: { flex: 1, paddingRight: space.xs, paddingVertical: space.xs },
+  inset: { paddingLeft: space.md },
+  storedTitle: { fontSize: 15, lineHeight: 22, fontWeight: '700' },
+});

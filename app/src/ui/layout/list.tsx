@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type Ref } from 'react';
+
+type Props<Item> = Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> & {
+  /** Called on pull-to-refresh. The spinner shows until it settles. */
+  onRefresh?: () => unknown;
+  ref?: Ref<FlashListRef<Item>>;
+};
+
+// Rows that arrive above the first one must come into view, not push the list down.
+const stayAtOffset = { disabled: true };
+
+/** A virtualised list. It needs a parent with a height, such as a `Screen` with `body="fill"`. */
+export function List<Item>({ onRefresh, ...props }: Props<Item>) {
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    try {
+      await onRefresh?.();
+    } finally {
+      setRefreshing(false);
+    }
+  }
+
+  return (
+    <FlashList
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={stayAtOffset}
+      refreshing={refreshing}
+      onRefresh={onRefresh && refresh}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CheckMark } from '../controls/check-mark';
+import { Touchable } from '../controls/touchable';
+import { Icon, type Glyph } from '../text/icon';
+import { Text } from '../text/text';
+import { makeStyles } from '../theme/make-styles';
+import type { Tone } from '../theme/themes';
+import { hairline, space } from '../theme/tokens';
+import { useRowInset } from './row-inset';
+
+type Named = { title: string; label?: string } | { title: ReactNode; label: string };
+
+type Props = Named & {
+  subtitle?: ReactNode;
+  icon?: Glyph;
+  leading?: ReactNode;
+  /** A short fact at the far end, such as a count. */
+  value?: string;
+  trailing?: ReactNode;
+  /** A control of its own, placed beside the row's rather than inside it. */
+  action?: ReactNode;
+  chevron?: boolean;
+  /** What it leads to is open in the next pane. */
+  selected?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  expanded?: boolean;
+  tone?: Tone;
+  disabled?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+};
+
+/** A full-width row, which a screen reader hears as one phrase. */
+export function Row(props: Props) {
+  const { title, subtitle, value, selected, checked, expanded, disabled, onPress, action } = props;
+  const styles = useStyles();
+  const inset = useRowInset();
+  const label =
+    props.label ?? [title, subtitle, value].filter((part) => typeof part === 'string').join(', ');
+
+  return (
+    <View style={[styles.row, inset, selected && styles.selected]}>
+      {onPress ? (
+        <Touchable
+          label={label}
+          role={checked === undefined ? 'button' : 'checkbox'}
+          aria-checked={checked}
+          aria-expanded={expanded}
+          aria-current={selected}
+          accessibilityState={{ selected }}
+          disabled={disabled}
+          onPress={onPress}
+          onLongPress={props.onLongPress}
+          style={[styles.content, disabled && styles.disabled]}
+        >
+          <RowContent {...props} />
+        </Touchable>
+      ) : (
+        <View accessible role="group" aria-label={label} style={styles.content}>
+          <RowContent {...props} />
+        </View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+function RowContent(props: Props) {
+  const { title, subtitle, icon, value, selected, checked, expanded, tone } = props;
+  const styles = useStyles();
+  return (
+    <>
+      {checked !== undefined && <CheckMark checked={checked} />}
+      {props.leading}
+      {icon && <Icon icon={icon} color={tone ?? (selected ? 'accent' : 'muted')} size={18} />}
+      <View style={styles.words}>
+        {typeof title === 'string' ? <Text color={tone}>{title}</Text> : title}
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="caption" color="muted" tabular style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {props.trailing}
+      {(props.chevron || expanded !== undefined) && (
+        <View style={styles.chevron}>
+          <Icon icon={expanded ? ChevronDown : ChevronRight} size={16} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  row: { flexDirection: 'row', borderBottomWidth: hairline, borderColor: theme.border },
+  selected: { backgroundColor: theme.tones.accent.tint },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 48,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  disabled: { opacity: 0.5 },
+  words: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  chevron: { marginHorizontal: -space.xs },
+  action: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+}));

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme/make-styles';
+import { hairline, space } from '../theme/tokens';
+import { Body, type BodyKind } from './body';
+import { Footer } from './footer';
+import { Header, type HeaderProps } from './header';
+
+type Props = Partial<HeaderProps> & {
+  /** Stays under the header while the body scrolls. */
+  pinned?: ReactNode;
+  body?: BodyKind;
+  /** The main action, within reach of a thumb and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+export function Screen({ title, pinned, body = 'padded', footer, children, ...header }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      {title !== undefined && (
+        <View style={styles.top}>
+          <Header title={title} {...header} />
+          {pinned && <View style={styles.pinned}>{pinned}</View>}
+        </View>
+      )}
+      <Body kind={body}>{children}</Body>
+      {footer && <Footer>{footer}</Footer>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.page },
+  top: { borderBottomWidth: hairline, borderColor: theme.border },
+  pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+}));

@@ -1,0 +1,84 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import type { Action } from '../controls/button';
+import { IconButton } from '../controls/icon-button';
+import { Badge } from '../feedback/badge';
+import { Row } from '../layout/row';
+import type { Glyph } from '../text/icon';
+import { Sheet } from './sheet';
+
+export type MenuItem = Action & {
+  icon?: Glyph;
+  description?: string;
+  badge?: string;
+  destructive?: boolean;
+  disabled?: boolean;
+};
+
+type Props = {
+  title: string;
+  storedTitle?: boolean;
+  subtitle?: string;
+  items: readonly MenuItem[];
+  visible: boolean;
+  onClose: () => void;
+};
+
+export function Menu({ items, ...sheet }: Props) {
+  const chosen = useRef<MenuItem>(null);
+
+  function runChosen() {
+    const item = chosen.current;
+    chosen.current = null;
+    item?.onPress();
+  }
+
+  function choose(item: MenuItem) {
+    chosen.current = item;
+    sheet.onClose();
+    // iOS refuses to present a picker or another sheet until this one has gone.
+    if (Platform.OS !== 'ios') runChosen();
+  }
+
+  return (
+    <Sheet {...sheet} body="rows" onDismiss={runChosen}>
+      {items.map((item) => (
+        <Row
+          key={item.label}
+          title={item.label}
+          label={item.label}
+          subtitle={item.description}
+          icon={item.icon}
+          tone={item.destructive ? 'danger' : undefined}
+          trailing={item.badge && <Badge label={item.badge} tone="accent" />}
+          disabled={item.disabled}
+          onPress={() => choose(item)}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+type ButtonProps = Partial<Pick<Props, 'title' | 'storedTitle' | 'subtitle'>> & {
+  label: string;
+  items: readonly MenuItem[];
+  icon?: Glyph;
+  disabled?: boolean;
+};
+
+export function MenuButton({
+  label,
+  title = label,
+  icon = Ellipsis,
+  disabled,
+  ...menu
+}: ButtonProps) {
+  const [visible, setVisible] = useState(false);
+  return (
+    <>
+      <IconButton label={label} icon={icon} disabled={disabled} onPress={() => setVisible(true)} />
+      <Menu {...menu} title={title} visible={visible} onClose={() => setVisible(false)} />
+    </>
+  );
+}

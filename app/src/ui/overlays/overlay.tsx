@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PaddedContext } from '../layout/row-inset';
+import { makeStyles } from '../theme/make-styles';
+import { hairline, radius, space } from '../theme/tokens';
+
+type Props = {
+  label: string;
+  visible: boolean;
+  onClose: () => void;
+  /** iOS only: the overlay has gone, and something else may be presented. */
+  onDismiss?: () => void;
+  placement: 'bottom' | 'center';
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** A panel over a dimmed app. A tap outside, Escape and Android's back button all close it. */
+export function Overlay({ label, visible, onClose, onDismiss, placement, style, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const docked = placement === 'bottom';
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      // In a browser the focus trap starts and ends only with the animation.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      aria-label={label}
+      visible={visible}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[docked ? styles.bottom : styles.center, { marginTop: insets.top }]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              docked && [styles.docked, { paddingBottom: insets.bottom }],
+              style,
+            ]}
+          >
+            <PaddedContext value={false}>{children}</PaddedContext>
+          </View>
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  scrim: { flex: 1, backgroundColor: theme.scrim },
+  bottom: { flex: 1, justifyContent: 'flex-end', paddingTop: space.xxl },
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  outside: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, cursor: 'auto' },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 480,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    borderWidth: hairline,
+    borderColor: theme.border,
+    backgroundColor: theme.overlay,
+    boxShadow: theme.shadow,
+  },
+  docked: {
+    maxWidth: '100%',
+    borderWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+}));

@@ -1,0 +1,23 @@
+import { Span, Text, type TextProps } from './text';
+import type { TextPiece } from './visible-text';
+
+export type PieceLineProps = Omit<TextProps, 'children'> & { pieces: TextPiece[] };
+
+const inks = { plain: undefined, dimmed: 'muted', symbol: 'warning' } as const;
+
+export function PieceLine({ pieces, style, ...props }: PieceLineProps) {
+  return (
+    // Stored names read from the left whatever their script, so that prefixes line up.
+    <Text {...props} style={[{ writingDirection: 'ltr', textAlign: 'left' }, style]}>
+      {pieces.map(({ text, kind }, index) =>
+        kind === 'plain' ? (
+          text
+        ) : (
+          <Span key={index} color={inks[kind]}>
+            {text}
+          </Span>
+        ),
+      )}
+    </Text>
+  );
+}

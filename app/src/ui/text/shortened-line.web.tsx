@@ -1,0 +1,29 @@
+import { View, type TextStyle } from 'react-native';
+import { PieceLine, type PieceLineProps } from './piece-line';
+
+// Cutting inside other scripts could split a cluster or reorder the halves.
+const asciiTail = /(?<=.{8})[!-~]{4,10}$/;
+
+const keepSpaces = { whiteSpace: 'pre' } as TextStyle;
+
+/** CSS can only shorten the end of a line, so the last characters go in a box that never shrinks. */
+export function ShortenedLine({ pieces, style, role, ...props }: PieceLineProps) {
+  const last = pieces.at(-1);
+  const whole = pieces.map((piece) => piece.text).join('');
+  const tail = asciiTail.exec(whole)?.[0].slice(-(last?.text.length ?? 0));
+  if (!last || !tail) {
+    return <PieceLine {...props} role={role} style={style} pieces={pieces} numberOfLines={1} />;
+  }
+
+  const head = [...pieces.slice(0, -1), { ...last, text: last.text.slice(0, -tail.length) }];
+  return (
+    <View
+      role={role}
+      aria-label={role && whole}
+      style={{ flexDirection: 'row', flexShrink: 1, minWidth: 0 }}
+    >
+      <PieceLine {...props} style={[style, keepSpaces]} pieces={head} numberOfLines={1} />
+      <PieceLine {...props} style={[style, { flexShrink: 0 }]} pieces={[{ ...last, text: tail }]} />
+    </View>
+  );
+}
