@@ -3,6 +3,14 @@ import { useCallback, useRef } from 'react';
 import { useCloseWarning } from '../platform/close-warning';
 import { askToConfirm } from '../ui';
 
+const question = {
+  title: 'Discard your changes?',
+  message: 'They have not been sent to Cloudflare.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
 /**
  * Asks before a screen with a draft is removed, whatever removes it.
  * Call the returned function once the draft is saved, and the screen may go without the question.
@@ -12,17 +20,10 @@ export function useDraftGuard(hasDraft: boolean): () => void {
   const released = useRef(false);
 
   useCloseWarning(hasDraft);
-  usePreventRemove(hasDraft, async ({ data }) => {
-    const mayLeave =
-      released.current ||
-      (await askToConfirm({
-        title: 'Discard your changes?',
-        message: 'They have not been sent to Cloudflare.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+  usePreventRemove(hasDraft, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (released.current) leave();
+    else void askToConfirm(question).then((discard) => discard && leave());
   });
 
   return useCallback(() => {

@@ -18,13 +18,13 @@ export function createOutputFile(): OutputFile {
       file = file.slice(0, size);
     },
 
-    async share(name, mimeType = 'application/octet-stream') {
+    share(name, mimeType = 'application/octet-stream') {
       const link = document.createElement('a');
       link.href = URL.createObjectURL(new Blob([file], { type: mimeType }));
       link.download = safeFileName(name);
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), downloadStartMs);
-      return true;
+      return Promise.resolve(true);
     },
 
     discard() {

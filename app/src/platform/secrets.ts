@@ -1,10 +1,5 @@
+import type { Secrets } from '@cloud-kv/core';
 import * as SecureStore from 'expo-secure-store';
-
-export type Secrets = {
-  get(key: string): Promise<string | null>;
-  set(key: string, value: string): Promise<void>;
-  delete(key: string): Promise<void>;
-};
 
 // The default would follow an iOS backup onto another device.
 const options = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };

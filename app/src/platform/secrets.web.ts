@@ -1,11 +1,14 @@
-import type { Secrets } from './secrets';
+import type { Secrets } from '@cloud-kv/core';
+
+/** Storage that is full or blocked throws; callers expect a rejection. */
+const later = <T>(step: () => T) => Promise.resolve().then(step);
 
 function inMemory(): Secrets {
   const values = new Map<string, string>();
   return {
-    get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => void values.set(key, value),
-    delete: async (key) => void values.delete(key),
+    get: (key) => later(() => values.get(key) ?? null),
+    set: (key, value) => later(() => void values.set(key, value)),
+    delete: (key) => later(() => void values.delete(key)),
   };
 }
 
@@ -14,9 +17,9 @@ export const credentialSecrets = inMemory();
 
 /** A reload must not lose a purchase. */
 export const licenceSecrets: Secrets = {
-  get: async (key) => localStorage.getItem(`licence.${key}`),
-  set: async (key, value) => localStorage.setItem(`licence.${key}`, value),
-  delete: async (key) => localStorage.removeItem(`licence.${key}`),
+  get: (key) => later(() => localStorage.getItem(`licence.${key}`)),
+  set: (key, value) => later(() => localStorage.setItem(`licence.${key}`, value)),
+  delete: (key) => later(() => localStorage.removeItem(`licence.${key}`)),
 };
 
 export const preferenceSecrets = inMemory();

@@ -32,7 +32,7 @@ export function PrivacyCover({ children }: { children: ReactNode }) {
           <EmptyState
             icon={Lock}
             title={locked ? 'Locked' : 'Cloud Key Value Editor'}
-            action={locked ? { label: 'Unlock', onPress: unlockApp } : undefined}
+            action={locked ? { label: 'Unlock', onPress: () => void unlockApp() } : undefined}
           />
         </Cover>
       )}

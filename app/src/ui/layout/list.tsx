@@ -29,7 +29,7 @@ export function List<Item>({ onRefresh, ...props }: Props<Item>) {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={stayAtOffset}
       refreshing={refreshing}
-      onRefresh={onRefresh && refresh}
+      onRefresh={onRefresh && (() => void refresh())}
       {...props}
     />
   );

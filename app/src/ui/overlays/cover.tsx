@@ -10,7 +10,11 @@ export function Cover({ children }: { children: ReactNode }) {
   // iOS presents one modal at a time, so a second one would never appear.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{page}</FullWindowOverlay>;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => BackHandler.exitApp()}
+    >
       {page}
     </Modal>
   );
