@@ -38,11 +38,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await server.close();
   },
 
-  appConfig: ({ standInServer }, use) =>
+  appConfig: ({ standIn, standInServer }, use) =>
     use(
       readBrowserConfig({
         CLOUDFLARE_API_BASE_URL: standInServer.apiBaseUrl,
         CLOUDFLARE_OAUTH_BASE_URL: standInServer.oauthBaseUrl,
+        CLOUDFLARE_OAUTH_CLIENT_ID: standIn.oauth.clientId,
       }),
     ),
 

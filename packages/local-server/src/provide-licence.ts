@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { AppConfig } from '@cloud-kv/settings';
 import { buildLicenceServer, startLicenceServer } from './licence-server';
 
@@ -5,14 +7,15 @@ import { buildLicenceServer, startLicenceServer } from './licence-server';
 export async function provideLicence(
   sourceDir: string,
   cacheDir: string,
-  dataDir: string,
+  defaultDataDir: string,
 ): Promise<Pick<AppConfig, 'licence' | 'whyNoLicence'>> {
+  const dataDir = process.env.LICENCE_DATA_DIR || defaultDataDir;
   console.error('Starting the licence server, which Go takes a minute to compile the first time…');
   try {
     const program = await buildLicenceServer(sourceDir, cacheDir);
     const { serverUrl, publicKey } = await startLicenceServer(program, {
-      LICENCE_DATA_DIR: dataDir,
       ...process.env,
+      LICENCE_DATA_DIR: dataDir,
     });
     return { licence: { serverUrl, publicKey }, whyNoLicence: null };
   } catch (error) {
@@ -22,6 +25,14 @@ export async function provideLicence(
       ? 'The license server needs Go, which is not installed. Install it from go.dev and start again.'
       : 'The license server did not start. The terminal says why.';
     console.error(`Pro cannot be bought or restored. ${goIsMissing ? whyNoLicence : message}`);
-    return { licence: null, whyNoLicence };
+    return { licence: await keyOfEarlierRun(dataDir), whyNoLicence };
   }
+}
+
+/** Keeps a licence that was bought earlier working. */
+function keyOfEarlierRun(dataDir: string) {
+  return readFile(join(dataDir, 'public-key.txt'), 'utf8').then(
+    (text) => ({ serverUrl: null, publicKey: text.trim() }),
+    () => null,
+  );
 }

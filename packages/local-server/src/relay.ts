@@ -12,7 +12,7 @@ const REQUEST_HEADERS =
 
 // No cookie, redirect or CORS header gets through.
 const REPLY_HEADERS =
-  /^(cf-ray|content-encoding|content-length|content-type|date|expiration|ratelimit|ratelimit-policy|retry-after)$/;
+  /^(cf-mitigated|cf-ray|content-encoding|content-length|content-type|date|expiration|ratelimit|ratelimit-policy|retry-after)$/;
 
 /** Streams one request to Cloudflare and its reply back, with path and bodies untouched. */
 export function relay(request: IncomingMessage, response: ServerResponse, upstream: Upstream) {

@@ -29,7 +29,7 @@ export function sendPage(
 }
 
 function contentSecurityPolicy({ licence }: AppConfig) {
-  const licenceOrigin = licence ? new URL(licence.serverUrl).origin : '';
+  const licenceOrigin = licence?.serverUrl ? new URL(licence.serverUrl).origin : '';
   return [
     "default-src 'none'",
     "script-src 'self'",

@@ -10,7 +10,8 @@ export type AppConfig = {
     redirectUri: string;
   } | null;
   whyNoOauth: string | null;
-  licence: { serverUrl: string; publicKey: string } | null;
+  /** With a key and no server, a licence still verifies but none can be bought or restored. */
+  licence: { serverUrl: string | null; publicKey: string } | null;
   whyNoLicence: string | null;
   /** The phone app's URL scheme, without the colon. */
   scheme: string;

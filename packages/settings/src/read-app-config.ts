@@ -36,6 +36,8 @@ function oauthConfig(settings: Settings, apiBaseUrl: string) {
 }
 
 function licenceConfig({ LICENCE_SERVER_URL: serverUrl, LICENCE_PUBLIC_KEY: publicKey }: Settings) {
+  if (!serverUrl !== !publicKey)
+    throw new Error('Set LICENCE_SERVER_URL and LICENCE_PUBLIC_KEY together.');
   return serverUrl && publicKey
     ? { licence: { serverUrl, publicKey }, whyNoLicence: null }
     : { licence: null, whyNoLicence: 'This copy of the app has no license server.' };

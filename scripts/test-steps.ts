@@ -1,0 +1,47 @@
+import { join } from 'node:path';
+import { execa } from 'execa';
+import which from 'which';
+import { buildWeb } from './build-web';
+import { ensureBrowser } from './ensure-browser';
+import { CACHE_DIR, SERVER_DIR } from './paths';
+import { run, runInApp } from './run';
+
+const TYPESCRIPT_PROJECTS = ['.', 'app', 'packages/core', 'packages/stand-in'];
+
+/** What `npm test` runs, quickest first. */
+export const STEPS = new Map<string, () => Promise<unknown>>([
+  ['format', () => run`prettier --check --log-level warn .`],
+  ['imports', () => run`depcruise app/src packages`],
+  ['unused', () => run`knip --no-progress`],
+  ['types', () => run`tsc --build ${TYPESCRIPT_PROJECTS}`],
+  ['lint', () => run`eslint --max-warnings 0`],
+  ['unit', () => run`vitest run`],
+  ['go', testServer],
+  ['components', () => runInApp`jest`],
+  ['bundles', bundleForPhones],
+  ['browser', testInBrowser],
+]);
+
+async function testServer() {
+  if (!which.sync('go', { nothrow: true })) {
+    throw new Error('The licence server needs Go, which is not on PATH. Install it from go.dev.');
+  }
+  const inServer = run({ cwd: SERVER_DIR });
+  const { stdout: unformatted } = await execa({ cwd: SERVER_DIR })`gofmt -l .`;
+  if (unformatted) throw new Error(`Run gofmt on:\n${unformatted}`);
+  await inServer`go vet ./...`;
+  await inServer`go test -race ./...`;
+}
+
+function bundleForPhones() {
+  // Hermes ships no compiler for Linux on Arm.
+  const options = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  const output = join(CACHE_DIR, 'bundles');
+  return runInApp`expo export --platform ios --platform android --output-dir ${output} ${options}`;
+}
+
+async function testInBrowser() {
+  await ensureBrowser();
+  await buildWeb();
+  await run`playwright test`;
+}
