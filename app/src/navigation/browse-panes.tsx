@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Sidebar } from '../features/namespaces';
 import { useBackRequests } from '../platform/back-requests';
 import { ErrorBoundary, hairline, makeStyles, useLayout, WayBackContext } from '../ui';
 import { closeScreen, goBack } from './navigate';
-import { KeyTree, Sidebar } from './pending';
+import { KeyTree } from './pending';
 import { browsingPart, paramsOf, type StackRoute } from './stack';
 
 type Props = { routes: readonly (StackRoute & { key: string })[]; children: ReactNode };

@@ -1,8 +1,6 @@
 // TEMPORARY. Owners: delete your line here and import your component where it was used.
 import { Screen } from '../ui';
 
-export const WelcomeScreen = () => <Screen title="Welcome" />;
-export const Sidebar = (_: { selectedNamespaceId?: string }) => <Screen title="Sidebar" />;
 export const KeyTree = (_: { namespaceId: string; segments: string[]; selectedKey?: string }) => (
   <Screen title="Keys" />
 );

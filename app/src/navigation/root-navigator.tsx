@@ -1,11 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SettingsScreen } from '../features/settings';
+import { AddSignInScreen, TokenEntryScreen, WelcomeScreen } from '../features/sign-in';
 import { useIsSignedIn } from '../state/session';
 import { useLayout, useTheme } from '../ui';
 import { BrowsePanes } from './browse-panes';
 import { KeyTreeScreen, SidebarScreen } from './browse-screens';
 import { navigationRef } from './navigate';
-import { WelcomeScreen } from './pending';
 import type { Routes } from './routes';
 import { asSheet, ScreenLayout } from './screen-layout';
 
@@ -33,13 +34,17 @@ export function RootNavigator() {
         {signedIn ? (
           <Stack.Group>
             <Stack.Screen name="Sidebar" component={SidebarScreen} />
+            <Stack.Screen name="AddSignIn" component={AddSignInScreen} options={asSheet} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="KeyTree" component={KeyTreeScreen} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}
         {/* Screens for both states. The key closes them on signing in or out. */}
-        <Stack.Group navigationKey={signedIn ? 'signed-in' : 'signed-out'}></Stack.Group>
+        <Stack.Group navigationKey={signedIn ? 'signed-in' : 'signed-out'}>
+          <Stack.Screen name="TokenEntry" component={TokenEntryScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

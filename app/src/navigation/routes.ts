@@ -4,7 +4,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** Every screen and its parameters. These are ids and names only; the data lives in `state/`. */
 export type Routes = {
   Welcome: undefined;
-  TokenEntry: undefined;
+  /** `replaces` is the identity that a successful sign-in takes the place of. */
+  TokenEntry: { replaces?: string } | undefined;
+  AddSignIn: { replaces?: string } | undefined;
 
   Sidebar: undefined;
   NamespaceForm: { accountId: string; namespaceId?: string };

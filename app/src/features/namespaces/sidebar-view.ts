@@ -1,0 +1,20 @@
+import { proxy, useSnapshot } from 'valtio';
+import { onSessionReset } from '../../state/session';
+
+// Kept out here because the Sidebar is mounted afresh when a resize turns it into a pane.
+const view = proxy({ filter: '', collapsed: [] as readonly string[] });
+
+onSessionReset(() => Object.assign(view, { filter: '', collapsed: [] }));
+
+/** Synchronous, or the filter field would lose its caret. */
+export const useSidebarView = () => useSnapshot(view, { sync: true });
+
+export function setSidebarFilter(filter: string): void {
+  view.filter = filter;
+}
+
+export function toggleAccount(accountId: string): void {
+  view.collapsed = view.collapsed.includes(accountId)
+    ? view.collapsed.filter((id) => id !== accountId)
+    : [...view.collapsed, accountId];
+}

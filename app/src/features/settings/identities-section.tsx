@@ -1,0 +1,27 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { push } from '../../navigation';
+import { leaveDemo, useIsDemo, useSession } from '../../state/session';
+import { Button, Row, Section } from '../../ui';
+import { IdentityRow } from './identity-row';
+
+export function IdentitiesSection() {
+  const { identities } = useSession();
+  return (
+    <Section title="Connected identities">
+      {useIsDemo() ? (
+        <Row
+          title="Demo"
+          subtitle="Made-up accounts that live inside the app. Leaving discards your changes."
+          action={<Button label="Sign out" variant="plain" compact onPress={leaveDemo} />}
+        />
+      ) : (
+        <>
+          {identities.map((identity) => (
+            <IdentityRow key={identity.id} identity={identity} />
+          ))}
+          <Row title="Add sign-in" icon={Plus} tone="accent" onPress={() => push('AddSignIn')} />
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Globe from 'lucide-react-native/icons/globe';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { Platform } from 'react-native';
+import { config } from '../../platform/config';
+import { Row, Section, Text } from '../../ui';
+
+const hostOf = (url: string) => new URL(url).host;
+
+const WHAT_IS_KEPT = Platform.select({
+  web: 'Credentials last only as long as this page. The browser stores your license, and no key or value.',
+  default:
+    "Credentials, your license and the app lock setting stay in this device's secure storage. No key or value is saved, except in a file that you export.",
+});
+
+const NO_OTHER_HOST = Platform.select({
+  web: 'The app contacts no other host. In a browser it reaches Cloudflare through the local server that serves this page.',
+  default: 'The app contacts no other host.',
+});
+
+export function PrivacySection() {
+  const licenceServer = config.licence?.serverUrl;
+  return (
+    <Section title="About privacy" footer={NO_OTHER_HOST}>
+      <Row
+        icon={EyeOff}
+        title="Nothing is collected"
+        subtitle="No analytics, no telemetry and no app account."
+      />
+      <Row icon={HardDrive} title="Little is kept" subtitle={WHAT_IS_KEPT} />
+      <Host
+        name="api.cloudflare.com"
+        receives="Gets your credential, with each read and each change you confirm."
+      />
+      <Host
+        name="dash.cloudflare.com"
+        receives="Grants, renews and withdraws a Cloudflare sign-in. Your password stays with it."
+      />
+      {licenceServer && (
+        <Host
+          name={hostOf(licenceServer)}
+          receives="The license server. Gets an order or a license code when you buy or restore Pro, and never a credential."
+        />
+      )}
+    </Section>
+  );
+}
+
+function Host({ name, receives }: { name: string; receives: string }) {
+  return (
+    <Row
+      icon={Globe}
+      title={<Text variant="mono">{name}</Text>}
+      label={`${name}, ${receives}`}
+      subtitle={receives}
+    />
+  );
+}

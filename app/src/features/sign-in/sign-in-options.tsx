@@ -1,0 +1,59 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogIn from 'lucide-react-native/icons/log-in';
+import { useState } from 'react';
+import { push } from '../../navigation';
+import { config } from '../../platform/config';
+import { Button, Notice, Stack, SwitchRow } from '../../ui';
+import { signInWithProvider } from './sign-in-with-provider';
+import { useAttempt } from './use-attempt';
+
+type Props = { replaces?: string; onSignedIn?: () => void };
+
+/** The two ways in. The one that this copy of the app can complete is the primary button. */
+export function SignInOptions({ replaces, onSignedIn }: Props) {
+  const { oauth, whyNoOauth } = config;
+  const [write, setWrite] = useState(true);
+  const [explained, setExplained] = useState(false);
+  const { busy, failure, attempt } = useAttempt();
+  const enterToken = () => push('TokenEntry', { replaces });
+
+  function authorise() {
+    if (!oauth) return setExplained(true);
+    attempt(async () => {
+      if (await signInWithProvider(oauth, { write, replaces })) onSignedIn?.();
+    });
+  }
+
+  return (
+    <Stack gap="sm">
+      <SwitchRow
+        label="Request write access"
+        description={
+          write ? 'You still review every change first' : 'Browse everything, change nothing'
+        }
+        value={write}
+        onChange={setWrite}
+        disabled={busy}
+      />
+      {failure && <Notice tone="danger">{failure}</Notice>}
+      {explained && (
+        <Notice tone="warning" action={{ label: 'Use a token instead', onPress: enterToken }}>
+          {whyNoOauth}
+        </Notice>
+      )}
+      <Button
+        label="Sign in with provider"
+        icon={LogIn}
+        variant={oauth ? 'primary' : 'secondary'}
+        busy={busy}
+        onPress={authorise}
+      />
+      <Button
+        label="Paste API token"
+        icon={KeyRound}
+        variant={oauth ? 'secondary' : 'primary'}
+        onPress={enterToken}
+      />
+    </Stack>
+  );
+}
