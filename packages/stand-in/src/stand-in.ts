@@ -51,7 +51,10 @@ export function createStandIn(options: StandInOptions = {}) {
     const query = () => parseForm(/\?(.*)/.exec(request.target)?.[1] ?? '');
     if (to.call.startsWith('oauth-')) return orFailure(() => serveOAuth(to.call, request, query()));
 
-    const { admitted, headers } = admit(to);
+    // A call with no credential is no user's, so it uses up nobody's limit.
+    const { admitted, headers } = request.headers.authorization
+      ? admit(to)
+      : { admitted: true, headers: {} };
     const noteKeys = (names: string[]) => void (logged.keys = names);
     const reply = await orFailure(() => {
       if (!admitted) throw throttled();

@@ -3,7 +3,7 @@ import type { Account } from '../store/account';
 import type { World } from '../store/world';
 import { encode, toBase64Url } from '../wire/bytes';
 
-export const CLIENT_ID = 'stand-in-client';
+export const CLIENT_ID = 'cloud-kv-editor';
 export const WRITE_SCOPE = 'workers-kv-storage.write';
 const READ_SCOPE = 'workers-kv-storage.read';
 const OFFLINE_SCOPE = 'offline_access';
