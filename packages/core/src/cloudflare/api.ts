@@ -1,0 +1,30 @@
+import type { Clock } from '../clock';
+import type { ConnectionStatus } from './connection';
+import type { Namespace } from './namespace';
+import type { RecentWrites } from './recent-writes';
+import type { Reply } from './reply';
+import type { ApiRequest, CallOptions } from './request';
+
+/** Sends a request as one credential. */
+export type Send = (request: ApiRequest) => Promise<Reply>;
+
+/** Cloudflare, as every signed-in identity together can reach it. */
+export type Api = {
+  /** Sends as the account's strongest credential. */
+  send(accountId: string, request: ApiRequest): Promise<Reply>;
+  clock: Clock;
+  status: ConnectionStatus;
+  serverNow(): number;
+  recent: RecentWrites;
+  /** Tells the session of a confirmed change, so that the sidebar need not wait for a listing. */
+  noteNamespace(change: 'created' | 'renamed' | 'deleted', namespace: Namespace): void;
+  /** The signal given to `withOptions`, for work between requests. */
+  signal?: AbortSignal;
+};
+
+/** The same API, with `options` on every request. */
+export const withOptions = (api: Api, options: CallOptions): Api => ({
+  ...api,
+  signal: options.signal ?? api.signal,
+  send: (accountId, request) => api.send(accountId, { ...options, ...request }),
+});

@@ -1,0 +1,148 @@
+import { proxy } from 'valtio/vanilla';
+import type { Clock } from '../clock';
+import { encodeUtf8 } from '../values/bytes';
+import { createHttp, type Fetch, type HttpReply, type HttpRequest } from './http';
+import { isKind, isPassingFault, KvError, toKvError } from './kv-error';
+import { createPacer, DEFAULT_BUDGET, type RateWindow } from './pacer';
+import { USER_VERIFY_PATH } from './paths';
+import { createReachability } from './reachability';
+import { openReply, type Reply } from './reply';
+import type { ApiRequest } from './request';
+import { createRetryPolicy } from './retry-policy';
+import { sleep, throwIfCancelled } from './wait';
+
+export type ConnectionOptions = {
+  fetch: Fetch;
+  clock: Clock;
+  apiBaseUrl: string;
+  /** `baseUrl` is the origin that serves `/oauth2/token`. */
+  oauth?: { baseUrl: string; clientId: string } | null;
+  budget?: readonly RateWindow[];
+};
+
+/** Times are milliseconds by the device's clock. */
+export type ConnectionStatus = {
+  online: boolean;
+  /** Set by the app. Bulk runs pause while it is false. */
+  foreground: boolean;
+  /** Requests are queued behind a 429 or the rate budget until then. */
+  waitingUntil: number | null;
+  /** When the last daily quota that was found spent resets. */
+  quotaResetsAt: number | null;
+};
+
+export type Connection = ReturnType<typeof createConnection>;
+
+const DAY_MS = 86_400_000;
+/** The `Date` header counts whole seconds, so a smaller gap is no sign of a wrong clock. */
+const DATE_PRECISION_MS = 2000;
+/** Without it a phone's HTTP stack may keep production values on disk. */
+const NO_STORE = { 'Cache-Control': 'no-store' };
+
+/** The app's one way to Cloudflare: pacing, timeouts, retries, and what they say of the network. */
+export function createConnection(options: ConnectionOptions) {
+  const { clock, budget = DEFAULT_BUDGET, oauth = null } = options;
+  const apiBaseUrl = options.apiBaseUrl.replace(/\/$/, '');
+  const status = proxy<ConnectionStatus>({
+    online: true,
+    foreground: true,
+    waitingUntil: null,
+    quotaResetsAt: null,
+  });
+  const pacer = createPacer(clock, budget, (until) => (status.waitingUntil = until));
+  const http = createHttp(options.fetch, clock, () => reachability.report(false));
+  // Any answer will do, so the probe carries no token and costs the user's budget nothing.
+  const reachability = createReachability(clock, status, () =>
+    http({ url: apiBaseUrl + USER_VERIFY_PATH, method: 'GET', headers: NO_STORE }),
+  );
+  let serverAheadMs = 0;
+  const serverNow = () => clock.now() + serverAheadMs;
+
+  async function exchange(request: HttpRequest): Promise<HttpReply> {
+    try {
+      const reply = await http({ ...request, headers: { ...request.headers, ...NO_STORE } });
+      reachability.report(true);
+      return reply;
+    } catch (error) {
+      if (isKind(error, 'no-reply') && !(await reachability.check())) throw new KvError('offline');
+      throw error;
+    }
+  }
+
+  /** The server stamped its reply between `sentAt` and now: correct only what that rules out. */
+  function learnServerTime({ headers }: HttpReply, sentAt: number): void {
+    const stamped = Date.parse(headers.get('date') ?? '');
+    if (stamped > serverNow() || stamped < sentAt + serverAheadMs - DATE_PRECISION_MS) {
+      serverAheadMs = stamped - clock.now();
+    }
+  }
+
+  async function sendOnce(request: ApiRequest, token: () => Promise<string>): Promise<Reply> {
+    const { method, path, body, signal, write, maxBytes, onProgress } = request;
+    const release = await pacer.acquire(request.background ? 'background' : 'tap', signal);
+    let reply: HttpReply | undefined;
+    let sentAt: number | undefined;
+    try {
+      // Asked for only now: a token can expire while its request waits.
+      const headers: Record<string, string> = { Authorization: `Bearer ${await token()}` };
+      if (body !== undefined) headers['Content-Type'] = 'application/json';
+      throwIfCancelled(signal);
+      if (clock.now() > (write?.sendBy ?? Infinity)) throw new KvError('outdated');
+      sentAt = clock.now();
+      reply = await exchange({
+        url: apiBaseUrl + path,
+        method,
+        headers,
+        body: body === undefined ? undefined : encodeUtf8(body),
+        signal: write ? undefined : signal,
+        maxBytes,
+        onProgress,
+      });
+      learnServerTime(reply, sentAt);
+      return openReply(reply, request.raw ?? false);
+    } catch (error) {
+      const unanswered = isPassingFault(error) || isKind(error, 'offline');
+      if (sentAt !== undefined && unanswered && !toKvError(error).unsuccessfulKeys) {
+        write?.onUnconfirmed();
+      }
+      throw error;
+    } finally {
+      release(reply?.headers);
+    }
+  }
+
+  async function send(request: ApiRequest, token: () => Promise<string>): Promise<Reply> {
+    const retryDelay = createRetryPolicy(request);
+    for (;;) {
+      const leave = await request.gate?.enter();
+      try {
+        const reply = await sendOnce(request, token);
+        leave?.(null);
+        return reply;
+      } catch (thrown) {
+        const error = toKvError(thrown);
+        const delay = retryDelay(error);
+        if (error.kind === 'throttled') pacer.holdAll(delay ?? error.retryAfterMs ?? 0);
+        if (error.kind === 'quota') {
+          status.quotaResetsAt = clock.now() + DAY_MS - (serverNow() % DAY_MS);
+        }
+        leave?.(error);
+        if (delay === null) throw error;
+        if (error.kind !== 'throttled') await sleep(clock, delay, request.signal);
+      }
+    }
+  }
+
+  return {
+    clock,
+    oauth,
+    status,
+    /** Milliseconds by Cloudflare's clock, which is the one that expirations answer to. */
+    serverNow,
+    send,
+    exchange,
+    /** For when the device says that its network changed. */
+    checkNetwork: reachability.check,
+    close: reachability.close,
+  };
+}

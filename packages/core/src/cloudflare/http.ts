@@ -1,0 +1,111 @@
+import type { Clock } from '../clock';
+import { concatBytes } from '../values/bytes';
+import { KvError } from './kv-error';
+import { throwIfCancelled } from './wait';
+
+export type HttpHeaders = { get(name: string): string | null };
+
+type BodyReader = { read(): Promise<{ done: boolean; value?: Uint8Array }> };
+
+/** The part of `fetch` that core uses. It must not cache, send cookies or follow redirects. */
+export type Fetch = (
+  url: string,
+  init: {
+    method: string;
+    headers: Record<string, string>;
+    body?: Uint8Array<ArrayBuffer>;
+    signal: AbortSignal;
+  },
+) => Promise<{ status: number; headers: HttpHeaders; body: { getReader(): BodyReader } | null }>;
+
+export type DownloadOptions = {
+  /** A successful reply's body is abandoned once it passes this. */
+  maxBytes?: number;
+  onProgress?: (received: number) => void;
+};
+
+export type HttpRequest = DownloadOptions & {
+  url: string;
+  method: string;
+  headers: Record<string, string>;
+  body?: Uint8Array<ArrayBuffer>;
+  signal?: AbortSignal;
+};
+
+/** `bytes` is `null` where the body passed `maxBytes`. */
+export type HttpReply = { status: number; headers: HttpHeaders; bytes: Uint8Array | null };
+
+const STALL_MS = 15_000;
+/** `fetch` reports no upload progress, so an upload gets the time that a poor link would need. */
+const SLOW_UPLOAD_BYTES_PER_MS = 16;
+const LONGEST_UPLOAD_MS = 15 * 60_000;
+/** Above any reply that Cloudflare can send: 25 MB of values, each byte escaped. */
+const MAX_REPLY_BYTES = 160 * 1024 * 1024;
+
+/** Makes single HTTP exchanges that time out on lack of progress, never on length. */
+export function createHttp(fetch: Fetch, clock: Clock, onStall: () => void) {
+  let uploadingBytes = 0;
+
+  return async function exchange(request: HttpRequest): Promise<HttpReply> {
+    const { url, method, headers, body, signal } = request;
+    throwIfCancelled(signal);
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const stall = () => {
+      onStall();
+      abort();
+    };
+    signal?.addEventListener('abort', abort);
+
+    // Uploads share one link, so each allows for all of them.
+    uploadingBytes += body?.length ?? 0;
+    const uploadMs = Math.min(uploadingBytes / SLOW_UPLOAD_BYTES_PER_MS, LONGEST_UPLOAD_MS);
+    let cancelTimer = clock.setTimer(STALL_MS + uploadMs, stall);
+    const progressed = () => {
+      cancelTimer();
+      cancelTimer = clock.setTimer(STALL_MS, stall);
+    };
+
+    try {
+      const response = await fetch(url, { method, headers, body, signal: controller.signal });
+      progressed();
+      const { maxBytes = MAX_REPLY_BYTES, onProgress } = response.status === 200 ? request : {};
+      const bytes =
+        Number(response.headers.get('content-length')) > maxBytes
+          ? null
+          : await readBody(response.body?.getReader(), maxBytes, (received) => {
+              progressed();
+              onProgress?.(received);
+            });
+      // An aborted stream may end quietly on a phone, which would pass for a shorter value.
+      throwIfCancelled(controller.signal);
+      if (!bytes) abort();
+      return { status: response.status, headers: response.headers, bytes };
+    } catch {
+      // The cause is dropped on purpose: platforms quote the request in it.
+      throw new KvError(signal?.aborted ? 'cancelled' : 'no-reply');
+    } finally {
+      cancelTimer();
+      uploadingBytes -= body?.length ?? 0;
+      signal?.removeEventListener('abort', abort);
+    }
+  };
+}
+
+async function readBody(
+  reader: BodyReader | undefined,
+  maxBytes: number,
+  onProgress: (received: number) => void,
+): Promise<Uint8Array | null> {
+  const pieces: Uint8Array[] = [];
+  let received = 0;
+  while (reader) {
+    const { done, value } = await reader.read();
+    if (done || !value) break;
+    received += value.length;
+    if (received > maxBytes) return null;
+    pieces.push(value);
+    onProgress(received);
+  }
+  return concatBytes(pieces);
+}

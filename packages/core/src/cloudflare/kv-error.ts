@@ -1,0 +1,77 @@
+const MESSAGES = {
+  offline: 'Cloudflare cannot be reached. Check your connection.',
+  'no-reply': 'Cloudflare did not answer in time. Try again.',
+  server: 'Cloudflare had a passing fault. Try again in a moment.',
+  'bad-reply': "The reply did not come from Cloudflare's API. A proxy or VPN may be in the way.",
+  throttled: 'Cloudflare is limiting your requests. Wait a minute and try again.',
+  quota: "This account has spent the free plan's daily KV quota. It resets at 00:00 UTC.",
+  /** Either a dead credential or a missing permission. The session finds out which. */
+  refused: 'Cloudflare refused this sign-in.',
+  'signed-out': 'Sign in again: Cloudflare no longer accepts this sign-in.',
+  'token-rejected': 'Token rejected by provider',
+  'no-write-access': 'This sign-in has no write access',
+  'no-access': 'This sign-in has no KV access to this account.',
+  'bad-account': 'Check the account ID: Cloudflare shows no KV store for it.',
+  'key-missing': 'This key no longer exists',
+  'namespace-missing': 'This namespace no longer exists.',
+  'duplicate-title': 'This account already has a namespace with that title.',
+  'namespace-in-use': 'A Worker is still bound to this namespace. Remove the binding first.',
+  'too-large': 'Cloudflare refused this as too large.',
+  'no-route': 'The server does not know this call. Check the API address.',
+  rejected: 'Cloudflare refused the request.',
+  /** Caught on the device, before anything was sent. */
+  invalid: 'That cannot be sent.',
+  stale: 'The key was changed by someone else after you reviewed it.',
+  lagging: 'Cloudflare does not show what this app just wrote to the key. Try again in a minute.',
+  /** The request waited past its `sendBy`, and was not sent. */
+  outdated: 'The write waited too long to be sent. Try again.',
+  inexact: "Cloudflare's bulk reads differ from its single reads. Read exactly instead.",
+  storage: "The device's secure storage could not be written.",
+  cancelled: 'Cancelled',
+  unexpected: 'Something went wrong.',
+};
+
+export type KvErrorKind = keyof typeof MESSAGES;
+
+/** Every failure in core. `message` is written for the user, and never holds a credential. */
+export class KvError extends Error {
+  override readonly name = 'KvError';
+  readonly kind: KvErrorKind;
+  /** From `Retry-After`. */
+  retryAfterMs?: number;
+  /** Set when a refused bulk write was applied to every key but these. */
+  unsuccessfulKeys?: string[];
+
+  constructor(kind: KvErrorKind, message: string = MESSAGES[kind]) {
+    super(message);
+    this.kind = kind;
+  }
+}
+
+/** The usual message, followed by what is known of this case. */
+export const withDetail = (kind: KvErrorKind, detail: string) =>
+  new KvError(kind, `${MESSAGES[kind]} ${detail}`.trimEnd());
+
+export const toKvError = (error: unknown): KvError =>
+  error instanceof KvError
+    ? error
+    : new KvError('unexpected', error instanceof Error ? error.message : undefined);
+
+export const isKind = (error: unknown, ...kinds: KvErrorKind[]): boolean =>
+  error instanceof KvError && kinds.includes(error.kind);
+
+/** Cloudflare was reachable but gave no usable answer. A write may or may not have been applied. */
+export const isPassingFault = (error: unknown) => isKind(error, 'no-reply', 'server', 'bad-reply');
+
+/** For `.catch`: answers with `value` where the failure is one of `kinds`. */
+export const recoverWith =
+  <T>(value: T, ...kinds: KvErrorKind[]) =>
+  (error: unknown): T => {
+    if (isKind(error, ...kinds)) return value;
+    throw error;
+  };
+
+/** Throws a rule's complaint, if it has one. */
+export function refuse(problem: string | null): void {
+  if (problem !== null) throw new KvError('invalid', problem);
+}

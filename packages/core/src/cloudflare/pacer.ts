@@ -1,0 +1,100 @@
+import type { Clock } from '../clock';
+import type { HttpHeaders } from './http';
+import { waitFor } from './wait';
+
+/** At most `calls` in any `ms`. Background work leaves `reserve` of them for the user's taps. */
+export type RateWindow = { calls: number; ms: number; reserve: number };
+
+/** Cloudflare allows a user 1,200, shared with the dashboard and deploys, then locks them out. */
+export const USER_WINDOW: RateWindow = { calls: 1000, ms: 300_000, reserve: 50 };
+/** Cloudflare allows an address 200. */
+const ADDRESS_WINDOW: RateWindow = { calls: 170, ms: 1000, reserve: 10 };
+export const DEFAULT_BUDGET = [USER_WINDOW, ADDRESS_WINDOW];
+
+/** Calls left, by Cloudflare's own count, at which taps and background work stop. */
+const FLOOR = { tap: 50, background: 75 };
+const LONGEST_HOLD_MS = 60 * 60_000;
+/** A shorter wait is not worth a countdown. */
+const NOTICEABLE_MS = 1000;
+
+type Priority = keyof typeof FLOOR;
+/** Call it when the request has ended, with the reply's headers if there was a reply. */
+type Release = (headers?: HttpHeaders) => void;
+
+/** The one queue that every call to Cloudflare passes, whichever credential makes it. */
+export function createPacer(
+  clock: Clock,
+  budget: readonly RateWindow[],
+  onWait: (until: number | null) => void,
+) {
+  const remembered = Math.max(0, ...budget.map((window) => window.calls));
+  const sentAt: number[] = [];
+  const queues = { tap: new Set<() => void>(), background: new Set<() => void>() };
+  const heldUntil = { tap: 0, background: 0 };
+  let inFlight = 0;
+  let cancelTimer = () => {};
+
+  function nextSlot(priority: Priority): number {
+    const freedAt = budget.map(({ calls, ms, reserve }) => {
+      const oldest = sentAt.at(priority === 'tap' ? -calls : reserve - calls);
+      return oldest === undefined ? 0 : oldest + ms;
+    });
+    return Math.max(heldUntil[priority], ...freedAt);
+  }
+
+  function admit(): void {
+    cancelTimer();
+    for (const priority of ['tap', 'background'] as const) {
+      for (const start of queues[priority]) {
+        const wait = nextSlot(priority) - clock.now();
+        if (wait > 0) {
+          cancelTimer = clock.setTimer(wait, admit);
+          if (wait >= NOTICEABLE_MS) onWait(nextSlot(priority));
+          return;
+        }
+        queues[priority].delete(start);
+        if (sentAt.push(clock.now()) > remembered) sentAt.shift();
+        inFlight++;
+        if (priority === 'background') onWait(null);
+        start();
+      }
+    }
+    onWait(null);
+  }
+
+  function hold(priority: Priority, ms: number): void {
+    const until = clock.now() + Math.min(ms, LONGEST_HOLD_MS);
+    heldUntil[priority] = Math.max(heldUntil[priority], until);
+  }
+
+  const release: Release = (headers) => {
+    inFlight--;
+    for (const policy of headers?.get('ratelimit')?.split(',') ?? []) {
+      const left = Number(/\br=(\d+)/.exec(policy)?.[1]) - inFlight;
+      const resetMs = Number(/\bt=(\d+)/.exec(policy)?.[1] ?? 0) * 1000;
+      if (left <= FLOOR.background) hold('background', resetMs);
+      if (left <= FLOOR.tap) hold('tap', resetMs);
+    }
+  };
+
+  return {
+    async acquire(priority: Priority, signal?: AbortSignal): Promise<Release> {
+      const admitted = waitFor(signal, (start) => {
+        queues[priority].add(start);
+        return () => {
+          queues[priority].delete(start);
+          admit();
+        };
+      });
+      admit();
+      await admitted;
+      return release;
+    },
+
+    /** Nothing is sent for `ms`: a 429 concerns every call of the user's. */
+    holdAll(ms: number): void {
+      hold('tap', ms);
+      hold('background', ms);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { keyNameProblem } from '../keys/limits';
+import { KvError, refuse } from './kv-error';
+import { isCloudflareId, type Namespace } from './namespace';
+
+export const USER_VERIFY_PATH = '/user/tokens/verify';
+
+function checkedId(id: string): string {
+  if (!isCloudflareId(id)) throw new KvError('invalid', 'An ID is 32 hexadecimal characters');
+  return id;
+}
+
+export const accountVerifyPath = (accountId: string) =>
+  `/accounts/${checkedId(accountId)}/tokens/verify`;
+
+export const namespacesPath = (accountId: string) =>
+  `/accounts/${checkedId(accountId)}/storage/kv/namespaces`;
+
+export const namespacePath = ({ account, id }: Pick<Namespace, 'account' | 'id'>) =>
+  `${namespacesPath(account.id)}/${checkedId(id)}`;
+
+/** URL parsers collapse `.` and `..` even when escaped, so those names never get this far. */
+export function keyPath(namespace: Namespace, part: 'values' | 'metadata', name: string): string {
+  refuse(keyNameProblem(name));
+  return `${namespacePath(namespace)}/${part}/${encodeURIComponent(name)}`;
+}
+
+/** Empty parameters are left out. */
+export const formEncode = (parameters: Record<string, string | number | null | undefined>) =>
+  Object.entries(parameters)
+    .flatMap(([name, value]) => (value ? `${name}=${encodeURIComponent(value)}` : []))
+    .join('&');

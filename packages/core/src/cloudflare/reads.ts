@@ -1,0 +1,108 @@
+import { findNodeAtLocation, parseTree } from 'jsonc-parser/lib/esm/main.js';
+import { compactJson } from '../json/compact-json';
+import type { KeyEntry, ListPage } from '../keys/key-entry';
+import { MAX_VALUE_BYTES } from '../keys/limits';
+import { decodeUtf8, hasLoneSurrogate } from '../values/bytes';
+import type { Api } from './api';
+import type { DownloadOptions } from './http';
+import { KvError, recoverWith, refuse } from './kv-error';
+import type { Namespace } from './namespace';
+import { formEncode, keyPath, namespacePath } from './paths';
+import { field } from './reply';
+
+export const KEYS_PER_PAGE = 1000;
+
+const toExpiration = (value: unknown) => (Number(value) > 0 ? Number(value) : null);
+const toMetadata = (value: unknown) => (typeof value === 'string' ? value : null);
+
+function toEntry(item: { name?: unknown; expiration?: unknown; metadata?: unknown } | null) {
+  if (typeof item?.name !== 'string') throw new KvError('bad-reply');
+  const { name, expiration, metadata } = item;
+  return { name, expiration: toExpiration(expiration), metadata: toMetadata(metadata) };
+}
+
+/** The namespace's listing as Cloudflare gives it, lag and all. */
+export const keyPages =
+  (api: Api, namespace: Namespace): ListPage =>
+  async ({ prefix, cursor, limit = KEYS_PER_PAGE }) => {
+    refuse(hasLoneSurrogate(prefix) ? 'The prefix holds half of a Unicode surrogate pair' : null);
+    const { result, info } = await api.send(namespace.account.id, {
+      method: 'GET',
+      path: `${namespacePath(namespace)}/keys?${formEncode({ prefix, limit, cursor })}`,
+    });
+    if (!Array.isArray(result)) throw new KvError('bad-reply');
+    const next = field(info, 'cursor');
+    return { keys: result.map(toEntry), cursor: typeof next === 'string' && next ? next : null };
+  };
+
+/** `bytes` is `null` for a value past `maxBytes`, and `size` then is what the server declared. */
+export type Download = { bytes: Uint8Array | null; size: number | null; expiration: number | null };
+
+/** `null` where there is no such key. */
+export async function getValue(
+  api: Api,
+  namespace: Namespace,
+  name: string,
+  { maxBytes = MAX_VALUE_BYTES, onProgress }: DownloadOptions = {},
+): Promise<Download | null> {
+  const path = keyPath(namespace, 'values', name);
+  const reply = await api
+    .send(namespace.account.id, { method: 'GET', path, raw: true, maxBytes, onProgress })
+    .catch(recoverWith(null, 'key-missing'));
+  if (!reply) return null;
+  const { bytes, headers } = reply;
+  // The length of a compressed body says nothing of the value's.
+  const declared = headers.get('content-encoding') ? 0 : Number(headers.get('content-length'));
+  return {
+    bytes,
+    size: bytes?.length ?? (declared > maxBytes ? declared : null),
+    expiration: toExpiration(headers.get('expiration')),
+  };
+}
+
+/** `undefined` where there is no such key. */
+export async function getMetadata(
+  api: Api,
+  namespace: Namespace,
+  name: string,
+): Promise<string | null | undefined> {
+  const reply = await api
+    .send(namespace.account.id, { method: 'GET', path: keyPath(namespace, 'metadata', name) })
+    .catch(recoverWith(null, 'key-missing', 'no-route'));
+  if (!reply?.bytes) return undefined;
+  if (reply.result === null || reply.result === undefined) return null;
+  // Cut from the reply's text, since the parsed result has lost its long integers.
+  const text = decodeUtf8(reply.bytes) ?? '';
+  const envelope = parseTree(text);
+  const node = envelope && findNodeAtLocation(envelope, ['result']);
+  if (!node) throw new KvError('bad-reply');
+  return compactJson(text.slice(node.offset, node.offset + node.length));
+}
+
+export type BulkText = Omit<KeyEntry, 'name'> & { text: string };
+
+/** Up to 100 values decoded as text, which damages some; `null` where the reply holds none. */
+export async function getTexts(
+  api: Api,
+  namespace: Namespace,
+  names: readonly string[],
+): Promise<(BulkText | null)[]> {
+  const { result } = await api.send(namespace.account.id, {
+    method: 'POST',
+    path: `${namespacePath(namespace)}/bulk/get`,
+    body: JSON.stringify({ keys: names, type: 'text', withMetadata: true }),
+    once: true,
+    optional: true,
+  });
+  const values = field(result, 'values');
+  return names.map((name) => {
+    const entry = field(values, name);
+    const text = field(entry, 'value');
+    if (typeof text !== 'string') return null;
+    return {
+      text,
+      expiration: toExpiration(field(entry, 'expiration')),
+      metadata: toMetadata(field(entry, 'metadata')),
+    };
+  });
+}

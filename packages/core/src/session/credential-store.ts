@@ -1,0 +1,94 @@
+import * as z from 'zod/mini';
+import { KvError } from '../cloudflare/kv-error';
+
+/** The device's secure storage. */
+export type Secrets = {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  delete(key: string): Promise<void>;
+};
+
+const credentialSchema = z.object({
+  version: z.literal(1),
+  id: z.string(),
+  kind: z.enum(['oauth', 'token']),
+  accessToken: z.string(),
+  refreshToken: z.nullable(z.string()),
+  /** Milliseconds by the device's clock. */
+  expiresAt: z.nullable(z.number()),
+  scopes: z.array(z.string()),
+  /** For a token, only that the user did not choose read-only: each account is probed. */
+  canWrite: z.boolean(),
+  /** The account that owns the token, where no user does. */
+  ownerId: z.nullable(z.string()),
+  /** Typed by the user, for a token that lists no accounts. */
+  typedAccountId: z.nullable(z.string()),
+});
+
+export type Credential = z.infer<typeof credentialSchema>;
+export type CredentialStore = ReturnType<typeof createCredentialStore>;
+
+// One item a credential: secure stores refuse large items, and damage stays with one.
+const INDEX_KEY = 'credentials';
+const itemKey = (id: string) => `credential.${id}`;
+
+export function createCredentialStore(secrets: Secrets) {
+  let lastWrite: Promise<unknown> = Promise.resolve();
+
+  /** `null` where nothing is stored, `undefined` where what is stored cannot be read. */
+  async function read<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null | undefined> {
+    try {
+      const text = await secrets.get(key);
+      return text === null ? null : schema.parse(JSON.parse(text));
+    } catch {
+      return undefined;
+    }
+  }
+
+  const readIds = () => read(INDEX_KEY, z.array(z.string()));
+
+  /** Writes take turns, so that two never lose each other's line in the index. */
+  function inTurn(write: (ids: string[]) => Promise<void>): Promise<void> {
+    const written = lastWrite
+      .then(async () => write((await readIds()) ?? []))
+      .catch(() => Promise.reject(new KvError('storage')));
+    lastWrite = written.catch(() => {});
+    return written;
+  }
+
+  function remove(id: string): Promise<void> {
+    return inTurn(async (ids) => {
+      await secrets.delete(itemKey(id));
+      await secrets.set(INDEX_KEY, JSON.stringify(ids.filter((other) => other !== id)));
+    });
+  }
+
+  return {
+    async load(): Promise<{ credentials: Credential[]; damaged: boolean }> {
+      const ids = await readIds();
+      const items = await Promise.all((ids ?? []).map((id) => read(itemKey(id), credentialSchema)));
+      return {
+        credentials: items.flatMap((item) => item ?? []),
+        damaged: ids === undefined || items.includes(undefined),
+      };
+    },
+
+    /** The index goes first, so that no secret is ever stored where sign-out cannot find it. */
+    save: (credential: Credential) =>
+      inTurn(async (ids) => {
+        if (!ids.includes(credential.id)) {
+          await secrets.set(INDEX_KEY, JSON.stringify([...ids, credential.id]));
+        }
+        await secrets.set(itemKey(credential.id), JSON.stringify(credential));
+      }),
+
+    remove,
+
+    async removeDamaged(): Promise<void> {
+      await inTurn((ids) => secrets.set(INDEX_KEY, JSON.stringify(ids)));
+      for (const id of (await readIds()) ?? []) {
+        if (!(await read(itemKey(id), credentialSchema))) await remove(id);
+      }
+    },
+  };
+}
