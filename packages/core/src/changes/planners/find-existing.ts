@@ -1,0 +1,70 @@
+import type { Api } from '../../cloudflare/api';
+import type { Namespace } from '../../cloudflare/namespace';
+import { KEYS_PER_PAGE } from '../../cloudflare/reads';
+import { compareKeys } from '../../keys/compare-keys';
+import type { KeyEntry } from '../../keys/key-entry';
+import { listKeyPages } from '../../reading/list-keys';
+import { lookUpEntry } from '../../reading/read-key';
+import type { OnProgress, Plan } from '../plan';
+
+export const EXISTS = 'Already exists';
+
+/** The first and last of the names bound them all, and share what they all share. */
+function span(names: Iterable<string>) {
+  let [first = ''] = names;
+  let last = first;
+  for (const name of names) {
+    if (compareKeys(name, first) < 0) first = name;
+    else if (compareKeys(name, last) > 0) last = name;
+  }
+  let prefix = '';
+  for (const character of first) {
+    if (!last.startsWith(prefix + character)) break;
+    prefix += character;
+  }
+  return { prefix, last };
+}
+
+/** By row, the entry that each name already has in `namespace`. */
+export async function findExisting(
+  api: Api,
+  namespace: Namespace,
+  rowsByName: ReadonlyMap<string, number>,
+  onProgress: OnProgress | undefined,
+): Promise<Map<number, KeyEntry>> {
+  const existing = new Map<number, KeyEntry>();
+  if (rowsByName.size === 0) return existing;
+  const { prefix, last } = span({ [Symbol.iterator]: () => rowsByName.keys() });
+  let count = 0;
+
+  for await (const page of listKeyPages(api, namespace, { kind: 'prefix', prefix })) {
+    let reached = '';
+    for (const entry of page) {
+      const row = rowsByName.get((reached = entry.name));
+      if (row !== undefined) existing.set(row, entry);
+    }
+    onProgress?.({ step: 'checking-target', count: (count += page.length) });
+    if (compareKeys(reached, last) >= 0) break;
+    if (count < rowsByName.size * KEYS_PER_PAGE) continue;
+
+    // A few names in a huge namespace: asking for each is now the cheaper way.
+    const overlay = api.recent.over(namespace.id);
+    for (const [name, row] of rowsByName) {
+      if (compareKeys(name, reached) <= 0) continue;
+      const entry = overlay.has(name) ? overlay.get(name) : await lookUpEntry(api, namespace, name);
+      if (entry) existing.set(row, entry);
+    }
+    break;
+  }
+  return existing;
+}
+
+/** Builds a plan that can be turned into its twin, with the other choice for keys that exist. */
+export async function withExistingChoice(
+  count: number,
+  skipped: boolean,
+  build: (skipExisting: boolean) => Promise<Plan>,
+): Promise<Plan> {
+  const toggle = () => withExistingChoice(count, !skipped, build);
+  return { ...(await build(skipped)), existing: count > 0 ? { count, skipped, toggle } : null };
+}

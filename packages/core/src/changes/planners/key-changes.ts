@@ -1,0 +1,82 @@
+import type { Api } from '../../cloudflare/api';
+import { isKind, KvError, refuse } from '../../cloudflare/kv-error';
+import type { Namespace } from '../../cloudflare/namespace';
+import { sameRecord, type KeyRecord } from '../../keys/key-record';
+import { metadataSizeProblem, valueSizeProblem } from '../../keys/limits';
+import { valueSize } from '../../values/stored-value';
+import { definePlan, recordSnapshot, within } from '../define-plan';
+import { expiryProblem } from '../expiry';
+import { itemAt } from '../item-at';
+import type { KeyChange, Plan, PlanKind, PlanRow, PlanWarning } from '../plan';
+import { toStep } from '../runner/key-sender';
+import { createFreshReads } from '../runner/on-fresh-reads';
+import type { Work } from '../runner/work';
+
+function toRow({ name, before, after }: KeyChange): PlanRow {
+  return {
+    op: !after ? 'delete' : before ? 'overwrite' : 'put',
+    name,
+    before: before && recordSnapshot(before),
+    after: after && recordSnapshot(after),
+  };
+}
+
+/** After a lost reply the key may hold our own write, which is nobody else's change. */
+function isOwnWrite(current: KeyRecord | null, { after }: KeyChange): boolean {
+  const byTtl = after?.ttl !== undefined && current?.expiration;
+  return sameRecord(current, byTtl ? { ...after, expiration: current.expiration } : after);
+}
+
+async function checkAndSend(work: Work, changes: KeyChange[], row: number): Promise<void> {
+  const fresh = createFreshReads(work);
+  // Later steps are checked too, so that a stale rename writes nothing at all. This one is read
+  // last, and only its reading has to be fresh.
+  for (const [index, change] of [...changes.entries()].slice(row).reverse()) {
+    const reads = index === row ? fresh : createFreshReads(work);
+    const current = await reads.read(change.namespace, change.name);
+    const landed = work.ledger.outcome(index) === 'unconfirmed' && isOwnWrite(current, change);
+    if (!landed && !sameRecord(current, change.before)) throw new KvError('stale');
+    if (index > row) continue;
+    const step = toStep(row, change.name, change.after, change.before);
+    await work.sendKeys(change.namespace, [step], fresh.sendBy());
+  }
+}
+
+/** In order, and each only once the one before it is confirmed. */
+async function carryOut(work: Work, changes: KeyChange[]): Promise<void> {
+  for (let row = 0; row < changes.length;) {
+    try {
+      if (work.ledger.isOpen(row)) await checkAndSend(work, changes, row);
+      if (work.ledger.outcome(row++) !== 'done') return;
+    } catch (error) {
+      if (!isKind(error, 'outdated')) throw error;
+    }
+  }
+}
+
+/** The plan for a key or two whose values are in hand. It refuses to run if one has changed. */
+export function planKeyChanges(
+  api: Api,
+  kind: PlanKind,
+  changes: [KeyChange, ...KeyChange[]],
+  extras: { warnings?: PlanWarning[]; source?: Namespace; from?: string } = {},
+): Promise<Plan> {
+  for (const { after } of changes) {
+    if (!after) continue;
+    refuse(valueSizeProblem(valueSize(after)));
+    refuse(after.metadata && metadataSizeProblem(after.metadata));
+    refuse(expiryProblem(after, api.serverNow()));
+  }
+  const { from, ...parts } = extras;
+  const [first, ...rest] = changes;
+  const rows = [{ ...toRow(first), from }, ...rest.map(toRow)];
+  return definePlan(api, {
+    kind,
+    ...within(first.namespace),
+    ...parts,
+    changes,
+    size: rows.length,
+    row: (index) => itemAt(rows, index),
+    carryOut: (work) => carryOut(work, changes),
+  });
+}

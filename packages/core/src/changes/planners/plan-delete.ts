@@ -1,0 +1,15 @@
+import type { Api } from '../../cloudflare/api';
+import { KvError } from '../../cloudflare/kv-error';
+import type { Namespace } from '../../cloudflare/namespace';
+import { readKey } from '../../reading/read-key';
+import type { Plan } from '../plan';
+import { planKeyChanges } from './key-changes';
+
+export async function planDelete(
+  api: Api,
+  { namespace, name }: { namespace: Namespace; name: string },
+): Promise<Plan> {
+  const { record: before } = await readKey(api, namespace, name);
+  if (!before) throw new KvError('key-missing');
+  return planKeyChanges(api, 'delete-key', [{ namespace, name, before, after: null }]);
+}

@@ -1,0 +1,80 @@
+import type { Api } from '../../cloudflare/api';
+import { KvError, refuse } from '../../cloudflare/kv-error';
+import type { Namespace } from '../../cloudflare/namespace';
+import { compactJson } from '../../json/compact-json';
+import { sameRecord, type KeyRecord, type KeyWrite } from '../../keys/key-record';
+import { readKey } from '../../reading/read-key';
+import { toStoredValue, type StoredValue } from '../../values/stored-value';
+import type { Expiry } from '../expiry';
+import type { Plan, PlanWarning } from '../plan';
+import { planKeyChanges } from './key-changes';
+
+/** A field that is left out keeps what the key holds, even if someone has changed it since. */
+export type KeyEdit = {
+  namespace: Namespace;
+  name: string;
+  /** What the editor was opened on; `null` for a new key. */
+  basis: KeyRecord | null;
+  value?: Uint8Array;
+  expiry?: Expiry;
+  /** JSON text, or `null` for none. */
+  metadata?: string | null;
+};
+
+function isJson(text: string): boolean {
+  try {
+    JSON.parse(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const holdsJson = ({ value, base64 }: StoredValue) => !base64 && isJson(value);
+
+function toStoredMetadata(typed: string | null): string | null {
+  if (typed === null) return null;
+  refuse(isJson(typed) ? null : 'Metadata must be valid JSON');
+  const compact = compactJson(typed);
+  return compact === 'null' ? null : compact;
+}
+
+function warningsFor(basis: KeyRecord | null, before: KeyRecord | null, after: KeyWrite) {
+  const warnings: PlanWarning[] = [];
+  const danger = (message: string) => warnings.push({ level: 'danger', message });
+  if (!basis && before) danger('A key with this name already exists, and will be overwritten.');
+  else if (basis && !before) danger('This key is gone since you opened it, and will be created.');
+  else if (!sameRecord(basis, before)) danger('Someone changed this key after you opened it.');
+
+  if (before && before.value !== after.value && holdsJson(before) && !holdsJson(after)) {
+    danger('The value was valid JSON, and no longer is.');
+  }
+  if (
+    after.ttl === undefined &&
+    after.expiration === before?.expiration &&
+    sameRecord(before, after)
+  ) {
+    warnings.push({ level: 'note', message: 'Nothing differs from what is stored.' });
+  }
+  return warnings;
+}
+
+/** Creates or edits one key. */
+export async function planWrite(api: Api, edit: KeyEdit): Promise<Plan> {
+  const { namespace, name, basis } = edit;
+  const { record: before } = await readKey(api, namespace, name);
+  const kept = basis && (before ?? basis);
+  const stored = edit.value ? toStoredValue(edit.value) : kept;
+  if (!stored) throw new KvError('invalid', 'A new key needs a value');
+  const after: KeyWrite = {
+    name,
+    value: stored.value,
+    base64: stored.base64,
+    ...(edit.expiry ?? { expiration: kept?.expiration ?? null }),
+    metadata:
+      edit.metadata === undefined ? (kept?.metadata ?? null) : toStoredMetadata(edit.metadata),
+  };
+  return planKeyChanges(api, 'write-key', [{ namespace, name, before, after }], {
+    warnings: warningsFor(basis, before, after),
+  });
+}

@@ -1,0 +1,82 @@
+import { readBulkFile, type BulkFile } from '../../bulk-file/read-bulk-file';
+import type { Api } from '../../cloudflare/api';
+import { refuse } from '../../cloudflare/kv-error';
+import { createBreather } from '../../cloudflare/wait';
+import type { KeyWrite } from '../../keys/key-record';
+import { valueSize } from '../../values/stored-value';
+import { itemAt } from '../item-at';
+import type { InvalidRow, KeySnapshot, OnProgress } from '../plan';
+
+/** The names stay in memory for the preview, which is what sets this limit. */
+const MAX_IMPORT_ROWS = 2_000_000;
+
+/** The numbers kept for each key, side by side: an object a key would triple the memory. */
+const [FILE_ROW, SIZE, EXPIRATION, TTL, FIELDS] = [0, 1, 2, 3, 4];
+
+/** A file's keys without their values. Of two rows with one key, the later counts. */
+function createImportIndex() {
+  const names: string[] = [];
+  const metadata: (string | null)[] = [];
+  let numbers = new Uint32Array(1024 * FIELDS);
+  const numberAt = (row: number, field: number) => itemAt(numbers, row * FIELDS + field);
+
+  return {
+    names,
+    fileRow: (row: number) => numberAt(row, FILE_ROW),
+    snapshot: (row: number): KeySnapshot => ({
+      size: numberAt(row, SIZE),
+      expiration: numberAt(row, EXPIRATION) || null,
+      ttl: numberAt(row, TTL) || undefined,
+      metadata: metadata[row] ?? null,
+    }),
+    set(row: number, fileRow: number, record: KeyWrite): void {
+      const at = row * FIELDS;
+      if (at === numbers.length) {
+        const grown = new Uint32Array(at * 2);
+        grown.set(numbers);
+        numbers = grown;
+      }
+      names[row] = record.name;
+      // Rows often repeat their neighbour's metadata, and then share its string.
+      const previous = metadata[row - 1];
+      metadata[row] = previous === record.metadata ? previous : record.metadata;
+      numbers[at + FILE_ROW] = fileRow;
+      numbers[at + SIZE] = valueSize(record);
+      // 0 stands for none, so a key that expired in 1970 is kept as 1.
+      numbers[at + EXPIRATION] = record.expiration === null ? 0 : Math.max(1, record.expiration);
+      numbers[at + TTL] = record.ttl ?? 0;
+    },
+  };
+}
+
+export type ImportIndex = ReturnType<typeof createImportIndex>;
+
+/** The first pass over an import file. */
+export async function scanImport(api: Api, file: BulkFile, onProgress: OnProgress | undefined) {
+  const index = createImportIndex();
+  const rowsByName = new Map<string, number>();
+  const invalid: InvalidRow[] = [];
+  const breathe = createBreather(api.clock, api.signal);
+  const report = (count: number) => onProgress?.({ step: 'reading-file', count, total: file.size });
+  let fileRows = 0;
+
+  for await (const batch of readBulkFile(file, report)) {
+    fileRows += batch.length;
+    refuse(
+      fileRows > MAX_IMPORT_ROWS
+        ? `The file has over ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it, and import each part.`
+        : null,
+    );
+    for (const item of batch) {
+      if ('problem' in item) {
+        invalid.push(item);
+        continue;
+      }
+      const row = rowsByName.get(item.record.name) ?? rowsByName.size;
+      rowsByName.set(item.record.name, row);
+      index.set(row, item.row, item.record);
+    }
+    await breathe();
+  }
+  return { index, rowsByName, invalid, fileRows };
+}

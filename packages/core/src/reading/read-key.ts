@@ -1,0 +1,88 @@
+import type { Api } from '../cloudflare/api';
+import type { DownloadOptions } from '../cloudflare/http';
+import { KvError } from '../cloudflare/kv-error';
+import type { Namespace } from '../cloudflare/namespace';
+import { getMetadata, getValue, keyPages, type Download } from '../cloudflare/reads';
+import type { KeyEntry } from '../keys/key-entry';
+import type { KeyRecord } from '../keys/key-record';
+import { PROBE_SIZE } from '../keys/pager';
+import { toStoredValue, valueBytes } from '../values/stored-value';
+import { seeThroughLag, type Sighting } from './see-through-lag';
+
+export type KeyView =
+  | { kind: 'found'; record: KeyRecord; bytes: Uint8Array }
+  /** Past `maxBytes`. `size` is what the server declared, if it did. */
+  | { kind: 'large'; entry: KeyEntry; size: number | null }
+  | { kind: 'missing' };
+
+/** What a listing says of exactly this name. A name sorts first among those that it begins. */
+export async function lookUpEntry(api: Api, namespace: Namespace, name: string) {
+  for (let cursor: string | null = null, pages = 0; pages < PROBE_SIZE; pages++) {
+    const page = await keyPages(api, namespace)({ prefix: name, cursor, limit: PROBE_SIZE });
+    const [first] = page.keys;
+    if (first || !page.cursor) return first?.name === name ? first : null;
+    cursor = page.cursor;
+  }
+  throw new KvError('bad-reply');
+}
+
+/** Value and metadata are two reads. Where only the first finds the key, the listing decides. */
+async function joinReads(
+  api: Api,
+  namespace: Namespace,
+  name: string,
+  { expiration }: Download,
+  metadata: string | null | undefined,
+): Promise<KeyEntry | null> {
+  if (metadata !== undefined) return { name, expiration, metadata };
+  const listed = await lookUpEntry(api, namespace, name);
+  return listed && { ...listed, expiration };
+}
+
+export function toRecord(entry: KeyEntry, { bytes }: Download): KeyRecord {
+  if (!bytes) throw new KvError('too-large');
+  return { ...entry, ...toStoredValue(bytes) };
+}
+
+export function certainRecord({ record, certainty }: Sighting): KeyRecord | null {
+  if (certainty === 'unsure') throw new KvError('lagging');
+  return record;
+}
+
+/** A key to show. The app's own recent write stays on screen while Cloudflare lags. */
+export async function viewKey(
+  api: Api,
+  namespace: Namespace,
+  name: string,
+  options?: DownloadOptions,
+): Promise<KeyView> {
+  const [download, metadata] = await Promise.all([
+    getValue(api, namespace, name, options),
+    getMetadata(api, namespace, name),
+  ]);
+  const entry = download && (await joinReads(api, namespace, name, download, metadata));
+  const ownWrite = api.recent.history(namespace.id, name).at(-1);
+  if (entry && !download.bytes && !ownWrite) return { kind: 'large', entry, size: download.size };
+
+  const answer = entry && download.bytes && toRecord(entry, download);
+  const { record } =
+    entry && !answer
+      ? { record: ownWrite?.after }
+      : seeThroughLag(api, namespace, name, answer ?? null);
+  if (!record) return { kind: 'missing' };
+  const bytes = record === answer && download?.bytes ? download.bytes : valueBytes(record);
+  return { kind: 'found', record, bytes };
+}
+
+/** `readAt` is device time, and no part of `record` is older. */
+export type KeyReading = { record: KeyRecord | null; readAt: number };
+
+/** A key to base a write on: whole, exact, and never a guess. */
+export async function readKey(api: Api, namespace: Namespace, name: string): Promise<KeyReading> {
+  const download = await getValue(api, namespace, name);
+  const readAt = api.clock.now();
+  const metadata = download && (await getMetadata(api, namespace, name));
+  const entry = download && (await joinReads(api, namespace, name, download, metadata));
+  const answer = entry && toRecord(entry, download);
+  return { record: certainRecord(seeThroughLag(api, namespace, name, answer)), readAt };
+}
