@@ -14,8 +14,10 @@ export {
 export { listScope } from './list-scope';
 export { EXPIRY_RANGES, type ExpiryRange } from './expiry-ranges';
 export { compileKeyQuery, type KeyMatcher, type KeyQuery, type NameSyntax } from './key-query';
+export { PAGE_SIZE } from './pager';
 export { prefixStem, scopePath, type TreeRow } from './key-tree';
 export { createListing, MANY_KEYS, MANY_LIST_CALLS, type Listing } from './listing';
 export { rowReader, type LoadedKeys } from './loaded-keys';
 export { namespaceInsights, type NamespaceInsights } from './namespace-insights';
-export { searchKeys, type SearchStep } from './search-keys';
+export { searchKeys, type SearchHit, type SearchStep } from './search-keys';
+export { inSlices } from './in-slices';

@@ -10,20 +10,17 @@ export type JsonLine = {
   /** The object or array that this line lies in, or closes. */
   within: JsonField | null;
   token: string;
-  /** For a folded object or array, the bracket that closes it. */
-  foldedTo: string | null;
+  folded: boolean;
   comma: boolean;
   /** Where the line ends in the text. The next one starts there. */
   end: number;
 };
 
-const NOTHING_FOLDED: ReadonlySet<number> = new Set();
-
 /**
  * Walks JSON, or a piece of it cut after a comma, without recursion and without building values.
- * `folded` holds the `start` of each object or array to pass over.
+ * It passes over the inside of each object or array that `isFolded`.
  */
-export function* jsonLines(text: string, folded = NOTHING_FOLDED): Lazy<JsonLine> {
+export function* jsonLines(text: string, isFolded?: (field: JsonField) => boolean): Lazy<JsonLine> {
   let within = null as JsonField | null;
   let depth = 0;
   let index = 0;
@@ -51,9 +48,8 @@ export function* jsonLines(text: string, folded = NOTHING_FOLDED): Lazy<JsonLine
     const field: JsonField | null = isCloser(token)
       ? null
       : { parent: within, name, index, start, token };
-    const isFolded = isOpener(token) && folded.has(start);
-    if (isFolded) end = yield* containerEnd(text, start);
-    const foldedTo = isFolded ? text.charAt(end - 1) : null;
+    const folded = isOpener(token) && field !== null && isFolded?.(field) === true;
+    if (folded) end = yield* containerEnd(text, start);
 
     start = skipSpace(text, end);
     const comma = text[start] === ',';
@@ -61,12 +57,12 @@ export function* jsonLines(text: string, folded = NOTHING_FOLDED): Lazy<JsonLine
     if (start >= text.length) end = text.length;
 
     if (!field) depth = Math.max(0, depth - 1);
-    yield { depth, field, within, token, foldedTo, comma, end };
+    yield { depth, field, within, token, folded, comma, end };
 
     if (!field) {
       index = (within?.index ?? 0) + 1;
       within = within?.parent ?? null;
-    } else if (isOpener(token) && !isFolded) {
+    } else if (isOpener(token) && !folded) {
       within = field;
       index = 0;
       depth++;

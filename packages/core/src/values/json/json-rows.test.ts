@@ -5,11 +5,18 @@ import { compactJson } from '../../json';
 import { draftToken, fieldDraft, replaceField } from './edit-field';
 import { formatJson } from './format-json';
 import { jsonPath } from './json-field';
-import { findJsonRows, jsonRows } from './json-rows';
+import { jsonLines } from './json-lines';
+import { jsonRows } from './json-rows';
+import { findNodes, treeNodes } from './json-tree';
 import { afterNextComma, isOpener } from './tokens';
 
 const shown = (rows) => drain(rows).items.map((row) => '  '.repeat(row.depth) + rowText(row));
-const fieldsOf = (text) => drain(jsonRows(text)).items.flatMap((row) => row.field ?? []);
+const fieldsOf = (text, isFolded) =>
+  drain(jsonLines(text, isFolded)).items.flatMap((line) => line.field ?? []);
+const listed = (nodes) =>
+  drain(nodes).items.map(
+    ({ depth, label, preview }) => `${'  '.repeat(depth)}${label} = ${rowText({ spans: preview })}`,
+  );
 const DEEP = '['.repeat(100_000) + ']'.repeat(100_000);
 
 describe('rows', () => {
@@ -43,9 +50,7 @@ describe('rows', () => {
         const fields = fieldsOf(text);
         const folded = fields[pick % fields.length];
         const isInside = ({ parent }) => parent !== null && (parent === folded || isInside(parent));
-        const left = drain(jsonRows(text, new Set([folded.start]))).items.flatMap(
-          (row) => row.field ?? [],
-        );
+        const left = fieldsOf(text, ({ start }) => start === folded.start);
         expect(left).toEqual(fields.filter((field) => !isInside(field)));
       }),
       { seed: 2, numRuns: 300 },
@@ -54,7 +59,7 @@ describe('rows', () => {
 
   test('are made for JSON nested 100,000 deep, open or folded', () => {
     expect(drain(jsonRows(DEEP)).items).toHaveLength(199_999);
-    expect(shown(jsonRows(DEEP, new Set([0])))).toEqual(['[ … ]']);
+    expect(listed(treeNodes(DEEP, () => true))).toEqual(['0 = [ … ]']);
   });
 
   test('come to an end on any text', () => {
@@ -62,7 +67,11 @@ describe('rows', () => {
     fc.assert(
       fc.property(
         junk,
-        (pieces) => drain(jsonRows(pieces.join(''), new Set([0, 1])), 99).items.length <= 30,
+        (pieces) =>
+          drain(
+            jsonLines(pieces.join(''), ({ start }) => start < 2),
+            99,
+          ).items.length <= 30,
       ),
       { seed: 3, numRuns: 2000 },
     );
@@ -80,14 +89,27 @@ test('a comma between tokens is found from any offset', () => {
   );
 });
 
+test('the tree lists each field under its name or index, without the root', () => {
+  const text = '{"on":true,"":[1,{"a":2}],"shut":{"b":3}}';
+  expect(listed(treeNodes(text, ({ name }) => name === '"shut"'))).toEqual([
+    'on = true',
+    '"" = ',
+    '  0 = 1',
+    '  1 = ',
+    '    a = 2',
+    'shut = { … }',
+  ]);
+  expect(listed(treeNodes(' false', () => true))).toEqual(['$ = false']);
+});
+
 test('find gives matching fields under their paths, and those inside a matching name', () => {
   const text = '{"new-checkout":{"on":true},"users":[{"plan":"x"},{"plan":"Checkout (a+)"}]}';
-  expect(shown(findJsonRows(text, 'checkout'))).toEqual([
-    '$["new-checkout"].on: true',
-    '$.users[1].plan: "Checkout (a+)"',
+  expect(listed(findNodes(text, 'checkout'))).toEqual([
+    '$["new-checkout"].on = true',
+    '$.users[1].plan = "Checkout (a+)"',
   ]);
-  expect(shown(findJsonRows(text, '(a+'))).toHaveLength(1);
-  expect(shown(findJsonRows(text, 'absent'))).toEqual([]);
+  expect(listed(findNodes(text, '(a+'))).toHaveLength(1);
+  expect(listed(findNodes(text, 'absent'))).toEqual([]);
 });
 
 describe('replacing a field', () => {

@@ -1,0 +1,38 @@
+import type { Span as CodeSpan, SpanKind } from '@cloud-kv/core';
+import type { ComponentProps } from 'react';
+import type { TextStyle } from 'react-native';
+import { makeStyles, Span, Text } from '../../ui';
+
+type Props = ComponentProps<typeof Text> & {
+  spans: readonly CodeSpan[];
+  /** How the spans that a diff marks as changed stand out. */
+  mark?: TextStyle;
+};
+
+/** A run of a stored value, coloured by token. */
+export function CodeText({ spans, mark, variant = 'mono', style, ...props }: Props) {
+  const styles = useStyles();
+  const inks: Record<SpanKind, TextStyle | undefined> = { ...styles, plain: undefined };
+  return (
+    <Text {...props} variant={variant} style={[styles.line, style]}>
+      {spans.map(({ text, kind, changed }, i) => (
+        <Span key={i} style={changed ? mark : inks[kind]}>
+          {text}
+        </Span>
+      ))}
+      {spans.length === 0 && ' '}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  // A line that starts with right-to-left text must not turn its brackets round.
+  line: { writingDirection: 'ltr', textAlign: 'left' },
+  name: { color: theme.syntax.key },
+  string: { color: theme.syntax.string },
+  number: { color: theme.syntax.number },
+  literal: { color: theme.syntax.literal },
+  punctuation: { color: theme.syntax.punctuation },
+  symbol: { color: theme.tones.warning.ink, backgroundColor: theme.tones.warning.tint },
+  note: { color: theme.muted, fontStyle: 'italic' },
+}));
