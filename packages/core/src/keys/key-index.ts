@@ -5,7 +5,7 @@ import type { KeyEntry } from './key-entry';
 export type KeyRange = { start: number; end: number };
 
 /** What a name now holds: an entry, or `null` once the key is deleted. */
-export type KeyChange = { name: string; entry: KeyEntry | null };
+type KeyChange = { name: string; entry: KeyEntry | null };
 
 export type KeyIndex = ReturnType<typeof createKeyIndex>;
 

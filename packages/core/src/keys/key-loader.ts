@@ -1,7 +1,8 @@
+import type { ListingOverlay } from '../cloudflare/recent-writes';
 import { compareKeys } from './compare-keys';
 import { firstGap, type Gap } from './first-gap';
-import type { KeyEntry, ListPage } from './key-entry';
-import { createKeyIndex, type KeyChange } from './key-index';
+import type { ListPage } from './key-entry';
+import { createKeyIndex } from './key-index';
 import type { NameScope } from './key-scope';
 import { countKeys } from './key-tree';
 import { loadedKeys } from './loaded-keys';
@@ -10,10 +11,8 @@ import { createPager, PAGE_SIZE, PROBE_SIZE, type Pager } from './pager';
 /** A cursor cannot skip, so a branch's own walk reads again what is loaded. This much may be. */
 const MAX_KEYS_TO_LIST_AGAIN = 5 * PAGE_SIZE;
 
-export type KeyLoader = ReturnType<typeof createKeyLoader>;
-
-/** Fills an index a page at a time. `correct` puts our own recent writes over a lagging page. */
-export function createKeyLoader(correct: (listed: KeyEntry) => KeyChange) {
+/** Fills an index a page at a time. Our own recent writes win over a page that lags. */
+export function createKeyLoader(recentWrites: () => ListingOverlay) {
   const index = createKeyIndex();
   const walks: Pager[] = [];
   const inFlight = new Map<Pager, Promise<void>>();
@@ -34,7 +33,11 @@ export function createKeyLoader(correct: (listed: KeyEntry) => KeyChange) {
 
   async function turnPage(pager: Pager, listPage: ListPage, limit: number) {
     try {
-      index.apply((await pager.next(listPage, limit)).map(correct));
+      const listed = await pager.next(listPage, limit);
+      const own = recentWrites();
+      index.apply(
+        listed.map((entry) => ({ name: entry.name, entry })).filter(({ name }) => !own.has(name)),
+      );
     } finally {
       inFlight.delete(pager);
     }
@@ -62,10 +65,17 @@ export function createKeyLoader(correct: (listed: KeyEntry) => KeyChange) {
     }
   }
 
+  function applyWrites(writes: ListingOverlay): void {
+    const changes = Array.from(writes, ([name, entry]) => ({ name, entry }));
+    index.apply(changes.sort((a, b) => compareKeys(a.name, b.name)));
+  }
+
+  applyWrites(recentWrites());
+
   return {
     loadPage,
     loadNext,
-    apply: (changes: KeyChange[]) => index.apply(changes),
+    applyWrites,
     snapshot: () =>
       loadedKeys({
         index: createKeyIndex(index.entries().slice()),

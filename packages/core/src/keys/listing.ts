@@ -1,9 +1,8 @@
 import { proxy, ref } from 'valtio/vanilla';
 import type { Clock } from '../clock';
-import { compareKeys } from './compare-keys';
-import type { KeyEntry, ListPage } from './key-entry';
-import type { KeyChange } from './key-index';
-import { createKeyLoader, type KeyLoader } from './key-loader';
+import type { ListingOverlay } from '../cloudflare/recent-writes';
+import type { ListPage } from './key-entry';
+import { createKeyLoader } from './key-loader';
 import type { NameScope } from './key-scope';
 import { PAGE_SIZE } from './pager';
 
@@ -16,8 +15,8 @@ const PUBLISH_EVERY_MS = 250;
 
 type ListingSources = {
   listPage: ListPage;
-  /** Our own confirmed writes, which Cloudflare's listings can lag behind. `null` is a delete. */
-  recentWrites: () => ReadonlyMap<string, KeyEntry | null>;
+  /** Our own confirmed writes, which Cloudflare's listings can lag behind. */
+  recentWrites: () => ListingOverlay;
   clock: Clock;
 };
 
@@ -25,7 +24,7 @@ export type Listing = ReturnType<typeof createListing>;
 
 /** The keys of one namespace that are loaded so far. A failed request loses none of them. */
 export function createListing({ listPage, recentWrites, clock }: ListingSources) {
-  let loader = startLoader();
+  let loader = createKeyLoader(recentWrites);
   let cancelPublish: (() => void) | null = null;
   let currentLoadAll: object | null = null;
 
@@ -35,17 +34,10 @@ export function createListing({ listPage, recentWrites, clock }: ListingSources)
     loadingAll: false,
     /** Goes up when a refresh has dropped what was loaded, so that each screen loads its own. */
     refreshes: 0,
+    /** When the oldest of the loaded keys were asked for, by the device's clock. */
+    listedAt: clock.now(),
   });
   let listCalls = 0;
-
-  function startLoader(): KeyLoader {
-    const started = createKeyLoader((listed) => {
-      const own = recentWrites().get(listed.name);
-      return { name: listed.name, entry: own === undefined ? listed : own };
-    });
-    started.apply(sortedChanges(recentWrites()));
-    return started;
-  }
 
   const countedListPage: ListPage = (query) => {
     listCalls++;
@@ -98,24 +90,21 @@ export function createListing({ listPage, recentWrites, clock }: ListingSources)
 
     /** Starts again from the first page of a scope. The old keys stay until that has arrived. */
     async refresh(scope: NameScope): Promise<void> {
-      const fresh = startLoader();
+      const fresh = createKeyLoader(recentWrites);
       await fresh.loadNext(scope, countedListPage);
-      fresh.apply(sortedChanges(recentWrites()));
+      fresh.applyWrites(recentWrites());
       loader = fresh;
       state.refreshes++;
+      state.listedAt = clock.now();
       stopLoadAll();
     },
 
     /** Shows writes and deletes that Cloudflare has just confirmed. */
-    applyWrites(writes: ReadonlyMap<string, KeyEntry | null>): void {
-      loader.apply(sortedChanges(writes));
-      if (writes.size > 2) publishSoon();
+    applyWrites(writes: ListingOverlay): void {
+      loader.applyWrites(writes);
+      // A bulk run confirms chunk after chunk; an edit must show before its screen has closed.
+      if (writes.size > 1) publishSoon();
       else publish();
     },
   };
 }
-
-const sortedChanges = (writes: ReadonlyMap<string, KeyEntry | null>): KeyChange[] =>
-  Array.from(writes, ([name, entry]) => ({ name, entry })).sort((a, b) =>
-    compareKeys(a.name, b.name),
-  );

@@ -1,6 +1,6 @@
 import type { Clock } from '../clock';
+import { createBreather } from '../cloudflare/wait';
 import { EXPIRY_RANGES, expiryRange, type ExpiryRange } from './expiry-ranges';
-import { inSlices } from './in-slices';
 import type { LoadedKeys } from './loaded-keys';
 
 export type BranchSize = { segment: string; count: number; complete: boolean };
@@ -36,7 +36,7 @@ export async function namespaceInsights(
 
   const expiring = { hour: 0, day: 0, week: 0, later: 0, never: 0 };
   let withMetadata = 0;
-  await visitInSlices(keys.all.values(), clock, ({ expiration, metadata }) => {
+  await visitInSlices(keys.all, clock, ({ expiration, metadata }) => {
     expiring[expiryRange(expiration, now)]++;
     if (metadata !== null) withMetadata++;
   });
@@ -67,14 +67,11 @@ function sharedPath(keys: LoadedKeys): string[] {
   }
 }
 
-async function visitInSlices<T>(items: Iterator<T>, clock: Clock, visit: (item: T) => void) {
-  const slices = inSlices(clock, () => {
-    for (let taken = 0; taken < STRIDE; taken++) {
-      const item = items.next();
-      if (item.done) return false;
-      visit(item.value);
-    }
-    return true;
-  });
-  while (!(await slices.next()).done);
+async function visitInSlices<T>(items: Iterable<T>, clock: Clock, visit: (item: T) => void) {
+  const breathe = createBreather(clock);
+  let visited = 0;
+  for (const item of items) {
+    visit(item);
+    if (++visited % STRIDE === 0) await breathe();
+  }
 }
