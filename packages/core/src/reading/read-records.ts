@@ -19,9 +19,14 @@ export async function* readRecords(
   api: Api,
   namespace: Namespace,
   entries: readonly KeyEntry[],
-  options: { reader: Reader; notes?: ReadNotes },
+  options: {
+    reader: Reader;
+    notes?: ReadNotes;
+    /** This reading's part of what a job may have in flight, where it runs beside another. */
+    share?: number;
+  },
 ): AsyncGenerator<ReadResult[]> {
-  const { reader, notes = { usedBulk: false, keepsMarks: false } } = options;
+  const { reader, share = 1, notes = { usedBulk: false, keepsMarks: false } } = options;
   const ranges = createRangeReader(api, namespace, reader, notes);
   const ahead: Range[] = [];
   let next = 0;
@@ -53,7 +58,7 @@ export async function* readRecords(
       const bytes = results.reduce((sum, result) => sum + heldBytes(result), 1);
       largestRange = Math.max(bytes, largestRange * FADE);
       const fitting = Math.floor(MAX_BYTES_IN_FLIGHT / largestRange);
-      lanes = Math.max(1, Math.min(fitting, MAX_REQUESTS_IN_FLIGHT));
+      lanes = Math.max(1, Math.floor(share * Math.min(fitting, MAX_REQUESTS_IN_FLIGHT)));
       readAhead();
       yield results;
     }
