@@ -68,9 +68,9 @@ function describeFailure(reply: HttpReply, envelope: unknown, raw: boolean): KvE
   const codes = errors.map((error) => field(error, 'code'));
   if (codes.includes(TTL_TOO_SHORT)) return new KvError('rejected', EXPIRATION_TOO_SOON);
 
-  // Cloudflare also uses its authentication code for throttling and for faults of its own.
+  // Cloudflare also uses its authentication code for throttling, wrong methods and its own faults.
   const known = [...KIND_BY_CODE].find(([code]) => codes.includes(code))?.[1];
-  const trusted = known !== 'refused' || (reply.status !== 429 && reply.status < 500);
+  const trusted = known !== 'refused' || (![405, 429].includes(reply.status) && reply.status < 500);
   const kind = (trusted && known) || kindByStatus(reply, Array.isArray(listed), raw);
   const quote = field(errors[0], 'message');
   return QUOTED_KINDS.includes(kind) && typeof quote === 'string'

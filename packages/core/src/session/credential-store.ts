@@ -34,6 +34,8 @@ const itemKey = (id: string) => `credential.${id}`;
 
 export function createCredentialStore(secrets: Secrets) {
   let lastWrite: Promise<unknown> = Promise.resolve();
+  /** Stands in for an index that cannot be read, so that one failed read orphans no secret. */
+  let knownIds: string[] = [];
 
   /** `null` where nothing is stored, `undefined` where what is stored cannot be read. */
   async function read<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null | undefined> {
@@ -47,10 +49,15 @@ export function createCredentialStore(secrets: Secrets) {
 
   const readIds = () => read(INDEX_KEY, z.array(z.string()));
 
+  async function writeIds(ids: string[]): Promise<void> {
+    await secrets.set(INDEX_KEY, JSON.stringify(ids));
+    knownIds = ids;
+  }
+
   /** Writes take turns, so that two never lose each other's line in the index. */
   function inTurn(write: (ids: string[]) => Promise<void>): Promise<void> {
     const written = lastWrite
-      .then(async () => write((await readIds()) ?? []))
+      .then(async () => write((await readIds()) ?? knownIds))
       .catch(() => Promise.reject(new KvError('storage')));
     lastWrite = written.catch(() => {});
     return written;
@@ -59,14 +66,15 @@ export function createCredentialStore(secrets: Secrets) {
   function remove(id: string): Promise<void> {
     return inTurn(async (ids) => {
       await secrets.delete(itemKey(id));
-      await secrets.set(INDEX_KEY, JSON.stringify(ids.filter((other) => other !== id)));
+      await writeIds(ids.filter((other) => other !== id));
     });
   }
 
   return {
     async load(): Promise<{ credentials: Credential[]; damaged: boolean }> {
       const ids = await readIds();
-      const items = await Promise.all((ids ?? []).map((id) => read(itemKey(id), credentialSchema)));
+      knownIds = ids ?? [];
+      const items = await Promise.all(knownIds.map((id) => read(itemKey(id), credentialSchema)));
       return {
         credentials: items.flatMap((item) => item ?? []),
         damaged: ids === undefined || items.includes(undefined),
@@ -76,16 +84,14 @@ export function createCredentialStore(secrets: Secrets) {
     /** The index goes first, so that no secret is ever stored where sign-out cannot find it. */
     save: (credential: Credential) =>
       inTurn(async (ids) => {
-        if (!ids.includes(credential.id)) {
-          await secrets.set(INDEX_KEY, JSON.stringify([...ids, credential.id]));
-        }
+        if (!ids.includes(credential.id)) await writeIds([...ids, credential.id]);
         await secrets.set(itemKey(credential.id), JSON.stringify(credential));
       }),
 
     remove,
 
     async removeDamaged(): Promise<void> {
-      await inTurn((ids) => secrets.set(INDEX_KEY, JSON.stringify(ids)));
+      await inTurn(writeIds);
       for (const id of (await readIds()) ?? []) {
         if (!(await read(itemKey(id), credentialSchema))) await remove(id);
       }
