@@ -3,8 +3,10 @@ import { KvError, refuse } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
 import { compactJson } from '../../json/compact-json';
 import { sameRecord, type KeyRecord, type KeyWrite } from '../../keys/key-record';
+import { metadataProblem } from '../../keys/metadata-problem';
 import { readKey } from '../../reading/read-key';
-import { toStoredValue, type StoredValue } from '../../values/stored-value';
+import { detectType, isJson } from '../../values/detect-type';
+import { toStoredValue, valueBytes, type StoredValue } from '../../values/stored-value';
 import type { Expiry } from '../expiry';
 import type { Plan, PlanWarning } from '../plan';
 import { planKeyChanges } from './key-changes';
@@ -21,20 +23,17 @@ export type KeyEdit = {
   metadata?: string | null;
 };
 
-function isJson(text: string): boolean {
-  try {
-    JSON.parse(text);
-    return true;
-  } catch {
-    return false;
-  }
-}
+/** Text that starts with a byte-order mark travels as base64, which then starts like this. */
+const MARKED_TEXT = '77u/';
 
-const holdsJson = ({ value, base64 }: StoredValue) => !base64 && isJson(value);
+const holdsJson = (stored: StoredValue) =>
+  stored.base64
+    ? stored.value.startsWith(MARKED_TEXT) && detectType(valueBytes(stored)) === 'json'
+    : isJson(stored.value);
 
 function toStoredMetadata(typed: string | null): string | null {
   if (typed === null) return null;
-  refuse(isJson(typed) ? null : 'Metadata must be valid JSON');
+  refuse(metadataProblem(typed));
   const compact = compactJson(typed);
   return compact === 'null' ? null : compact;
 }
