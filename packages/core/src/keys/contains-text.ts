@@ -1,8 +1,11 @@
 export type TextMatcher = (text: string) => boolean;
 
-/** Both forms run natively. An expression that is one literal has nothing to backtrack over. */
+/** An expression that is one literal has nothing to backtrack over. */
+export const caselessLiteral = (needle: string) =>
+  new RegExp(needle.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'i');
+
 export function containsText(needle: string, ignoreCase: boolean): TextMatcher {
   if (!ignoreCase) return (text) => text.includes(needle);
-  const literal = new RegExp(needle.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'i');
+  const literal = caselessLiteral(needle);
   return (text) => literal.test(text);
 }
