@@ -15,4 +15,6 @@ export type AppConfig = {
   whyNoLicence: string | null;
   /** The phone app's URL scheme, without the colon. */
   scheme: string;
+  /** Whether the phone app has claimed the OAuth redirect as an app link. */
+  appLinks: boolean;
 };

@@ -16,6 +16,7 @@ test('with no settings the app has the real API, and says why it has nothing els
     licence: null,
     whyNoLicence: expect.stringContaining('no license server'),
     scheme: 'cloudkv',
+    appLinks: false,
   });
 });
 

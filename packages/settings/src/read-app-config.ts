@@ -15,6 +15,7 @@ export function readAppConfig(settings: Settings): AppConfig {
     ...oauthConfig(settings, apiBaseUrl),
     ...licenceConfig(settings),
     scheme: settings.APP_SCHEME,
+    appLinks: settings.APP_LINKS,
   };
 }
 

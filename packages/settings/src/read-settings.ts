@@ -20,6 +20,7 @@ const settingsSchema = z.object({
     .string()
     .regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'must look like com.example.app')
     .optional(),
+  APP_LINKS: z.stringbool({ error: 'must be 1 or 0' }).default(false),
   APP_SCHEME: z
     .string()
     .regex(/^[a-z][a-z\d+.-]*$/, 'must be a lower-case URL scheme, without the colon')

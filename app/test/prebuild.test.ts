@@ -4,25 +4,14 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ROOT } from '../../scripts/paths';
 import { runInApp } from '../../scripts/run';
-
-const RELEASE = {
-  APP_RELEASE: '1',
-  APP_IDENTIFIER: 'org.example.kv',
-  APP_SCHEME: 'examplekv',
-  CLOUDFLARE_API_BASE_URL: '',
-  CLOUDFLARE_OAUTH_BASE_URL: '',
-  CLOUDFLARE_OAUTH_CLIENT_ID: 'client',
-  CLOUDFLARE_OAUTH_REDIRECT_URI: 'https://kv.example/oauth',
-  LICENCE_SERVER_URL: 'https://pro.example',
-  LICENCE_PUBLIC_KEY: 'a'.repeat(64),
-};
+import { RELEASE_SETTINGS } from './release-settings';
 
 let copy;
 const expo = (args, env) =>
   runInApp('expo', args, {
     cwd: join(copy, 'app'),
     stdio: 'pipe',
-    env: { CI: '1', ...RELEASE, ...env },
+    env: { CI: '1', ...RELEASE_SETTINGS, ...env },
   });
 const written = (path) => readFile(join(copy, 'app', path), 'utf8');
 const installed = (path) => readFile(join(ROOT, 'node_modules', path), 'utf8');
