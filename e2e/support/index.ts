@@ -1,5 +1,8 @@
 export { expect } from '@playwright/test';
 export { expectAccessible } from './expect-accessible';
 export { test } from './fixtures';
-export { signIn } from './sign-in';
+export { connectionMode, namespaceRow } from './sidebar';
+export { pasteToken, signIn, signOut } from './sign-in';
 export { completePurchase, openCheckout, openProUnlock, unlockPro } from './unlock-pro';
+export { numberedKeys, openTree, treeRow } from './key-tree';
+export { button, field, seedAndOpenKey, shownText } from './key-detail';

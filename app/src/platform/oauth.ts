@@ -1,35 +1,32 @@
 import type { AuthorisationCode } from '@cloud-kv/core';
 import type { AppConfig } from '@cloud-kv/settings';
 import { AuthRequest } from 'expo-auth-session';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openConsentPage } from './consent-page';
 import { newId } from './new-id';
-import { oauthReturnUrl } from './oauth-return';
 
-export type OAuthClient = NonNullable<AppConfig['oauth']>;
+const REFUSALS = new Map([
+  ['access_denied', 'Access was not granted, so you are not signed in.'],
+  ['state_mismatch', 'That answer did not belong to this sign-in, so it was ignored. Try again.'],
+  ['invalid_scope', "This app's OAuth client is not registered for the permissions it asked for."],
+]);
 
-export type Consent =
-  | ({ kind: 'granted' } & AuthorisationCode)
-  | { kind: 'dismissed' }
-  /** `error` is OAuth's code, or `state_mismatch` for an answer to some other request. */
-  | { kind: 'refused'; error: string };
-
-/** Shows Cloudflare's consent page in a system browser session, or in a browser's second window. */
-export async function askForConsent(client: OAuthClient, scopes: string[]): Promise<Consent> {
-  const { clientId, redirectUri, authorizeBaseUrl } = client;
+/** The authorise step, with PKCE. Resolves to `null` if the user gives no answer. */
+export async function askForConsent(
+  { clientId, redirectUri, authorizeBaseUrl }: NonNullable<AppConfig['oauth']>,
+  scopes: string[],
+): Promise<AuthorisationCode | null> {
   const request = new AuthRequest({ clientId, redirectUri, scopes, state: newId() });
-  const url = await request.makeAuthUrlAsync({
-    authorizationEndpoint: `${authorizeBaseUrl}/oauth2/auth`,
-  });
+  const authorizationEndpoint = `${authorizeBaseUrl}/oauth2/auth`;
 
   // `promptAsync` would wait for the https address, which on a phone only passes the answer on.
-  const ended = await openAuthSessionAsync(url, oauthReturnUrl);
-  if (ended.type !== 'success') return { kind: 'dismissed' };
+  const returned = await openConsentPage(await request.makeAuthUrlAsync({ authorizationEndpoint }));
+  if (returned === null) return null;
 
-  const answer = request.parseReturnUrl(ended.url);
-  if (answer.type === 'error' && answer.error) return { kind: 'refused', error: answer.error.code };
-  const code = answer.type === 'success' && answer.params.code;
+  const answer = request.parseReturnUrl(returned);
   const { codeVerifier } = request;
-  return code && codeVerifier
-    ? { kind: 'granted', code, codeVerifier, redirectUri }
-    : { kind: 'refused', error: 'no_code' };
+  if (answer.type === 'success' && answer.params.code && codeVerifier) {
+    return { code: answer.params.code, codeVerifier, redirectUri };
+  }
+  const error = (answer.type === 'error' && answer.error?.code) || 'no code';
+  throw new Error(REFUSALS.get(error) ?? `Cloudflare did not complete the sign-in (${error}).`);
 }

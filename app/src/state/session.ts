@@ -9,7 +9,7 @@ import {
   type Secrets,
   type Session,
 } from '@cloud-kv/core';
-import { proxy, ref, useSnapshot } from 'valtio';
+import { proxy, ref, subscribe, useSnapshot } from 'valtio';
 import { config } from '../platform/config';
 import { platformFetch } from '../platform/fetch';
 import { memorySecrets } from '../platform/memory-secrets';
@@ -33,6 +33,14 @@ const current = proxy({ cloud: real });
 const resetListeners = new Set<() => void>();
 const dropData = () => resetListeners.forEach((drop) => drop());
 
+// Only a sign-out that takes accounts away drops data: a refresh must never end anyone's work.
+let before = { identities: 0, accounts: 0 };
+subscribe(real.session.state, () => {
+  const { identities, accounts } = real.session.state;
+  if (identities.length < before.identities && accounts.length < before.accounts) dropData();
+  before = { identities: identities.length, accounts: accounts.length };
+});
+
 export const currentSession = (): Session => current.cloud.session;
 export const currentApi = (): Api => currentSession().api;
 
@@ -45,14 +53,6 @@ export function onSessionReset(drop: () => void): void {
 export async function restoreSession(): Promise<void> {
   await real.session.restore();
   void real.session.refresh();
-}
-
-export async function signOut(identityId: string): Promise<{ revoked: boolean }> {
-  const { state, signOut: forget } = currentSession();
-  const reached = state.accounts.length;
-  const result = await forget(identityId);
-  if (state.accounts.length < reached) dropData();
-  return result;
 }
 
 export async function enterDemo(): Promise<void> {

@@ -2,7 +2,7 @@ import type { AccountOverview } from '@cloud-kv/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { push } from '../../navigation';
+import { openBesideTree } from '../../navigation';
 import { useConnectionStatus } from '../../state/session';
 import {
   Button,
@@ -60,7 +60,7 @@ export function AccountRow({ account, expanded, showAccess }: Props) {
           variant="plain"
           compact
           disabled={!online}
-          onPress={() => push('NamespaceForm', { accountId: id })}
+          onPress={() => openBesideTree('NamespaceForm', { accountId: id })}
         />
       )}
     </View>

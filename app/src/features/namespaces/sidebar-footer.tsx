@@ -2,7 +2,7 @@ import type { Access } from '@cloud-kv/core';
 import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
-import { push } from '../../navigation';
+import { openBesideTree } from '../../navigation';
 import { useIsPro } from '../../state/licence';
 import { Badge, IconButton, Inline, space, Touchable, touchTarget } from '../../ui';
 import { ACCESS_BADGES } from './access-badges';
@@ -19,14 +19,14 @@ export function SidebarFooter({ mode }: { mode: Access | undefined }) {
       )}
       <Touchable
         label={isPro ? 'Pro enabled' : 'Free: see what Pro adds'}
-        onPress={() => push(isPro ? 'Settings' : 'ProUnlock')}
+        onPress={() => openBesideTree(isPro ? 'Settings' : 'ProUnlock')}
         style={styles.licence}
       >
         <Badge label={isPro ? 'Pro' : 'Free'} tone={isPro ? 'accent' : 'neutral'} />
       </Touchable>
       <Inline gap="none" style={styles.links}>
-        <IconButton label="Activity" icon={History} onPress={() => push('Activity')} />
-        <IconButton label="Settings" icon={Settings} onPress={() => push('Settings')} />
+        <IconButton label="Activity" icon={History} onPress={() => openBesideTree('Activity')} />
+        <IconButton label="Settings" icon={Settings} onPress={() => openBesideTree('Settings')} />
       </Inline>
     </Inline>
   );

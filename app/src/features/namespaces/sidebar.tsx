@@ -1,13 +1,14 @@
 import type { Access, AccountOverview } from '@cloud-kv/core';
 import Inbox from 'lucide-react-native/icons/inbox';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo } from 'react';
-import { openNamespace, push } from '../../navigation';
-import { currentSession, useIsDemo, useSession } from '../../state/session';
+import { openBesideTree, openNamespace } from '../../navigation';
+import { currentSession, leaveDemo, useIsDemo, useSession } from '../../state/session';
 import { EmptyState, IconButton, List, LoadingState, Screen, SearchField } from '../../ui';
 import { AccountRow } from './account-row';
 import { AccountStatus } from './account-status';
@@ -23,7 +24,7 @@ const connectionMode = (accounts: readonly AccountOverview[]) =>
   STRONGEST_FIRST.find((level) => accounts.some((it) => it.namespaces && it.access === level));
 
 const refresh = () => currentSession().refresh();
-const addSignIn = () => push('AddSignIn');
+const addSignIn = () => openBesideTree('AddSignIn');
 
 export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string }) {
   const { accounts, refreshing } = useSession();
@@ -66,9 +67,13 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
           <IconButton
             label="Search all namespaces"
             icon={Search}
-            onPress={() => push('Search', {})}
+            onPress={() => openBesideTree('Search', {})}
           />
-          {!isDemo && <IconButton label="Add sign-in" icon={UserPlus} onPress={addSignIn} />}
+          {isDemo ? (
+            <IconButton label="Leave the demo" icon={LogOut} onPress={leaveDemo} />
+          ) : (
+            <IconButton label="Add sign-in" icon={UserPlus} onPress={addSignIn} />
+          )}
           <IconButton
             label="Reload accounts"
             icon={RefreshCw}

@@ -1,6 +1,6 @@
 import { MANAGE_GRANTS_URL, toKvError, type IdentityOverview } from '@cloud-kv/core';
 import { openLink } from '../../platform/open-link';
-import { signOut } from '../../state/session';
+import { currentSession } from '../../state/session';
 import { askToConfirm, showToast } from '../../ui';
 
 const CONSEQUENCES = {
@@ -21,7 +21,7 @@ export async function askToSignOut(identity: Identity): Promise<void> {
 // The last sign-out closes Settings, so whatever went wrong is said in a dialog, which outlives it.
 async function signOutAndReport(identity: Identity): Promise<void> {
   try {
-    const { revoked } = await signOut(identity.id);
+    const { revoked } = await currentSession().signOut(identity.id);
     if (revoked || identity.kind === 'token' || identity.access === 'signed-out') {
       return showToast('Signed out');
     }

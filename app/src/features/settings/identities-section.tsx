@@ -12,7 +12,7 @@ export function IdentitiesSection() {
         <Row
           title="Demo"
           subtitle="Made-up accounts that live inside the app. Leaving discards your changes."
-          action={<Button label="Sign out" variant="plain" compact onPress={leaveDemo} />}
+          action={<Button label="Leave the demo" variant="plain" compact onPress={leaveDemo} />}
         />
       ) : (
         <>

@@ -1,10 +1,12 @@
+import { oauthScopes } from '@cloud-kv/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useState } from 'react';
 import { push } from '../../navigation';
 import { config } from '../../platform/config';
+import { askForConsent } from '../../platform/oauth';
+import { currentSession } from '../../state/session';
 import { Button, Notice, Stack, SwitchRow } from '../../ui';
-import { signInWithProvider } from './sign-in-with-provider';
 import { useAttempt } from './use-attempt';
 
 type Props = { replaces?: string; onSignedIn?: () => void };
@@ -14,13 +16,19 @@ export function SignInOptions({ replaces, onSignedIn }: Props) {
   const { oauth, whyNoOauth } = config;
   const [write, setWrite] = useState(true);
   const [explained, setExplained] = useState(false);
-  const { busy, failure, attempt } = useAttempt();
+  const consent = useAttempt();
+  const exchange = useAttempt();
+  const failure = consent.failure ?? exchange.failure;
   const enterToken = () => push('TokenEntry', { replaces });
 
   function authorise() {
     if (!oauth) return setExplained(true);
-    attempt(async () => {
-      if (await signInWithProvider(oauth, { write, replaces })) onSignedIn?.();
+    consent.attempt(async () => {
+      // Taken now, so that a late answer can never land in a demo that was opened meanwhile.
+      const session = currentSession();
+      const code = await askForConsent(oauth, oauthScopes(write));
+      if (code)
+        exchange.attempt(() => session.signInWithCode({ ...code, replaces }).then(onSignedIn));
     });
   }
 
@@ -33,7 +41,6 @@ export function SignInOptions({ replaces, onSignedIn }: Props) {
         }
         value={write}
         onChange={setWrite}
-        disabled={busy}
       />
       {failure && <Notice tone="danger">{failure}</Notice>}
       {explained && (
@@ -45,7 +52,7 @@ export function SignInOptions({ replaces, onSignedIn }: Props) {
         label="Sign in with provider"
         icon={LogIn}
         variant={oauth ? 'primary' : 'secondary'}
-        busy={busy}
+        busy={exchange.busy}
         onPress={authorise}
       />
       <Button

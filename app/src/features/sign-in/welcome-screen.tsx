@@ -1,18 +1,7 @@
-import Braces from 'lucide-react-native/icons/braces';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { enterDemo } from '../../state/session';
-import {
-  Button,
-  Icon,
-  Inline,
-  makeStyles,
-  Notice,
-  radius,
-  Screen,
-  space,
-  Stack,
-  Text,
-} from '../../ui';
+import { Button, Inline, Notice, Screen, space, Stack, Text } from '../../ui';
+import { AppMark } from './app-mark';
 import { DamagedStorageNotice } from './damaged-storage-notice';
 import { ReviewPicture } from './review-picture';
 import { SignInOptions } from './sign-in-options';
@@ -22,7 +11,6 @@ import { useAttempt } from './use-attempt';
 const HEIGHT_FOR_PICTURE = 720;
 
 export function WelcomeScreen() {
-  const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const demo = useAttempt();
 
@@ -30,9 +18,7 @@ export function WelcomeScreen() {
     <Screen>
       <View style={styles.page}>
         <Inline gap="md">
-          <View style={styles.mark}>
-            <Icon icon={Braces} color="onAccent" />
-          </View>
+          <AppMark size={44} />
           <Text role="heading" variant="heading" style={styles.name}>
             Cloud Key Value Editor
           </Text>
@@ -42,8 +28,7 @@ export function WelcomeScreen() {
           <Stack gap="sm">
             <Text variant="display">See the change before you make it.</Text>
             <Text color="muted">
-              Browse and edit Cloudflare Workers KV in all your accounts. Nothing changes until you
-              confirm.
+              Browse and edit Cloudflare Workers KV across all your accounts, wherever you are.
             </Text>
           </Stack>
           {height / fontScale >= HEIGHT_FOR_PICTURE && <ReviewPicture />}
@@ -60,7 +45,7 @@ export function WelcomeScreen() {
             onPress={() => demo.attempt(enterDemo)}
           />
           <Text variant="caption" color="muted" centered>
-            No app account, no tracking. Never your password.
+            No app account, and no tracking.
           </Text>
         </Stack>
       </View>
@@ -68,7 +53,7 @@ export function WelcomeScreen() {
   );
 }
 
-const useStyles = makeStyles((theme) => ({
+const styles = StyleSheet.create({
   page: {
     flexGrow: 1,
     width: '100%',
@@ -77,6 +62,5 @@ const useStyles = makeStyles((theme) => ({
     justifyContent: 'center',
     gap: space.xl,
   },
-  mark: { padding: space.sm, borderRadius: radius.md, backgroundColor: theme.accent },
   name: { flex: 1 },
-}));
+});

@@ -43,8 +43,8 @@ function cleanAccountId(typed: string): string | null {
     .toLowerCase()
     .split(/[\s/?#]/)
     .find(isCloudflareId);
-  refuse(id ? null : 'An account ID is 32 hexadecimal characters');
-  return id ?? null;
+  if (!id) throw new KvError('bad-account', 'An account ID is 32 hexadecimal characters');
+  return id;
 }
 
 const rejection = (cause: string) =>
