@@ -21,7 +21,8 @@ export async function buildWeb(): Promise<string> {
   if (existsSync(STAMP) && (await readFile(STAMP, 'utf8')) === sources) return WEB_DIR;
 
   console.error('Building the app, which takes about a minute the first time…');
-  await runInApp({ stdout: 2 })`expo export --platform web --output-dir ${WEB_DIR}`;
+  // All on standard error, since scripts read the name of the package from `npm pack`'s output.
+  await runInApp({ stdio: ['ignore', 2, 2] })`expo export --platform web --output-dir ${WEB_DIR}`;
   await writeFile(STAMP, sources);
   return WEB_DIR;
 }
