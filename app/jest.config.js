@@ -11,11 +11,14 @@ const ES_MODULES = [
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [untransformed, ...others] = preset.transformIgnorePatterns;
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  // Metro handles `import()` itself, so the preset's Babel leaves it alone.
+  const babel = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
       ...others,

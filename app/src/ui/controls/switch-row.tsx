@@ -23,17 +23,19 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Pro
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, inset, disabled && styles.disabled]}
+      style={[styles.row, inset]}
     >
       <View style={styles.words}>
-        <Text>{label}</Text>
+        <Text color={disabled ? 'muted' : 'text'}>{label}</Text>
         {description && (
           <Text variant="caption" color="muted">
             {description}
           </Text>
         )}
       </View>
-      <SwitchMark on={value} />
+      <View style={disabled && styles.disabled}>
+        <SwitchMark on={value} />
+      </View>
     </Touchable>
   );
 }
@@ -48,5 +50,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   words: { flex: 1, gap: 2 },
-  disabled: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
 });

@@ -29,7 +29,7 @@ const monospace: TextStyle = {
   fontVariant: ['no-common-ligatures', 'no-contextual'],
 };
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: { ...system, fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.6 },
   title: { ...system, fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.3 },
   heading: { ...system, fontSize: 16, lineHeight: 22, fontWeight: '600', letterSpacing: -0.1 },
@@ -38,6 +38,6 @@ export const typography = {
   caption: { ...system, fontSize: 13, lineHeight: 18 },
   mono: { ...monospace, fontSize: 14, lineHeight: 20 },
   monoSmall: { ...monospace, fontSize: 12, lineHeight: 18 },
-} satisfies Record<string, TextStyle>;
+} satisfies Record<string, TextStyle>);
 
 export type TextVariant = keyof typeof typography;

@@ -1,0 +1,92 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { AppState, Platform } from 'react-native';
+import { preferenceSecrets } from '../../platform/secrets';
+import { restoreAppLock } from '../../state/app-lock';
+import { AppLockRow, PrivacyCover } from '.';
+
+jest.mock('expo-local-authentication', () => ({
+  ...jest.requireActual('expo-local-authentication'),
+  authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
+}));
+
+const listeners = new Set();
+const appBecomes = (state) => act(async () => listeners.forEach((listener) => listener(state)));
+const ownerIsThere = (success) => authenticateAsync.mockResolvedValue({ success });
+const content = () => screen.queryByRole('switch', { name: 'App lock' });
+
+async function start() {
+  await restoreAppLock();
+  await render(
+    <PrivacyCover>
+      <AppLockRow />
+    </PrivacyCover>,
+  );
+}
+
+async function stayAway(milliseconds) {
+  await appBecomes('background');
+  jest.setSystemTime(Date.now() + milliseconds);
+  await appBecomes('active');
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
+  await preferenceSecrets.delete('app-lock');
+});
+
+test('only the owner can turn the lock on, and it then holds at the next start', async () => {
+  await start();
+  ownerIsThere(false);
+  await userEvent.press(content());
+  expect(content()).not.toBeChecked();
+
+  ownerIsThere(true);
+  await userEvent.press(content());
+  expect(content()).toBeChecked();
+
+  await screen.unmount();
+  ownerIsThere(false);
+  await start();
+  expect(content()).toBeNull();
+
+  ownerIsThere(true);
+  await userEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  expect(content()).toBeOnTheScreen();
+});
+
+test('a short absence does not lock, and a long one does', async () => {
+  await preferenceSecrets.set('app-lock', 'on');
+  ownerIsThere(true);
+  await start();
+  ownerIsThere(false);
+
+  await stayAway(30_000);
+  expect(content()).toBeOnTheScreen();
+
+  await stayAway(61_000);
+  expect(content()).toBeNull();
+  expect(screen.getByText('Locked')).toBeOnTheScreen();
+});
+
+test('a device whose passcode was removed does not shut its owner out', async () => {
+  await preferenceSecrets.set('app-lock', 'on');
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
+  await start();
+  expect(content()).toBeDisabled();
+});
+
+test('iOS covers the app in the app switcher, lock or no lock', async () => {
+  await start();
+  await appBecomes('inactive');
+  expect(screen.queryByText('Cloud Key Value Editor') !== null).toBe(Platform.OS === 'ios');
+
+  await appBecomes('active');
+  expect(screen.queryByText('Cloud Key Value Editor')).toBeNull();
+});
