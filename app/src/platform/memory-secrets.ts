@@ -1,11 +1,11 @@
-import type { Secrets } from './secrets';
+import type { Secrets } from '@cloud-kv/core';
 
 /** Secrets that never reach the disk. */
 export function memorySecrets(): Secrets {
   const values = new Map<string, string>();
   return {
-    get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => void values.set(key, value),
-    delete: async (key) => void values.delete(key),
+    get: (key) => Promise.resolve(values.get(key) ?? null),
+    set: (key, value) => Promise.resolve(void values.set(key, value)),
+    delete: (key) => Promise.resolve(void values.delete(key)),
   };
 }

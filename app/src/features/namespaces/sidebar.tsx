@@ -78,7 +78,7 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
             label="Reload accounts"
             icon={RefreshCw}
             disabled={refreshing}
-            onPress={refresh}
+            onPress={() => void refresh()}
           />
         </>
       }

@@ -12,7 +12,7 @@ import { WelcomeScreen } from '.';
 jest.mock('../../platform/fetch', () => ({ platformFetch: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID, webcrypto } = require('node:crypto');
+  const { createHash, randomUUID, webcrypto } = jest.requireActual('node:crypto');
   return {
     ...jest.requireActual('expo-crypto'),
     randomUUID,
@@ -21,7 +21,7 @@ jest.mock('expo-crypto', () => {
   };
 });
 jest.mock('../../platform/config', () => {
-  const { readAppConfig, readSettings } = require('@cloud-kv/settings');
+  const { readAppConfig, readSettings } = jest.requireActual('@cloud-kv/settings');
   const settings = readSettings({
     CLOUDFLARE_API_BASE_URL: 'https://api.stand-in.invalid/client/v4',
     CLOUDFLARE_OAUTH_BASE_URL: 'https://dash.stand-in.invalid',

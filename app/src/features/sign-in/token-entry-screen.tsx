@@ -41,7 +41,12 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
     <Screen
       title={replaces ? 'Replace token' : 'Connect with a token'}
       footer={
-        <Button label="Connect" variant="primary" busy={formState.isSubmitting} onPress={connect} />
+        <Button
+          label="Connect"
+          variant="primary"
+          busy={formState.isSubmitting}
+          onPress={() => void connect()}
+        />
       }
     >
       <FormField
