@@ -6,6 +6,7 @@ import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status'
 import { RootNavigator } from './navigation/root-navigator';
 import { clearTemporaryFiles } from './platform/temporary-files';
 import { restoreAppLock } from './state/app-lock';
+import { restoreLicence } from './state/licence';
 import { restoreSession } from './state/session';
 import { ConfirmationHost, ErrorBoundary, SafeFrame, ToastHost } from './ui';
 
@@ -42,7 +43,9 @@ function useRestored(): boolean {
   useEffect(() => {
     clearTemporaryFiles();
     // A store that cannot be read leaves its part empty, and the rest of the app usable.
-    void Promise.allSettled([restoreAppLock(), restoreSession()]).then(() => setRestored(true));
+    void Promise.allSettled([restoreAppLock(), restoreLicence(), restoreSession()]).then(() =>
+      setRestored(true),
+    );
   }, []);
   return restored;
 }

@@ -1,5 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CompareScreen } from '../features/compare';
+import { KeyEditorScreen } from '../features/editor';
+import { KeyDetailScreen } from '../features/key-detail';
+import { ProUnlockScreen } from '../features/pro';
 import { SettingsScreen } from '../features/settings';
 import { AddSignInScreen, TokenEntryScreen, WelcomeScreen } from '../features/sign-in';
 import { useIsSignedIn } from '../state/session';
@@ -37,6 +41,10 @@ export function RootNavigator() {
             <Stack.Screen name="AddSignIn" component={AddSignInScreen} options={asSheet} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="KeyTree" component={KeyTreeScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen name="ProUnlock" component={ProUnlockScreen} options={asSheet} />
+            <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />
+            <Stack.Screen name="KeyEditor" component={KeyEditorScreen} options={asSheet} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -2,6 +2,7 @@
 export const checkoutReturnUrl: string | undefined = undefined;
 
 /** Opens another tab: leaving this page would forget the sign-in, which lives in its memory. */
-export async function openCheckout(url: string): Promise<void> {
+export function openCheckout(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener,noreferrer');
+  return Promise.resolve();
 }

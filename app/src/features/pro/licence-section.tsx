@@ -56,7 +56,7 @@ function LicenceCode({ code }: { code: string }) {
             icon={Copy}
             variant="plain"
             compact
-            onPress={copy}
+            onPress={() => void copy()}
           />
         }
       />

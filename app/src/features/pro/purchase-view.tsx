@@ -14,14 +14,14 @@ export function PurchaseView({ onRestore }: { onRestore: () => void }) {
   const footer = (
     <>
       {isWaiting ? (
-        <Button label="Open checkout" variant="primary" onPress={resume} />
+        <Button label="Open checkout" variant="primary" onPress={() => void resume()} />
       ) : (
         <Button
           label="Buy"
           variant="primary"
           busy={isBusy}
           disabled={config.whyNoLicence !== null}
-          onPress={buy}
+          onPress={() => void buy()}
         />
       )}
       <Button label="Restore with license code" variant="plain" onPress={onRestore} />

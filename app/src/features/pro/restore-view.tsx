@@ -25,7 +25,7 @@ export function RestoreView({ onCancel }: { onCancel: () => void }) {
         label="Restore"
         variant="primary"
         busy={formState.isSubmitting}
-        onPress={() => restore()}
+        onPress={() => void restore()}
       />
       <Button label="Cancel" variant="plain" onPress={onCancel} />
     </>
@@ -44,7 +44,7 @@ export function RestoreView({ onCancel }: { onCancel: () => void }) {
         autoFocus
         autoCapitalize="characters"
         returnKeyType="done"
-        onSubmitEditing={() => restore()}
+        onSubmitEditing={() => void restore()}
       />
     </Screen>
   );

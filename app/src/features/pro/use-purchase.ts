@@ -27,11 +27,10 @@ export function usePurchase() {
   useEffect(() => {
     if (!isWaiting) return;
     let isAsking = false;
-    const timer = setInterval(async () => {
+    const timer = setInterval(() => {
       if (isAsking) return;
       isAsking = true;
-      await attempt(checkOrder);
-      isAsking = false;
+      void attempt(checkOrder).then(() => (isAsking = false));
     }, POLL_MS);
     return () => clearInterval(timer);
   }, [attempt, isWaiting]);

@@ -4,11 +4,11 @@ import { compareKeys } from '../keys/compare-keys';
 type Joined<T> = { name: string; source: T | undefined; target: T | undefined };
 
 /** Walks a stream of batches, with the next batch always on its way. */
-function createCursor<T>(batches: AsyncIterator<T[]>, nameOf: (item: T) => string) {
+function createCursor<T>(batches: AsyncIterator<T[], void>, nameOf: (item: T) => string) {
   let batch: T[] = [];
   let at = 0;
   let lastName = '';
-  let coming: Promise<IteratorResult<T[]>> | null = askForNext();
+  let coming: Promise<IteratorResult<T[], void>> | null = askForNext();
 
   function askForNext() {
     const next = batches.next();
@@ -43,10 +43,10 @@ function createCursor<T>(batches: AsyncIterator<T[]>, nameOf: (item: T) => strin
 
 /** Pairs up two streams that are sorted by name, holding two batches of each at most. */
 export async function* joinByName<T>(
-  sourceBatches: AsyncIterator<T[]>,
-  targetBatches: AsyncIterator<T[]>,
+  sourceBatches: AsyncIterator<T[], void>,
+  targetBatches: AsyncIterator<T[], void>,
   nameOf: (item: T) => string,
-): AsyncGenerator<Joined<T>[]> {
+): AsyncGenerator<Joined<T>[], void, void> {
   const source = createCursor(sourceBatches, nameOf);
   const target = createCursor(targetBatches, nameOf);
 

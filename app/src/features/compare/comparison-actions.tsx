@@ -1,0 +1,50 @@
+import type { Comparison } from '@cloud-kv/core';
+import { useSnapshot } from 'valtio';
+import { useConnectionStatus } from '../../state/session';
+import { Button, formatDuration, Notice } from '../../ui';
+import { SyncActions } from './sync-actions';
+
+type Props = { comparison: Comparison; canSync: boolean; onRestart: () => void };
+
+export function ComparisonActions({ comparison, canSync, onRestart }: Props) {
+  const { phase, readers, counts, outdated } = useSnapshot(comparison.state);
+  const { online } = useConnectionStatus();
+
+  if (phase === 'listing' || phase === 'reading')
+    return <Button label="Stop" onPress={comparison.stop} />;
+
+  const again = <Button label="Compare again" disabled={!online} onPress={onRestart} />;
+  if (outdated) return again;
+
+  if (phase === 'choosing') {
+    const { quotaWarning } = comparison.forecast('exact');
+    return (
+      <>
+        {quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}
+        {readers.map((reader) => (
+          <Button
+            key={reader}
+            label={`Compare ${reader} · about ${formatDuration(comparison.forecast(reader).seconds * 1000)}`}
+            disabled={!online}
+            onPress={() => void comparison.read(reader)}
+          />
+        ))}
+      </>
+    );
+  }
+
+  const next =
+    phase === 'stopped' ? (
+      <Button label="Resume" disabled={!online} onPress={() => void comparison.resume()} />
+    ) : (
+      again
+    );
+  return (
+    <>
+      {canSync && counts && (
+        <SyncActions comparison={comparison} counts={counts} disabled={!online} />
+      )}
+      {next}
+    </>
+  );
+}

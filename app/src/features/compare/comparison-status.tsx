@@ -1,0 +1,97 @@
+import { FAST_READER_LOSS, isIdentical, type Comparison } from '@cloud-kv/core';
+import { useSnapshot } from 'valtio';
+import {
+  formatCount,
+  formatQuantity,
+  Inline,
+  Notice,
+  ProgressBar,
+  Spinner,
+  Stack,
+  Text,
+} from '../../ui';
+
+const FAST_CAVEAT = `Read fast: ${FAST_READER_LOSS}, so a difference in that alone can go unseen.`;
+
+/** How far the comparison is, and exactly what it has shown. */
+export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
+  const state = useSnapshot(comparison.state);
+  const { phase, error, counts, listed, read, toRead, reader } = state;
+  const progress = `Read ${formatCount(read)} of ${formatQuantity(toRead, 'key')} on both sides`;
+
+  if (phase === 'listing') {
+    return (
+      <Inline role="status">
+        <Spinner />
+        <Text
+          color="muted"
+          tabular
+        >{`Listing both namespaces: ${formatQuantity(listed, 'key')}`}</Text>
+      </Inline>
+    );
+  }
+  if (phase === 'reading') {
+    return (
+      <Stack gap="sm">
+        <ProgressBar label="Comparing values" value={read / Math.max(toRead, 1)} />
+        <Text variant="caption" color="muted" tabular>
+          {progress}
+        </Text>
+      </Stack>
+    );
+  }
+  if (state.outdated) {
+    return (
+      <Notice tone="warning" title="Out of date">
+        This app has changed some of these keys since they were compared.
+      </Notice>
+    );
+  }
+  if (phase === 'choosing') {
+    return (
+      <Notice
+        tone={error ? 'warning' : 'accent'}
+        title={`${formatQuantity(toRead, 'key')} left to compare by value`}
+      >
+        {error?.message ??
+          `That is ${formatQuantity(comparison.forecast('exact').reads, 'read')}. Exact is byte for byte. With Fast, ${FAST_READER_LOSS}, so a difference in that alone can go unseen.`}
+      </Notice>
+    );
+  }
+  if (phase === 'stopped' || !counts) {
+    const reached = counts ? `${progress}.` : 'Nothing is compared until both listings are whole.';
+    return (
+      <Notice tone={error ? 'danger' : 'warning'} title="Stopped">
+        {error ? `${error.message} ${reached}` : reached}
+      </Notice>
+    );
+  }
+  if (isIdentical(state)) {
+    return (
+      <Notice tone="success" title="Identical">
+        {listed === 0
+          ? 'Neither side holds any such key.'
+          : `${formatQuantity(listed, 'key')} read exactly: the same bytes, metadata and expiration.`}
+      </Notice>
+    );
+  }
+
+  const differing = counts.different + counts.onlyInSource + counts.onlyInTarget;
+  const notes = [
+    counts.unknown > 0 &&
+      `${formatQuantity(counts.unknown, 'key')} could not be compared. Compare again in a minute.`,
+    reader === 'fast' && FAST_CAVEAT,
+  ].filter(Boolean);
+  return (
+    <Notice
+      tone={counts.unknown > 0 ? 'warning' : 'accent'}
+      title={
+        differing === 0
+          ? 'No differences found'
+          : `${formatQuantity(differing, 'key')} ${differing === 1 ? 'differs' : 'differ'}`
+      }
+    >
+      {notes.join(' ') || 'Tap a key to see how.'}
+    </Notice>
+  );
+}

@@ -1,0 +1,59 @@
+import { encodeUtf8 } from '@cloud-kv/core';
+import { useMemo, type ReactNode } from 'react';
+import type { LoadedKey } from '../../state/open-key';
+import { formatDateTime, Stack, Text } from '../../ui';
+import { ValueDiff } from '../values';
+
+/** `null` is a key that does not exist. */
+type Props = { before: LoadedKey | null; after: LoadedKey | null };
+
+/** To the second, since that can be the whole difference. */
+function expirationText(key: LoadedKey | null): string | null {
+  if (!key) return null;
+  const { expiration } = key.record;
+  return expiration === null ? 'Never' : `${formatDateTime(expiration * 1000)} (${expiration})`;
+}
+
+export function KeyDiff({ before, after }: Props) {
+  return (
+    <>
+      <Part title="Value">
+        <ValueDiff before={before?.value.bytes ?? null} after={after?.value.bytes ?? null} />
+      </Part>
+      <Part title="Metadata">
+        <FieldDiff
+          before={before?.record.metadata ?? null}
+          after={after?.record.metadata ?? null}
+        />
+      </Part>
+      <Part title="Expiration">
+        <FieldDiff before={expirationText(before)} after={expirationText(after)} />
+      </Part>
+    </>
+  );
+}
+
+function Part({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Stack gap="xs">
+      <Text role="heading" aria-level={2} variant="label">
+        {title}
+      </Text>
+      {children}
+    </Stack>
+  );
+}
+
+const useBytes = (text: string | null) =>
+  useMemo(() => (text === null ? null : encodeUtf8(text)), [text]);
+
+function FieldDiff({ before, after }: { before: string | null; after: string | null }) {
+  const beforeBytes = useBytes(before);
+  const afterBytes = useBytes(after);
+  if (before !== after) return <ValueDiff before={beforeBytes} after={afterBytes} />;
+  return (
+    <Text variant="caption" color="muted">
+      {before === null ? 'None' : `The same: ${before}`}
+    </Text>
+  );
+}
