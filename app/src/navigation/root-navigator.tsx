@@ -4,6 +4,8 @@ import { CompareScreen } from '../features/compare';
 import { KeyEditorScreen } from '../features/editor';
 import { KeyDetailScreen } from '../features/key-detail';
 import { ProUnlockScreen } from '../features/pro';
+import { InsightsScreen } from '../features/insights';
+import { SearchScreen } from '../features/search';
 import { SettingsScreen } from '../features/settings';
 import { AddSignInScreen, TokenEntryScreen, WelcomeScreen } from '../features/sign-in';
 import { useIsSignedIn } from '../state/session';
@@ -41,6 +43,8 @@ export function RootNavigator() {
             <Stack.Screen name="AddSignIn" component={AddSignInScreen} options={asSheet} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="KeyTree" component={KeyTreeScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="ProUnlock" component={ProUnlockScreen} options={asSheet} />
             <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />

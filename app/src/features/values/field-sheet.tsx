@@ -1,7 +1,7 @@
 import { draftToken, fieldDraft, hasLoneSurrogate, jsonPath, type JsonField } from '@cloud-kv/core';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
-import { askToConfirm, Button, Inline, Sheet, Text, TextField } from '../../ui';
+import { Button, Inline, Sheet, Text, TextField } from '../../ui';
 import { copyWithToast } from './copy-with-toast';
 
 /** A longer field is changed in the Key Editor, which takes it in parts. */
@@ -24,6 +24,7 @@ type Props = {
 export function FieldSheet({ field, visible, onClose, onReview, offline }: Props) {
   const [stored] = useState(() => fieldDraft(field));
   const [input, setInput] = useState(stored.input);
+  const [leaving, setLeaving] = useState(false);
   const path = jsonPath(field);
   const opposite = OPPOSITES.get(field.token);
   const isEditable = onReview && !opposite && field.token.length <= LONGEST_FIELD;
@@ -31,36 +32,34 @@ export function FieldSheet({ field, visible, onClose, onReview, offline }: Props
     hasLoneSurrogate(input) && stored.as === 'json' ? null : draftToken({ ...stored, input });
   const token = opposite ?? typed;
 
-  async function close() {
-    const mayClose =
-      input === stored.input ||
-      (await askToConfirm({
-        title: 'Discard your change?',
-        message: 'It has not been sent to Cloudflare.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (mayClose) onClose();
-  }
+  // Asked in place, since iOS shows no dialog over a sheet.
+  const question = (
+    <>
+      <Text role="alert" variant="label">
+        Discard your change?
+      </Text>
+      <Inline wrap>
+        <Button grow label="Keep editing" onPress={() => setLeaving(false)} />
+        <Button grow label="Discard" variant="danger" onPress={onClose} />
+      </Inline>
+    </>
+  );
+  const review = onReview && (opposite || isEditable) && (
+    <Button
+      label={opposite ? `Set to ${opposite}` : 'Review'}
+      variant="primary"
+      disabled={offline || token === null || token === field.token}
+      onPress={() => token !== null && onReview(token)}
+    />
+  );
 
   return (
     <Sheet
       title={path.slice(0, LONGEST_FIELD)}
       storedTitle
       visible={visible}
-      onClose={() => void close()}
-      footer={
-        onReview &&
-        (opposite || isEditable) && (
-          <Button
-            label={opposite ? `Set to ${opposite}` : 'Review'}
-            variant="primary"
-            disabled={offline || token === null || token === field.token}
-            onPress={() => token !== null && onReview(token)}
-          />
-        )
-      }
+      onClose={() => (input === stored.input ? onClose() : setLeaving(true))}
+      footer={leaving ? question : review}
     >
       {isEditable ? (
         <TextField

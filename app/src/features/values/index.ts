@@ -6,3 +6,4 @@ export { TYPE_NAMES } from './type-names';
 export { ValueDiff } from './value-diff';
 export { ValueSummary } from './value-summary';
 export { ValueViewer } from './value-viewer';
+export { UnloadedValue } from './unloaded-value';

@@ -1,0 +1,1 @@
+export { KeyEditorScreen } from './key-editor-screen';

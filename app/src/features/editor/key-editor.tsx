@@ -1,0 +1,81 @@
+import { planWrite, type Namespace } from '@cloud-kv/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDraftGuard } from '../../navigation';
+import type { LoadedKey } from '../../state/open-key';
+import { currentApi, useCanWrite, useConnectionStatus } from '../../state/session';
+import { Button, Notice, Screen } from '../../ui';
+import { useReview } from '../plan';
+import { ExpirationField } from './expiration-field';
+import { formFor, keyFormSchema, textProblem, toEdit, type KeyForm } from './key-form';
+import { MetadataField } from './metadata-field';
+import { NameField } from './name-field';
+import type { ValueFile } from './read-value-file';
+import { ValueField } from './value-field';
+
+const serverNow = () => currentApi().serverNow();
+const resolver = zodResolver(keyFormSchema(serverNow));
+
+type Props = {
+  namespace: Namespace;
+  /** The key as it was when the editor opened; `null` for a new one. */
+  opened: LoadedKey | null;
+  prefix?: string;
+  onSaved: () => void;
+};
+
+export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
+  const [defaultValues] = useState(() => formFor(opened, prefix, serverNow()));
+  const { control, formState, handleSubmit, setError, trigger } = useForm({
+    defaultValues,
+    resolver,
+    mode: 'onChange',
+  });
+  const [file, setFile] = useState<ValueFile>();
+  const releaseDraft = useDraftGuard(formState.isDirty);
+  const review = useReview();
+  const canWrite = useCanWrite(namespace);
+  const { online } = useConnectionStatus();
+
+  // A key that is about to expire cannot be written back as it is, and the field should say why.
+  useEffect(() => void trigger('expiration'), [trigger]);
+
+  function reviewEdit(form: KeyForm) {
+    const problem = textProblem(form);
+    if (problem) return setError('parts', { message: problem });
+    const edit = { namespace, ...toEdit(form, opened, file?.value.bytes) };
+    review((api) => planWrite(api, edit), {
+      onDone() {
+        releaseDraft();
+        onSaved();
+      },
+    });
+  }
+
+  return (
+    <Screen
+      title={opened ? 'Edit key' : 'New key'}
+      subtitle={`${namespace.account.name} › ${namespace.title}`}
+      footer={
+        canWrite ? (
+          <Button
+            label="Review"
+            variant="primary"
+            disabled={!formState.isValid || !online}
+            onPress={() => void handleSubmit(reviewEdit)()}
+          />
+        ) : (
+          <Notice tone="warning">
+            This account cannot be written to now. Your draft stays here.
+          </Notice>
+        )
+      }
+    >
+      <NameField control={control} fixed={opened !== null} />
+      <ValueField control={control} stored={opened?.value} file={file} onFile={setFile} />
+      <ExpirationField control={control} />
+      <MetadataField control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { compactJson, formatJson, isJson, splitIntoParts } from '@cloud-kv/core';
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { Button, Notice, Stack, TextField } from '../../ui';
+import { finish } from '../values';
+import type { KeyForm } from './key-form';
+import { PartPicker } from './part-picker';
+
+const CURLY_QUOTES = /[“”]/;
+const OBJECT_OR_ARRAY = /^\s*[[{]/;
+
+type Props = { control: Control<KeyForm>; wasJson: boolean; accessory: ReactNode };
+
+/** The value as text. Nothing in it changes unless the user types, or asks for Format or Minify. */
+export function TextValueField({ control, wasJson, accessory }: Props) {
+  const { field, fieldState } = useController({ control, name: 'parts' });
+  const parts = field.value;
+  const [wanted, setWanted] = useState(0);
+  const [formatting, setFormatting] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const index = Math.min(wanted, parts.length - 1);
+  const text = parts[index] ?? '';
+  // A text in several parts is too long to parse on each keystroke; Plan Review still warns.
+  const isWhole = parts.length === 1;
+  const isBroken = isWhole && !isJson(text);
+
+  function type(typed: string) {
+    setRefusal(undefined);
+    // Only a long paste is cut again: the text under the user's cursor must not move away.
+    const pieces = typed.length - text.length > 1_000 ? splitIntoParts(typed) : [typed];
+    field.onChange([...parts.slice(0, index), ...pieces, ...parts.slice(index + 1)]);
+  }
+
+  async function rewrite(rewritten: (json: string) => Promise<string | null | undefined> | string) {
+    const whole = parts.join('');
+    if (!isJson(whole)) return setRefusal('The value is not valid JSON');
+    setFormatting(true);
+    const result = await rewritten(whole);
+    setFormatting(false);
+    setRefusal(result ? undefined : 'Formatted, the value would be over 25 MiB');
+    if (result) field.onChange(splitIntoParts(result));
+  }
+
+  const disabled = isBroken || formatting;
+  return (
+    <Stack gap="sm">
+      <TextField
+        label="Value"
+        value={text}
+        onChangeText={type}
+        readOnly={formatting}
+        error={fieldState.error?.message ?? refusal}
+        verbatim
+        multiline
+        lines={10}
+        accessory={
+          <>
+            {OBJECT_OR_ARRAY.test(parts[0] ?? '') && (
+              <>
+                <Button
+                  label="Format"
+                  variant="plain"
+                  compact
+                  disabled={disabled}
+                  onPress={() => void rewrite((json) => finish(formatJson(json)))}
+                />
+                <Button
+                  label="Minify"
+                  variant="plain"
+                  compact
+                  disabled={disabled}
+                  onPress={() => void rewrite(compactJson)}
+                />
+              </>
+            )}
+            {accessory}
+          </>
+        }
+      />
+      {!isWhole && <PartPicker parts={parts} index={index} onGoTo={setWanted} />}
+      {wasJson && isBroken && (
+        <Notice tone="warning">
+          {CURLY_QUOTES.test(text)
+            ? 'This is no longer valid JSON. It holds curly quotes, which keyboards put in place of straight ones.'
+            : 'This is no longer valid JSON.'}
+        </Notice>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export { KeyDetailScreen } from './key-detail-screen';

@@ -1,0 +1,53 @@
+import { encodeBase64, toKvError, type InspectedValue, type Namespace } from '@cloud-kv/core';
+import Copy from 'lucide-react-native/icons/copy';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
+import { replace } from '../../navigation';
+import type { OpenKey } from '../../state/open-key';
+import { MenuButton, type MenuItem } from '../../ui';
+import { useKeyActions } from '../bulk';
+import { copyWithToast } from '../values';
+import { shareValue } from './share-value';
+
+type Props = {
+  namespace: Namespace;
+  name: string;
+  openKey: OpenKey;
+  onFailure: (message: string | null) => void;
+};
+
+export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure }: Props) {
+  const keyActions = useKeyActions(namespace, name, {
+    onRenamed: (newName) => replace('KeyDetail', { namespaceId: namespace.id, name: newName }),
+  });
+
+  function share(value: InspectedValue) {
+    onFailure(null);
+    shareValue(name, value).catch((error: unknown) =>
+      onFailure(`The file could not be shared. ${toKvError(error).message}`),
+    );
+  }
+
+  const valueItems = (value: InspectedValue): MenuItem[] => [
+    {
+      label: value.text === null ? 'Copy value as base64' : 'Copy value',
+      icon: Copy,
+      onPress: () => void copyWithToast('Value', value.text ?? encodeBase64(value.bytes)),
+    },
+    { label: 'Share as file', icon: Share, onPress: () => share(value) },
+  ];
+
+  const items: MenuItem[] = [
+    { label: 'Copy name', icon: Copy, onPress: () => void copyWithToast('Name', name) },
+    ...(shown?.kind === 'found' ? valueItems(shown.value) : []),
+    ...(shown?.kind === 'missing' ? [] : keyActions.items),
+    { label: 'Reload', icon: RefreshCw, onPress: reload },
+  ];
+
+  return (
+    <>
+      <MenuButton label="Key actions" title={name} storedTitle items={items} />
+      {keyActions.sheet}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { expect, type Page } from '@playwright/test';
+import type { StandIn } from '@cloud-kv/stand-in';
+import { openTree } from './key-tree';
+
+type Seed = Parameters<ReturnType<StandIn['main']['addNamespace']>['put']>;
+
+/** Stores one key in a new namespace, CONFIG, signs in and opens its Key Detail. */
+export async function seedAndOpenKey(
+  page: Page,
+  standIn: StandIn,
+  seed: Seed,
+  token = standIn.tokens.readWrite,
+) {
+  const namespace = standIn.main.addNamespace('CONFIG');
+  namespace.put(...seed);
+  await openTree(page, token, 'CONFIG');
+  const filter = page.getByRole('textbox', { name: 'Filter by prefix' });
+  await filter.fill(seed[0]);
+  await filter.press('Enter');
+  await expect(page.getByRole('button', { name: 'Key actions' })).toBeVisible();
+  return namespace;
+}
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+/** Screens further down the stack stay in the page, hidden. */
+export const shownText = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
