@@ -10,7 +10,7 @@ export async function provideLicence(
   defaultDataDir: string,
 ): Promise<Pick<AppConfig, 'licence' | 'whyNoLicence'>> {
   const dataDir = process.env.LICENCE_DATA_DIR || defaultDataDir;
-  console.error('Starting the licence server, which Go takes a minute to compile the first time…');
+  console.error('Starting the licence server (Go compiles it the first time)…');
   try {
     const program = await buildLicenceServer(sourceDir, cacheDir);
     const { serverUrl, publicKey } = await startLicenceServer(program, {
