@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyTree } from '../features/keys';
 import { Sidebar } from '../features/namespaces';
 import { useBackRequests } from '../platform/back-requests';
+import { useFocusMemory } from '../platform/focus-memory';
 import { ErrorBoundary, hairline, makeStyles, useLayout, WayBackContext } from '../ui';
 import { closeScreen, goBack } from './navigate';
-import { KeyTree } from './pending';
 import { browsingPart, paramsOf, type StackRoute } from './stack';
 
 type Props = { routes: readonly (StackRoute & { key: string })[]; children: ReactNode };
@@ -17,6 +18,7 @@ export function BrowsePanes({ routes, children }: Props) {
   const styles = useStyles();
   const layout = useLayout();
   useBackRequests(routes.length > 1, goBack);
+  useFocusMemory(routes.at(-1)?.key);
 
   const browsing = browsingPart(routes);
   const branchRoute = browsing.at(-1);

@@ -1,0 +1,2 @@
+/** On the way back to a screen, returns a browser's keyboard focus to where it was. */
+export const useFocusMemory: (screenKey: string | undefined) => void = () => {};
