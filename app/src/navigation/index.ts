@@ -1,5 +1,6 @@
 export {
   closeScreen,
+  findScreen,
   goBack,
   openBesideTree,
   openBranch,

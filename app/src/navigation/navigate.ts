@@ -47,6 +47,11 @@ export function closeScreen(routeKey: string): void {
   if (index > 0) navigationRef.dispatch(StackActions.pop(routes.length - index));
 }
 
+/** The key of the screen with this name and these parameters, if it is open. */
+export function findScreen(...[name, params]: Destination): string | undefined {
+  return currentStack().find((route) => isSameRoute(route, { name, params }))?.key;
+}
+
 export function openSidebar(): void {
   show([{ name: 'Sidebar' }]);
 }

@@ -19,3 +19,5 @@ export { planUndo } from './planners/plan-undo';
 export { planWrite, type KeyEdit } from './planners/plan-write';
 export type { Outcome, OutcomeCounts } from './runner/ledger';
 export { startRun, type Run, type RunOptions, type RunProgress } from './runner/run';
+export { branchTotals, findRows, type BranchTotal } from './survey-rows';
+export { isWholeNamespace, type Selection } from './planners/selection';

@@ -1,0 +1,2 @@
+export { useBulkActions } from './use-bulk-actions';
+export { useKeyActions } from './use-key-actions';

@@ -1,0 +1,2 @@
+export { ExpirationField } from './expiration-field';
+export { expirationInput, expirationSchema, toExpiry } from './expiration-input';

@@ -1,0 +1,39 @@
+import { branchTotals, type Plan } from '@cloud-kv/core';
+import { useCallback } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip, formatCount, Inline, Stack, Text, visibleText } from '../../ui';
+import { useSurvey } from './use-survey';
+
+type Props = { plan: Plan; chosen: string | null; onChoose: (prefix: string | null) => void };
+
+/** How the plan's keys fall into branches. Each branch narrows the list to its keys. */
+export function BranchTotals({ plan, chosen, onChoose }: Props) {
+  const totals = useSurvey(useCallback((pace) => branchTotals(plan, pace), [plan]));
+  if (!totals?.some(({ prefix }) => prefix !== null)) return null;
+
+  return (
+    <Stack gap="none">
+      <Text variant="caption" color="muted">
+        By branch
+      </Text>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Inline>
+          {totals.map(({ prefix, count }) =>
+            prefix === null ? (
+              <Text key="" variant="caption" color="muted">
+                and {formatCount(count)} more
+              </Text>
+            ) : (
+              <Chip
+                key={prefix}
+                label={`${visibleText(prefix)} ${formatCount(count)}`}
+                selected={prefix === chosen}
+                onPress={() => onChoose(prefix === chosen ? null : prefix)}
+              />
+            ),
+          )}
+        </Inline>
+      </ScrollView>
+    </Stack>
+  );
+}

@@ -1,0 +1,4 @@
+export { describeEntry } from './plan-words';
+export { PlanReviewScreen } from './plan-review-screen';
+export { RunBar } from './run-bar';
+export { reviewUndo, useReview } from './use-review';

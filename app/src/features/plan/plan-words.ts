@@ -1,0 +1,60 @@
+import type { Operation, Plan, PlanKind, RunProgress } from '@cloud-kv/core';
+import type { ActivityEntry } from '../../state/activity';
+import { formatQuantity } from '../../ui';
+
+type Words = { act: string; doing: string; did: string };
+
+const words = (act: string, doing: string, did: string): Words => ({ act, doing, did });
+
+const KINDS: Record<PlanKind, Words> = {
+  'write-key': words('overwrite key', 'Saving', 'Saved'),
+  'delete-key': words('delete key', 'Deleting', 'Deleted'),
+  'rename-key': words('rename key', 'Renaming', 'Renamed to'),
+  'copy-key': words('copy key', 'Copying', 'Copied to'),
+  undo: words('undo', 'Undoing', 'Undid the change to'),
+  'create-namespace': words('create namespace', 'Creating', 'Created namespace'),
+  'rename-namespace': words('rename namespace', 'Renaming', 'Renamed namespace to'),
+  'delete-namespace': words('delete namespace', 'Deleting', 'Deleted namespace'),
+  export: words('export', 'Exporting', 'Export'),
+  import: words('import', 'Importing', 'Import'),
+  'delete-keys': words('delete', 'Deleting', 'Delete'),
+  copy: words('copy', 'Copying', 'Copy'),
+  rename: words('rename', 'Renaming', 'Rename'),
+  expiration: words('update', 'Changing expiration', 'Change expiration'),
+  sync: words('sync', 'Syncing', 'Sync'),
+};
+
+const NEW_KEY = words('write new key', 'Saving', 'Created');
+
+type Outline = Pick<Plan, 'kind' | 'totals'>;
+
+/** For a bulk plan, `did` is the name of the job. */
+export const wordsFor = ({ kind, totals }: Outline): Words =>
+  kind === 'write-key' && totals.has('put') ? NEW_KEY : KINDS[kind];
+
+export const countOf = ({ totals }: Outline, ...operations: Operation[]) =>
+  operations.reduce((sum, operation) => sum + (totals.get(operation) ?? 0), 0);
+
+/** A rename has two rows for each key, and always the delete. */
+export const keyCount = (plan: Outline) =>
+  plan.kind === 'rename'
+    ? countOf(plan, 'delete')
+    : countOf(plan, 'put', 'overwrite', 'delete', 'export');
+
+export function confirmLabel(plan: Plan): string {
+  const { act } = wordsFor(plan);
+  return `Confirm: ${act}${plan.bulk ? ` ${formatQuantity(keyCount(plan), 'key')}` : ''}`;
+}
+
+export const ENDINGS: Partial<Record<RunProgress['state'], string>> = {
+  done: 'Done',
+  stopped: 'Stopped',
+  failed: 'Finished with failures',
+};
+
+/** The words that come before the entry's `subject`, if it has one. */
+export function describeEntry(entry: ActivityEntry): string {
+  const { act, did } = wordsFor(entry);
+  if (entry.bulk) return `${did}: ${formatQuantity(keyCount(entry), 'key')}`;
+  return entry.state === 'done' ? did : `Tried to ${act}`;
+}

@@ -1,0 +1,46 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Layers from 'lucide-react-native/icons/layers';
+import { push } from '../../navigation';
+import { useCloseWarning } from '../../platform/close-warning';
+import { useKeepAwake } from '../../platform/keep-awake';
+import { isActive } from '../../state/jobs';
+import { useReviews, type OpenReview } from '../../state/plans';
+import { Banner, formatCount } from '../../ui';
+import { ENDINGS } from './plan-words';
+import { jobDoing, jobTitle, settledCount } from './run-figures';
+import { useProgress, useReviewState } from './use-review-state';
+
+/** Mounted once. It keeps the screen awake during a run, and leads back to any that was left. */
+export function RunBar() {
+  return useReviews().map((review) => <RunLine key={review.id} review={review} />);
+}
+
+function RunLine({ review }: { review: OpenReview }) {
+  const { job } = useReviewState(review);
+  const { state, counts } = useProgress(job);
+  const active = state !== undefined && isActive({ state });
+  useKeepAwake(active);
+  useCloseWarning(active);
+  if (!review.awaited) return null;
+
+  const action = { label: 'Show', onPress: () => push('PlanReview', { planId: review.id }) };
+  if (job && counts && active) {
+    return (
+      <Banner tone="accent" icon={Layers} action={action} ticking>
+        {jobDoing(job)}: {formatCount(settledCount(counts))} of {formatCount(job.run.plan.size)}
+      </Banner>
+    );
+  }
+  const finished = state === 'done' && !job?.isBackup;
+  const ending = state === 'done' && job?.output ? 'the file is ready' : state && ENDINGS[state];
+  return (
+    <Banner
+      tone={finished ? 'success' : 'warning'}
+      icon={finished ? CircleCheck : CircleAlert}
+      action={action}
+    >
+      {job?.run.plan.bulk ? `${jobTitle(job)}: ${ending}` : 'Your change needs another look'}
+    </Banner>
+  );
+}

@@ -1,0 +1,33 @@
+import { countAtRisk, forecastReading, type Plan } from '@cloud-kv/core';
+import type { Review } from '../../state/review';
+import { formatDuration, formatQuantity, space, Stack, SwitchRow } from '../../ui';
+
+type Props = { review: Review; plan: Plan; backUp: boolean; onBackUp: (on: boolean) => void };
+
+export function RunChoices({ review, plan, backUp, onBackUp }: Props) {
+  const atRisk = countAtRisk(plan);
+  const { existing } = plan;
+  if (!existing && atRisk === 0) return null;
+  const time = formatDuration(forecastReading(atRisk, 'exact').seconds * 1000);
+
+  return (
+    <Stack gap="none" style={{ marginHorizontal: -space.lg }}>
+      {existing && (
+        <SwitchRow
+          label="Skip keys that exist"
+          description={`${formatQuantity(existing.count, 'key is', 'keys are')} there already`}
+          value={existing.skipped}
+          onChange={review.toggleExisting}
+        />
+      )}
+      {atRisk > 0 && (
+        <SwitchRow
+          label="Back up first"
+          description={`An exact export of the ${formatQuantity(atRisk, 'key')} at risk, about ${time}`}
+          value={backUp}
+          onChange={onBackUp}
+        />
+      )}
+    </Stack>
+  );
+}

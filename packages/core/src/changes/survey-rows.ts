@@ -1,0 +1,67 @@
+import type { Clock } from '../clock';
+import { createBreather } from '../cloudflare/wait';
+import type { Plan, PlanRow } from './plan';
+
+type Pace = { clock: Clock; signal?: AbortSignal };
+
+/** `prefix` ends in a separator. It is `null` for the keys that are in none of the branches. */
+export type BranchTotal = { prefix: string | null; count: number };
+
+const ROWS_PER_BREATH = 2000;
+const MAX_BRANCHES = 50;
+const NEXT_SEGMENT = /[^:/]*[:/]/y;
+
+/** Visits rows until `visit` returns false, leaving the screen time to draw. */
+async function visitRows(
+  plan: Plan,
+  { clock, signal }: Pace,
+  visit: (row: PlanRow, index: number) => boolean | void,
+): Promise<void> {
+  const breathe = createBreather(clock, signal);
+  for (let index = 0; index < plan.size; index++) {
+    if (index % ROWS_PER_BREATH === 0) await breathe();
+    if (visit(plan.row(index), index) === false) return;
+  }
+}
+
+/** The indexes of the first `limit` rows that match. */
+export async function findRows(
+  plan: Plan,
+  { matches, limit }: { matches: (row: PlanRow, index: number) => boolean; limit: number },
+  pace: Pace,
+): Promise<number[]> {
+  const found: number[] = [];
+  await visitRows(plan, pace, (row, index) => !matches(row, index) || found.push(index) < limit);
+  return found;
+}
+
+/** The largest branches of the rows to be carried out, at the first level where they part. */
+export async function branchTotals(plan: Plan, pace: Pace): Promise<BranchTotal[]> {
+  let stem: string | undefined;
+  await visitRows(plan, pace, ({ name, skip }) => {
+    if (skip) return true;
+    stem ??= parentOf(name);
+    while (!name.startsWith(stem)) stem = parentOf(stem.slice(0, -1));
+    return stem !== '';
+  });
+
+  const counts = new Map<string, number>();
+  let total = 0;
+  await visitRows(plan, pace, ({ name, skip }) => {
+    if (skip) return;
+    total++;
+    NEXT_SEGMENT.lastIndex = stem?.length ?? 0;
+    const prefix = NEXT_SEGMENT.test(name) ? name.slice(0, NEXT_SEGMENT.lastIndex) : null;
+    if (prefix !== null) counts.set(prefix, (counts.get(prefix) ?? 0) + 1);
+  });
+  if (counts.size === 0 && stem) return [{ prefix: stem, count: total }];
+
+  const largest = Array.from(counts, ([prefix, count]) => ({ prefix, count }))
+    .sort((a, b) => b.count - a.count)
+    .slice(0, MAX_BRANCHES);
+  const rest = largest.reduce((left, { count }) => left - count, total);
+  return rest > 0 ? [...largest, { prefix: null, count: rest }] : largest;
+}
+
+const parentOf = (name: string) =>
+  name.slice(0, Math.max(name.lastIndexOf(':'), name.lastIndexOf('/')) + 1);
