@@ -10,7 +10,7 @@ export default {
   forbidden: [
     rule(
       'only-the-runner-writes',
-      { pathNot: ['^packages/core/src/changes/', TESTS] },
+      { pathNot: ['^packages/core/src/changes/runner/', TESTS] },
       { path: '^packages/core/src/cloudflare/writes\\.ts$' },
     ),
     rule(

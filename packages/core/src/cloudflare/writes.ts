@@ -1,4 +1,4 @@
-// Every call that changes something at Cloudflare. Only `changes/` may import this file.
+// Every call that changes something at Cloudflare. Only the runner may import this file.
 import type { Api } from './api';
 import { toNamespace } from './directory';
 import type { Account, Jurisdiction, Namespace } from './namespace';
