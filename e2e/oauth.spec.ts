@@ -133,7 +133,7 @@ test('a withdrawn grant asks to sign in again, and the new one replaces it', asy
   await page.getByRole('button', { name: 'Sign in again' }).first().click();
   await grantAccess(page);
 
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Settings', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Sign out' })).toHaveCount(1);
   await expect(page.getByText('Sign in again')).toHaveCount(0);
 });

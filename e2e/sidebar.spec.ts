@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  button,
   connectionMode,
   expect,
   expectAccessible,
@@ -10,12 +11,11 @@ import {
   test,
 } from './support';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const accountRow = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 async function addToken(page: Page, token: string) {
-  await press(page, 'Add sign-in');
+  await button(page, 'Add sign-in').click();
   await pasteToken(page, token);
   await expect(connectionMode(page)).toBeVisible();
 }
@@ -34,13 +34,13 @@ test('accounts of many sign-ins appear once each, with the strongest access', as
   await expect(accountRow(page, 'Fernway Outdoor')).toContainText('Read-only');
   await expect(namespaceRow(page, 'PRICES')).toHaveAccessibleName('PRICES, EU, Instant');
 
-  await press(page, 'Settings');
+  await button(page, 'Settings').click();
   await addToken(page, standIn.tokens.readWrite);
   await expect(namespaceRow(page, 'CONFIG')).toHaveCount(1);
   await expect(page.getByRole('button', { name: '+ Namespace' })).toHaveCount(2);
 
   await signOut(page, 'Wholesale');
-  await press(page, 'Back');
+  await button(page, 'Back').click();
   await expect(namespaceRow(page, 'CONFIG')).toBeVisible();
   await expect(accountRow(page, 'Fernway Wholesale')).toBeHidden();
 });
@@ -52,17 +52,17 @@ test('a token that dies marks only its own account, until it is replaced', async
   await signIn(page, standIn.tokens.readWrite);
   await addToken(page, standIn.tokens.secondAccount);
   standIn.credentials.get(standIn.tokens.secondAccount)!.status = 'revoked';
-  await press(page, 'Reload accounts');
+  await button(page, 'Reload accounts').click();
   await expect(accountRow(page, 'Fernway Wholesale')).toContainText('Signed out');
   await expect(connectionMode(page)).toHaveText('Read/Write');
 
-  await press(page, 'Sign in again');
+  await button(page, 'Sign in again').click();
   await page
     .getByLabel('API token', { exact: true })
     .fill(standIn.addToken([[standIn.second, 'write']]));
-  await press(page, 'Connect');
+  await button(page, 'Connect').click();
   await expect(page.getByRole('button', { name: '+ Namespace' })).toHaveCount(2);
-  await press(page, 'Settings');
+  await button(page, 'Settings').click();
   await expect(page.getByRole('button', { name: 'Sign out' })).toHaveCount(2);
 });
 
@@ -79,7 +79,7 @@ test('an account that fails to load says why, beside the others, and can be retr
   await expect(page.getByRole('alert')).toContainText('Cloudflare');
 
   mend();
-  await press(page, 'Try again');
+  await button(page, 'Try again').click();
   await expect(namespaceRow(page, 'PRICES')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
 });
@@ -115,11 +115,11 @@ test('the demo needs no network, and leaves nothing behind', async ({ page, stan
     if (!['script', 'image'].includes(request.resourceType())) requested.push(request.url());
   });
 
-  await press(page, 'Try the demo');
+  await button(page, 'Try the demo').click();
   await namespaceRow(page, 'PLAYGROUND').click();
   await expect(page.getByRole('button', { name: /^user/ })).toBeVisible();
-  await press(page, 'Back');
-  await press(page, 'Leave the demo');
+  await button(page, 'Back').click();
+  await button(page, 'Leave the demo').click();
   expect(requested).toEqual([]);
 
   await pasteToken(page, standIn.tokens.readWrite);
@@ -141,10 +141,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
     await signIn(page, standIn.tokens.mixed);
     await expectAccessible(page);
-    await press(page, '+ Namespace in Fernway Outdoor');
+    await button(page, '+ Namespace in Fernway Outdoor').click();
     await expectAccessible(page);
-    await press(page, 'Close');
-    await press(page, 'Settings');
+    await button(page, 'Close').click();
+    await button(page, 'Settings').click();
     await expectAccessible(page);
   });
 }

@@ -6,3 +6,13 @@ export { pasteToken, signIn, signOut } from './sign-in';
 export { completePurchase, openCheckout, openProUnlock, unlockPro } from './unlock-pro';
 export { numberedKeys, openTree, treeRow } from './key-tree';
 export { button, field, seedAndOpenKey, shownText } from './key-detail';
+export { tour } from './tour';
+export {
+  bulkAction,
+  downloadAfter,
+  expectHeading,
+  keyLine,
+  openTreeAsPro,
+  pickImport,
+  tally,
+} from './bulk';

@@ -11,12 +11,12 @@ export async function pasteToken(page: Page, token: string) {
 export async function signIn(page: Page, token: string) {
   await page.goto('/');
   await pasteToken(page, token);
-  await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Settings', exact: true })).toBeVisible();
 }
 
 /** From the Sidebar. `identity` is a part of the row's words, where there are several. */
 export async function signOut(page: Page, identity = '') {
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Settings', exact: true }).click();
   await page.getByRole('button', { name: new RegExp(`^Sign out: .*${identity}`) }).click();
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
 }

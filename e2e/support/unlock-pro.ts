@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 export async function openProUnlock(page: Page) {
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Settings', exact: true }).click();
   await page
     .getByRole('button', { name: /^Unlock Pro/ })
     .last()

@@ -1,11 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ActivityScreen } from '../features/activity';
 import { CompareScreen } from '../features/compare';
 import { KeyEditorScreen } from '../features/editor';
 import { KeyDetailScreen } from '../features/key-detail';
 import { ProUnlockScreen } from '../features/pro';
 import { InsightsScreen } from '../features/insights';
 import { SearchScreen } from '../features/search';
+import { PlanReviewScreen } from '../features/plan';
+import { NamespaceFormScreen } from '../features/namespaces';
 import { SettingsScreen } from '../features/settings';
 import { AddSignInScreen, TokenEntryScreen, WelcomeScreen } from '../features/sign-in';
 import { useIsSignedIn } from '../state/session';
@@ -41,8 +44,11 @@ export function RootNavigator() {
           <Stack.Group>
             <Stack.Screen name="Sidebar" component={SidebarScreen} />
             <Stack.Screen name="AddSignIn" component={AddSignInScreen} options={asSheet} />
+            <Stack.Screen name="NamespaceForm" component={NamespaceFormScreen} options={asSheet} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="KeyTree" component={KeyTreeScreen} />
+            <Stack.Screen name="PlanReview" component={PlanReviewScreen} />
+            <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="Compare" component={CompareScreen} />

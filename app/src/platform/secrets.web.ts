@@ -1,19 +1,11 @@
 import type { Secrets } from '@cloud-kv/core';
+import { memorySecrets } from './memory-secrets';
 
 /** Storage that is full or blocked throws; callers expect a rejection. */
 const later = <T>(step: () => T) => Promise.resolve().then(step);
 
-function inMemory(): Secrets {
-  const values = new Map<string, string>();
-  return {
-    get: (key) => later(() => values.get(key) ?? null),
-    set: (key, value) => later(() => void values.set(key, value)),
-    delete: (key) => later(() => void values.delete(key)),
-  };
-}
-
 /** A browser has no secure storage, so credentials last only as long as the page. */
-export const credentialSecrets = inMemory();
+export const credentialSecrets = memorySecrets();
 
 /** A reload must not lose a purchase. */
 export const licenceSecrets: Secrets = {
@@ -22,4 +14,4 @@ export const licenceSecrets: Secrets = {
   delete: (key) => later(() => localStorage.removeItem(`licence.${key}`)),
 };
 
-export const preferenceSecrets = inMemory();
+export const preferenceSecrets = memorySecrets();

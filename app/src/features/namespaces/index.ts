@@ -1,4 +1,5 @@
 export { ACCESS_BADGES } from './access-badges';
 export { NamespaceChoices } from './namespace-choices';
+export { NamespaceFormScreen } from './namespace-form-screen';
 export { NamespacePicker } from './namespace-picker';
 export { Sidebar } from './sidebar';

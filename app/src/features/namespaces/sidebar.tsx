@@ -1,20 +1,21 @@
-import type { Access, AccountOverview } from '@cloud-kv/core';
-import Inbox from 'lucide-react-native/icons/inbox';
+import type { Access, AccountOverview, Namespace } from '@cloud-kv/core';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { openBesideTree, openNamespace } from '../../navigation';
 import { currentSession, leaveDemo, useIsDemo, useSession } from '../../state/session';
-import { EmptyState, IconButton, List, LoadingState, Screen, SearchField } from '../../ui';
+import { IconButton, List, Screen, SearchField, visibleText } from '../../ui';
 import { AccountRow } from './account-row';
 import { AccountStatus } from './account-status';
 import { directoryRows, type DirectoryRow } from './directory-rows';
 import { IdentityNotices } from './identity-notices';
+import { NamespaceMenu } from './namespace-menu';
 import { NamespaceRow } from './namespace-row';
+import { NothingListed } from './nothing-listed';
 import { SidebarFooter } from './sidebar-footer';
 import { setSidebarFilter, useSidebarView } from './sidebar-view';
 
@@ -24,7 +25,6 @@ const connectionMode = (accounts: readonly AccountOverview[]) =>
   STRONGEST_FIRST.find((level) => accounts.some((it) => it.namespaces && it.access === level));
 
 const refresh = () => currentSession().refresh();
-const addSignIn = () => openBesideTree('AddSignIn');
 
 export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string }) {
   const { accounts, refreshing } = useSession();
@@ -35,6 +35,8 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
     [accounts, filter, collapsed],
   );
   const mode = connectionMode(accounts);
+  // One menu serves every row. It keeps its namespace while it closes.
+  const [menu, setMenu] = useState<{ namespace: Namespace; visible: boolean } | null>(null);
 
   function renderRow({ item }: { item: DirectoryRow }) {
     const { account } = item;
@@ -54,6 +56,14 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
         namespace={namespace}
         selected={namespace.id === selectedNamespaceId}
         onPress={() => openNamespace(namespace.id)}
+        action={
+          <IconButton
+            label={`Actions for ${visibleText(namespace.title)}`}
+            icon={Ellipsis}
+            color="muted"
+            onPress={() => setMenu({ namespace, visible: true })}
+          />
+        }
       />
     );
   }
@@ -72,7 +82,11 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
           {isDemo ? (
             <IconButton label="Leave the demo" icon={LogOut} onPress={leaveDemo} />
           ) : (
-            <IconButton label="Add sign-in" icon={UserPlus} onPress={addSignIn} />
+            <IconButton
+              label="Add sign-in"
+              icon={UserPlus}
+              onPress={() => openBesideTree('AddSignIn')}
+            />
           )}
           <IconButton
             label="Reload accounts"
@@ -101,30 +115,13 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
         ListHeaderComponent={IdentityNotices}
         ListEmptyComponent={NothingListed}
       />
+      {menu && (
+        <NamespaceMenu
+          {...menu}
+          selected={menu.namespace.id === selectedNamespaceId}
+          onClose={() => setMenu({ ...menu, visible: false })}
+        />
+      )}
     </Screen>
-  );
-}
-
-function NothingListed() {
-  const { accounts, identities, refreshing } = useSession();
-  if (accounts.length > 0) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title="No namespace matches"
-        message="The filter looks at titles, namespace IDs and account names."
-        action={{ label: 'Show all', onPress: () => setSidebarFilter('') }}
-      />
-    );
-  }
-  if (refreshing) return <LoadingState label="Loading accounts" />;
-  if (identities.some(({ access, problem }) => problem || access === 'signed-out')) return null;
-  return (
-    <EmptyState
-      icon={Inbox}
-      title="No accounts"
-      message="This sign-in covers no Cloudflare account. Add one that does."
-      action={{ label: 'Choose another sign-in', onPress: addSignIn }}
-    />
   );
 }

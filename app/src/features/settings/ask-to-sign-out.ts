@@ -1,4 +1,6 @@
-import { MANAGE_GRANTS_URL, toKvError, type IdentityOverview } from '@cloud-kv/core';
+import { MANAGE_GRANTS_URL, toKvError, const WHAT_ELSE_ENDS = 'Activity is cleared, and any run stops.';
+
+type IdentityOverview } from '@cloud-kv/core';
 import { openLink } from '../../platform/open-link';
 import { currentSession } from '../../state/session';
 import { askToConfirm, showToast } from '../../ui';
@@ -12,7 +14,7 @@ const CONSEQUENCES = {
 type Identity = Pick<IdentityOverview, 'id' | 'kind' | 'access'>;
 
 export async function askToSignOut(identity: Identity): Promise<void> {
-  const question = { title: 'Sign out?', message: CONSEQUENCES[identity.kind] };
+  const question = { title: 'Sign out?', message: `${CONSEQUENCES[identity.kind]} ${WHAT_ELSE_ENDS}` };
   if (await askToConfirm({ ...question, confirmLabel: 'Sign out', destructive: true })) {
     await signOutAndReport(identity);
   }

@@ -56,8 +56,14 @@ export function ReviewPicture() {
 }
 
 const useStyles = makeStyles((theme) => ({
-  card: { borderRadius: radius.md, borderWidth: 1, borderColor: theme.border, overflow: 'hidden' },
-  bar: { paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: theme.raised },
+  card: {
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.page,
+    overflow: 'hidden',
+  },
+  bar: { paddingHorizontal: space.md, paddingVertical: space.sm },
   name: { flex: 1 },
   diff: {
     paddingVertical: space.xs,

@@ -1,0 +1,125 @@
+import {
+  isKind,
+  JURISDICTIONS,
+  namespaceTitleProblem,
+  planCreateNamespace,
+  planRenameNamespace,
+  toKvError,
+  type Jurisdiction,
+} from '@cloud-kv/core';
+import { useController, useForm, useWatch, type Resolver } from 'react-hook-form';
+import { closeScreen, useDraftGuard, type ScreenProps } from '../../navigation';
+import { useConnectionStatus, useNamespace, useSession } from '../../state/session';
+import { Button, FieldFrame, FormField, Notice, Screen, Segmented } from '../../ui';
+import { useReview } from '../plan';
+
+type Values = { title: string; jurisdiction: Jurisdiction | null };
+
+const JURISDICTION_NAMES = { eu: 'EU', us: 'US', fedramp: 'FedRAMP' };
+
+const JURISDICTION_OPTIONS = [
+  { value: null, label: 'None' },
+  ...JURISDICTIONS.map((value) => ({ value, label: JURISDICTION_NAMES[value] })),
+];
+
+const resolver: Resolver<Values> = (values) => {
+  const message = namespaceTitleProblem(values.title);
+  return message
+    ? { values: {}, errors: { title: { type: 'title', message } } }
+    : { values, errors: {} };
+};
+
+/** Creates a namespace, or renames the one that `namespaceId` names. */
+export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
+  const { accountId, namespaceId } = route.params;
+  const account = useSession().accounts.find(({ id }) => id === accountId);
+  const namespace = useNamespace(namespaceId);
+  const { online } = useConnectionStatus();
+  const review = useReview();
+
+  const { control, handleSubmit, setError, formState } = useForm<Values>({
+    defaultValues: { title: namespace?.title ?? '', jurisdiction: null },
+    mode: 'onChange',
+    resolver,
+  });
+  const { field: jurisdiction } = useController({ control, name: 'jurisdiction' });
+  const typed = useWatch({ control, name: 'title' });
+  const release = useDraftGuard(formState.isDirty);
+
+  const obstacle =
+    namespaceId && !namespace
+      ? 'This namespace no longer exists.'
+      : account?.access !== 'write' && 'This sign-in has no write access';
+  const isReady =
+    online && !obstacle && typed !== namespace?.title && !namespaceTitleProblem(typed);
+
+  const submit = handleSubmit((values) => {
+    if (!account || !isReady) return;
+    const { title } = values;
+    review(
+      (api) =>
+        namespace
+          ? planRenameNamespace(api, { namespace, title })
+          : planCreateNamespace(api, {
+              account,
+              title,
+              jurisdiction: values.jurisdiction ?? undefined,
+            }),
+      {
+        onDone() {
+          release();
+          closeScreen(route.key);
+        },
+        onError(error) {
+          const isTaken = isKind(error, 'duplicate-title');
+          if (isTaken) setError('title', { message: toKvError(error).message });
+          return isTaken;
+        },
+      },
+    );
+  });
+
+  return (
+    <Screen
+      title={namespaceId ? 'Rename namespace' : 'New namespace'}
+      subtitle={account?.name}
+      footer={
+        <Button
+          label="Review"
+          variant="primary"
+          disabled={!isReady}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      {obstacle && <Notice tone="danger">{obstacle}</Notice>}
+      <FormField
+        control={control}
+        name="title"
+        label="Title"
+        hint={
+          namespaceId
+            ? 'Its ID and keys stay as they are, so Worker bindings keep working.'
+            : '1 to 512 characters, unique in this account.'
+        }
+        verbatim
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={() => void submit()}
+      />
+      {!namespaceId && (
+        <FieldFrame
+          label="Jurisdiction"
+          hint="Restricts where its data is stored. It cannot be changed later."
+        >
+          <Segmented
+            label="Jurisdiction"
+            options={JURISDICTION_OPTIONS}
+            value={jurisdiction.value}
+            onChange={jurisdiction.onChange}
+          />
+        </FieldFrame>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { planDeleteNamespace, type Namespace } from '@cloud-kv/core';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { openBesideTree, openSidebar } from '../../navigation';
+import { useCanWrite, useConnectionStatus } from '../../state/session';
+import { Menu, type MenuItem } from '../../ui';
+import { useReview } from '../plan';
+import { copyWithToast } from '../values';
+
+type Props = {
+  namespace: Namespace;
+  /** Its keys are showing in the next pane. */
+  selected: boolean;
+  visible: boolean;
+  onClose: () => void;
+};
+
+export function NamespaceMenu({ namespace, selected, ...menu }: Props) {
+  const { id, title, account } = namespace;
+  const { online } = useConnectionStatus();
+  const review = useReview();
+
+  const copyId: MenuItem = {
+    label: 'Copy ID',
+    description: id,
+    icon: Copy,
+    onPress: () => void copyWithToast('Namespace ID', id),
+  };
+  const changes: MenuItem[] = [
+    {
+      label: 'Rename',
+      icon: Pencil,
+      disabled: !online,
+      onPress: () => openBesideTree('NamespaceForm', { accountId: account.id, namespaceId: id }),
+    },
+    {
+      label: 'Delete',
+      icon: Trash,
+      destructive: true,
+      disabled: !online,
+      onPress: () =>
+        review((api, onProgress) => planDeleteNamespace(api, { namespace, onProgress }), {
+          onDone: selected ? openSidebar : undefined,
+        }),
+    },
+  ];
+  const items = useCanWrite(namespace) ? [copyId, ...changes] : [copyId];
+
+  return <Menu {...menu} title={title} storedTitle subtitle={account.name} items={items} />;
+}
