@@ -1,6 +1,4 @@
-import { MANAGE_GRANTS_URL, toKvError, const WHAT_ELSE_ENDS = 'Activity is cleared, and any run stops.';
-
-type IdentityOverview } from '@cloud-kv/core';
+import { MANAGE_GRANTS_URL, toKvError, type IdentityOverview } from '@cloud-kv/core';
 import { openLink } from '../../platform/open-link';
 import { currentSession } from '../../state/session';
 import { askToConfirm, showToast } from '../../ui';
@@ -11,10 +9,15 @@ const CONSEQUENCES = {
   oauth: 'The sign-in is deleted from this device, and its access is withdrawn at Cloudflare.',
 };
 
+const WHAT_ELSE_ENDS = 'Activity is cleared, and any run stops.';
+
 type Identity = Pick<IdentityOverview, 'id' | 'kind' | 'access'>;
 
 export async function askToSignOut(identity: Identity): Promise<void> {
-  const question = { title: 'Sign out?', message: `${CONSEQUENCES[identity.kind]} ${WHAT_ELSE_ENDS}` };
+  const question = {
+    title: 'Sign out?',
+    message: `${CONSEQUENCES[identity.kind]} ${WHAT_ELSE_ENDS}`,
+  };
   if (await askToConfirm({ ...question, confirmLabel: 'Sign out', destructive: true })) {
     await signOutAndReport(identity);
   }
