@@ -1,8 +1,8 @@
 import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { KeyTree } from '../features/keys';
 import { Sidebar } from '../features/namespaces';
 import { EmptyState, useLayout } from '../ui';
-import { KeyTree } from './pending';
 import type { ScreenProps } from './routes';
 
 // On a wide window these two are drawn as panes, and their place in the stack says what to do next.

@@ -1,4 +1,4 @@
-import type { NameScope } from '@cloud-kv/core';
+import type { ExpiryRange, NameScope } from '@cloud-kv/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Every screen and its parameters. These are ids and names only; the data lives in `state/`. */
@@ -13,7 +13,7 @@ export type Routes = {
   Settings: undefined;
 
   KeyTree: { namespaceId: string; segments: string[] };
-  Search: { namespaceId?: string };
+  Search: { namespaceId?: string; expiry?: ExpiryRange };
   Insights: { namespaceId: string };
 
   KeyDetail: { namespaceId: string; name: string };

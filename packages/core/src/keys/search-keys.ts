@@ -25,7 +25,8 @@ export async function* searchKeys(
     return at < entries.length;
   }
 
-  for await (const _ of inSlices(clock, searchStride)) {
+  const slices = inSlices(clock, searchStride);
+  while (!(await slices.next()).done) {
     yield step;
     step = { hits: [], searched: 0 };
   }

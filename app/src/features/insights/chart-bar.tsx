@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  formatCount,
+  Inline,
+  makeStyles,
+  radius,
+  Row,
+  Stack,
+  Text,
+  useTheme,
+  type Tone,
+} from '../../ui';
+
+type Props = {
+  name: string;
+  /** How the name is drawn, where that is not as plain words. */
+  title?: ReactNode;
+  count: number;
+  /** More keys may be in it than are loaded. */
+  atLeast?: boolean;
+  /** The count that fills the width. */
+  longest: number;
+  total: number;
+  tone?: Tone;
+  onPress: () => void;
+};
+
+export function ChartBar({
+  name,
+  title,
+  count,
+  atLeast,
+  longest,
+  total,
+  tone = 'accent',
+  onPress,
+}: Props) {
+  const styles = useStyles();
+  const { ink } = useTheme().tones[tone];
+  const amount = formatCount(count) + (atLeast ? '+' : '');
+  const percent = Math.round((100 * count) / total);
+  const share = percent === 0 && count > 0 ? '<1%' : `${percent}%`;
+
+  return (
+    <Row
+      label={`${name}, ${amount} ${amount === '1' ? 'key' : 'keys'}, ${share}`}
+      title={
+        <Stack gap="xs">
+          <Inline>
+            <Stack grow>{title ?? <Text>{name}</Text>}</Stack>
+            <Text variant="label" tabular>
+              {amount}
+            </Text>
+            <Text variant="caption" color="muted" tabular style={styles.share}>
+              {share}
+            </Text>
+          </Inline>
+          <View style={styles.track}>
+            {count > 0 && (
+              <View
+                style={[styles.bar, { width: `${(100 * count) / longest}%`, backgroundColor: ink }]}
+              />
+            )}
+          </View>
+        </Stack>
+      }
+      chevron
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  share: { minWidth: 36, textAlign: 'right' },
+  track: { height: 8, marginBottom: 4, borderRadius: radius.full, backgroundColor: theme.raised },
+  bar: { height: '100%', minWidth: 8, borderRadius: radius.full },
+}));

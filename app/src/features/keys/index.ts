@@ -1,0 +1,12 @@
+export { EXPIRY_LABELS } from './expiry-labels';
+export { KeyRow } from './key-row';
+export { KeyTree } from './key-tree';
+export { ListingWarnings } from './listing-warnings';
+export { LoadControls } from './load-controls';
+export { NamespaceGone } from './namespace-gone';
+export { NoKeys } from './no-keys';
+export { SelectionBar } from './selection-bar';
+export { showBranch } from './show-branch';
+export { useRowLimit } from './use-row-limit';
+export { useScopeKeys } from './use-scope-keys';
+export { useServerNow } from './use-server-now';

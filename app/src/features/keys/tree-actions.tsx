@@ -1,0 +1,67 @@
+import { scopeLabel, type NameScope, type Namespace } from '@cloud-kv/core';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Layers from 'lucide-react-native/icons/layers';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
+import { openBesideTree } from '../../navigation';
+import { treeSelection } from '../../state/key-selection';
+import { formatTime, IconButton, MenuButton, visibleText, type MenuItem } from '../../ui';
+import { useBulkActions } from '../bulk';
+import type { ScopeKeys } from './use-scope-keys';
+
+type Props = { namespace: Namespace; scope: NameScope; loaded: ScopeKeys };
+
+export function TreeActions({ namespace, scope, loaded }: Props) {
+  const bulk = useBulkActions(namespace);
+  const namespaceId = namespace.id;
+
+  const more: MenuItem[] = [
+    {
+      label: 'Select keys',
+      description: 'Then delete, export, copy or change their expiration',
+      icon: ListChecks,
+      disabled: loaded.count === 0,
+      onPress: () => treeSelection.add(namespaceId),
+    },
+    {
+      label: 'Insights',
+      description: 'The largest branches, and when keys expire',
+      icon: ChartBar,
+      onPress: () => openBesideTree('Insights', { namespaceId }),
+    },
+    {
+      label: 'Compare',
+      description: 'With another namespace',
+      icon: GitCompareArrows,
+      disabled: !loaded.online,
+      onPress: () => openBesideTree('Compare', { namespaceId, scope }),
+    },
+    {
+      label: 'Refresh',
+      description: `Listed at ${formatTime(loaded.listedAt)}`,
+      icon: RefreshCw,
+      onPress: () => void loaded.refresh(),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        label="Search"
+        icon={Search}
+        onPress={() => openBesideTree('Search', { namespaceId })}
+      />
+      <MenuButton
+        label="Bulk actions"
+        subtitle={`For ${visibleText(scopeLabel(scope))}`}
+        icon={Layers}
+        disabled={!loaded.online}
+        items={bulk.itemsFor(scope)}
+      />
+      <MenuButton label="More" title={namespace.title} storedTitle items={more} />
+      {bulk.sheet}
+    </>
+  );
+}

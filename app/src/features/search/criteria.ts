@@ -1,0 +1,17 @@
+import type { KeyQuery, NameSyntax } from '@cloud-kv/core';
+
+/** What narrows the keys before a name or value is looked at. None of it reads a value. */
+export type Filters = { prefix: string; metadata: string; expiry: KeyQuery['expiry'] };
+
+export type Criteria = Filters & {
+  text: string;
+  target: 'names' | 'values';
+  syntax: NameSyntax;
+  ignoreCase: boolean;
+  everywhere: boolean;
+};
+
+export const NO_FILTERS: Filters = { prefix: '', metadata: '', expiry: null };
+
+export const countFilters = ({ prefix, metadata, expiry }: Filters) =>
+  [prefix, metadata, expiry].filter(Boolean).length;

@@ -1,0 +1,69 @@
+import type { Namespace, SearchHit } from '@cloud-kv/core';
+import { useMemo } from 'react';
+import { useSnapshot } from 'valtio';
+import { push } from '../../navigation';
+import { searchSelection } from '../../state/key-selection';
+import { formatCount, List, Section, visibleText } from '../../ui';
+import { KeyRow, useRowLimit, useServerNow } from '../keys';
+import type { Criteria } from './criteria';
+import type { KeyGroup } from './run-search';
+
+type HitRow = { namespace: Namespace } & ({ hit: SearchHit } | { count: number });
+
+const rowKey = (row: HitRow) => row.namespace.id + ('hit' in row ? ` ${row.hit.name}` : '');
+
+export function HitList({ found, criteria }: { found: readonly KeyGroup[]; criteria: Criteria }) {
+  const now = useServerNow(15_000);
+  const { selected } = useSnapshot(searchSelection.state);
+  const [limit, showMore] = useRowLimit(criteria);
+  const rows = useMemo(
+    () => firstRows(found, limit, criteria.everywhere),
+    [found, limit, criteria],
+  );
+
+  function renderRow({ item: row }: { item: HitRow }) {
+    const { id: namespaceId, title, account } = row.namespace;
+    if ('count' in row) {
+      return (
+        <Section title={`${visibleText(title)} · ${account.name} · ${formatCount(row.count)}`} />
+      );
+    }
+    const { name } = row.hit;
+    const toggle = () => searchSelection.toggle(namespaceId, row.hit);
+    const here = selected?.namespaceId === namespaceId;
+    return (
+      <KeyRow
+        entry={row.hit}
+        now={now}
+        checked={selected ? here && selected.keys.has(name) : undefined}
+        // Every action works on one namespace.
+        disabled={!here && Boolean(selected?.keys.size)}
+        onPress={selected ? toggle : () => push('KeyDetail', { namespaceId, name })}
+        onLongPress={toggle}
+      />
+    );
+  }
+
+  return (
+    <List
+      key={JSON.stringify(criteria)}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={rowKey}
+      getItemType={(row) => ('hit' in row ? 'hit' : 'namespace')}
+      onEndReached={rows.length >= limit ? showMore : undefined}
+      onEndReachedThreshold={3}
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+function firstRows(found: readonly KeyGroup[], limit: number, withHeadings: boolean): HitRow[] {
+  const rows: HitRow[] = [];
+  for (const { namespace, keys } of found) {
+    const shown = keys.slice(0, Math.max(0, limit - rows.length));
+    if (withHeadings && shown.length > 0) rows.push({ namespace, count: keys.length });
+    for (const hit of shown) rows.push({ namespace, hit });
+  }
+  return rows;
+}

@@ -1,0 +1,76 @@
+import type { NameSyntax } from '@cloud-kv/core';
+import { useState } from 'react';
+import { Chip, Inline, SearchField, Segmented } from '../../ui';
+import { EXPIRY_LABELS } from '../keys';
+import { countFilters, type Criteria } from './criteria';
+import { FiltersSheet } from './filters-sheet';
+
+const TARGETS = [
+  { value: 'names', label: 'Names' },
+  { value: 'values', label: 'Values' },
+] as const;
+
+const PLACEHOLDERS: Record<NameSyntax, string> = {
+  substring: 'Part of a key name',
+  glob: 'user:*:profile',
+  regex: '^user:\\d+$',
+};
+
+type Props = { criteria: Criteria; onChange: (change: Partial<Criteria>) => void };
+
+export function SearchControls({ criteria, onChange }: Props) {
+  const { text, target, syntax, ignoreCase } = criteria;
+  const [filtering, setFiltering] = useState(false);
+
+  const syntaxChip = (label: string, value: NameSyntax) => (
+    <Chip
+      label={label}
+      selected={syntax === value}
+      onPress={() => onChange({ syntax: syntax === value ? 'substring' : value })}
+    />
+  );
+
+  return (
+    <>
+      <SearchField
+        label="Search for"
+        placeholder={target === 'names' ? PLACEHOLDERS[syntax] : 'Text inside a value'}
+        autoFocus={countFilters(criteria) === 0}
+        value={text}
+        onChangeText={(typed) => onChange({ text: typed })}
+      />
+      <Segmented
+        label="Search in"
+        role="radio"
+        options={TARGETS}
+        value={target}
+        onChange={(chosen) => onChange({ target: chosen })}
+      />
+      <Inline wrap style={{ rowGap: 0, marginVertical: -4 }}>
+        <Chip
+          label={filtersLabel(criteria)}
+          selected={countFilters(criteria) > 0}
+          onPress={() => setFiltering(true)}
+        />
+        <Chip
+          label="Ignore case"
+          selected={ignoreCase}
+          onPress={() => onChange({ ignoreCase: !ignoreCase })}
+        />
+        {target === 'names' && syntaxChip('Glob', 'glob')}
+        {target === 'names' && syntaxChip('Regex', 'regex')}
+      </Inline>
+      {filtering && (
+        <FiltersSheet filters={criteria} onApply={onChange} onClose={() => setFiltering(false)} />
+      )}
+    </>
+  );
+}
+
+function filtersLabel(criteria: Criteria): string {
+  const count = countFilters(criteria);
+  const { expiry } = criteria;
+  if (count === 1 && expiry && expiry !== 'some')
+    return `Filters: expires ${EXPIRY_LABELS[expiry].toLowerCase()}`;
+  return count === 0 ? 'Filters' : `Filters (${count})`;
+}

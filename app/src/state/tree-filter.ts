@@ -1,0 +1,26 @@
+import { proxy, useSnapshot } from 'valtio';
+import { onSessionReset } from './session';
+
+/** One level of one namespace's tree. */
+type TreePlace = { namespaceId: string; segments: readonly string[] };
+
+// Kept outside the screen, which is mounted anew when a resize moves it into a pane.
+const filter = proxy({ place: '', text: '' });
+
+const placeId = ({ namespaceId, segments }: TreePlace) => JSON.stringify([namespaceId, segments]);
+
+onSessionReset(() => Object.assign(filter, { place: '', text: '' }));
+
+export function setTreeFilter(place: TreePlace, text: string): void {
+  Object.assign(filter, { place: placeId(place), text });
+}
+
+/** Leaves a filter that was typed elsewhere alone, for the way back. */
+export function clearTreeFilter(place: TreePlace): void {
+  if (filter.place === placeId(place)) filter.text = '';
+}
+
+export function useTreeFilter(place: TreePlace): string {
+  const { place: typedAt, text } = useSnapshot(filter, { sync: true });
+  return typedAt === placeId(place) ? text : '';
+}
