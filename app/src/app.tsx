@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { RunBar } from './features/plan';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
 import { RootNavigator } from './navigation/root-navigator';
 import { clearTemporaryFiles } from './platform/temporary-files';
@@ -32,6 +33,7 @@ function Workspace() {
   return (
     <>
       <StatusBanners />
+      <RunBar />
       <RootNavigator />
     </>
   );

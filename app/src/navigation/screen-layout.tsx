@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
-import { ErrorBoundary, WayBackContext } from '../ui';
+import { ErrorBoundary, OnTopContext, WayBackContext } from '../ui';
 import { closeScreen } from './navigate';
 
 /** Screen options for a short task: it slides up, and is closed rather than gone back from. */
@@ -24,7 +25,9 @@ export function ScreenLayout({ route, navigation, options, children }: Props) {
 
   return (
     <WayBackContext value={wayBack}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <OnTopContext value={useIsFocused()}>
+        <ErrorBoundary>{children}</ErrorBoundary>
+      </OnTopContext>
     </WayBackContext>
   );
 }

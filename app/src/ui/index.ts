@@ -21,6 +21,7 @@ export { formatDateTime, formatDuration, formatRelative, formatTime } from './fo
 export { useNow } from './format/use-now';
 export { Divider } from './layout/divider';
 export { Fact } from './layout/fact';
+export { OnTopContext } from './layout/footer-heights';
 export { List } from './layout/list';
 export { Row } from './layout/row';
 export { SafeFrame } from './layout/safe-frame';

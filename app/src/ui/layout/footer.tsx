@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme/make-styles';
 import { hairline, readableWidth, space } from '../theme/tokens';
+import { useFooterLayout } from './footer-heights';
 
 export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={styles.footer}>
+    <View onLayout={useFooterLayout()} style={styles.footer}>
       <View style={styles.content}>{children}</View>
     </View>
   );

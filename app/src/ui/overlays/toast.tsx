@@ -1,12 +1,16 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo, View } from 'react-native';
+import Check from 'lucide-react-native/icons/check';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
-import { Button, type Action } from '../controls/button';
+import type { Action } from '../controls/button';
+import { Touchable } from '../controls/touchable';
+import { useTallestFooter } from '../layout/footer-heights';
 import { Icon } from '../text/icon';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/make-styles';
-import { hairline, radius, space } from '../theme/tokens';
+import { radius, space, touchTarget } from '../theme/tokens';
+
+const maxWidth = 420;
 
 /** Reports a success. A failure belongs in the page, where it stays until it is dealt with. */
 export function showToast(message: string, action?: Action): void {
@@ -18,51 +22,63 @@ export function showToast(message: string, action?: Action): void {
 function Toast({ message, action }: { message: string; action?: Action }) {
   const styles = useStyles();
   return (
-    <View style={styles.place}>
-      <View role="status" style={styles.toast}>
-        <Icon icon={CircleCheck} color="success" />
-        <Text variant="label" numberOfLines={3} style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Button
-            label={action.label}
-            variant="plain"
-            compact
-            onPress={() => {
-              toast.dismiss();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+    <View role="status" style={styles.toast}>
+      <Icon icon={Check} color="onAccent" size={18} />
+      <Text variant="label" color="onAccent" numberOfLines={3} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            toast.dismiss();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
 
-const aboveFooter = 84;
-
 /** Mounted once, at the root. */
 export function ToastHost() {
-  return <Toaster position="bottom-center" offset={useSafeAreaInsets().bottom + aboveFooter} />;
+  const offset = useSafeAreaInsets().bottom + useTallestFooter() + space.md;
+  const windowWidth = useWindowDimensions().width;
+  // The strip that holds a toast takes its swipes, so it is no wider than the toast.
+  const width = Math.min(maxWidth, windowWidth - 2 * space.lg);
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={offset}
+      positionerStyle={{ width, left: (windowWidth - width) / 2 }}
+    />
+  );
 }
 
 const useStyles = makeStyles((theme) => ({
-  place: { alignItems: 'center', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    width: '100%',
-    maxWidth: 440,
-    minHeight: 52,
+    minHeight: 48,
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    borderRadius: radius.lg,
-    borderWidth: hairline,
-    borderColor: theme.border,
-    backgroundColor: theme.overlay,
+    borderRadius: radius.md,
+    backgroundColor: theme.text,
     boxShadow: theme.shadow,
   },
-  message: { flex: 1, paddingVertical: space.md, paddingRight: space.sm },
+  message: { flex: 1, paddingVertical: space.md, paddingRight: space.sm, fontWeight: '500' },
+  action: {
+    justifyContent: 'center',
+    minHeight: touchTarget,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    outlineColor: theme.inverseAccent,
+  },
+  actionLabel: { color: theme.inverseAccent },
 }));

@@ -3,7 +3,7 @@ export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 export const lightTheme = {
   page: '#FFFFFF',
   raised: '#F3F5F7',
-  /** Sheets, menus and toasts, which float above the page. */
+  /** Sheets, menus and dialogs, which float above the page. */
   overlay: '#FFFFFF',
   pressed: '#11182014',
   hovered: '#11182009',
@@ -16,6 +16,8 @@ export const lightTheme = {
   muted: '#556270',
   accent: '#0B5FD0',
   onAccent: '#FFFFFF',
+  /** The accent on a ground of the text's colour, which is what a toast has. */
+  inverseAccent: '#8FC2FF',
   tones: {
     neutral: { ink: '#556270', tint: '#EDF0F3' },
     accent: { ink: '#0B5FD0', tint: '#E8F1FD' },
@@ -48,6 +50,7 @@ export const darkTheme: Theme = {
   muted: '#9AA8B7',
   accent: '#6CAEFF',
   onAccent: '#0E1319',
+  inverseAccent: '#0A4FAD',
   tones: {
     neutral: { ink: '#9AA8B7', tint: '#212B37' },
     accent: { ink: '#6CAEFF', tint: '#12263F' },
