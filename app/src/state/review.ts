@@ -1,4 +1,5 @@
 import {
+  countAtRisk,
   planBackup,
   toKvError,
   withOptions,
@@ -20,7 +21,6 @@ export type ReviewHooks = {
   background?: boolean;
   /** A plan that is not a bulk one has been carried out in full. */
   onDone(entry: ActivityEntry, plan: Plan): void;
-  onRunEnded?(): void;
   onError(error: KvError): void;
 };
 
@@ -36,6 +36,7 @@ export type ReviewState = {
   job: Job | null;
   /** The file of the job as it stands has reached the user. */
   shared: boolean;
+  wantsBackup: boolean;
   backedUp: boolean;
   onScreen: boolean;
 };
@@ -52,6 +53,7 @@ export function createReview(id: string, planner: Planner, hooks: ReviewHooks) {
     replanned: false,
     job: null,
     shared: false,
+    wantsBackup: false,
     backedUp: false,
     onScreen: false,
   });
@@ -99,7 +101,6 @@ export function createReview(id: string, planner: Planner, hooks: ReviewHooks) {
     const entry = !isBackup && (plan.bulk || mayHaveChanged) ? recordActivity(id, run) : null;
 
     if (plan.bulk) {
-      if (!isBackup) hooks.onRunEnded?.();
       // A share sheet must not spring up over whatever else the user is doing.
       if (output && progress.state === 'done' && state.onScreen) await share();
     } else if (entry && progress.state === 'done') {
@@ -133,11 +134,13 @@ export function createReview(id: string, planner: Planner, hooks: ReviewHooks) {
         if (state.plan?.existing) state.plan = ref(await state.plan.existing.toggle());
       }),
 
-    confirm: ({ backUp, ...options }: JobOptions & { backUp: boolean }) =>
+    toggleBackup: () => void (state.wantsBackup = !state.wantsBackup),
+
+    confirm: (options: JobOptions) =>
       void step(async () => {
         const { plan, job } = state;
         if (!plan || job) return;
-        if (!backUp) return start(plan, options);
+        if (!state.wantsBackup || countAtRisk(plan) === 0) return start(plan, options);
         startAfterBackup = () => start(plan, options);
         start(await planBackup(api, plan), {}, true);
       }),

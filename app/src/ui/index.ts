@@ -33,7 +33,7 @@ export { askToConfirm, ConfirmationHost } from './overlays/confirmation';
 export { Cover } from './overlays/cover';
 export { Menu, MenuButton, type MenuItem } from './overlays/menu';
 export { Sheet } from './overlays/sheet';
-export { showToast, ToastHost } from './overlays/toast';
+export { dismissToast, showToast, ToastHost } from './overlays/toast';
 export { Icon, type Glyph } from './text/icon';
 export { StoredText } from './text/stored-text';
 export { Span, Text } from './text/text';

@@ -4,7 +4,6 @@ import { useCallback, useState } from 'react';
 import type { Review } from '../../state/review';
 import { Button, formatBytes, Notice, Screen, visibleText } from '../../ui';
 import { BranchTotals } from './branch-totals';
-import { describeExpiry } from './change-card';
 import { ConfirmControls } from './confirm-controls';
 import { CostForecast } from './cost-forecast';
 import { InvalidRows } from './invalid-rows';
@@ -12,7 +11,7 @@ import { KeyLine } from './key-line';
 import { OPERATIONS, OUTCOMES } from './marks';
 import { PlanPlace } from './plan-place';
 import { PlanWarnings } from './plan-warnings';
-import { keyCount, wordsFor } from './plan-words';
+import { describeExpiry, keyCount, wordsFor } from './plan-words';
 import { RowList } from './row-list';
 import { RunChoices } from './run-choices';
 import { Tallies, type Tally } from './tallies';
@@ -37,11 +36,11 @@ function isInGroup(row: PlanRow, group: Group): boolean {
 }
 
 function detailOf({ from, before, after }: PlanRow): string {
-  const expiryChanges = after && (after.ttl ?? after.expiration) !== (before?.expiration ?? null);
+  const expiry = after?.ttl ?? after?.expiration ?? null;
   return [
     from !== undefined && `from ${visibleText(from)}`,
     typeof after?.size === 'number' && formatBytes(after.size),
-    expiryChanges && (after.ttl ?? after.expiration) !== null && `expires ${describeExpiry(after)}`,
+    after && expiry !== null && expiry !== before?.expiration && `expires ${describeExpiry(after)}`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -51,7 +50,6 @@ function detailOf({ from, before, after }: PlanRow): string {
 export function BulkPreview({ review, plan, onClose }: Props) {
   const [picked, setGroup] = useState<Group | null>(null);
   const [branch, setBranch] = useState<string | null>(null);
-  const [backUp, setBackUp] = useState(false);
   const tallies = talliesOf(plan);
   // Skipping existing keys takes the Overwrite tally away, and with it that filter.
   const group = tallies.find(({ id }) => id === picked)?.id ?? null;
@@ -69,7 +67,7 @@ export function BulkPreview({ review, plan, onClose }: Props) {
       body="fill"
       footer={
         hasWork ? (
-          <ConfirmControls review={review} plan={plan} backUp={backUp} onCancel={onClose} />
+          <ConfirmControls review={review} plan={plan} onCancel={onClose} />
         ) : (
           <Button label="Close" onPress={onClose} />
         )
@@ -86,7 +84,7 @@ export function BulkPreview({ review, plan, onClose }: Props) {
             <PlanWarnings plan={plan} />
             {plan.invalid.length > 0 && <InvalidRows rows={plan.invalid} />}
             {hasWork && <CostForecast plan={plan} />}
-            <RunChoices review={review} plan={plan} backUp={backUp} onBackUp={setBackUp} />
+            <RunChoices review={review} plan={plan} />
             {hasWork && <BranchTotals plan={plan} chosen={branch} onChoose={setBranch} />}
           </>
         }

@@ -1,12 +1,12 @@
 import { valueBytes, type KeyChange, type KeySnapshot, type Plan } from '@cloud-kv/core';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   Divider,
   Fact,
   formatBytes,
-  formatDateTime,
-  formatDuration,
+  Span,
   Stack,
   StoredText,
   Text,
@@ -14,13 +14,9 @@ import {
 } from '../../ui';
 import { ValueDiff } from '../values';
 import { OPERATIONS } from './marks';
+import { describeExpiry } from './plan-words';
 
 const sizeOf = ({ size }: KeySnapshot) => (size === null ? 'Unknown' : formatBytes(size));
-
-export function describeExpiry({ expiration, ttl }: KeySnapshot): string {
-  if (ttl !== undefined) return `${formatDuration(ttl * 1000)} after the write`;
-  return expiration === null ? 'Never' : formatDateTime(expiration * 1000);
-}
 
 const metadataOf = ({ metadata }: KeySnapshot) =>
   metadata === null ? 'None' : visibleText(metadata);
@@ -53,7 +49,7 @@ export function ChangeCard({ plan, index }: { plan: Plan; index: number }) {
           )}
           <BeforeAfter label="Size" describe={sizeOf} {...sides} />
           <BeforeAfter label="Expiration" describe={describeExpiry} {...sides} />
-          <BeforeAfter label="Metadata" describe={metadataOf} {...sides} />
+          <BeforeAfter label="Metadata" describe={metadataOf} stored {...sides} />
         </Stack>
       )}
       {change && !endsRename && <Difference change={change} />}
@@ -64,29 +60,23 @@ export function ChangeCard({ plan, index }: { plan: Plan; index: number }) {
 type SidesProps = {
   label: string;
   describe: (snapshot: KeySnapshot) => string;
+  /** It shows what the user stored, not the app's words. */
+  stored?: boolean;
   before: KeySnapshot | null;
   after: KeySnapshot | null;
 };
 
-function BeforeAfter({ label, describe, before, after }: SidesProps) {
+function BeforeAfter({ label, describe, stored, before, after }: SidesProps) {
   const was = before && describe(before);
   const will = after && describe(after);
   if (was === null && will === null) return null;
   const changes = was !== null && will !== null && was !== will;
   return (
     <Fact label={label}>
-      {changes ? (
-        <Text variant="mono" aria-label={`Before: ${was}. After: ${will}`} role="group">
-          <Text variant="mono" color="muted">
-            {was} →{' '}
-          </Text>
-          <Text variant="mono" color="warning">
-            {will}
-          </Text>
-        </Text>
-      ) : (
-        <Text variant="mono">{will ?? was}</Text>
-      )}
+      <Text variant={stored ? 'mono' : 'body'} style={styles.fact}>
+        {changes && <Span color="muted">{was} → </Span>}
+        <Span color={changes ? 'warning' : undefined}>{will ?? was}</Span>
+      </Text>
     </Fact>
   );
 }
@@ -98,3 +88,5 @@ function Difference({ change: { before, after } }: { change: KeyChange }) {
   );
   return <ValueDiff {...sides} />;
 }
+
+const styles = StyleSheet.create({ fact: { fontSize: 14, lineHeight: 20 } });

@@ -15,9 +15,9 @@ import {
 import { confirmLabel, countOf, wordsFor } from './plan-words';
 import { useReviewState } from './use-review-state';
 
-type Props = { review: Review; plan: Plan; backUp?: boolean; onCancel: () => void };
+type Props = { review: Review; plan: Plan; onCancel: () => void };
 
-export function ConfirmControls({ review, plan, backUp = false, onCancel }: Props) {
+export function ConfirmControls({ review, plan, onCancel }: Props) {
   const { busy, job, error } = useReviewState(review);
   const { online } = useConnectionStatus();
   const mayRun = useAccess(plan.account.id) === 'write' || plan.kind === 'export';
@@ -28,7 +28,7 @@ export function ConfirmControls({ review, plan, backUp = false, onCancel }: Prop
   const working = busy || job !== null;
   const deletes = plan.kind !== 'rename' && plan.kind !== 'rename-key';
   const loses = deletes && countOf(plan, 'delete', 'ns_delete') > 0;
-  const confirm = (reader?: Reader) => review.confirm({ reader, typed, backUp });
+  const confirm = (reader?: Reader) => review.confirm({ reader, typed });
 
   return (
     <>

@@ -26,7 +26,7 @@ export function KeyLine({ name, mark, detail, losses = [] }: Props) {
         </>
       }
       trailing={
-        <Text variant="caption" color={mark.tone}>
+        <Text variant="caption" color={mark.tone === 'accent' ? 'muted' : mark.tone}>
           {mark.label}
         </Text>
       }

@@ -1,6 +1,6 @@
-import type { Operation, Plan, PlanKind, RunProgress } from '@cloud-kv/core';
+import type { KeySnapshot, Operation, Plan, PlanKind, RunProgress } from '@cloud-kv/core';
 import type { ActivityEntry } from '../../state/activity';
-import { formatQuantity } from '../../ui';
+import { formatDateTime, formatDuration, formatQuantity } from '../../ui';
 
 type Words = { act: string; doing: string; did: string };
 
@@ -44,6 +44,11 @@ export const keyCount = (plan: Outline) =>
 export function confirmLabel(plan: Plan): string {
   const { act } = wordsFor(plan);
   return `Confirm: ${act}${plan.bulk ? ` ${formatQuantity(keyCount(plan), 'key')}` : ''}`;
+}
+
+export function describeExpiry({ expiration, ttl }: KeySnapshot): string {
+  if (ttl !== undefined) return `${formatDuration(ttl * 1000)} after the write`;
+  return expiration === null ? 'Never' : formatDateTime(expiration * 1000);
 }
 
 export const ENDINGS: Partial<Record<RunProgress['state'], string>> = {

@@ -1,10 +1,10 @@
 import { countAtRisk, forecastReading, type Plan } from '@cloud-kv/core';
 import type { Review } from '../../state/review';
 import { formatDuration, formatQuantity, space, Stack, SwitchRow } from '../../ui';
+import { useReviewState } from './use-review-state';
 
-type Props = { review: Review; plan: Plan; backUp: boolean; onBackUp: (on: boolean) => void };
-
-export function RunChoices({ review, plan, backUp, onBackUp }: Props) {
+export function RunChoices({ review, plan }: { review: Review; plan: Plan }) {
+  const { wantsBackup } = useReviewState(review);
   const atRisk = countAtRisk(plan);
   const { existing } = plan;
   if (!existing && atRisk === 0) return null;
@@ -24,8 +24,8 @@ export function RunChoices({ review, plan, backUp, onBackUp }: Props) {
         <SwitchRow
           label="Back up first"
           description={`An exact export of the ${formatQuantity(atRisk, 'key')} at risk, about ${time}`}
-          value={backUp}
-          onChange={onBackUp}
+          value={wantsBackup}
+          onChange={review.toggleBackup}
         />
       )}
     </Stack>

@@ -43,7 +43,7 @@ export function SummaryNotes({ review, job }: RunProps) {
         </Notice>
       )}
       {plan.invalid.length > 0 && (
-        <Notice>{formatQuantity(plan.invalid.length, 'invalid row')} of the file left out.</Notice>
+        <Notice>Not imported: {formatQuantity(plan.invalid.length, 'invalid row')}.</Notice>
       )}
       {backedUp && <Notice tone="success">The keys at risk were backed up first.</Notice>}
       {readValues && (

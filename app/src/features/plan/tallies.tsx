@@ -32,6 +32,7 @@ export function Tallies<Id>({ tallies, chosen, onChoose }: Props<Id>) {
         const { ink, tint } = tones[tone];
         const style = [
           styles.tally,
+          tallies.length === 4 && styles.half,
           { backgroundColor: tint, borderColor: id === chosen ? ink : tint },
         ];
         const content = (
@@ -78,4 +79,5 @@ const useStyles = makeStyles(() => ({
     borderRadius: radius.md,
     borderWidth: 2,
   },
+  half: { flexBasis: '40%' },
 }));

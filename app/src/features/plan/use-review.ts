@@ -4,16 +4,14 @@ import { haptics } from '../../platform/haptics';
 import { markUndone, type ActivityEntry } from '../../state/activity';
 import { openReview, releaseReview, type ReviewExtras } from '../../state/plans';
 import type { Planner } from '../../state/review';
-import { showToast, visibleText } from '../../ui';
+import { dismissToast, showToast, visibleText } from '../../ui';
 import { describeEntry } from './plan-words';
 
-export type ReviewOptions = ReviewExtras & {
+type ReviewOptions = ReviewExtras & {
   /** For a plan that lists many keys: the user's taps go ahead of its requests. */
   background?: boolean;
   /** A single change was carried out, and Plan Review has just closed. */
   onDone?: (plan: Plan) => void;
-  /** A bulk run came to an end, finished or not. Its summary stays open. */
-  onRunEnded?: () => void;
   /** Return true to show the error yourself: Plan Review then closes. */
   onError?: (error: KvError) => boolean;
 };
@@ -48,6 +46,7 @@ function review(planner: Planner, options: ReviewOptions = {}, undoes?: string):
     },
   });
   last = { planId: id, at: Date.now() };
+  dismissToast();
   push('PlanReview', { planId: id });
 }
 

@@ -19,6 +19,11 @@ export function showToast(message: string, action?: Action): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** For a screen whose main action a toast must not cover. */
+export function dismissToast(): void {
+  toast.dismiss();
+}
+
 function Toast({ message, action }: { message: string; action?: Action }) {
   const styles = useStyles();
   return (

@@ -1,0 +1,78 @@
+import { planDeleteKeys, planExport } from '@cloud-kv/core';
+import { createStandIn } from '@cloud-kv/stand-in';
+import { act, render, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { Dimensions, Platform } from 'react-native';
+import Share from 'react-native-share';
+import { useReview } from '.';
+import { App } from '../../app';
+import { platformFetch } from '../../platform/fetch';
+import { currentSession, findNamespace } from '../../state/session';
+
+jest.mock('../../platform/fetch', () => ({ platformFetch: jest.fn() }));
+
+const patience = { timeout: 20_000 };
+const find = (name, role = 'button') => screen.findByRole(role, { name }, patience);
+const press = async (name, role) => userEvent.press(await find(name, role));
+
+/** Opens Plan Review on the two keys under `k:`. */
+async function reviewWith(planner) {
+  const standIn = createStandIn();
+  const store = standIn.main.addNamespace('CONFIG');
+  store.put('k:1', 'one');
+  store.put('k:2', 'two');
+  platformFetch.mockImplementation(standIn.fetch);
+  await currentSession().signInWithToken({ token: standIn.tokens.readWrite });
+  const { result } = await renderHook(useReview);
+  const review = result.current;
+  await act(async () => Dimensions.set({ window: { width: 390, height: 844 } }));
+  await render(<App />);
+  await find('CONFIG');
+  const selection = { namespace: findNamespace(store.id), scope: { kind: 'prefix', prefix: 'k:' } };
+  await act(async () => review((api) => planner(api, selection)));
+  return store;
+}
+
+afterEach(() => act(() => currentSession().signOut(currentSession().state.identities[0].id)));
+
+test('a run never starts after its backup was not shared', async () => {
+  const store = await reviewWith(planDeleteKeys);
+  Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
+  await press('Back up first', 'switch');
+  await press('Confirm: delete 2 keys');
+  await screen.findByText('The run starts once you have saved the backup.', {}, patience);
+
+  Share.open.mockRejectedValueOnce(new Error('No app can take it'));
+  await press('Share backup and go on');
+  await screen.findByText('No app can take it', {}, patience);
+  expect(store.names()).toEqual(['k:1', 'k:2']);
+
+  let backup;
+  Share.open.mockImplementationOnce(async ({ url }) => {
+    backup = JSON.parse(new File(url).textSync());
+    return { success: true };
+  });
+  await press('Share backup and go on');
+  await screen.findByText('The keys at risk were backed up first.', {}, patience);
+  expect(store.names()).toEqual([]);
+  expect(backup).toEqual([
+    { key: 'k:1', value: 'one' },
+    { key: 'k:2', value: 'two' },
+  ]);
+});
+
+test('an export ends in the share sheet, and its file goes with the summary', async () => {
+  await reviewWith(planExport);
+  Share.open.mockResolvedValueOnce({ success: true });
+  await press('Confirm: export 2 keys');
+  await find('Share again');
+  const { url } = Share.open.mock.lastCall[0];
+  expect(new File(url).name).toMatch(/^CONFIG-[\d-]+\.json$/);
+
+  jest.useFakeTimers();
+  await press('Close');
+  // Android's receiver may still be reading.
+  if (Platform.OS === 'android') await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
+  await waitFor(() => expect(new File(url).exists).toBe(false));
+  jest.useRealTimers();
+});

@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Page } from '@playwright/test';
+import { button } from './key-detail';
+import { namespaceRow } from './sidebar';
+import { signIn } from './sign-in';
+import { unlockPro } from './unlock-pro';
+
+/** Signs in, buys Pro and opens a namespace. The test must use the `licenceServer` fixture. */
+export async function openTreeAsPro(page: Page, token: string, title: string) {
+  await signIn(page, token);
+  await unlockPro(page);
+  await namespaceRow(page, title).click();
+}
+
+export async function bulkAction(page: Page, name: string) {
+  await button(page, 'Bulk actions').click();
+  await button(page, name).click();
+}
+
+/** Picks a file with this content, as far as its preview. */
+export async function pickImport(page: Page, content: string | Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await bulkAction(page, 'Import');
+  const file = { name: 'keys.json', mimeType: 'application/json', buffer: Buffer.from(content) };
+  await (await chooser).setFiles(file);
+}
+
+/** Presses a button, and returns the download that follows. */
+export async function downloadAfter(page: Page, name: string | RegExp) {
+  const started = page.waitForEvent('download');
+  await button(page, name).click();
+  const download = await started;
+  return {
+    name: download.suggestedFilename(),
+    text: await readFile(await download.path(), 'utf8'),
+  };
+}
+
+export const expectHeading = (page: Page, name: string) =>
+  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+
+/** A count above a plan's or a summary's list, such as "Overwrite: 2". */
+export const tally = (page: Page, name: string | RegExp) =>
+  page.getByRole('checkbox', { name, exact: true });
+
+/** A key's line in a preview or summary: its name, then what happens to it. */
+export const keyLine = (page: Page, words: string) => page.getByRole('group', { name: words });

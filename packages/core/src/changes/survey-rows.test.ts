@@ -1,0 +1,46 @@
+import { expect, it } from 'vitest';
+import { systemClock } from '../clock';
+import { branchTotals, findRows } from './survey-rows';
+
+const pace = { clock: systemClock };
+const planOf = (names) => ({
+  size: names.length,
+  row: (index) => ({ name: names[index], skip: names[index] === 'skipped' ? 'Why not' : null }),
+});
+
+it.each([
+  [[], []],
+  [
+    ['a:1', 'b/1', 'b/2', 'c'],
+    [
+      ['b/', 2],
+      ['a:', 1],
+      [null, 1],
+    ],
+  ],
+  [
+    ['u:1:a', 'u:1:b', 'u:10:a', 'skipped'],
+    [
+      ['u:1:', 2],
+      ['u:10:', 1],
+    ],
+  ],
+  [['u:1', 'u:2'], [['u:', 2]]],
+  [
+    ['__proto__:1', ':x'],
+    [
+      ['__proto__:', 1],
+      [':', 1],
+    ],
+  ],
+])('totals %j at the first level where the names part', async (names, expected) => {
+  const totals = await branchTotals(planOf(names), pace);
+  expect(totals.map(({ prefix, count }) => [prefix, count])).toEqual(expected);
+});
+
+it('finds no more rows than were asked for', async () => {
+  const matches = ({ name }) => name.startsWith('a');
+  expect(await findRows(planOf(['a', 'b', 'a1', 'a2']), { matches, limit: 2 }, pace)).toEqual([
+    0, 2,
+  ]);
+});
