@@ -2,17 +2,20 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { readableWidth, space } from '../theme/tokens';
 import { PaddedContext } from './row-inset';
+import { useFocusedFieldInView } from './use-focused-field-in-view';
 
 /** `padded` scrolls a form or prose, `rows` scrolls full-width rows, `fill` leaves room for a list. */
 export type BodyKind = 'padded' | 'rows' | 'fill';
 
 export function Body({ kind, children }: { kind: BodyKind; children: ReactNode }) {
+  const focusedFieldInView = useFocusedFieldInView();
   return (
     <PaddedContext value={kind === 'padded'}>
       {kind === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          {...focusedFieldInView}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scroll}
@@ -33,7 +36,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: readableWidth,
     alignSelf: 'center',
-    paddingBottom: space.lg,
+    paddingBottom: space.sm,
   },
-  padded: { padding: space.lg, gap: space.lg },
+  padded: { padding: space.lg, paddingBottom: space.lg, gap: space.lg },
 });

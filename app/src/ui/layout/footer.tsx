@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme/make-styles';
 import { hairline, readableWidth, space } from '../theme/tokens';
+import { useLayout } from '../theme/use-layout';
 import { useFooterLayout } from './footer-heights';
 
 export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const inPane = useLayout() !== 'stack';
   return (
     <View onLayout={useFooterLayout()} style={styles.footer}>
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, inPane && styles.level]}>{children}</View>
     </View>
   );
 }
@@ -23,4 +25,6 @@ const useStyles = makeStyles((theme) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  // Footers of one row are level with their neighbours'.
+  level: { minHeight: 72, justifyContent: 'center' },
 }));

@@ -29,6 +29,8 @@ type Props = Named & {
   checked?: boolean;
   expanded?: boolean;
   tone?: Tone;
+  /** Leaves out the hairline below. */
+  undivided?: boolean;
   disabled?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -43,7 +45,9 @@ export function Row(props: Props) {
     props.label ?? [title, subtitle, value].filter((part) => typeof part === 'string').join(', ');
 
   return (
-    <View style={[styles.row, inset, selected && styles.selected]}>
+    <View
+      style={[styles.row, !props.undivided && styles.divided, inset, selected && styles.selected]}
+    >
       {onPress ? (
         <Touchable
           label={label}
@@ -103,7 +107,8 @@ function RowContent(props: Props) {
 }
 
 const useStyles = makeStyles((theme) => ({
-  row: { flexDirection: 'row', borderBottomWidth: hairline, borderColor: theme.border },
+  row: { flexDirection: 'row' },
+  divided: { borderBottomWidth: hairline, borderColor: theme.border },
   selected: { backgroundColor: theme.tones.accent.tint },
   content: {
     flex: 1,

@@ -5,6 +5,7 @@ import { hairline, space } from '../theme/tokens';
 import { Body, type BodyKind } from './body';
 import { Footer } from './footer';
 import { Header, type HeaderProps } from './header';
+import { useIsCramped } from './use-is-cramped';
 
 type Props = Partial<HeaderProps> & {
   /** Stays under the header while the body scrolls. */
@@ -17,11 +18,12 @@ type Props = Partial<HeaderProps> & {
 
 export function Screen({ title, pinned, body = 'padded', footer, children, ...header }: Props) {
   const styles = useStyles();
+  const cramped = useIsCramped();
   return (
     <View style={styles.screen}>
       {title !== undefined && (
         <View style={styles.top}>
-          <Header title={title} {...header} />
+          {!cramped && <Header title={title} {...header} />}
           {pinned && <View style={styles.pinned}>{pinned}</View>}
         </View>
       )}

@@ -43,7 +43,7 @@ export function Menu({ items, ...sheet }: Props) {
 
   return (
     <Sheet {...sheet} body="rows" onDismiss={runChosen}>
-      {items.map((item) => (
+      {items.map((item, index) => (
         <Row
           key={item.label}
           title={item.label}
@@ -52,6 +52,7 @@ export function Menu({ items, ...sheet }: Props) {
           icon={item.icon}
           tone={item.destructive ? 'danger' : undefined}
           trailing={item.badge && <Badge label={item.badge} tone="accent" />}
+          undivided={index === items.length - 1}
           disabled={item.disabled}
           onPress={() => choose(item)}
         />

@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+function onKeyboardChange(listener: () => void) {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** True while the keyboard is open on a phone held sideways, where it leaves about three rows. */
+export function useIsCramped(): boolean {
+  const isShort = useWindowDimensions().height < 480;
+  return useSyncExternalStore(onKeyboardChange, () => isShort && Keyboard.isVisible());
+}
