@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 import { useCloseWarning } from '../platform/close-warning';
 import { askToConfirm } from '../ui';
 
-const question = {
+const discardDraft = {
   title: 'Discard your changes?',
   message: 'They have not been sent to Cloudflare.',
   confirmLabel: 'Discard',
@@ -15,7 +15,7 @@ const question = {
  * Asks before a screen with a draft is removed, whatever removes it.
  * Call the returned function once the draft is saved, and the screen may go without the question.
  */
-export function useDraftGuard(hasDraft: boolean): () => void {
+export function useDraftGuard(hasDraft: boolean, question = discardDraft): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
 

@@ -1,7 +1,7 @@
 import type { Comparison } from '@cloud-kv/core';
 import { useSnapshot } from 'valtio';
 import { useConnectionStatus } from '../../state/session';
-import { Button, formatDuration, Notice } from '../../ui';
+import { Button, formatDuration, Inline, Notice, Stack, Text } from '../../ui';
 import { SyncActions } from './sync-actions';
 
 type Props = { comparison: Comparison; canSync: boolean; onRestart: () => void };
@@ -13,7 +13,15 @@ export function ComparisonActions({ comparison, canSync, onRestart }: Props) {
   if (phase === 'listing' || phase === 'reading')
     return <Button label="Stop" onPress={comparison.stop} />;
 
-  const again = <Button label="Compare again" disabled={!online} onPress={onRestart} />;
+  const again = (
+    <Button
+      label="Compare again"
+      variant={outdated ? 'primary' : 'plain'}
+      compact={!outdated}
+      disabled={!online}
+      onPress={onRestart}
+    />
+  );
   if (outdated) return again;
 
   if (phase === 'choosing') {
@@ -21,14 +29,21 @@ export function ComparisonActions({ comparison, canSync, onRestart }: Props) {
     return (
       <>
         {quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}
-        {readers.map((reader) => (
-          <Button
-            key={reader}
-            label={`Compare ${reader} · about ${formatDuration(comparison.forecast(reader).seconds * 1000)}`}
-            disabled={!online}
-            onPress={() => void comparison.read(reader)}
-          />
-        ))}
+        <Inline style={{ alignItems: 'flex-start' }}>
+          {readers.map((reader) => (
+            <Stack key={reader} gap="xs" grow>
+              <Button
+                label={`Compare ${reader}`}
+                variant="primary"
+                disabled={!online}
+                onPress={() => void comparison.read(reader)}
+              />
+              <Text variant="caption" color="muted" centered>
+                About {formatDuration(comparison.forecast(reader).seconds * 1000)}
+              </Text>
+            </Stack>
+          ))}
+        </Inline>
       </>
     );
   }

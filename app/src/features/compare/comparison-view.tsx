@@ -1,43 +1,68 @@
 import type { NamespacePair, NameScope } from '@cloud-kv/core';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useState } from 'react';
 import { useSnapshot } from 'valtio';
+import { useDraftGuard } from '../../navigation';
 import { useKeepAwake } from '../../platform/keep-awake';
 import { useCanWrite } from '../../state/session';
-import { Screen, Stack } from '../../ui';
+import { IconButton, Screen, Stack } from '../../ui';
 import { ComparisonActions } from './comparison-actions';
 import { ComparisonStatus } from './comparison-status';
 import { FindingsList } from './findings-list';
 import { KeyDiffSheet } from './key-diff-sheet';
+import { PairRow } from './pair-row';
 import { useComparison } from './use-comparison';
 
 type Props = {
   pair: NamespacePair;
   scope: NameScope;
-  header: Pick<ComponentProps<typeof Screen>, 'title' | 'subtitle' | 'actions'>;
-  pickers: ReactNode;
+  header: { title: string; subtitle: string };
+  onSwap: () => void;
+  onChange: () => void;
 };
 
-export function ComparisonView({ pair, scope, header, pickers }: Props) {
+const END_COMPARISON = {
+  title: 'End this comparison?',
+  message: 'The keys read so far would have to be read again.',
+  confirmLabel: 'End it',
+  cancelLabel: 'Keep comparing',
+  destructive: true,
+};
+
+export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props) {
   const { comparison, restart } = useComparison(pair, scope);
-  const { phase } = useSnapshot(comparison.state);
+  const { phase, readers } = useSnapshot(comparison.state);
   const canSync = useCanWrite(pair.target);
   const [openName, setOpenName] = useState<string | null>(null);
+  // A reading that was costly enough to ask about must not end by a stray tap.
+  const isCostlyReading = phase === 'reading' && readers.length > 1;
+  useDraftGuard(isCostlyReading, END_COMPARISON);
   useKeepAwake(phase === 'listing' || phase === 'reading');
 
   return (
     <Screen
       {...header}
       body="fill"
+      actions={
+        <IconButton
+          label="Swap source and target"
+          icon={ArrowLeftRight}
+          disabled={isCostlyReading}
+          onPress={onSwap}
+        />
+      }
       footer={<ComparisonActions comparison={comparison} canSync={canSync} onRestart={restart} />}
     >
       <FindingsList
         comparison={comparison}
         onOpen={setOpenName}
         header={
-          <Stack padded gap="lg">
-            {pickers}
-            <ComparisonStatus comparison={comparison} />
-          </Stack>
+          <>
+            <PairRow pair={pair} onPress={isCostlyReading ? undefined : onChange} />
+            <Stack padded>
+              <ComparisonStatus comparison={comparison} />
+            </Stack>
+          </>
         }
       />
       {openName !== null && (

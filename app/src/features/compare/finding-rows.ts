@@ -1,13 +1,18 @@
 import type { Findings, Verdict } from '@cloud-kv/core';
-import type { Tone } from '../../ui';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Equal from 'lucide-react-native/icons/equal';
+import EqualNot from 'lucide-react-native/icons/equal-not';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { Glyph, Tone } from '../../ui';
 
-/** The glyphs and colours are those of the change that a sync would make. */
-export const VERDICTS: Record<Verdict, { title: string; glyph: string; tone: Tone }> = {
-  different: { title: 'Different', glyph: '~', tone: 'warning' },
-  onlyInSource: { title: 'Only in source', glyph: '+', tone: 'success' },
-  onlyInTarget: { title: 'Only in target', glyph: '−', tone: 'danger' },
-  unknown: { title: 'Could not be compared', glyph: '?', tone: 'neutral' },
-  same: { title: 'Same', glyph: '=', tone: 'neutral' },
+/** The colours are those of the change that a sync would make. */
+export const VERDICTS: Record<Verdict, { title: string; icon: Glyph; tone: Tone }> = {
+  different: { title: 'Different', icon: EqualNot, tone: 'warning' },
+  onlyInSource: { title: 'Only in source', icon: Plus, tone: 'success' },
+  onlyInTarget: { title: 'Only in target', icon: Minus, tone: 'danger' },
+  unknown: { title: 'Could not be compared', icon: CircleQuestionMark, tone: 'neutral' },
+  same: { title: 'Same', icon: Equal, tone: 'neutral' },
 };
 
 /** How many keys of each group are on screen. None means that it is folded. */

@@ -1,7 +1,7 @@
 import type { Comparison, Verdict } from '@cloud-kv/core';
 import { useState, type ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
-import { Badge, formatCount, List, Row, StoredText, Text, visibleText } from '../../ui';
+import { Badge, formatCount, Icon, List, Row, StoredText, Text, visibleText } from '../../ui';
 import { findingRows, VERDICTS, type FindingRow, type Shown } from './finding-rows';
 
 /** Few enough that every group's heading is a short scroll away. */
@@ -25,7 +25,7 @@ export function FindingsList({ comparison, header, onOpen }: Props) {
 
   function renderRow(row: FindingRow) {
     const { verdict } = row;
-    const { title, glyph, tone } = VERDICTS[verdict];
+    const { title, icon, tone } = VERDICTS[verdict];
     const isOpen = shown[verdict] > 0;
     switch (row.kind) {
       case 'group':
@@ -42,11 +42,7 @@ export function FindingsList({ comparison, header, onOpen }: Props) {
         return (
           <Row
             label={`${visibleText(row.name)}, ${row.note ?? title}`}
-            leading={
-              <Text variant="mono" color={tone} aria-hidden>
-                {glyph}
-              </Text>
-            }
+            leading={<Icon icon={icon} color={tone} size={16} />}
             title={<StoredText text={row.name} />}
             subtitle={row.note}
             onPress={verdict === 'unknown' ? undefined : () => onOpen(row.name)}

@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+import {
+  button,
+  completePurchase,
+  expect,
+  expectAccessible,
+  openCheckout,
+  signIn,
+  test,
+  unlockPro,
+} from './support';
+
+const numbered = (count: number) =>
+  Array.from({ length: count }, (_, i): [string, string] => [`item:${i}`, `value ${i}`]);
+
+async function compare(page: Page, source: string, target: string) {
+  await button(page, source).click();
+  await button(page, 'More').click();
+  await page.getByRole('button', { name: /^Compare/ }).click();
+  await button(page, /^Target:/).click();
+  await page.getByRole('dialog').getByRole('button', { name: target, exact: true }).first().click();
+}
+
+/** From the summary of a sync, back to the comparison and through it once more. */
+async function compareAgain(page: Page) {
+  await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
+  await button(page, 'Close').first().click();
+  await expect(page.getByText('Out of date')).toBeVisible();
+  await button(page, 'Compare again').click();
+}
+
+test('the demo compares staging with production, and syncs the three keys that differ', async ({
+  page,
+  licenceServer: _,
+}) => {
+  await page.goto('/');
+  await button(page, 'Try the demo').click();
+  await compare(page, 'CONFIG_STAGING', 'CONFIG');
+
+  await expect(page.getByText('3 keys differ')).toBeVisible();
+  await expect(button(page, 'checkout:shipping, Differs in metadata')).toBeVisible();
+  await expect(button(page, 'checkout:gift-wrap, Only in source')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'checkout:payments, Differs in value').click();
+  await expect(page.getByRole('dialog')).toContainText('12000');
+  await expect(page.getByRole('dialog')).toContainText('8000');
+  await expectAccessible(page);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  // Looking was free. The result outlasts the purchase that syncing needs.
+  await button(page, 'Sync 3 keys to target').click();
+  await completePurchase(await openCheckout(page));
+  await button(page, 'Sync 3 keys to target').click();
+  await button(page, /^Confirm/).click();
+  await compareAgain(page);
+
+  await expect(page.getByText('Identical')).toBeVisible();
+});
+
+test('a sync writes only the differences, and deletes extras only if asked', async ({
+  page,
+  standIn,
+  licenceServer: _,
+}) => {
+  const staging = standIn.main.addNamespace('STAGING', {
+    keys: [
+      ...numbered(30),
+      ['limit', '20'],
+      ['new', 'x'],
+      ['owner', 'x', { metadata: { team: 'web' } }],
+    ],
+  });
+  const production = standIn.second.addNamespace('PRODUCTION', {
+    keys: [...numbered(30), ['limit', '10'], ['extra', 'x'], ['owner', 'x']],
+  });
+  const written = () =>
+    standIn
+      .requests('write')
+      .flatMap(({ keys }) => keys)
+      .sort();
+  await signIn(page, standIn.tokens.bothAccounts);
+  await unlockPro(page);
+  await compare(page, 'STAGING', 'PRODUCTION');
+
+  await button(page, 'Sync 3 keys to target').click();
+  await expect(button(page, /^Confirm/)).toBeVisible();
+  expect(written()).toEqual([]);
+  await button(page, /^Confirm/).click();
+  await compareAgain(page);
+  await expect(page.getByText('1 key differs')).toBeVisible();
+  expect(written()).toEqual(['limit', 'new', 'owner']);
+
+  await expect(button(page, 'Sync 0 keys to target')).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'Delete 1 key that only the target has' }).click();
+  await button(page, 'Sync 1 key to target').click();
+  await button(page, /^Confirm/).click();
+  await compareAgain(page);
+  await expect(page.getByText('Identical')).toBeVisible();
+  expect(production.snapshot()).toEqual(staging.snapshot());
+});
+
+test('many keys wait for a choice of reader, can be stopped, and read fast are not called identical', async ({
+  page,
+  standIn,
+}) => {
+  standIn.main.addNamespace('OLD', { keys: numbered(3000) });
+  standIn.main.addNamespace('NEW', { keys: numbered(3000) });
+  await signIn(page, standIn.tokens.readOnly);
+  await compare(page, 'OLD', 'NEW');
+  await expect(button(page, 'Compare exact')).toBeVisible();
+  expect(standIn.requests('get-value')).toEqual([]);
+
+  const held = standIn.hold({ on: 'bulk-get', skip: 10 });
+  await button(page, 'Compare fast').click();
+  await held.reached;
+  await button(page, 'Back').last().click();
+  await button(page, 'Keep comparing').click();
+  await button(page, 'Stop').click();
+  await expect(page.getByText('Stopped')).toBeVisible();
+  held.release();
+  await button(page, 'Resume').click();
+
+  await expect(page.getByText('No differences found')).toBeVisible();
+  await expect(page.getByText('byte-order mark')).toBeVisible();
+  await expect(button(page, 'Same, 3,000')).toBeVisible();
+  await expect(page.getByText('Identical')).toHaveCount(0);
+});
+
+test('a read-only target can be compared but not synced', async ({ page, standIn }) => {
+  standIn.main.addNamespace('MINE', { keys: numbered(1) });
+  standIn.second.addNamespace('THEIRS');
+  await signIn(page, standIn.tokens.mixed);
+
+  await compare(page, 'MINE', 'THEIRS');
+
+  await expect(page.getByText('1 key differs')).toBeVisible();
+  await expect(button(page, /^Sync/)).toHaveCount(0);
+});
