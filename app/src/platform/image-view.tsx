@@ -32,7 +32,6 @@ export function ImageView({ bytes, mimeType, label }: Props) {
         alt={label}
         accessible
         accessibilityLabel={label}
-        role="img"
         cachePolicy="none"
         contentFit="scale-down"
         onLoad={({ source }) => setOutcome({ uri, size: source })}

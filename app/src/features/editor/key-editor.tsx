@@ -6,8 +6,8 @@ import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
 import { currentApi, useCanWrite, useConnectionStatus } from '../../state/session';
 import { Button, Notice, Screen } from '../../ui';
+import { ExpirationField } from '../expiration';
 import { useReview } from '../plan';
-import { ExpirationField } from './expiration-field';
 import { formFor, keyFormSchema, textProblem, toEdit, type KeyForm } from './key-form';
 import { MetadataField } from './metadata-field';
 import { NameField } from './name-field';
@@ -74,7 +74,7 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
     >
       <NameField control={control} fixed={opened !== null} />
       <ValueField control={control} stored={opened?.value} file={file} onFile={setFile} />
-      <ExpirationField control={control} />
+      <ExpirationField control={control} name="expiration" />
       <MetadataField control={control} />
     </Screen>
   );

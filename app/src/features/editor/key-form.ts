@@ -1,20 +1,17 @@
 import {
   compactJson,
   encodeUtf8,
-  expiryProblem,
   fromEditable,
   hasLoneSurrogate,
   keyNameProblem,
   metadataProblem,
   splitIntoParts,
   toEditable,
-  type Expiry,
   type KeyEdit,
 } from '@cloud-kv/core';
 import { z } from 'zod';
 import type { LoadedKey } from '../../state/open-key';
-
-const AN_HOUR_MS = 3_600_000;
+import { expirationInput, expirationSchema, toExpiry } from '../expiration';
 
 /** Turns one of core's rules into a check of a form field. */
 const by =
@@ -24,19 +21,6 @@ const by =
     if (message) context.addIssue({ code: 'custom', message });
   };
 
-/** Each mode keeps what was entered for it. `at` is in milliseconds. */
-const expiration = z.object({
-  mode: z.enum(['none', 'at', 'ttl']),
-  at: z.number(),
-  ttl: z.string(),
-});
-export type ExpirationInput = z.infer<typeof expiration>;
-
-export function toExpiry({ mode, at, ttl }: ExpirationInput): Expiry {
-  if (mode === 'ttl') return { expiration: null, ttl: /^\s*\d+\s*$/.test(ttl) ? Number(ttl) : NaN };
-  return { expiration: mode === 'at' ? Math.floor(at / 1000) : null };
-}
-
 const toMetadata = (typed: string) => (typed.trim() === '' ? null : typed);
 
 export const keyFormSchema = (serverNow: () => number) =>
@@ -45,7 +29,7 @@ export const keyFormSchema = (serverNow: () => number) =>
     source: z.enum(['text', 'kept', 'file']),
     /** The text, in as many pieces as it takes for an input to stay quick. */
     parts: z.array(z.string()),
-    expiration: expiration.superRefine(by((input) => expiryProblem(toExpiry(input), serverNow()))),
+    expiration: expirationSchema(serverNow),
     metadata: z
       .string()
       .superRefine(by((typed) => (toMetadata(typed) === null ? null : metadataProblem(typed)))),
@@ -55,17 +39,11 @@ export type KeyForm = z.infer<ReturnType<typeof keyFormSchema>>;
 
 /** The form as the key stands, or empty for a new key whose name starts with `prefix`. */
 export function formFor(opened: LoadedKey | null, prefix: string, now: number): KeyForm {
-  const expires = opened?.record.expiration ?? null;
-  const inAnHour = Math.ceil((now + AN_HOUR_MS) / 60_000) * 60_000;
   return {
     name: opened?.record.name ?? prefix,
     source: opened?.value.text === null ? 'kept' : 'text',
     parts: splitIntoParts(toEditable(opened?.value.text ?? '')),
-    expiration: {
-      mode: expires === null ? 'none' : 'at',
-      at: expires === null ? inAnHour : expires * 1000,
-      ttl: '3600',
-    },
+    expiration: expirationInput(opened?.record.expiration ?? null, now),
     metadata: opened?.record.metadata ?? '',
   };
 }

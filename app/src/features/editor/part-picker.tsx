@@ -1,25 +1,22 @@
-import { containsText } from '@cloud-kv/core';
+import { findInParts, type PartPlace } from '@cloud-kv/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { formatCount, IconButton, Inline, SearchField, Stack, Text } from '../../ui';
 
-type Props = { parts: readonly string[]; index: number; onGoTo: (index: number) => void };
+type Props = { parts: readonly string[]; place: PartPlace; onGoTo: (place: PartPlace) => void };
 
 /** Moves between the parts of a long text, one by one or to the next that holds some words. */
-export function PartPicker({ parts, index, onGoTo }: Props) {
+export function PartPicker({ parts, place, onGoTo }: Props) {
   const [query, setQuery] = useState('');
   const [isAbsent, setIsAbsent] = useState(false);
+  const { index, offset } = place;
+  const goToPart = (wanted: number) => onGoTo({ index: wanted, offset: 0 });
 
   function findNext() {
-    const matches = containsText(query, true);
-    // The start of the next part is added, for words that lie across a cut.
-    const holds = (part: string, i: number) =>
-      matches(part + (parts[i + 1] ?? '').slice(0, query.length - 1));
-    const later = parts.findIndex((part, i) => i > index && holds(part, i));
-    const found = later >= 0 ? later : parts.findIndex(holds);
-    setIsAbsent(found < 0);
-    if (found >= 0) onGoTo(found);
+    const found = findInParts(parts, query, place);
+    setIsAbsent(!found);
+    if (found) onGoTo(found);
   }
 
   return (
@@ -37,8 +34,8 @@ export function PartPicker({ parts, index, onGoTo }: Props) {
         <IconButton
           label="Previous part"
           icon={ChevronLeft}
-          disabled={index === 0}
-          onPress={() => onGoTo(index - 1)}
+          disabled={index === 0 && offset === 0}
+          onPress={() => goToPart(offset > 0 ? index : index - 1)}
         />
         <Text
           variant="caption"
@@ -50,13 +47,13 @@ export function PartPicker({ parts, index, onGoTo }: Props) {
         >
           {isAbsent
             ? 'Not found in any part'
-            : `Part ${formatCount(index + 1)} of ${formatCount(parts.length)}`}
+            : `Part ${formatCount(index + 1)} of ${formatCount(parts.length)}${offset > 0 ? ', from the match' : ''}`}
         </Text>
         <IconButton
           label="Next part"
           icon={ChevronRight}
           disabled={index === parts.length - 1}
-          onPress={() => onGoTo(index + 1)}
+          onPress={() => goToPart(index + 1)}
         />
       </Inline>
     </Stack>

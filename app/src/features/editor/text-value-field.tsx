@@ -1,4 +1,4 @@
-import { compactJson, formatJson, isJson, splitIntoParts } from '@cloud-kv/core';
+import { compactJson, formatJson, isJson, splitIntoParts, type PartPlace } from '@cloud-kv/core';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Button, Notice, Stack, TextField } from '../../ui';
@@ -7,6 +7,9 @@ import type { KeyForm } from './key-form';
 import { PartPicker } from './part-picker';
 
 const CURLY_QUOTES = /[“”]/;
+const START: PartPlace = { index: 0, offset: 0 };
+/** More than anyone types at once. */
+const PASTE_CHARS = 1_000;
 const OBJECT_OR_ARRAY = /^\s*[[{]/;
 
 type Props = { control: Control<KeyForm>; wasJson: boolean; accessory: ReactNode };
@@ -15,11 +18,12 @@ type Props = { control: Control<KeyForm>; wasJson: boolean; accessory: ReactNode
 export function TextValueField({ control, wasJson, accessory }: Props) {
   const { field, fieldState } = useController({ control, name: 'parts' });
   const parts = field.value;
-  const [wanted, setWanted] = useState(0);
+  const [place, setPlace] = useState(START);
   const [formatting, setFormatting] = useState(false);
   const [refusal, setRefusal] = useState<string>();
-  const index = Math.min(wanted, parts.length - 1);
-  const text = parts[index] ?? '';
+  const { index, offset } = place;
+  const part = parts[index] ?? '';
+  const text = part.slice(offset);
   // A text in several parts is too long to parse on each keystroke; Plan Review still warns.
   const isWhole = parts.length === 1;
   const isBroken = isWhole && !isJson(text);
@@ -27,8 +31,14 @@ export function TextValueField({ control, wasJson, accessory }: Props) {
   function type(typed: string) {
     setRefusal(undefined);
     // Only a long paste is cut again: the text under the user's cursor must not move away.
-    const pieces = typed.length - text.length > 1_000 ? splitIntoParts(typed) : [typed];
-    field.onChange([...parts.slice(0, index), ...pieces, ...parts.slice(index + 1)]);
+    const [first = '', ...rest] =
+      typed.length - text.length > PASTE_CHARS ? splitIntoParts(typed) : [typed];
+    field.onChange([
+      ...parts.slice(0, index),
+      part.slice(0, offset) + first,
+      ...rest,
+      ...parts.slice(index + 1),
+    ]);
   }
 
   async function rewrite(rewritten: (json: string) => Promise<string | null | undefined> | string) {
@@ -38,13 +48,17 @@ export function TextValueField({ control, wasJson, accessory }: Props) {
     const result = await rewritten(whole);
     setFormatting(false);
     setRefusal(result ? undefined : 'Formatted, the value would be over 25 MiB');
-    if (result) field.onChange(splitIntoParts(result));
+    if (!result) return;
+    setPlace(START);
+    field.onChange(splitIntoParts(result));
   }
 
   const disabled = isBroken || formatting;
   return (
     <Stack gap="sm">
       <TextField
+        // A new input for each place, so that it is shown from the top.
+        key={`${index}/${offset}`}
         label="Value"
         value={text}
         onChangeText={type}
@@ -77,7 +91,7 @@ export function TextValueField({ control, wasJson, accessory }: Props) {
           </>
         }
       />
-      {!isWhole && <PartPicker parts={parts} index={index} onGoTo={setWanted} />}
+      {!isWhole && <PartPicker parts={parts} place={place} onGoTo={setPlace} />}
       {wasJson && isBroken && (
         <Notice tone="warning">
           {CURLY_QUOTES.test(text)

@@ -1,5 +1,4 @@
-import { jsonRows, type InspectedValue, type KeyEntry } from '@cloud-kv/core';
-import { useMemo } from 'react';
+import { jsonSpans, type InspectedValue, type KeyEntry } from '@cloud-kv/core';
 import {
   Badge,
   Fact,
@@ -24,11 +23,6 @@ function Expiration({ at }: { at: number }) {
   return (
     <Fact label="Expiration">{`${formatDateTime(at)} · ${at > now ? relative : `expired ${relative}`}`}</Fact>
   );
-}
-
-function Metadata({ json }: { json: string }) {
-  const spans = useMemo(() => [...jsonRows(json)].flatMap((row) => row?.spans ?? []), [json]);
-  return <CodeText selectable spans={spans} />;
 }
 
 function sizeInWords(size: number): string {
@@ -60,7 +54,11 @@ export function KeyFacts({ entry, value }: { entry: KeyEntry; value?: InspectedV
         <Expiration at={entry.expiration * 1000} />
       )}
       <Fact label="Metadata">
-        {entry.metadata === null ? 'None' : <Metadata json={entry.metadata} />}
+        {entry.metadata === null ? (
+          'None'
+        ) : (
+          <CodeText selectable spans={jsonSpans(entry.metadata)} />
+        )}
       </Fact>
     </Stack>
   );

@@ -36,7 +36,7 @@ export function UnloadedValue({ openKey }: { openKey: OpenKey }) {
     <EmptyState
       icon={Download}
       title={`This value is ${size}`}
-      message={`Values above ${PREVIEW_LIMIT} are loaded only when you ask.`}
+      message={`Values above ${PREVIEW_LIMIT} load on request.`}
       action={{ label: 'Load value', onPress: loadWhole }}
     />
   );

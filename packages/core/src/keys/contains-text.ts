@@ -1,10 +1,8 @@
 export type TextMatcher = (text: string) => boolean;
 
 /** An expression that is one literal has nothing to backtrack over. */
-export const literalPattern = (needle: string, flags: string) =>
-  new RegExp(needle.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), flags);
-
-export const caselessLiteral = (needle: string) => literalPattern(needle, 'i');
+export const caselessLiteral = (needle: string) =>
+  new RegExp(needle.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'i');
 
 export function containsText(needle: string, ignoreCase: boolean): TextMatcher {
   if (!ignoreCase) return (text) => text.includes(needle);

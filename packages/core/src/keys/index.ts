@@ -22,5 +22,4 @@ export { namespaceInsights, type NamespaceInsights } from './namespace-insights'
 export { searchKeys, type SearchHit, type SearchStep } from './search-keys';
 export { inSlices } from './in-slices';
 export { searchValues, type ValueQuery } from './search-values';
-export { containsText } from './contains-text';
 export { metadataProblem } from './metadata-problem';

@@ -1,4 +1,3 @@
-import { cutPoint } from './cut-point';
 import { matchItems } from './diff/match-items';
 import { BYTE_ORDER_MARK, withoutByteOrderMark } from './stored-value';
 import { lineEndsOf } from './text-lines';
@@ -40,22 +39,4 @@ export function fromEditable(stored: string, edited: string): string {
       ? restoreMixedEnds(stored, lines)
       : lines.replaceAll('\n', UNIFORM_ENDS[ends]))
   );
-}
-
-/** Text inputs lay out all that they hold on every keystroke, so a long text is edited in parts. */
-const PART_CHARS = 10_000;
-
-/** Parts that add up to the text, cut after a line end or a comma where one is near. */
-export function splitIntoParts(text: string): string[] {
-  const parts: string[] = [];
-  let at = 0;
-  while (text.length - at > PART_CHARS * 2) {
-    const most = text.slice(at, cutPoint(text, at + PART_CHARS));
-    const cut = ['\n', ',', ' ']
-      .map((separator) => most.lastIndexOf(separator) + 1)
-      .find((length) => length > PART_CHARS / 2);
-    parts.push(most.slice(0, cut));
-    at += cut ?? most.length;
-  }
-  return [...parts, text.slice(at)];
 }

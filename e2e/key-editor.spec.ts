@@ -1,0 +1,305 @@
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  openTree,
+  seedAndOpenKey,
+  shownText,
+  test,
+} from './support';
+
+const EVERY_BYTE = Buffer.from(Array.from({ length: 256 }, (_, byte) => byte));
+const TOO_SOON = 'Expiration must be at least 60 seconds away';
+
+const inSeconds = (seconds) => Math.floor(Date.now() / 1000) + seconds;
+const storedText = (namespace, name) => Buffer.from(namespace.get(name).bytes).toString();
+const changedLines = (page) => page.getByRole('group', { name: /^(Added|Removed): / });
+const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+
+async function edit(page, standIn, seed) {
+  const namespace = await seedAndOpenKey(page, standIn, seed);
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Key name')).toHaveValue(seed[0]);
+  return namespace;
+}
+
+async function startNewKey(page, standIn, keys = []) {
+  const namespace = standIn.main.addNamespace('CONFIG', { keys });
+  await openTree(page, standIn.tokens.readWrite, 'CONFIG');
+  await button(page, '+ Key').first().click();
+  return namespace;
+}
+
+async function confirm(page) {
+  await button(page, /^Confirm/).click();
+  await expect(button(page, 'Undo')).toBeVisible();
+}
+
+async function reviewAndConfirm(page) {
+  await button(page, 'Review').click();
+  await confirm(page);
+}
+
+test.describe('rules', () => {
+  test('a TTL of 30 disables Review and names the floor', async ({ page, standIn }) => {
+    await edit(page, standIn, ['a', 'value']);
+    await choose(page, 'TTL');
+    await field(page, 'TTL seconds').fill('30');
+    await expect(shownText(page, TOO_SOON)).toBeVisible();
+    await expect(button(page, 'Review')).toBeDisabled();
+    await expectAccessible(page);
+
+    await field(page, 'TTL seconds').fill('60');
+    await expect(button(page, 'Review')).toBeEnabled();
+  });
+
+  test('a key that is about to expire says why it cannot be written back', async ({
+    page,
+    standIn,
+  }) => {
+    await edit(page, standIn, ['a', 'value', { expiration: inSeconds(55) }]);
+    await expect(shownText(page, TOO_SOON)).toBeVisible();
+    await choose(page, 'None');
+    await expect(button(page, 'Review')).toBeEnabled();
+  });
+
+  test('1,025 bytes of metadata turn the counter red and disable Review', async ({
+    page,
+    standIn,
+  }) => {
+    await edit(page, standIn, ['a', 'value']);
+    await field(page, 'Metadata').fill(`"${'x'.repeat(1022)}"`);
+    await expect(shownText(page, '1,024 / 1,024 bytes')).toHaveCSS('color', 'rgb(85, 98, 112)');
+    await expect(button(page, 'Review')).toBeEnabled();
+
+    await field(page, 'Metadata').fill(`"${'x'.repeat(1023)}"`);
+    await expect(shownText(page, '1,025 / 1,024 bytes')).toHaveCSS('color', 'rgb(179, 32, 44)');
+    await expect(button(page, 'Review')).toBeDisabled();
+  });
+
+  test('a key named .. is refused', async ({ page, standIn }) => {
+    await startNewKey(page, standIn);
+    await field(page, 'Key name').fill('..');
+    await expect(shownText(page, 'A key cannot be named "." or ".."')).toBeVisible();
+    await expect(button(page, 'Review')).toBeDisabled();
+  });
+});
+
+test.describe('only what was changed', () => {
+  test('a new TTL keeps all 256 bytes and the metadata', async ({ page, standIn }) => {
+    const metadata = '{"id":12345678901234567890}';
+    const namespace = await edit(page, standIn, ['raw', EVERY_BYTE, { metadata }]);
+    await expect(page.getByRole('radio', { name: 'Keep existing binary' })).toBeChecked();
+    await choose(page, 'TTL');
+    await field(page, 'TTL seconds').fill('600');
+    await reviewAndConfirm(page);
+
+    const stored = namespace.get('raw');
+    expect(Buffer.from(stored.bytes)).toEqual(EVERY_BYTE);
+    expect(stored.metadata).toBe(metadata);
+    expect(Math.abs(stored.expiration - inSeconds(600))).toBeLessThan(60);
+  });
+
+  test('typing keeps the byte-order mark, each line end and the expiration', async ({
+    page,
+    standIn,
+  }) => {
+    const expiration = inSeconds(4321);
+    const namespace = await edit(page, standIn, ['notes', '\ufeffa\r\nb\nc\rd', { expiration }]);
+    await field(page, 'Value').press('ControlOrMeta+End');
+    await field(page, 'Value').pressSequentially('!');
+    await reviewAndConfirm(page);
+    expect(storedText(namespace, 'notes')).toBe('\ufeffa\r\nb\nc\rd!');
+    expect(namespace.get('notes').expiration).toBe(expiration);
+  });
+
+  test('a new key stores its three bytes, and no metadata unless given', async ({
+    page,
+    standIn,
+  }) => {
+    const namespace = await startNewKey(page, standIn);
+    await field(page, 'Key name').fill('lines');
+    await field(page, 'Value').fill('a\nb');
+    await reviewAndConfirm(page);
+    expect(storedText(namespace, 'lines')).toBe('a\nb');
+    expect(namespace.get('lines').metadata).toBeNull();
+
+    await button(page, /^lines/).click();
+    await button(page, 'Edit').click();
+    await field(page, 'Metadata').fill('{ "v": 1 }');
+    await button(page, 'Review').click();
+    await button(page, /^Confirm/).click();
+    await expect(shownText(page, '{"v":1}')).toBeVisible();
+    expect(namespace.get('lines').metadata).toBe('{"v":1}');
+    expect(storedText(namespace, 'lines')).toBe('a\nb');
+  });
+
+  test('Format and Minify move only whitespace', async ({ page, standIn }) => {
+    const stored = '{"b":1.0,"b":12345678901234567890}';
+    await edit(page, standIn, ['a', stored]);
+    await button(page, 'Format').click();
+    await expect(field(page, 'Value')).toHaveValue(
+      '{\n  "b": 1.0,\n  "b": 12345678901234567890\n}',
+    );
+    await button(page, 'Review').click();
+    await expect(shownText(page, 'Whitespace between tokens changes')).toBeVisible();
+    await button(page, 'Cancel').click();
+    await button(page, 'Minify').click();
+    await expect(field(page, 'Value')).toHaveValue(stored);
+  });
+
+  test('a large value is edited a part at a time', async ({ page, standIn }) => {
+    const stored = JSON.stringify(
+      Array.from({ length: 60_000 }, (_, id) => ({ id, name: `user ${id}` })),
+    );
+    const namespace = await edit(page, standIn, ['users', stored]);
+    await field(page, 'Find in value').fill('user 45678');
+    await field(page, 'Find in value').press('Enter');
+    await expect(field(page, 'Value')).toHaveValue(/^.{40}user 45678/);
+    const part = await field(page, 'Value').inputValue();
+    await field(page, 'Value').fill(part.replace('user 45678', 'admin 45678'));
+    await button(page, 'Review').click();
+    await expect(changedLines(page)).toHaveText([/"user 45678"/, /"admin 45678"/]);
+    await confirm(page);
+    expect(storedText(namespace, 'users') === stored.replace('user 45678', 'admin 45678')).toBe(
+      true,
+    );
+  });
+});
+
+test.describe('warnings', () => {
+  test('cleared metadata is a drop, and Cancel sends nothing', async ({ page, standIn }) => {
+    const namespace = await edit(page, standIn, ['a', 'value', { metadata: { v: 2 } }]);
+    await expect(field(page, 'Metadata')).toHaveValue('{"v":2}');
+    await field(page, 'Metadata').clear();
+    await button(page, 'Review').click();
+    await expect(shownText(page, /metadata will be removed/).first()).toBeVisible();
+    await button(page, 'Cancel').click();
+
+    await expect(field(page, 'Metadata')).toHaveValue('');
+    expect(standIn.requests('write')).toEqual([]);
+    expect(namespace.get('a').metadata).toBe('{"v":2}');
+  });
+
+  test('"+ Key" on a name that exists is an overwrite', async ({ page, standIn }) => {
+    await startNewKey(page, standIn, [['taken', 'old', { expiration: inSeconds(3600) }]]);
+    await field(page, 'Key name').fill('taken');
+    await field(page, 'Value').fill('new');
+    await button(page, 'Review').click();
+    await expect(shownText(page, /Overwrite/).first()).toBeVisible();
+    await expect(shownText(page, /expiration will be cleared/).first()).toBeVisible();
+    await expect(changedLines(page)).toHaveText([/old/, /new/]);
+    await expectAccessible(page);
+  });
+
+  test('valid JSON that turns invalid is pointed out twice', async ({ page, standIn }) => {
+    await edit(page, standIn, ['a', '{"a":"b"}']);
+    await field(page, 'Value').fill('{"a":“c”}');
+    await expect(shownText(page, /no longer valid JSON.*curly quotes/)).toBeVisible();
+    await button(page, 'Review').click();
+    await expect(shownText(page, /was valid JSON, and no longer is/)).toBeVisible();
+  });
+});
+
+test.describe('the draft', () => {
+  test('outlives a stale plan, which writes nothing', async ({ page, standIn }) => {
+    const namespace = await edit(page, standIn, ['a', 'first']);
+    await field(page, 'Value').fill('mine');
+    await button(page, 'Review').click();
+    await expect(changedLines(page)).toHaveText([/first/, /mine/]);
+
+    namespace.put('a', 'theirs');
+    await button(page, /^Confirm/).click();
+    await expect(changedLines(page)).toHaveText([/theirs/, /mine/]);
+    expect(standIn.requests('write')).toEqual([]);
+    await button(page, 'Cancel').click();
+    await expect(field(page, 'Value')).toHaveValue('mine');
+  });
+
+  test('outlives a refused write', async ({ page, standIn }) => {
+    await edit(page, standIn, ['a', 'first']);
+    await field(page, 'Value').fill('mine');
+    await button(page, 'Review').click();
+    standIn.credentials.get(standIn.tokens.readWrite).rights.set(standIn.main, 'read');
+    await button(page, /^Confirm/).click();
+    await expect(shownText(page, /This sign-in has no write access/).first()).toBeVisible();
+    await button(page, /^(Cancel|Close|Back)$/)
+      .first()
+      .click();
+    await expect(field(page, 'Value')).toHaveValue('mine');
+  });
+
+  test('is not left without a question', async ({ page, standIn }) => {
+    await edit(page, standIn, ['a', 'first']);
+    await field(page, 'Value').fill('mine');
+    await button(page, 'Close').click();
+    await button(page, 'Keep editing').click();
+    await expect(field(page, 'Value')).toHaveValue('mine');
+    await button(page, 'Close').click();
+    await button(page, 'Discard').click();
+    await expect(button(page, 'Edit')).toBeVisible();
+  });
+});
+
+test.describe('one JSON field', () => {
+  const FLAGS =
+    '{"seed":18446744073709551557, "flags":{"newCheckout":false,"newCheckout":false},"note":"caf\\u00e9"}';
+
+  test('is flipped without a keyboard, alone, and undone', async ({ page, standIn }) => {
+    const namespace = await seedAndOpenKey(page, standIn, ['flags', FLAGS, { metadata: { v: 1 } }]);
+    await page.getByRole('tab', { name: 'Tree' }).click();
+    await button(page, 'newCheckout: false').last().click();
+    await button(page, 'Set to true').click();
+    await expect(changedLines(page)).toHaveText([/"newCheckout": false/, /"newCheckout": true/]);
+    await confirm(page);
+    expect(storedText(namespace, 'flags')).toBe(FLAGS.replace('false}', 'true}'));
+    expect(namespace.get('flags').metadata).toBe('{"v":1}');
+    await expect(button(page, 'newCheckout: true')).toBeVisible();
+
+    await button(page, 'Undo').click();
+    await button(page, /^Confirm/).click();
+    await expect(button(page, 'newCheckout: false')).toHaveCount(2);
+    expect(storedText(namespace, 'flags')).toBe(FLAGS);
+  });
+
+  test('is typed as JSON, checked, and kept through a Cancel', async ({ page, standIn }) => {
+    const namespace = await seedAndOpenKey(page, standIn, ['flags', FLAGS]);
+    await page.getByRole('tab', { name: 'Tree' }).click();
+    await button(page, /^seed/).click();
+    await field(page, 'JSON value').fill('1,"admin":true');
+    await expect(button(page, 'Review')).toBeDisabled();
+    await field(page, 'JSON value').fill('18446744073709551558');
+    await button(page, 'Review').click();
+    await button(page, 'Cancel').click();
+    await expect(field(page, 'JSON value')).toHaveValue('18446744073709551558');
+    await reviewAndConfirm(page);
+    expect(storedText(namespace, 'flags')).toBe(FLAGS.replace('557', '558'));
+  });
+});
+
+test.describe('a file as the value', () => {
+  async function pick(page, buffer) {
+    await button(page, 'Set from a file or photo').click();
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      button(page, 'Choose a file').click(),
+    ]);
+    await chooser.setFiles({ name: 'data.bin', mimeType: 'application/octet-stream', buffer });
+  }
+
+  test('is stored byte for byte', async ({ page, standIn }) => {
+    const namespace = await edit(page, standIn, ['a', 'text']);
+    await pick(page, EVERY_BYTE);
+    await expect(shownText(page, 'Binary, 256 bytes')).toBeVisible();
+    await reviewAndConfirm(page);
+    expect(Buffer.from(namespace.get('a').bytes)).toEqual(EVERY_BYTE);
+  });
+
+  test('is refused above 25 MiB, and the text stays', async ({ page, standIn }) => {
+    await edit(page, standIn, ['a', 'text']);
+    await pick(page, Buffer.alloc(25 * 2 ** 20 + 1));
+    await expect(shownText(page, 'A value can be at most 25 MiB')).toBeVisible();
+    await expect(field(page, 'Value')).toHaveValue('text');
+  });
+});
