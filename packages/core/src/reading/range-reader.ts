@@ -41,12 +41,9 @@ export function createRangeReader(
   let accepted = 0;
   const checkedKinds = new Set<boolean>();
 
-  function isDueForCheck(text: string): boolean {
-    if (++accepted % CHECK_EVERY === 0) return true;
-    if (checkedKinds.size === 2) return false;
-    const kindsBefore = checkedKinds.size;
-    return checkedKinds.add(isAscii(text)).size > kindsBefore;
-  }
+  /** ASCII and other text are each checked until one value of the kind has passed. */
+  const isDueForCheck = (text: string) =>
+    ++accepted % CHECK_EVERY === 0 || (checkedKinds.size < 2 && !checkedKinds.has(isAscii(text)));
 
   const holds = (result: ReadResult, text: string) =>
     result.kind === 'read' && sameValue(result.record, toStoredValue(encodeUtf8(text)));
@@ -54,8 +51,11 @@ export function createRangeReader(
   /** A key that merely changed between the two reads agrees the second time. */
   async function crossCheck(entry: KeyEntry, text: string): Promise<ReadResult> {
     const first = await readExactly(api, namespace, entry);
-    if (first.kind !== 'read' || holds(first, text)) return first;
+    const passed = holds(first, text);
+    if (passed) checkedKinds.add(isAscii(text));
+    if (passed || first.kind !== 'read') return first;
     const [again] = (await tryBulk([entry])) ?? [];
+    if (batchSize === 1) readSinglyForAWhile();
     const second = await readExactly(api, namespace, entry);
     if (second.kind === 'read' && again && looksIntact(again.text) && !holds(second, again.text)) {
       throw new KvError('inexact');

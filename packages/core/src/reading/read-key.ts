@@ -4,7 +4,7 @@ import { KvError } from '../cloudflare/kv-error';
 import type { Namespace } from '../cloudflare/namespace';
 import { getMetadata, getValue, keyPages, type Download } from '../cloudflare/reads';
 import type { KeyEntry } from '../keys/key-entry';
-import type { KeyRecord } from '../keys/key-record';
+import { sameRecord, type KeyRecord } from '../keys/key-record';
 import { PROBE_SIZE } from '../keys/pager';
 import { toStoredValue, valueBytes } from '../values/stored-value';
 import { seeThroughLag, type Sighting } from './see-through-lag';
@@ -77,12 +77,21 @@ export async function viewKey(
 /** `readAt` is device time, and no part of `record` is older. */
 export type KeyReading = { record: KeyRecord | null; readAt: number };
 
-/** A key to base a write on: whole, exact, and never a guess. */
-export async function readKey(api: Api, namespace: Namespace, name: string): Promise<KeyReading> {
+async function readOnce(api: Api, namespace: Namespace, name: string) {
   const download = await getValue(api, namespace, name);
   const readAt = api.clock.now();
   const metadata = download && (await getMetadata(api, namespace, name));
   const entry = download && (await joinReads(api, namespace, name, download, metadata));
   const answer = entry && toRecord(entry, download);
-  return { record: certainRecord(seeThroughLag(api, namespace, name, answer)), readAt };
+  return { sighting: seeThroughLag(api, namespace, name, answer), readAt };
+}
+
+/** A key to base a write on: whole, exact, and never a guess. */
+export async function readKey(api: Api, namespace: Namespace, name: string): Promise<KeyReading> {
+  const first = await readOnce(api, namespace, name);
+  // A lag that ends between the two reads pairs the old value with the app's new metadata.
+  const ownWrite = api.recent.history(namespace.id, name).at(-1);
+  const mayBeTorn = ownWrite && !sameRecord(first.sighting.record, ownWrite.after);
+  const { sighting, readAt } = mayBeTorn ? await readOnce(api, namespace, name) : first;
+  return { record: certainRecord(sighting), readAt };
 }

@@ -1,6 +1,10 @@
+import { setMaxListeners } from 'node:events';
 import { createStandIn } from '@cloud-kv/stand-in';
 import { createSimulatedClock } from '@cloud-kv/stand-in/node';
 import { createConnection, createSession } from '../../src';
+
+// Node takes a run's many waits on one abort signal for a leak.
+setMaxListeners(100);
 
 /** Secure storage that a test can look into and damage. */
 export function memorySecrets() {

@@ -40,15 +40,15 @@ export function createSimulatedClock(start = START) {
     },
 
     /** Moves on until the work settles. Throws if it hangs, or takes longer than `limitMs`. */
-    async run<T>(work: Promise<T>, limitMs = 86_400_000): Promise<T> {
+    run<T>(work: Promise<T>, limitMs = 86_400_000): Promise<T> {
       const until = now + limitMs;
       let settled = false;
-      const settle = () => (settled = true);
-      work.then(settle, settle);
-      do await setImmediate();
-      while (!settled && fireNext(until));
-      if (!settled) throw new Error('The work did not settle on the simulated clock');
-      return work;
+      async function drive(): Promise<never> {
+        do await setImmediate();
+        while (!settled && fireNext(until));
+        throw new Error('The work did not settle on the simulated clock');
+      }
+      return Promise.race([work.finally(() => (settled = true)), drive()]);
     },
   };
 }

@@ -43,7 +43,8 @@ export async function findExisting(
       const row = rowsByName.get((reached = entry.name));
       if (row !== undefined) existing.set(row, entry);
     }
-    onProgress?.({ step: 'checking-target', count: (count += page.length) });
+    count += page.length;
+    onProgress?.({ step: 'checking-target', count });
     if (compareKeys(reached, last) >= 0) break;
     if (count < rowsByName.size * KEYS_PER_PAGE) continue;
 

@@ -9,7 +9,7 @@ import { expiryProblem } from '../expiry';
 import { itemAt } from '../item-at';
 import type { KeyChange, Plan, PlanKind, PlanRow, PlanWarning } from '../plan';
 import { toStep } from '../runner/key-sender';
-import { createFreshReads } from '../runner/on-fresh-reads';
+import { createFreshReads, MAX_OUTDATED_IN_A_ROW, type FreshReads } from '../runner/on-fresh-reads';
 import type { Work } from '../runner/work';
 
 function toRow({ name, before, after }: KeyChange): PlanRow {
@@ -27,29 +27,36 @@ function isOwnWrite(current: KeyRecord | null, { after }: KeyChange): boolean {
   return sameRecord(current, byTtl ? { ...after, expiration: current.expiration } : after);
 }
 
-async function checkAndSend(work: Work, changes: KeyChange[], row: number): Promise<void> {
+/** Throws unless the key is as the run left it, or as it was reviewed where the run has not been. */
+async function check(work: Work, change: KeyChange, row: number): Promise<FreshReads> {
   const fresh = createFreshReads(work);
-  // Later steps are checked too, so that a stale rename writes nothing at all. This one is read
-  // last, and only its reading has to be fresh.
-  for (const [index, change] of [...changes.entries()].slice(row).reverse()) {
-    const reads = index === row ? fresh : createFreshReads(work);
-    const current = await reads.read(change.namespace, change.name);
-    const landed = work.ledger.outcome(index) === 'unconfirmed' && isOwnWrite(current, change);
-    if (!landed && !sameRecord(current, change.before)) throw new KvError('stale');
-    if (index > row) continue;
-    const step = toStep(row, change.name, change.after, change.before);
-    await work.sendKeys(change.namespace, [step], fresh.sendBy());
+  const current = await fresh.read(change.namespace, change.name);
+  const outcome = work.ledger.outcome(row);
+  const landed = (outcome === 'done' || outcome === 'unconfirmed') && isOwnWrite(current, change);
+  if (landed || (outcome !== 'done' && sameRecord(current, change.before))) return fresh;
+  throw new KvError('stale');
+}
+
+async function checkAndSend(work: Work, changes: KeyChange[], row: number): Promise<void> {
+  // The other steps are checked too, so that a stale rename writes nothing at all, and one whose
+  // copy has since gone keeps its source. This step is read last: only it has to be fresh.
+  for (const [other, change] of changes.entries()) {
+    if (other !== row) await check(work, change, other);
   }
+  const change = itemAt(changes, row);
+  const fresh = await check(work, change, row);
+  const step = toStep(row, change.name, change.after, change.before);
+  await work.sendKeys(change.namespace, [step], fresh.sendBy());
 }
 
 /** In order, and each only once the one before it is confirmed. */
 async function carryOut(work: Work, changes: KeyChange[]): Promise<void> {
-  for (let row = 0; row < changes.length;) {
+  for (let row = 0, outdated = 0; row < changes.length;) {
     try {
       if (work.ledger.isOpen(row)) await checkAndSend(work, changes, row);
       if (work.ledger.outcome(row++) !== 'done') return;
     } catch (error) {
-      if (!isKind(error, 'outdated')) throw error;
+      if (!isKind(error, 'outdated') || ++outdated === MAX_OUTDATED_IN_A_ROW) throw error;
     }
   }
 }

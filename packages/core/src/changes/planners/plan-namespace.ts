@@ -59,7 +59,8 @@ export async function planDeleteNamespace(
 ): Promise<Plan> {
   let count = 0;
   for await (const page of listKeyPages(api, namespace, { kind: 'prefix', prefix: '' })) {
-    onProgress?.({ step: 'listing', count: (count += page.length) });
+    count += page.length;
+    onProgress?.({ step: 'listing', count });
   }
   const message = `This namespace holds ${count.toLocaleString('en-US')} ${count === 1 ? 'key' : 'keys'}`;
   return definePlan(api, {

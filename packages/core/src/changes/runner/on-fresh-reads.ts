@@ -10,6 +10,9 @@ export const MAX_FRESH_KEYS = 25;
 /** KV has no conditional write, so this is how long another writer's change can go unseen. */
 const FRESH_FOR_MS = 10_000;
 
+/** On a link too slow to write within that time, reading again would never end. */
+export const MAX_OUTDATED_IN_A_ROW = 12;
+
 /** Reads keys for one write, and knows how long that write may wait. */
 export function createFreshReads({ api }: Work) {
   let oldest = Infinity;
@@ -41,6 +44,7 @@ type FreshJob<Prepared> = {
 export async function onFreshReads<Prepared>(work: Work, rows: number[], job: FreshJob<Prepared>) {
   const { clock, signal } = work.api;
   let size = 1;
+  let outdated = 0;
   for (let at = 0; at < rows.length;) {
     throwIfCancelled(signal);
     const chunk = rows.slice(at, at + size);
@@ -58,11 +62,12 @@ export async function onFreshReads<Prepared>(work: Work, rows: number[], job: Fr
         fresh.sendBy(),
       );
       at += chunk.length;
+      outdated = 0;
       const hasSlack = fresh.sendBy() - clock.now() > FRESH_FOR_MS / 2;
       const fitting = Math.floor(MAX_CHUNK_BYTES / fresh.largestValue());
       size = Math.max(1, Math.min(hasSlack ? size * 3 : size, fitting, MAX_FRESH_KEYS));
     } catch (error) {
-      if (!isKind(error, 'outdated')) throw error;
+      if (!isKind(error, 'outdated') || ++outdated === MAX_OUTDATED_IN_A_ROW) throw error;
       size = Math.ceil(size / 2);
     }
   }
