@@ -7,7 +7,7 @@ import { treeSelection } from '../../state/key-selection';
 import { listingOf } from '../../state/listings';
 import { useCanWrite, useNamespace } from '../../state/session';
 import { clearTreeFilter, setTreeFilter, useTreeFilter } from '../../state/tree-filter';
-import { Button, Screen, SearchField } from '../../ui';
+import { Button, Screen, SearchField, visibleText } from '../../ui';
 import { Breadcrumb } from './breadcrumb';
 import { LoadControls } from './load-controls';
 import { NamespaceGone } from './namespace-gone';
@@ -16,7 +16,7 @@ import { SelectionBar } from './selection-bar';
 import { showBranch } from './show-branch';
 import { TreeActions } from './tree-actions';
 import { TreeList } from './tree-list';
-import { useScopeKeys, type ScopeKeys } from './use-scope-keys';
+import { useScopeKeys } from './use-scope-keys';
 
 type Level = {
   segments: string[];
@@ -42,6 +42,8 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
   const { selected } = useSnapshot(treeSelection.state);
   const checked = selected?.namespaceId === namespaceId ? selected.keys : undefined;
   const path = scopePath(scope);
+  const branchPrefix = loaded.keys.spelling(segments);
+  const insideBranch = branchPrefix + filter;
 
   async function openExactKey() {
     if (filter === '') return;
@@ -94,7 +96,7 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
                 compact
                 disabled={!loaded.online}
                 onPress={() =>
-                  openBesideTree('KeyEditor', { namespaceId, prefix: newKeyPrefix(scope, loaded) })
+                  openBesideTree('KeyEditor', { namespaceId, prefix: filter || branchPrefix })
                 }
               />
             )}
@@ -103,7 +105,20 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
       }
     >
       {loaded.count === 0 ? (
-        <NoKeys namespaceId={namespaceId} scope={scope} loaded={loaded} canWrite={canWrite} />
+        <NoKeys
+          namespaceId={namespaceId}
+          scope={scope}
+          loaded={loaded}
+          canWrite={canWrite}
+          otherPrefix={
+            filter.startsWith(branchPrefix)
+              ? undefined
+              : {
+                  label: `Try ${visibleText(insideBranch)}`,
+                  onPress: () => setTreeFilter(place, insideBranch),
+                }
+          }
+        />
       ) : (
         <TreeList
           namespaceId={namespaceId}
@@ -115,11 +130,4 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
       )}
     </Screen>
   );
-}
-
-/** A new key starts as its neighbours do, with their separators. */
-function newKeyPrefix(scope: NameScope, { keys }: ScopeKeys): string {
-  if (scope.kind === 'prefix') return scope.prefix;
-  const spelled = scope.segments.map((segment) => `${segment}:`).join('');
-  return keys.entries(scope).at(-1)?.name.slice(0, spelled.length) ?? spelled;
 }

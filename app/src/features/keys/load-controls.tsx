@@ -8,9 +8,10 @@ type Props = { loaded: ScopeKeys; /** Placed beside the count. */ children?: Rea
 /** How much is loaded, and the ways to load more. */
 export function LoadControls({ loaded, children }: Props) {
   const { count, complete, busy, error, online, loadingAll } = loaded;
-  const hasMore = count > 0 && !complete;
-  // With no keys the error fills the screen, and being offline has its own banner.
-  const failure = count > 0 && error?.kind !== 'offline' ? error : undefined;
+  const listed = count > 0 || complete;
+  const hasMore = listed && !complete;
+  // With nothing listed the error fills the screen, and being offline has its own banner.
+  const failure = listed && error?.kind !== 'offline' ? error : undefined;
 
   return (
     <>
@@ -20,8 +21,7 @@ export function LoadControls({ loaded, children }: Props) {
         {loadingAll && <Spinner />}
         <Stack grow>
           <Text role="status" aria-busy={loadingAll} variant="caption" color="muted" tabular>
-            {(count > 0 || complete) &&
-              `${formatCount(count)} loaded${complete ? '' : ', more available'}`}
+            {listed && `${formatCount(count)} loaded${complete ? '' : ', more available'}`}
           </Text>
         </Stack>
         {children}
@@ -44,7 +44,13 @@ export function LoadControls({ loaded, children }: Props) {
               disabled={!online}
               onPress={loaded.loadNext}
             />
-            <Button label="Load All" compact grow disabled={!online} onPress={loaded.loadAll} />
+            <Button
+              label="Load All"
+              compact
+              grow
+              disabled={!online || busy}
+              onPress={loaded.loadAll}
+            />
           </Inline>
         )
       )}

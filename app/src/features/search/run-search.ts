@@ -10,6 +10,9 @@ export type KeyGroup = { namespace: Namespace; keys: readonly SearchHit[] };
 
 export type SearchResults = { found: KeyGroup[]; searched: number; unread: number };
 
+/** `total` counts every key that should be searched, also those loaded since the search began. */
+export type Progress = { results: SearchResults; total: number; running: boolean };
+
 export const NO_RESULTS: SearchResults = { found: [], searched: 0, unread: 0 };
 
 export const countKeys = (groups: readonly KeyGroup[]) =>

@@ -49,7 +49,7 @@ export function SearchControls({ criteria, onChange }: Props) {
       <Inline wrap style={{ rowGap: 0, marginVertical: -4 }}>
         <Chip
           label={filtersLabel(criteria)}
-          selected={countFilters(criteria) > 0}
+          selected={countFilters(criteria) > 0 || undefined}
           onPress={() => setFiltering(true)}
         />
         <Chip
@@ -71,6 +71,6 @@ function filtersLabel(criteria: Criteria): string {
   const count = countFilters(criteria);
   const { expiry } = criteria;
   if (count === 1 && expiry && expiry !== 'some')
-    return `Filters: expires ${EXPIRY_LABELS[expiry].toLowerCase()}`;
+    return `Expires ${EXPIRY_LABELS[expiry].toLowerCase()}`;
   return count === 0 ? 'Filters' : `Filters (${count})`;
 }

@@ -9,10 +9,8 @@ import {
   Text,
 } from '../../ui';
 import { ListingWarnings } from '../keys';
-import { countKeys, type SearchResults } from './run-search';
+import { countKeys, type Progress } from './run-search';
 import type { SearchSources } from './use-search-sources';
-
-export type Progress = { results: SearchResults; total: number; running: boolean };
 
 type Props = { loaded: SearchSources; progress?: Progress; noun: 'key' | 'value' };
 

@@ -1,23 +1,14 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useState } from 'react';
 import { useSnapshot } from 'valtio';
 import type { ScreenProps } from '../../navigation';
 import { searchSelection } from '../../state/key-selection';
 import { useNamespace, useSession } from '../../state/session';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  LoadingState,
-  Screen,
-  visibleText,
-} from '../../ui';
+import { Button, ErrorState, IconButton, Screen, visibleText } from '../../ui';
 import { SelectionBar } from '../keys';
 import { countFilters, NO_FILTERS, type Criteria } from './criteria';
 import { HitList } from './hit-list';
+import { NoHits } from './no-hits';
 import { countKeys } from './run-search';
 import { SearchControls } from './search-controls';
 import { SearchCoverage } from './search-coverage';
@@ -58,34 +49,6 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
   const { selected } = useSnapshot(searchSelection.state);
   const selectedIn = useNamespace(selected?.namespaceId);
   useEffect(() => searchSelection.end, []);
-
-  function body() {
-    if (names.problem) return <ErrorState title="Check the pattern" message={names.problem} />;
-    if (target === 'values' && !progress) {
-      return (
-        <ValueCost count={candidates} reader={values.reader} incomplete={loaded.incomplete > 0} />
-      );
-    }
-    if (!progress) {
-      return (
-        <EmptyState
-          icon={Search}
-          title="Find keys by name"
-          message="Names, metadata and expirations are searched on this device, at no cost in requests."
-        />
-      );
-    }
-    if (found.length > 0) return <HitList found={found} criteria={criteria} />;
-    if (progress.running || loaded.opening) return <LoadingState label="Searching" />;
-    const partial = loaded.incomplete > 0 || progress.results.searched < progress.total;
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={partial ? 'No matches so far' : 'No matches'}
-        message={partial ? 'Not every key has been searched.' : undefined}
-      />
-    );
-  }
 
   return (
     <Screen
@@ -145,7 +108,15 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
         )
       }
     >
-      {body()}
+      {names.problem ? (
+        <ErrorState title="Check the pattern" message={names.problem} />
+      ) : target === 'values' && !progress ? (
+        <ValueCost count={candidates} reader={values.reader} incomplete={loaded.incomplete > 0} />
+      ) : found.length > 0 ? (
+        <HitList found={found} criteria={criteria} />
+      ) : (
+        <NoHits progress={progress} loaded={loaded} />
+      )}
     </Screen>
   );
 }

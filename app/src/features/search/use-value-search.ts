@@ -68,9 +68,10 @@ export function useValueSearch(candidates: readonly KeyGroup[], criteria: Criter
     [],
   );
 
+  const planned = countKeys(run?.sources ?? []);
   return {
     reader,
-    run: run && { ...run, total: countKeys(run.sources) },
+    run: run && { ...run, planned, total: Math.max(planned, countKeys(candidates)) },
     start: () => void search(candidates, NO_RESULTS),
     resume: () => run && void search(run.sources, run.results),
     stop() {

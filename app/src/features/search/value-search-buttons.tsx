@@ -14,7 +14,7 @@ export function ValueSearchButtons({ search, count, ready, online }: Props) {
   if (run.running) {
     return (
       <>
-        <ProgressBar label="Values searched" value={run.results.searched / run.total} />
+        <ProgressBar label="Values searched" value={run.results.searched / run.planned} />
         <Button label="Stop" compact onPress={search.stop} />
       </>
     );
@@ -23,10 +23,10 @@ export function ValueSearchButtons({ search, count, ready, online }: Props) {
   return (
     <>
       {run.error && <Notice tone="danger">{run.error.message}</Notice>}
-      {run.results.searched < run.total ? (
+      {run.results.searched < run.planned ? (
         <Button label="Resume" compact disabled={!online} onPress={search.resume} />
       ) : (
-        (count > run.total || run.results.unread > 0) && (
+        (count > run.planned || run.results.unread > 0) && (
           <Button label="Search again" compact onPress={search.reset} />
         )
       )}

@@ -23,6 +23,14 @@ export const scopeEntries = (index: KeyIndex, scope: NameScope) =>
     ...scopeRuns(index, scope).map(({ start, end }) => index.entries().slice(start, end)),
   );
 
+/** The prefix that most of a branch's keys have, or with colons where it has none. */
+export function branchSpelling(index: KeyIndex, segments: string[]): string {
+  const [longest] = scopeRuns(index, { kind: 'branch', segments }).sort(
+    (a, b) => total([b]) - total([a]),
+  );
+  return longest?.stem ?? segments.map((segment) => `${segment}:`).join('');
+}
+
 /**
  * The rows of one level, in the order of their first keys. Each costs a few binary searches,
  * however many keys are under it, and none is computed until it is asked for.

@@ -1,7 +1,7 @@
 import { firstGap, type Coverage } from './first-gap';
 import type { KeyEntry } from './key-entry';
 import type { NameScope } from './key-scope';
-import { countKeys, scopeEntries, treeRows, type TreeRow } from './key-tree';
+import { branchSpelling, countKeys, scopeEntries, treeRows, type TreeRow } from './key-tree';
 
 export type LoadedKeys = ReturnType<typeof loadedKeys>;
 
@@ -15,6 +15,7 @@ export function loadedKeys(coverage: Coverage) {
     entries: (scope: NameScope): KeyEntry[] => scopeEntries(index, scope),
     /** Whether every key of a scope, or of one `child` branch of it, is loaded. */
     isComplete: (scope: NameScope, child?: string) => firstGap(coverage, scope, child) === null,
+    spelling: (segments: string[]) => branchSpelling(index, segments),
     rows: (scope: NameScope) => treeRows(index, scope),
   };
 }

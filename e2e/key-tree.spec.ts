@@ -1,0 +1,246 @@
+import { expect, expectAccessible, numberedKeys, openTree, test, treeRow } from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const filter = (page) => page.getByRole('textbox', { name: 'Filter by prefix' });
+const crumb = (page, name) => page.getByRole('link', { name, exact: true });
+const named = (...names) => names.map((name) => [name, 'v']);
+const listedPrefixes = (standIn) =>
+  standIn
+    .requests('list-keys')
+    .map(({ target }) => new URLSearchParams(target.split('?')[1]).get('prefix') ?? '');
+
+async function open(page, standIn, keys, token = standIn.tokens.readWrite) {
+  const namespace = standIn.main.addNamespace('KEYS', { keys });
+  await openTree(page, token, 'KEYS');
+  return namespace;
+}
+
+test('check 2: a branch counts the keys under both separators', async ({ page, standIn }) => {
+  await open(page, standIn, named('user:42:profile', 'user:42:prefs', 'user/7'));
+  await expect(treeRow(page, 'user')).toHaveText('user3');
+  await treeRow(page, 'user').click();
+  await expect(treeRow(page, 'user/7')).toBeVisible();
+  await button(page, '42, 2 keys').click();
+  await expect(page.getByRole('button', { name: /^user:42:/ })).toHaveText([
+    'user:42:prefs',
+    'user:42:profile',
+  ]);
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await expect(treeRow(page, '42')).toBeVisible();
+  await crumb(page, 'All keys').click();
+  await expect(button(page, 'user, 3 keys')).toBeVisible();
+  expect(listedPrefixes(standIn)).toEqual(['']);
+});
+
+test('check 3: keys load a thousand at a time, or all at once', async ({ page, standIn }) => {
+  await open(page, standIn, numberedKeys('k:', 2500));
+  await expect(shown(page, '1,000 loaded, more available')).toBeVisible();
+  await expect(treeRow(page, 'k')).toHaveText('k1,000+');
+  await button(page, 'Load next 1,000').click();
+  await expect(shown(page, '2,000 loaded, more available')).toBeVisible();
+  await button(page, 'Load All').click();
+  await expect(shown(page, '2,500 loaded')).toBeVisible();
+  await expect(treeRow(page, 'k')).toHaveText('k2,500');
+  await expect(button(page, 'Load All')).toBeHidden();
+});
+
+test('Load All warns of a large namespace, and can be cancelled', async ({ page, standIn }) => {
+  const held = standIn.hold({ on: 'list-keys', skip: 52 });
+  await open(page, standIn, numberedKeys('k:', 55_000));
+  await button(page, 'Load All').click();
+  await held.reached;
+  await expect(shown(page, '52,000 loaded, more available')).toBeVisible();
+  await expect(shown(page, 'More than 50,000 keys')).toBeVisible();
+  await expect(page.getByText('The free plan allows 1,000 a day')).toBeVisible();
+
+  await button(page, 'Cancel Load All').click();
+  held.release();
+  await expect(button(page, 'Load All')).toBeVisible();
+  await treeRow(page, 'k').click();
+  await expect(treeRow(page, 'k:100000')).toBeVisible();
+  expect(standIn.requests('list-keys')).toHaveLength(53);
+});
+
+test('scrolling reaches the last of many rows, with few of them drawn', async ({
+  page,
+  standIn,
+}) => {
+  await open(page, standIn, numberedKeys('k', 900));
+  await treeRow(page, 'k100005').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(treeRow(page, 'k100899')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  expect(await page.getByRole('button', { name: /^k\d+$/ }).count()).toBeLessThan(100);
+});
+
+test('an empty page is not an empty namespace', async ({ page, standIn }) => {
+  standIn.inject({ kind: 'short-page', size: 0 }, { on: 'list-keys' });
+  const held = standIn.hold({ on: 'list-keys', skip: 1 });
+  await open(page, standIn, named('a'));
+  await held.reached;
+  await expect(shown(page, 'Loading keys')).toBeVisible();
+  held.release();
+  await expect(treeRow(page, 'a')).toBeVisible();
+});
+
+test('the empty states say which is empty', async ({ page, standIn }) => {
+  await open(page, standIn, []);
+  await expect(shown(page, 'No keys in this namespace')).toBeVisible();
+  await filter(page).fill('x');
+  await expect(shown(page, 'No keys match prefix')).toBeVisible();
+});
+
+test('a failed listing says why, and can be tried again', async ({ page, standIn }) => {
+  standIn.inject(
+    { kind: 'error', status: 400, code: 10012, message: 'Bad day' },
+    { on: 'list-keys' },
+  );
+  await open(page, standIn, named('a'));
+  await expect(page.getByRole('alert')).toContainText('Bad day');
+  await button(page, 'Try again').click();
+  await expect(treeRow(page, 'a')).toBeVisible();
+});
+
+test('empty segments and the names of object properties are all reachable', async ({
+  page,
+  standIn,
+}) => {
+  await open(page, standIn, named('a::b', ':c', 'd:', 'constructor:1', 'toString:2', '__proto__'));
+  await expect(treeRow(page, '__proto__')).toBeVisible();
+  for (const [path, leaf] of [
+    [['a', '(empty)'], 'a::b'],
+    [['(empty)'], ':c'],
+    [['d'], 'd:, (empty)'],
+    [['constructor'], 'constructor:1'],
+    [['toString'], 'toString:2'],
+  ]) {
+    for (const segment of path) await button(page, `${segment}, 1 key`).click();
+    await expect(button(page, leaf)).toBeVisible();
+    await crumb(page, 'All keys').click();
+  }
+});
+
+test('a prefix beyond what is loaded is found in one request', async ({ page, standIn }) => {
+  await open(page, standIn, [...numberedKeys('a:', 5000), ...named('z:1')]);
+  await expect(shown(page, 'More branches and keys may follow')).toBeVisible();
+  await filter(page).fill('z:');
+  await expect(treeRow(page, 'z:1')).toBeVisible();
+  expect(listedPrefixes(standIn)).toEqual(['', 'z:']);
+});
+
+test('loading more inside a branch lists that branch only', async ({ page, standIn }) => {
+  await open(page, standIn, [...numberedKeys('a:', 2500), ...numberedKeys('b:', 2500)]);
+  await treeRow(page, 'a').click();
+  await button(page, 'Load All').click();
+  await expect(shown(page, '2,500 loaded')).toBeVisible();
+  expect(listedPrefixes(standIn)).toEqual(['', 'a:', 'a:', 'a:']);
+});
+
+test('an exact name in the filter opens that key, loaded or not', async ({ page, standIn }) => {
+  await open(page, standIn, [...numberedKeys('a:', 1500), ['z', 'the value'], ['z:1', 'another']]);
+  await filter(page).fill('z');
+  await filter(page).press('Enter');
+  await expect(page.getByText('the value')).toBeVisible();
+});
+
+test('a row says when its key expires', async ({ page, standIn }) => {
+  const expiration = Math.floor(Date.now() / 1000) + 3 * 3600;
+  await open(page, standIn, [['token', 'v', { expiration }]]);
+  await expect(button(page, 'token, expires in 3 h')).toBeVisible();
+});
+
+test('writes stay on screen while the listing lags', async ({ page, standIn }) => {
+  const namespace = await open(page, standIn, named('kept', 'old'));
+  await treeRow(page, 'old').click();
+  standIn.switches.listLagMs = 60_000;
+  await button(page, 'Delete').click();
+  await page.getByRole('button', { name: /^Confirm/ }).click();
+
+  await button(page, '+ Key').click();
+  await page.getByRole('textbox', { name: 'Key name' }).fill('new');
+  await page.getByRole('textbox', { name: 'Value' }).fill('v');
+  await button(page, 'Review').click();
+  await page.getByRole('button', { name: /^Confirm/ }).click();
+  await expect(treeRow(page, 'new')).toBeVisible();
+
+  standIn.switches.listLagMs = 0;
+  namespace.put('theirs', 'v');
+  standIn.switches.listLagMs = 60_000;
+  await button(page, 'More').click();
+  await button(page, 'Refresh').click();
+  await expect(treeRow(page, 'theirs')).toBeVisible();
+  await expect(treeRow(page, 'new')).toBeVisible();
+  await expect(treeRow(page, 'old')).toBeHidden();
+});
+
+test('read-only hides the write controls', async ({ page, standIn }) => {
+  await open(page, standIn, named('a'), standIn.tokens.readOnly);
+  await expect(treeRow(page, 'a')).toBeVisible();
+  await expect(button(page, '+ Key')).toBeHidden();
+  await button(page, 'Bulk actions').click();
+  await expect(button(page, 'Export')).toBeVisible();
+  await expect(button(page, 'Import')).toBeHidden();
+  await expect(button(page, 'Delete prefix')).toBeHidden();
+});
+
+test('offline keeps the loaded keys, and disables writes until it ends', async ({
+  page,
+  standIn,
+}) => {
+  await open(page, standIn, numberedKeys('k:', 1500));
+  await expect(treeRow(page, 'k')).toBeVisible();
+  const reconnect = standIn.inject({ kind: 'drop' }, { times: Infinity });
+  await button(page, 'More').click();
+  await button(page, 'Refresh').click();
+  await expect(page.getByText('Offline – showing last loaded data')).toBeVisible();
+  await expect(button(page, '+ Key')).toBeDisabled();
+  await expect(button(page, 'Bulk actions')).toBeDisabled();
+  await treeRow(page, 'k').click();
+  await expect(treeRow(page, 'k:100000')).toBeVisible();
+
+  reconnect();
+  await expect(button(page, '+ Key')).toBeEnabled({ timeout: 20_000 });
+});
+
+test('the filter and the open key survive a resize', async ({ page, standIn }) => {
+  await open(page, standIn, [['flag:a', 'the value'], ...named('other')]);
+  await filter(page).fill('flag:');
+  await treeRow(page, 'flag:a').click();
+  await page.setViewportSize({ width: 820, height: 1000 });
+  await expect(filter(page)).toHaveValue('flag:');
+  await expect(treeRow(page, 'flag:a')).toHaveAttribute('aria-current', 'true');
+  await expect(page.getByText('the value')).toBeVisible();
+});
+
+test("inside a branch, the filter and a new key take the branch's own spelling", async ({
+  page,
+  standIn,
+}) => {
+  await open(page, standIn, named('img/a.png', 'img/b.png', 'img:meta'));
+  await treeRow(page, 'img').click();
+  await filter(page).fill('b');
+  await button(page, 'Try img/b').click();
+  await expect(treeRow(page, 'img/b.png')).toBeVisible();
+  await button(page, 'Clear').click();
+  await button(page, '+ Key').click();
+  await expect(page.getByRole('textbox', { name: 'Key name' })).toHaveValue('img/');
+});
+
+test('a listed key named ".." is refused, and reaches no request', async ({ page, standIn }) => {
+  const body = JSON.stringify({
+    success: true,
+    result: [{ name: '..' }],
+    result_info: { cursor: '' },
+  });
+  standIn.inject({ kind: 'reply', status: 200, body }, { on: 'list-keys' });
+  await open(page, standIn, []);
+  await expect(treeRow(page, '..')).toBeVisible();
+  standIn.clearLog();
+  await treeRow(page, '..').click();
+  await expect(page.getByText('A key cannot be named "." or ".."')).toBeVisible();
+  expect(standIn.requests(() => true)).toEqual([]);
+});

@@ -1,0 +1,63 @@
+import { readFile } from 'node:fs/promises';
+import {
+  expect,
+  expectAccessible,
+  namespaceRow,
+  signIn,
+  test,
+  treeRow,
+  unlockPro,
+} from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const tick = (page, name) => treeRow(page, name, 'checkbox');
+const confirm = (page) => page.getByRole('button', { name: /^Confirm/ });
+
+test.beforeEach(async ({ page, standIn, licenceServer: _ }) => {
+  const names = ['a:1', 'a:2', 'b:1', 'b:old', 'old'];
+  standIn.main.addNamespace('KEYS', { keys: names.map((name) => [name, `value of ${name}`]) });
+  await signIn(page, standIn.tokens.readWrite);
+  await unlockPro(page);
+  await namespaceRow(page, 'KEYS').click();
+});
+
+test('deletes the rows picked from several branches, and no others', async ({ page, standIn }) => {
+  await treeRow(page, 'old').click({ delay: 700 });
+  await treeRow(page, 'a').click();
+  await tick(page, 'a:2').click();
+  await expect(page.getByText('2 selected').filter({ visible: true })).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Actions').click();
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await button(page, 'Cancel').click();
+  await expect(tick(page, 'a:2')).toBeChecked();
+
+  await button(page, 'Actions').click();
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await expect(confirm(page)).toHaveText('Confirm: delete 2 keys');
+  await confirm(page).click();
+  await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
+  expect(standIn.main.findNamespace('KEYS').names()).toEqual(['a:1', 'b:1', 'b:old']);
+
+  await button(page, 'Close').last().click();
+  await expect(treeRow(page, 'a:1')).toBeVisible();
+  await expect(treeRow(page, 'a:2')).toBeHidden();
+});
+
+test('exports all the hits of a search', async ({ page }) => {
+  await button(page, 'Search').click();
+  await page.getByRole('textbox', { name: 'Search for' }).fill('old');
+  await expect(page.getByText('2 matches in 5 keys')).toBeVisible();
+  await button(page, 'Select results').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Actions').click();
+  await button(page, 'Export').click();
+
+  const download = page.waitForEvent('download');
+  await confirm(page).click();
+  expect(JSON.parse(await readFile(await (await download).path(), 'utf8'))).toEqual([
+    { key: 'b:old', value: 'value of b:old' },
+    { key: 'old', value: 'value of old' },
+  ]);
+});
