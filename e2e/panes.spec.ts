@@ -116,9 +116,7 @@ test('a crash in one screen leaves the rest usable', async ({ page, standIn }) =
   await treeRow(page, 'SESSIONS').click();
   // Key Detail is the only screen here that formats a date.
   await page.evaluate(() => {
-    Date.prototype.toLocaleString = () => {
-      throw new Error('planted');
-    };
+    Object.assign(Date.prototype, { toLocaleString: null });
   });
 
   await treeRow(page, 'expiring').click();

@@ -1,7 +1,6 @@
 export {
   closeScreen,
   findScreen,
-  goBack,
   openBesideTree,
   openBranch,
   openKey,

@@ -39,7 +39,7 @@ export { StoredText } from './text/stored-text';
 export { Span, Text } from './text/text';
 export { visibleText } from './text/visible-text';
 export { makeStyles } from './theme/make-styles';
-export type { Ink, Theme, Tone } from './theme/themes';
+export type { Tone } from './theme/themes';
 export { hairline, radius, space, touchTarget, typography } from './theme/tokens';
 export { useLayout } from './theme/use-layout';
 export { useTheme } from './theme/use-theme';

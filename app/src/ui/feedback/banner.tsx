@@ -20,7 +20,11 @@ type Props = {
 export function Banner({ tone, icon, action, ticking, children }: Props) {
   const { tint } = useTheme().tones[tone];
   return (
-    <View role={ticking ? 'timer' : 'status'} style={[styles.banner, { backgroundColor: tint }]}>
+    <View
+      role={ticking ? 'timer' : 'status'}
+      aria-live={ticking ? 'off' : 'polite'}
+      style={[styles.banner, { backgroundColor: tint }]}
+    >
       <Icon icon={icon} color={tone} size={14} />
       <Text
         variant="caption"

@@ -7,7 +7,7 @@ import { Icon, type Glyph } from '../text/icon';
 import { makeStyles } from '../theme/make-styles';
 import { radius, space, touchTarget, typography } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
-import { verbatimInput } from './verbatim-input';
+import { singleLine, verbatimInput } from './input-props';
 
 type Props = {
   label: string;
@@ -44,7 +44,7 @@ export function SearchField({
         onSubmitEditing={() => onSubmit?.()}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[empty ? typography.body : typography.mono, styles.input]}
+        style={[empty ? typography.body : typography.mono, singleLine, styles.input]}
       />
       {!empty && (
         <IconButton

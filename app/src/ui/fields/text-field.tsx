@@ -4,7 +4,7 @@ import { makeStyles } from '../theme/make-styles';
 import { radius, space, typography } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
-import { verbatimInput } from './verbatim-input';
+import { singleLine, verbatimInput } from './input-props';
 
 export type TextFieldProps = FieldFrameProps &
   Omit<TextInputProps, 'style'> & {
@@ -56,6 +56,7 @@ export function TextField({
         style={[
           verbatim || secure ? typography.mono : typography.body,
           styles.input,
+          !input.multiline && singleLine,
           input.multiline && {
             height: lines * typography.mono.lineHeight + 2 * space.md,
             textAlignVertical: 'top',

@@ -23,7 +23,9 @@ export function Screen({ title, pinned, body = 'padded', footer, children, ...he
     <View style={styles.screen}>
       {title !== undefined && (
         <View style={styles.top}>
-          {!cramped && <Header title={title} {...header} />}
+          <View style={cramped && styles.folded}>
+            <Header title={title} {...header} />
+          </View>
           {pinned && <View style={styles.pinned}>{pinned}</View>}
         </View>
       )}
@@ -36,5 +38,7 @@ export function Screen({ title, pinned, body = 'padded', footer, children, ...he
 const useStyles = makeStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.page },
   top: { borderBottomWidth: hairline, borderColor: theme.border },
+  // Folded rather than removed: a sheet that one of its actions opened may hold the keyboard.
+  folded: { height: space.xs, overflow: 'hidden' },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
 }));

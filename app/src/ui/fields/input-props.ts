@@ -1,4 +1,4 @@
-import type { TextInputProps } from 'react-native';
+import type { TextInputProps, TextStyle } from 'react-native';
 
 /** Stops the keyboard from changing what is typed, and from learning it. */
 export const verbatimInput = {
@@ -11,3 +11,6 @@ export const verbatimInput = {
   // No prop turns off smart quotes and dashes on iOS, but this keyboard has none.
   keyboardType: 'ascii-capable',
 } satisfies TextInputProps;
+
+/** iOS draws a one-line input's text too low when it is given a line height. */
+export const singleLine: TextStyle = { lineHeight: undefined };
