@@ -93,10 +93,17 @@ test('1,000 namespaces are all listed, drawn a screenful at a time, and filtered
   await expect(accountRow(page, 'Fernway Outdoor')).toContainText('1,000 namespaces');
   expect(await page.getByRole('button', { name: /^tenant-/ }).count()).toBeLessThan(100);
 
+  const filter = page.getByLabel('Filter by name');
+  await namespaceRow(page, 'CONFIG').hover();
+  await page.mouse.wheel(0, 20_000);
+  await expect(namespaceRow(page, 'CONFIG')).not.toBeInViewport();
+  await filter.fill('tenant-19');
+  await expect(namespaceRow(page, 'tenant-1900')).toBeInViewport();
+
+  await filter.clear();
   await accountRow(page, 'Fernway Outdoor').click();
   await expect(namespaceRow(page, 'PRICES')).toBeInViewport();
 
-  const filter = page.getByLabel('Filter by name');
   await filter.fill('NT-1998');
   await expect(namespaceRow(page, 'tenant-1998')).toBeInViewport();
   await expect(namespaceRow(page, 'PRICES')).toBeHidden();

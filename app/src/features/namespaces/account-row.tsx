@@ -86,6 +86,7 @@ const useStyles = makeStyles((theme) => ({
     gap: space.md,
     minHeight: 56,
     paddingLeft: space.lg,
+    paddingRight: space.sm,
     paddingVertical: space.sm,
   },
   words: { flex: 1 },

@@ -6,6 +6,7 @@ import { useSession } from '../../state/session';
 import { EmptyState, List, SearchField, Section, space, Stack } from '../../ui';
 import { directoryRows } from './directory-rows';
 import { NamespaceRow } from './namespace-row';
+import { useTopOnChange } from './use-top-on-change';
 
 export type NamespaceLimits = {
   /** Offers only the accounts that can be written to. */
@@ -18,6 +19,7 @@ type Props = NamespaceLimits & { selectedId?: string; onChoose: (namespace: Name
 /** The namespaces of every account, to choose one from. It needs a parent with a height. */
 export function NamespaceChoices({ writable, excludeId, selectedId, onChoose }: Props) {
   const [filter, setFilter] = useState('');
+  const list = useTopOnChange(filter);
   const offered = useSession().accounts.flatMap((account) => {
     const namespaces = account.namespaces?.filter(({ id }) => id !== excludeId) ?? [];
     const usable = account.access === 'write' || (account.access === 'read' && !writable);
@@ -35,6 +37,7 @@ export function NamespaceChoices({ writable, excludeId, selectedId, onChoose }: 
         />
       </Stack>
       <List
+        ref={list}
         data={directoryRows(offered, filter)}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}

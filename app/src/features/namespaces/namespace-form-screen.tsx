@@ -5,29 +5,28 @@ import {
   planCreateNamespace,
   planRenameNamespace,
   toKvError,
-  type Jurisdiction,
 } from '@cloud-kv/core';
-import { useController, useForm, useWatch, type Resolver } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { closeScreen, useDraftGuard, type ScreenProps } from '../../navigation';
 import { useConnectionStatus, useNamespace, useSession } from '../../state/session';
 import { Button, FieldFrame, FormField, Notice, Screen, Segmented } from '../../ui';
 import { useReview } from '../plan';
+import { jurisdictionName } from './jurisdiction-name';
 
-type Values = { title: string; jurisdiction: Jurisdiction | null };
-
-const JURISDICTION_NAMES = { eu: 'EU', us: 'US', fedramp: 'FedRAMP' };
+const schema = z.object({
+  title: z.string().superRefine((title, context) => {
+    const problem = namespaceTitleProblem(title);
+    if (problem) context.addIssue(problem);
+  }),
+  jurisdiction: z.enum(JURISDICTIONS).nullable(),
+});
 
 const JURISDICTION_OPTIONS = [
   { value: null, label: 'None' },
-  ...JURISDICTIONS.map((value) => ({ value, label: JURISDICTION_NAMES[value] })),
+  ...JURISDICTIONS.map((value) => ({ value, label: jurisdictionName(value) })),
 ];
-
-const resolver: Resolver<Values> = (values) => {
-  const message = namespaceTitleProblem(values.title);
-  return message
-    ? { values: {}, errors: { title: { type: 'title', message } } }
-    : { values, errors: {} };
-};
 
 /** Creates a namespace, or renames the one that `namespaceId` names. */
 export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
@@ -37,10 +36,10 @@ export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
   const { online } = useConnectionStatus();
   const review = useReview();
 
-  const { control, handleSubmit, setError, formState } = useForm<Values>({
+  const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { title: namespace?.title ?? '', jurisdiction: null },
     mode: 'onChange',
-    resolver,
+    resolver: zodResolver(schema),
   });
   const { field: jurisdiction } = useController({ control, name: 'jurisdiction' });
   const typed = useWatch({ control, name: 'title' });

@@ -18,6 +18,7 @@ import { NamespaceRow } from './namespace-row';
 import { NothingListed } from './nothing-listed';
 import { SidebarFooter } from './sidebar-footer';
 import { setSidebarFilter, useSidebarView } from './sidebar-view';
+import { useTopOnChange } from './use-top-on-change';
 
 const STRONGEST_FIRST: Access[] = ['write', 'read', 'none', 'signed-out'];
 
@@ -29,6 +30,7 @@ const refresh = () => currentSession().refresh();
 export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string }) {
   const { accounts, refreshing } = useSession();
   const { filter, collapsed } = useSidebarView();
+  const list = useTopOnChange(filter);
   const isDemo = useIsDemo();
   const rows = useMemo(
     () => directoryRows(accounts, filter, collapsed),
@@ -107,6 +109,7 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
       footer={<SidebarFooter mode={mode} />}
     >
       <List
+        ref={list}
         data={rows}
         renderItem={renderRow}
         keyExtractor={({ key }) => key}

@@ -66,6 +66,7 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
           label="Account ID"
           hint={`${accountHint} Paste the ID, or the address of the account's dashboard.`}
           verbatim
+          autoFocus={!formState.errors.token}
           enterKeyHint="go"
           onSubmitEditing={() => void connect()}
         />

@@ -1,0 +1,2 @@
+export const jurisdictionName = (code: string) =>
+  code === 'fedramp' ? 'FedRAMP' : code.toUpperCase();
