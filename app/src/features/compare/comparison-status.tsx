@@ -1,4 +1,4 @@
-import { FAST_READER_LOSS, isIdentical, type Comparison } from '@cloud-kv/core';
+import { isIdentical, type Comparison } from '@cloud-kv/core';
 import { useSnapshot } from 'valtio';
 import {
   formatCount,
@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../ui';
 
-const FAST_CAVEAT = `Read fast: ${FAST_READER_LOSS}, so a difference in that alone can go unseen.`;
+const FAST_CAVEAT = 'A fast reading can miss a difference that is only a leading byte-order mark.';
 
 /** How far the comparison is, and exactly what it has shown. */
 export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
@@ -54,12 +54,14 @@ export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
         title={`${formatQuantity(toRead, 'key')} left to compare by value`}
       >
         {error?.message ??
-          `That is ${formatQuantity(comparison.forecast('exact').reads, 'read')}. Exact is byte for byte. With Fast, ${FAST_READER_LOSS}, so a difference in that alone can go unseen.`}
+          `That is ${formatQuantity(comparison.forecast('exact').reads, 'read')}. Exact is byte for byte. ${FAST_CAVEAT}`}
       </Notice>
     );
   }
   if (phase === 'stopped' || !counts) {
-    const reached = counts ? `${progress}.` : 'Nothing is compared until both listings are whole.';
+    const reached = counts
+      ? `${progress}. A sync leaves the rest alone.`
+      : 'Nothing is compared until both listings are whole.';
     return (
       <Notice tone={error ? 'danger' : 'warning'} title="Stopped">
         {error ? `${error.message} ${reached}` : reached}
