@@ -198,3 +198,20 @@ test('deleting /go leaves go alone', async ({ page, standIn }) => {
   await expect(field(page, 'Filter by prefix')).toBeVisible();
   expect(namespace.names()).toEqual(['go']);
 });
+
+test('a long value under the editor draws no further rows, and keeps its place', async ({
+  page,
+  standIn,
+}) => {
+  const lines = Array.from({ length: 5_000 }, (_, line) => `line ${line}`).join('\n');
+  await seedAndOpenKey(page, standIn, ['log', lines]);
+  await shownText(page, 'line 3').hover();
+  await page.mouse.wheel(0, 2_000);
+  await expect(shownText(page, 'line 110')).toBeInViewport();
+
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Value')).toBeVisible();
+  expect(await page.getByText(/^line \d+$/).count()).toBeLessThan(200);
+  await button(page, 'Close').click();
+  await expect(shownText(page, 'line 110')).toBeInViewport();
+});

@@ -18,6 +18,11 @@
         display: flex;
         flex: 1;
       }
+      /* A covered screen keeps its layout. Rows of no height would all be drawn, and all loaded. */
+      main [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
