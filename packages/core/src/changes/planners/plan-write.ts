@@ -1,6 +1,7 @@
 import type { Api } from '../../cloudflare/api';
 import { KvError, refuse } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
+import { createBreather } from '../../cloudflare/wait';
 import { compactJson } from '../../json/compact-json';
 import { sameRecord, type KeyRecord, type KeyWrite } from '../../keys/key-record';
 import { metadataProblem } from '../../keys/metadata-problem';
@@ -45,7 +46,7 @@ function warningsFor(basis: KeyRecord | null, before: KeyRecord | null, after: K
   else if (basis && !before) danger('This key is gone since you opened it, and will be created.');
   else if (!sameRecord(basis, before)) danger('Someone changed this key after you opened it.');
 
-  if (before && before.value !== after.value && holdsJson(before) && !holdsJson(after)) {
+  if (before && before.value !== after.value && !holdsJson(after) && holdsJson(before)) {
     danger('The value was valid JSON, and no longer is.');
   }
   if (
@@ -62,6 +63,7 @@ function warningsFor(basis: KeyRecord | null, before: KeyRecord | null, after: K
 export async function planWrite(api: Api, edit: KeyEdit): Promise<Plan> {
   const { namespace, name, basis } = edit;
   const { record: before } = await readKey(api, namespace, name);
+  const breathe = createBreather(api.clock, api.signal);
   const kept = basis && (before ?? basis);
   const stored = edit.value ? toStoredValue(edit.value) : kept;
   if (!stored) throw new KvError('invalid', 'A new key needs a value');
@@ -73,7 +75,9 @@ export async function planWrite(api: Api, edit: KeyEdit): Promise<Plan> {
     metadata:
       edit.metadata === undefined ? (kept?.metadata ?? null) : toStoredMetadata(edit.metadata),
   };
-  return planKeyChanges(api, 'write-key', [{ namespace, name, before, after }], {
-    warnings: warningsFor(basis, before, after),
-  });
+  // For a large value, each of these steps is a pass over megabytes.
+  await breathe();
+  const warnings = warningsFor(basis, before, after);
+  await breathe();
+  return planKeyChanges(api, 'write-key', [{ namespace, name, before, after }], { warnings });
 }
