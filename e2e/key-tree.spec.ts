@@ -1,4 +1,12 @@
-import { expect, expectAccessible, numberedKeys, openTree, test, treeRow } from './support';
+import {
+  expect,
+  expectAccessible,
+  namespaceRow,
+  numberedKeys,
+  openTree,
+  test,
+  treeRow,
+} from './support';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
@@ -243,4 +251,15 @@ test('a listed key named ".." is refused, and reaches no request', async ({ page
   await treeRow(page, '..').click();
   await expect(page.getByText('A key cannot be named "." or ".."')).toBeVisible();
   expect(standIn.requests(() => true)).toEqual([]);
+});
+
+test('coming back to a namespace later lists it again', async ({ page, standIn }) => {
+  await page.clock.install();
+  const namespace = await open(page, standIn, named('a'));
+  await expect(treeRow(page, 'a')).toBeVisible();
+  await button(page, 'Back').click();
+  namespace.put('b', 'v');
+  await page.clock.fastForward(31_000);
+  await namespaceRow(page, 'KEYS').click();
+  await expect(treeRow(page, 'b')).toBeVisible();
 });

@@ -1,10 +1,16 @@
 import { segmentLabel } from '@cloud-kv/core';
 import Folder from 'lucide-react-native/icons/folder';
+import { memo } from 'react';
 import { formatCount, formatQuantity, Icon, Row, StoredText, Text, visibleText } from '../../ui';
 
-type Props = { segment: string; count: number; complete: boolean; onPress: () => void };
+type Props = {
+  segment: string;
+  count: number;
+  complete: boolean;
+  onOpen: (segment: string) => void;
+};
 
-export function BranchRow({ segment, count, complete, onPress }: Props) {
+export const BranchRow = memo(function BranchRow({ segment, count, complete, onOpen }: Props) {
   const shown = formatCount(count) + (complete ? '' : '+');
   const spoken = complete ? formatQuantity(count, 'key') : `${shown} keys`;
   return (
@@ -20,7 +26,7 @@ export function BranchRow({ segment, count, complete, onPress }: Props) {
       }
       value={shown}
       chevron
-      onPress={onPress}
+      onPress={() => onOpen(segment)}
     />
   );
-}
+});

@@ -1,42 +1,55 @@
 import { segmentLabel, type SearchHit } from '@cloud-kv/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Timer from 'lucide-react-native/icons/timer';
+import { memo } from 'react';
+import type { KeySelection } from '../../state/key-selection';
 import { Badge, formatRelative, Inline, Row, StoredText, Text, visibleText } from '../../ui';
 
 const SOON_MS = 3_600_000;
 
 type Props = {
+  namespaceId: string;
   entry: SearchHit;
   /** The length of the prefix that the row shares with its neighbours. */
   dimmed?: number;
+  /** Shows the whole name, since the part that a search matched may be anywhere in it. */
+  wrap?: boolean;
   /** The server's time in milliseconds. */
   now: number;
   selected?: boolean;
-  /** Set while many keys are being selected. */
+  /** Set while many keys are being selected. A press then ticks the key instead of opening it. */
   checked?: boolean;
   disabled?: boolean;
-  onPress: () => void;
-  onLongPress: () => void;
+  selection: KeySelection;
+  onOpen: (namespaceId: string, name: string) => void;
 };
 
-export function KeyRow({ entry: { name, expiration, excerpt }, dimmed, now, ...row }: Props) {
+/** Memoised, so that a page arriving or a tick elsewhere draws no row again. */
+export const KeyRow = memo(function KeyRow(props: Props) {
+  const { namespaceId, entry, dimmed, wrap, now, selection, onOpen, ...state } = props;
+  const { name, expiration, excerpt } = entry;
   const expiry = expiration === null ? null : describeExpiry(expiration * 1000, now);
   const emptySegment = dimmed === name.length ? segmentLabel('') : null;
+  const selecting = state.checked !== undefined;
+  const toggle = () => selection.toggle(namespaceId, entry);
+  const storedName = <StoredText text={name} dimmed={dimmed} wrap={wrap} />;
 
   return (
     <Row
-      {...row}
+      {...state}
       label={[visibleText(name), emptySegment, expiry?.spoken, excerpt].filter(Boolean).join(', ')}
-      icon={row.checked === undefined ? KeyRound : undefined}
+      icon={selecting ? undefined : KeyRound}
       title={
-        <Inline gap="xs">
-          <StoredText text={name} dimmed={dimmed} />
-          {emptySegment && (
+        emptySegment ? (
+          <Inline gap="xs">
+            {storedName}
             <Text variant="caption" color="muted">
               {emptySegment}
             </Text>
-          )}
-        </Inline>
+          </Inline>
+        ) : (
+          storedName
+        )
       }
       subtitle={
         excerpt && (
@@ -46,9 +59,11 @@ export function KeyRow({ entry: { name, expiration, excerpt }, dimmed, now, ...r
         )
       }
       trailing={expiry && <Badge icon={Timer} label={expiry.label} tone={expiry.tone} />}
+      onPress={selecting ? toggle : () => onOpen(namespaceId, name)}
+      onLongPress={toggle}
     />
   );
-}
+});
 
 function describeExpiry(at: number, now: number) {
   if (at <= now) return { label: 'expired', spoken: 'expired', tone: 'danger' } as const;

@@ -1,5 +1,5 @@
 import { rowReader, scopePath, type KeyEntry, type NameScope, type TreeRow } from '@cloud-kv/core';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { openKey } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
 import { List, Stack, Text } from '../../ui';
@@ -25,12 +25,15 @@ const rowKind = (row: TreeRow) => row.kind;
 
 export function TreeList({ namespaceId, scope, loaded, selectedKey, checked }: Props) {
   const { keys, complete } = loaded;
-  const now = useServerNow(15_000);
-  const [limit, showMore] = useRowLimit(scope);
+  const now = useServerNow();
+  const { list, limit, showMore } = useRowLimit<TreeRow>(scope);
   const readRows = useMemo(() => rowReader(keys.rows(scope)), [keys, scope]);
   const rows = useMemo(() => readRows(limit), [readRows, limit]);
-  const path = scopePath(scope);
-  const dimmed = path.reduce((length, segment) => length + segment.length + 1, 0);
+  const openChild = useCallback(
+    (segment: string) => showBranch(namespaceId, [...scopePath(scope), segment]),
+    [namespaceId, scope],
+  );
+  const dimmed = scopePath(scope).reduce((length, segment) => length + segment.length + 1, 0);
 
   function renderRow({ item: row }: { item: TreeRow }) {
     if (row.kind === 'branch') {
@@ -39,28 +42,27 @@ export function TreeList({ namespaceId, scope, loaded, selectedKey, checked }: P
           segment={row.segment}
           count={row.count}
           complete={complete || keys.isComplete(scope, row.segment)}
-          onPress={() => showBranch(namespaceId, [...path, row.segment])}
+          onOpen={openChild}
         />
       );
     }
-    const { entry } = row;
-    const toggle = () => treeSelection.toggle(namespaceId, entry);
     return (
       <KeyRow
-        entry={entry}
+        namespaceId={namespaceId}
+        entry={row.entry}
         dimmed={dimmed}
         now={now}
-        selected={entry.name === selectedKey}
-        checked={checked?.has(entry.name)}
-        onPress={checked ? toggle : () => openKey(namespaceId, entry.name)}
-        onLongPress={toggle}
+        selected={row.entry.name === selectedKey}
+        checked={checked?.has(row.entry.name)}
+        selection={treeSelection}
+        onOpen={openKey}
       />
     );
   }
 
   return (
     <List
-      key={JSON.stringify(scope)}
+      ref={list}
       data={rows}
       renderItem={renderRow}
       keyExtractor={rowKey}

@@ -12,10 +12,12 @@ type HitRow = { namespace: Namespace } & ({ hit: SearchHit } | { count: number }
 
 const rowKey = (row: HitRow) => row.namespace.id + ('hit' in row ? ` ${row.hit.name}` : '');
 
+const openHit = (namespaceId: string, name: string) => push('KeyDetail', { namespaceId, name });
+
 export function HitList({ found, criteria }: { found: readonly KeyGroup[]; criteria: Criteria }) {
-  const now = useServerNow(15_000);
+  const now = useServerNow();
   const { selected } = useSnapshot(searchSelection.state);
-  const [limit, showMore] = useRowLimit(criteria);
+  const { list, limit, showMore } = useRowLimit<HitRow>(criteria);
   const rows = useMemo(
     () => firstRows(found, limit, criteria.everywhere),
     [found, limit, criteria],
@@ -28,25 +30,25 @@ export function HitList({ found, criteria }: { found: readonly KeyGroup[]; crite
         <Section title={`${visibleText(title)} · ${account.name} · ${formatCount(row.count)}`} />
       );
     }
-    const { name } = row.hit;
-    const toggle = () => searchSelection.toggle(namespaceId, row.hit);
     const here = selected?.namespaceId === namespaceId;
     return (
       <KeyRow
+        namespaceId={namespaceId}
         entry={row.hit}
+        wrap
         now={now}
-        checked={selected ? here && selected.keys.has(name) : undefined}
+        checked={selected ? here && selected.keys.has(row.hit.name) : undefined}
         // Every action works on one namespace.
         disabled={!here && Boolean(selected?.keys.size)}
-        onPress={selected ? toggle : () => push('KeyDetail', { namespaceId, name })}
-        onLongPress={toggle}
+        selection={searchSelection}
+        onOpen={openHit}
       />
     );
   }
 
   return (
     <List
-      key={JSON.stringify(criteria)}
+      ref={list}
       data={rows}
       renderItem={renderRow}
       keyExtractor={rowKey}

@@ -27,6 +27,8 @@ export function List<Item>({ onRefresh, ...props }: Props<Item>) {
     <FlashList
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      // The phones' default. The browser's is twice that, and every extra row delays the first paint.
+      drawDistance={250}
       maintainVisibleContentPosition={stayAtOffset}
       refreshing={refreshing}
       onRefresh={onRefresh && (() => void refresh())}
