@@ -80,7 +80,7 @@ const useStyles = makeStyles((theme) => ({
   toggle: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -5,7 +5,8 @@ import { proxy, useSnapshot } from 'valtio';
 /** False for a screen that is still mounted under another. */
 export const OnTopContext = createContext(true);
 
-const footerHeights = proxy<Record<string, number>>({});
+const heights = new Map<string, number>();
+const footers = proxy({ tallest: 0 });
 
 /** Returns the `onLayout` with which a footer keeps toasts off its buttons. */
 export function useFooterLayout(): (event: LayoutChangeEvent) => void {
@@ -17,10 +18,17 @@ export function useFooterLayout(): (event: LayoutChangeEvent) => void {
 }
 
 function reserve(id: string, height: number) {
-  footerHeights[id] = height;
-  return () => void delete footerHeights[id];
+  heights.set(id, height);
+  measure();
+  return () => {
+    heights.delete(id);
+    measure();
+  };
 }
 
-export function useTallestFooter(): number {
-  return Math.max(0, ...Object.values(useSnapshot(footerHeights)));
+function measure() {
+  // Between two screens there is no footer for a moment, and a toast should not dip.
+  footers.tallest = Math.max(0, ...heights.values()) || footers.tallest;
 }
+
+export const useTallestFooter = () => useSnapshot(footers).tallest;

@@ -107,11 +107,14 @@ function RowContent(props: Props) {
 }
 
 const useStyles = makeStyles((theme) => ({
-  row: { flexDirection: 'row' },
+  // Large text moves an action below the words instead of squeezing them.
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   divided: { borderBottomWidth: hairline, borderColor: theme.border },
   selected: { backgroundColor: theme.tones.accent.tint },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -8,7 +8,7 @@ const ascii = /^[ -~]*$/;
 
 const keepSpaces = { whiteSpace: 'pre' } as TextStyle;
 // Without it, what is left of a character's width shows after the ellipsis and passes for a space.
-const wholeCharacters = { maxWidth: 'calc(round(down, 100% + 1px, 1ch) + 0.5px)' } as TextStyle;
+const wholeCharacters = { maxWidth: 'calc(round(down, 100% + 0.1px, 1ch) + 0.1px)' } as TextStyle;
 
 /** CSS can only shorten the end of a line, so the last characters go in a box that never shrinks. */
 export function ShortenedLine({ pieces, style, role, ...props }: PieceLineProps) {

@@ -5,16 +5,16 @@ import { textPieces, visibleText } from './visible-text';
 test.each([
   ['user:42 profile', 'user:42 profile'],
   ['  padded ', '␣␣padded␣'],
-  ['a\r\nb\t\0', 'a␍␊b␉␀'],
+  ['a\r\nb\t\0', 'a‹CR›‹LF›b‹TAB›‹U+0000›'],
   ['photo\u202Egnp.exe', 'photo‹U+202E›gnp.exe'],
-  ['\uFEFFa\u00A0b\u200B', '‹U+FEFF›a‹U+00A0›b‹U+200B›'],
+  ['\uFEFFa\u00A0b\u200B', '‹BOM›a‹U+00A0›b‹U+200B›'],
   ['مستخدم:👩‍💻', 'مستخدم:👩‍💻'],
 ])('%j is shown as %j', (stored, shown) => expect(visibleText(stored)).toBe(shown));
 
 test('a symbol inside the shared prefix does not move where the dimming ends', () => {
   expect(textPieces('a\n:b', 3)).toEqual([
     { text: 'a', kind: 'dimmed' },
-    { text: '␊', kind: 'symbol' },
+    { text: '‹LF›', kind: 'symbol' },
     { text: ':', kind: 'dimmed' },
     { text: 'b', kind: 'plain' },
   ]);

@@ -5,11 +5,18 @@ export type TextPiece = { text: string; kind: 'plain' | 'dimmed' | 'symbol' };
 const unseen =
   /^ +| +$|[\0-\x1f\x7f-\xa0\xad\u061c\u2000-\u200b\u200e\u200f\u2028-\u202f\u205f-\u2069\u3000\ufeff]/g;
 
+// Unicode's own pictures of control characters are too small to read on a phone.
+const names = new Map([
+  [0x09, 'TAB'],
+  [0x0a, 'LF'],
+  [0x0d, 'CR'],
+  [0xfeff, 'BOM'],
+]);
+
 function symbolFor(match: string): string {
   const code = match.charCodeAt(0);
   if (code === 0x20) return '␣'.repeat(match.length);
-  if (code < 0x20) return String.fromCharCode(0x2400 + code);
-  return `‹U+${code.toString(16).toUpperCase().padStart(4, '0')}›`;
+  return `‹${names.get(code) ?? `U+${code.toString(16).toUpperCase().padStart(4, '0')}`}›`;
 }
 
 /** Cuts stored text into runs to draw, with a symbol for each character that cannot be seen. */
