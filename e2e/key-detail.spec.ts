@@ -180,14 +180,22 @@ test('read-only shows everything and offers no change', async ({ page, standIn }
   await expect(button(page, 'Set to false')).toHaveCount(0);
 });
 
-test('offline keeps the value on screen and disables writing', async ({ page, standIn }) => {
-  await seedAndOpenKey(page, standIn, ['note', 'still here']);
+test('offline keeps the value and disables writing, until the network is back', async ({
+  page,
+  standIn,
+}) => {
+  const namespace = await seedAndOpenKey(page, standIn, ['note', 'still here']);
   await expect(shownText(page, 'still here').first()).toBeVisible();
-  standIn.inject({ kind: 'drop' }, { times: Infinity });
+  const reconnect = standIn.inject({ kind: 'drop' }, { times: Infinity });
   await chooseAction(page, 'Reload');
   await expect(button(page, 'Edit')).toBeDisabled({ timeout: 30_000 });
   await expect(button(page, 'Delete')).toBeDisabled();
   await expect(shownText(page, 'still here').first()).toBeVisible();
+
+  namespace.put('note', 'changed meanwhile');
+  reconnect();
+  await expect(shownText(page, 'changed meanwhile').first()).toBeVisible({ timeout: 30_000 });
+  await expect(button(page, 'Edit')).toBeEnabled();
 });
 
 test('deleting /go leaves go alone', async ({ page, standIn }) => {

@@ -12,7 +12,7 @@ import {
 } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
 import { proxy, ref, useSnapshot } from 'valtio';
-import { currentApi } from './session';
+import { currentApi, useConnectionStatus } from './session';
 
 export type LoadedKey = { kind: 'found'; record: KeyRecord; value: InspectedValue };
 type ShownKey = LoadedKey | Exclude<KeyView, { kind: 'found' }>;
@@ -110,9 +110,14 @@ export function useOpenKey(namespace: Namespace, name: string) {
   const id = `${namespace.id}/${name}`;
   const [openKey] = useState(() => openKeys.get(id) ?? createOpenKey(id, namespace, name));
   useEffect(() => openKey.hold(), [openKey]);
+  const { online } = useConnectionStatus();
+  useEffect(() => {
+    if (online && openKey.state.failure) openKey.reload();
+  }, [online, openKey]);
+
   const { shown, received, failure } = useSnapshot(openKey.state);
   const { reload, loadWhole, cancel } = openKey;
-  return { shown: shown as ShownKey | null, received, failure, reload, loadWhole, cancel };
+  return { shown, received, failure, reload, loadWhole, cancel };
 }
 
 export type OpenKey = ReturnType<typeof useOpenKey>;

@@ -5,7 +5,7 @@ import { makeStyles, Span, Text } from '../../ui';
 
 type Props = ComponentProps<typeof Text> & {
   spans: readonly CodeSpan[];
-  /** How the spans that a diff marks as changed stand out. */
+  /** How marked spans stand out, in place of their colour. */
   mark?: TextStyle;
 };
 
@@ -15,8 +15,8 @@ export function CodeText({ spans, mark, variant = 'mono', style, ...props }: Pro
   const inks: Record<SpanKind, TextStyle | undefined> = { ...styles, plain: undefined };
   return (
     <Text {...props} variant={variant} style={[styles.line, style]}>
-      {spans.map(({ text, kind, changed }, i) => (
-        <Span key={i} style={changed ? mark : inks[kind]}>
+      {spans.map(({ text, kind, marked }, i) => (
+        <Span key={i} style={marked && mark ? mark : inks[kind]}>
           {text}
         </Span>
       ))}

@@ -27,7 +27,8 @@ export const hasLoneSurrogate = (text: string) => !isAscii(text) && LONE_SURROGA
 export function encodeBase64(bytes: Uint8Array): string {
   const pieces: string[] = [];
   for (let at = 0; at < bytes.length; at += CHARS_PER_CALL) {
-    pieces.push(Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + CHARS_PER_CALL)));
+    const piece = bytes.subarray(at, at + CHARS_PER_CALL);
+    pieces.push(Reflect.apply(String.fromCharCode, null, piece) as string);
   }
   return btoa(pieces.join(''));
 }

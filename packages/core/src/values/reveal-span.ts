@@ -3,8 +3,8 @@ import type { Span } from './row';
 /** Controls, odd spaces, and characters that have no width or that reorder their neighbours. */
 const UNSEEN = String.raw`\x00-\x08\x0a-\x1f\x7f-\xa0\xad\u061c\u2000-\u200b\u200e\u200f\u2028-\u202f\u2060-\u2069\ufeff`;
 const IN_ANY_TEXT = new RegExp(`([${UNSEEN}])`);
-/** A change must be seen even when it is a tab, a joiner, or spaces at its edge. */
-const IN_CHANGED_TEXT = new RegExp(String.raw`([${UNSEEN}\t\u200c\u200d\ufe0f]|^ +| +$)`);
+/** Also tabs, joiners, and spaces at either edge. */
+const IN_MARKED_TEXT = new RegExp(String.raw`([${UNSEEN}\t\u200c\u200d\ufe0f]|^ +| +$)`);
 
 const SYMBOLS = new Map([
   ['\t', '→'],
@@ -21,7 +21,7 @@ function symbolFor(unseen: string): string {
 
 /** The span with a symbol in place of each character that would not be seen. */
 export function revealSpan(span: Span): Span[] {
-  const pieces = span.text.split(span.changed ? IN_CHANGED_TEXT : IN_ANY_TEXT);
+  const pieces = span.text.split(span.marked ? IN_MARKED_TEXT : IN_ANY_TEXT);
   if (pieces.length === 1) return [span];
   return pieces
     .map((text, i): Span =>

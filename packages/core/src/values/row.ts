@@ -10,7 +10,8 @@ export type SpanKind =
   /** Words of ours among the user's, such as a date beside a Unix time. */
   | 'note';
 
-export type Span = { text: string; kind: SpanKind; changed?: boolean };
+/** A `marked` span, such as a change in a diff, must be seen even if it is only whitespace. */
+export type Span = { text: string; kind: SpanKind; marked?: boolean };
 
 /** One row on screen. A long line takes several, and all but the first are `continued`. */
 export type Row = { depth: number; spans: Span[]; continued: boolean };

@@ -13,6 +13,11 @@ test('text is shown a line a row, with what is invisible spelled out', () => {
   ]);
 });
 
+test('a one-line value shows the whitespace at its edges', () => {
+  expect(shown(textRows(' a token \r\n'))).toEqual(['·a token·‹CR›‹LF›']);
+  expect(shown(textRows('\t'))).toEqual(['→']);
+});
+
 test('a long line takes several rows, and no character is cut in two', () => {
   const line = fc.array(fc.constantFrom('a', '😀', 'é'), { minLength: 700, maxLength: 3000 });
   fc.assert(

@@ -2,7 +2,7 @@ import type { InspectedValue } from '../detect-type';
 import type { Lazy } from '../row';
 
 /** The most that a decoder will produce. A few kilobytes of gzip can hold gigabytes. */
-export const MAX_DECODED_BYTES = 5 * 1024 * 1024;
+const MAX_DECODED_BYTES = 5 * 1024 * 1024;
 
 export type Decoder = {
   label: string;

@@ -27,7 +27,7 @@ const CONTEXT_LINE_CHARS = 300;
 /** A line end is shown only when it is part of the change. */
 function* lineRows(kind: Change, spans: Span[], depth: number): Lazy<DiffRow> {
   const shown = spans.map((span, i) =>
-    i === spans.length - 1 && !span.changed ? { ...span, text: withoutLineEnd(span.text) } : span,
+    i === spans.length - 1 && !span.marked ? { ...span, text: withoutLineEnd(span.text) } : span,
   );
   for (const row of wrapLine(shown, depth)) yield { ...row, kind };
 }
@@ -44,7 +44,7 @@ function* sameRows(lines: DiffLine[]): Lazy<DiffRow> {
 
 /** A line with no counterpart. One that holds only whitespace would otherwise look like nothing. */
 const wholeLine = ({ text }: DiffLine): Span[] => [
-  { text, kind: 'plain', changed: text.trim() === '' },
+  { text, kind: 'plain', marked: text.trim() === '' },
 ];
 
 function* changedRows({ before, after }: Stretch<DiffLine>): Lazy<DiffRow> {

@@ -17,7 +17,7 @@ function describeRow(row) {
   if (row.kind === 'fold') return `fold ${row.lines} ${row.path}`;
   if (!row.spans) return row.kind;
   return (
-    GLYPHS[row.kind] + row.spans.map(({ text, changed }) => (changed ? `«${text}»` : text)).join('')
+    GLYPHS[row.kind] + row.spans.map(({ text, marked }) => (marked ? `«${text}»` : text)).join('')
   );
 }
 const shown = (...sides) => rowsOf(...sides).map(describeRow);

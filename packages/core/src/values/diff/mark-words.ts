@@ -34,15 +34,15 @@ function toWholeWords(
   };
 }
 
-function add(spans: Span[], text: string, changed: boolean) {
+function add(spans: Span[], text: string, marked: boolean) {
   const last = spans.at(-1);
-  if (last?.changed === changed) last.text += text;
-  else if (text !== '') spans.push({ text, kind: 'plain', changed });
+  if (last?.marked === marked) last.text += text;
+  else if (text !== '') spans.push({ text, kind: 'plain', marked });
 }
 
 function shorten(span: Span, i: number, spans: Span[]): Span[] {
   const { text } = span;
-  if (span.changed || text.length < CONTEXT_CHARS * 4) return [span];
+  if (span.marked || text.length < CONTEXT_CHARS * 4) return [span];
   const head = i === 0 ? 0 : cutPoint(text, CONTEXT_CHARS);
   const tail = i === spans.length - 1 ? text.length : cutPoint(text, text.length - CONTEXT_CHARS);
   if (head === 0 && tail === text.length) return [span];
@@ -57,9 +57,9 @@ function shorten(span: Span, i: number, spans: Span[]): Span[] {
 export function markWords(before: string, after: string): { removed: Span[]; added: Span[] } {
   const removed: Span[] = [];
   const added: Span[] = [];
-  const addPair = (old: string, fresh: string, changed: boolean) => {
-    add(removed, old, changed);
-    add(added, fresh, changed);
+  const addPair = (old: string, fresh: string, marked: boolean) => {
+    add(removed, old, marked);
+    add(added, fresh, marked);
   };
 
   let at = 0;
