@@ -56,7 +56,7 @@ test('a stopped delete of 5,000 keys leaves the rest, says which, and resumes', 
   await button(page, 'Close').click();
   await button(page, 'Back').click();
   await button(page, 'Activity').click();
-  await button(page, /^Delete: 5,000 keys/).click();
+  await button(page, /^Began to delete 5,000 keys/).click();
   await button(page, 'Resume').click();
   await expectHeading(page, 'Done');
   expect(namespace.names()).toEqual(['pages']);

@@ -7,12 +7,13 @@ import {
   Button,
   formatCount,
   formatTime,
+  Icon,
   Row,
   StoredText,
   Text,
   visibleText,
 } from '../../ui';
-import { describeEntry, reviewUndo } from '../plan';
+import { describeEntry, OPERATIONS, reviewUndo } from '../plan';
 
 function describeShortfall({ counts }: ActivityEntry): string {
   const { failed, unconfirmed, 'not-attempted': notProcessed } = counts;
@@ -28,6 +29,8 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
   const canUndo = useAccess(account.id) === 'write' && entry.applied.length > 0;
   const canReopen = useReviews().some((review) => review.id === id) && entry.bulk;
 
+  const [operation = 'overwrite'] = entry.totals.keys();
+  const { icon, tone } = OPERATIONS[operation];
   const words = describeEntry(entry);
   const what = subject === null ? words : `${words} ${visibleText(subject)}`;
   const shortfall = describeShortfall(entry);
@@ -49,6 +52,7 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
           )}
         </>
       }
+      leading={<Icon icon={icon} color={tone} size={16} />}
       subtitle={place}
       trailing={entry.undone && <Badge label="Undone" />}
       chevron={canReopen}

@@ -9,7 +9,7 @@ type Props = { plan: Plan; chosen: string | null; onChoose: (prefix: string | nu
 /** How the plan's keys fall into branches. Each branch narrows the list to its keys. */
 export function BranchTotals({ plan, chosen, onChoose }: Props) {
   const totals = useSurvey(useCallback((pace) => branchTotals(plan, pace), [plan]));
-  if (!totals?.some(({ prefix }) => prefix !== null)) return null;
+  if (!totals || (totals.length < 2 && chosen === null)) return null;
 
   return (
     <Stack gap="none">
@@ -26,7 +26,7 @@ export function BranchTotals({ plan, chosen, onChoose }: Props) {
             ) : (
               <Chip
                 key={prefix}
-                label={`${visibleText(prefix)} ${formatCount(count)}`}
+                label={`${visibleText(prefix)} (${formatCount(count)})`}
                 selected={prefix === chosen}
                 onPress={() => onChoose(prefix === chosen ? null : prefix)}
               />

@@ -11,7 +11,7 @@ import { KeyLine } from './key-line';
 import { OPERATIONS, OUTCOMES } from './marks';
 import { PlanPlace } from './plan-place';
 import { PlanWarnings } from './plan-warnings';
-import { describeExpiry, keyCount, wordsFor } from './plan-words';
+import { describeExpiry, keyCount, titleOf } from './plan-words';
 import { RowList } from './row-list';
 import { RunChoices } from './run-choices';
 import { Tallies, type Tally } from './tallies';
@@ -62,7 +62,7 @@ export function BulkPreview({ review, plan, onClose }: Props) {
 
   return (
     <Screen
-      title={wordsFor(plan).did}
+      title={titleOf(plan)}
       subtitle="Plan Review"
       body="fill"
       footer={
@@ -83,8 +83,8 @@ export function BulkPreview({ review, plan, onClose }: Props) {
             {!hasWork && <Notice title="Nothing to do">This plan would touch no key.</Notice>}
             <PlanWarnings plan={plan} />
             {plan.invalid.length > 0 && <InvalidRows rows={plan.invalid} />}
-            {hasWork && <CostForecast plan={plan} />}
             <RunChoices review={review} plan={plan} />
+            {hasWork && <CostForecast plan={plan} />}
             {hasWork && <BranchTotals plan={plan} chosen={branch} onChoose={setBranch} />}
           </>
         }

@@ -16,6 +16,8 @@ import { ValueDiff } from '../values';
 import { OPERATIONS } from './marks';
 import { describeExpiry } from './plan-words';
 
+const FITS_ONE_LINE = 24;
+
 const sizeOf = ({ size }: KeySnapshot) => (size === null ? 'Unknown' : formatBytes(size));
 
 const metadataOf = ({ metadata }: KeySnapshot) =>
@@ -34,7 +36,7 @@ export function ChangeCard({ plan, index }: { plan: Plan; index: number }) {
       <Divider />
       <Stack gap="sm">
         <Badge {...OPERATIONS[op]} />
-        <StoredText text={name} wrap />
+        <StoredText text={name} wrap style={styles.name} />
       </Stack>
       {endsRename ? (
         <Text variant="caption" color="muted">
@@ -74,7 +76,12 @@ function BeforeAfter({ label, describe, stored, before, after }: SidesProps) {
   return (
     <Fact label={label}>
       <Text variant={stored ? 'mono' : 'body'} style={styles.fact}>
-        {changes && <Span color="muted">{was} → </Span>}
+        {changes && (
+          <Span color="muted">
+            {was}
+            {was.length + will.length > FITS_ONE_LINE ? '\n' : ' '}→{' '}
+          </Span>
+        )}
         <Span color={changes ? 'warning' : undefined}>{will ?? was}</Span>
       </Text>
     </Fact>
@@ -89,4 +96,7 @@ function Difference({ change: { before, after } }: { change: KeyChange }) {
   return <ValueDiff {...sides} />;
 }
 
-const styles = StyleSheet.create({ fact: { fontSize: 14, lineHeight: 20 } });
+const styles = StyleSheet.create({
+  name: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  fact: { fontSize: 14, lineHeight: 20 },
+});

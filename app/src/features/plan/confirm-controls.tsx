@@ -12,7 +12,7 @@ import {
   TextField,
   visibleText,
 } from '../../ui';
-import { confirmLabel, countOf, wordsFor } from './plan-words';
+import { confirmLabel, countOf, titleOf } from './plan-words';
 import { useReviewState } from './use-review-state';
 
 type Props = { review: Review; plan: Plan; onCancel: () => void };
@@ -48,14 +48,14 @@ export function ConfirmControls({ review, plan, onCancel }: Props) {
           {plan.readers.map((reader) => (
             <Stack key={reader} gap="xs" grow>
               <Button
-                label={`${wordsFor(plan).did} ${reader}`}
+                label={`${titleOf(plan)} ${reader}`}
                 variant={loses ? 'danger' : 'primary'}
                 disabled={disabled || working}
                 onPress={() => confirm(reader)}
               />
               <Text variant="caption" color="muted" centered>
                 About {formatDuration(plan.forecast(reader).seconds * 1000)}
-                {reader === 'fast' ? `; ${FAST_READER_LOSS}` : '; byte for byte'}
+                {reader === 'fast' ? `, but ${FAST_READER_LOSS}` : ', byte for byte'}
               </Text>
             </Stack>
           ))}

@@ -1,3 +1,4 @@
+export { OPERATIONS } from './marks';
 export { describeEntry } from './plan-words';
 export { PlanReviewScreen } from './plan-review-screen';
 export { RunBar } from './run-bar';

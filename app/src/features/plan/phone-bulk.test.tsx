@@ -15,10 +15,11 @@ const patience = { timeout: 20_000 };
 const find = (name, role = 'button') => screen.findByRole(role, { name }, patience);
 const press = async (name, role) => userEvent.press(await find(name, role));
 
-/** Opens Plan Review on the two keys under `k:`. */
-async function reviewWith(planner) {
-  const standIn = createStandIn();
-  const store = standIn.main.addNamespace('CONFIG');
+const standIn = createStandIn();
+
+/** Opens Plan Review on the two keys of a new namespace. */
+async function reviewWith(planner, title) {
+  const store = standIn.main.addNamespace(title);
   store.put('k:1', 'one');
   store.put('k:2', 'two');
   platformFetch.mockImplementation(standIn.fetch);
@@ -27,7 +28,7 @@ async function reviewWith(planner) {
   const review = result.current;
   await act(async () => Dimensions.set({ window: { width: 390, height: 844 } }));
   await render(<App />);
-  await find('CONFIG');
+  await find(title);
   const selection = { namespace: findNamespace(store.id), scope: { kind: 'prefix', prefix: 'k:' } };
   await act(async () => review((api) => planner(api, selection)));
   return store;
@@ -36,7 +37,7 @@ async function reviewWith(planner) {
 afterEach(() => act(() => currentSession().signOut(currentSession().state.identities[0].id)));
 
 test('a run never starts after its backup was not shared', async () => {
-  const store = await reviewWith(planDeleteKeys);
+  const store = await reviewWith(planDeleteKeys, 'CACHE');
   Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
   await press('Back up first', 'switch');
   await press('Confirm: delete 2 keys');
@@ -62,7 +63,7 @@ test('a run never starts after its backup was not shared', async () => {
 });
 
 test('an export ends in the share sheet, and its file goes with the summary', async () => {
-  await reviewWith(planExport);
+  await reviewWith(planExport, 'CONFIG');
   Share.open.mockResolvedValueOnce({ success: true });
   await press('Confirm: export 2 keys');
   await find('Share again');

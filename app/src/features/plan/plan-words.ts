@@ -15,22 +15,27 @@ const KINDS: Record<PlanKind, Words> = {
   'create-namespace': words('create namespace', 'Creating', 'Created namespace'),
   'rename-namespace': words('rename namespace', 'Renaming', 'Renamed namespace to'),
   'delete-namespace': words('delete namespace', 'Deleting', 'Deleted namespace'),
-  export: words('export', 'Exporting', 'Export'),
-  import: words('import', 'Importing', 'Import'),
-  'delete-keys': words('delete', 'Deleting', 'Delete'),
-  copy: words('copy', 'Copying', 'Copy'),
-  rename: words('rename', 'Renaming', 'Rename'),
-  expiration: words('update', 'Changing expiration', 'Change expiration'),
-  sync: words('sync', 'Syncing', 'Sync'),
+  export: words('export', 'Exporting', 'Exported'),
+  import: words('import', 'Importing', 'Imported'),
+  'delete-keys': words('delete', 'Deleting', 'Deleted'),
+  copy: words('copy', 'Copying', 'Copied'),
+  rename: words('rename', 'Renaming', 'Renamed'),
+  expiration: words('update', 'Changing expiration', 'Changed the expiration of'),
+  sync: words('sync', 'Syncing', 'Synced'),
 };
 
 const NEW_KEY = words('write new key', 'Saving', 'Created');
 
 type Outline = Pick<Plan, 'kind' | 'totals'>;
 
-/** For a bulk plan, `did` is the name of the job. */
 export const wordsFor = ({ kind, totals }: Outline): Words =>
   kind === 'write-key' && totals.has('put') ? NEW_KEY : KINDS[kind];
+
+/** The name of a bulk job. */
+export function titleOf(plan: Outline): string {
+  if (plan.kind === 'expiration') return 'Change expiration';
+  return wordsFor(plan).act.replace(/^./, (first) => first.toUpperCase());
+}
 
 export const countOf = ({ totals }: Outline, ...operations: Operation[]) =>
   operations.reduce((sum, operation) => sum + (totals.get(operation) ?? 0), 0);
@@ -60,6 +65,6 @@ export const ENDINGS: Partial<Record<RunProgress['state'], string>> = {
 /** The words that come before the entry's `subject`, if it has one. */
 export function describeEntry(entry: ActivityEntry): string {
   const { act, did } = wordsFor(entry);
-  if (entry.bulk) return `${did}: ${formatQuantity(keyCount(entry), 'key')}`;
-  return entry.state === 'done' ? did : `Tried to ${act}`;
+  const keys = entry.bulk ? ` ${formatQuantity(keyCount(entry), 'key')}` : '';
+  return (entry.state === 'done' ? did : `Began to ${act}`) + keys;
 }

@@ -12,6 +12,7 @@ type Props = {
   header: ReactNode;
 };
 
+const FEW_ROWS = 8;
 const ROWS_PER_PAGE = 500;
 
 /** A plan's rows behind a filter. They are found a page at a time, as the user scrolls. */
@@ -42,7 +43,7 @@ export function RowList({ plan, matches, renderRow, header }: Props) {
         <>
           <Stack padded>
             {header}
-            {plan.size > 0 && (
+            {plan.size > FEW_ROWS && (
               <SearchField
                 label="Filter keys"
                 value={text}

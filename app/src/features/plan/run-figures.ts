@@ -2,7 +2,7 @@ import type { Outcome, OutcomeCounts, Plan } from '@cloud-kv/core';
 import type { Job } from '../../state/jobs';
 import { formatCount, formatDuration } from '../../ui';
 import { OUTCOMES } from './marks';
-import { wordsFor } from './plan-words';
+import { titleOf, wordsFor } from './plan-words';
 import type { Tally } from './tallies';
 
 const ALWAYS_SHOWN: Outcome[] = ['done', 'failed', 'skipped'];
@@ -10,7 +10,7 @@ const SHORTEST_SAMPLE_MS = 1000;
 /** A run that is forecast to take longer will wait for Cloudflare's five-minute rate window. */
 const RATE_WINDOW_SECONDS = 300;
 
-export const jobTitle = ({ isBackup, run }: Job) => (isBackup ? 'Backup' : wordsFor(run.plan).did);
+export const jobTitle = ({ isBackup, run }: Job) => (isBackup ? 'Backup' : titleOf(run.plan));
 export const jobDoing = ({ isBackup, run }: Job) =>
   isBackup ? 'Backing up' : wordsFor(run.plan).doing;
 

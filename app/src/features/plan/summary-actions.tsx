@@ -67,7 +67,12 @@ export function SummaryActions({ review, job, onClose }: RunProps) {
       {job.isBackup ? (
         <Button label="Back to the plan" variant="plain" compact onPress={review.backToPlan} />
       ) : (
-        <Button label="Close" variant="plain" compact onPress={onClose} />
+        <Button
+          label="Close"
+          variant={done ? 'secondary' : 'plain'}
+          compact={!done}
+          onPress={onClose}
+        />
       )}
     </>
   );

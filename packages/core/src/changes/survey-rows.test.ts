@@ -38,6 +38,11 @@ it.each([
   expect(totals.map(({ prefix, count }) => [prefix, count])).toEqual(expected);
 });
 
+it('gives no totals for a level of IDs', async () => {
+  const names = Array.from({ length: 1001 }, (_, id) => `user:${id}:profile`);
+  expect(await branchTotals(planOf(names), pace)).toEqual([]);
+});
+
 it('finds no more rows than were asked for', async () => {
   const matches = ({ name }) => name.startsWith('a');
   expect(await findRows(planOf(['a', 'b', 'a1', 'a2']), { matches, limit: 2 }, pace)).toEqual([

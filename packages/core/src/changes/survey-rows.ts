@@ -9,13 +9,15 @@ export type BranchTotal = { prefix: string | null; count: number };
 
 const ROWS_PER_BREATH = 2000;
 const MAX_BRANCHES = 50;
+/** More than this at one level are IDs, whose totals would say nothing. */
+const MAX_DISTINCT = 1000;
 const NEXT_SEGMENT = /[^:/]*[:/]/y;
 
 /** Visits rows until `visit` returns false, leaving the screen time to draw. */
 async function visitRows(
   plan: Plan,
   { clock, signal }: Pace,
-  visit: (row: PlanRow, index: number) => boolean | void,
+  visit: (row: PlanRow, index: number) => boolean,
 ): Promise<void> {
   const breathe = createBreather(clock, signal);
   for (let index = 0; index < plan.size; index++) {
@@ -48,12 +50,14 @@ export async function branchTotals(plan: Plan, pace: Pace): Promise<BranchTotal[
   const counts = new Map<string, number>();
   let total = 0;
   await visitRows(plan, pace, ({ name, skip }) => {
-    if (skip) return;
+    if (skip) return true;
     total++;
     NEXT_SEGMENT.lastIndex = stem?.length ?? 0;
     const prefix = NEXT_SEGMENT.test(name) ? name.slice(0, NEXT_SEGMENT.lastIndex) : null;
     if (prefix !== null) counts.set(prefix, (counts.get(prefix) ?? 0) + 1);
+    return counts.size <= MAX_DISTINCT;
   });
+  if (counts.size > MAX_DISTINCT) return [];
   if (counts.size === 0 && stem) return [{ prefix: stem, count: total }];
 
   const largest = Array.from(counts, ([prefix, count]) => ({ prefix, count }))
