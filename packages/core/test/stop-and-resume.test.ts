@@ -135,6 +135,16 @@ describe('delete by prefix', () => {
     expect(summaryOf(app.run)).toEqual({ state: 'done', done: 5000 });
   });
 
+  test('sends eight chunks at a time, and one at a time after a 429', async () => {
+    const app = await signedInApp({ keys: numberedKeys(100_000) });
+    app.standIn.inject({ kind: 'throttle' }, { on: 'bulk-delete', skip: 16, times: 8 });
+    await confirm(app, JOBS.delete(app));
+    const times = app.standIn.requests('bulk-delete').map(({ at }) => at);
+    const waves = [...new Set(times)].map((at) => times.filter((other) => other === at).length);
+    expect(waves.slice(0, 5)).toEqual([8, 8, 8, 1, 1]);
+    expect(app.store.names()).toEqual([]);
+  });
+
   test('takes a branch in both spellings, and no key that was not previewed', async () => {
     const app = await signedInApp({
       keys: ['user', 'user/7', 'user:1', 'username'].map((name) => [name, '']),
