@@ -53,7 +53,7 @@ export const KeyRow = memo(function KeyRow(props: Props) {
       }
       subtitle={
         excerpt && (
-          <Text variant="monoSmall" color="muted" numberOfLines={2}>
+          <Text variant="monoSmall" color="muted" numberOfLines={1}>
             {visibleText(excerpt)}
           </Text>
         )

@@ -10,7 +10,7 @@ import type { SearchStep } from './search-keys';
 
 export type ValueQuery = { text: string; ignoreCase: boolean; reader: Reader };
 
-const CHARS_BEFORE = 16;
+const CHARS_BEFORE = 10;
 const EXCERPT_LENGTH = 90;
 
 /** Reads each value and looks for plain text in it. A value that cannot be read counts as unread. */
