@@ -19,7 +19,7 @@ function awkwardControls(page: Page) {
   return page.locator(CONTROLS).evaluateAll((controls) =>
     controls.flatMap((control) => {
       const { width, height, left, right } = control.getBoundingClientRect();
-      if (!control.checkVisibility({ opacityProperty: true })) return [];
+      if (!control.checkVisibility({ opacityProperty: true, visibilityProperty: true })) return [];
       let scrollsSideways = false;
       for (let box = control.parentElement; box; box = box.parentElement) {
         scrollsSideways ||= getComputedStyle(box).overflowX === 'auto';
