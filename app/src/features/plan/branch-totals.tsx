@@ -16,7 +16,11 @@ export function BranchTotals({ plan, chosen, onChoose }: Props) {
       <Text variant="caption" color="muted">
         By branch
       </Text>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <Inline>
           {totals.map(({ prefix, count }) =>
             prefix === null ? (

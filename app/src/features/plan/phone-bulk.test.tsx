@@ -34,7 +34,13 @@ async function reviewWith(planner, title) {
   return store;
 }
 
-afterEach(() => act(() => currentSession().signOut(currentSession().state.identities[0].id)));
+// On Android a shared file is deleted by a ten-minute timer, which must not outlive the tests.
+afterEach(async () => {
+  jest.useFakeTimers();
+  await act(() => currentSession().signOut(currentSession().state.identities[0].id));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  jest.useRealTimers();
+});
 
 test('a run never starts after its backup was not shared', async () => {
   const store = await reviewWith(planDeleteKeys, 'CACHE');
@@ -75,5 +81,4 @@ test('an export ends in the share sheet, and its file goes with the summary', as
   // Android's receiver may still be reading.
   if (Platform.OS === 'android') await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
   await waitFor(() => expect(new File(url).exists).toBe(false));
-  jest.useRealTimers();
 });

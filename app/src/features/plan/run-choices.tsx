@@ -1,7 +1,10 @@
 import { countAtRisk, forecastReading, type Plan } from '@cloud-kv/core';
+import { Platform } from 'react-native';
 import type { Review } from '../../state/review';
 import { formatDuration, formatQuantity, space, Stack, SwitchRow } from '../../ui';
 import { useReviewState } from './use-review-state';
+
+const WHERE_TO = Platform.OS === 'android' ? '. You then choose a folder for it' : '';
 
 export function RunChoices({ review, plan }: { review: Review; plan: Plan }) {
   const { wantsBackup } = useReviewState(review);
@@ -23,7 +26,7 @@ export function RunChoices({ review, plan }: { review: Review; plan: Plan }) {
       {atRisk > 0 && (
         <SwitchRow
           label="Back up first"
-          description={`An exact export of the ${formatQuantity(atRisk, 'key')} at risk, about ${time}`}
+          description={`An exact export of the ${formatQuantity(atRisk, 'key')} at risk, about ${time}${WHERE_TO}`}
           value={wantsBackup}
           onChange={review.toggleBackup}
         />

@@ -6,6 +6,7 @@ import type { RunProps } from './bulk-run';
 import { useProgress, useReviewState } from './use-review-state';
 
 const HAND_OVER = Platform.OS === 'web' ? 'Download' : 'Share';
+const SAVE = Platform.OS === 'android' ? 'Save' : HAND_OVER;
 
 export function SummaryActions({ review, job, onClose }: RunProps) {
   const { state, counts } = useProgress(job);
@@ -16,7 +17,7 @@ export function SummaryActions({ review, job, onClose }: RunProps) {
   const resumable = counts['not-attempted'] + counts.unconfirmed > 0 || state === 'stopped';
 
   let fileLabel = `${HAND_OVER} ${done ? 'file' : 'incomplete file'}`;
-  if (job.isBackup) fileLabel = `${HAND_OVER} backup and go on`;
+  if (job.isBackup) fileLabel = `${SAVE} backup and go on`;
   else if (shared) fileLabel = `${HAND_OVER} again`;
 
   return (
