@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import {
   button,
   expect,
@@ -130,6 +131,7 @@ test.describe('only what was changed', () => {
     await field(page, 'Metadata').fill('{ "v": 1 }');
     await button(page, 'Review').click();
     await button(page, /^Confirm/).click();
+    await expect(button(page, 'Edit')).toBeVisible();
     await expect(shownText(page, '{"v":1}')).toBeVisible();
     expect(namespace.get('lines').metadata).toBe('{"v":1}');
     expect(storedText(namespace, 'lines')).toBe('a\nb');
@@ -166,6 +168,14 @@ test.describe('only what was changed', () => {
       true,
     );
   });
+});
+
+test('a change at the end of a long unbroken value is in sight', async ({ page, standIn }) => {
+  const start = 'x'.repeat(300);
+  await edit(page, standIn, ['token', `${start}.old`]);
+  await field(page, 'Value').fill(`${start}.new`);
+  await button(page, 'Review').click();
+  await expect(shownText(page, 'new')).toBeInViewport();
 });
 
 test.describe('warnings', () => {
@@ -279,13 +289,15 @@ test.describe('one JSON field', () => {
 });
 
 test.describe('a file as the value', () => {
-  async function pick(page, buffer) {
+  async function pick(page, bytes) {
+    const path = test.info().outputPath('data.bin');
+    await writeFile(path, bytes);
     await button(page, 'Set from a file or photo').click();
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
       button(page, 'Choose a file').click(),
     ]);
-    await chooser.setFiles({ name: 'data.bin', mimeType: 'application/octet-stream', buffer });
+    await chooser.setFiles(path);
   }
 
   test('is stored byte for byte', async ({ page, standIn }) => {

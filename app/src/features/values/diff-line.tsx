@@ -85,7 +85,8 @@ export const DiffLine = memo(function DiffLine({ row, onUnfold }: Props) {
 const useStyles = makeStyles((theme) => ({
   line: { flexDirection: 'row', paddingRight: space.sm, paddingVertical: 1 },
   glyph: { minWidth: space.xl, textAlign: 'center', fontWeight: '700' },
-  code: { flex: 1 },
+  // Without a least width, a browser lets a long word run out of sight instead of wrapping it.
+  code: { flex: 1, minWidth: 0 },
   fold: {
     flexDirection: 'row',
     alignItems: 'center',

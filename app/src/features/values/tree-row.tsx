@@ -66,5 +66,5 @@ const useStyles = makeStyles((theme) => ({
   },
   chevron: { width: 20 },
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  piece: { flexShrink: 1 },
+  piece: { flexShrink: 1, minWidth: 0 },
 }));
