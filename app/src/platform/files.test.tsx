@@ -104,24 +104,20 @@ test('what is truncated never reaches the shared file', async () => {
   expect((await shared(output)).text).toBe('');
 });
 
-test('a cancelled share says so, and its file goes at once', async () => {
-  Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
-  const output = createOutputFile();
+// Android says "cancelled" of most shares that went through.
+test.each([true, false])(
+  'a share that reports %s leaves time to read the file',
+  async (success) => {
+    Share.open.mockResolvedValueOnce({ success });
+    const output = createOutputFile();
+    expect(await output.share('export.json')).toBe(success);
 
-  expect(await output.share('backup.json')).toBe(false);
-  output.discard();
-  expect(filesOnDisk()).toEqual([]);
-});
-
-test('a shared file stays until the receiving app has had time to read it', async () => {
-  const output = createOutputFile();
-  await shared(output);
-
-  output.discard();
-  expect(filesOnDisk()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
-  jest.runAllTimers();
-  expect(filesOnDisk()).toEqual([]);
-});
+    output.discard();
+    expect(filesOnDisk()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+    jest.runAllTimers();
+    expect(filesOnDisk()).toEqual([]);
+  },
+);
 
 test('the next start removes what a killed app left', async () => {
   await createOutputFile().write(encodeUtf8('secret'), 0);

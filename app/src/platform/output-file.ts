@@ -1,17 +1,23 @@
 import type { FileSink } from '@cloud-kv/core';
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { safeFileName } from './safe-file-name';
 import { createTemporaryFolder, removeFolder } from './temporary-files';
 
 export type OutputFile = FileSink & {
-  /** Hands the file to the user. Resolves to false if they cancel. It may be shared again. */
+  /** Offers the file to other apps, as often as needed. On Android the result is only a guess. */
   share(name: string, mimeType?: string): Promise<boolean>;
+  /** For a file that must not be lost: resolves to true only once the user has a copy. */
+  save(name: string, mimeType?: string): Promise<boolean>;
   discard(): void;
 };
 
-// Android reports a share as soon as an app is chosen, before that app has read the file.
-const readingTimeMs = Platform.OS === 'android' ? 10 * 60_000 : 0;
+// Android's share sheet reports whatever the receiving app returns, and most return "cancelled".
+// That app may also go on reading the file after it has returned.
+const isAndroid = Platform.OS === 'android';
+const readingTimeMs = isAndroid ? 10 * 60_000 : 0;
+// iOS counts Copy as a completed share, though it saves the file nowhere.
+const excludedActivityTypes = isAndroid ? undefined : ['com.apple.UIKit.activity.CopyToPasteboard'];
 const space = 0x20;
 
 export function createOutputFile(): OutputFile {
@@ -30,23 +36,38 @@ export function createOutputFile(): OutputFile {
     }
   }
 
+  function rename(name: string) {
+    const fileName = safeFileName(name);
+    if (file.name !== fileName) file.rename(fileName);
+  }
+
+  async function share(name: string, type = 'application/octet-stream') {
+    rename(name);
+    // Loaded here because it throws at import in Expo Go, where the rest of the app can run.
+    const { default: Share } = await import('react-native-share');
+    const options = { url: file.uri, type, excludedActivityTypes, failOnCancel: false };
+    const { success } = await Share.open(options);
+    keepUntil = Date.now() + readingTimeMs;
+    return success;
+  }
+
+  async function copyToFolder(name: string) {
+    const destination = await pickFolder();
+    if (!destination) return false;
+    rename(name);
+    await file.copy(destination);
+    return true;
+  }
+
   return {
     write,
+    share,
+    save: isAndroid ? copyToFolder : share,
 
     async truncate(size) {
       if (size === 0) file.open(FileMode.Truncate).close();
       // The library can cut a file only to nothing. To JSON, trailing spaces are as good as a cut.
       else if (size < file.size) await write(new Uint8Array(file.size - size).fill(space), size);
-    },
-
-    async share(name, mimeType = 'application/octet-stream') {
-      const fileName = safeFileName(name);
-      if (file.name !== fileName) file.rename(fileName);
-      // Loaded here because it throws at import in Expo Go, where the rest of the app can run.
-      const { default: Share } = await import('react-native-share');
-      const { success } = await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
-      if (success) keepUntil = Date.now() + readingTimeMs;
-      return success;
     },
 
     discard() {
@@ -55,4 +76,12 @@ export function createOutputFile(): OutputFile {
       else removeFolder(folder);
     },
   };
+}
+
+/** Resolves to `null` if the user cancels. */
+function pickFolder(): Promise<Directory | null> {
+  return Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code === 'ERR_PICKER_CANCELLED') return null;
+    throw error;
+  });
 }

@@ -8,6 +8,15 @@ export function createOutputFile(): OutputFile {
   // A blob's bytes live outside the page's heap, and joining blobs copies none of them.
   let file = new Blob();
 
+  function download(name: string, mimeType = 'application/octet-stream') {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([file], { type: mimeType }));
+    link.download = safeFileName(name);
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), downloadStartMs);
+    return Promise.resolve(true);
+  }
+
   return {
     write(bytes, position) {
       const after = file.slice(position + bytes.length);
@@ -18,14 +27,8 @@ export function createOutputFile(): OutputFile {
       file = file.slice(0, size);
     },
 
-    share(name, mimeType = 'application/octet-stream') {
-      const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob([file], { type: mimeType }));
-      link.download = safeFileName(name);
-      link.click();
-      setTimeout(() => URL.revokeObjectURL(link.href), downloadStartMs);
-      return Promise.resolve(true);
-    },
+    share: download,
+    save: download,
 
     discard() {
       file = new Blob();

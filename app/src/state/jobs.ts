@@ -45,10 +45,10 @@ export const isActive = ({ state }: Pick<Run['progress'], 'state'>) =>
   state === 'running' || state === 'stopping';
 
 /** Hands over the job's file. Resolves to false if the user cancels. */
-export async function shareOutput({ run, output }: Job): Promise<boolean> {
+export async function shareOutput({ run, output, isBackup }: Job): Promise<boolean> {
   if (!output) return false;
   const ending = run.progress.state === 'done' ? '.json' : '-incomplete.json';
-  return output.file.share(output.stem + ending, 'application/json');
+  return output.file[isBackup ? 'save' : 'share'](output.stem + ending, 'application/json');
 }
 
 export async function discardJob({ run, output }: Job): Promise<void> {

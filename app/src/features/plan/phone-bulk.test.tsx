@@ -1,7 +1,7 @@
 import { planDeleteKeys, planExport } from '@cloud-kv/core';
 import { createStandIn } from '@cloud-kv/stand-in';
 import { act, render, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Dimensions, Platform } from 'react-native';
 import Share from 'react-native-share';
 import { useReview } from '.';
@@ -42,27 +42,54 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-test('a run never starts after its backup was not shared', async () => {
+/** Answers the share sheet on iOS, and the folder picker on Android. */
+function systemSheet() {
+  if (Platform.OS === 'ios') {
+    let backup;
+    return {
+      button: 'Share backup and go on',
+      cancel: () => Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true }),
+      fail: (error) => Share.open.mockRejectedValueOnce(error),
+      accept: () =>
+        Share.open.mockImplementationOnce(async ({ url, excludedActivityTypes }) => {
+          expect(excludedActivityTypes).toEqual(['com.apple.UIKit.activity.CopyToPasteboard']);
+          backup = new File(url).textSync();
+          return { success: true };
+        }),
+      received: () => backup,
+    };
+  }
+  const pick = jest.spyOn(Directory, 'pickDirectoryAsync');
+  const folder = new Directory(Paths.document, 'Backups');
+  folder.create({ intermediates: true });
+  return {
+    button: 'Save backup and go on',
+    cancel: () => pick.mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' }),
+    fail: (error) => pick.mockRejectedValueOnce(error),
+    accept: () => pick.mockResolvedValueOnce(folder),
+    received: () => folder.list()[0].textSync(),
+  };
+}
+
+test('a run starts only once its backup has been saved', async () => {
   const store = await reviewWith(planDeleteKeys, 'CACHE');
-  Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
+  const sheet = systemSheet();
+  sheet.cancel();
   await press('Back up first', 'switch');
   await press('Confirm: delete 2 keys');
   await screen.findByText('The run starts once you have saved the backup.', {}, patience);
+  expect(screen.queryByText('The file could not be handed over')).toBeNull();
 
-  Share.open.mockRejectedValueOnce(new Error('No app can take it'));
-  await press('Share backup and go on');
+  sheet.fail(new Error('No app can take it'));
+  await press(sheet.button);
   await screen.findByText('No app can take it', {}, patience);
   expect(store.names()).toEqual(['k:1', 'k:2']);
 
-  let backup;
-  Share.open.mockImplementationOnce(async ({ url }) => {
-    backup = JSON.parse(new File(url).textSync());
-    return { success: true };
-  });
-  await press('Share backup and go on');
+  sheet.accept();
+  await press(sheet.button);
   await screen.findByText('The keys at risk were backed up first.', {}, patience);
   expect(store.names()).toEqual([]);
-  expect(backup).toEqual([
+  expect(JSON.parse(sheet.received())).toEqual([
     { key: 'k:1', value: 'one' },
     { key: 'k:2', value: 'two' },
   ]);
