@@ -6,9 +6,12 @@ const SWIFT = `    ExpoFetchCustomExtension.setCustomURLSessionConfigurationProv
       URLSessionConfiguration.ephemeral
     }`;
 
-// Given no Context, the builder has no folder to cache in.
+// Given no Context, the builder has no folder to cache in. By default OkHttp sends a host five
+// requests at a time, which a bulk run alone fills: the user's taps would queue behind it.
 const KOTLIN = `    com.facebook.react.modules.network.OkHttpClientProvider.setOkHttpClientFactory {
-      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder().build()
+      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder()
+        .dispatcher(okhttp3.Dispatcher().apply { maxRequestsPerHost = maxRequests })
+        .build()
     }`;
 
 const withIos: ConfigPlugin = (config) =>

@@ -41,7 +41,7 @@ afterAll(() => rm(copy, { recursive: true }));
 describe('the Android project', () => {
   test('has no HTTP cache, by calls that React Native has and Expo goes through', async () => {
     expect(await kotlin('MainApplication')).toMatch(
-      /setOkHttpClientFactory \{\s+\S+\.createClientBuilder\(\)\.build\(\)[^]+loadReactNative\(this\)/,
+      /setOkHttpClientFactory \{\s+\S+\.createClientBuilder\(\)\s[^]+loadReactNative\(this\)/,
     );
     const provider = await installed(
       'react-native/ReactAndroid/src/main/java/com/facebook/react/modules/network/OkHttpClientProvider.kt',
@@ -51,6 +51,13 @@ describe('the Android project', () => {
     expect(
       await installed('expo/android/src/main/java/expo/modules/fetch/ExpoFetchModule.kt'),
     ).toContain('OkHttpClientProvider.createClient(');
+  });
+
+  test("lifts OkHttp's limit of five requests to a host, below what one run sends", async () => {
+    expect(await kotlin('MainApplication')).toContain('maxRequestsPerHost = maxRequests');
+    expect(await installed('react-native/ReactAndroid/build.gradle.kts')).toContain(
+      'api(libs.okhttp3)',
+    );
   });
 
   test('allows no backup, no cleartext and no picture in the app switcher', async () => {
@@ -78,6 +85,14 @@ describe('the Android project', () => {
       'USE_FINGERPRINT',
       'VIBRATE',
     ]);
+  });
+
+  test('can tell a cancelled folder picker, by the exception that names the code', async () => {
+    expect(
+      await installed(
+        'expo-file-system/android/src/main/java/expo/modules/filesystem/FileSystemModule.kt',
+      ),
+    ).toContain('Cancelled -> throw PickerCancelledException()');
   });
 
   test('opens only its own scheme and the OAuth redirect', async () => {
