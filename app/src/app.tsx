@@ -5,7 +5,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { RunBar } from './features/plan';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
 import { RootNavigator } from './navigation/root-navigator';
-import { clearTemporaryFiles } from './platform/temporary-files';
 import { restoreAppLock } from './state/app-lock';
 import { restoreLicence } from './state/licence';
 import { restoreSession } from './state/session';
@@ -16,12 +15,17 @@ export function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar />
-        <PrivacyCover>
+        <PrivacyCover
+          overlays={
+            <>
+              <ConfirmationHost />
+              <ToastHost />
+            </>
+          }
+        >
           <SafeFrame>
             <ErrorBoundary>{useRestored() && <Workspace />}</ErrorBoundary>
           </SafeFrame>
-          <ConfirmationHost />
-          <ToastHost />
         </PrivacyCover>
       </SafeAreaProvider>
     </GestureHandlerRootView>
@@ -43,7 +47,6 @@ function Workspace() {
 function useRestored(): boolean {
   const [restored, setRestored] = useState(false);
   useEffect(() => {
-    clearTemporaryFiles();
     // A store that cannot be read leaves its part empty, and the rest of the app usable.
     void Promise.allSettled([restoreAppLock(), restoreLicence(), restoreSession()]).then(() =>
       setRestored(true),

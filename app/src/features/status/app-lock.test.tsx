@@ -3,6 +3,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import { AppState, Platform } from 'react-native';
 import { preferenceSecrets } from '../../platform/secrets';
 import { restoreAppLock } from '../../state/app-lock';
+import { askToConfirm, ConfirmationHost } from '../../ui';
 import { AppLockRow, PrivacyCover } from '.';
 
 jest.mock('expo-local-authentication', () => ({
@@ -19,7 +20,7 @@ const content = () => screen.queryByRole('switch', { name: 'App lock' });
 async function start() {
   await restoreAppLock();
   await render(
-    <PrivacyCover>
+    <PrivacyCover overlays={<ConfirmationHost />}>
       <AppLockRow />
     </PrivacyCover>,
   );
@@ -73,6 +74,19 @@ test('a short absence does not lock, and a long one does', async () => {
   await stayAway(61_000);
   expect(content()).toBeNull();
   expect(screen.getByText('Locked')).toBeOnTheScreen();
+});
+
+test('a dialog that comes up while the app is locked waits for the owner', async () => {
+  await preferenceSecrets.set('app-lock', 'on');
+  ownerIsThere(false);
+  await start();
+  await act(async () => void askToConfirm({ title: 'Retry?', message: '', confirmLabel: 'Yes' }));
+  expect(screen.queryByText('Retry?', { includeHiddenElements: true })).toBeNull();
+
+  ownerIsThere(true);
+  await userEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  expect(screen.getByText('Retry?')).toBeOnTheScreen();
+  await userEvent.press(screen.getByRole('button', { name: 'Yes' }));
 });
 
 test('a device whose passcode was removed does not shut its owner out', async () => {

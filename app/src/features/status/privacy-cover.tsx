@@ -5,8 +5,14 @@ import { onActiveChange, onForegroundChange } from '../../platform/foreground';
 import { lockAfterAbsence, unlockApp, useAppLock } from '../../state/app-lock';
 import { Cover, EmptyState } from '../../ui';
 
+type Props = {
+  children: ReactNode;
+  /** Dialogs and toasts. Whichever opens last is on top, so they are held back while locked. */
+  overlays?: ReactNode;
+};
+
 /** Hides the app in the app switcher and while it is locked. What is under it stays mounted. */
-export function PrivacyCover({ children }: { children: ReactNode }) {
+export function PrivacyCover({ children, overlays }: Props) {
   const { enabled, locked } = useAppLock();
   const [active, setActive] = useState(true);
 
@@ -26,6 +32,7 @@ export function PrivacyCover({ children }: { children: ReactNode }) {
     <>
       <View aria-hidden={locked} style={{ flex: 1 }}>
         {children}
+        {!locked && overlays}
       </View>
       {covered && (
         <Cover>
