@@ -3,6 +3,7 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import type { Routes } from './routes';
 import { branchStack, browsingPart, isSameRoute, reusing, type StackRoute } from './stack';
 
@@ -29,6 +30,8 @@ function show(wanted: StackRoute[]): void {
 /** Opens a screen on top. A double tap opens it once. */
 export function push(...[name, params]: Destination): void {
   if (isSameRoute(currentStack().at(-1), { name, params })) return;
+  // The keyboard would stay for a field in a pane, and hide half of the new screen.
+  Keyboard.dismiss();
   navigationRef.dispatch(StackActions.push(name, params));
 }
 
@@ -66,6 +69,7 @@ export function openBranch(namespaceId: string, segments: readonly string[]): vo
 
 /** Opens a screen in place of whatever is open above the tree, or beside it on a wide window. */
 export function openBesideTree(...[name, params]: Destination): void {
+  Keyboard.dismiss();
   show([...browsingPart(currentStack()), { name, params }]);
 }
 

@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, Platform, ScrollView } from 'react-native';
 import { proxy, useSnapshot } from 'valtio';
 import { Button } from '../controls/button';
 import { Inline, Stack } from '../layout/stack';
@@ -26,6 +27,7 @@ function answer(confirmed: boolean) {
 /** Asks a yes-or-no question in a dialog. Dismissing it, or asking another, answers no. */
 export function askToConfirm(question: Question): Promise<boolean> {
   answer(false);
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     asking.question = { ...question, resolve };
   });
@@ -33,16 +35,26 @@ export function askToConfirm(question: Question): Promise<boolean> {
 
 /** Mounted once, at the root. */
 export function ConfirmationHost() {
-  const { question } = useSnapshot(asking);
+  const { question: asked } = useSnapshot(asking);
+  // iOS silently drops a dialog that opens while the last one fades, so the next one waits.
+  const [fading, setFading] = useState<Question | null>(null);
+  const question = fading ?? asked;
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = question;
 
+  function close(confirmed: boolean) {
+    if (fading) return;
+    if (Platform.OS === 'ios') setFading(question);
+    answer(confirmed);
+  }
+
   return (
     <Overlay
-      visible
+      visible={!fading}
       label={title}
       placement="center"
-      onClose={() => answer(false)}
+      onClose={() => close(false)}
+      onDismiss={() => setFading(null)}
       style={{ maxWidth: 380 }}
     >
       <ScrollView contentContainerStyle={{ padding: space.xl, gap: space.xl }}>
@@ -53,12 +65,12 @@ export function ConfirmationHost() {
           <Text color="muted">{message}</Text>
         </Stack>
         <Inline wrap>
-          <Button grow label={cancelLabel} onPress={() => answer(false)} />
+          <Button grow label={cancelLabel} onPress={() => close(false)} />
           <Button
             grow
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
-            onPress={() => answer(true)}
+            onPress={() => close(true)}
           />
         </Inline>
       </ScrollView>

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import type { Action } from '../controls/button';
 import { IconButton } from '../controls/icon-button';
 import { Badge } from '../feedback/badge';
@@ -76,9 +76,16 @@ export function MenuButton({
   ...menu
 }: ButtonProps) {
   const [visible, setVisible] = useState(false);
+
+  function open() {
+    // A sheet makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    setVisible(true);
+  }
+
   return (
     <>
-      <IconButton label={label} icon={icon} disabled={disabled} onPress={() => setVisible(true)} />
+      <IconButton label={label} icon={icon} disabled={disabled} onPress={open} />
       <Menu {...menu} title={title} visible={visible} onClose={() => setVisible(false)} />
     </>
   );

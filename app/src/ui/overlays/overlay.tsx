@@ -29,6 +29,12 @@ export function Overlay({ label, visible, onClose, onDismiss, placement, style, 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const docked = placement === 'bottom';
+  const clearOfBars = {
+    marginTop: insets.top,
+    marginRight: insets.right,
+    marginBottom: docked ? 0 : insets.bottom,
+    marginLeft: insets.left,
+  };
 
   return (
     <Modal
@@ -43,8 +49,12 @@ export function Overlay({ label, visible, onClose, onDismiss, placement, style, 
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[docked ? styles.bottom : styles.center, { marginTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
+        <View style={[docked ? styles.bottom : styles.center, clearOfBars]}>
           <View
             onAccessibilityEscape={onClose}
             style={[
