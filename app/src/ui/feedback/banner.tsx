@@ -6,6 +6,7 @@ import { Text } from '../text/text';
 import type { Tone } from '../theme/themes';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
+import { useAnnouncement } from './use-announcement';
 
 type Props = {
   tone: Tone;
@@ -19,6 +20,7 @@ type Props = {
 /** A slim, full-width strip for a condition that lasts. Its children are text. */
 export function Banner({ tone, icon, action, ticking, children }: Props) {
   const { tint } = useTheme().tones[tone];
+  useAnnouncement(!ticking && children);
   return (
     <View
       role={ticking ? 'timer' : 'status'}

@@ -10,6 +10,7 @@ import { Text } from '../text/text';
 import type { Tone } from '../theme/themes';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
+import { useAnnouncement } from './use-announcement';
 
 type Props = { tone?: Tone; icon?: Glyph; title?: string; action?: Action; children?: ReactNode };
 
@@ -24,6 +25,7 @@ const icons: Record<Tone, Glyph> = {
 /** A message that stays in the page. Its children are text. */
 export function Notice({ tone = 'neutral', icon = icons[tone], title, action, children }: Props) {
   const { tint } = useTheme().tones[tone];
+  useAnnouncement(...(tone === 'danger' || tone === 'warning' ? [title, children] : []));
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

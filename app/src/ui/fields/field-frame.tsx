@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../feedback/use-announcement';
 import { Text } from '../text/text';
 import { space } from '../theme/tokens';
 
@@ -21,6 +22,7 @@ export function FieldFrame({
   accessory,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.heading}>

@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import type { Action } from '../controls/button';
 import { Touchable } from '../controls/touchable';
@@ -50,6 +52,15 @@ function Toast({ message, action }: { message: string; action?: Action }) {
   );
 }
 
+/** The library's own layer on iOS is modal: VoiceOver could reach nothing else during a toast. */
+function AboveSheets({ children }: { children: ReactNode }) {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
 /** Mounted once, at the root. */
 export function ToastHost() {
   const offset = useSafeAreaInsets().bottom + useTallestFooter() + space.md;
@@ -60,6 +71,7 @@ export function ToastHost() {
     <Toaster
       position="bottom-center"
       offset={offset}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? AboveSheets : undefined}
       positionerStyle={{ width, left: (windowWidth - width) / 2 }}
     />
   );
