@@ -25,8 +25,9 @@ const monospace: TextStyle = {
     android: 'monospace',
     default: 'ui-monospace, Menlo, Consolas, "JetBrains Mono", monospace',
   }),
-  // A ligature would draw two stored characters as one.
-  fontVariant: ['no-common-ligatures', 'no-contextual'],
+  // A ligature would draw two stored characters as one. The phones' renderer does not know these
+  // two values, and logs an error for every text that has them.
+  fontVariant: Platform.select({ web: ['no-common-ligatures', 'no-contextual'] }),
 };
 
 export const typography = StyleSheet.create({
