@@ -81,6 +81,17 @@ test("OAuth returns through the app's scheme, and the sign-in survives a restart
   expect(await screen.findByRole('button', { name: 'CONFIG' })).toBeOnTheScreen();
 });
 
+test('a link from another sign-in is refused, and its code is not spent', async () => {
+  openAuthSessionAsync.mockImplementation((url, returnUrl) =>
+    allowInBrowser(url.replace(/state=[^&]+/, 'state=another-sign-in'), returnUrl),
+  );
+  await render(<WelcomeScreen />);
+  await pressSignIn();
+  expect(await screen.findByText(/did not belong to this sign-in/)).toBeOnTheScreen();
+  expect(platformFetch).not.toHaveBeenCalled();
+  expect(identities()).toEqual([]);
+});
+
 test('closing the system browser is no error', async () => {
   openAuthSessionAsync.mockResolvedValue({ type: 'cancel' });
   await render(<WelcomeScreen />);
