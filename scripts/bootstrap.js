@@ -4,6 +4,10 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
+// The first four undo settings that an outer `npm install --global` or `npm pack` passes down.
+const OPTIONS =
+  '--global=false --prefix=. --dry-run=false --include=dev --no-audit --no-fund --loglevel=error';
+
 const root = new URL('..', import.meta.url);
 const stamp = new URL('node_modules/.installed-lock', root);
 
@@ -20,15 +24,12 @@ const lock = createHash('sha256')
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lock) {
   console.error('Installing dependencies, which takes a minute or two the first time…');
   const command = existsSync(new URL('node_modules', root)) ? 'install --no-save' : 'ci';
-  const { status } = spawnSync(
-    `npm ${command} --include=dev --no-audit --no-fund --loglevel=error`,
-    {
-      cwd: root,
-      shell: true,
-      // Standard output stays clean for commands that print JSON.
-      stdio: ['ignore', process.stderr, process.stderr],
-    },
-  );
+  const { status } = spawnSync(`npm ${command} ${OPTIONS}`, {
+    cwd: root,
+    shell: true,
+    // Standard output stays clean for commands that print JSON.
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
   if (status !== 0) process.exit(status ?? 1);
   writeFileSync(stamp, lock);
 }
