@@ -13,7 +13,7 @@ export function insist(holds, promise, details = {}) {
 }
 
 /** Judges a run that has come to rest against the stand-in's store and log. */
-export function createJudge(world, job, writer, run, file) {
+export function createJudge(world, job, writer, run, { file, reader }) {
   const { standIn, store, otherStore, inSeconds } = world;
   const { target, effects } = job;
   const startedAt = inSeconds(0);
@@ -100,7 +100,7 @@ export function createJudge(world, job, writer, run, file) {
       const holds = {
         done: arrived || (untouched && wasOvertaken(name)),
         // A fast copy that failed its own check has written values that it now disowns.
-        unconfirmed: arrived || untouched || standIn.switches.bulkGetText === 'latin-1',
+        unconfirmed: arrived || untouched || (reader === 'fast' && run.progress.reader === 'exact'),
       };
       insist(outcome in holds ? holds[outcome] : untouched, `"${outcome}" is true in the store`, {
         name,

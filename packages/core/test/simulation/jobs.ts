@@ -153,10 +153,7 @@ const BULK_JOBS = {
       const { value, ...listed } = states.get(name);
       return { name, ...listed };
     };
-    const differences = [...here.keys()].map((name) => ({
-      entry: entry(here, name),
-      existing: there.has(name) ? entry(there, name) : null,
-    }));
+    const differences = [...here.keys()].map((name) => entry(here, name));
     const extras = [...there.keys()]
       .filter((name) => !here.has(name))
       .map((name) => entry(there, name));

@@ -12,7 +12,7 @@ const BUGS = [
   {
     bug: 'ignoring unsuccessful_keys',
     file: 'cloudflare/writes.ts',
-    swap: ['return unsuccessfulKeys(result)', 'return []'],
+    swap: ['return bulkReport(result)', 'return bulkReport(null)'],
     caught: '"done" is true in the store',
   },
   {

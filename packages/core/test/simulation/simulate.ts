@@ -106,7 +106,7 @@ export async function simulate(seed: number, trace?: (line: string) => void) {
     typed: plan.typedConfirmation,
     file: job.exports ? file.writer : undefined,
   });
-  const judge = createJudge(world, job, writer, run, file);
+  const judge = createJudge(world, job, writer, run, { file, reader });
   const stopRate = random.pick([0, 0.02, 0.2]);
   standIn.intercept(() => {
     if (hasSecondWriter && random.chance(0.05)) meddle();
