@@ -38,7 +38,9 @@ test('the demo compares staging with production, and syncs the three keys that d
   await compare(page, 'CONFIG_STAGING', 'CONFIG');
 
   await expect(page.getByText('3 keys differ')).toBeVisible();
-  await expect(button(page, 'checkout:shipping, Differs in metadata')).toBeVisible();
+  await expect(
+    button(page, 'checkout:shipping, Differs in metadata; value not compared'),
+  ).toBeVisible();
   await expect(button(page, 'checkout:gift-wrap, Only in source')).toBeVisible();
   await expectAccessible(page);
 

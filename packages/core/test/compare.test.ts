@@ -66,10 +66,10 @@ describe('comparing', () => {
       onlyInTarget: ['extra'],
       same: ['__proto__'],
     });
-    expect(comparison.findings().different.map(({ aspects }) => aspects)).toEqual([
-      ['expiration'],
-      ['metadata'],
-      ['value'],
+    expect(comparison.findings().different).toMatchObject([
+      { aspects: ['expiration'], valueCompared: false },
+      { aspects: ['metadata'], valueCompared: false },
+      { aspects: ['value'], valueCompared: true },
     ]);
     expect(standIn.requests('get-value')).toHaveLength(4);
     expect(standIn.requests('write')).toEqual([]);

@@ -49,7 +49,10 @@ async function* stoppedAtEachRequest(size, plan) {
   for (let stopAt = 1, sent = 1; sent >= stopAt - 1; stopAt++) {
     const app = await signedInApp({ keys: numberedKeys(size) });
     const [before, file] = [app.store.snapshot(), memoryFile()];
-    const run = startRun(app.api, await app.settle(plan(app, size)), { file: file.writer });
+    const run = startRun(app.api, await app.settle(plan(app, size)), {
+      file: file.writer,
+      typed: 'CONFIG',
+    });
     sent = 0;
     app.standIn.intercept(() => void (++sent === stopAt && app.clock.setTimer(1, run.stop)));
     await app.settle(run.settled());
@@ -93,7 +96,10 @@ describe('Stop at every request', () => {
 describe('delete by prefix', () => {
   async function begin(size) {
     const app = await signedInApp({ keys: numberedKeys(size) });
-    return { ...app, run: startRun(app.api, await app.settle(JOBS.delete(app))) };
+    return {
+      ...app,
+      run: startRun(app.api, await app.settle(JOBS.delete(app)), { typed: 'CONFIG' }),
+    };
   }
 
   test.each([

@@ -26,7 +26,9 @@ export type FindingRow = { verdict: Verdict } & (
 
 function noteOn(finding: Findings[Verdict][number]): string | undefined {
   if ('reason' in finding) return finding.reason;
-  return 'aspects' in finding ? `Differs in ${finding.aspects.join(' and ')}` : undefined;
+  if (!('aspects' in finding)) return undefined;
+  const note = `Differs in ${finding.aspects.join(' and ')}`;
+  return finding.valueCompared ? note : `${note}; value not compared`;
 }
 
 export function findingRows(findings: Findings, counts: Shown, shown: Shown): FindingRow[] {

@@ -15,7 +15,8 @@ export function SyncActions({ comparison, counts, disabled }: Props) {
   const changes = writes + (deleteExtras ? counts.onlyInTarget : 0);
   if (writes + counts.onlyInTarget === 0) return null;
 
-  const sync = () => review((api) => comparison.planSync(api, { deleteExtras }));
+  const sync = () =>
+    review((api, onProgress) => comparison.planSync(api, { deleteExtras, onProgress }));
 
   return (
     <>

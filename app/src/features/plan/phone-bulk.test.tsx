@@ -17,11 +17,12 @@ const press = async (name, role) => userEvent.press(await find(name, role));
 
 const standIn = createStandIn();
 
-/** Opens Plan Review on the two keys of a new namespace. */
+/** Opens Plan Review on two keys of a new namespace. */
 async function reviewWith(planner, title) {
   const store = standIn.main.addNamespace(title);
   store.put('k:1', 'one');
   store.put('k:2', 'two');
+  store.put('other', '');
   platformFetch.mockImplementation(standIn.fetch);
   await currentSession().signInWithToken({ token: standIn.tokens.readWrite });
   const { result } = await renderHook(useReview);
@@ -83,12 +84,12 @@ test('a run starts only once its backup has been saved', async () => {
   sheet.fail(new Error('No app can take it'));
   await press(sheet.button);
   await screen.findByText('No app can take it', {}, patience);
-  expect(store.names()).toEqual(['k:1', 'k:2']);
+  expect(store.names()).toEqual(['k:1', 'k:2', 'other']);
 
   sheet.accept();
   await press(sheet.button);
   await screen.findByText('The keys at risk were backed up first.', {}, patience);
-  expect(store.names()).toEqual([]);
+  expect(store.names()).toEqual(['other']);
   expect(JSON.parse(sheet.received())).toEqual([
     { key: 'k:1', value: 'one' },
     { key: 'k:2', value: 'two' },

@@ -1,6 +1,6 @@
 import type { Api } from '../cloudflare/api';
 import type { Namespace } from '../cloudflare/namespace';
-import { createBreather } from '../cloudflare/wait';
+import { createBreather, ROWS_PER_BREATH } from '../cloudflare/wait';
 import type { KeyEntry } from '../keys/key-entry';
 import type { KeyWrite } from '../keys/key-record';
 import { valueSize } from '../values/stored-value';
@@ -11,8 +11,6 @@ type PlanParts = Pick<Plan, 'kind' | 'account' | 'namespace' | 'size' | 'row' | 
   Partial<Omit<Plan, 'totals' | 'drops' | 'skips' | 'readers' | 'forecast'>> & {
     values?: ValueSource;
   };
-
-const ROWS_PER_BREATH = 2000;
 
 /** What a write would take from the key without the user having typed it away. */
 export function dropsOf({ before, after }: PlanRow): string[] {

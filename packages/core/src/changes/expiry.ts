@@ -1,3 +1,4 @@
+import type { KeyRecord, KeyWrite } from '../keys/key-record';
 import { expirationProblem, ttlProblem } from '../keys/limits';
 
 /** When a key is to expire: never, at a Unix time, or so many seconds after it is written. */
@@ -20,7 +21,13 @@ export function expirySkip({ expiration, ttl }: Expiry, now: number): string | n
   return secondsLeft < BULK_MARGIN_SECONDS ? 'Expires in under 2 minutes' : null;
 }
 
-/** The record that a write leaves behind, as nearly as the server's clock is known. */
-export function asWritten<T extends Expiry>({ ttl, ...record }: T, now: number) {
-  return ttl === undefined ? record : { ...record, expiration: Math.floor(now / 1000) + ttl };
+/** The record that a write leaves behind. It was applied between two times by the server's clock. */
+export function asWritten(write: KeyWrite, earliest: number, latest: number): KeyRecord {
+  if (write.ttl === undefined) return write;
+  const { ttl, ...record } = write;
+  return {
+    ...record,
+    expiration: Math.floor(latest / 1000) + ttl,
+    expirationSlack: Math.ceil((latest - earliest) / 1000),
+  };
 }

@@ -1,5 +1,5 @@
 import type { Clock } from '../clock';
-import { createBreather } from '../cloudflare/wait';
+import { createBreather, ROWS_PER_BREATH } from '../cloudflare/wait';
 import type { Plan, PlanRow } from './plan';
 
 type Pace = { clock: Clock; signal?: AbortSignal };
@@ -7,7 +7,6 @@ type Pace = { clock: Clock; signal?: AbortSignal };
 /** `prefix` ends in a separator. It is `null` for the keys that are in none of the branches. */
 export type BranchTotal = { prefix: string | null; count: number };
 
-const ROWS_PER_BREATH = 2000;
 const MAX_BRANCHES = 50;
 /** More than this at one level are IDs, whose totals would say nothing. */
 const MAX_DISTINCT = 1000;

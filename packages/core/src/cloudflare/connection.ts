@@ -102,7 +102,7 @@ export function createConnection(options: ConnectionOptions) {
       return openReply(reply, request.raw ?? false);
     } catch (error) {
       const unanswered = isPassingFault(error) || isKind(error, 'offline');
-      if (sentAt !== undefined && unanswered && !toKvError(error).unsuccessfulKeys) {
+      if (sentAt !== undefined && unanswered && !toKvError(error).report) {
         write?.onUnconfirmed();
       }
       throw error;

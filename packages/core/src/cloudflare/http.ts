@@ -42,6 +42,10 @@ const LONGEST_UPLOAD_MS = 15 * 60_000;
 /** Above any reply that Cloudflare can send: 25 MB of values, each byte escaped. */
 const MAX_REPLY_BYTES = 160 * 1024 * 1024;
 
+/** 0 where it is not known. The length of a compressed body says nothing of its contents'. */
+export const declaredLength = (headers: HttpHeaders) =>
+  headers.get('content-encoding') ? 0 : Number(headers.get('content-length'));
+
 /** Makes single HTTP exchanges that time out on lack of progress, never on length. */
 export function createHttp(fetch: Fetch, clock: Clock, onStall: () => void) {
   let uploadingBytes = 0;
@@ -70,15 +74,17 @@ export function createHttp(fetch: Fetch, clock: Clock, onStall: () => void) {
       const response = await fetch(url, { method, headers, body, signal: controller.signal });
       progressed();
       const { maxBytes = MAX_REPLY_BYTES, onProgress } = response.status === 200 ? request : {};
+      const length = declaredLength(response.headers);
       const bytes =
-        Number(response.headers.get('content-length')) > maxBytes
+        length > maxBytes
           ? null
           : await readBody(response.body?.getReader(), maxBytes, (received) => {
               progressed();
               onProgress?.(received);
             });
-      // An aborted stream may end quietly on a phone, which would pass for a shorter value.
-      throwIfCancelled(controller.signal);
+      // A broken stream may end quietly on a phone, which would pass for a shorter value.
+      if (controller.signal.aborted || (bytes && bytes.length < length))
+        throw new Error('Cut short');
       if (!bytes) abort();
       return { status: response.status, headers: response.headers, bytes };
     } catch {

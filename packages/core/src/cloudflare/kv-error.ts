@@ -33,14 +33,17 @@ const MESSAGES = {
 
 export type KvErrorKind = keyof typeof MESSAGES;
 
+/** What a bulk write's reply says of its keys. `successful` is a count, if it gives one. */
+export type BulkReport = { unsuccessful: string[]; successful: number | null };
+
 /** Every failure in core. `message` is written for the user, and never holds a credential. */
 export class KvError extends Error {
   override readonly name = 'KvError';
   readonly kind: KvErrorKind;
   /** From `Retry-After`. */
   retryAfterMs?: number;
-  /** Set when a refused bulk write was applied to every key but these. */
-  unsuccessfulKeys?: string[];
+  /** Set when a refused bulk write names the keys that failed. */
+  report?: BulkReport;
 
   constructor(kind: KvErrorKind, message: string = MESSAGES[kind]) {
     super(message);

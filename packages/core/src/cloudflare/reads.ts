@@ -4,7 +4,7 @@ import type { KeyEntry, ListPage } from '../keys/key-entry';
 import { MAX_VALUE_BYTES } from '../keys/limits';
 import { decodeUtf8, hasLoneSurrogate } from '../values/bytes';
 import type { Api } from './api';
-import type { DownloadOptions } from './http';
+import { declaredLength, type DownloadOptions } from './http';
 import { KvError, recoverWith, refuse } from './kv-error';
 import type { Namespace } from './namespace';
 import { formEncode, keyPath, namespacePath } from './paths';
@@ -15,7 +15,7 @@ export const KEYS_PER_PAGE = 1000;
 const toExpiration = (value: unknown) => (Number(value) > 0 ? Number(value) : null);
 const toMetadata = (value: unknown) => (typeof value === 'string' ? value : null);
 
-function toEntry(item: { name?: unknown; expiration?: unknown; metadata?: unknown } | null) {
+function parseEntry(item: { name?: unknown; expiration?: unknown; metadata?: unknown } | null) {
   if (typeof item?.name !== 'string') throw new KvError('bad-reply');
   const { name, expiration, metadata } = item;
   return { name, expiration: toExpiration(expiration), metadata: toMetadata(metadata) };
@@ -32,7 +32,7 @@ export const keyPages =
     });
     if (!Array.isArray(result)) throw new KvError('bad-reply');
     const next = field(info, 'cursor');
-    return { keys: result.map(toEntry), cursor: typeof next === 'string' && next ? next : null };
+    return { keys: result.map(parseEntry), cursor: typeof next === 'string' && next ? next : null };
   };
 
 /** `bytes` is `null` for a value past `maxBytes`, and `size` then is what the server declared. */
@@ -51,8 +51,7 @@ export async function getValue(
     .catch(recoverWith(null, 'key-missing'));
   if (!reply) return null;
   const { bytes, headers } = reply;
-  // The length of a compressed body says nothing of the value's.
-  const declared = headers.get('content-encoding') ? 0 : Number(headers.get('content-length'));
+  const declared = declaredLength(headers);
   return {
     bytes,
     size: bytes?.length ?? (declared > maxBytes ? declared : null),

@@ -1,6 +1,6 @@
 import type { Clock } from '../clock';
 import type { KeyEntry } from '../keys/key-entry';
-import type { KeyRecord } from '../keys/key-record';
+import { toEntry, type KeyRecord } from '../keys/key-record';
 
 /** A write that Cloudflare confirmed. `null` is "no such key". */
 export type OwnWrite = {
@@ -32,9 +32,7 @@ const weigh = ({ after, replaced }: OwnWrite) =>
   WEIGHT_PER_KEY + (after?.value.length ?? 0) + (replaced?.value.length ?? 0);
 
 function layOver(overlay: ListingOverlay, writes: readonly OwnWrite[]): ListingOverlay {
-  for (const { name, after } of writes) {
-    overlay.set(name, after && { name, expiration: after.expiration, metadata: after.metadata });
-  }
+  for (const { name, after } of writes) overlay.set(name, after && toEntry(after));
   return overlay;
 }
 

@@ -2,7 +2,7 @@ import { parseWithRawMetadata } from '../json/parse-with-raw-metadata';
 import { EXPIRATION_TOO_SOON } from '../keys/limits';
 import { decodeUtf8 } from '../values/bytes';
 import type { HttpReply } from './http';
-import { KvError, withDetail, type KvErrorKind } from './kv-error';
+import { KvError, withDetail, type BulkReport, type KvErrorKind } from './kv-error';
 
 /** `result` and `info` are the envelope's, and absent from a value read. */
 export type Reply = HttpReply & { result?: unknown; info?: unknown };
@@ -39,9 +39,13 @@ export function parseJsonBody({ bytes }: HttpReply): unknown {
   }
 }
 
-export function unsuccessfulKeys(result: unknown): string[] {
+export function bulkReport(result: unknown): BulkReport {
   const keys = field(result, 'unsuccessful_keys');
-  return Array.isArray(keys) ? keys.map(String) : [];
+  const count = field(result, 'successful_key_count');
+  return {
+    unsuccessful: Array.isArray(keys) ? keys.map(String) : [],
+    successful: typeof count === 'number' ? count : null,
+  };
 }
 
 /** Opens the envelope, or throws what it says. A stored value may look like one: `raw` skips it. */
@@ -56,8 +60,8 @@ export function openReply(reply: HttpReply, raw: boolean): Reply {
   const error = describeFailure(reply, envelope, raw);
   const retryAfter = Number(reply.headers.get('retry-after'));
   if (retryAfter > 0) error.retryAfterMs = retryAfter * 1000;
-  const unsuccessful = unsuccessfulKeys(result);
-  if (unsuccessful.length > 0) error.unsuccessfulKeys = unsuccessful;
+  const report = bulkReport(result);
+  if (report.unsuccessful.length > 0) error.report = report;
   throw error;
 }
 

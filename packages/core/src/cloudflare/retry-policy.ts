@@ -14,7 +14,7 @@ export function createRetryPolicy(request: ApiRequest): (error: KvError) => numb
   let announcedWaits = 0;
 
   return (error) => {
-    if (error.unsuccessfulKeys) return null;
+    if (error.report) return null;
     if (error.kind === 'offline') return request.gate?.waitsForNetwork ? 0 : null;
     if (error.kind === 'throttled') {
       if (error.retryAfterMs === undefined) return BACKOFF_MS[backoffs++] ?? null;

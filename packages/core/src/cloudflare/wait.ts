@@ -31,6 +31,8 @@ export const sleep = (clock: Clock, ms: number, signal?: AbortSignal) =>
   waitFor(signal, (finish) => clock.setTimer(ms, finish));
 
 export const SLICE_MS = 25;
+/** An `await` for each row would cost more than the row. */
+export const ROWS_PER_BREATH = 2000;
 
 /** Await the result inside a long loop: it lets the screen draw, and notices a cancel. */
 export function createBreather(clock: Clock, signal?: AbortSignal): () => Promise<void> {

@@ -1,9 +1,10 @@
 // Every call that changes something at Cloudflare. Only the runner may import this file.
 import type { Api } from './api';
 import { toNamespace } from './directory';
+import type { BulkReport } from './kv-error';
 import type { Account, Jurisdiction, Namespace } from './namespace';
 import { namespacePath, namespacesPath } from './paths';
-import { unsuccessfulKeys } from './reply';
+import { bulkReport } from './reply';
 import type { WriteOptions } from './request';
 
 const KEY_CALLS = {
@@ -12,7 +13,7 @@ const KEY_CALLS = {
 } as const;
 
 /**
- * Puts records or deletes names, each given as JSON text, and returns the names that failed.
+ * Puts records or deletes names, each given as JSON text.
  * One key goes this way too: no name enters a URL, and no multipart encoder touches a value.
  */
 export async function writeKeys(
@@ -21,7 +22,7 @@ export async function writeKeys(
   action: keyof typeof KEY_CALLS,
   items: readonly string[],
   write: WriteOptions,
-): Promise<string[]> {
+): Promise<BulkReport> {
   const { method, route } = KEY_CALLS[action];
   const { result } = await api.send(namespace.account.id, {
     method,
@@ -29,7 +30,7 @@ export async function writeKeys(
     body: `[${items.join(',')}]`,
     write,
   });
-  return unsuccessfulKeys(result);
+  return bulkReport(result);
 }
 
 /** Never repeated after a lost reply: the caller looks first. */

@@ -3,14 +3,11 @@ import type { Namespace } from '../cloudflare/namespace';
 import { keyPages } from '../cloudflare/reads';
 import { createBreather } from '../cloudflare/wait';
 import type { KeyEntry } from '../keys/key-entry';
-import { sameRecord } from '../keys/key-record';
+import { sameEntry } from '../keys/key-record';
 import { inScope, type NameScope } from '../keys/key-scope';
 import { listScope } from '../keys/list-scope';
 import { differingAspects, noFindings, NOT_SHOWN_YET, type NamespacePair } from './findings';
 import { joinByName } from './join-by-name';
-
-const withoutValue = (entry?: KeyEntry | null) =>
-  entry ? { ...entry, value: '', base64: false } : null;
 
 /**
  * Cloudflare's own listing, beside what the app wrote moments ago. Laying those writes over the
@@ -23,7 +20,7 @@ function listBesideOwnWrites(api: Api, namespace: Namespace, scope: NameScope) {
     /** Asked once a name, so that the names left over are those that nobody listed. */
     lags(name: string, listed: KeyEntry | undefined): boolean {
       const own = written.get(name);
-      return written.delete(name) && !sameRecord(withoutValue(own), withoutValue(listed));
+      return written.delete(name) && !sameEntry(own ?? null, listed ?? null);
     },
     unlisted: () =>
       [...written.values()].flatMap((own) => (own && inScope(scope, own.name) ? own.name : [])),
@@ -52,7 +49,7 @@ export async function compareListings(
       else if (source && target) {
         const aspects = differingAspects(source, target);
         if (aspects.length === 0) undecided.push(source);
-        else findings.different.push({ name, source, target, aspects });
+        else findings.different.push({ name, source, aspects, valueCompared: false });
       } else if (source) findings.onlyInSource.push(source);
       else if (target) findings.onlyInTarget.push(target);
     }

@@ -2,6 +2,7 @@ import type { Api } from '../cloudflare/api';
 import type { Namespace } from '../cloudflare/namespace';
 import { createBreather } from '../cloudflare/wait';
 import type { KeyEntry } from '../keys/key-entry';
+import { toEntry } from '../keys/key-record';
 import { readExactly, type ReadResult } from '../reading/read-exactly';
 import { readRecords } from '../reading/read-records';
 import type { Reader } from '../reading/reader';
@@ -22,8 +23,6 @@ function recordOrReason(result: ReadResult) {
   return result.kind === 'gone' ? 'Gone since it was listed' : result.record;
 }
 
-const toEntry = ({ name, expiration, metadata }: KeyEntry) => ({ name, expiration, metadata });
-
 function judge(findings: Findings, sourceRead: ReadResult, targetRead: ReadResult): void {
   const { entry } = sourceRead;
   const { name } = entry;
@@ -35,7 +34,7 @@ function judge(findings: Findings, sourceRead: ReadResult, targetRead: ReadResul
   const aspects = differingAspects(source, target);
   if (!sameValue(source, target)) aspects.unshift('value');
   if (aspects.length === 0) findings.same.push(entry);
-  else findings.different.push({ name, source: toEntry(source), target: toEntry(target), aspects });
+  else findings.different.push({ name, source: toEntry(source), aspects, valueCompared: true });
 }
 
 /** Reads `entries` on both sides and adds them to `findings`, one finding each, in their order. */

@@ -1,5 +1,5 @@
 import { proxy, ref } from 'valtio/vanilla';
-import { planSync } from '../changes';
+import { planSync, type OnProgress } from '../changes';
 import { withOptions, type Api } from '../cloudflare/api';
 import { refuse, toKvError, type KvError } from '../cloudflare/kv-error';
 import type { ListingOverlay } from '../cloudflare/recent-writes';
@@ -163,19 +163,12 @@ export function createComparison(api: Api, pair: NamespacePair, scope: NameScope
     stop: () => running?.job.abort(),
 
     /** Makes the target match the source. Keys that are unknown or not yet read are left alone. */
-    planSync(planApi: Api, { deleteExtras }: { deleteExtras: boolean }) {
-      const { different, onlyInSource, onlyInTarget, unknown } = findings;
-      const isWholeNamespace = inScope(scope, '');
-      const sharesNoKey = different.length + unknown.length + undecided.length === 0;
-      return planSync(planApi, {
+    planSync: (planApi: Api, options: { deleteExtras: boolean; onProgress?: OnProgress }) =>
+      planSync(planApi, {
         ...pair,
-        differences: [
-          ...different.map(({ source, target }) => ({ entry: source, existing: target })),
-          ...onlyInSource.map((entry) => ({ entry, existing: null })),
-        ],
-        extras: deleteExtras ? onlyInTarget : [],
-        emptiesTarget: isWholeNamespace && sharesNoKey,
-      });
-    },
+        differences: [...findings.different.map(({ source }) => source), ...findings.onlyInSource],
+        extras: options.deleteExtras ? findings.onlyInTarget : [],
+        onProgress: options.onProgress,
+      }),
   };
 }

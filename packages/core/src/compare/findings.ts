@@ -1,12 +1,19 @@
 import type { Namespace } from '../cloudflare/namespace';
+import { sameJson } from '../json/same-json';
 import type { KeyEntry } from '../keys/key-entry';
 
 export type NamespacePair = { source: Namespace; target: Namespace };
 
 export type Aspect = 'value' | 'metadata' | 'expiration';
 
-/** `aspects` are those seen to differ. Where the listings already differ, the value is not read. */
-export type Difference = { name: string; source: KeyEntry; target: KeyEntry; aspects: Aspect[] };
+export type Difference = {
+  name: string;
+  source: KeyEntry;
+  /** Those that were seen to differ. */
+  aspects: Aspect[];
+  /** Where the listings already differ the value is not read, and may differ too. */
+  valueCompared: boolean;
+};
 
 /** Names and listing entries only. No value outlives the moment in which it is compared. */
 export type Findings = {
@@ -38,5 +45,9 @@ export const countFindings = (findings: Findings): Record<Verdict, number> => ({
   same: findings.same.length,
 });
 
-export const differingAspects = (source: KeyEntry, target: KeyEntry): Aspect[] =>
-  (['metadata', 'expiration'] as const).filter((aspect) => source[aspect] !== target[aspect]);
+export function differingAspects(source: KeyEntry, target: KeyEntry): Aspect[] {
+  const aspects: Aspect[] = [];
+  if (!sameJson(source.metadata, target.metadata)) aspects.push('metadata');
+  if (source.expiration !== target.expiration) aspects.push('expiration');
+  return aspects;
+}

@@ -1,3 +1,4 @@
+import { sameJsonOrRounded } from '../json/same-json';
 import { sameValue, type StoredValue } from '../values/stored-value';
 import type { KeyEntry } from './key-entry';
 
@@ -7,15 +8,30 @@ export type KeyRecord = KeyEntry & StoredValue;
 /** A record to write. `ttl` counts from the write, and stands in place of `expiration`. */
 export type KeyWrite = KeyRecord & { ttl?: number };
 
-/** An expiration set by TTL is known to us only as closely as we know the server's clock. */
-const EXPIRATION_SLACK_SECONDS = 5;
+/** How closely the server's clock is known. */
+const CLOCK_SLACK_SECONDS = 5;
 
-/** Whether two looks at one key saw the same thing. `null` is a key that does not exist. */
-export function sameRecord(a: KeyRecord | null, b: KeyRecord | null): boolean {
-  if (!a || !b) return a === b;
-  return (
-    a.metadata === b.metadata &&
-    Math.abs((a.expiration ?? 0) - (b.expiration ?? 0)) <= EXPIRATION_SLACK_SECONDS &&
-    sameValue(a, b)
-  );
+export const sameExpiration = (a: KeyEntry, b: KeyEntry): boolean =>
+  Math.abs((a.expiration ?? 0) - (b.expiration ?? 0)) <=
+  CLOCK_SLACK_SECONDS + Math.max(a.expirationSlack ?? 0, b.expirationSlack ?? 0);
+
+/**
+ * Whether two looks at one key's listing saw the same thing. `null` is a key that does not exist.
+ * Either may be what the app sent, and a server need not give metadata back as it was spelled.
+ */
+export function sameEntry(a: KeyEntry | null, b: KeyEntry | null): boolean {
+  return a && b ? sameExpiration(a, b) && sameJsonOrRounded(a.metadata, b.metadata) : a === b;
 }
+
+/** As `sameEntry`, with the value too. */
+export function sameRecord(a: KeyRecord | null, b: KeyRecord | null): boolean {
+  return a && b ? sameEntry(a, b) && sameValue(a, b) : a === b;
+}
+
+/** What a listing would say of a record. */
+export const toEntry = ({ name, expiration, expirationSlack, metadata }: KeyEntry): KeyEntry => ({
+  name,
+  expiration,
+  expirationSlack,
+  metadata,
+});

@@ -17,6 +17,12 @@ export type ReadNotes = {
   keepsMarks: boolean;
 };
 
+type RangeOptions = {
+  isWanted: () => boolean;
+  /** For a range that is read beside others: it ends before a single read larger than this. */
+  maxBytes?: number;
+};
+
 const FIRST_BATCH = 10;
 const TARGET_BATCH_BYTES = 2 * 1024 * 1024;
 const MAX_HELD_BYTES = 4 * 1024 * 1024;
@@ -91,14 +97,15 @@ export function createRangeReader(
     batchSize = FIRST_BATCH;
   }
 
-  /** Results for the first of `entries`, in order: at least one, and fewer where they are large. */
-  async function read(entries: KeyEntry[], isWanted: () => boolean): Promise<ReadResult[]> {
+  /** Results for the first of `entries`, in order. Without `maxBytes` there is at least one. */
+  async function read(entries: KeyEntry[], options: RangeOptions): Promise<ReadResult[]> {
+    const { isWanted, maxBytes } = options;
     const batch = entries.slice(0, singlesLeft === Infinity ? 1 : batchSize);
     const texts = batch.length > 1 ? await tryBulk(batch) : [];
     if (!texts) {
-      if (batchSize > 1) return read(batch, isWanted);
+      if (batchSize > 1) return read(batch, options);
       readSinglyForAWhile();
-      return read(batch.slice(0, 1), isWanted);
+      return read(batch.slice(0, 1), options);
     }
 
     const results: ReadResult[] = [];
@@ -110,7 +117,8 @@ export function createRangeReader(
       if (bulk && result && isDueForCheck(bulk.text)) result = await crossCheck(entry, bulk.text);
       if (!result) {
         if (at > 0 && (bytes > MAX_HELD_BYTES || !isWanted())) break;
-        result = await readExactly(api, namespace, entry);
+        result = await readExactly(api, namespace, entry, maxBytes);
+        if (maxBytes && result.kind === 'failed' && result.error.kind === 'too-large') break;
         reread++;
         if (bulk?.text.startsWith(BYTE_ORDER_MARK) && holds(result, bulk.text)) {
           notes.keepsMarks = true;

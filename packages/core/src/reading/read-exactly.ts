@@ -1,9 +1,9 @@
 import type { Api } from '../cloudflare/api';
 import { isKind, isPassingFault, toKvError, type KvError } from '../cloudflare/kv-error';
 import type { Namespace } from '../cloudflare/namespace';
-import { getValue } from '../cloudflare/reads';
+import { getValue, type Download } from '../cloudflare/reads';
 import type { KeyEntry } from '../keys/key-entry';
-import type { KeyRecord } from '../keys/key-record';
+import { sameExpiration, type KeyRecord } from '../keys/key-record';
 import { sameValue } from '../values/stored-value';
 import { certainRecord, toRecord } from './read-key';
 import { seeThroughLag } from './see-through-lag';
@@ -24,17 +24,12 @@ export async function readExactly(
   api: Api,
   namespace: Namespace,
   entry: KeyEntry,
+  maxBytes?: number,
 ): Promise<ReadResult> {
   try {
-    const download = await getValue(api, namespace, entry.name);
-    const expiration = download?.expiration ?? entry.expiration;
-    const answer = download && toRecord({ ...entry, expiration }, download);
-    const sighting = seeThroughLag(
-      api,
-      namespace,
-      entry.name,
-      answer && asRead(api, namespace, answer),
-    );
+    const download = await getValue(api, namespace, entry.name, { maxBytes });
+    const answer = download && withListing(api, namespace, entry, download);
+    const sighting = seeThroughLag(api, namespace, entry.name, answer);
     const record = certainRecord(sighting);
     const lagging = sighting.certainty === 'lagging';
     return record ? { entry, kind: 'read', record, lagging } : { entry, kind: 'gone', lagging };
@@ -48,11 +43,25 @@ export async function readExactly(
  * The listing already shows the app's own write while a read may not, and the mix of the two
  * is a record that the key never held. An old value is given its own old metadata back.
  */
-function asRead(api: Api, namespace: Namespace, answer: KeyRecord): KeyRecord {
-  const history = api.recent.history(namespace.id, answer.name);
+function withListing(
+  api: Api,
+  namespace: Namespace,
+  entry: KeyEntry,
+  download: Download,
+): KeyRecord {
+  const answer = toRecord(
+    { ...entry, expiration: download.expiration ?? entry.expiration },
+    download,
+  );
+  const history = api.recent.history(namespace.id, entry.name);
   const states = history.flatMap(({ replaced, after }) => [replaced, after]).reverse();
   const [latest] = states;
   if (latest && latest.metadata !== answer.metadata) return answer;
-  const same = states.find((state) => state && sameValue(state, answer));
-  return same && same !== latest ? same : answer;
+  const read = states.find(
+    (state) =>
+      state &&
+      sameValue(state, answer) &&
+      (download.expiration === null || sameExpiration(state, answer)),
+  );
+  return read && read !== latest ? read : answer;
 }

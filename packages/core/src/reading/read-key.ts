@@ -5,7 +5,7 @@ import type { Namespace } from '../cloudflare/namespace';
 import { getMetadata, getValue, keyPages, type Download } from '../cloudflare/reads';
 import type { KeyEntry } from '../keys/key-entry';
 import { sameRecord, type KeyRecord } from '../keys/key-record';
-import { PROBE_SIZE } from '../keys/pager';
+import { createPager, PROBE_SIZE } from '../keys/pager';
 import { toStoredValue, valueBytes } from '../values/stored-value';
 import { seeThroughLag, type Sighting } from './see-through-lag';
 
@@ -17,13 +17,11 @@ export type KeyView =
 
 /** What a listing says of exactly this name. A name sorts first among those that it begins. */
 export async function lookUpEntry(api: Api, namespace: Namespace, name: string) {
-  for (let cursor: string | null = null, pages = 0; pages < PROBE_SIZE; pages++) {
-    const page = await keyPages(api, namespace)({ prefix: name, cursor, limit: PROBE_SIZE });
-    const [first] = page.keys;
-    if (first || !page.cursor) return first?.name === name ? first : null;
-    cursor = page.cursor;
-  }
-  throw new KvError('bad-reply');
+  const pager = createPager(name);
+  const listPage = keyPages(api, namespace);
+  let [first] = await pager.next(listPage, PROBE_SIZE);
+  while (!first && !pager.done) [first] = await pager.next(listPage);
+  return first?.name === name ? first : null;
 }
 
 /** Value and metadata are two reads. Where only the first finds the key, the listing decides. */
@@ -49,6 +47,9 @@ export function certainRecord({ record, certainty }: Sighting): KeyRecord | null
   return record;
 }
 
+const toView = (record: KeyRecord | null, bytes?: Uint8Array | null): KeyView =>
+  record ? { kind: 'found', record, bytes: bytes ?? valueBytes(record) } : { kind: 'missing' };
+
 /** A key to show. The app's own recent write stays on screen while Cloudflare lags. */
 export async function viewKey(
   api: Api,
@@ -61,24 +62,20 @@ export async function viewKey(
     getMetadata(api, namespace, name),
   ]);
   const entry = download && (await joinReads(api, namespace, name, download, metadata));
-  const ownWrite = api.recent.history(namespace.id, name).at(-1);
-  if (entry && !download.bytes && !ownWrite) return { kind: 'large', entry, size: download.size };
-
-  const answer = entry && download.bytes && toRecord(entry, download);
-  const { record } =
-    entry && !answer
-      ? { record: ownWrite?.after }
-      : seeThroughLag(api, namespace, name, answer ?? null);
-  if (!record) return { kind: 'missing' };
-  const bytes = record === answer && download?.bytes ? download.bytes : valueBytes(record);
-  return { kind: 'found', record, bytes };
+  if (entry && !download.bytes) {
+    const ownWrite = api.recent.history(namespace.id, name).at(-1);
+    return ownWrite ? toView(ownWrite.after) : { kind: 'large', entry, size: download.size };
+  }
+  const answer = entry && toRecord(entry, download);
+  const { record } = seeThroughLag(api, namespace, name, answer);
+  return toView(record, record === answer ? download?.bytes : null);
 }
 
 /** `readAt` is device time, and no part of `record` is older. */
 export type KeyReading = { record: KeyRecord | null; readAt: number };
 
-async function readOnce(api: Api, namespace: Namespace, name: string) {
-  const download = await getValue(api, namespace, name);
+async function readOnce(api: Api, namespace: Namespace, name: string, maxBytes?: number) {
+  const download = await getValue(api, namespace, name, { maxBytes });
   const readAt = api.clock.now();
   const metadata = download && (await getMetadata(api, namespace, name));
   const entry = download && (await joinReads(api, namespace, name, download, metadata));
@@ -86,12 +83,17 @@ async function readOnce(api: Api, namespace: Namespace, name: string) {
   return { sighting: seeThroughLag(api, namespace, name, answer), readAt };
 }
 
-/** A key to base a write on: whole, exact, and never a guess. */
-export async function readKey(api: Api, namespace: Namespace, name: string): Promise<KeyReading> {
-  const first = await readOnce(api, namespace, name);
+/** A key to base a write on: whole, exact, and never a guess. Past `maxBytes` it is `too-large`. */
+export async function readKey(
+  api: Api,
+  namespace: Namespace,
+  name: string,
+  maxBytes?: number,
+): Promise<KeyReading> {
+  const first = await readOnce(api, namespace, name, maxBytes);
   // A lag that ends between the two reads pairs the old value with the app's new metadata.
   const ownWrite = api.recent.history(namespace.id, name).at(-1);
   const mayBeTorn = ownWrite && !sameRecord(first.sighting.record, ownWrite.after);
-  const { sighting, readAt } = mayBeTorn ? await readOnce(api, namespace, name) : first;
+  const { sighting, readAt } = mayBeTorn ? await readOnce(api, namespace, name, maxBytes) : first;
   return { record: certainRecord(sighting), readAt };
 }

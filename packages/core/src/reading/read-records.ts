@@ -34,16 +34,18 @@ export async function* readRecords(
   let largestRange = 1;
   let wanted = true;
 
-  function start(range: KeyEntry[]): Range {
-    const results = ranges.read(range, () => wanted);
+  function start(range: KeyEntry[], maxBytes?: number): Range {
+    const results = ranges.read(range, { isWanted: () => wanted, maxBytes });
     // It is awaited in its turn, unless the caller has left by then.
     results.catch(() => {});
     return { entries: range, results };
   }
 
+  /** Listings give no sizes, so a value too large for its lane is read again when its turn comes. */
   function readAhead(): void {
+    const maxBytes = lanes > 1 ? (share * MAX_BYTES_IN_FLIGHT) / lanes : undefined;
     while (ahead.length < lanes && next < entries.length) {
-      ahead.push(start(entries.slice(next, (next += ranges.takeSize()))));
+      ahead.push(start(entries.slice(next, (next += ranges.takeSize())), maxBytes));
     }
   }
 
@@ -54,6 +56,7 @@ export async function* readRecords(
       const rest = range.entries.slice(results.length);
       if (rest.length > 0) ahead[0] = start(rest);
       else ahead.shift();
+      if (results.length === 0) continue;
 
       const bytes = results.reduce((sum, result) => sum + heldBytes(result), 1);
       largestRange = Math.max(bytes, largestRange * FADE);

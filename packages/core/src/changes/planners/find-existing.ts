@@ -25,12 +25,18 @@ function span(names: Iterable<string>) {
   return { prefix, last };
 }
 
+export function rowsByNameOf(entries: readonly KeyEntry[]): Map<string, number> {
+  const rowsByName = new Map<string, number>();
+  entries.forEach(({ name }, row) => rowsByName.set(name, row));
+  return rowsByName;
+}
+
 /** By row, the entry that each name already has in `namespace`. */
 export async function findExisting(
   api: Api,
   namespace: Namespace,
   rowsByName: ReadonlyMap<string, number>,
-  onProgress: OnProgress | undefined,
+  onProgress?: OnProgress,
 ): Promise<Map<number, KeyEntry>> {
   const existing = new Map<number, KeyEntry>();
   if (rowsByName.size === 0) return existing;

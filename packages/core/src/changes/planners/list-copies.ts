@@ -1,7 +1,7 @@
 import type { Api } from '../../cloudflare/api';
 import { refuse } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
-import { createBreather } from '../../cloudflare/wait';
+import { createBreather, ROWS_PER_BREATH } from '../../cloudflare/wait';
 import type { KeyEntry } from '../../keys/key-entry';
 import { inScope, scopePrefixLength, type KeyScope } from '../../keys/key-scope';
 import { keyNameProblem } from '../../keys/limits';
@@ -13,7 +13,10 @@ import { listSelection, type Selection } from './selection';
 /** `prefix` takes the place of the scope's own; without it the names stay. */
 export type Destination = { target: Namespace; prefix?: string };
 
-const ROWS_PER_BREATH = 2000;
+function prefixOf(scope: KeyScope): string {
+  if (scope.kind === 'keys') return '';
+  return scope.kind === 'prefix' ? scope.prefix : scope.segments.join(':');
+}
 
 /**
  * Within one namespace, no key is written over one that the same run reads, and running it
@@ -39,14 +42,7 @@ function overlapRule(scope: KeyScope, prefix: string, entries: KeyEntry[]) {
 export async function listCopies(api: Api, input: Selection & Destination) {
   const { namespace, scope, target, prefix, onProgress } = input;
   const inPlace = target.id === namespace.id;
-  const samePrefix =
-    prefix === undefined ||
-    prefix ===
-      (scope.kind === 'prefix'
-        ? scope.prefix
-        : scope.kind === 'keys'
-          ? ''
-          : scope.segments.join(':'));
+  const samePrefix = prefix === undefined || prefix === prefixOf(scope);
   refuse(
     inPlace && samePrefix ? 'The target is the source. Choose another namespace or prefix.' : null,
   );

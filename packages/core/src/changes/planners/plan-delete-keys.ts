@@ -1,6 +1,7 @@
 import type { Api } from '../../cloudflare/api';
 import type { Namespace } from '../../cloudflare/namespace';
 import type { KeyEntry } from '../../keys/key-entry';
+import { inScope, type KeyScope } from '../../keys/key-scope';
 import { keyNameProblem } from '../../keys/limits';
 import { definePlan, listedSnapshot, within } from '../define-plan';
 import { itemAt } from '../item-at';
@@ -8,7 +9,7 @@ import type { Plan, PlanRow } from '../plan';
 import { MAX_CHUNK_KEYS, writeInChunks } from '../runner/chunker';
 import { toStep } from '../runner/key-sender';
 import type { Work } from '../runner/work';
-import { isWholeNamespace, listSelection, type Selection } from './selection';
+import { listSelection, listWhile, type Selection } from './selection';
 
 export const deleteRow = (entry: KeyEntry): PlanRow => ({
   op: 'delete',
@@ -32,19 +33,33 @@ export function deleteRows(
   return writeInChunks(work, namespace, batches());
 }
 
+function isChosenBy(scope: KeyScope): (name: string) => boolean {
+  if (scope.kind !== 'keys') return (name) => inScope(scope, name);
+  const names = new Set(scope.entries.map(({ name }) => name));
+  return (name) => names.has(name);
+}
+
+/** A prefix, a branch or a selection can hold every key too, which only a listing of all shows. */
+async function listDoomed(api: Api, selection: Selection) {
+  const { namespace, scope, onProgress } = selection;
+  const leading = await listWhile(api, namespace, isChosenBy(scope), onProgress);
+  // A prefix's keys are listed side by side, so those that lead the namespace are all of them.
+  const isComplete = leading.isEveryKey || (scope.kind === 'prefix' && leading.entries.length > 0);
+  return isComplete ? leading : { entries: await listSelection(api, selection), isEveryKey: false };
+}
+
 /** Deletes exactly the keys listed now, and none that appear later. */
 export async function planDeleteKeys(api: Api, selection: Selection): Promise<Plan> {
-  const { namespace, scope } = selection;
-  const entries = await listSelection(api, selection);
-  const emptiesIt = entries.length > 0 && isWholeNamespace(scope);
+  const { namespace } = selection;
+  const { entries, isEveryKey } = await listDoomed(api, selection);
   return definePlan(api, {
     kind: 'delete-keys',
     ...within(namespace),
     bulk: true,
     size: entries.length,
     row: (index) => deleteRow(itemAt(entries, index)),
-    typedConfirmation: emptiesIt ? namespace.title : null,
-    warnings: emptiesIt
+    typedConfirmation: isEveryKey ? namespace.title : null,
+    warnings: isEveryKey
       ? [{ level: 'danger', message: 'This is every key in the namespace.' }]
       : [],
     carryOut: (work) =>

@@ -1,11 +1,13 @@
 import type { Api } from '../../cloudflare/api';
 import { KvError } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
+import { createBreather, ROWS_PER_BREATH } from '../../cloudflare/wait';
 import type { KeyEntry } from '../../keys/key-entry';
 import { keyNameProblem } from '../../keys/limits';
 import { definePlan, listedSnapshot, within } from '../define-plan';
 import { itemAt } from '../item-at';
 import type { Plan } from '../plan';
+import { findExisting } from './find-existing';
 import { listSelection, type Selection } from './selection';
 import { streamValues } from './stream-values';
 
@@ -44,14 +46,26 @@ export const planExport = async (api: Api, selection: Selection): Promise<Plan> 
 export const countAtRisk = ({ kind, totals }: Plan): number =>
   (totals.get('overwrite') ?? 0) + (kind === 'rename' ? 0 : (totals.get('delete') ?? 0));
 
-/** An exact export of the keys that `plan` would overwrite or delete. */
+/**
+ * An exact export of the keys that `plan` would overwrite or delete. They are listed again, since
+ * one may have changed its metadata or come into being while the preview was open.
+ */
 export async function planBackup(api: Api, plan: Plan): Promise<Plan> {
   if (!plan.namespace) throw new KvError('invalid', 'This plan touches no keys');
-  const entries: KeyEntry[] = [];
-  for (let index = 0; index < plan.size; index++) {
-    const { op, name, before, skip } = plan.row(index);
-    if (!before || skip || (op === 'delete' && plan.kind === 'rename')) continue;
-    entries.push({ name, expiration: before.expiration, metadata: before.metadata });
+  const breathe = createBreather(api.clock, api.signal);
+  const rowsByName = new Map<string, number>();
+  const previewed = new Map<number, KeyEntry>();
+  for (let row = 0; row < plan.size; row++) {
+    if (row % ROWS_PER_BREATH === 0) await breathe();
+    const { op, name, before, skip } = plan.row(row);
+    if (skip || (op === 'delete' && plan.kind === 'rename')) continue;
+    rowsByName.set(name, row);
+    if (before)
+      previewed.set(row, { name, expiration: before.expiration, metadata: before.metadata });
   }
+  const listedNow = await findExisting(api, plan.namespace, rowsByName);
+  const entries = [...rowsByName.values()].flatMap(
+    (row) => listedNow.get(row) ?? previewed.get(row) ?? [],
+  );
   return { ...(await planExportOf(api, plan.namespace, entries)), readers: ['exact'] };
 }

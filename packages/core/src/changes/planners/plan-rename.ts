@@ -32,7 +32,7 @@ async function prepareMove(
   const putOutcome = ledger.outcome(putRow);
   if (putOutcome === 'failed') return null;
   const mayExist = existing || putOutcome !== 'not-attempted';
-  const copy = mayExist ? (await readKey(api, namespace, name)).record : null;
+  const copy = mayExist ? (await readKey(api, namespace, name, fresh.maxBytes)).record : null;
   const record = await fresh.read(namespace, entry.name);
 
   if (!record) {

@@ -7,7 +7,7 @@ import { sameRecord, type KeyRecord, type KeyWrite } from '../../keys/key-record
 import { metadataProblem } from '../../keys/metadata-problem';
 import { readKey } from '../../reading/read-key';
 import { detectType, isJson } from '../../values/detect-type';
-import { toStoredValue, valueBytes, type StoredValue } from '../../values/stored-value';
+import { sameValue, toStoredValue, valueBytes, type StoredValue } from '../../values/stored-value';
 import type { Expiry } from '../expiry';
 import type { Plan, PlanWarning } from '../plan';
 import { planKeyChanges } from './key-changes';
@@ -39,6 +39,12 @@ function toStoredMetadata(typed: string | null): string | null {
   return compact === 'null' ? null : compact;
 }
 
+const changesNothing = (before: KeyRecord, after: KeyWrite) =>
+  after.ttl === undefined &&
+  after.expiration === before.expiration &&
+  after.metadata === before.metadata &&
+  sameValue(before, after);
+
 function warningsFor(basis: KeyRecord | null, before: KeyRecord | null, after: KeyWrite) {
   const warnings: PlanWarning[] = [];
   const danger = (message: string) => warnings.push({ level: 'danger', message });
@@ -49,11 +55,7 @@ function warningsFor(basis: KeyRecord | null, before: KeyRecord | null, after: K
   if (before && before.value !== after.value && !holdsJson(after) && holdsJson(before)) {
     danger('The value was valid JSON, and no longer is.');
   }
-  if (
-    after.ttl === undefined &&
-    after.expiration === before?.expiration &&
-    sameRecord(before, after)
-  ) {
+  if (before && changesNothing(before, after)) {
     warnings.push({ level: 'note', message: 'Nothing differs from what is stored.' });
   }
   return warnings;

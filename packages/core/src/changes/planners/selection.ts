@@ -2,17 +2,43 @@ import type { Api } from '../../cloudflare/api';
 import type { Namespace } from '../../cloudflare/namespace';
 import type { KeyEntry } from '../../keys/key-entry';
 import type { KeyScope } from '../../keys/key-scope';
-import { listKeys } from '../../reading/list-keys';
+import { listKeyPages, listKeys } from '../../reading/list-keys';
 import type { OnProgress } from '../plan';
+import { findExisting, rowsByNameOf } from './find-existing';
 
 /** The keys that a bulk plan starts from. */
 export type Selection = { namespace: Namespace; scope: KeyScope; onProgress?: OnProgress };
 
-export const listSelection = (
+export async function listSelection(
   api: Api,
   { namespace, scope, onProgress }: Selection,
-): Promise<KeyEntry[]> =>
-  listKeys(api, namespace, scope, (count) => onProgress?.({ step: 'listing', count }));
+): Promise<KeyEntry[]> {
+  const entries = await listKeys(api, namespace, scope, (count) =>
+    onProgress?.({ step: 'listing', count }),
+  );
+  if (scope.kind !== 'keys') return entries;
+  // Picked rows may have been listed hours ago, and a copy takes its metadata from the listing.
+  const listedNow = await findExisting(api, namespace, rowsByNameOf(entries));
+  return entries.map((entry, row) => listedNow.get(row) ?? entry);
+}
+
+/** A namespace's keys from its first, up to one that is not chosen. */
+export async function listWhile(
+  api: Api,
+  namespace: Namespace,
+  isChosen: (name: string) => boolean,
+  onProgress?: OnProgress,
+): Promise<{ entries: KeyEntry[]; isEveryKey: boolean }> {
+  const entries: KeyEntry[] = [];
+  for await (const page of listKeyPages(api, namespace, { kind: 'prefix', prefix: '' })) {
+    for (const entry of page) {
+      if (!isChosen(entry.name)) return { entries, isEveryKey: false };
+      entries.push(entry);
+    }
+    onProgress?.({ step: 'listing', count: entries.length });
+  }
+  return { entries, isEveryKey: entries.length > 0 };
+}
 
 export const isWholeNamespace = (scope: KeyScope) =>
   scope.kind === 'prefix' ? scope.prefix === '' : scope.kind === 'branch' && !scope.segments.length;

@@ -1,6 +1,12 @@
 import { recordJson } from '../../bulk-file/record-json';
 import type { Api } from '../../cloudflare/api';
-import { isKind, isPassingFault, toKvError, type KvError } from '../../cloudflare/kv-error';
+import {
+  isKind,
+  isPassingFault,
+  KvError,
+  toKvError,
+  type BulkReport,
+} from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
 import { sleep } from '../../cloudflare/wait';
 import { writeKeys } from '../../cloudflare/writes';
@@ -28,6 +34,7 @@ const RESEND_DELAY_MS = 1100;
 const MAX_RESENDS = 3;
 /** With this many in a row the cause is not in the records, and halving would spend the budget. */
 const MAX_LONE_REFUSALS = 50;
+const NOT_WRITTEN = 'Cloudflare could not write this key';
 
 export const toStep = (
   row: number,
@@ -37,6 +44,17 @@ export const toStep = (
 ): Step => ({ row, name, after, replaced, json: after ? recordJson(after) : JSON.stringify(name) });
 
 const rowsOf = (steps: Step[]) => steps.map(({ row }) => row);
+
+/** The steps that a reply confirms and those that it does not, or `null` if it does not add up. */
+function sortOut(steps: Step[], { unsuccessful, successful }: BulkReport, refused: boolean) {
+  const names = new Set(unsuccessful);
+  const left = names.size === 0 ? [] : steps.filter(({ name }) => names.has(name));
+  const taken = left.length === 0 ? steps : steps.filter(({ name }) => !names.has(name));
+  // A delete's count may leave out the keys that were already gone.
+  const countMatters = refused || steps[0]?.after !== null;
+  const fallsShort = countMatters && (successful ?? Infinity) < taken.length;
+  return fallsShort || left.length < names.size ? null : { taken, left };
+}
 
 export function createKeySender(api: Api, ledger: Ledger, bulk: boolean): SendKeys {
   let loneRefusals = 0;
@@ -56,7 +74,7 @@ export function createKeySender(api: Api, ledger: Ledger, bulk: boolean): SendKe
     return { timely, until: api.clock.now() + (soonest - margin) * 1000 - now };
   }
 
-  function confirm(namespace: Namespace, steps: Step[]): void {
+  function confirm(namespace: Namespace, steps: Step[], sentAt: number): void {
     const now = api.serverNow();
     if (steps.length > 0) loneRefusals = 0;
     ledger.settle(rowsOf(steps), 'done');
@@ -64,42 +82,41 @@ export function createKeySender(api: Api, ledger: Ledger, bulk: boolean): SendKe
       namespace.id,
       steps.map(({ name, after, replaced }) => ({
         name,
-        after: after?.ttl === undefined ? after : asWritten(after, now),
+        after: after && asWritten(after, sentAt, now),
         replaced,
       })),
     );
   }
 
+  async function post(namespace: Namespace, steps: Step[], sendBy: number) {
+    const action = steps[0]?.after ? 'put' : 'delete';
+    const items = steps.map(({ json }) => json);
+    const onUnconfirmed = () => ledger.settle(rowsOf(steps), 'unconfirmed');
+    try {
+      const report = await writeKeys(api, namespace, action, items, { sendBy, onUnconfirmed });
+      return { report, refusal: null };
+    } catch (thrown) {
+      const refusal = toKvError(thrown);
+      return { report: refusal.report, refusal };
+    }
+  }
+
   async function send(namespace: Namespace, given: Step[], sendBy: number, resends: number) {
     const { timely: steps, until } = leaveOutExpiring(given);
-    if (!steps[0]) return;
-    let unsuccessful: string[];
-    let refusal: KvError | null = null;
-    try {
-      unsuccessful = await writeKeys(
-        api,
-        namespace,
-        steps[0].after ? 'put' : 'delete',
-        steps.map(({ json }) => json),
-        {
-          sendBy: Math.min(sendBy, until),
-          onUnconfirmed: () => ledger.settle(rowsOf(steps), 'unconfirmed'),
-        },
-      );
-    } catch (thrown) {
-      refusal = toKvError(thrown);
-      if (!refusal.unsuccessfulKeys) return narrowDown(namespace, steps, sendBy, refusal);
-      unsuccessful = refusal.unsuccessfulKeys;
+    if (steps.length === 0) return;
+    const sentAt = api.serverNow();
+    const { report, refusal } = await post(namespace, steps, Math.min(sendBy, until));
+    const sorted = report && sortOut(steps, report, refusal !== null);
+    if (!sorted) {
+      if (report && report.successful !== 0) ledger.settle(rowsOf(steps), 'unconfirmed');
+      return narrowDown(namespace, steps, sendBy, refusal ?? new KvError('rejected', NOT_WRITTEN));
     }
 
-    const names = new Set(unsuccessful);
-    const left = names.size === 0 ? [] : steps.filter(({ name }) => names.has(name));
-    confirm(namespace, left.length === 0 ? steps : steps.filter(({ name }) => !names.has(name)));
+    const { taken, left } = sorted;
+    confirm(namespace, taken, sentAt);
     if (refusal?.kind === 'quota') throw refusal;
     if (left.length === 0) return;
-    if (resends === MAX_RESENDS) {
-      return ledger.settle(rowsOf(left), 'failed', 'Cloudflare could not write this key');
-    }
+    if (resends === MAX_RESENDS) return ledger.settle(rowsOf(left), 'failed', NOT_WRITTEN);
     await sleep(api.clock, RESEND_DELAY_MS * 2 ** resends, api.signal);
     await send(namespace, left, sendBy, resends + 1);
   }

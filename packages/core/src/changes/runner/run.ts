@@ -82,7 +82,8 @@ function createRun(api: Api, plan: Plan, { file, typed, reader: chosen }: RunOpt
   });
   for (const [reason, rows] of plan.skips) ledger.settle(rows, 'skipped', reason);
   let controller: AbortController;
-  let endedAt = 0;
+  const startedAt = api.serverNow();
+  let endedAt = startedAt;
 
   /** One go at the open rows. Returns what ended it early. */
   async function attempt(): Promise<KvError | null> {
@@ -167,6 +168,9 @@ function createRun(api: Api, plan: Plan, { file, typed, reader: chosen }: RunOpt
     applied: () =>
       plan.changes
         .filter((_, row) => ledger.outcome(row) === 'done')
-        .map((change) => ({ ...change, after: change.after && asWritten(change.after, endedAt) })),
+        .map((change) => ({
+          ...change,
+          after: change.after && asWritten(change.after, startedAt, endedAt),
+        })),
   };
 }
