@@ -8,27 +8,29 @@ import { RootNavigator } from './navigation/root-navigator';
 import { restoreAppLock } from './state/app-lock';
 import { restoreLicence } from './state/licence';
 import { restoreSession } from './state/session';
-import { ConfirmationHost, ErrorBoundary, SafeFrame, ToastHost } from './ui';
+import { ConfirmationHost, ErrorBoundary, SafeFrame, ThemeProvider, ToastHost } from './ui';
 
 export function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar />
-        <PrivacyCover
-          overlays={
-            <>
-              <ConfirmationHost />
-              <ToastHost />
-            </>
-          }
-        >
-          <SafeFrame>
-            <ErrorBoundary>{useRestored() && <Workspace />}</ErrorBoundary>
-          </SafeFrame>
-        </PrivacyCover>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar />
+          <PrivacyCover
+            overlays={
+              <>
+                <ConfirmationHost />
+                <ToastHost />
+              </>
+            }
+          >
+            <SafeFrame>
+              <ErrorBoundary>{useRestored() && <Workspace />}</ErrorBoundary>
+            </SafeFrame>
+          </PrivacyCover>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeProvider>
   );
 }
 

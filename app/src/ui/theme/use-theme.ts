@@ -1,6 +1,6 @@
-import { useColorScheme } from 'react-native';
-import { darkTheme, lightTheme, type Theme } from './themes';
+import { createContext, useContext } from 'react';
+import { lightTheme, type Theme } from './themes';
 
-export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
-}
+export const ThemeContext = createContext<Theme>(lightTheme);
+
+export const useTheme = (): Theme => useContext(ThemeContext);

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod';
 import { KvError } from '../cloudflare/kv-error';
 
 /** The device's secure storage. */
@@ -38,7 +38,7 @@ export function createCredentialStore(secrets: Secrets) {
   let knownIds: string[] = [];
 
   /** `null` where nothing is stored, `undefined` where what is stored cannot be read. */
-  async function read<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null | undefined> {
+  async function read<T>(key: string, schema: z.ZodType<T>): Promise<T | null | undefined> {
     try {
       const text = await secrets.get(key);
       return text === null ? null : schema.parse(JSON.parse(text));
