@@ -4,13 +4,15 @@ import { drain, jsonText, rowText } from '../../../test/support/value-helpers';
 import { compactJson } from '../../json';
 import { encodeUtf8 } from '../bytes';
 import { changedRanges } from './changed-ranges';
+import { inspectValue } from '../detect-type';
 import { diffValues } from './diff-values';
 
 const EVERY_FOLD = { has: () => true };
 const GLYPHS = { same: ' ', removed: '-', added: '+' };
 
+const diffBytes = (...sides) => diffValues(...sides.map((bytes) => bytes && inspectValue(bytes)));
 const diff = (before, after) =>
-  diffValues(...[before, after].map((text) => (text === null ? null : encodeUtf8(text))));
+  diffBytes(...[before, after].map((text) => (text === null ? null : encodeUtf8(text))));
 const rowsOf = (before, after, options) => drain(diff(before, after).rows(options)).items;
 
 function describeRow(row) {
@@ -182,10 +184,10 @@ test('the changed ranges turn one text into the other, however it repeats', () =
 
 test('binary values are only described, and equal values are the same', () => {
   const bytes = Uint8Array.of(0xff, 1, 2, 3, 4, 5);
-  expect(diffValues(bytes.subarray(0, 5), bytes.slice(0, 5)).kind).toBe('same');
-  expect(diffValues(bytes, bytes.with(5, 9)).kind).toBe('binary');
-  expect(diffValues(bytes, bytes.with(2, 9)).kind).toBe('binary');
-  expect(diffValues(bytes, encodeUtf8('{}'))).toMatchObject({
+  expect(diffBytes(bytes.subarray(0, 5), bytes.slice(0, 5)).kind).toBe('same');
+  expect(diffBytes(bytes, bytes.with(5, 9)).kind).toBe('binary');
+  expect(diffBytes(bytes, bytes.with(2, 9)).kind).toBe('binary');
+  expect(diffBytes(bytes, encodeUtf8('{}'))).toMatchObject({
     before: { type: 'binary' },
     after: { type: 'json' },
   });

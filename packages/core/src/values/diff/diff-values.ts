@@ -1,4 +1,4 @@
-import { inspectValue, type InspectedValue } from '../detect-type';
+import type { InspectedValue } from '../detect-type';
 import type { Lazy } from '../row';
 import { sameBytes } from '../same-bytes';
 import { BYTE_ORDER_MARK } from '../stored-value';
@@ -32,16 +32,14 @@ function notesOn(before: string, after: string): string[] {
 
 /** How one value differs from another. `null` is a key that does not exist. */
 export function diffValues(
-  oldBytes: Uint8Array | null,
-  newBytes: Uint8Array | null,
+  before: InspectedValue | null,
+  after: InspectedValue | null,
 ): ValueDifference {
-  const before = oldBytes && inspectValue(oldBytes);
-  const after = newBytes && inspectValue(newBytes);
   const oldText = before ? before.text : '';
   const newText = after ? after.text : '';
 
   if (oldText === null || newText === null) {
-    const isSame = oldBytes && newBytes && sameBytes(oldBytes, newBytes);
+    const isSame = before && after && sameBytes(before.bytes, after.bytes);
     return isSame ? { kind: 'same' } : { kind: 'binary', before, after };
   }
   if (before && after && oldText === newText) return { kind: 'same' };
