@@ -1,11 +1,16 @@
 import type { Page } from '@playwright/test';
-import { button, connectionMode, expect, namespaceRow, signIn, test } from './support';
+import {
+  button,
+  connectionMode,
+  expect,
+  namespaceRow,
+  numberedKeys,
+  signIn,
+  test,
+} from './support';
 
 const confirm = (page: Page) => page.getByRole('button', { name: /^Confirm/ });
 const titleField = (page: Page) => page.getByLabel('Title', { exact: true });
-
-const keys = (count: number) =>
-  Array.from({ length: count }, (_, n): [string, string] => [`key:${n}`, 'value']);
 
 async function reviewCreation(page: Page, title: string, account = 'Fernway Outdoor') {
   await button(page, `+ Namespace in ${account}`).click();
@@ -29,7 +34,7 @@ for (const [count, shown] of [
     page,
     standIn,
   }) => {
-    standIn.main.addNamespace('Redirects', { keys: keys(count) });
+    standIn.main.addNamespace('Redirects', { keys: numberedKeys('key:', count) });
     await signIn(page, standIn.tokens.readWrite);
     await chooseAction(page, 'Redirects', 'Delete');
     await expect(page.getByText(`This namespace holds ${shown} keys`)).toBeVisible();
@@ -46,6 +51,14 @@ for (const [count, shown] of [
     expect(standIn.main.namespaces.size).toBe(0);
   });
 }
+
+test('the longest title leaves the count of keys in sight', async ({ page, standIn }) => {
+  const title = 'T'.repeat(512);
+  standIn.main.addNamespace(title, { keys: numberedKeys('key:', 12) });
+  await signIn(page, standIn.tokens.readWrite);
+  await chooseAction(page, title, 'Delete');
+  await expect(page.getByText('This namespace holds 12 keys')).toBeInViewport({ ratio: 1 });
+});
 
 test('a namespace is created in its jurisdiction, only after Confirm', async ({
   page,
@@ -85,7 +98,7 @@ test('a title is 1 to 512 characters, and a typed one is not lost unasked', asyn
 });
 
 test('a rename keeps the ID and the keys', async ({ page, standIn }) => {
-  const namespace = standIn.main.addNamespace('CONFIG', { keys: keys(3) });
+  const namespace = standIn.main.addNamespace('CONFIG', { keys: numberedKeys('key:', 3) });
   await signIn(page, standIn.tokens.readWrite);
   await chooseAction(page, 'CONFIG', 'Rename');
   await expect(titleField(page)).toHaveValue('CONFIG');
@@ -148,7 +161,7 @@ test('deleting the namespace that is open in the next pane closes it', async ({
   page,
   standIn,
 }) => {
-  standIn.main.addNamespace('CONFIG', { keys: keys(1) });
+  standIn.main.addNamespace('CONFIG', { keys: numberedKeys('key:', 1) });
   await page.setViewportSize({ width: 1280, height: 800 });
   await signIn(page, standIn.tokens.readWrite);
   await namespaceRow(page, 'CONFIG').click();

@@ -7,6 +7,7 @@ import {
   formatDuration,
   Inline,
   Notice,
+  shortened,
   Stack,
   Text,
   TextField,
@@ -37,7 +38,7 @@ export function ConfirmControls({ review, plan, onCancel }: Props) {
       {title !== null && (
         <TextField
           label="Type the namespace title to confirm"
-          hint={visibleText(title)}
+          hint={shortened(visibleText(title), 80)}
           verbatim
           value={typed}
           onChangeText={setTyped}

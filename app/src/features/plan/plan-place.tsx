@@ -1,5 +1,5 @@
 import type { Namespace, Plan } from '@cloud-kv/core';
-import { Badge, Fact, Inline, Stack, StoredText, Text } from '../../ui';
+import { Badge, Fact, Inline, shortened, Stack, StoredText, Text } from '../../ui';
 
 /** Where a plan acts. Two accounts may each have a namespace of one title, so both are named. */
 export function PlanPlace({ plan: { account, namespace, source } }: { plan: Plan }) {
@@ -31,7 +31,7 @@ function Title({ namespace, withAccount }: { namespace: Namespace; withAccount?:
   return (
     <>
       <Inline>
-        <StoredText text={namespace.title} wrap />
+        <StoredText text={shortened(namespace.title, 80)} wrap />
         {namespace.jurisdiction && <Badge label={namespace.jurisdiction.toUpperCase()} />}
       </Inline>
       {withAccount && (

@@ -4,7 +4,7 @@ import { haptics } from '../../platform/haptics';
 import { markUndone, type ActivityEntry } from '../../state/activity';
 import { openReview, releaseReview, type ReviewExtras } from '../../state/plans';
 import type { Planner } from '../../state/review';
-import { dismissToast, showToast, visibleText } from '../../ui';
+import { dismissToast, shortened, showToast, visibleText } from '../../ui';
 import { describeEntry } from './plan-words';
 
 type ReviewOptions = ReviewExtras & {
@@ -53,7 +53,7 @@ function review(planner: Planner, options: ReviewOptions = {}, undoes?: string):
 function announce(entry: ActivityEntry): void {
   const canUndo = entry.applied.length > 0 && entry.kind !== 'undo';
   showToast(
-    `${describeEntry(entry)} ${visibleText(entry.subject ?? '')}`,
+    `${describeEntry(entry)} ${shortened(visibleText(entry.subject ?? ''), 40)}`,
     canUndo ? { label: 'Undo', onPress: () => reviewUndo(entry) } : undefined,
   );
 }

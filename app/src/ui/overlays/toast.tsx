@@ -89,7 +89,13 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.text,
     boxShadow: theme.shadow,
   },
-  message: { flex: 1, paddingVertical: space.md, paddingRight: space.sm, fontWeight: '500' },
+  message: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: space.md,
+    paddingRight: space.sm,
+    fontWeight: '500',
+  },
   action: {
     justifyContent: 'center',
     minHeight: touchTarget,
