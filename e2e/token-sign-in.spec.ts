@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
-import { connectionMode, expect, namespaceRow, pasteToken, signIn, signOut, test } from './support';
+import {
+  button,
+  connectionMode,
+  expect,
+  namespaceRow,
+  pasteToken,
+  signIn,
+  signOut,
+  test,
+} from './support';
 
-const connect = (page: Page) => page.getByRole('button', { name: 'Connect', exact: true }).click();
+const connect = (page: Page) => button(page, 'Connect').click();
 const tokenField = (page: Page) => page.getByLabel('API token', { exact: true });
 
 test.beforeEach(({ standIn }) => {
@@ -106,6 +115,20 @@ test('a wrong account ID is shown on its own field, and a dashboard address will
   await accountId.fill(`https://dash.cloudflare.com/${standIn.main.id}/workers/kv/namespaces`);
   await accountId.press('Enter');
   await expect(namespaceRow(page, 'CONFIG')).toBeVisible();
+});
+
+test('an old-style token that opens nothing is rejected once it names an account', async ({
+  page,
+  standIn,
+}) => {
+  await page.goto('/');
+  await pasteToken(page, 'x'.repeat(40));
+  await expect(page.getByText('If the token is right')).toBeVisible();
+  await connect(page);
+  await expect(page.getByRole('alert')).toHaveText('Enter the account ID');
+  await page.getByLabel('Account ID').fill(standIn.main.id);
+  await connect(page);
+  await expect(page.getByRole('alert')).toHaveText('Token rejected by provider');
 });
 
 test('an empty field and a Global API Key never leave the device', async ({ page, standIn }) => {

@@ -1,7 +1,7 @@
 import type { AccountOverview } from '@cloud-kv/core';
-import { currentSession, useSession } from '../../state/session';
+import { currentSession } from '../../state/session';
 import { Inline, Notice, Spinner, Stack, Text } from '../../ui';
-import { signInAgain } from '../sign-in';
+import { useSignedOutNotice } from '../sign-in';
 
 /** Why an account shows no namespaces, or only those that were loaded earlier. */
 export function AccountStatus({ account }: { account: AccountOverview }) {
@@ -12,10 +12,10 @@ export function AccountStatus({ account }: { account: AccountOverview }) {
   );
 }
 
-function Explanation({ access, problem, namespaces, credentialId }: AccountOverview) {
-  const identity = useSession().identities.find(({ id }) => id === credentialId);
+function Explanation({ id, access, problem, namespaces }: AccountOverview) {
+  const signedOut = useSignedOutNotice(id);
 
-  if (access === 'signed-out' && identity) return <SignedOutNotice identity={identity} />;
+  if (signedOut) return signedOut;
   if (problem) return <ProblemNotice problem={problem} />;
   return (
     <Inline>
@@ -28,19 +28,6 @@ function Explanation({ access, problem, namespaces, credentialId }: AccountOverv
             : 'No namespaces in this account'}
       </Text>
     </Inline>
-  );
-}
-
-export function SignedOutNotice({ identity }: { identity: Parameters<typeof signInAgain>[0] }) {
-  return (
-    <Notice
-      tone="warning"
-      action={{ label: 'Sign in again', onPress: () => signInAgain(identity) }}
-    >
-      {identity.kind === 'token'
-        ? 'Cloudflare no longer accepts this token.'
-        : 'This sign-in has expired, or was withdrawn at Cloudflare.'}
-    </Notice>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useSession } from '../../state/session';
 import { Stack } from '../../ui';
-import { DamagedStorageNotice } from '../sign-in';
-import { ProblemNotice, SignedOutNotice } from './account-status';
+import { DamagedStorageNotice, SignedOutNotice } from '../sign-in';
+import { ProblemNotice } from './account-status';
 
 /** Trouble with a sign-in that has no account in the list to show it under. */
 export function IdentityNotices() {

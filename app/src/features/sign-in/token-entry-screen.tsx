@@ -1,10 +1,11 @@
 import { isKind, KvError, tokenFormUrl, toKvError } from '@cloud-kv/core';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { openSidebar, type ScreenProps } from '../../navigation';
+import type { ScreenProps } from '../../navigation';
 import { currentSession } from '../../state/session';
 import { Button, FormField, Notice, Screen, Section, SwitchRow } from '../../ui';
 import { DashboardLink } from './dashboard-link';
+import { leaveSignIn } from './leave-sign-in';
 
 type Values = { token: string; accountId: string; readOnly: boolean };
 
@@ -25,12 +26,13 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
     try {
       const result = await session.signInWithToken({ ...values, replaces });
       // The first sign-in swaps the whole stack by itself.
-      if (result.kind === 'signed-in') return isFirst ? undefined : openSidebar();
+      if (result.kind === 'signed-in') return isFirst ? undefined : leaveSignIn(replaces);
       if (result.rejected) setError('token', { message: new KvError('token-rejected').message });
+      else if (accountHint) setError('accountId', { message: 'Enter the account ID' });
       setAccountHint(
         result.rejected
           ? 'Needed only if the token belongs to an account, not to a user.'
-          : 'Cloudflare lists no account for this token, so the app needs its ID.',
+          : 'Cloudflare lists no account for this token. If the token is right, the app needs its account.',
       );
     } catch (error) {
       setError(fieldAtFault(error), { message: toKvError(error).message });
