@@ -61,6 +61,7 @@ test.describe('rules', () => {
   }) => {
     await edit(page, standIn, ['a', 'value', { expiration: inSeconds(55) }]);
     await expect(shownText(page, TOO_SOON)).toBeVisible();
+    await expect(shownText(page, /^This key is about to expire/)).toBeInViewport();
     await choose(page, 'None');
     await expect(button(page, 'Review')).toBeEnabled();
   });
@@ -179,6 +180,13 @@ test('a change at the end of a long unbroken value is in sight', async ({ page, 
 });
 
 test.describe('warnings', () => {
+  test('long metadata that is kept leaves the diff in sight', async ({ page, standIn }) => {
+    await edit(page, standIn, ['a', 'old', { metadata: { note: 'n'.repeat(1000) } }]);
+    await field(page, 'Value').fill('new');
+    await button(page, 'Review').click();
+    await expect(changedLines(page).last()).toBeInViewport();
+  });
+
   test('cleared metadata is a drop, and Cancel sends nothing', async ({ page, standIn }) => {
     const namespace = await edit(page, standIn, ['a', 'value', { metadata: { v: 2 } }]);
     await expect(field(page, 'Metadata')).toHaveValue('{"v":2}');
@@ -225,6 +233,21 @@ test.describe('the draft', () => {
     expect(standIn.requests('write')).toEqual([]);
     await button(page, 'Cancel').click();
     await expect(field(page, 'Value')).toHaveValue('mine');
+  });
+
+  test('outlives a sign-in that lapses, and is saved with the next', async ({ page, standIn }) => {
+    const namespace = await edit(page, standIn, ['a', 'old']);
+    await field(page, 'Value').fill('new');
+    standIn.credentials.get(standIn.tokens.readWrite).status = 'revoked';
+    await button(page, 'Review').click();
+    await expect(shownText(page, 'Nothing was changed')).toBeVisible();
+    await button(page, 'Close').click();
+
+    await button(page, 'Sign in again').click();
+    await field(page, 'API token').fill(standIn.addToken([[standIn.main, 'write']]));
+    await button(page, 'Connect').click();
+    await reviewAndConfirm(page);
+    expect(storedText(namespace, 'a')).toBe('new');
   });
 
   test('outlives a refused write', async ({ page, standIn }) => {

@@ -1,16 +1,17 @@
 import {
+  button,
   expect,
   expectAccessible,
+  field,
   namespaceRow,
   numberedKeys,
   openTree,
+  shownText,
   test,
   treeRow,
 } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-const filter = (page) => page.getByRole('textbox', { name: 'Filter by prefix' });
+const filter = (page) => field(page, 'Filter by prefix');
 const crumb = (page, name) => page.getByRole('link', { name, exact: true });
 const named = (...names) => names.map((name) => [name, 'v']);
 const listedPrefixes = (standIn) =>
@@ -45,12 +46,12 @@ test('check 2: a branch counts the keys under both separators', async ({ page, s
 
 test('check 3: keys load a thousand at a time, or all at once', async ({ page, standIn }) => {
   await open(page, standIn, numberedKeys('k:', 2500));
-  await expect(shown(page, '1,000 loaded, more available')).toBeVisible();
+  await expect(shownText(page, '1,000 loaded, more available')).toBeVisible();
   await expect(treeRow(page, 'k')).toHaveText('k1,000+');
   await button(page, 'Load next 1,000').click();
-  await expect(shown(page, '2,000 loaded, more available')).toBeVisible();
+  await expect(shownText(page, '2,000 loaded, more available')).toBeVisible();
   await button(page, 'Load All').click();
-  await expect(shown(page, '2,500 loaded')).toBeVisible();
+  await expect(shownText(page, '2,500 loaded')).toBeVisible();
   await expect(treeRow(page, 'k')).toHaveText('k2,500');
   await expect(button(page, 'Load All')).toBeHidden();
 });
@@ -60,8 +61,8 @@ test('Load All warns of a large namespace, and can be cancelled', async ({ page,
   await open(page, standIn, numberedKeys('k:', 55_000));
   await button(page, 'Load All').click();
   await held.reached;
-  await expect(shown(page, '52,000 loaded, more available')).toBeVisible();
-  await expect(shown(page, 'More than 50,000 keys')).toBeVisible();
+  await expect(shownText(page, '52,000 loaded, more available')).toBeVisible();
+  await expect(shownText(page, 'More than 50,000 keys')).toBeVisible();
   await expect(page.getByText('The free plan allows 1,000 a day')).toBeVisible();
 
   await button(page, 'Cancel Load All').click();
@@ -90,16 +91,16 @@ test('an empty page is not an empty namespace', async ({ page, standIn }) => {
   const held = standIn.hold({ on: 'list-keys', skip: 1 });
   await open(page, standIn, named('a'));
   await held.reached;
-  await expect(shown(page, 'Loading keys')).toBeVisible();
+  await expect(shownText(page, 'Loading keys')).toBeVisible();
   held.release();
   await expect(treeRow(page, 'a')).toBeVisible();
 });
 
 test('the empty states say which is empty', async ({ page, standIn }) => {
   await open(page, standIn, []);
-  await expect(shown(page, 'No keys in this namespace')).toBeVisible();
+  await expect(shownText(page, 'No keys in this namespace')).toBeVisible();
   await filter(page).fill('x');
-  await expect(shown(page, 'No keys match prefix')).toBeVisible();
+  await expect(shownText(page, 'No keys match prefix')).toBeVisible();
 });
 
 test('a failed listing says why, and can be tried again', async ({ page, standIn }) => {
@@ -134,7 +135,7 @@ test('empty segments and the names of object properties are all reachable', asyn
 
 test('a prefix beyond what is loaded is found in one request', async ({ page, standIn }) => {
   await open(page, standIn, [...numberedKeys('a:', 5000), ...named('z:1')]);
-  await expect(shown(page, 'More branches and keys may follow')).toBeVisible();
+  await expect(shownText(page, 'More branches and keys may follow')).toBeVisible();
   await filter(page).fill('z:');
   await expect(treeRow(page, 'z:1')).toBeVisible();
   expect(listedPrefixes(standIn)).toEqual(['', 'z:']);
@@ -144,7 +145,7 @@ test('loading more inside a branch lists that branch only', async ({ page, stand
   await open(page, standIn, [...numberedKeys('a:', 2500), ...numberedKeys('b:', 2500)]);
   await treeRow(page, 'a').click();
   await button(page, 'Load All').click();
-  await expect(shown(page, '2,500 loaded')).toBeVisible();
+  await expect(shownText(page, '2,500 loaded')).toBeVisible();
   expect(listedPrefixes(standIn)).toEqual(['', 'a:', 'a:', 'a:']);
 });
 
@@ -193,6 +194,7 @@ test('read-only hides the write controls', async ({ page, standIn }) => {
   await expect(button(page, 'Export')).toBeVisible();
   await expect(button(page, 'Import')).toBeHidden();
   await expect(button(page, 'Delete prefix')).toBeHidden();
+  await expect(shownText(page, 'Read-only')).toBeVisible();
 });
 
 test('offline keeps the loaded keys, and disables writes until it ends', async ({

@@ -7,7 +7,9 @@ import type { LoadedKey } from '../../state/open-key';
 import { currentApi, useCanWrite, useConnectionStatus } from '../../state/session';
 import { Button, Notice, Screen } from '../../ui';
 import { ExpirationField } from '../expiration';
+import { namespaceLabel } from '../keys';
 import { useReview } from '../plan';
+import { useSignedOutNotice } from '../sign-in';
 import { formFor, keyFormSchema, textProblem, toEdit, type KeyForm } from './key-form';
 import { MetadataField } from './metadata-field';
 import { NameField } from './name-field';
@@ -36,10 +38,13 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   const releaseDraft = useDraftGuard(formState.isDirty);
   const review = useReview();
   const canWrite = useCanWrite(namespace);
+  const signedOut = useSignedOutNotice(namespace.account.id);
   const { online } = useConnectionStatus();
 
   // A key that is about to expire cannot be written back as it is, and the field should say why.
   useEffect(() => void trigger('expiration'), [trigger]);
+  // That field may be below the fold, with nothing in sight to say why Review is disabled.
+  const expiresTooSoon = formState.errors.expiration && !formState.dirtyFields.expiration;
 
   function reviewEdit(form: KeyForm) {
     const problem = textProblem(form);
@@ -56,19 +61,28 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   return (
     <Screen
       title={opened ? 'Edit key' : 'New key'}
-      subtitle={`${namespace.account.name} › ${namespace.title}`}
+      subtitle={namespaceLabel(namespace)}
       footer={
         canWrite ? (
-          <Button
-            label="Review"
-            variant="primary"
-            disabled={!formState.isValid || !online}
-            onPress={() => void handleSubmit(reviewEdit)()}
-          />
+          <>
+            {expiresTooSoon && (
+              <Notice tone="warning">
+                This key is about to expire. To save it, change its expiration.
+              </Notice>
+            )}
+            <Button
+              label="Review"
+              variant="primary"
+              disabled={!formState.isValid || !online}
+              onPress={() => void handleSubmit(reviewEdit)()}
+            />
+          </>
         ) : (
-          <Notice tone="warning">
-            This account cannot be written to now. Your draft stays here.
-          </Notice>
+          (signedOut ?? (
+            <Notice tone="warning">
+              This account cannot be written to now. Your draft stays here.
+            </Notice>
+          ))
         )
       }
     >

@@ -11,6 +11,7 @@ export function NameField({ control, fixed }: { control: Control<KeyForm>; fixed
       name="name"
       label="Key name"
       readOnly={fixed}
+      autoFocus={!fixed}
       hint={visible === name ? undefined : `It holds characters that are hard to see: ${visible}`}
       verbatim
     />

@@ -10,7 +10,16 @@ const CURLY_QUOTES = /[“”]/;
 const START: PartPlace = { index: 0, offset: 0 };
 /** More than anyone types at once. */
 const PASTE_CHARS = 1_000;
+const FEWEST_LINES = 4;
+const MOST_LINES = 10;
+const CHARS_PER_LINE = 32;
 const OBJECT_OR_ARRAY = /^\s*[[{]/;
+
+/** The box grows with the text, so that a short value leaves the fields below it in sight. */
+function linesFor(text: string): number {
+  const wanted = text.split('\n', MOST_LINES).length + Math.ceil(text.length / CHARS_PER_LINE);
+  return Math.min(MOST_LINES, Math.max(FEWEST_LINES, wanted));
+}
 
 type Props = { control: Control<KeyForm>; wasJson: boolean; accessory: ReactNode };
 
@@ -66,7 +75,7 @@ export function TextValueField({ control, wasJson, accessory }: Props) {
         error={fieldState.error?.message ?? refusal}
         verbatim
         multiline
-        lines={10}
+        lines={linesFor(text)}
         accessory={
           <>
             {OBJECT_OR_ARRAY.test(parts[0] ?? '') && (

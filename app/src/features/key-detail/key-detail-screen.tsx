@@ -7,8 +7,9 @@ import { loadedEntry } from '../../state/listings';
 import { useOpenKey } from '../../state/open-key';
 import { useCanWrite, useConnectionStatus, useNamespace } from '../../state/session';
 import { Button, Inline, Notice, Screen } from '../../ui';
-import { NamespaceGone } from '../keys';
+import { NamespaceGone, namespaceLabel } from '../keys';
 import { useReview } from '../plan';
+import { useSignedOutNotice } from '../sign-in';
 import { UnloadedValue } from '../values';
 import { KeyFacts } from './key-facts';
 import { KeyMenu } from './key-menu';
@@ -27,31 +28,39 @@ function KeyDetail({
   const { shown, failure, reload } = openKey;
   const review = useReview();
   const canWrite = useCanWrite(namespace);
+  const signedOut = useSignedOutNotice(namespace.account.id);
   const { online } = useConnectionStatus();
   const [menuFailure, setMenuFailure] = useState<string | null>(null);
 
   const reviewDelete = () =>
     review((api) => planDelete(api, { namespace, name }), { onDone: onDeleted });
 
-  const footer = canWrite && shown?.kind !== 'missing' && (
-    <Inline>
+  const writeControls =
+    shown?.kind === 'missing' ? (
       <Button
-        label="Delete"
-        icon={Trash}
-        variant="destructive"
+        label="Create this key"
         disabled={!online}
-        onPress={reviewDelete}
+        onPress={() => push('KeyEditor', { namespaceId: namespace.id, prefix: name })}
       />
-      <Button
-        label="Edit"
-        icon={Pencil}
-        variant="primary"
-        grow
-        disabled={!online}
-        onPress={() => push('KeyEditor', { namespaceId: namespace.id, name })}
-      />
-    </Inline>
-  );
+    ) : (
+      <Inline>
+        <Button
+          label="Delete"
+          icon={Trash}
+          variant="destructive"
+          disabled={!online}
+          onPress={reviewDelete}
+        />
+        <Button
+          label="Edit"
+          icon={Pencil}
+          variant="primary"
+          grow
+          disabled={!online}
+          onPress={() => push('KeyEditor', { namespaceId: namespace.id, name })}
+        />
+      </Inline>
+    );
 
   // Until the key is read, its listing already knows the expiration and the metadata.
   const entry = shown ? shown.kind === 'large' && shown.entry : loadedEntry(namespace.id, name);
@@ -60,12 +69,12 @@ function KeyDetail({
     <Screen
       title={name}
       storedTitle
-      subtitle={`${namespace.account.name} › ${namespace.title}`}
+      subtitle={namespaceLabel(namespace)}
       actions={
         <KeyMenu namespace={namespace} name={name} openKey={openKey} onFailure={setMenuFailure} />
       }
       body={shown?.kind === 'found' ? 'fill' : 'padded'}
-      footer={footer}
+      footer={canWrite ? writeControls : signedOut}
     >
       {shown?.kind === 'found' ? (
         <KeyPreview

@@ -1,4 +1,4 @@
-import { jsonSpans, type InspectedValue, type KeyEntry } from '@cloud-kv/core';
+import type { InspectedValue, KeyEntry } from '@cloud-kv/core';
 import {
   Badge,
   Fact,
@@ -7,12 +7,13 @@ import {
   formatQuantity,
   formatRelative,
   Inline,
+  shortened,
   Stack,
   StoredText,
   Text,
 } from '../../ui';
 import { useServerNow } from '../keys';
-import { CodeText, TYPE_NAMES } from '../values';
+import { FoldedFact, MetadataFact, TYPE_NAMES } from '../values';
 
 /** A longer name is shortened in the header, so it is given here in full. */
 const NAME_FITS_HEADER = 24;
@@ -21,7 +22,17 @@ function Expiration({ at }: { at: number }) {
   const now = useServerNow(1000);
   const relative = formatRelative(at, now);
   return (
-    <Fact label="Expiration">{`${formatDateTime(at)} · ${at > now ? relative : `expired ${relative}`}`}</Fact>
+    <Fact label="Expiration">
+      <Inline wrap style={{ rowGap: 0 }}>
+        <Text variant="caption" tabular>
+          {formatDateTime(at)}
+        </Text>
+        <Badge
+          label={at > now ? relative : `expired ${relative}`}
+          tone={at > now ? 'neutral' : 'danger'}
+        />
+      </Inline>
+    </Fact>
   );
 }
 
@@ -31,12 +42,13 @@ function sizeInWords(size: number): string {
 }
 
 export function KeyFacts({ entry, value }: { entry: KeyEntry; value?: InspectedValue }) {
+  const { name, metadata } = entry;
   return (
     <Stack gap="sm">
-      {entry.name.length > NAME_FITS_HEADER && (
-        <Fact label="Key">
-          <StoredText wrap selectable text={entry.name} />
-        </Fact>
+      {name.length > NAME_FITS_HEADER && (
+        <FoldedFact label="Key" length={name.length}>
+          {(limit) => <StoredText wrap text={shortened(name, limit)} />}
+        </FoldedFact>
       )}
       {value && (
         <Fact label="Type">
@@ -53,13 +65,7 @@ export function KeyFacts({ entry, value }: { entry: KeyEntry; value?: InspectedV
       ) : (
         <Expiration at={entry.expiration * 1000} />
       )}
-      <Fact label="Metadata">
-        {entry.metadata === null ? (
-          'None'
-        ) : (
-          <CodeText selectable spans={jsonSpans(entry.metadata)} />
-        )}
-      </Fact>
+      {metadata === null ? <Fact label="Metadata">None</Fact> : <MetadataFact json={metadata} />}
     </Stack>
   );
 }

@@ -37,9 +37,19 @@ export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure
     { label: 'Share as file', icon: Share, onPress: () => share(value) },
   ];
 
+  const metadata = shown?.kind === 'found' && shown.record.metadata;
   const items: MenuItem[] = [
     { label: 'Copy name', icon: Copy, onPress: () => void copyWithToast('Name', name) },
     ...(shown?.kind === 'found' ? valueItems(shown.value) : []),
+    ...(metadata
+      ? [
+          {
+            label: 'Copy metadata',
+            icon: Copy,
+            onPress: () => void copyWithToast('Metadata', metadata),
+          },
+        ]
+      : []),
     ...(shown?.kind === 'missing' ? [] : keyActions.items),
     { label: 'Reload', icon: RefreshCw, onPress: reload },
   ];

@@ -4,6 +4,7 @@ export { KeyTree } from './key-tree';
 export { ListingWarnings } from './listing-warnings';
 export { LoadControls } from './load-controls';
 export { NamespaceGone } from './namespace-gone';
+export { namespaceLabel } from './namespace-label';
 export { NoKeys } from './no-keys';
 export { SelectionBar } from './selection-bar';
 export { showBranch } from './show-branch';

@@ -4,6 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
 import type { KeySelection } from '../../state/key-selection';
 import { Badge, formatRelative, Inline, Row, StoredText, Text, visibleText } from '../../ui';
+import { Excerpt } from './excerpt';
 
 const SOON_MS = 3_600_000;
 
@@ -14,6 +15,8 @@ type Props = {
   dimmed?: number;
   /** Shows the whole name, since the part that a search matched may be anywhere in it. */
   wrap?: boolean;
+  /** What a search of values looked for. */
+  sought?: string;
   /** The server's time in milliseconds. */
   now: number;
   selected?: boolean;
@@ -26,7 +29,7 @@ type Props = {
 
 /** Memoised, so that a page arriving or a tick elsewhere draws no row again. */
 export const KeyRow = memo(function KeyRow(props: Props) {
-  const { namespaceId, entry, dimmed, wrap, now, selection, onOpen, ...state } = props;
+  const { namespaceId, entry, dimmed, wrap, sought, now, selection, onOpen, ...state } = props;
   const { name, expiration, excerpt } = entry;
   const expiry = expiration === null ? null : describeExpiry(expiration * 1000, now);
   const emptySegment = dimmed === name.length ? segmentLabel('') : null;
@@ -51,13 +54,7 @@ export const KeyRow = memo(function KeyRow(props: Props) {
           storedName
         )
       }
-      subtitle={
-        excerpt && (
-          <Text variant="monoSmall" color="muted" numberOfLines={1}>
-            {visibleText(excerpt)}
-          </Text>
-        )
-      }
+      subtitle={excerpt && <Excerpt text={excerpt} sought={sought} />}
       trailing={expiry && <Badge icon={Timer} label={expiry.label} tone={expiry.tone} />}
       onPress={selecting ? toggle : () => onOpen(namespaceId, name)}
       onLongPress={toggle}

@@ -7,7 +7,8 @@ import { treeSelection } from '../../state/key-selection';
 import { listingOf } from '../../state/listings';
 import { useCanWrite, useNamespace } from '../../state/session';
 import { clearTreeFilter, setTreeFilter, useTreeFilter } from '../../state/tree-filter';
-import { Button, Screen, SearchField, visibleText } from '../../ui';
+import { Badge, Button, Screen, SearchField, visibleText } from '../../ui';
+import { useSignedOutNotice } from '../sign-in';
 import { Breadcrumb } from './breadcrumb';
 import { LoadControls } from './load-controls';
 import { NamespaceGone } from './namespace-gone';
@@ -39,6 +40,7 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
   const listing = listingOf(namespace);
   const loaded = useScopeKeys(listing, scope);
   const canWrite = useCanWrite(namespace);
+  const signedOut = useSignedOutNotice(namespace.account.id);
   const { selected } = useSnapshot(treeSelection.state);
   const checked = selected?.namespaceId === namespaceId ? selected.keys : undefined;
   const path = scopePath(scope);
@@ -88,19 +90,23 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
             onDone={treeSelection.end}
           />
         ) : (
-          <LoadControls loaded={loaded}>
-            {canWrite && (
-              <Button
-                label="+ Key"
-                variant="primary"
-                compact
-                disabled={!loaded.online}
-                onPress={() =>
-                  openBesideTree('KeyEditor', { namespaceId, prefix: filter || branchPrefix })
-                }
-              />
-            )}
-          </LoadControls>
+          (signedOut ?? (
+            <LoadControls loaded={loaded}>
+              {canWrite ? (
+                <Button
+                  label="+ Key"
+                  variant="primary"
+                  compact
+                  disabled={!loaded.online}
+                  onPress={() =>
+                    openBesideTree('KeyEditor', { namespaceId, prefix: filter || branchPrefix })
+                  }
+                />
+              ) : (
+                <Badge label="Read-only" />
+              )}
+            </LoadControls>
+          ))
         )
       }
     >

@@ -12,7 +12,7 @@ import {
   Text,
   visibleText,
 } from '../../ui';
-import { ValueDiff } from '../values';
+import { MetadataFact, ValueDiff } from '../values';
 import { OPERATIONS } from './marks';
 import { describeExpiry } from './plan-words';
 
@@ -28,6 +28,7 @@ export function ChangeCard({ plan, index }: { plan: Plan; index: number }) {
   const { op, name, from, before, after } = plan.row(index);
   const change = plan.changes[index];
   const sides = { before, after };
+  const keptMetadata = before?.metadata === after?.metadata && after?.metadata;
   // The delete that ends a rename loses nothing: its value was shown with the write.
   const endsRename = op === 'delete' && plan.size > 1 && index > 0;
 
@@ -51,7 +52,11 @@ export function ChangeCard({ plan, index }: { plan: Plan; index: number }) {
           )}
           <BeforeAfter label="Size" describe={sizeOf} {...sides} />
           <BeforeAfter label="Expiration" describe={describeExpiry} {...sides} />
-          <BeforeAfter label="Metadata" describe={metadataOf} stored {...sides} />
+          {keptMetadata ? (
+            <MetadataFact json={keptMetadata} />
+          ) : (
+            <BeforeAfter label="Metadata" describe={metadataOf} stored {...sides} />
+          )}
         </Stack>
       )}
       {change && !endsRename && <Difference change={change} />}

@@ -9,15 +9,29 @@ type Props = ComponentProps<typeof Text> & {
   mark?: TextStyle;
 };
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/** Two right-to-left tokens would trade places around it, so that a name looks like its value. */
+const needsMark = ({ kind }: CodeSpan, before: CodeSpan | undefined) =>
+  kind === 'punctuation' && RIGHT_TO_LEFT.test(before?.text ?? '');
+
 /** A run of a stored value, coloured by token. */
-export function CodeText({ spans, mark, variant = 'mono', style, ...props }: Props) {
+export function CodeText({ spans, mark, variant = 'mono', selectable, style, ...props }: Props) {
   const styles = useStyles();
   const inks: Record<SpanKind, TextStyle | undefined> = { ...styles, plain: undefined };
+  const marks = spans.map((span, i) => needsMark(span, spans[i - 1]));
   return (
-    <Text {...props} variant={variant} style={[styles.line, style]}>
+    // A mark is ours, and must not be copied into a value.
+    <Text
+      {...props}
+      selectable={selectable && !marks.includes(true)}
+      variant={variant}
+      style={[styles.line, style]}
+    >
       {spans.map(({ text, kind, marked }, i) => (
         <Span key={i} style={marked && mark ? mark : inks[kind]}>
-          {text}
+          {marks[i] ? LEFT_TO_RIGHT_MARK + text : text}
         </Span>
       ))}
       {spans.length === 0 && ' '}

@@ -1,7 +1,8 @@
-export { CodeText } from './code-text';
 export { copyWithToast } from './copy-with-toast';
 export { FieldSheet } from './field-sheet';
 export { finish } from './finish';
+export { FoldedFact } from './folded-fact';
+export { MetadataFact } from './metadata-fact';
 export { TYPE_NAMES } from './type-names';
 export { ValueDiff } from './value-diff';
 export { ValueSummary } from './value-summary';

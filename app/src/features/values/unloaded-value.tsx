@@ -14,8 +14,8 @@ export function UnloadedValue({ openKey }: { openKey: OpenKey }) {
     return (
       <EmptyState
         icon={KeyRound}
-        title="This key no longer exists"
-        message="It was deleted, or it expired."
+        title="No key has this name"
+        message="It may have been deleted, or have expired."
         action={{ label: 'Look again', onPress: reload }}
       />
     );
