@@ -1,6 +1,4 @@
-import { expect, expectAccessible, numberedKeys, openTree, test, treeRow } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button, expect, expectAccessible, numberedKeys, openTree, test, treeRow } from './support';
 
 test('charts the largest branches and expiry, and each bar opens its keys', async ({
   page,

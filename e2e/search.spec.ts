@@ -1,9 +1,17 @@
-import { expect, expectAccessible, numberedKeys, openTree, signIn, test, treeRow } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  numberedKeys,
+  openTree,
+  shownText,
+  signIn,
+  test,
+  treeRow,
+} from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-const field = (page) => page.getByRole('textbox', { name: 'Search for' });
 const users = (count) =>
   numberedKeys('user:', count).map(([name], at) => [name, `{"email":"person${at}@example.com"}`]);
 
@@ -15,22 +23,23 @@ async function openSearch(page, standIn, keys) {
 
 async function searchValuesFor(page, text) {
   await page.getByRole('radio', { name: 'Values' }).click();
-  await field(page).fill(text);
+  await field(page, 'Search for').fill(text);
 }
 
 test('finds which of 10,000 keys holds an e-mail address', async ({ page, standIn }) => {
   await openSearch(page, standIn, users(10_000));
   await searchValuesFor(page, 'person7342@example.com');
   await button(page, 'Load All').click();
-  await expect(shown(page, "10,000 of the free plan's 100,000 a day")).toBeVisible();
+  await expect(shownText(page, "10,000 of the free plan's 100,000 a day")).toBeVisible();
   await expectAccessible(page);
   expect(standIn.requests('bulk-get')).toEqual([]);
 
   await button(page, 'Search 10,000 values').click();
-  await expect(shown(page, '1 match in 10,000 values')).toBeVisible({ timeout: 30_000 });
+  await expect(shownText(page, '1 match in 10,000 values')).toBeVisible({ timeout: 30_000 });
   expect(standIn.requests('bulk-get').length + standIn.requests('get-value').length).toBeLessThan(
     130,
   );
+  await expect(shownText(page, 'person7342@example.com')).toHaveCSS('font-weight', '700');
   await treeRow(page, 'user:107342').click();
   await expect(page.getByRole('heading', { name: 'user:107342' })).toBeVisible();
 });
@@ -43,9 +52,9 @@ test('a search of values shows hits as they come, stops and resumes', async ({ p
   await expect(treeRow(page, 'user:100008')).toBeVisible();
   await button(page, 'Stop').click();
   held.release();
-  await expect(shown(page, '1 match in 10 of 900 values')).toBeVisible();
+  await expect(shownText(page, '1 match in 10 of 900 values')).toBeVisible();
   await button(page, 'Resume').click();
-  await expect(shown(page, '111 matches in 900 values')).toBeVisible();
+  await expect(shownText(page, '111 matches in 900 values')).toBeVisible();
 });
 
 test('binary values are searched, and a failed read is not called a miss', async ({
@@ -65,28 +74,28 @@ test('binary values are searched, and a failed read is not called a miss', async
   await searchValuesFor(page, 'café');
   await chip(page, 'Ignore case').click();
   await button(page, 'Search 3 values').click();
-  await expect(shown(page, '2 matches in 2 of 3 values; 1 could not be read')).toBeVisible();
+  await expect(shownText(page, '2 matches in 2 of 3 values; 1 could not be read')).toBeVisible();
   await expect(button(page, 'binary, at byte 1')).toBeVisible();
 });
 
 test('names are found by substring, glob and expression', async ({ page, standIn }) => {
   await openSearch(page, standIn, users(1200));
-  await field(page).fill('1199');
-  await expect(shown(page, 'No matches so far')).toBeVisible();
-  await expect(shown(page, '1,000 loaded, more available')).toBeVisible();
+  await field(page, 'Search for').fill('1199');
+  await expect(shownText(page, 'No matches so far')).toBeVisible();
+  await expect(shownText(page, '1,000 loaded, more available')).toBeVisible();
   await button(page, 'Load All').click();
-  await expect(shown(page, '1 match in 1,200 keys')).toBeVisible();
+  await expect(shownText(page, '1 match in 1,200 keys')).toBeVisible();
   await expect(treeRow(page, 'user:101199')).toBeVisible();
   await expectAccessible(page);
 
   await chip(page, 'Glob').click();
-  await field(page).fill('user:*00');
-  await expect(shown(page, '12 matches in 1,200 keys')).toBeVisible();
+  await field(page, 'Search for').fill('user:*00');
+  await expect(shownText(page, '12 matches in 1,200 keys')).toBeVisible();
   await chip(page, 'Regex').click();
-  await field(page).fill('(');
+  await field(page, 'Search for').fill('(');
   await expect(page.getByRole('alert')).toContainText('missing closing )');
-  await field(page).fill('^user:10000[1-3]$');
-  await expect(shown(page, '3 matches in 1,200 keys')).toBeVisible();
+  await field(page, 'Search for').fill('^user:10000[1-3]$');
+  await expect(shownText(page, '3 matches in 1,200 keys')).toBeVisible();
 });
 
 test('filters on metadata and expiration cost no request', async ({ page, standIn }) => {
@@ -96,14 +105,14 @@ test('filters on metadata and expiration cost no request', async ({ page, standI
     ['expiring', 'v', { expiration }],
     ['pro', 'v', { metadata: { plan: 'pro' } }],
   ]);
-  await expect(shown(page, 'All 3 loaded')).toBeVisible();
+  await expect(shownText(page, 'All 3 loaded')).toBeVisible();
   standIn.clearLog();
   await button(page, 'Filters').click();
   await page.getByRole('textbox', { name: 'Metadata contains' }).fill('"plan": "pro"');
   await chip(page, 'Within an hour').click();
   await expectAccessible(page);
   await button(page, 'Apply').click();
-  await expect(shown(page, '1 match in 3 keys')).toBeVisible();
+  await expect(shownText(page, '1 match in 3 keys')).toBeVisible();
   await expect(treeRow(page, 'both')).toBeVisible();
   expect(standIn.requests(() => true)).toEqual([]);
 });
@@ -118,9 +127,9 @@ test('searches every namespace of every account', async ({ page, standIn }) => {
   standIn.second.addNamespace('CONFIG', { keys: [['old-flags', 'theirs']] });
   await signIn(page, standIn.tokens.bothAccounts);
   await button(page, 'Search all namespaces').click();
-  await field(page).fill('flags');
-  await expect(shown(page, '2 matches in 3 keys')).toBeVisible();
-  await expect(shown(page, 'All 3 loaded in 2 namespaces')).toBeVisible();
+  await field(page, 'Search for').fill('flags');
+  await expect(shownText(page, '2 matches in 3 keys')).toBeVisible();
+  await expect(shownText(page, 'All 3 loaded in 2 namespaces')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'CONFIG · Fernway Wholesale' })).toBeVisible();
   await treeRow(page, 'old-flags').click();
   await expect(page.getByText('theirs')).toBeVisible();
@@ -130,11 +139,43 @@ test('keys loaded after a search of values count as not searched', async ({ page
   await openSearch(page, standIn, users(1100));
   await searchValuesFor(page, 'person1050@');
   await button(page, 'Search 1,000 values').click();
-  await expect(shown(page, '0 matches in 1,000 values')).toBeVisible();
+  await expect(shownText(page, '0 matches in 1,000 values')).toBeVisible();
   await button(page, 'Load All').click();
-  await expect(shown(page, '0 matches in 1,000 of 1,100 values')).toBeVisible();
-  await expect(shown(page, 'No matches so far')).toBeVisible();
+  await expect(shownText(page, '0 matches in 1,000 of 1,100 values')).toBeVisible();
+  await expect(shownText(page, 'No matches so far')).toBeVisible();
   await button(page, 'Search again').click();
   await button(page, 'Search 1,100 values').click();
   await expect(treeRow(page, 'user:101050')).toBeVisible();
+});
+
+test('bulk reads that prove inexact give way to exact ones, at a cost shown first', async ({
+  page,
+  standIn,
+}) => {
+  standIn.switches.bulkGetText = 'latin-1';
+  await openSearch(page, standIn, [...users(20), ['z', 'café']]);
+  await searchValuesFor(page, 'café');
+  await button(page, 'Search 21 values').click();
+  await expect(shownText(page, /^Bulk reads gave a wrong value/)).toBeVisible();
+
+  standIn.clearLog();
+  await button(page, 'Search 21 values').click();
+  await expect(shownText(page, '1 match in 21 values')).toBeVisible();
+  expect(standIn.requests('bulk-get')).toEqual([]);
+});
+
+test('a search that finds nothing widens to every namespace, and narrows again', async ({
+  page,
+  standIn,
+}) => {
+  standIn.main.addNamespace('CONFIG', { keys: [['flags', 'v']] });
+  await openSearch(page, standIn, users(2));
+  await field(page, 'Search for').fill('flags');
+  await button(page, 'Look in all namespaces').click();
+  await expect(treeRow(page, 'flags')).toBeVisible();
+
+  await button(page, 'Filters').click();
+  await page.getByRole('switch', { name: 'All namespaces' }).click();
+  await button(page, 'Apply').click();
+  await expect(shownText(page, '0 matches in 2 keys')).toBeVisible();
 });

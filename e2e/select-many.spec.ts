@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
+  button,
   expect,
   expectAccessible,
   namespaceRow,
@@ -9,7 +10,6 @@ import {
   unlockPro,
 } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tick = (page, name) => treeRow(page, name, 'checkbox');
 const confirm = (page) => page.getByRole('button', { name: /^Confirm/ });
 

@@ -10,8 +10,8 @@ import { useEffect, useState } from 'react';
 import type { ScreenProps } from '../../navigation';
 import { listingOf } from '../../state/listings';
 import { currentApi, useNamespace } from '../../state/session';
-import { LoadingState, Screen, visibleText } from '../../ui';
-import { LoadControls, NamespaceGone, NoKeys, useScopeKeys } from '../keys';
+import { LoadingState, Screen } from '../../ui';
+import { LoadControls, NamespaceGone, namespaceLabel, NoKeys, useScopeKeys } from '../keys';
 import { Charts } from './charts';
 
 const ALL_KEYS: NameScope = { kind: 'branch', segments: [] };
@@ -28,7 +28,7 @@ function Insights({ namespace }: { namespace: Namespace }) {
   return (
     <Screen
       title="Insights"
-      subtitle={visibleText(namespace.title)}
+      subtitle={namespaceLabel(namespace)}
       body="rows"
       footer={<LoadControls loaded={loaded} />}
     >

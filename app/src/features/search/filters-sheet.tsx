@@ -1,24 +1,32 @@
 import { EXPIRY_RANGES } from '@cloud-kv/core';
 import { useForm, useWatch } from 'react-hook-form';
-import { Button, Chip, FormField, Inline, Sheet, Stack, Text } from '../../ui';
+import { Button, Chip, FormField, Inline, Sheet, Stack, SwitchRow, Text } from '../../ui';
 import { EXPIRY_LABELS } from '../keys';
-import { NO_FILTERS, type Filters } from './criteria';
+import { NO_FILTERS, type Criteria, type Filters } from './criteria';
 
 const EXPIRY_CHOICES = [
   { value: 'some', label: 'At any time' },
   ...EXPIRY_RANGES.map((value) => ({ value, label: EXPIRY_LABELS[value] })),
 ] as const;
 
-type Props = { filters: Filters; onApply: (filters: Filters) => void; onClose: () => void };
+type Choices = Filters & Pick<Criteria, 'everywhere'>;
 
-export function FiltersSheet({ filters: { prefix, metadata, expiry }, onApply, onClose }: Props) {
-  const { control, setValue, getValues } = useForm<Filters>({
-    defaultValues: { prefix, metadata, expiry },
+type Props = {
+  filters: Choices;
+  hasHome: boolean;
+  onApply: (choices: Partial<Choices>) => void;
+  onClose: () => void;
+};
+
+export function FiltersSheet({ filters, hasHome, onApply, onClose }: Props) {
+  const { prefix, metadata, expiry, everywhere } = filters;
+  const { control, setValue, getValues } = useForm<Choices>({
+    defaultValues: { prefix, metadata, expiry, everywhere },
   });
-  const chosen = useWatch({ control, name: 'expiry' });
+  const [chosen, isEverywhere] = useWatch({ control, name: ['expiry', 'everywhere'] });
 
-  function apply(filters: Filters) {
-    onApply(filters);
+  function apply(choices: Partial<Choices>) {
+    onApply(choices);
     onClose();
   }
 
@@ -34,6 +42,13 @@ export function FiltersSheet({ filters: { prefix, metadata, expiry }, onApply, o
         </Inline>
       }
     >
+      {hasHome && (
+        <SwitchRow
+          label="All namespaces"
+          value={isEverywhere}
+          onChange={(value) => setValue('everywhere', value)}
+        />
+      )}
       <FormField control={control} name="prefix" label="Key prefix" verbatim placeholder="user:" />
       <FormField
         control={control}

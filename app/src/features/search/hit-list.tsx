@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import { push } from '../../navigation';
 import { searchSelection } from '../../state/key-selection';
-import { formatCount, List, Section, visibleText } from '../../ui';
-import { KeyRow, useRowLimit, useServerNow } from '../keys';
+import { formatCount, List, Section } from '../../ui';
+import { KeyRow, namespaceLabel, useRowLimit, useServerNow } from '../keys';
 import type { Criteria } from './criteria';
 import type { KeyGroup } from './run-search';
 
@@ -24,11 +24,9 @@ export function HitList({ found, criteria }: { found: readonly KeyGroup[]; crite
   );
 
   function renderRow({ item: row }: { item: HitRow }) {
-    const { id: namespaceId, title, account } = row.namespace;
+    const namespaceId = row.namespace.id;
     if ('count' in row) {
-      return (
-        <Section title={`${visibleText(title)} · ${account.name} · ${formatCount(row.count)}`} />
-      );
+      return <Section title={`${namespaceLabel(row.namespace)} · ${formatCount(row.count)}`} />;
     }
     const here = selected?.namespaceId === namespaceId;
     return (
@@ -36,6 +34,7 @@ export function HitList({ found, criteria }: { found: readonly KeyGroup[]; crite
         namespaceId={namespaceId}
         entry={row.hit}
         wrap
+        sought={criteria.text}
         now={now}
         checked={selected ? here && selected.keys.has(row.hit.name) : undefined}
         // Every action works on one namespace.

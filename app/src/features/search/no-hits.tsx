@@ -4,8 +4,10 @@ import { EmptyState, LoadingState } from '../../ui';
 import type { Progress } from './run-search';
 import type { SearchSources } from './use-search-sources';
 
+type Props = { progress?: Progress; loaded: SearchSources; onWiden?: () => void };
+
 /** It says "No matches" only when every key was searched. */
-export function NoHits({ progress, loaded }: { progress?: Progress; loaded: SearchSources }) {
+export function NoHits({ progress, loaded, onWiden }: Props) {
   if (!progress) {
     return (
       <EmptyState
@@ -20,7 +22,11 @@ export function NoHits({ progress, loaded }: { progress?: Progress; loaded: Sear
   const { searched, unread } = progress.results;
   const whole = loaded.incomplete === 0 && searched - unread === progress.total;
   return whole ? (
-    <EmptyState icon={SearchX} title="No matches" />
+    <EmptyState
+      icon={SearchX}
+      title="No matches"
+      action={onWiden && { label: 'Look in all namespaces', onPress: onWiden }}
+    />
   ) : (
     <EmptyState
       icon={SearchX}

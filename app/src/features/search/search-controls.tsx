@@ -16,9 +16,14 @@ const PLACEHOLDERS: Record<NameSyntax, string> = {
   regex: '^user:\\d+$',
 };
 
-type Props = { criteria: Criteria; onChange: (change: Partial<Criteria>) => void };
+type Props = {
+  criteria: Criteria;
+  /** The search began in a namespace, to which it can be kept. */
+  hasHome: boolean;
+  onChange: (change: Partial<Criteria>) => void;
+};
 
-export function SearchControls({ criteria, onChange }: Props) {
+export function SearchControls({ criteria, hasHome, onChange }: Props) {
   const { text, target, syntax, ignoreCase } = criteria;
   const [filtering, setFiltering] = useState(false);
 
@@ -61,7 +66,12 @@ export function SearchControls({ criteria, onChange }: Props) {
         {target === 'names' && syntaxChip('Regex', 'regex')}
       </Inline>
       {filtering && (
-        <FiltersSheet filters={criteria} onApply={onChange} onClose={() => setFiltering(false)} />
+        <FiltersSheet
+          filters={criteria}
+          hasHome={hasHome}
+          onApply={onChange}
+          onClose={() => setFiltering(false)}
+        />
       )}
     </>
   );
@@ -70,6 +80,7 @@ export function SearchControls({ criteria, onChange }: Props) {
 function filtersLabel(criteria: Criteria): string {
   const count = countFilters(criteria);
   const { expiry } = criteria;
+  if (count === 1 && expiry === 'never') return 'Never expires';
   if (count === 1 && expiry && expiry !== 'some')
     return `Expires ${EXPIRY_LABELS[expiry].toLowerCase()}`;
   return count === 0 ? 'Filters' : `Filters (${count})`;

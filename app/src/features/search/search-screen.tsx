@@ -4,8 +4,8 @@ import { useSnapshot } from 'valtio';
 import type { ScreenProps } from '../../navigation';
 import { searchSelection } from '../../state/key-selection';
 import { useNamespace, useSession } from '../../state/session';
-import { Button, ErrorState, IconButton, Screen, visibleText } from '../../ui';
-import { SelectionBar } from '../keys';
+import { ErrorState, IconButton, Screen } from '../../ui';
+import { namespaceLabel, SelectionBar } from '../keys';
 import { countFilters, NO_FILTERS, type Criteria } from './criteria';
 import { HitList } from './hit-list';
 import { NoHits } from './no-hits';
@@ -53,26 +53,16 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
   return (
     <Screen
       title="Search"
-      subtitle={everywhere || !home ? 'All namespaces' : visibleText(home.title)}
+      subtitle={everywhere || !home ? 'All namespaces' : namespaceLabel(home)}
       actions={
-        <>
-          {home && (
-            <Button
-              label={everywhere ? 'This namespace' : 'All namespaces'}
-              variant="plain"
-              compact
-              onPress={() => change({ everywhere: !everywhere })}
-            />
-          )}
-          <IconButton
-            label="Select results"
-            icon={ListChecks}
-            disabled={found.length === 0 || selected !== null}
-            onPress={() => searchSelection.add(found[0]!.namespace.id)}
-          />
-        </>
+        <IconButton
+          label="Select results"
+          icon={ListChecks}
+          disabled={found.length === 0 || selected !== null}
+          onPress={() => searchSelection.add(found[0]!.namespace.id)}
+        />
       }
-      pinned={<SearchControls criteria={criteria} onChange={change} />}
+      pinned={<SearchControls criteria={criteria} hasHome={Boolean(home)} onChange={change} />}
       body="fill"
       footer={
         selected && selectedIn ? (
@@ -115,7 +105,11 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
       ) : found.length > 0 ? (
         <HitList found={found} criteria={criteria} />
       ) : (
-        <NoHits progress={progress} loaded={loaded} />
+        <NoHits
+          progress={progress}
+          loaded={loaded}
+          onWiden={everywhere ? undefined : () => change({ everywhere: true })}
+        />
       )}
     </Screen>
   );
