@@ -9,7 +9,7 @@ import type { Plan, PlanRow } from '../plan';
 import { MAX_CHUNK_KEYS, writeInChunks } from '../runner/chunker';
 import { toStep } from '../runner/key-sender';
 import type { Work } from '../runner/work';
-import { listSelection, listWhile, type Selection } from './selection';
+import { listChosen, listWhile, type Selection } from './selection';
 
 export const deleteRow = (entry: KeyEntry): PlanRow => ({
   op: 'delete',
@@ -45,7 +45,7 @@ async function listDoomed(api: Api, selection: Selection) {
   const leading = await listWhile(api, namespace, isChosenBy(scope), onProgress);
   // A prefix's keys are listed side by side, so those that lead the namespace are all of them.
   const isComplete = leading.isEveryKey || (scope.kind === 'prefix' && leading.entries.length > 0);
-  return isComplete ? leading : { entries: await listSelection(api, selection), isEveryKey: false };
+  return isComplete ? leading : { entries: await listChosen(api, selection), isEveryKey: false };
 }
 
 /** Deletes exactly the keys listed now, and none that appear later. */

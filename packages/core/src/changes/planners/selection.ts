@@ -9,16 +9,18 @@ import { findExisting, rowsByNameOf } from './find-existing';
 /** The keys that a bulk plan starts from. */
 export type Selection = { namespace: Namespace; scope: KeyScope; onProgress?: OnProgress };
 
-export async function listSelection(
-  api: Api,
-  { namespace, scope, onProgress }: Selection,
-): Promise<KeyEntry[]> {
-  const entries = await listKeys(api, namespace, scope, (count) =>
+/** For work that needs only names: picked rows come back as they were listed, however long ago. */
+export const listChosen = (api: Api, { namespace, scope, onProgress }: Selection) =>
+  listKeys(api, namespace, scope, (count) => onProgress?.({ step: 'listing', count }));
+
+/** The keys as they are listed now, since a copy takes its metadata from the listing. */
+export async function listSelection(api: Api, selection: Selection): Promise<KeyEntry[]> {
+  const { namespace, scope, onProgress } = selection;
+  const entries = await listChosen(api, selection);
+  if (scope.kind !== 'keys') return entries;
+  const listedNow = await findExisting(api, namespace, rowsByNameOf(entries), ({ count }) =>
     onProgress?.({ step: 'listing', count }),
   );
-  if (scope.kind !== 'keys') return entries;
-  // Picked rows may have been listed hours ago, and a copy takes its metadata from the listing.
-  const listedNow = await findExisting(api, namespace, rowsByNameOf(entries));
   return entries.map((entry, row) => listedNow.get(row) ?? entry);
 }
 
