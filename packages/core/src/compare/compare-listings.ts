@@ -14,7 +14,7 @@ import { joinByName } from './join-by-name';
  * listing, as the key tree does, would verify a copy against the app's memory of making it.
  */
 function listBesideOwnWrites(api: Api, namespace: Namespace, scope: NameScope) {
-  const written = api.recent.over(namespace.id);
+  const written = new Map(api.recent.over(namespace.id));
   return {
     pages: listScope(keyPages(api, namespace), scope),
     /** Asked once a name, so that the names left over are those that nobody listed. */

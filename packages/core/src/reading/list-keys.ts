@@ -12,7 +12,7 @@ export async function* listKeyPages(
   namespace: Namespace,
   scope: KeyScope,
 ): AsyncGenerator<KeyEntry[]> {
-  const overlay = api.recent.over(namespace.id);
+  const overlay = new Map(api.recent.over(namespace.id));
   const written = [...overlay.values()]
     .flatMap((entry) => (entry && scope.kind !== 'keys' && inScope(scope, entry.name) ? entry : []))
     .sort((a, b) => compareKeys(a.name, b.name));
