@@ -89,7 +89,9 @@ function viewValues() {
 }
 
 function diffJson() {
-  const [before, after] = ['{"on":false}', '{"on":true}'].map(core.encodeUtf8);
+  const [before, after] = ['{"on":false}', '{"on":true}'].map((text) =>
+    core.inspectValue(core.encodeUtf8(text)),
+  );
   return JSON.stringify(finish(core.diffValues(before, after).rows()).items);
 }
 
