@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/app';
+// Modules load on first use, but a browser's sign-in window must pass its answer on unasked.
+import './src/platform/consent-page';
 import { clearTemporaryFiles } from './src/platform/temporary-files';
 
 // Not in an effect: Android mounts the app again when the text size changes, while exports go on.
