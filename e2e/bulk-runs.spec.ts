@@ -34,6 +34,7 @@ test('a stopped delete of 5,000 keys leaves the rest, says which, and resumes', 
   await bulkAction(page, 'Delete prefix');
   await field(page, 'Prefix').fill('page:');
   await button(page, 'Review').click();
+  await expect(page.getByText('For keys starting with "page:"')).toBeVisible();
   await field(page, 'Filter keys').fill('104999');
   await expect(keyLine(page, 'page:104999, Delete')).toBeVisible();
 
@@ -164,6 +165,10 @@ test('a lost network pauses the run and fails no key', async ({ page, standIn })
   const reconnect = standIn.inject({ kind: 'drop' }, { skip: 1, times: Infinity });
   await button(page, 'Confirm: import 2,000 keys').click();
   await expectHeading(page, 'Paused');
+  await expect(page.getByText(/a second|Measuring the pace/)).toBeHidden();
+  await button(page, 'Browse meanwhile').click();
+  await expect(page.getByText(/^Import paused: [\d,]+ of 2,000 keys/)).toBeVisible();
+  await button(page, 'Show').click();
   reconnect();
   await expectHeading(page, 'Done');
   await expect(tally(page, 'Succeeded: 2,000')).toBeVisible();
@@ -186,6 +191,97 @@ test('a branch gets one TTL, and keeps its bytes and metadata', async ({ page, s
     expiration: expect.closeTo(Date.now() / 1000 + 7200, -2),
   });
   expect(namespace.get('ab')?.expiration).toBeNull();
+});
+
+test('the screen stays awake for as long as a run lasts', async ({ page, standIn }) => {
+  await page.addInitScript(() => {
+    const held = new Set();
+    const request = async () => {
+      const lock = { release: () => held.delete(lock) };
+      held.add(lock);
+      return lock;
+    };
+    Object.defineProperty(navigator, 'wakeLock', { value: { request, held } });
+  });
+  const locks = () => page.evaluate('navigator.wakeLock.held.size');
+  standIn.main.addNamespace('CONFIG');
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
+  await pickImport(page, importFile(3));
+  await expect(page.getByText('From keys.json')).toBeVisible();
+  expect(await locks()).toBe(0);
+
+  const held = standIn.hold({ on: 'bulk-put' });
+  await button(page, 'Confirm: import 3 keys').click();
+  await button(page, 'Browse meanwhile').click();
+  await expect.poll(locks).toBe(1);
+  held.release();
+  await expect(page.getByText('Import: Done')).toBeVisible();
+  await expect.poll(locks).toBe(0);
+});
+
+test('a small phone shows the whole place and the quota warning before Confirm', async ({
+  page,
+  standIn,
+}) => {
+  const title = 'PRODUCTION_EDGE_CONFIGURATION_'.repeat(5);
+  standIn.main.addNamespace(title, { keys: numberedKeys('k:', 1001) });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openTreeAsPro(page, standIn.tokens.readWrite, title);
+  await bulkAction(page, 'Delete prefix');
+  await button(page, 'Review').click();
+  await expect(page.getByText('The free plan allows 1,000 deletes')).toBeInViewport();
+  const shortenedTitles = page.getByText(/^PRODUCTION_EDGE_CONF.*….*_$/).filter({ visible: true });
+  await expect(shortenedTitles).toHaveCount(2);
+  for (const text of await shortenedTitles.all()) await expect(text).toBeInViewport({ ratio: 1 });
+});
+
+test('a branch is duplicated, under a prefix that outlasts a stray tap and Cancel', async ({
+  page,
+  standIn,
+}) => {
+  const namespace = standIn.main.addNamespace('CONFIG', { keys: [['ab', 'v']] });
+  namespace.put('a:1', Uint8Array.of(0xff), { metadata: { v: 1 } });
+  namespace.put('a/2', 'two');
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
+  await treeRow(page, 'a').click();
+  await bulkAction(page, 'Duplicate');
+  await field(page, 'New prefix').fill('b:');
+  await page.keyboard.press('Escape');
+  await bulkAction(page, 'Duplicate');
+  await expect(field(page, 'New prefix')).toHaveValue('b:');
+  await button(page, 'Review').click();
+  await button(page, 'Cancel').click();
+  await bulkAction(page, 'Duplicate');
+  await button(page, 'Review').click();
+
+  await button(page, 'Confirm: duplicate 2 keys').click();
+  await expectHeading(page, 'Done');
+  expect(namespace.names()).toEqual(['a/2', 'a:1', 'ab', 'b/2', 'b:1']);
+  expect(namespace.get('b:1')).toEqual(namespace.get('a:1'));
+});
+
+test('a rename counts only the keys that moved', async ({ page, standIn }) => {
+  const namespace = standIn.main.addNamespace('CONFIG', {
+    keys: [
+      ['a:1', 'mine'],
+      ['a:2', 'v'],
+      ['b:1', 'theirs'],
+    ],
+  });
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
+  await treeRow(page, 'a').click();
+  await bulkAction(page, 'Rename');
+  await field(page, 'New prefix').fill('b:');
+  await button(page, 'Review').click();
+  await button(page, /^Confirm/).click();
+  await expect(page.getByText('1 of 2 keys renamed')).toBeVisible();
+  expect(namespace.names()).toEqual(['a:1', 'b:1', 'b:2']);
+
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(page, 'Activity').click();
+  await expect(page.getByText('Renamed 1 key')).toBeVisible();
 });
 
 for (const recovery of ['Resume', 'a reload and a second rename']) {

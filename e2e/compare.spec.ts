@@ -4,9 +4,12 @@ import {
   completePurchase,
   expect,
   expectAccessible,
+  namespaceRow,
   openCheckout,
+  openTreeAsPro,
   signIn,
   test,
+  treeRow,
   unlockPro,
 } from './support';
 
@@ -90,7 +93,7 @@ test('a sync writes only the differences, and deletes extras only if asked', asy
   expect(written()).toEqual([]);
   await button(page, /^Confirm/).click();
   await compareAgain(page);
-  await expect(page.getByText('1 key differs')).toBeVisible();
+  await expect(page.getByText('The target has 1 extra key')).toBeVisible();
   expect(written()).toEqual(['limit', 'new', 'owner']);
 
   await expect(button(page, 'Sync 0 keys to target')).toBeDisabled();
@@ -100,6 +103,30 @@ test('a sync writes only the differences, and deletes extras only if asked', asy
   await compareAgain(page);
   await expect(page.getByText('Identical')).toBeVisible();
   expect(production.snapshot()).toEqual(staging.snapshot());
+});
+
+test('Verify after the sync of a branch compares that branch', async ({
+  page,
+  standIn,
+  licenceServer: _,
+}) => {
+  standIn.main.addNamespace('STAGING', {
+    keys: [
+      ['a:1', 'v'],
+      ['b:1', 'v'],
+    ],
+  });
+  standIn.main.addNamespace('PRODUCTION');
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'STAGING');
+  await treeRow(page, 'a').click();
+  await button(page, 'More').click();
+  await button(page, 'Compare').click();
+  await button(page, /^Target/).click();
+  await namespaceRow(page, 'PRODUCTION').click();
+  await button(page, 'Sync 1 key to target').click();
+  await button(page, /^Confirm/).click();
+  await button(page, 'Verify').click();
+  await expect(page.getByText('1 key read exactly')).toBeVisible();
 });
 
 test('many keys wait for a choice of reader, can be stopped, and read fast are not called identical', async ({
@@ -127,6 +154,42 @@ test('many keys wait for a choice of reader, can be stopped, and read fast are n
   await expect(page.getByText('byte-order mark')).toBeVisible();
   await expect(button(page, 'Same, 3,000')).toBeVisible();
   await expect(page.getByText('Identical')).toHaveCount(0);
+});
+
+test('an interrupted copy is finished from the listings alone', async ({
+  page,
+  standIn,
+  licenceServer: _,
+}) => {
+  const source = standIn.main.addNamespace('OLD', { keys: numbered(302) });
+  const target = standIn.main.addNamespace('NEW', { keys: numbered(300) });
+  await signIn(page, standIn.tokens.readWrite);
+  await unlockPro(page);
+  await compare(page, 'OLD', 'NEW');
+  await expect(button(page, 'Compare exact')).toBeVisible();
+  await button(page, 'Sync 2 keys to target').click();
+  await button(page, /^Confirm/).click();
+  await expect(button(page, 'Verify')).toBeVisible();
+  expect(target.snapshot()).toEqual(source.snapshot());
+  expect(standIn.requests('get-value')).toHaveLength(2);
+});
+
+test('a long comparison that was stopped is not lost by a stray tap', async ({ page, standIn }) => {
+  standIn.main.addNamespace('OLD', { keys: numbered(1000) });
+  standIn.main.addNamespace('NEW', { keys: numbered(1000) });
+  await signIn(page, standIn.tokens.readOnly);
+  await compare(page, 'OLD', 'NEW');
+  const held = standIn.hold({ on: 'get-value', skip: 20 });
+  await button(page, 'Compare exact').click();
+  await held.reached;
+  await button(page, 'Stop').click();
+  held.release();
+
+  for (const way of ['Swap source and target', /^Source: OLD/, 'Back']) {
+    await button(page, way).last().click();
+    await button(page, 'Keep comparing').click();
+  }
+  await expect(button(page, 'Resume')).toBeVisible();
 });
 
 test('a read-only target can be compared but not synced', async ({ page, standIn }) => {

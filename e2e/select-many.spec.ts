@@ -3,6 +3,8 @@ import {
   button,
   expect,
   expectAccessible,
+  expectHeading,
+  field,
   namespaceRow,
   signIn,
   test,
@@ -15,6 +17,7 @@ const confirm = (page) => page.getByRole('button', { name: /^Confirm/ });
 
 test.beforeEach(async ({ page, standIn, licenceServer: _ }) => {
   const names = ['a:1', 'a:2', 'b:1', 'b:old', 'old'];
+  standIn.main.addNamespace('OTHER');
   standIn.main.addNamespace('KEYS', { keys: names.map((name) => [name, `value of ${name}`]) });
   await signIn(page, standIn.tokens.readWrite);
   await unlockPro(page);
@@ -43,6 +46,54 @@ test('deletes the rows picked from several branches, and no others', async ({ pa
   await button(page, 'Close').last().click();
   await expect(treeRow(page, 'a:1')).toBeVisible();
   await expect(treeRow(page, 'a:2')).toBeHidden();
+});
+
+async function selectTwo(page) {
+  await treeRow(page, 'old').click({ delay: 700 });
+  await treeRow(page, 'a').click();
+  await tick(page, 'a:2').click();
+  await button(page, 'Actions').click();
+}
+
+test('copies the picked rows, and offers no Verify of all the others', async ({
+  page,
+  standIn,
+}) => {
+  await selectTwo(page);
+  await button(page, 'Copy').click();
+  await namespaceRow(page, 'OTHER').click();
+  await button(page, 'Confirm: copy 2 keys').click();
+  await expectHeading(page, 'Done');
+  await expect(button(page, 'Verify')).toBeHidden();
+  const source = standIn.main.findNamespace('KEYS');
+  expect([...standIn.main.findNamespace('OTHER').snapshot()]).toEqual([
+    ['a:2', source.get('a:2')],
+    ['old', source.get('old')],
+  ]);
+});
+
+test('changes the expiration of the picked rows, and keeps a typed TTL', async ({
+  page,
+  standIn,
+}) => {
+  await selectTwo(page);
+  await button(page, 'Change expiration').click();
+  await field(page, 'TTL seconds').fill('7200');
+  await page.keyboard.press('Escape');
+  await button(page, 'Actions').click();
+  await button(page, 'Change expiration').click();
+  await expect(field(page, 'TTL seconds')).toHaveValue('7200');
+  await button(page, 'Review').click();
+  await button(page, 'Confirm: update 2 keys').click();
+  await expectHeading(page, 'Done');
+  const expiring = [...standIn.main.findNamespace('KEYS').snapshot()]
+    .filter(([, { expiration }]) => expiration !== null)
+    .map(([name, { expiration }]) => [name, expiration]);
+  const inTwoHours = expect.closeTo(Date.now() / 1000 + 7200, -2);
+  expect(expiring).toEqual([
+    ['a:2', inTwoHours],
+    ['old', inTwoHours],
+  ]);
 });
 
 test('exports all the hits of a search', async ({ page }) => {

@@ -91,8 +91,8 @@ test('one key is duplicated, and copied to another namespace, without Pro', asyn
   await expect(page.getByText('A key cannot be named')).toBeVisible();
   await field(page, 'New name').fill('twin');
   await button(page, 'Review').click();
-  await button(page, 'Confirm: copy key').click();
-  await expect(page.getByText('Copied to twin')).toBeVisible();
+  await button(page, 'Confirm: duplicate key').click();
+  await expect(page.getByText('Duplicated as twin')).toBeVisible();
 
   await keyAction(page, 'Copy to namespace');
   await namespaceRow(page, 'STAGING').click();

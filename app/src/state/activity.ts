@@ -1,9 +1,13 @@
 import type { KeyChange, OutcomeCounts, Plan, Run, RunProgress } from '@cloud-kv/core';
 import { proxy, ref, useSnapshot } from 'valtio';
+import { countKeysDone } from './jobs';
 import { onSessionReset } from './session';
 
 /** What is kept of a run. It holds no plan, which may list a million keys. */
-export type ActivityEntry = Pick<Plan, 'kind' | 'account' | 'namespace' | 'bulk' | 'totals'> & {
+export type ActivityEntry = Pick<
+  Plan,
+  'kind' | 'account' | 'source' | 'namespace' | 'bulk' | 'totals'
+> & {
   /** The id of its review. */
   id: string;
   at: number;
@@ -11,6 +15,7 @@ export type ActivityEntry = Pick<Plan, 'kind' | 'account' | 'namespace' | 'bulk'
   subject: string | null;
   state: RunProgress['state'];
   counts: OutcomeCounts;
+  keysDone: number;
   /** What Undo needs. Empty for a bulk run, once undone, and once dropped to save memory. */
   applied: readonly KeyChange[];
   undone: boolean;
@@ -39,13 +44,14 @@ function bounded(entries: ActivityEntry[]): ActivityEntry[] {
 
 /** Puts a settled run first in the list, in place of its entry from before a Resume. */
 export function recordActivity(id: string, run: Run): ActivityEntry {
-  const { kind, account, namespace, bulk, totals } = run.plan;
+  const { kind, account, source, namespace, bulk, totals } = run.plan;
   const entry = {
-    ...{ id, kind, account, namespace, bulk, totals },
+    ...{ id, kind, account, source, namespace, bulk, totals },
     at: Date.now(),
     subject: bulk ? null : run.plan.row(0).name,
     state: run.progress.state,
     counts: { ...run.progress.counts },
+    keysDone: countKeysDone(run),
     applied: run.applied(),
     undone: false,
   };

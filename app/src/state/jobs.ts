@@ -44,6 +44,12 @@ export function resumeJob(job: Job, { retryFailed }: { retryFailed: boolean }): 
 export const isActive = ({ state }: Pick<Run['progress'], 'state'>) =>
   state === 'running' || state === 'stopping';
 
+/** A rename has two rows for each key, which has moved once its delete is done. */
+export function countKeysDone({ plan, progress, rowsWith }: Run): number {
+  if (plan.kind !== 'rename') return progress.counts.done;
+  return rowsWith('done').filter((row) => plan.row(row).op === 'delete').length;
+}
+
 /** Hands over the job's file. Resolves to false if the user cancels. */
 export async function shareOutput({ run, output, isBackup }: Job): Promise<boolean> {
   if (!output) return false;

@@ -6,7 +6,9 @@ import { createReview, type Planner, type Review, type ReviewHooks } from './rev
 import { onSessionReset } from './session';
 
 export type ReviewExtras = {
-  /** For a copy: the keys that Verify compares. */
+  /** Which keys a bulk plan is for, or which file, in words for its header. */
+  subtitle?: string;
+  /** For a copy or a sync: the keys that Verify compares. A selection has none. */
   scope?: NameScope;
   /** Frees what the planner reads from, such as a picked file. */
   onRelease?: () => void;
@@ -28,8 +30,9 @@ const findReview = (id: string) => store.reviews.find((review) => review.id === 
 
 /** Starts planning. The review lasts until its screen closes, or longer if it has work left. */
 export function openReview(planner: Planner, options: ReviewHooks & ReviewExtras): Review {
-  const { scope, onRelease } = options;
-  const review = { ...createReview(newId(), planner, options), scope, onRelease, awaited: false };
+  const { subtitle, scope, onRelease } = options;
+  const extras = { subtitle, scope, onRelease, awaited: false };
+  const review = { ...createReview(newId(), planner, options), ...extras };
   store.reviews = ref([...store.reviews, review]);
   review.makePlan();
   return review;

@@ -9,6 +9,7 @@ import {
   formatTime,
   Icon,
   Row,
+  shortened,
   StoredText,
   Text,
   visibleText,
@@ -30,13 +31,13 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
   const canReopen = useReviews().some((review) => review.id === id) && entry.bulk;
 
   const [operation = 'overwrite'] = entry.totals.keys();
-  const { icon, tone } = OPERATIONS[operation];
+  const renames = entry.kind === 'rename' || entry.kind === 'rename-key';
+  const { icon, tone } = OPERATIONS[renames ? 'ns_rename' : operation];
   const words = describeEntry(entry);
   const what = subject === null ? words : `${words} ${visibleText(subject)}`;
   const shortfall = describeShortfall(entry);
-  const place = [formatTime(entry.at), namespace && visibleText(namespace.title), account.name]
-    .filter(Boolean)
-    .join(' · ');
+  const title = namespace && shortened(visibleText(namespace.title), 32);
+  const place = [formatTime(entry.at), title, account.name].filter(Boolean).join(' · ');
 
   return (
     <Row

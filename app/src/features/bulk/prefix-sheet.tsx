@@ -1,11 +1,12 @@
 import type { NameScope } from '@cloud-kv/core';
-import { visibleText } from '../../ui';
+import { shortened, visibleText } from '../../ui';
 import { NameSheet } from './name-sheet';
 
 type Props = {
   title: string;
   subtitle: string;
   scope: NameScope;
+  drafts: Map<string, string>;
   onReview: (prefix: string) => void;
   onClose: () => void;
 };
@@ -27,7 +28,7 @@ export function PrefixSheet({ scope, onReview, ...sheet }: Props) {
       {...sheet}
       label="New prefix"
       initial={current}
-      hint={`Takes the place of “${visibleText(current)}”.${isBranch ? ' Each key keeps its own : or / after it.' : ''}`}
+      hint={`Takes the place of “${shortened(visibleText(current), 64)}”.${isBranch ? ' Each key keeps its own : or / after it.' : ''}`}
       problem={problem}
       onReview={(typed) => onReview(toPrefix(typed))}
     />

@@ -5,7 +5,6 @@ import {
   planExpiration,
   planExport,
   planRename,
-  scopeLabel,
   type Api,
   type KeyScope,
   type Namespace,
@@ -22,8 +21,9 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useIsPro } from '../../state/licence';
 import { useCanWrite, useSession } from '../../state/session';
-import { visibleText, type MenuItem } from '../../ui';
-import { useReview } from '../plan';
+import type { MenuItem } from '../../ui';
+import type { ExpirationInput } from '../expiration';
+import { describeScope, useReview } from '../plan';
 import { useProGate } from '../pro';
 import { ExpirySheet } from './expiry-sheet';
 import { NameSheet } from './name-sheet';
@@ -41,10 +41,13 @@ export function useBulkActions(namespace: Namespace) {
   const canWrite = useCanWrite(namespace);
   const canWriteSomewhere = useSession().accounts.some(({ access }) => access === 'write');
   const [sheet, setSheet] = useState<ReactNode>(null);
+  const [drafts] = useState(() => new Map<string, string>());
+  const [expiryDraft, setExpiryDraft] = useState<ExpirationInput>();
 
   function start(scope: KeyScope, planner: ScopePlanner) {
     review((api, onProgress) => planner(api, { namespace, scope, onProgress }), {
       background: true,
+      subtitle: describeScope(scope),
       scope: scope.kind === 'keys' ? undefined : scope,
     });
   }
@@ -53,7 +56,7 @@ export function useBulkActions(namespace: Namespace) {
     const named = scope.kind === 'keys' ? null : scope;
     const hasPrefix = named !== null && !isWholeNamespace(named);
     const asking = {
-      subtitle: `For ${visibleText(scopeLabel(scope))}`,
+      subtitle: describeScope(scope),
       onClose: () => setSheet(null),
     };
 
@@ -71,6 +74,7 @@ export function useBulkActions(namespace: Namespace) {
           title="Delete prefix"
           label="Prefix"
           initial=""
+          drafts={drafts}
           hint="Every key that starts with it. Left empty, every key in the namespace."
           onReview={(prefix) => start({ kind: 'prefix', prefix }, planDeleteKeys)}
           onClose={asking.onClose}
@@ -83,6 +87,7 @@ export function useBulkActions(namespace: Namespace) {
           {...asking}
           title={title}
           scope={named}
+          drafts={drafts}
           onReview={(prefix) =>
             start(scope, (api, keys) => planner(api, { ...keys, target: namespace, prefix }))
           }
@@ -92,6 +97,8 @@ export function useBulkActions(namespace: Namespace) {
       setSheet(
         <ExpirySheet
           {...asking}
+          draft={expiryDraft}
+          onLeave={setExpiryDraft}
           onReview={(expiry) =>
             start(scope, (api, keys) => planExpiration(api, { ...keys, expiry }))
           }

@@ -20,6 +20,7 @@ export function useKeyActions(
   const canWriteSomewhere = useSession().accounts.some(({ access }) => access === 'write');
   const disabled = !useConnectionStatus().online;
   const [sheet, setSheet] = useState<ReactNode>(null);
+  const [drafts] = useState(() => new Map<string, string>());
   const onClose = () => setSheet(null);
 
   function copy(to: { namespace: Namespace; name: string }, move = false) {
@@ -34,6 +35,7 @@ export function useKeyActions(
         title={title}
         label="New name"
         initial={name}
+        drafts={drafts}
         problem={(typed) => (typed === name ? 'Choose another name' : keyNameProblem(typed))}
         onReview={(typed) => copy({ namespace, name: typed }, move)}
         onClose={onClose}

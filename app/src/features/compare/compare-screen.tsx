@@ -1,10 +1,11 @@
-import { scopeLabel, type NameScope } from '@cloud-kv/core';
+import type { NameScope } from '@cloud-kv/core';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation';
 import { useNamespace } from '../../state/session';
-import { EmptyState, Screen, visibleText } from '../../ui';
+import { EmptyState, Screen } from '../../ui';
 import { NamespacePicker } from '../namespaces';
+import { describeScope } from '../plan';
 import { ComparisonView } from './comparison-view';
 
 const WHOLE_NAMESPACE: NameScope = { kind: 'prefix', prefix: '' };
@@ -15,7 +16,7 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const [targetId, setTargetId] = useState(route.params.targetId);
   const source = useNamespace(sourceId);
   const target = useNamespace(targetId);
-  const header = { title: 'Compare', subtitle: `For ${visibleText(scopeLabel(scope))}` };
+  const header = { title: 'Compare', subtitle: describeScope(scope) };
 
   if (source && target && source.id !== target.id) {
     const swap = () => {

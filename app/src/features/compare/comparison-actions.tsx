@@ -1,12 +1,12 @@
-import type { Comparison } from '@cloud-kv/core';
+import type { Comparison, NameScope } from '@cloud-kv/core';
 import { useSnapshot } from 'valtio';
 import { useConnectionStatus } from '../../state/session';
 import { Button, formatDuration, Inline, Notice, Stack, Text } from '../../ui';
 import { SyncActions } from './sync-actions';
 
-type Props = { comparison: Comparison; canSync: boolean; onRestart: () => void };
+type Props = { comparison: Comparison; scope: NameScope; canSync: boolean; onRestart: () => void };
 
-export function ComparisonActions({ comparison, canSync, onRestart }: Props) {
+export function ComparisonActions({ comparison, scope, canSync, onRestart }: Props) {
   const { phase, readers, counts, outdated } = useSnapshot(comparison.state);
   const { online } = useConnectionStatus();
 
@@ -44,6 +44,15 @@ export function ComparisonActions({ comparison, canSync, onRestart }: Props) {
             </Stack>
           ))}
         </Inline>
+        {canSync && counts && counts.different + counts.onlyInSource > 0 && (
+          <SyncActions
+            comparison={comparison}
+            scope={scope}
+            counts={counts}
+            disabled={!online}
+            secondary
+          />
+        )}
       </>
     );
   }
@@ -57,7 +66,7 @@ export function ComparisonActions({ comparison, canSync, onRestart }: Props) {
   return (
     <>
       {canSync && counts && (
-        <SyncActions comparison={comparison} counts={counts} disabled={!online} />
+        <SyncActions comparison={comparison} scope={scope} counts={counts} disabled={!online} />
       )}
       {next}
     </>

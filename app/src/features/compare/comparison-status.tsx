@@ -1,4 +1,4 @@
-import { isIdentical, type Comparison } from '@cloud-kv/core';
+import { isIdentical, type Comparison, type Verdict } from '@cloud-kv/core';
 import { useSnapshot } from 'valtio';
 import {
   formatCount,
@@ -12,6 +12,14 @@ import {
 } from '../../ui';
 
 const FAST_CAVEAT = 'A fast reading can miss a difference that is only a leading byte-order mark.';
+
+function describeCounts({ different, onlyInSource, onlyInTarget }: Record<Verdict, number>) {
+  const differing = different + onlyInSource + onlyInTarget;
+  if (differing === 0) return 'No differences found';
+  // After a copy into a namespace in use, "differs" would read as a fault of the copy.
+  if (differing === onlyInTarget) return `The target has ${formatQuantity(differing, 'extra key')}`;
+  return formatQuantity(differing, 'key differs', 'keys differ');
+}
 
 /** How far the comparison is, and exactly what it has shown. */
 export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
@@ -78,21 +86,13 @@ export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
     );
   }
 
-  const differing = counts.different + counts.onlyInSource + counts.onlyInTarget;
   const notes = [
     counts.unknown > 0 &&
       `${formatQuantity(counts.unknown, 'key')} could not be compared. Compare again in a minute.`,
     reader === 'fast' && FAST_CAVEAT,
   ].filter(Boolean);
   return (
-    <Notice
-      tone={counts.unknown > 0 ? 'warning' : 'accent'}
-      title={
-        differing === 0
-          ? 'No differences found'
-          : `${formatQuantity(differing, 'key')} ${differing === 1 ? 'differs' : 'differ'}`
-      }
-    >
+    <Notice tone={counts.unknown > 0 ? 'warning' : 'accent'} title={describeCounts(counts)}>
       {notes.join(' ') || 'Tap a key to see how.'}
     </Notice>
   );

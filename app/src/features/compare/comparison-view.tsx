@@ -5,7 +5,7 @@ import { useSnapshot } from 'valtio';
 import { useDraftGuard } from '../../navigation';
 import { useKeepAwake } from '../../platform/keep-awake';
 import { useCanWrite } from '../../state/session';
-import { IconButton, Screen, Stack } from '../../ui';
+import { askToConfirm, IconButton, Screen, Stack } from '../../ui';
 import { ComparisonActions } from './comparison-actions';
 import { ComparisonStatus } from './comparison-status';
 import { FindingsList } from './findings-list';
@@ -21,6 +21,8 @@ type Props = {
   onChange: () => void;
 };
 
+const LONG_READING_SECONDS = 60;
+
 const END_COMPARISON = {
   title: 'End this comparison?',
   message: 'The keys read so far would have to be read again.',
@@ -31,12 +33,18 @@ const END_COMPARISON = {
 
 export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props) {
   const { comparison, restart } = useComparison(pair, scope);
-  const { phase, readers } = useSnapshot(comparison.state);
+  const { phase, readers, reader, counts, listed, outdated } = useSnapshot(comparison.state);
   const canSync = useCanWrite(pair.target);
   const [openName, setOpenName] = useState<string | null>(null);
-  // A reading that was costly enough to ask about must not end by a stray tap.
+  // A stray tap must neither end a costly reading nor lose what a long one has left to act on.
   const isCostlyReading = phase === 'reading' && readers.length > 1;
-  useDraftGuard(isCostlyReading, END_COMPARISON);
+  const isLong = reader !== null && comparison.forecast(reader).seconds > LONG_READING_SECONDS;
+  const isSettled = outdated || counts?.same === listed;
+  const isWorthKeeping = isCostlyReading || (isLong && !isSettled);
+  async function endBy(leave: () => void) {
+    if (!isWorthKeeping || (await askToConfirm(END_COMPARISON))) leave();
+  }
+  useDraftGuard(isWorthKeeping, END_COMPARISON);
   useKeepAwake(phase === 'listing' || phase === 'reading');
 
   return (
@@ -47,18 +55,24 @@ export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props)
         <IconButton
           label="Swap source and target"
           icon={ArrowLeftRight}
-          disabled={isCostlyReading}
-          onPress={onSwap}
+          onPress={() => void endBy(onSwap)}
         />
       }
-      footer={<ComparisonActions comparison={comparison} canSync={canSync} onRestart={restart} />}
+      footer={
+        <ComparisonActions
+          comparison={comparison}
+          scope={scope}
+          canSync={canSync}
+          onRestart={restart}
+        />
+      }
     >
       <FindingsList
         comparison={comparison}
         onOpen={setOpenName}
         header={
           <>
-            <PairRow pair={pair} onPress={isCostlyReading ? undefined : onChange} />
+            <PairRow pair={pair} onPress={() => void endBy(onChange)} />
             <Stack padded>
               <ComparisonStatus comparison={comparison} />
             </Stack>

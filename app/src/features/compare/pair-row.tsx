@@ -1,16 +1,16 @@
 import type { Namespace, NamespacePair } from '@cloud-kv/core';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { Icon, Inline, Row, Stack, StoredText, Text, visibleText } from '../../ui';
+import { Icon, Inline, Row, shortened, Stack, StoredText, Text, visibleText } from '../../ui';
 
 const inWords = ({ title, account }: Namespace) => `${visibleText(title)} in ${account.name}`;
 
 /** Which side is which. It names the accounts too, since two namespaces may share a title. */
-export function PairRow({ pair, onPress }: { pair: NamespacePair; onPress?: () => void }) {
+export function PairRow({ pair, onPress }: { pair: NamespacePair; onPress: () => void }) {
   return (
     <Row
       label={`Source: ${inWords(pair.source)}. Target: ${inWords(pair.target)}`}
       onPress={onPress}
-      chevron={onPress !== undefined}
+      chevron
       title={
         <Inline gap="md">
           <Side name="Source" namespace={pair.source} />
@@ -28,7 +28,7 @@ function Side({ name, namespace }: { name: string; namespace: Namespace }) {
       <Text variant="label" color="muted">
         {name}
       </Text>
-      <StoredText text={namespace.title} wrap />
+      <StoredText text={shortened(namespace.title, 48)} wrap />
       <Text variant="caption" color="muted">
         {namespace.account.name}
       </Text>

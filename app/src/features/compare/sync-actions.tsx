@@ -1,12 +1,19 @@
-import type { Comparison, Verdict } from '@cloud-kv/core';
+import type { Comparison, NameScope, Verdict } from '@cloud-kv/core';
 import { useState } from 'react';
 import { Button, Checkbox, formatQuantity } from '../../ui';
-import { useReview } from '../plan';
+import { describeScope, useReview } from '../plan';
 import { useProGate } from '../pro';
 
-type Props = { comparison: Comparison; counts: Record<Verdict, number>; disabled: boolean };
+type Props = {
+  comparison: Comparison;
+  scope: NameScope;
+  counts: Record<Verdict, number>;
+  disabled: boolean;
+  /** Before any value is read, reading is the main action. */
+  secondary?: boolean;
+};
 
-export function SyncActions({ comparison, counts, disabled }: Props) {
+export function SyncActions({ comparison, scope, counts, disabled, secondary }: Props) {
   const review = useReview();
   // A comparison can take an hour, and must still be here after a purchase.
   const gate = useProGate({ keepPlace: true });
@@ -16,7 +23,11 @@ export function SyncActions({ comparison, counts, disabled }: Props) {
   if (writes + counts.onlyInTarget === 0) return null;
 
   const sync = () =>
-    review((api, onProgress) => comparison.planSync(api, { deleteExtras, onProgress }));
+    review((api, onProgress) => comparison.planSync(api, { deleteExtras, onProgress }), {
+      background: true,
+      subtitle: describeScope(scope),
+      scope,
+    });
 
   return (
     <>
@@ -29,7 +40,7 @@ export function SyncActions({ comparison, counts, disabled }: Props) {
       )}
       <Button
         label={`Sync ${formatQuantity(changes, 'key')} to target`}
-        variant="primary"
+        variant={secondary ? 'secondary' : 'primary'}
         disabled={disabled || changes === 0}
         onPress={() => gate(sync)}
       />

@@ -1,2 +1,7 @@
 export { ExpirationField } from './expiration-field';
-export { expirationInput, expirationSchema, toExpiry } from './expiration-input';
+export {
+  expirationInput,
+  expirationSchema,
+  toExpiry,
+  type ExpirationInput,
+} from './expiration-input';

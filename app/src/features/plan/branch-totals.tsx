@@ -1,8 +1,11 @@
 import { branchTotals, type Plan } from '@cloud-kv/core';
 import { useCallback } from 'react';
 import { ScrollView } from 'react-native';
-import { Chip, formatCount, Inline, Stack, Text, visibleText } from '../../ui';
+import { Chip, formatCount, Inline, shortened, Stack, Text, visibleText } from '../../ui';
 import { useSurvey } from './use-survey';
+
+/** Without it, a right-to-left name would draw the count into itself. */
+const LEFT_TO_RIGHT = '\u200e';
 
 type Props = { plan: Plan; chosen: string | null; onChoose: (prefix: string | null) => void };
 
@@ -30,7 +33,7 @@ export function BranchTotals({ plan, chosen, onChoose }: Props) {
             ) : (
               <Chip
                 key={prefix}
-                label={`${visibleText(prefix)} (${formatCount(count)})`}
+                label={`${shortened(visibleText(prefix), 32)}${LEFT_TO_RIGHT} (${formatCount(count)})`}
                 selected={prefix === chosen}
                 onPress={() => onChoose(prefix === chosen ? null : prefix)}
               />

@@ -1,8 +1,8 @@
 import { dropsOf, type Operation, type Plan, type PlanRow } from '@cloud-kv/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useState } from 'react';
-import type { Review } from '../../state/review';
-import { Button, formatBytes, Notice, Screen, visibleText } from '../../ui';
+import type { OpenReview } from '../../state/plans';
+import { Button, formatBytes, Notice, Screen, shortened, visibleText } from '../../ui';
 import { BranchTotals } from './branch-totals';
 import { ConfirmControls } from './confirm-controls';
 import { CostForecast } from './cost-forecast';
@@ -17,7 +17,7 @@ import { RunChoices } from './run-choices';
 import { Tallies, type Tally } from './tallies';
 
 type Group = Operation | 'skipped' | 'drops';
-type Props = { review: Review; plan: Plan; onClose: () => void };
+type Props = { review: OpenReview; plan: Plan; onClose: () => void };
 
 function talliesOf({ totals, skips, drops }: Plan): Tally<Group>[] {
   const skipped = [...skips.values()].reduce((sum, rows) => sum + rows.length, 0);
@@ -38,7 +38,7 @@ function isInGroup(row: PlanRow, group: Group): boolean {
 function detailOf({ from, before, after }: PlanRow): string {
   const expiry = after?.ttl ?? after?.expiration ?? null;
   return [
-    from !== undefined && `from ${visibleText(from)}`,
+    from !== undefined && `from ${shortened(visibleText(from), 64)}`,
     typeof after?.size === 'number' && formatBytes(after.size),
     after && expiry !== null && expiry !== before?.expiration && `expires ${describeExpiry(after)}`,
   ]
@@ -54,6 +54,7 @@ export function BulkPreview({ review, plan, onClose }: Props) {
   // Skipping existing keys takes the Overwrite tally away, and with it that filter.
   const group = tallies.find(({ id }) => id === picked)?.id ?? null;
   const hasWork = keyCount(plan) > 0;
+  const { quotaWarning } = plan.forecast('exact');
 
   const matches = useCallback(
     (row: PlanRow) => row.name.startsWith(branch ?? '') && (!group || isInGroup(row, group)),
@@ -63,7 +64,7 @@ export function BulkPreview({ review, plan, onClose }: Props) {
   return (
     <Screen
       title={titleOf(plan)}
-      subtitle="Plan Review"
+      subtitle={review.subtitle}
       body="fill"
       footer={
         hasWork ? (
@@ -82,6 +83,7 @@ export function BulkPreview({ review, plan, onClose }: Props) {
             {tallies.length > 0 && <Tallies tallies={tallies} chosen={group} onChoose={setGroup} />}
             {!hasWork && <Notice title="Nothing to do">This plan would touch no key.</Notice>}
             <PlanWarnings plan={plan} />
+            {quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}
             {plan.invalid.length > 0 && <InvalidRows rows={plan.invalid} />}
             <RunChoices review={review} plan={plan} />
             {hasWork && <CostForecast plan={plan} />}

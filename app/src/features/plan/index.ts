@@ -1,5 +1,5 @@
 export { OPERATIONS } from './marks';
-export { describeEntry } from './plan-words';
+export { describeEntry, describeScope } from './plan-words';
 export { PlanReviewScreen } from './plan-review-screen';
 export { RunBar } from './run-bar';
 export { reviewUndo, useReview } from './use-review';

@@ -31,7 +31,7 @@ function Title({ namespace, withAccount }: { namespace: Namespace; withAccount?:
   return (
     <>
       <Inline>
-        <StoredText text={shortened(namespace.title, 80)} wrap />
+        <StoredText text={shortened(namespace.title, 48)} wrap />
         {namespace.jurisdiction && <Badge label={namespace.jurisdiction.toUpperCase()} />}
       </Inline>
       {withAccount && (

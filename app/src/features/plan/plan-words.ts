@@ -1,6 +1,14 @@
-import type { KeySnapshot, Operation, Plan, PlanKind, RunProgress } from '@cloud-kv/core';
+import {
+  scopeLabel,
+  type KeyScope,
+  type KeySnapshot,
+  type Operation,
+  type Plan,
+  type PlanKind,
+  type RunProgress,
+} from '@cloud-kv/core';
 import type { ActivityEntry } from '../../state/activity';
-import { formatDateTime, formatDuration, formatQuantity } from '../../ui';
+import { formatDateTime, formatDuration, formatQuantity, visibleText } from '../../ui';
 
 type Words = { act: string; doing: string; did: string };
 
@@ -25,11 +33,17 @@ const KINDS: Record<PlanKind, Words> = {
 };
 
 const NEW_KEY = words('write new key', 'Saving', 'Created');
+const DUPLICATE_KEY = words('duplicate key', 'Duplicating', 'Duplicated as');
+const DUPLICATE = words('duplicate', 'Duplicating', 'Duplicated');
 
-type Outline = Pick<Plan, 'kind' | 'totals'>;
+type Outline = Pick<Plan, 'kind' | 'totals' | 'source'>;
 
-export const wordsFor = ({ kind, totals }: Outline): Words =>
-  kind === 'write-key' && totals.has('put') ? NEW_KEY : KINDS[kind];
+export function wordsFor({ kind, totals, source }: Outline): Words {
+  if (kind === 'write-key' && totals.has('put')) return NEW_KEY;
+  if (kind === 'copy-key' && !source) return DUPLICATE_KEY;
+  if (kind === 'copy' && !source) return DUPLICATE;
+  return KINDS[kind];
+}
 
 /** The name of a bulk job. */
 export function titleOf(plan: Outline): string {
@@ -51,6 +65,8 @@ export function confirmLabel(plan: Plan): string {
   return `Confirm: ${act}${plan.bulk ? ` ${formatQuantity(keyCount(plan), 'key')}` : ''}`;
 }
 
+export const describeScope = (scope: KeyScope) => `For ${visibleText(scopeLabel(scope))}`;
+
 export function describeExpiry({ expiration, ttl }: KeySnapshot): string {
   if (ttl !== undefined) return `${formatDuration(ttl * 1000)} after the write`;
   return expiration === null ? 'Never' : formatDateTime(expiration * 1000);
@@ -65,6 +81,7 @@ export const ENDINGS: Partial<Record<RunProgress['state'], string>> = {
 /** The words that come before the entry's `subject`, if it has one. */
 export function describeEntry(entry: ActivityEntry): string {
   const { act, did } = wordsFor(entry);
-  const keys = entry.bulk ? ` ${formatQuantity(keyCount(entry), 'key')}` : '';
-  return (entry.state === 'done' ? did : `Began to ${act}`) + keys;
+  const [verb, count] =
+    entry.state === 'done' ? [did, entry.keysDone] : [`Began to ${act}`, keyCount(entry)];
+  return entry.bulk ? `${verb} ${formatQuantity(count, 'key')}` : verb;
 }

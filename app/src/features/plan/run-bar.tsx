@@ -6,9 +6,10 @@ import { useCloseWarning } from '../../platform/close-warning';
 import { useKeepAwake } from '../../platform/keep-awake';
 import { isActive } from '../../state/jobs';
 import { useReviews, type OpenReview } from '../../state/plans';
-import { Banner, formatCount } from '../../ui';
+import { useConnectionStatus } from '../../state/session';
+import { Banner, formatCount, formatQuantity } from '../../ui';
 import { ENDINGS } from './plan-words';
-import { jobDoing, jobTitle, settledCount } from './run-figures';
+import { jobDoing, jobTitle, settledCount, unitOf } from './run-figures';
 import { useProgress, useReviewState } from './use-review-state';
 
 /** Mounted once. It keeps the screen awake during a run, and leads back to any that was left. */
@@ -19,6 +20,7 @@ export function RunBar() {
 function RunLine({ review }: { review: OpenReview }) {
   const { job } = useReviewState(review);
   const { state, counts } = useProgress(job);
+  const { online } = useConnectionStatus();
   const active = state !== undefined && isActive({ state });
   useKeepAwake(active);
   useCloseWarning(active);
@@ -26,9 +28,11 @@ function RunLine({ review }: { review: OpenReview }) {
 
   const action = { label: 'Show', onPress: () => push('PlanReview', { planId: review.id }) };
   if (job && counts && active) {
+    const { plan } = job.run;
+    const doing = online || !plan.bulk ? jobDoing(job) : `${jobTitle(job)} paused`;
     return (
       <Banner tone="accent" icon={Layers} action={action} ticking>
-        {jobDoing(job)}: {formatCount(settledCount(counts))} of {formatCount(job.run.plan.size)}
+        {doing}: {formatCount(settledCount(counts))} of {formatQuantity(plan.size, unitOf(plan))}
       </Banner>
     );
   }

@@ -26,7 +26,7 @@ export function RunChoices({ review, plan }: { review: Review; plan: Plan }) {
       {atRisk > 0 && (
         <SwitchRow
           label="Back up first"
-          description={`An exact export of the ${formatQuantity(atRisk, 'key')} at risk, about ${time}${WHERE_TO}`}
+          description={`A bulk run has no Undo. Exports the ${formatQuantity(atRisk, 'key')} at risk, in about ${time}${WHERE_TO}`}
           value={wantsBackup}
           onChange={review.toggleBackup}
         />

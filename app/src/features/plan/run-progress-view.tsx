@@ -25,14 +25,14 @@ import {
 import { Tallies } from './tallies';
 import { useProgress } from './use-review-state';
 
-export function RunProgressView({ job, onClose }: RunProps) {
+export function RunProgressView({ review, job, onClose }: RunProps) {
   const { state, counts } = useProgress(job);
   const { online, waitingUntil } = useConnectionStatus();
   const pace = describePace(job, counts, useNow());
   const { plan } = job.run;
   const settled = settledCount(counts);
   const stopping = state === 'stopping';
-  const held = !online || waitingUntil !== null;
+  const held = !stopping && (!online || waitingUntil !== null);
 
   let heading = jobDoing(job);
   if (stopping) heading = 'Stopping';
@@ -41,6 +41,7 @@ export function RunProgressView({ job, onClose }: RunProps) {
   return (
     <Screen
       title={jobTitle(job)}
+      subtitle={review.subtitle}
       footer={
         <>
           <Button label="Stop" variant="destructive" busy={stopping} onPress={job.run.stop} />
@@ -60,13 +61,13 @@ export function RunProgressView({ job, onClose }: RunProps) {
         <Text tabular>
           {formatCount(settled)} of {formatQuantity(plan.size, unitOf(plan))}
         </Text>
-        <Text variant="caption" color="muted" tabular>
-          {stopping ? 'Finishing what is in flight' : (pace ?? 'Measuring the pace')}
-        </Text>
+        {!held && (
+          <Text variant="caption" color="muted" tabular>
+            {stopping ? 'Finishing what is in flight' : (pace ?? 'Measuring the pace')}
+          </Text>
+        )}
       </Stack>
-      <Tallies tallies={outcomeTallies(counts, ['unconfirmed'])} />
-      <PlanPlace plan={plan} />
-      {held && !stopping && (
+      {held && (
         <Notice tone="warning" icon={online ? Hourglass : Pause}>
           {online
             ? 'Waiting for the rate limit that you share with your dashboard and deploys.'
@@ -74,7 +75,12 @@ export function RunProgressView({ job, onClose }: RunProps) {
           The run goes on by itself, and no key fails for the wait.
         </Notice>
       )}
+      <Tallies tallies={outcomeTallies(counts, ['unconfirmed'])} />
       {job.isBackup && <Notice>Nothing is changed until you have saved the backup.</Notice>}
+      <PlanPlace plan={plan} />
+      <Text variant="caption" color="muted">
+        Keep the app open. The run pauses while you are away from it.
+      </Text>
     </Screen>
   );
 }

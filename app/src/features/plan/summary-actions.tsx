@@ -52,9 +52,10 @@ export function SummaryActions({ review, job, onClose }: RunProps) {
           onPress={review.share}
         />
       )}
-      {source && namespace && (
+      {source && namespace && review.scope && !resumable && (
         <Button
           label="Verify"
+          variant={done ? 'primary' : 'secondary'}
           disabled={!online}
           onPress={() =>
             replace('Compare', {

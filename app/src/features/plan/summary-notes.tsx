@@ -5,14 +5,13 @@ import { useProgress, useReviewState } from './use-review-state';
 
 /** Whatever the counts alone would leave untold. */
 export function SummaryNotes({ review, job }: RunProps) {
-  const { state, counts, error, reader, mayHaveLostMarks } = useProgress(job);
+  const { state, counts, reader, mayHaveLostMarks } = useProgress(job);
   const { error: shareError, backedUp, busy } = useReviewState(review);
   const { plan } = job.run;
   const readValues = counts.done > 0 && plan.forecast(reader).reads > 0;
 
   return (
     <>
-      {error && <Notice tone="danger">{error.message}</Notice>}
       {shareError && (
         <Notice tone="danger" title="The file could not be handed over">
           {shareError.message}

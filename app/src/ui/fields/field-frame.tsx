@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   },
   accessory: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm },
   notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  note: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 0 },
 });

@@ -18,7 +18,7 @@ export function StoredText({ text, dimmed, wrap, variant = 'mono', style, ...pro
     <Line
       {...props}
       variant={variant}
-      style={[{ flexShrink: 1 }, style]}
+      style={[{ flexShrink: 1, minWidth: 0 }, style]}
       pieces={textPieces(text, dimmed)}
     />
   );
