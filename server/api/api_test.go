@@ -100,6 +100,14 @@ func TestAGatewayFailureKeepsItsDetailFromTheClient(t *testing.T) {
 	assert.Equal(t, "the payment gateway failed", got.body["error"])
 }
 
+func TestAGatewayFailureNeverPassesForAMissingOrder(t *testing.T) {
+	router, gateway := newRouter(t, unlimited)
+	orderPath := "/orders/" + call(router, "POST", "/licenses/checkout", "").body["orderId"]
+	gateway.Outage = licence.ErrOrderNotFound
+
+	assert.Equal(t, http.StatusBadGateway, call(router, "GET", orderPath, "").status)
+}
+
 func TestLookUpsAndCheckoutsAreRateLimited(t *testing.T) {
 	router, _ := newRouter(t, api.Options{RateLimit: 2})
 	for method, path := range map[string]string{"POST": "/licenses/checkout", "GET": "/licenses/guess"} {
