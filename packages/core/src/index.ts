@@ -8,4 +8,5 @@ export * from './keys';
 export * from './licence';
 export * from './reading';
 export * from './session';
+export { createBreather, inSlices } from './slicing';
 export * from './values';

@@ -1,4 +1,5 @@
 import type { KeyRecord } from '../keys/key-record';
+import { oneAtATime } from '../one-at-a-time';
 import { encodeUtf8 } from '../values/bytes';
 import { recordJson } from './record-json';
 
@@ -25,13 +26,7 @@ export function createBulkFileWriter(sink: FileSink): BulkFileWriter {
   /** The end of the last whole record. A failed write leaves it alone, and is overwritten. */
   let end = 0;
   let hasScalarMetadata = false;
-  let previous: Promise<unknown> = Promise.resolve();
-
-  function inTurn(step: () => Promise<void>): Promise<void> {
-    const result = previous.then(step, step);
-    previous = result;
-    return result;
-  }
+  const inTurn = oneAtATime();
 
   return {
     append: (records) =>

@@ -1,8 +1,7 @@
+import { formatCount } from '../format-count';
 import { MAX_JSON_DEPTH, skipWhitespace, valueEnd } from '../json/value-end';
 
 const NEEDED = 'Import needs a JSON array of records, such as [{"key":"a","value":"1"}].';
-
-const count = (n: number) => n.toLocaleString('en-US');
 
 export const EMPTY = `This file is empty. ${NEEDED}`;
 export const UTF_16 = 'This file is in UTF-16. Save it as UTF-8 and choose it again.';
@@ -13,13 +12,13 @@ export const TEXT_AFTER_END =
   'This file goes on after the "]" that ends its array. It must hold one JSON array and nothing else.';
 
 export const cutOff = (rows: number) =>
-  `This file is cut off ${rows === 0 ? 'in its first row' : `after row ${count(rows)}`}: its array never ends. Export or download it again.`;
+  `This file is cut off ${rows === 0 ? 'in its first row' : `after row ${formatCount(rows)}`}: its array never ends. Export or download it again.`;
 
 export const rowTooLong = (row: number) =>
-  `Row ${count(row)} is over 64 MiB long, or has a quote that never closes. A value can be at most 25 MiB.`;
+  `Row ${formatCount(row)} is over 64 MiB long, or has a quote that never closes. A value can be at most 25 MiB.`;
 
 export const rowTooDeep = (row: number) =>
-  `Row ${count(row)} is nested more than ${count(MAX_JSON_DEPTH)} levels deep.`;
+  `Row ${formatCount(row)} is nested more than ${formatCount(MAX_JSON_DEPTH)} levels deep.`;
 
 const STRINGS = /"(?:[^"\\\n]|\\.)*"/g;
 const DIAGNOSED_LENGTH = 64 * 1024;
@@ -37,7 +36,7 @@ const SYNTAX_FAULTS: [pattern: RegExp, cause: string][] = [
 export function syntaxProblem(row: number, text: string): string {
   const skeleton = text.slice(0, DIAGNOSED_LENGTH).replace(STRINGS, '""');
   const cause = SYNTAX_FAULTS.find(([pattern]) => pattern.test(skeleton))?.[1];
-  return `This file is not valid JSON at row ${count(row)}${cause ? `: ${cause}` : ''}.`;
+  return `This file is not valid JSON at row ${formatCount(row)}${cause ? `: ${cause}` : ''}.`;
 }
 
 /** Says what a file is, given a `head` that does not start with "[". */

@@ -1,8 +1,8 @@
 import type { Api } from '../cloudflare/api';
 import type { Namespace } from '../cloudflare/namespace';
-import { createBreather, ROWS_PER_BREATH } from '../cloudflare/wait';
 import type { KeyEntry } from '../keys/key-entry';
 import type { KeyWrite } from '../keys/key-record';
+import { createBreather, ROWS_PER_BREATH } from '../slicing';
 import { valueSize } from '../values/stored-value';
 import type { KeySnapshot, Operation, Plan, PlanRow, PlanWarning } from './plan';
 import { planCost, type ValueSource } from './plan-cost';

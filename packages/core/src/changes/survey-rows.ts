@@ -1,5 +1,5 @@
 import type { Clock } from '../clock';
-import { createBreather, ROWS_PER_BREATH } from '../cloudflare/wait';
+import { createBreather, ROWS_PER_BREATH } from '../slicing';
 import type { Plan, PlanRow } from './plan';
 
 type Pace = { clock: Clock; signal?: AbortSignal };

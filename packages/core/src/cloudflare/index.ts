@@ -7,4 +7,3 @@ export * from './namespace';
 export { oauthScopes, type AuthorisationCode } from './oauth';
 export { keyPages } from './reads';
 export type { ListingOverlay } from './recent-writes';
-export { createBreather } from './wait';

@@ -2,6 +2,7 @@ import { findNodeAtLocation, parseTree } from 'jsonc-parser/lib/esm/main.js';
 import { compactJson } from '../json/compact-json';
 import type { KeyEntry, ListPage } from '../keys/key-entry';
 import { MAX_VALUE_BYTES } from '../keys/limits';
+import { PAGE_SIZE } from '../keys/pager';
 import { decodeUtf8, hasLoneSurrogate } from '../values/bytes';
 import type { Api } from './api';
 import { declaredLength, type DownloadOptions } from './http';
@@ -9,8 +10,6 @@ import { KvError, recoverWith, refuse } from './kv-error';
 import type { Namespace } from './namespace';
 import { formEncode, keyPath, namespacePath } from './paths';
 import { field } from './reply';
-
-export const KEYS_PER_PAGE = 1000;
 
 const toExpiration = (value: unknown) => (Number(value) > 0 ? Number(value) : null);
 const toMetadata = (value: unknown) => (typeof value === 'string' ? value : null);
@@ -24,7 +23,7 @@ function parseEntry(item: { name?: unknown; expiration?: unknown; metadata?: unk
 /** The namespace's listing as Cloudflare gives it, lag and all. */
 export const keyPages =
   (api: Api, namespace: Namespace): ListPage =>
-  async ({ prefix, cursor, limit = KEYS_PER_PAGE }) => {
+  async ({ prefix, cursor, limit = PAGE_SIZE }) => {
     refuse(hasLoneSurrogate(prefix) ? 'The prefix holds half of a Unicode surrogate pair' : null);
     const { result, info } = await api.send(namespace.account.id, {
       method: 'GET',

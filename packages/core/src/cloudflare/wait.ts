@@ -29,18 +29,3 @@ export function waitFor<T = void>(
 
 export const sleep = (clock: Clock, ms: number, signal?: AbortSignal) =>
   waitFor(signal, (finish) => clock.setTimer(ms, finish));
-
-export const SLICE_MS = 25;
-/** An `await` for each row would cost more than the row. */
-export const ROWS_PER_BREATH = 2000;
-
-/** Await the result inside a long loop: it lets the screen draw, and notices a cancel. */
-export function createBreather(clock: Clock, signal?: AbortSignal): () => Promise<void> {
-  let sliceStart = clock.now();
-  return async () => {
-    throwIfCancelled(signal);
-    if (clock.now() - sliceStart < SLICE_MS) return;
-    await sleep(clock, 0, signal);
-    sliceStart = clock.now();
-  };
-}

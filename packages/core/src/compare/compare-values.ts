@@ -1,11 +1,11 @@
 import type { Api } from '../cloudflare/api';
 import type { Namespace } from '../cloudflare/namespace';
-import { createBreather } from '../cloudflare/wait';
 import type { KeyEntry } from '../keys/key-entry';
 import { toEntry } from '../keys/key-record';
 import { readExactly, type ReadResult } from '../reading/read-exactly';
 import { readRecords } from '../reading/read-records';
 import type { Reader } from '../reading/reader';
+import { createBreather } from '../slicing';
 import { encodeBase64, encodeUtf8 } from '../values/bytes';
 import { BYTE_ORDER_MARK, sameValue } from '../values/stored-value';
 import { differingAspects, NOT_SHOWN_YET, type Findings, type NamespacePair } from './findings';

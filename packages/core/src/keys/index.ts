@@ -20,6 +20,5 @@ export { createListing, MANY_KEYS, MANY_LIST_CALLS, type Listing } from './listi
 export { rowReader, type LoadedKeys } from './loaded-keys';
 export { namespaceInsights, type NamespaceInsights } from './namespace-insights';
 export { searchKeys, type SearchHit, type SearchStep } from './search-keys';
-export { inSlices } from './in-slices';
 export { searchValues, type ValueQuery } from './search-values';
 export { metadataProblem } from './metadata-problem';

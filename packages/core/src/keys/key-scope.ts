@@ -1,3 +1,4 @@
+import { formatQuantity } from '../format-count';
 import type { KeyEntry } from './key-entry';
 
 /** Keys described by their names. The branch with no segments is the whole namespace. */
@@ -34,10 +35,8 @@ export function scopeLabel(scope: KeyScope): string {
       return scope.segments.length === 0
         ? 'all keys'
         : `keys under ${scope.segments.map(segmentLabel).join(' › ')}`;
-    case 'keys': {
-      const count = scope.entries.length;
-      return `${count.toLocaleString('en-US')} selected ${count === 1 ? 'key' : 'keys'}`;
-    }
+    case 'keys':
+      return formatQuantity(scope.entries.length, 'selected key');
   }
 }
 

@@ -1,5 +1,5 @@
 import type { Clock } from '../clock';
-import { createBreather } from '../cloudflare/wait';
+import { createBreather } from '../slicing';
 import { EXPIRY_RANGES, expiryRange, type ExpiryRange } from './expiry-ranges';
 import type { LoadedKeys } from './loaded-keys';
 

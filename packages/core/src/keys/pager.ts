@@ -1,6 +1,7 @@
 import { compareKeys } from './compare-keys';
 import type { KeyEntry, ListPage } from './key-entry';
 
+/** The largest page that Cloudflare serves. */
 export const PAGE_SIZE = 1000;
 /** The smallest page that Cloudflare serves: enough to learn whether a prefix is in use. */
 export const PROBE_SIZE = 10;

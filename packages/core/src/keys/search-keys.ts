@@ -1,5 +1,5 @@
 import type { Clock } from '../clock';
-import { inSlices } from './in-slices';
+import { inSlices } from '../slicing';
 import type { KeyEntry } from './key-entry';
 import type { KeyMatcher } from './key-query';
 

@@ -1,5 +1,7 @@
 import { proxy } from 'valtio/vanilla';
 import { z } from 'zod';
+import { oneAtATime } from '../one-at-a-time';
+import type { Secrets } from '../session/credential-store';
 import { licenceCode } from './licence-code';
 import { LicenceError } from './licence-error';
 import { checkoutSchema, createLicenceServer, type LicenceServerOptions } from './licence-server';
@@ -12,11 +14,7 @@ const orderSchema = checkoutSchema.extend({ serverUrl: z.string().nullable() });
 
 type Options = LicenceServerOptions & {
   publicKey: string;
-  storage: {
-    get(key: string): Promise<string | null>;
-    set(key: string, value: string): Promise<void>;
-    delete(key: string): Promise<void>;
-  };
+  storage: Secrets;
 };
 
 type LicenceState = {
@@ -37,12 +35,7 @@ export function createLicensing({ publicKey, storage, ...serverOptions }: Option
   const state = proxy<LicenceState>({ licence: null, pendingOrder: null, failedOrder: null });
 
   // One step at a time, so that a double tap or a poll cannot replace an order that may be paid.
-  let lastStep: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(step: () => Promise<T>): Promise<T> {
-    const result = lastStep.then(step);
-    lastStep = result.catch(() => {});
-    return result;
-  }
+  const inTurn = oneAtATime();
 
   const save = (key: string, value: string) =>
     storage.set(key, value).catch(() => {

@@ -1,4 +1,5 @@
 import { USER_WINDOW } from '../cloudflare/pacer';
+import { formatCount } from '../format-count';
 import { requestsToRead, type Reader } from './reader';
 
 /** What Cloudflare bills: each key counts, however few requests carry it. */
@@ -26,7 +27,7 @@ export function forecast(requests: number, counts: Partial<Operations>): Forecas
     (reads + writes + deletes) * SECONDS_PER_KEY;
   const passed = (['reads', 'writes', 'deletes'] as const)
     .filter((name) => operations[name] > FREE_PER_DAY[name])
-    .map((name) => `${FREE_PER_DAY[name].toLocaleString('en-US')} ${name}`);
+    .map((name) => `${formatCount(FREE_PER_DAY[name])} ${name}`);
   return {
     ...operations,
     requests,

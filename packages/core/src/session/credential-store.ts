@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { KvError } from '../cloudflare/kv-error';
+import { oneAtATime } from '../one-at-a-time';
 
 /** The device's secure storage. */
 export type Secrets = {
@@ -33,7 +34,7 @@ const INDEX_KEY = 'credentials';
 const itemKey = (id: string) => `credential.${id}`;
 
 export function createCredentialStore(secrets: Secrets) {
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const queue = oneAtATime();
   /** Stands in for an index that cannot be read, so that one failed read orphans no secret. */
   let knownIds: string[] = [];
 
@@ -56,11 +57,9 @@ export function createCredentialStore(secrets: Secrets) {
 
   /** Writes take turns, so that two never lose each other's line in the index. */
   function inTurn(write: (ids: string[]) => Promise<void>): Promise<void> {
-    const written = lastWrite
-      .then(async () => write((await readIds()) ?? knownIds))
-      .catch(() => Promise.reject(new KvError('storage')));
-    lastWrite = written.catch(() => {});
-    return written;
+    return queue(async () => write((await readIds()) ?? knownIds)).catch(() =>
+      Promise.reject(new KvError('storage')),
+    );
   }
 
   function remove(id: string): Promise<void> {

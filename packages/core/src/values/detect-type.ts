@@ -1,3 +1,4 @@
+import { isStrictJson } from '../json/is-strict-json';
 import { decodeUtf8 } from './bytes';
 import { withoutByteOrderMark } from './stored-value';
 
@@ -16,14 +17,7 @@ const SIGNATURES: [ImageType, RegExp][] = [
 const LONGEST_SIGNATURE = 12;
 
 /** A leading byte-order mark is passed over, as RFC 8259 allows. */
-export function isJson(text: string): boolean {
-  try {
-    JSON.parse(withoutByteOrderMark(text));
-    return true;
-  } catch {
-    return false;
-  }
-}
+export const isJson = (text: string) => isStrictJson(withoutByteOrderMark(text));
 
 export function inspectValue(bytes: Uint8Array): InspectedValue {
   const head = String.fromCharCode(...bytes.subarray(0, LONGEST_SIGNATURE));

@@ -1,8 +1,8 @@
 import type { Api } from '../../cloudflare/api';
 import type { Namespace } from '../../cloudflare/namespace';
-import { KEYS_PER_PAGE } from '../../cloudflare/reads';
 import { compareKeys } from '../../keys/compare-keys';
 import type { KeyEntry } from '../../keys/key-entry';
+import { PAGE_SIZE } from '../../keys/pager';
 import { listKeyPages } from '../../reading/list-keys';
 import { lookUpEntry } from '../../reading/read-key';
 import type { OnProgress, Plan } from '../plan';
@@ -52,7 +52,7 @@ export async function findExisting(
     count += page.length;
     onProgress?.({ step: 'checking-target', count });
     if (compareKeys(reached, last) >= 0) break;
-    if (count < rowsByName.size * KEYS_PER_PAGE) continue;
+    if (count < rowsByName.size * PAGE_SIZE) continue;
 
     // A few names in a huge namespace: asking for each is now the cheaper way.
     const overlay = api.recent.over(namespace.id);

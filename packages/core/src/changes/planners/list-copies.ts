@@ -1,10 +1,10 @@
 import type { Api } from '../../cloudflare/api';
 import { refuse } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
-import { createBreather, ROWS_PER_BREATH } from '../../cloudflare/wait';
 import type { KeyEntry } from '../../keys/key-entry';
 import { inScope, scopePrefixLength, type KeyScope } from '../../keys/key-scope';
 import { keyNameProblem } from '../../keys/limits';
+import { createBreather, ROWS_PER_BREATH } from '../../slicing';
 import { itemAt } from '../item-at';
 import type { KeyCopy } from './copy-rows';
 import { findExisting } from './find-existing';

@@ -2,6 +2,7 @@ import { readBulkFile, type BulkFile } from '../../bulk-file/read-bulk-file';
 import type { Api } from '../../cloudflare/api';
 import { KvError } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
+import { formatQuantity } from '../../format-count';
 import type { KeyEntry } from '../../keys/key-entry';
 import type { KeyWrite } from '../../keys/key-record';
 import { valueSize } from '../../values/stored-value';
@@ -67,7 +68,7 @@ async function* importSteps(work: Work, file: BulkFile, { index, fileRows, exist
 
 function repeatWarnings({ fileRows, invalid, index }: Scanned): PlanWarning[] {
   const repeats = fileRows - invalid.length - index.names.length;
-  const rows = repeats === 1 ? '1 row repeats' : `${repeats.toLocaleString('en-US')} rows repeat`;
+  const rows = formatQuantity(repeats, 'row repeats', 'rows repeat');
   const message = `${rows} a key that came earlier in the file. The last one wins.`;
   return repeats > 0 ? [{ level: 'note', message }] : [];
 }

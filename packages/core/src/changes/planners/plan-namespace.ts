@@ -6,6 +6,7 @@ import {
   type Jurisdiction,
   type Namespace,
 } from '../../cloudflare/namespace';
+import { formatQuantity } from '../../format-count';
 import { listKeyPages } from '../../reading/list-keys';
 import { definePlan, within } from '../define-plan';
 import type { OnProgress, Plan, PlanRow } from '../plan';
@@ -62,7 +63,7 @@ export async function planDeleteNamespace(
     count += page.length;
     onProgress?.({ step: 'listing', count });
   }
-  const message = `This namespace holds ${count.toLocaleString('en-US')} ${count === 1 ? 'key' : 'keys'}`;
+  const message = `This namespace holds ${formatQuantity(count, 'key')}`;
   return definePlan(api, {
     kind: 'delete-namespace',
     ...within(namespace),

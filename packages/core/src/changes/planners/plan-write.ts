@@ -1,11 +1,11 @@
 import type { Api } from '../../cloudflare/api';
 import { KvError, refuse } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
-import { createBreather } from '../../cloudflare/wait';
 import { compactJson } from '../../json/compact-json';
 import { sameRecord, type KeyRecord, type KeyWrite } from '../../keys/key-record';
 import { metadataProblem } from '../../keys/metadata-problem';
 import { readKey } from '../../reading/read-key';
+import { createBreather } from '../../slicing';
 import { detectType, isJson } from '../../values/detect-type';
 import { sameValue, toStoredValue, valueBytes, type StoredValue } from '../../values/stored-value';
 import type { Expiry } from '../expiry';

@@ -1,8 +1,9 @@
 import { readBulkFile, type BulkFile } from '../../bulk-file/read-bulk-file';
 import type { Api } from '../../cloudflare/api';
 import { refuse } from '../../cloudflare/kv-error';
-import { createBreather } from '../../cloudflare/wait';
+import { formatCount } from '../../format-count';
 import type { KeyWrite } from '../../keys/key-record';
+import { createBreather } from '../../slicing';
 import { valueSize } from '../../values/stored-value';
 import { itemAt } from '../item-at';
 import type { InvalidRow, KeySnapshot, OnProgress } from '../plan';
@@ -64,7 +65,7 @@ export async function scanImport(api: Api, file: BulkFile, onProgress: OnProgres
     fileRows += batch.length;
     refuse(
       fileRows > MAX_IMPORT_ROWS
-        ? `The file has over ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it, and import each part.`
+        ? `The file has over ${formatCount(MAX_IMPORT_ROWS)} rows. Split it, and import each part.`
         : null,
     );
     for (const item of batch) {

@@ -1,6 +1,7 @@
 import type { Namespace } from '../../cloudflare/namespace';
-import { createBreather, throwIfCancelled } from '../../cloudflare/wait';
+import { throwIfCancelled } from '../../cloudflare/wait';
 import { MAX_BYTES_IN_FLIGHT, MAX_REQUESTS_IN_FLIGHT } from '../../reading/in-flight';
+import { createBreather } from '../../slicing';
 import { utf8Length } from '../../values/bytes';
 import type { Step } from './key-sender';
 import type { Work } from './work';

@@ -1,3 +1,4 @@
+import { formatCount } from '../../format-count';
 import { cutPoint } from '../cut-point';
 import type { Span } from '../row';
 import { changedRanges, type ChangedRange } from './changed-ranges';
@@ -48,7 +49,7 @@ function shorten(span: Span, i: number, spans: Span[]): Span[] {
   if (head === 0 && tail === text.length) return [span];
   return [
     { ...span, text: text.slice(0, head) },
-    { text: ` ⋯ ${(tail - head).toLocaleString('en-US')} unchanged characters ⋯ `, kind: 'note' },
+    { text: ` ⋯ ${formatCount(tail - head)} unchanged characters ⋯ `, kind: 'note' },
     { ...span, text: text.slice(tail) },
   ];
 }

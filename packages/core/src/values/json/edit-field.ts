@@ -1,5 +1,4 @@
-import { isJson } from '../detect-type';
-import { BYTE_ORDER_MARK } from '../stored-value';
+import { isStrictJson } from '../../json/is-strict-json';
 import type { JsonField } from './json-field';
 import { skipSpace } from './tokens';
 
@@ -17,7 +16,7 @@ export function fieldDraft({ token }: JsonField): FieldDraft {
 /** The JSON that the draft stands for, or `null` if it is not one value. */
 export function draftToken({ as, input }: FieldDraft): string | null {
   if (as === 'text') return JSON.stringify(input);
-  return isJson(input) && !input.startsWith(BYTE_ORDER_MARK) ? input.trim() : null;
+  return isStrictJson(input) ? input.trim() : null;
 }
 
 /** The text with `token` in place of one field that holds no others. Nothing else changes. */

@@ -1,9 +1,8 @@
 import { MAX_VALUE_BYTES } from '../../keys/limits';
 import type { Lazy } from '../row';
-import { jsonLines, lineText } from './json-lines';
+import { jsonLines, LINES_PER_STEP, lineText } from './json-lines';
 
 const INDENT = '  ';
-const LINES_PER_STEP = 500;
 
 /** Indents JSON, leaving every token as it is. Gives `null` if the result could not be stored. */
 export function* formatJson(text: string): Lazy<never, string | null> {

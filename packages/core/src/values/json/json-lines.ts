@@ -16,6 +16,9 @@ export type JsonLine = {
   end: number;
 };
 
+/** How many lines a walk that shows none of them takes between two pauses. */
+export const LINES_PER_STEP = 500;
+
 /**
  * Walks JSON, or a piece of it cut after a comma, without recursion and without building values.
  * It passes over the inside of each object or array that `isFolded`.

@@ -3,7 +3,7 @@ import { cutPoint } from '../cut-point';
 import { revealSpan } from '../reveal-span';
 import type { Lazy, Span } from '../row';
 import { jsonPath, type JsonField } from './json-field';
-import { jsonLines } from './json-lines';
+import { jsonLines, LINES_PER_STEP } from './json-lines';
 import { tokenSpan } from './token-span';
 import { isOpener } from './tokens';
 
@@ -18,7 +18,6 @@ export type TreeNode = {
   fold: 'open' | 'folded' | null;
 };
 
-const LINES_PER_STEP = 500;
 const PREVIEW_CHARS = 200;
 
 const shortened = (text: string) =>
