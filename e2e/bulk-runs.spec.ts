@@ -184,6 +184,7 @@ test('a branch gets one TTL, and keeps its bytes and metadata', async ({ page, s
   await bulkAction(page, 'Change expiration');
   await field(page, 'TTL seconds').fill('7200');
   await button(page, 'Review').click();
+  await expect(page.getByText('New expiration: 2 h after the write')).toBeVisible();
   await button(page, 'Confirm: update 1 key').click();
   await expectHeading(page, 'Done');
   expect(namespace.get('a:1')).toEqual({

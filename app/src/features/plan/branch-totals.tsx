@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Chip, formatCount, Inline, shortened, Stack, Text, visibleText } from '../../ui';
 import { useSurvey } from './use-survey';
 
-/** Without it, a right-to-left name would draw the count into itself. */
+/** Without it on each side, a right-to-left name would change places with its count. */
 const LEFT_TO_RIGHT = '\u200e';
 
 type Props = { plan: Plan; chosen: string | null; onChoose: (prefix: string | null) => void };
@@ -33,7 +33,7 @@ export function BranchTotals({ plan, chosen, onChoose }: Props) {
             ) : (
               <Chip
                 key={prefix}
-                label={`${shortened(visibleText(prefix), 32)}${LEFT_TO_RIGHT} (${formatCount(count)})`}
+                label={`${LEFT_TO_RIGHT}${shortened(visibleText(prefix), 32)}${LEFT_TO_RIGHT} (${formatCount(count)})`}
                 selected={prefix === chosen}
                 onPress={() => onChoose(prefix === chosen ? null : prefix)}
               />

@@ -9,6 +9,7 @@ import { CostForecast } from './cost-forecast';
 import { InvalidRows } from './invalid-rows';
 import { KeyLine } from './key-line';
 import { OPERATIONS, OUTCOMES } from './marks';
+import { NewExpiry } from './new-expiry';
 import { PlanPlace } from './plan-place';
 import { PlanWarnings } from './plan-warnings';
 import { describeExpiry, keyCount, titleOf } from './plan-words';
@@ -82,6 +83,7 @@ export function BulkPreview({ review, plan, onClose }: Props) {
             <PlanPlace plan={plan} />
             {tallies.length > 0 && <Tallies tallies={tallies} chosen={group} onChoose={setGroup} />}
             {!hasWork && <Notice title="Nothing to do">This plan would touch no key.</Notice>}
+            {hasWork && plan.kind === 'expiration' && <NewExpiry plan={plan} />}
             <PlanWarnings plan={plan} />
             {quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}
             {plan.invalid.length > 0 && <InvalidRows rows={plan.invalid} />}
