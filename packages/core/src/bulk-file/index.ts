@@ -1,4 +1,3 @@
 export { BulkFileError } from './bulk-file-error';
 export { createBulkFileWriter, type BulkFileWriter, type FileSink } from './bulk-file-writer';
-export { readBulkFile, type BulkFile, type BulkRow } from './read-bulk-file';
-export { recordJson } from './record-json';
+export { readBulkFile, type BulkFile } from './read-bulk-file';

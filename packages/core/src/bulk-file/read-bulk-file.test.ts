@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { toStoredValue } from '../values/stored-value';
-import { BulkFileError, createBulkFileWriter, readBulkFile, recordJson } from '.';
+import { BulkFileError, createBulkFileWriter, readBulkFile } from '.';
+import { recordJson } from './record-json';
 import { parseArray } from './parse-array';
 
 const SEEDED = { seed: 20270106, numRuns: 200 };

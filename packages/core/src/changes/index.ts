@@ -1,6 +1,16 @@
 export { dropsOf } from './define-plan';
 export { expiryProblem, type Expiry } from './expiry';
-export type * from './plan';
+export type {
+  InvalidRow,
+  KeyChange,
+  KeySnapshot,
+  OnProgress,
+  Operation,
+  Plan,
+  PlanKind,
+  PlanRow,
+  PlanningProgress,
+} from './plan';
 export { planCopy } from './planners/plan-copy';
 export { planDelete } from './planners/plan-delete';
 export { planDeleteKeys } from './planners/plan-delete-keys';
@@ -17,7 +27,7 @@ export { planRename } from './planners/plan-rename';
 export { planSync } from './planners/plan-sync';
 export { planUndo } from './planners/plan-undo';
 export { planWrite, type KeyEdit } from './planners/plan-write';
+export { isWholeNamespace, type Selection } from './planners/selection';
 export type { Outcome, OutcomeCounts } from './runner/ledger';
 export { startRun, type Run, type RunOptions, type RunProgress } from './runner/run';
-export { branchTotals, findRows, type BranchTotal } from './survey-rows';
-export { isWholeNamespace, type Selection } from './planners/selection';
+export { branchTotals, findRows } from './survey-rows';

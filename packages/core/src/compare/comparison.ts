@@ -1,5 +1,6 @@
 import { proxy, ref } from 'valtio/vanilla';
-import { planSync, type OnProgress } from '../changes';
+import type { OnProgress } from '../changes/plan';
+import { planSync } from '../changes/planners/plan-sync';
 import { withOptions, type Api } from '../cloudflare/api';
 import { refuse, toKvError, type KvError } from '../cloudflare/kv-error';
 import type { ListingOverlay } from '../cloudflare/recent-writes';

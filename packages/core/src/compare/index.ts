@@ -1,2 +1,2 @@
 export { createComparison, isIdentical, type Comparison } from './comparison';
-export type { Aspect, Findings, NamespacePair, Verdict } from './findings';
+export type { Findings, NamespacePair, Verdict } from './findings';

@@ -1,2 +1,1 @@
 export { compactJson } from './compact-json';
-export { parseWithRawMetadata } from './parse-with-raw-metadata';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { compactJson, parseWithRawMetadata } from '.';
+import { compactJson } from './compact-json';
+import { parseWithRawMetadata } from './parse-with-raw-metadata';
 
 const SEEDED = { seed: 20270106, numRuns: 500 };
 

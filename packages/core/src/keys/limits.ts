@@ -5,7 +5,7 @@ export const MAX_VALUE_BYTES = 25 * 1024 * 1024;
 export const MAX_METADATA_BYTES = 1024;
 export const MIN_TTL_SECONDS = 60;
 /** Cloudflare keeps expirations and TTLs as signed 32-bit integers. */
-export const MAX_EXPIRATION = 2 ** 31 - 1;
+const MAX_EXPIRATION = 2 ** 31 - 1;
 
 export const EXPIRATION_TOO_SOON = 'Expiration must be at least 60 seconds away';
 const EXPIRATION_TOO_LATE = 'Expiration must be before 19 January 2038';

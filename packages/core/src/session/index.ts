@@ -1,4 +1,3 @@
-export type { NeedsAccountId, TokenSignIn } from './check-token';
 export type { Secrets } from './credential-store';
 export type { Access, AccountOverview, IdentityOverview } from './overview';
-export { createSession, type Session, type SessionState } from './session';
+export { createSession, type Session } from './session';
