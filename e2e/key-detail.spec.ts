@@ -65,6 +65,24 @@ test('a right-to-left name stays to the left of its value', async ({ page, stand
   expect(await leftOf('"שם"')).toBeLessThan(await leftOf('"ערך"'));
 });
 
+test('right-to-left segments of a key name are drawn in stored order', async ({
+  page,
+  standIn,
+}) => {
+  await seedAndOpenKey(page, standIn, ['مفتاح:שלום:1', 'v']);
+  const lefts = await page.getByRole('heading', { name: /שלום/ }).evaluate((heading) => {
+    const node = document.createTreeWalker(heading, NodeFilter.SHOW_TEXT).nextNode();
+    return ['م', 'ש', '1'].map((character) => {
+      const range = new Range();
+      const at = node.textContent.indexOf(character);
+      range.setStart(node, at);
+      range.setEnd(node, at + 1);
+      return range.getBoundingClientRect().left;
+    });
+  });
+  expect(lefts).toEqual(lefts.toSorted((a, b) => a - b));
+});
+
 test('a name that no key has can be created on the spot', async ({ page, standIn }) => {
   standIn.main.addNamespace('CONFIG');
   await openTree(page, standIn.tokens.readWrite, 'CONFIG');

@@ -82,6 +82,9 @@ describe('a 429', () => {
     await expect(app.settle(list(app))).rejects.toThrow('00:00 UTC');
     expect(app.standIn.requests()).toHaveLength(1);
     expect(app.connection.status.quotaResetsAt).toBe(Date.UTC(2027, 0, 16));
+
+    await app.settle(list(app));
+    expect(app.connection.status.quotaResetsAt).toBeNull();
   });
 });
 

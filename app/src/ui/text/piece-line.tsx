@@ -1,5 +1,5 @@
 import { Span, Text, type TextProps } from './text';
-import type { TextPiece } from './visible-text';
+import { inStoredOrder, type TextPiece } from './visible-text';
 
 export type PieceLineProps = Omit<TextProps, 'children'> & { pieces: TextPiece[] };
 
@@ -9,7 +9,7 @@ export function PieceLine({ pieces, style, ...props }: PieceLineProps) {
   return (
     // Stored names read from the left whatever their script, so that prefixes line up.
     <Text {...props} style={[{ writingDirection: 'ltr', textAlign: 'left' }, style]}>
-      {pieces.map(({ text, kind }, index) =>
+      {inStoredOrder(pieces).map(({ text, kind }, index) =>
         kind === 'plain' ? (
           text
         ) : (

@@ -48,3 +48,15 @@ export function textPieces(text: string, dimmedLength = 0): TextPiece[] {
 export function visibleText(text: string): string {
   return text.replace(unseen, symbolFor);
 }
+
+const rightToLeft = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/** Right-to-left segments would swap places across a `:` or `/`. This holds them in stored order. */
+export function inStoredOrder(pieces: TextPiece[]): TextPiece[] {
+  if (!pieces.some(({ text }) => rightToLeft.test(text))) return pieces;
+  return pieces.map(({ text, kind }) => ({
+    text: text.replace(/[:/]/g, `${LEFT_TO_RIGHT_MARK}$&`),
+    kind,
+  }));
+}

@@ -55,6 +55,7 @@ export function createConnection(options: ConnectionOptions) {
   const reachability = createReachability(clock, status, () =>
     http({ url: apiBaseUrl + USER_VERIFY_PATH, method: 'GET', headers: NO_STORE }),
   );
+  let overQuotaPath: string | null = null;
   let serverAheadMs = 0;
   const serverNow = () => clock.now() + serverAheadMs;
 
@@ -117,6 +118,8 @@ export function createConnection(options: ConnectionOptions) {
       const leave = await request.gate?.enter();
       try {
         const reply = await sendOnce(request, token);
+        // The same call goes through again, so the account has moved to a paid plan.
+        if (request.path === overQuotaPath) status.quotaResetsAt = null;
         leave?.(null);
         return reply;
       } catch (thrown) {
@@ -124,6 +127,7 @@ export function createConnection(options: ConnectionOptions) {
         const delay = retryDelay(error);
         if (error.kind === 'throttled') pacer.holdAll(delay ?? error.retryAfterMs ?? 0);
         if (error.kind === 'quota') {
+          overQuotaPath = request.path;
           status.quotaResetsAt = clock.now() + DAY_MS - (serverNow() % DAY_MS);
         }
         leave?.(error);
