@@ -1,10 +1,10 @@
 import type { Span } from './row';
 
 /** Controls, odd spaces, and characters that have no width or that reorder their neighbours. */
-const UNSEEN = String.raw`\x00-\x08\x0a-\x1f\x7f-\xa0\xad\u061c\u2000-\u200b\u200e\u200f\u2028-\u202f\u2060-\u2069\ufeff`;
+const UNSEEN = String.raw`\x00-\x08\x0a-\x1f\x7f-\xa0\xad\u061c\u2000-\u200b\u200e\u200f\u2028-\u202f\u205f-\u2069\ufeff`;
 const IN_ANY_TEXT = new RegExp(`([${UNSEEN}])`);
-/** Also tabs, joiners, and spaces at either edge. */
-const IN_MARKED_TEXT = new RegExp(String.raw`([${UNSEEN}\t\u200c\u200d\ufe0f]|^ +| +$)`);
+/** Also tabs, joiners, the wide space of Japanese text, and spaces at either edge. */
+const IN_MARKED_TEXT = new RegExp(String.raw`([${UNSEEN}\t\u200c\u200d\u3000\ufe0f]|^ +| +$)`);
 
 const SYMBOLS = new Map([
   ['\t', '→'],

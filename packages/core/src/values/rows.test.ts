@@ -16,6 +16,7 @@ test('text is shown a line a row, with what is invisible spelled out', () => {
 test('a one-line value shows the whitespace at its edges', () => {
   expect(shown(textRows(' a token \r\n'))).toEqual(['·a token·‹CR›‹LF›']);
   expect(shown(textRows('\t'))).toEqual(['→']);
+  expect(shown(textRows('a\u3000b\u205fc\u3000'))).toEqual(['a\u3000b‹U+205F›c‹U+3000›']);
 });
 
 test('a long line takes several rows, and no character is cut in two', () => {
