@@ -1,7 +1,7 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { hexToBytes } from '@noble/curves/utils.js';
 import { z } from 'zod';
-import { decodeBase64, decodeUtf8, encodeUtf8 } from '../values/bytes';
+import { decodeAnyBase64, decodeUtf8, encodeUtf8 } from '../values/bytes';
 
 export type Licence = {
   code: string;
@@ -24,7 +24,7 @@ export function verifyLicence(signedToken: string, publicKeyHex: string): Licenc
   if (!header || !claims || !signature) return null;
   try {
     const signed = encodeUtf8(`${header}.${claims}`);
-    if (!ed25519.verify(decodePart(signature), signed, hexToBytes(publicKeyHex))) return null;
+    if (!ed25519.verify(decodeAnyBase64(signature), signed, hexToBytes(publicKeyHex))) return null;
     headerSchema.parse(parsePart(header));
     const { sub, iat } = claimsSchema.parse(parsePart(claims));
     return { code: sub, signedToken, issuedAt: iat };
@@ -33,6 +33,4 @@ export function verifyLicence(signedToken: string, publicKeyHex: string): Licenc
   }
 }
 
-const decodePart = (part: string) => decodeBase64(part.replaceAll('-', '+').replaceAll('_', '/'));
-
-const parsePart = (part: string): unknown => JSON.parse(decodeUtf8(decodePart(part)) ?? '');
+const parsePart = (part: string): unknown => JSON.parse(decodeUtf8(decodeAnyBase64(part)) ?? '');

@@ -1,4 +1,4 @@
-import { concatBytes, decodeBase64 } from '../bytes';
+import { concatBytes, decodeAnyBase64 } from '../bytes';
 import { checkDecodedSize, readsAsText, succeeds, type Decoder } from './decoder';
 
 const SAMPLE_CHARS = 1_024;
@@ -9,12 +9,6 @@ const ALPHABET = /^[\w+/\r\n-]{8,}={0,2}\s*$/;
 /** Encoded bytes soon show all of these; a word, a path or a hex ID does not. */
 const VARIETY = [/[g-z]/, /[G-Z]/, /[\d+/=]/];
 const LEAST_BINARY_CHARS = 16;
-
-/** Takes the URL-safe alphabet too, with or without padding. */
-export function decodeAnyBase64(text: string): Uint8Array {
-  const standard = text.replaceAll('-', '+').replaceAll('_', '/');
-  return decodeBase64(standard.padEnd(Math.ceil(standard.length / 4) * 4, '='));
-}
 
 const payloadOf = (text: string) => text.replace(DATA_URL_START, '').replace(/\s/g, '');
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { decodeUtf8, encodeUtf8 } from '../bytes';
+import { decodeAnyBase64, decodeUtf8, encodeUtf8 } from '../bytes';
 import { isJson } from '../detect-type';
-import { decodeAnyBase64 } from './base64';
 import { succeeds, type Decoder } from './decoder';
 
 const TOKEN = /^(?:Bearer |")?(eyJ[\w-]+)\.([\w-]+)\.[\w-]*"?\s*$/;
