@@ -15,10 +15,10 @@ export type OutputFile = FileSink & {
 // Android's share sheet reports whatever the receiving app returns, and most return "cancelled".
 // That app may also go on reading the file after it has returned.
 const isAndroid = Platform.OS === 'android';
-const readingTimeMs = isAndroid ? 10 * 60_000 : 0;
+const READING_TIME_MS = isAndroid ? 10 * 60_000 : 0;
 // iOS counts Copy as a completed share, though it saves the file nowhere.
 const excludedActivityTypes = isAndroid ? undefined : ['com.apple.UIKit.activity.CopyToPasteboard'];
-const space = 0x20;
+const SPACE_BYTE = 0x20;
 
 export function createOutputFile(): OutputFile {
   const folder = createTemporaryFolder();
@@ -47,7 +47,7 @@ export function createOutputFile(): OutputFile {
     const { default: Share } = await import('react-native-share');
     const options = { url: file.uri, type, excludedActivityTypes, failOnCancel: false };
     const { success } = await Share.open(options);
-    keepUntil = Date.now() + readingTimeMs;
+    keepUntil = Date.now() + READING_TIME_MS;
     return success;
   }
 
@@ -67,7 +67,8 @@ export function createOutputFile(): OutputFile {
     async truncate(size) {
       if (size === 0) file.open(FileMode.Truncate).close();
       // The library can cut a file only to nothing. To JSON, trailing spaces are as good as a cut.
-      else if (size < file.size) await write(new Uint8Array(file.size - size).fill(space), size);
+      else if (size < file.size)
+        await write(new Uint8Array(file.size - size).fill(SPACE_BYTE), size);
     },
 
     discard() {

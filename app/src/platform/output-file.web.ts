@@ -2,7 +2,7 @@ import type { OutputFile } from './output-file';
 import { safeFileName } from './safe-file-name';
 
 // The browser starts reading some time after the click, and does not say when.
-const downloadStartMs = 60_000;
+const DOWNLOAD_START_MS = 60_000;
 
 export function createOutputFile(): OutputFile {
   // A blob's bytes live outside the page's heap, and joining blobs copies none of them.
@@ -13,7 +13,7 @@ export function createOutputFile(): OutputFile {
     link.href = URL.createObjectURL(new Blob([file], { type: mimeType }));
     link.download = safeFileName(name);
     link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), downloadStartMs);
+    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
     return Promise.resolve(true);
   }
 

@@ -12,7 +12,7 @@ import { createTemporaryFolder, removeFolder } from './temporary-files';
 export type PickedFile = BulkFile & { discard(): void };
 
 // `File.readableStream()` would cross into native code for every kilobyte.
-const pieceSize = 1024 * 1024;
+const PIECE_BYTES = 1024 * 1024;
 
 /** Resolves to `null` if the user cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
@@ -50,7 +50,7 @@ async function* readPieces(file: File): AsyncGenerator<Uint8Array> {
   const handle = file.open(FileMode.ReadOnly);
   try {
     for (;;) {
-      const piece = await handle.readBytes(pieceSize);
+      const piece = await handle.readBytes(PIECE_BYTES);
       if (piece.length === 0) return;
       yield piece;
     }

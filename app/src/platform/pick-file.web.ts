@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from './pick-file';
 
-const pieceSize = 1024 * 1024;
+const PIECE_BYTES = 1024 * 1024;
 
 export const pickFile = () => pick('*/*');
 export const pickPhoto = () => pick('image/*');
@@ -17,7 +17,7 @@ async function pick(type: string): Promise<PickedFile | null> {
 }
 
 async function* readPieces(file: File): AsyncGenerator<Uint8Array> {
-  for (let start = 0; start < file.size; start += pieceSize) {
-    yield new Uint8Array(await file.slice(start, start + pieceSize).arrayBuffer());
+  for (let start = 0; start < file.size; start += PIECE_BYTES) {
+    yield new Uint8Array(await file.slice(start, start + PIECE_BYTES).arrayBuffer());
   }
 }

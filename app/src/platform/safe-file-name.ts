@@ -1,14 +1,14 @@
-const unsafe = /[^\p{L}\p{N}._-]+/gu;
+const UNSAFE = /[^\p{L}\p{N}._-]+/gu;
 // File systems allow 255 bytes, and a letter may take four.
-const maxLetters = 60;
+const MAX_LETTERS = 60;
 
 /** A name that is one harmless path segment on any system, whatever key or title it came from. */
 export function safeFileName(name: string): string {
-  const letters = [...name.replace(unsafe, '-').replace(/^[.-]+|[.-]+$/g, '')];
+  const letters = [...name.replace(UNSAFE, '-').replace(/^[.-]+|[.-]+$/g, '')];
   // The end holds the extension, and the word that marks an export as incomplete.
   const kept =
-    letters.length > maxLetters
-      ? [...letters.slice(0, maxLetters / 3), ...letters.slice((-2 * maxLetters) / 3)]
+    letters.length > MAX_LETTERS
+      ? [...letters.slice(0, MAX_LETTERS / 3), ...letters.slice((-2 * MAX_LETTERS) / 3)]
       : letters;
   return kept.join('') || 'file';
 }
