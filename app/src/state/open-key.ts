@@ -73,7 +73,12 @@ function createOpenKey(id: string, namespace: Namespace, name: string) {
     if (namespaceId !== namespace.id || !changed.has(name)) return;
     const record = api.recent.history(namespaceId, name).at(-1)?.after;
     stop();
-    show(record ? { kind: 'found', record, bytes: valueBytes(record) } : { kind: 'missing' });
+    const { signal } = (loading = new AbortController());
+    // In a task of its own: inspecting a large value would hold up the run that wrote it.
+    api.clock.setTimer(0, () => {
+      if (signal.aborted) return;
+      show(record ? { kind: 'found', record, bytes: valueBytes(record) } : { kind: 'missing' });
+    });
   }
 
   const openKey = {

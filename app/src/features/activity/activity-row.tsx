@@ -1,6 +1,6 @@
 import { push } from '../../navigation';
 import type { ActivityEntry } from '../../state/activity';
-import { useReviews } from '../../state/plans';
+import { useReviews } from '../../state/open-reviews';
 import { useAccess, useConnectionStatus } from '../../state/session';
 import {
   Badge,

@@ -1,4 +1,3 @@
-import { encodeUtf8 } from '@cloud-kv/core';
 import { useMemo, type ReactNode } from 'react';
 import type { LoadedKey } from '../../state/open-key';
 import { formatDateTime, Stack, Text } from '../../ui';
@@ -18,7 +17,7 @@ export function KeyDiff({ before, after }: Props) {
   return (
     <>
       <Part title="Value">
-        <ValueDiff before={before?.value.bytes ?? null} after={after?.value.bytes ?? null} />
+        <ValueDiff before={before?.record ?? null} after={after?.record ?? null} />
       </Part>
       <Part title="Metadata">
         <FieldDiff
@@ -44,13 +43,13 @@ function Part({ title, children }: { title: string; children: ReactNode }) {
   );
 }
 
-const useBytes = (text: string | null) =>
-  useMemo(() => (text === null ? null : encodeUtf8(text)), [text]);
+const useAsValue = (text: string | null) =>
+  useMemo(() => (text === null ? null : { value: text, base64: false }), [text]);
 
 function FieldDiff({ before, after }: { before: string | null; after: string | null }) {
-  const beforeBytes = useBytes(before);
-  const afterBytes = useBytes(after);
-  if (before !== after) return <ValueDiff before={beforeBytes} after={afterBytes} />;
+  const beforeValue = useAsValue(before);
+  const afterValue = useAsValue(after);
+  if (before !== after) return <ValueDiff before={beforeValue} after={afterValue} />;
   return (
     <Text variant="caption" color="muted">
       {before === null ? 'None' : `The same: ${before}`}

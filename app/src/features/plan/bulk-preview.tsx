@@ -1,7 +1,7 @@
 import { dropsOf, type Operation, type Plan, type PlanRow } from '@cloud-kv/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useState } from 'react';
-import type { OpenReview } from '../../state/plans';
+import type { OpenReview } from '../../state/open-reviews';
 import { Button, formatBytes, Notice, Screen, shortened, visibleText } from '../../ui';
 import { BranchTotals } from './branch-totals';
 import { ConfirmControls } from './confirm-controls';

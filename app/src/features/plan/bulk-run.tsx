@@ -1,5 +1,5 @@
 import { isActive, type Job } from '../../state/jobs';
-import type { OpenReview } from '../../state/plans';
+import type { OpenReview } from '../../state/open-reviews';
 import { RunProgressView } from './run-progress-view';
 import { RunSummary } from './run-summary';
 import { useProgress } from './use-review-state';

@@ -1,5 +1,4 @@
-import { valueBytes, type KeyChange, type KeySnapshot, type Plan } from '@cloud-kv/core';
-import { useMemo } from 'react';
+import { type KeySnapshot, type Plan } from '@cloud-kv/core';
 import { StyleSheet } from 'react-native';
 import {
   Badge,
@@ -59,7 +58,7 @@ export function ChangeCard({ plan, index }: { plan: Plan; index: number }) {
           )}
         </Stack>
       )}
-      {change && !endsRename && <Difference change={change} />}
+      {change && !endsRename && <ValueDiff before={change.before} after={change.after} />}
     </Stack>
   );
 }
@@ -91,14 +90,6 @@ function BeforeAfter({ label, describe, stored, before, after }: SidesProps) {
       </Text>
     </Fact>
   );
-}
-
-function Difference({ change: { before, after } }: { change: KeyChange }) {
-  const sides = useMemo(
-    () => ({ before: before && valueBytes(before), after: after && valueBytes(after) }),
-    [before, after],
-  );
-  return <ValueDiff {...sides} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { useEffect } from 'react';
 import { closeScreen, type ScreenProps } from '../../navigation';
-import { showReview, useReviews, type OpenReview } from '../../state/plans';
+import { showReview, useReviews, type OpenReview } from '../../state/open-reviews';
 import { EmptyState, Screen } from '../../ui';
 import { BulkPreview } from './bulk-preview';
 import { BulkRun } from './bulk-run';

@@ -5,7 +5,7 @@ import { push } from '../../navigation';
 import { useCloseWarning } from '../../platform/close-warning';
 import { useKeepAwake } from '../../platform/keep-awake';
 import { isActive } from '../../state/jobs';
-import { useReviews, type OpenReview } from '../../state/plans';
+import { useReviews, type OpenReview } from '../../state/open-reviews';
 import { useConnectionStatus } from '../../state/session';
 import { Banner, formatCount, formatQuantity } from '../../ui';
 import { ENDINGS } from './plan-words';

@@ -2,7 +2,7 @@ import { planUndo, type KvError, type Plan } from '@cloud-kv/core';
 import { closeScreen, findScreen, push } from '../../navigation';
 import { haptics } from '../../platform/haptics';
 import { markUndone, type ActivityEntry } from '../../state/activity';
-import { openReview, releaseReview, type ReviewExtras } from '../../state/plans';
+import { openReview, releaseReview, type ReviewExtras } from '../../state/open-reviews';
 import type { Planner } from '../../state/review';
 import { dismissToast, shortened, showToast, visibleText } from '../../ui';
 import { describeEntry } from './plan-words';

@@ -1,20 +1,32 @@
-import { diffValues, inspectValue, type Lazy, type ValueDifference } from '@cloud-kv/core';
+import {
+  diffValues,
+  inspectValue,
+  valueBytes,
+  type InspectedValue,
+  type Lazy,
+  type StoredValue,
+  type ValueDifference,
+} from '@cloud-kv/core';
 import { useCallback } from 'react';
 import { Spinner, Stack, Text } from '../../ui';
 import { TextDiff } from './text-diff';
 import { useFinished } from './use-finished';
 import { ValueSummary } from './value-summary';
 
-/** `null` is a key that does not exist. A new array is compared afresh, so keep them stable. */
-type Props = { before: Uint8Array | null; after: Uint8Array | null };
+/** `null` is a key that does not exist. A new object is compared afresh, so keep them stable. */
+type Props = { before: StoredValue | null; after: StoredValue | null };
 
-/** Inspecting a large value is a pass over megabytes, so the screen gets a turn between the two. */
+/** For a large value each step is a pass over megabytes, so the screen gets a turn between them. */
+function* inspect(stored: StoredValue): Lazy<never, InspectedValue> {
+  const bytes = valueBytes(stored);
+  yield null;
+  const value = inspectValue(bytes);
+  yield null;
+  return value;
+}
+
 function* compare({ before, after }: Props): Lazy<never, ValueDifference> {
-  const old = before && inspectValue(before);
-  yield null;
-  const fresh = after && inspectValue(after);
-  yield null;
-  return diffValues(old, fresh);
+  return diffValues(before && (yield* inspect(before)), after && (yield* inspect(after)));
 }
 
 /** How a value changes. It does not scroll: it goes inside a screen that does. */

@@ -9,6 +9,8 @@ type Props<Item> = Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> & {
 
 // Rows that arrive above the first one must come into view, not push the list down.
 const stayAtOffset = { disabled: true };
+// By default the first screenful grows two rows at a time, with a layout pass for each step.
+const wholeScreenful = { initialDrawBatchSize: 48 };
 
 /** A virtualised list. It needs a parent with a height, such as a `Screen` with `body="fill"`. */
 export function List<Item>({ onRefresh, ...props }: Props<Item>) {
@@ -30,6 +32,7 @@ export function List<Item>({ onRefresh, ...props }: Props<Item>) {
       // The phones' default. The browser's is twice that, and every extra row delays the first paint.
       drawDistance={250}
       maintainVisibleContentPosition={stayAtOffset}
+      overrideProps={wholeScreenful}
       refreshing={refreshing}
       onRefresh={onRefresh && (() => void refresh())}
       {...props}

@@ -20,7 +20,7 @@ export { jsonRows } from './json/json-rows';
 export { jsonSpans } from './json/json-spans';
 export { findNodes, treeNodes, type TreeNode } from './json/json-tree';
 export type { Lazy, Row, Span, SpanKind } from './row';
-export { BYTE_ORDER_MARK, toStoredValue, valueBytes } from './stored-value';
+export { BYTE_ORDER_MARK, toStoredValue, valueBytes, type StoredValue } from './stored-value';
 export { findInParts, splitIntoParts, type PartPlace } from './text-parts';
 export { textRows } from './text-rows';
 export { hasUnixTimes, withDates } from './unix-times';
