@@ -27,7 +27,7 @@ export { planRename } from './planners/plan-rename';
 export { planSync } from './planners/plan-sync';
 export { planUndo } from './planners/plan-undo';
 export { planWrite, type KeyEdit } from './planners/plan-write';
-export { isWholeNamespace, type Selection } from './planners/selection';
+export type { Selection } from './planners/selection';
 export type { Outcome, OutcomeCounts } from './runner/ledger';
 export { startRun, type Run, type RunOptions, type RunProgress } from './runner/run';
 export { branchTotals, findRows } from './survey-rows';

@@ -3,7 +3,13 @@ export { EXPIRY_RANGES, type ExpiryRange } from './expiry-ranges';
 export type { KeyEntry } from './key-entry';
 export { compileKeyQuery, type KeyQuery, type NameSyntax } from './key-query';
 export type { KeyRecord } from './key-record';
-export { scopeLabel, segmentLabel, type KeyScope, type NameScope } from './key-scope';
+export {
+  isWholeNamespace,
+  scopeLabel,
+  segmentLabel,
+  type KeyScope,
+  type NameScope,
+} from './key-scope';
 export { scopePath, type TreeRow } from './key-tree';
 export { keyNameProblem, MAX_METADATA_BYTES, MAX_VALUE_BYTES, valueSizeProblem } from './limits';
 export { listScope } from './list-scope';

@@ -40,8 +40,11 @@ export function scopeLabel(scope: KeyScope): string {
   }
 }
 
-/** How many leading characters a rename replaces. Each key keeps the separator after a branch. */
-export function scopePrefixLength(scope: KeyScope): number {
-  if (scope.kind === 'keys') return 0;
-  return scope.kind === 'prefix' ? scope.prefix.length : scope.segments.join(':').length;
+/** The start of each name that a rename replaces. Each key keeps the separator after a branch. */
+export function scopePrefix(scope: KeyScope): string {
+  if (scope.kind === 'keys') return '';
+  return scope.kind === 'prefix' ? scope.prefix : scope.segments.join(':');
 }
+
+export const isWholeNamespace = (scope: KeyScope) =>
+  scope.kind === 'prefix' ? scope.prefix === '' : scope.kind === 'branch' && !scope.segments.length;

@@ -10,10 +10,10 @@ import type { OnProgress, Plan } from '../plan';
 export const EXISTS = 'Already exists';
 
 /** The first and last of the names bound them all, and share what they all share. */
-function span(names: Iterable<string>) {
-  let [first = ''] = names;
+function span(rowsByName: ReadonlyMap<string, number>) {
+  let [first = ''] = rowsByName.keys();
   let last = first;
-  for (const name of names) {
+  for (const name of rowsByName.keys()) {
     if (compareKeys(name, first) < 0) first = name;
     else if (compareKeys(name, last) > 0) last = name;
   }
@@ -40,7 +40,7 @@ export async function findExisting(
 ): Promise<Map<number, KeyEntry>> {
   const existing = new Map<number, KeyEntry>();
   if (rowsByName.size === 0) return existing;
-  const { prefix, last } = span({ [Symbol.iterator]: () => rowsByName.keys() });
+  const { prefix, last } = span(rowsByName);
   let count = 0;
 
   for await (const page of listKeyPages(api, namespace, { kind: 'prefix', prefix })) {

@@ -12,6 +12,8 @@ import { toStep } from '../runner/key-sender';
 import { createFreshReads, MAX_OUTDATED_IN_A_ROW, type FreshReads } from '../runner/on-fresh-reads';
 import type { Work } from '../runner/work';
 
+export const NAME_TAKEN = 'A key with this name already exists, and will be overwritten.';
+
 function toRow({ name, before, after }: KeyChange): PlanRow {
   return {
     op: !after ? 'delete' : before ? 'overwrite' : 'put',

@@ -2,7 +2,7 @@ import type { Api } from '../../cloudflare/api';
 import { refuse } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
 import type { KeyEntry } from '../../keys/key-entry';
-import { inScope, scopePrefixLength, type KeyScope } from '../../keys/key-scope';
+import { inScope, scopePrefix, SEPARATORS, type KeyScope } from '../../keys/key-scope';
 import { keyNameProblem } from '../../keys/limits';
 import { createBreather, ROWS_PER_BREATH } from '../../slicing';
 import { itemAt } from '../item-at';
@@ -12,11 +12,6 @@ import { listSelection, type Selection } from './selection';
 
 /** `prefix` takes the place of the scope's own; without it the names stay. */
 export type Destination = { target: Namespace; prefix?: string };
-
-function prefixOf(scope: KeyScope): string {
-  if (scope.kind === 'keys') return '';
-  return scope.kind === 'prefix' ? scope.prefix : scope.segments.join(':');
-}
 
 /**
  * Within one namespace, no key is written over one that the same run reads, and running it
@@ -28,7 +23,7 @@ function overlapRule(scope: KeyScope, prefix: string, entries: KeyEntry[]) {
     const selected = new Set(entries.map(({ name }) => name));
     return (_name: string, newName: string) => (selected.has(newName) ? collides : null);
   }
-  const targets = scope.kind === 'branch' && scope.segments.length > 0 ? [':', '/'] : [''];
+  const targets = scope.kind === 'branch' && scope.segments.length > 0 ? SEPARATORS : [''];
   const targetPrefixes = targets.map((separator) => prefix + separator);
   return targetPrefixes.some((target) => inScope(scope, target))
     ? (name: string) =>
@@ -42,15 +37,15 @@ function overlapRule(scope: KeyScope, prefix: string, entries: KeyEntry[]) {
 export async function listCopies(api: Api, input: Selection & Destination) {
   const { namespace, scope, target, prefix, onProgress } = input;
   const inPlace = target.id === namespace.id;
-  const samePrefix = prefix === undefined || prefix === prefixOf(scope);
+  const replaced = scopePrefix(scope);
+  const samePrefix = prefix === undefined || prefix === replaced;
   refuse(
     inPlace && samePrefix ? 'The target is the source. Choose another namespace or prefix.' : null,
   );
 
   const entries = await listSelection(api, input);
-  const replacedLength = scopePrefixLength(scope);
   const newName = (name: string) =>
-    prefix === undefined ? name : prefix + name.slice(replacedLength);
+    prefix === undefined ? name : prefix + name.slice(replaced.length);
   const overlap = inPlace ? overlapRule(scope, prefix ?? '', entries) : () => null;
   const breathe = createBreather(api.clock, api.signal);
   const rowsByName = new Map<string, number>();

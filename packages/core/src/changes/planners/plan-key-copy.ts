@@ -3,7 +3,7 @@ import { KvError, refuse } from '../../cloudflare/kv-error';
 import type { Namespace } from '../../cloudflare/namespace';
 import { readKey } from '../../reading/read-key';
 import type { KeyChange, Plan } from '../plan';
-import { planKeyChanges } from './key-changes';
+import { NAME_TAKEN, planKeyChanges } from './key-changes';
 
 type KeyAddress = { namespace: Namespace; name: string };
 
@@ -25,13 +25,6 @@ export async function planKeyCopy(
   return planKeyChanges(api, move ? 'rename-key' : 'copy-key', [copy, ...removal], {
     source: from.namespace,
     from: from.name,
-    warnings: before
-      ? [
-          {
-            level: 'danger',
-            message: 'A key with this name already exists, and will be overwritten.',
-          },
-        ]
-      : [],
+    warnings: before ? [{ level: 'danger', message: NAME_TAKEN }] : [],
   });
 }

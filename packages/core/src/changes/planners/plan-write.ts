@@ -10,7 +10,7 @@ import { detectType, isJson } from '../../values/detect-type';
 import { sameValue, toStoredValue, valueBytes, type StoredValue } from '../../values/stored-value';
 import type { Expiry } from '../expiry';
 import type { Plan, PlanWarning } from '../plan';
-import { planKeyChanges } from './key-changes';
+import { NAME_TAKEN, planKeyChanges } from './key-changes';
 
 /** A field that is left out keeps what the key holds, even if someone has changed it since. */
 export type KeyEdit = {
@@ -48,7 +48,7 @@ const changesNothing = (before: KeyRecord, after: KeyWrite) =>
 function warningsFor(basis: KeyRecord | null, before: KeyRecord | null, after: KeyWrite) {
   const warnings: PlanWarning[] = [];
   const danger = (message: string) => warnings.push({ level: 'danger', message });
-  if (!basis && before) danger('A key with this name already exists, and will be overwritten.');
+  if (!basis && before) danger(NAME_TAKEN);
   else if (basis && !before) danger('This key is gone since you opened it, and will be created.');
   else if (!sameRecord(basis, before)) danger('Someone changed this key after you opened it.');
 

@@ -41,6 +41,3 @@ export async function listWhile(
   }
   return { entries, isEveryKey: entries.length > 0 };
 }
-
-export const isWholeNamespace = (scope: KeyScope) =>
-  scope.kind === 'prefix' ? scope.prefix === '' : scope.kind === 'branch' && !scope.segments.length;
