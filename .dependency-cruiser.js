@@ -6,8 +6,33 @@ const NATIVE_MODULES =
 
 const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 
+/** Core's folders from the bottom up. Each imports only those before it. */
+const CORE_LAYERS = [
+  'model',
+  'time',
+  'values',
+  'cloudflare',
+  'files',
+  'store',
+  'jobs',
+  'changes',
+  'search',
+  'compare',
+  'session',
+  'licence',
+];
+
+const coreLayerRules = CORE_LAYERS.slice(0, -1).map((layer, at) =>
+  rule(
+    `${layer}-imports-only-what-is-below-it`,
+    { path: `^packages/core/src/${layer}/`, pathNot: TESTS },
+    { path: `^packages/core/src/(${CORE_LAYERS.slice(at + 1).join('|')})/` },
+  ),
+);
+
 export default {
   forbidden: [
+    ...coreLayerRules,
     rule(
       'only-the-runner-writes',
       { pathNot: ['^packages/core/src/changes/runner/', TESTS] },
@@ -53,6 +78,16 @@ export default {
       'state-is-below-the-screens',
       { path: '^app/src/state/', pathNot: TESTS },
       { path: '^app/src/(features|navigation|ui)/' },
+    ),
+    rule(
+      'navigation-is-below-the-screens',
+      { path: '^app/src/navigation/', pathNot: TESTS },
+      { path: '^app/src/features/' },
+    ),
+    rule(
+      'only-the-root-imports-the-shell',
+      { path: '^app/src/[^/]+/', pathNot: ['^app/src/shell/', TESTS] },
+      { path: '^app/src/shell/' },
     ),
     rule(
       'platform-is-below-the-app',

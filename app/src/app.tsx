@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RunBar } from './features/plan';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
-import { RootNavigator } from './navigation/root-navigator';
+import { RootNavigator } from './shell/root-navigator';
 import { restoreAppLock } from './state/app-lock';
 import { restoreLicence } from './state/licence';
 import { restoreSession } from './state/session';

@@ -1,12 +1,11 @@
-export * from './bulk-file';
 export * from './changes';
-export { systemClock, type Clock } from './clock';
 export * from './cloudflare';
 export * from './compare';
-export * from './json';
-export * from './keys';
+export * from './files';
 export * from './licence';
-export * from './reading';
+export * from './model';
+export * from './search';
 export * from './session';
-export { createBreather, inSlices } from './slicing';
+export * from './store';
+export * from './time';
 export * from './values';

@@ -1,9 +1,9 @@
 import type { Api } from '../cloudflare/api';
-import type { Namespace } from '../cloudflare/namespace';
-import type { KeyEntry } from '../keys/key-entry';
-import type { KeyWrite } from '../keys/key-record';
-import { createBreather, ROWS_PER_BREATH } from '../slicing';
-import { valueSize } from '../values/stored-value';
+import type { KeyEntry } from '../model/key-entry';
+import type { KeyWrite } from '../model/key-record';
+import type { Namespace } from '../model/namespace';
+import { valueSize } from '../model/stored-value';
+import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
 import type { KeySnapshot, Operation, Plan, PlanRow, PlanWarning } from './plan';
 import { planCost, type ValueSource } from './plan-cost';
 

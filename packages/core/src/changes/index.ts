@@ -1,5 +1,4 @@
 export { dropsOf } from './define-plan';
-export { expiryProblem, type Expiry } from './expiry';
 export type {
   InvalidRow,
   KeyChange,
@@ -8,8 +7,8 @@ export type {
   Operation,
   Plan,
   PlanKind,
-  PlanRow,
   PlanningProgress,
+  PlanRow,
 } from './plan';
 export { planCopy } from './planners/plan-copy';
 export { planDelete } from './planners/plan-delete';

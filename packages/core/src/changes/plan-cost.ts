@@ -1,5 +1,5 @@
-import { forecast } from '../reading/forecast';
-import { readersFor, requestsToRead } from '../reading/reader';
+import { forecast } from '../store/forecast';
+import { readersFor, requestsToRead } from '../store/reader';
 import type { Operation, Plan } from './plan';
 import { MAX_CHUNK_KEYS } from './runner/chunker';
 import { MAX_FRESH_KEYS } from './runner/on-fresh-reads';

@@ -1,7 +1,7 @@
-import type { Account, Namespace } from '../cloudflare/namespace';
-import type { KeyRecord, KeyWrite } from '../keys/key-record';
-import type { Forecast } from '../reading/forecast';
-import type { Reader } from '../reading/reader';
+import type { KeyRecord, KeyWrite } from '../model/key-record';
+import type { Account, Namespace } from '../model/namespace';
+import type { Forecast } from '../store/forecast';
+import type { Reader } from '../store/reader';
 import type { Work } from './runner/work';
 
 export type PlanKind =

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { systemClock } from '../clock';
+import { systemClock } from '../time/clock';
 import { branchTotals, findRows } from './survey-rows';
 
 const pace = { clock: systemClock };

@@ -1,5 +1,5 @@
-import type { Clock } from '../clock';
-import { createBreather, ROWS_PER_BREATH } from '../slicing';
+import type { Clock } from '../time/clock';
+import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
 import type { Plan, PlanRow } from './plan';
 
 type Pace = { clock: Clock; signal?: AbortSignal };

@@ -1,6 +1,6 @@
-import type { Clock } from '../clock';
+import type { Namespace } from '../model/namespace';
+import type { Clock } from '../time/clock';
 import type { ConnectionStatus } from './connection';
-import type { Namespace } from './namespace';
 import type { RecentWrites } from './recent-writes';
 import type { Reply } from './reply';
 import type { ApiRequest, CallOptions } from './request';

@@ -1,15 +1,15 @@
 import { proxy } from 'valtio/vanilla';
-import type { Clock } from '../clock';
-import { encodeUtf8 } from '../values/bytes';
+import { encodeUtf8 } from '../model/bytes';
+import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
+import type { Clock } from '../time/clock';
+import { sleep, throwIfCancelled } from '../time/wait';
 import { createHttp, type Fetch, type HttpReply, type HttpRequest } from './http';
-import { isKind, isPassingFault, KvError, toKvError } from './kv-error';
 import { createPacer, DEFAULT_BUDGET, type RateWindow } from './pacer';
 import { USER_VERIFY_PATH } from './paths';
 import { createReachability } from './reachability';
 import { openReply, type Reply } from './reply';
 import type { ApiRequest } from './request';
 import { createRetryPolicy } from './retry-policy';
-import { sleep, throwIfCancelled } from './wait';
 
 export type ConnectionOptions = {
   fetch: Fetch;

@@ -1,6 +1,6 @@
+import { KvError } from '../model/kv-error';
+import { isCloudflareId, type Account, type Namespace } from '../model/namespace';
 import type { Send } from './api';
-import { KvError } from './kv-error';
-import { isCloudflareId, type Account, type Namespace } from './namespace';
 import { accountVerifyPath, formEncode, namespacesPath, USER_VERIFY_PATH } from './paths';
 import { field } from './reply';
 

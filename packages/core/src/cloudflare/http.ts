@@ -1,7 +1,7 @@
-import type { Clock } from '../clock';
-import { concatBytes } from '../values/bytes';
-import { KvError } from './kv-error';
-import { throwIfCancelled } from './wait';
+import { concatBytes } from '../model/bytes';
+import { KvError } from '../model/kv-error';
+import type { Clock } from '../time/clock';
+import { throwIfCancelled } from '../time/wait';
 
 export type HttpHeaders = { get(name: string): string | null };
 

@@ -1,6 +1,6 @@
-import { encodeUtf8 } from '../values/bytes';
+import { encodeUtf8 } from '../model/bytes';
+import { KvError } from '../model/kv-error';
 import type { Connection } from './connection';
-import { KvError } from './kv-error';
 import { formEncode } from './paths';
 import { field, parseJsonBody } from './reply';
 

@@ -1,6 +1,6 @@
-import type { Clock } from '../clock';
+import type { Clock } from '../time/clock';
+import { waitFor } from '../time/wait';
 import type { HttpHeaders } from './http';
-import { waitFor } from './wait';
 
 /** At most `calls` in any `ms`. Background work leaves `reserve` of them for the user's taps. */
 export type RateWindow = { calls: number; ms: number; reserve: number };

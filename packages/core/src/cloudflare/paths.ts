@@ -1,6 +1,6 @@
-import { keyNameProblem } from '../keys/limits';
-import { KvError, refuse } from './kv-error';
-import { isCloudflareId, type Namespace } from './namespace';
+import { KvError, refuse } from '../model/kv-error';
+import { keyNameProblem } from '../model/limits';
+import { isCloudflareId, type Namespace } from '../model/namespace';
 
 export const USER_VERIFY_PATH = '/user/tokens/verify';
 

@@ -1,4 +1,4 @@
-import type { Clock } from '../clock';
+import type { Clock } from '../time/clock';
 
 const FIRST_RECHECK_MS = 1000;
 const LONGEST_RECHECK_MS = 8000;

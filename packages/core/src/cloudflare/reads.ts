@@ -1,13 +1,12 @@
 import { findNodeAtLocation, parseTree } from 'jsonc-parser/lib/esm/main.js';
-import { compactJson } from '../json/compact-json';
-import type { KeyEntry, ListPage } from '../keys/key-entry';
-import { MAX_VALUE_BYTES } from '../keys/limits';
-import { PAGE_SIZE } from '../keys/pager';
-import { decodeUtf8, hasLoneSurrogate } from '../values/bytes';
+import { decodeUtf8, hasLoneSurrogate } from '../model/bytes';
+import type { KeyEntry, ListPage } from '../model/key-entry';
+import { KvError, recoverWith, refuse } from '../model/kv-error';
+import { MAX_VALUE_BYTES, PAGE_SIZE } from '../model/limits';
+import type { Namespace } from '../model/namespace';
+import { compactJson } from '../values/json/compact-json';
 import type { Api } from './api';
 import { declaredLength, type DownloadOptions } from './http';
-import { KvError, recoverWith, refuse } from './kv-error';
-import type { Namespace } from './namespace';
 import { formEncode, keyPath, namespacePath } from './paths';
 import { field } from './reply';
 

@@ -1,6 +1,6 @@
-import type { Clock } from '../clock';
-import type { KeyEntry } from '../keys/key-entry';
-import { toEntry, type KeyRecord } from '../keys/key-record';
+import type { KeyEntry } from '../model/key-entry';
+import { toEntry, type KeyRecord } from '../model/key-record';
+import type { Clock } from '../time/clock';
 
 /** A write that Cloudflare confirmed. `null` is "no such key". */
 export type OwnWrite = {

@@ -1,8 +1,8 @@
-import { parseWithRawMetadata } from '../json/parse-with-raw-metadata';
-import { EXPIRATION_TOO_SOON } from '../keys/limits';
-import { decodeUtf8 } from '../values/bytes';
+import { decodeUtf8 } from '../model/bytes';
+import { KvError, withDetail, type BulkReport, type KvErrorKind } from '../model/kv-error';
+import { EXPIRATION_TOO_SOON } from '../model/limits';
+import { parseWithRawMetadata } from '../values/json/parse-with-raw-metadata';
 import type { HttpReply } from './http';
-import { KvError, withDetail, type BulkReport, type KvErrorKind } from './kv-error';
 
 /** `result` and `info` are the envelope's, and absent from a value read. */
 export type Reply = HttpReply & { result?: unknown; info?: unknown };

@@ -1,5 +1,5 @@
+import type { KvError } from '../model/kv-error';
 import type { DownloadOptions } from './http';
-import type { KvError } from './kv-error';
 
 /** Lets a run decide, before each try, whether one more of its requests may be in flight. */
 export type Gate = {

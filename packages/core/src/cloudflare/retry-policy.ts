@@ -1,4 +1,4 @@
-import { isPassingFault, type KvError } from './kv-error';
+import { isPassingFault, type KvError } from '../model/kv-error';
 import type { ApiRequest } from './request';
 
 const BACKOFF_MS = [1000, 2000, 4000, 8000];

@@ -1,6 +1,6 @@
+import { isKind } from '../model/kv-error';
+import type { Account } from '../model/namespace';
 import type { Send } from './api';
-import { isKind } from './kv-error';
-import type { Account } from './namespace';
 import { namespacePath } from './paths';
 
 const NO_NAMESPACE = '0'.repeat(32);

@@ -1,8 +1,8 @@
 // Every call that changes something at Cloudflare. Only the runner may import this file.
+import type { BulkReport } from '../model/kv-error';
+import type { Account, Jurisdiction, Namespace } from '../model/namespace';
 import type { Api } from './api';
 import { toNamespace } from './directory';
-import type { BulkReport } from './kv-error';
-import type { Account, Jurisdiction, Namespace } from './namespace';
 import { namespacePath, namespacesPath } from './paths';
 import { bulkReport } from './reply';
 import type { WriteOptions } from './request';

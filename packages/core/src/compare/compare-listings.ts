@@ -1,11 +1,11 @@
 import type { Api } from '../cloudflare/api';
-import type { Namespace } from '../cloudflare/namespace';
 import { keyPages } from '../cloudflare/reads';
-import type { KeyEntry } from '../keys/key-entry';
-import { sameEntry } from '../keys/key-record';
-import { inScope, type NameScope } from '../keys/key-scope';
-import { listScope } from '../keys/list-scope';
-import { createBreather } from '../slicing';
+import type { KeyEntry } from '../model/key-entry';
+import { sameEntry } from '../model/key-record';
+import { inScope, type NameScope } from '../model/key-scope';
+import type { Namespace } from '../model/namespace';
+import { listScope } from '../store/list-scope';
+import { createBreather } from '../time/slicing';
 import { differingAspects, noFindings, NOT_SHOWN_YET, type NamespacePair } from './findings';
 import { joinByName } from './join-by-name';
 

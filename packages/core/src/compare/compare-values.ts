@@ -1,13 +1,13 @@
 import type { Api } from '../cloudflare/api';
-import type { Namespace } from '../cloudflare/namespace';
-import type { KeyEntry } from '../keys/key-entry';
-import { toEntry } from '../keys/key-record';
-import { readExactly, type ReadResult } from '../reading/read-exactly';
-import { readRecords } from '../reading/read-records';
-import type { Reader } from '../reading/reader';
-import { createBreather } from '../slicing';
-import { encodeBase64, encodeUtf8 } from '../values/bytes';
-import { BYTE_ORDER_MARK, sameValue } from '../values/stored-value';
+import { encodeBase64, encodeUtf8 } from '../model/bytes';
+import type { KeyEntry } from '../model/key-entry';
+import { toEntry } from '../model/key-record';
+import type { Namespace } from '../model/namespace';
+import { BYTE_ORDER_MARK, sameValue } from '../model/stored-value';
+import { readExactly, type ReadResult } from '../store/read-exactly';
+import { readRecords } from '../store/read-records';
+import type { Reader } from '../store/reader';
+import { createBreather } from '../time/slicing';
 import { differingAspects, NOT_SHOWN_YET, type Findings, type NamespacePair } from './findings';
 import { joinByName } from './join-by-name';
 

@@ -1,6 +1,6 @@
-import type { Namespace } from '../cloudflare/namespace';
-import { sameJson } from '../json/same-json';
-import type { KeyEntry } from '../keys/key-entry';
+import type { KeyEntry } from '../model/key-entry';
+import type { Namespace } from '../model/namespace';
+import { sameJson } from '../model/same-json';
 
 export type NamespacePair = { source: Namespace; target: Namespace };
 

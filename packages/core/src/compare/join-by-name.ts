@@ -1,5 +1,5 @@
-import { KvError } from '../cloudflare/kv-error';
-import { compareKeys } from '../keys/compare-keys';
+import { compareKeys } from '../model/compare-keys';
+import { KvError } from '../model/kv-error';
 
 type Joined<T> = { name: string; source: T | undefined; target: T | undefined };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Clock } from '../clock';
-import { encodeUtf8 } from '../values/bytes';
+import { encodeUtf8 } from '../model/bytes';
+import type { Clock } from '../time/clock';
 import { LicenceError } from './licence-error';
 
 const TIMEOUT_MS = 15_000;

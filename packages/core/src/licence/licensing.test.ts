@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import signedByGo from '../../../../server/token/testdata/licence.json';
-import { systemClock } from '../clock';
+import { systemClock } from '../time/clock';
 import { createLicensing } from './licensing';
 
 const { token, publicKey, code } = signedByGo;

@@ -1,7 +1,7 @@
 import { proxy } from 'valtio/vanilla';
 import { z } from 'zod';
-import { oneAtATime } from '../one-at-a-time';
 import type { Secrets } from '../session/credential-store';
+import { oneAtATime } from '../time/one-at-a-time';
 import { licenceCode } from './licence-code';
 import { LicenceError } from './licence-error';
 import { checkoutSchema, createLicenceServer, type LicenceServerOptions } from './licence-server';

@@ -1,7 +1,7 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { hexToBytes } from '@noble/curves/utils.js';
 import { z } from 'zod';
-import { decodeAnyBase64, decodeUtf8, encodeUtf8 } from '../values/bytes';
+import { decodeAnyBase64, decodeUtf8, encodeUtf8 } from '../model/bytes';
 
 export type Licence = {
   code: string;

@@ -1,8 +1,8 @@
 import type { Send } from '../cloudflare/api';
 import type { Connection } from '../cloudflare/connection';
 import { listAccounts, listNamespaces, tokenStatus } from '../cloudflare/directory';
-import { isKind, KvError, recoverWith, refuse } from '../cloudflare/kv-error';
-import { isCloudflareId, type Account } from '../cloudflare/namespace';
+import { isKind, KvError, recoverWith, refuse } from '../model/kv-error';
+import { isCloudflareId, type Account } from '../model/namespace';
 
 export type TokenSignIn = { token: string; readOnly?: boolean; accountId?: string };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { KvError } from '../cloudflare/kv-error';
-import { oneAtATime } from '../one-at-a-time';
+import { KvError } from '../model/kv-error';
+import { oneAtATime } from '../time/one-at-a-time';
 
 /** The device's secure storage. */
 export type Secrets = {

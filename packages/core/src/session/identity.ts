@@ -1,7 +1,7 @@
 import { listAccounts, listNamespaces } from '../cloudflare/directory';
-import { isKind, recoverWith, toKvError, type KvError } from '../cloudflare/kv-error';
-import type { Account, Namespace } from '../cloudflare/namespace';
 import { probeWriteAccess } from '../cloudflare/write-probe';
+import { isKind, recoverWith, toKvError, type KvError } from '../model/kv-error';
+import type { Account, Namespace } from '../model/namespace';
 import { unnamedAccount } from './check-token';
 import type { Login } from './login';
 

@@ -1,8 +1,8 @@
 import type { Send } from '../cloudflare/api';
 import type { Connection } from '../cloudflare/connection';
 import { listAccounts, tokenStatus } from '../cloudflare/directory';
-import { isKind, KvError, recoverWith } from '../cloudflare/kv-error';
 import { refreshGrant, revokeGrant, WRITE_SCOPE, type Grant } from '../cloudflare/oauth';
+import { isKind, KvError, recoverWith } from '../model/kv-error';
 import type { Credential, CredentialStore } from './credential-store';
 
 export type Login = ReturnType<typeof createLogin>;

@@ -1,4 +1,4 @@
-import type { Account, Namespace } from '../cloudflare/namespace';
+import type { Account, Namespace } from '../model/namespace';
 import type { Identity, Reach } from './identity';
 
 /** Weakest first. */

@@ -1,8 +1,8 @@
 import type { Api } from '../cloudflare/api';
 import type { Connection } from '../cloudflare/connection';
-import { isKind, KvError } from '../cloudflare/kv-error';
 import { createRecentWrites } from '../cloudflare/recent-writes';
-import { sleep } from '../cloudflare/wait';
+import { isKind, KvError } from '../model/kv-error';
+import { sleep } from '../time/wait';
 import { byTitle, loadReach, type Identity } from './identity';
 import { strongestRoutes, type Route } from './overview';
 

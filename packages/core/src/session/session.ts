@@ -1,8 +1,8 @@
 import { proxy, ref } from 'valtio/vanilla';
 import { subscribeKey } from 'valtio/vanilla/utils';
 import type { Connection } from '../cloudflare/connection';
-import { KvError } from '../cloudflare/kv-error';
 import { exchangeCode, type AuthorisationCode } from '../cloudflare/oauth';
+import { KvError } from '../model/kv-error';
 import { checkToken, type NeedsAccountId, type TokenSignIn } from './check-token';
 import { createCredentialStore, type Credential, type Secrets } from './credential-store';
 import { loadIdentity, type Identity } from './identity';

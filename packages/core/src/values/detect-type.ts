@@ -1,6 +1,6 @@
-import { isStrictJson } from '../json/is-strict-json';
-import { decodeUtf8 } from './bytes';
-import { withoutByteOrderMark } from './stored-value';
+import { decodeUtf8 } from '../model/bytes';
+import { withoutByteOrderMark } from '../model/stored-value';
+import { isStrictJson } from './json/is-strict-json';
 
 export type ImageType = 'png' | 'jpeg' | 'gif' | 'webp';
 export type ValueType = ImageType | 'json' | 'text' | 'binary';

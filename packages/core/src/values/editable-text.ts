@@ -1,5 +1,5 @@
+import { BYTE_ORDER_MARK, withoutByteOrderMark } from '../model/stored-value';
 import { matchItems } from './diff/match-items';
-import { BYTE_ORDER_MARK, withoutByteOrderMark } from './stored-value';
 import { lineEndsOf } from './text-lines';
 
 const LINE_END = /\r\n?|\n/g;

@@ -1,6 +1,6 @@
 // Text inputs lay out all that they hold on every keystroke, so a long text is edited in parts.
 
-import { caselessLiteral } from '../keys/contains-text';
+import { caselessLiteral } from '../model/contains-text';
 import { cutPoint } from './cut-point';
 
 const PART_CHARS = 10_000;

@@ -1,9 +1,9 @@
+import { build } from 'esbuild';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
 import { expect, onTestFinished, test } from 'vitest';
 
 const MAX_SEEDS = 3000;
@@ -17,7 +17,7 @@ const BUGS = [
   },
   {
     bug: 'trusting a damaged bulk value',
-    file: 'reading/range-reader.ts',
+    file: 'store/range-reader.ts',
     swap: ['if (!looksIntact(bulk.text)) return null', ''],
     caught: /"done" is true in the store|An export holds only/,
   },

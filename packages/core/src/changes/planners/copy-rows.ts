@@ -1,8 +1,8 @@
-import type { Namespace } from '../../cloudflare/namespace';
-import type { KeyEntry } from '../../keys/key-entry';
-import { keyNameProblem } from '../../keys/limits';
+import { expirySkip } from '../../model/expiry';
+import type { KeyEntry } from '../../model/key-entry';
+import { keyNameProblem } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
 import { listedSnapshot } from '../define-plan';
-import { expirySkip } from '../expiry';
 import type { PlanRow } from '../plan';
 import { writeInChunks } from '../runner/chunker';
 import { toStep } from '../runner/key-sender';

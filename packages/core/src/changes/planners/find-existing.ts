@@ -1,10 +1,10 @@
 import type { Api } from '../../cloudflare/api';
-import type { Namespace } from '../../cloudflare/namespace';
-import { compareKeys } from '../../keys/compare-keys';
-import type { KeyEntry } from '../../keys/key-entry';
-import { PAGE_SIZE } from '../../keys/pager';
-import { listKeyPages } from '../../reading/list-keys';
-import { lookUpEntry } from '../../reading/read-key';
+import { compareKeys } from '../../model/compare-keys';
+import type { KeyEntry } from '../../model/key-entry';
+import { PAGE_SIZE } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
+import { listKeyPages } from '../../store/list-keys';
+import { lookUpEntry } from '../../store/read-key';
 import type { OnProgress, Plan } from '../plan';
 
 export const EXISTS = 'Already exists';

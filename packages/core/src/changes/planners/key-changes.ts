@@ -1,11 +1,11 @@
 import type { Api } from '../../cloudflare/api';
-import { isKind, KvError, refuse } from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import { sameRecord, type KeyRecord } from '../../keys/key-record';
-import { metadataSizeProblem, valueSizeProblem } from '../../keys/limits';
-import { valueSize } from '../../values/stored-value';
+import { expiryProblem } from '../../model/expiry';
+import { sameRecord, type KeyRecord } from '../../model/key-record';
+import { isKind, KvError, refuse } from '../../model/kv-error';
+import { metadataSizeProblem, valueSizeProblem } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
+import { valueSize } from '../../model/stored-value';
 import { definePlan, recordSnapshot, within } from '../define-plan';
-import { expiryProblem } from '../expiry';
 import { itemAt } from '../item-at';
 import type { KeyChange, Plan, PlanKind, PlanRow, PlanWarning } from '../plan';
 import { toStep } from '../runner/key-sender';

@@ -1,10 +1,10 @@
 import type { Api } from '../../cloudflare/api';
-import { refuse } from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import type { KeyEntry } from '../../keys/key-entry';
-import { inScope, scopePrefix, SEPARATORS, type KeyScope } from '../../keys/key-scope';
-import { keyNameProblem } from '../../keys/limits';
-import { createBreather, ROWS_PER_BREATH } from '../../slicing';
+import type { KeyEntry } from '../../model/key-entry';
+import { inScope, scopePrefix, SEPARATORS, type KeyScope } from '../../model/key-scope';
+import { refuse } from '../../model/kv-error';
+import { keyNameProblem } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
+import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
 import { itemAt } from '../item-at';
 import type { KeyCopy } from './copy-rows';
 import { findExisting } from './find-existing';

@@ -1,8 +1,8 @@
 import type { Api } from '../../cloudflare/api';
-import type { Namespace } from '../../cloudflare/namespace';
-import type { KeyEntry } from '../../keys/key-entry';
-import { inScope, type KeyScope } from '../../keys/key-scope';
-import { keyNameProblem } from '../../keys/limits';
+import type { KeyEntry } from '../../model/key-entry';
+import { inScope, type KeyScope } from '../../model/key-scope';
+import { keyNameProblem } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
 import { definePlan, listedSnapshot, within } from '../define-plan';
 import { itemAt } from '../item-at';
 import type { Plan, PlanRow } from '../plan';

@@ -1,7 +1,7 @@
 import type { Api } from '../../cloudflare/api';
-import { KvError } from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import { readKey } from '../../reading/read-key';
+import { KvError } from '../../model/kv-error';
+import type { Namespace } from '../../model/namespace';
+import { readKey } from '../../store/read-key';
 import type { Plan } from '../plan';
 import { planKeyChanges } from './key-changes';
 

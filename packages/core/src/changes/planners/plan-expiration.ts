@@ -1,8 +1,8 @@
 import type { Api } from '../../cloudflare/api';
-import { refuse } from '../../cloudflare/kv-error';
-import { keyNameProblem } from '../../keys/limits';
+import { expiryProblem, expirySkip, type Expiry } from '../../model/expiry';
+import { refuse } from '../../model/kv-error';
+import { keyNameProblem } from '../../model/limits';
 import { definePlan, listedSnapshot, within } from '../define-plan';
-import { expiryProblem, expirySkip, type Expiry } from '../expiry';
 import { itemAt } from '../item-at';
 import type { Plan } from '../plan';
 import { toStep } from '../runner/key-sender';

@@ -1,9 +1,9 @@
 import type { Api } from '../../cloudflare/api';
-import { KvError } from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import type { KeyEntry } from '../../keys/key-entry';
-import { keyNameProblem } from '../../keys/limits';
-import { createBreather, ROWS_PER_BREATH } from '../../slicing';
+import type { KeyEntry } from '../../model/key-entry';
+import { KvError } from '../../model/kv-error';
+import { keyNameProblem } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
+import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
 import { definePlan, listedSnapshot, within } from '../define-plan';
 import { itemAt } from '../item-at';
 import type { Plan } from '../plan';

@@ -1,7 +1,7 @@
 import type { Api } from '../../cloudflare/api';
-import { KvError, refuse } from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import { readKey } from '../../reading/read-key';
+import { KvError, refuse } from '../../model/kv-error';
+import type { Namespace } from '../../model/namespace';
+import { readKey } from '../../store/read-key';
 import type { KeyChange, Plan } from '../plan';
 import { NAME_TAKEN, planKeyChanges } from './key-changes';
 

@@ -1,13 +1,13 @@
 import type { Api } from '../../cloudflare/api';
-import { KvError, refuse } from '../../cloudflare/kv-error';
+import { formatQuantity } from '../../model/format-count';
+import { KvError, refuse } from '../../model/kv-error';
 import {
   namespaceTitleProblem,
   type Account,
   type Jurisdiction,
   type Namespace,
-} from '../../cloudflare/namespace';
-import { formatQuantity } from '../../format-count';
-import { listKeyPages } from '../../reading/list-keys';
+} from '../../model/namespace';
+import { listKeyPages } from '../../store/list-keys';
 import { definePlan, within } from '../define-plan';
 import type { OnProgress, Plan, PlanRow } from '../plan';
 import { findByTitle } from '../runner/namespace-sender';

@@ -1,7 +1,7 @@
 import type { Api } from '../../cloudflare/api';
-import type { Namespace } from '../../cloudflare/namespace';
-import { sameRecord } from '../../keys/key-record';
-import { readKey } from '../../reading/read-key';
+import { sameRecord } from '../../model/key-record';
+import type { Namespace } from '../../model/namespace';
+import { readKey } from '../../store/read-key';
 import { definePlan, within } from '../define-plan';
 import type { Plan } from '../plan';
 import { toStep, type Step } from '../runner/key-sender';

@@ -1,7 +1,7 @@
 import type { Api } from '../../cloudflare/api';
-import { refuse } from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import type { KeyEntry } from '../../keys/key-entry';
+import type { KeyEntry } from '../../model/key-entry';
+import { refuse } from '../../model/kv-error';
+import type { Namespace } from '../../model/namespace';
 import { definePlan, within } from '../define-plan';
 import { itemAt } from '../item-at';
 import type { OnProgress, Plan, PlanRow } from '../plan';

@@ -1,8 +1,8 @@
 import type { Api } from '../../cloudflare/api';
-import { KvError, refuse } from '../../cloudflare/kv-error';
-import { sameRecord } from '../../keys/key-record';
-import { readKey } from '../../reading/read-key';
-import { expiryProblem } from '../expiry';
+import { expiryProblem } from '../../model/expiry';
+import { sameRecord } from '../../model/key-record';
+import { KvError, refuse } from '../../model/kv-error';
+import { readKey } from '../../store/read-key';
 import type { KeyChange, Plan, PlanWarning } from '../plan';
 import { planKeyChanges } from './key-changes';
 

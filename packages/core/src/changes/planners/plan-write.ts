@@ -1,14 +1,14 @@
 import type { Api } from '../../cloudflare/api';
-import { KvError, refuse } from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import { compactJson } from '../../json/compact-json';
-import { sameRecord, type KeyRecord, type KeyWrite } from '../../keys/key-record';
-import { metadataProblem } from '../../keys/metadata-problem';
-import { readKey } from '../../reading/read-key';
-import { createBreather } from '../../slicing';
+import type { Expiry } from '../../model/expiry';
+import { sameRecord, type KeyRecord, type KeyWrite } from '../../model/key-record';
+import { KvError, refuse } from '../../model/kv-error';
+import type { Namespace } from '../../model/namespace';
+import { sameValue, toStoredValue, valueBytes, type StoredValue } from '../../model/stored-value';
+import { readKey } from '../../store/read-key';
+import { createBreather } from '../../time/slicing';
 import { detectType, isJson } from '../../values/detect-type';
-import { sameValue, toStoredValue, valueBytes, type StoredValue } from '../../values/stored-value';
-import type { Expiry } from '../expiry';
+import { compactJson } from '../../values/json/compact-json';
+import { metadataProblem } from '../../values/json/metadata-problem';
 import type { Plan, PlanWarning } from '../plan';
 import { NAME_TAKEN, planKeyChanges } from './key-changes';
 

@@ -1,10 +1,10 @@
-import { readBulkFile, type BulkFile } from '../../bulk-file/read-bulk-file';
 import type { Api } from '../../cloudflare/api';
-import { refuse } from '../../cloudflare/kv-error';
-import { formatCount } from '../../format-count';
-import type { KeyWrite } from '../../keys/key-record';
-import { createBreather } from '../../slicing';
-import { valueSize } from '../../values/stored-value';
+import { readBulkFile, type BulkFile } from '../../files/read-bulk-file';
+import { formatCount } from '../../model/format-count';
+import type { KeyWrite } from '../../model/key-record';
+import { refuse } from '../../model/kv-error';
+import { valueSize } from '../../model/stored-value';
+import { createBreather } from '../../time/slicing';
 import { itemAt } from '../item-at';
 import type { InvalidRow, KeySnapshot, OnProgress } from '../plan';
 

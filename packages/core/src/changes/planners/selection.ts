@@ -1,8 +1,8 @@
 import type { Api } from '../../cloudflare/api';
-import type { Namespace } from '../../cloudflare/namespace';
-import type { KeyEntry } from '../../keys/key-entry';
-import type { KeyScope } from '../../keys/key-scope';
-import { listKeyPages, listKeys } from '../../reading/list-keys';
+import type { KeyEntry } from '../../model/key-entry';
+import type { KeyScope } from '../../model/key-scope';
+import type { Namespace } from '../../model/namespace';
+import { listKeyPages, listKeys } from '../../store/list-keys';
 import type { OnProgress } from '../plan';
 import { findExisting, rowsByNameOf } from './find-existing';
 

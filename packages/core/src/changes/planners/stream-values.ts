@@ -1,7 +1,7 @@
-import type { Namespace } from '../../cloudflare/namespace';
-import type { KeyEntry } from '../../keys/key-entry';
-import type { KeyRecord } from '../../keys/key-record';
-import { readRecords } from '../../reading/read-records';
+import type { KeyEntry } from '../../model/key-entry';
+import type { KeyRecord } from '../../model/key-record';
+import type { Namespace } from '../../model/namespace';
+import { readRecords } from '../../store/read-records';
 import { itemAt } from '../item-at';
 import type { Work } from '../runner/work';
 

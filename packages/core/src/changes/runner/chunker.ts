@@ -1,8 +1,8 @@
-import type { Namespace } from '../../cloudflare/namespace';
-import { throwIfCancelled } from '../../cloudflare/wait';
-import { MAX_BYTES_IN_FLIGHT, MAX_REQUESTS_IN_FLIGHT } from '../../reading/in-flight';
-import { createBreather } from '../../slicing';
-import { utf8Length } from '../../values/bytes';
+import { utf8Length } from '../../model/bytes';
+import type { Namespace } from '../../model/namespace';
+import { MAX_BYTES_IN_FLIGHT, MAX_REQUESTS_IN_FLIGHT } from '../../store/in-flight';
+import { createBreather } from '../../time/slicing';
+import { throwIfCancelled } from '../../time/wait';
 import type { Step } from './key-sender';
 import type { Work } from './work';
 

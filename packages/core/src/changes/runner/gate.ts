@@ -1,9 +1,9 @@
 import { subscribe } from 'valtio/vanilla';
 import type { ConnectionStatus } from '../../cloudflare/connection';
-import { isKind, isPassingFault, type KvError } from '../../cloudflare/kv-error';
 import type { Gate } from '../../cloudflare/request';
-import { waitFor } from '../../cloudflare/wait';
-import { MAX_REQUESTS_IN_FLIGHT } from '../../reading/in-flight';
+import { isKind, isPassingFault, type KvError } from '../../model/kv-error';
+import { MAX_REQUESTS_IN_FLIGHT } from '../../store/in-flight';
+import { waitFor } from '../../time/wait';
 
 const SUCCESSES_PER_LANE = 10;
 /** With this many in a row, going on would only fail key after key. */

@@ -1,18 +1,12 @@
-import { recordJson } from '../../bulk-file/record-json';
 import type { Api } from '../../cloudflare/api';
-import {
-  isKind,
-  isPassingFault,
-  KvError,
-  toKvError,
-  type BulkReport,
-} from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import { sleep } from '../../cloudflare/wait';
 import { writeKeys } from '../../cloudflare/writes';
-import type { KeyRecord, KeyWrite } from '../../keys/key-record';
-import { MIN_TTL_SECONDS } from '../../keys/limits';
-import { asWritten, BULK_MARGIN_SECONDS, expiryProblem, expirySkip } from '../expiry';
+import { asWritten, BULK_MARGIN_SECONDS, expiryProblem, expirySkip } from '../../model/expiry';
+import type { KeyRecord, KeyWrite } from '../../model/key-record';
+import { isKind, isPassingFault, KvError, toKvError, type BulkReport } from '../../model/kv-error';
+import { MIN_TTL_SECONDS } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
+import { recordJson } from '../../model/record-json';
+import { sleep } from '../../time/wait';
 import type { Ledger } from './ledger';
 
 /** One row's write, ready to send. */

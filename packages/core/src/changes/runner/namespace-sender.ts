@@ -1,9 +1,9 @@
 import type { Api } from '../../cloudflare/api';
 import { listNamespaces } from '../../cloudflare/directory';
-import { isKind, isPassingFault } from '../../cloudflare/kv-error';
-import type { Account, Jurisdiction, Namespace } from '../../cloudflare/namespace';
-import { sleep } from '../../cloudflare/wait';
 import { createNamespace, deleteNamespace, renameNamespace } from '../../cloudflare/writes';
+import { isKind, isPassingFault } from '../../model/kv-error';
+import type { Account, Jurisdiction, Namespace } from '../../model/namespace';
+import { sleep } from '../../time/wait';
 import type { Ledger } from './ledger';
 
 export type NamespaceSender = ReturnType<typeof createNamespaceSender>;

@@ -1,8 +1,8 @@
-import { isKind, toKvError } from '../../cloudflare/kv-error';
-import type { Namespace } from '../../cloudflare/namespace';
-import { throwIfCancelled } from '../../cloudflare/wait';
-import { concernsOneKey } from '../../reading/read-exactly';
-import { readKey, type KeyReading } from '../../reading/read-key';
+import { isKind, toKvError } from '../../model/kv-error';
+import type { Namespace } from '../../model/namespace';
+import { concernsOneKey } from '../../store/read-exactly';
+import { readKey, type KeyReading } from '../../store/read-key';
+import { throwIfCancelled } from '../../time/wait';
 import { MAX_CHUNK_BYTES } from './chunker';
 import type { Work } from './work';
 

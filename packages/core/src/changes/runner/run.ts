@@ -1,10 +1,10 @@
 import { proxy, ref } from 'valtio/vanilla';
-import type { BulkFileWriter } from '../../bulk-file/bulk-file-writer';
 import { withOptions, type Api } from '../../cloudflare/api';
-import { isKind, refuse, toKvError, type KvError } from '../../cloudflare/kv-error';
-import type { ReadNotes } from '../../reading/range-reader';
-import type { Reader } from '../../reading/reader';
-import { asWritten } from '../expiry';
+import type { BulkFileWriter } from '../../files/bulk-file-writer';
+import { asWritten } from '../../model/expiry';
+import { isKind, refuse, toKvError, type KvError } from '../../model/kv-error';
+import type { ReadNotes } from '../../store/range-reader';
+import type { Reader } from '../../store/reader';
 import type { KeyChange, Plan } from '../plan';
 import { createGate } from './gate';
 import { createKeySender } from './key-sender';

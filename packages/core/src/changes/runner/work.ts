@@ -1,7 +1,7 @@
-import type { BulkFileWriter } from '../../bulk-file/bulk-file-writer';
 import type { Api } from '../../cloudflare/api';
-import type { ReadNotes } from '../../reading/range-reader';
-import type { Reader } from '../../reading/reader';
+import type { BulkFileWriter } from '../../files/bulk-file-writer';
+import type { ReadNotes } from '../../store/range-reader';
+import type { Reader } from '../../store/reader';
 import type { SendKeys } from './key-sender';
 import type { Ledger } from './ledger';
 import type { NamespaceSender } from './namespace-sender';

@@ -1,4 +1,4 @@
-import { concatBytes, decodeAnyBase64 } from '../bytes';
+import { concatBytes, decodeAnyBase64 } from '../../model/bytes';
 import { checkDecodedSize, readsAsText, succeeds, type Decoder } from './decoder';
 
 const SAMPLE_CHARS = 1_024;

@@ -1,5 +1,5 @@
 import { Gunzip, Inflate, Unzlib } from 'fflate';
-import { concatBytes } from '../bytes';
+import { concatBytes } from '../../model/bytes';
 import type { Lazy } from '../row';
 import { checkDecodedSize, readsAsText, succeeds, type Decoder } from './decoder';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decodeAnyBase64, decodeUtf8, encodeUtf8 } from '../bytes';
+import { decodeAnyBase64, decodeUtf8, encodeUtf8 } from '../../model/bytes';
 import { isJson } from '../detect-type';
 import { succeeds, type Decoder } from './decoder';
 

@@ -1,7 +1,7 @@
 // Written straight to JSON text. A decoder that builds objects reorders and merges map keys, and
 // allocates whatever length a damaged header claims.
 
-import { decodeUtf8, encodeBase64, encodeUtf8 } from '../bytes';
+import { decodeUtf8, encodeBase64, encodeUtf8 } from '../../model/bytes';
 import type { Lazy } from '../row';
 import { checkDecodedSize, succeeds, type Decoder } from './decoder';
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { compactJson } from '..';
 import { drain, jsonText, rowText } from '../../../test/support/value-helpers';
-import { compactJson } from '../../json';
-import { encodeUtf8 } from '../bytes';
-import { changedRanges } from './changed-ranges';
+import { encodeUtf8 } from '../../model/bytes';
 import { inspectValue } from '../detect-type';
+import { changedRanges } from './changed-ranges';
 import { diffValues } from './diff-values';
 
 const EVERY_FOLD = { has: () => true };

@@ -1,7 +1,7 @@
+import { BYTE_ORDER_MARK } from '../../model/stored-value';
 import type { InspectedValue } from '../detect-type';
 import type { Lazy } from '../row';
 import { sameBytes } from '../same-bytes';
-import { BYTE_ORDER_MARK } from '../stored-value';
 import { lineEndsOf } from '../text-lines';
 import { diffRows, type DiffRow } from './diff-rows';
 import { AS_STORED, INDENTED } from './layouts';

@@ -1,4 +1,4 @@
-import { formatCount } from '../../format-count';
+import { formatCount } from '../../model/format-count';
 import { cutPoint } from '../cut-point';
 import type { Span } from '../row';
 import { changedRanges, type ChangedRange } from './changed-ranges';

@@ -1,4 +1,4 @@
-import { isStrictJson } from '../../json/is-strict-json';
+import { isStrictJson } from './is-strict-json';
 import type { JsonField } from './json-field';
 import { skipSpace } from './tokens';
 

@@ -1,4 +1,4 @@
-import { MAX_VALUE_BYTES } from '../../keys/limits';
+import { MAX_VALUE_BYTES } from '../../model/limits';
 import type { Lazy } from '../row';
 import { jsonLines, LINES_PER_STEP, lineText } from './json-lines';
 

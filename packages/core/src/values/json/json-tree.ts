@@ -1,4 +1,4 @@
-import { containsText } from '../../keys/contains-text';
+import { containsText } from '../../model/contains-text';
 import { cutPoint } from '../cut-point';
 import { revealSpan } from '../reveal-span';
 import type { Lazy, Span } from '../row';

@@ -1,0 +1,69 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ActivityScreen } from '../features/activity';
+import { CompareScreen } from '../features/compare';
+import { KeyEditorScreen } from '../features/editor';
+import { InsightsScreen } from '../features/insights';
+import { KeyDetailScreen } from '../features/key-detail';
+import { NamespaceFormScreen } from '../features/namespaces';
+import { PlanReviewScreen } from '../features/plan';
+import { ProUnlockScreen } from '../features/pro';
+import { SearchScreen } from '../features/search';
+import { SettingsScreen } from '../features/settings';
+import { AddSignInScreen, TokenEntryScreen, WelcomeScreen } from '../features/sign-in';
+import { navigationRef } from '../navigation/navigate';
+import type { Routes } from '../navigation/routes';
+import { useIsSignedIn } from '../state/session';
+import { useLayout, useTheme } from '../ui';
+import { BrowsePanes } from './browse-panes';
+import { KeyTreeScreen, SidebarScreen } from './browse-screens';
+import { asSheet, ScreenLayout } from './screen-layout';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** It has no `linking` on purpose: no link from outside can open a screen, let alone write. */
+export function RootNavigator() {
+  const signedIn = useIsSignedIn();
+  const animation = useLayout() === 'stack' ? 'default' : 'none';
+  const colors = { ...DefaultTheme.colors, background: useTheme().page };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...DefaultTheme, colors }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        layout={({ state, children }) => (
+          <BrowsePanes routes={state.routes}>{children}</BrowsePanes>
+        )}
+        screenLayout={(props) => <ScreenLayout {...props} />}
+      >
+        {signedIn ? (
+          <Stack.Group>
+            <Stack.Screen name="Sidebar" component={SidebarScreen} />
+            <Stack.Screen name="AddSignIn" component={AddSignInScreen} options={asSheet} />
+            <Stack.Screen name="NamespaceForm" component={NamespaceFormScreen} options={asSheet} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="KeyTree" component={KeyTreeScreen} />
+            <Stack.Screen name="PlanReview" component={PlanReviewScreen} />
+            <Stack.Screen name="Activity" component={ActivityScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen name="ProUnlock" component={ProUnlockScreen} options={asSheet} />
+            <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />
+            <Stack.Screen name="KeyEditor" component={KeyEditorScreen} options={asSheet} />
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        {/* Screens for both states. The key closes them on signing in or out. */}
+        <Stack.Group navigationKey={signedIn ? 'signed-in' : 'signed-out'}>
+          <Stack.Screen name="TokenEntry" component={TokenEntryScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { closeScreen } from '../navigation/navigate';
+import { browsingPart, type StackRoute } from '../navigation/stack';
+import { ErrorBoundary, OnTopContext, useLayout, WayBackContext } from '../ui';
+
+/** Screen options for a short task: it slides up, and is closed rather than gone back from. */
+export const asSheet: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
+
+type Props = {
+  route: { key: string };
+  navigation: { getState(): { routes: readonly StackRoute[] } };
+  options: NativeStackNavigationOptions;
+  children: ReactNode;
+};
+
+/** What every screen of the stack gets: a way back, and a crash that stays inside it. */
+export function ScreenLayout({ route, navigation, options, children }: Props) {
+  const { routes } = navigation.getState();
+  const depth = routes.findIndex(({ key }) => key === route.key);
+  const isFirst = depth === 0;
+  // Beside the panes there is nothing to go back to: they are already on screen.
+  const isBesidePanes = useLayout() !== 'stack' && depth === browsingPart(routes).length;
+  const kind: 'close' | 'back' =
+    isBesidePanes || options.animation === asSheet.animation ? 'close' : 'back';
+  const wayBack = useMemo(
+    () => (isFirst ? null : { kind, onPress: () => closeScreen(route.key) }),
+    [isFirst, kind, route.key],
+  );
+
+  return (
+    <WayBackContext value={wayBack}>
+      <OnTopContext value={useIsFocused()}>
+        <ErrorBoundary>{children}</ErrorBoundary>
+      </OnTopContext>
+    </WayBackContext>
+  );
+}

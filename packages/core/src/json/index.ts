@@ -1,1 +1,0 @@
-export { compactJson } from './compact-json';

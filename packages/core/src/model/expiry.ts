@@ -1,0 +1,33 @@
+import type { KeyRecord, KeyWrite } from './key-record';
+import { expirationProblem, ttlProblem } from './limits';
+
+/** When a key is to expire: never, at a Unix time, or so many seconds after it is written. */
+export type Expiry = { expiration: number | null; ttl?: number };
+
+/** `now` is the server's time in milliseconds. */
+export function expiryProblem({ expiration, ttl }: Expiry, now: number): string | null {
+  if (ttl !== undefined) return ttlProblem(ttl, now);
+  return expiration === null ? null : expirationProblem(expiration, now);
+}
+
+/** Twice Cloudflare's minimum, since one key that is too close fails its whole chunk. */
+export const BULK_MARGIN_SECONDS = 120;
+
+/** Why a bulk run leaves out a key with this expiry. It is never extended instead. */
+export function expirySkip({ expiration, ttl }: Expiry, now: number): string | null {
+  if (ttl !== undefined || expiration === null) return null;
+  const secondsLeft = expiration - now / 1000;
+  if (secondsLeft <= 0) return 'Already expired';
+  return secondsLeft < BULK_MARGIN_SECONDS ? 'Expires in under 2 minutes' : null;
+}
+
+/** The record that a write leaves behind. It was applied between two times by the server's clock. */
+export function asWritten(write: KeyWrite, earliest: number, latest: number): KeyRecord {
+  if (write.ttl === undefined) return write;
+  const { ttl, ...record } = write;
+  return {
+    ...record,
+    expiration: Math.floor(latest / 1000) + ttl,
+    expirationSlack: Math.ceil((latest - earliest) / 1000),
+  };
+}

@@ -1,0 +1,29 @@
+export {
+  concatBytes,
+  decodeUtf8,
+  encodeBase64,
+  encodeUtf8,
+  hasLoneSurrogate,
+  utf8Length,
+} from './bytes';
+export { compareKeys } from './compare-keys';
+export { expiryProblem, type Expiry } from './expiry';
+export type { KeyEntry } from './key-entry';
+export type { KeyRecord } from './key-record';
+export {
+  isWholeNamespace,
+  scopeLabel,
+  segmentLabel,
+  type KeyScope,
+  type NameScope,
+} from './key-scope';
+export { isKind, KvError, toKvError } from './kv-error';
+export {
+  keyNameProblem,
+  MAX_METADATA_BYTES,
+  MAX_VALUE_BYTES,
+  PAGE_SIZE,
+  valueSizeProblem,
+} from './limits';
+export { JURISDICTIONS, namespaceTitleProblem, type Account, type Namespace } from './namespace';
+export { BYTE_ORDER_MARK, toStoredValue, valueBytes, type StoredValue } from './stored-value';

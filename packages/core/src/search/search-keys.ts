@@ -1,0 +1,33 @@
+import type { KeyEntry } from '../model/key-entry';
+import type { Clock } from '../time/clock';
+import { inSlices } from '../time/slicing';
+import type { KeyMatcher } from './key-query';
+
+/** A key that was found. A search inside values adds the text around the match. */
+export type SearchHit = KeyEntry & { excerpt?: string };
+
+/** One step of a search: its new hits, how many more keys it tried, and how many of those failed. */
+export type SearchStep = { hits: SearchHit[]; searched: number; unread?: number };
+
+/** Searches listed keys in slices, so that the first hits show at once and typing stays smooth. */
+export async function* searchKeys(
+  entries: readonly KeyEntry[],
+  matcher: KeyMatcher,
+  clock: Clock,
+): AsyncGenerator<SearchStep, void> {
+  let step: SearchStep = { hits: [], searched: 0 };
+  let at = 0;
+  function searchStride() {
+    const end = Math.min(at + matcher.stride, entries.length);
+    matcher.collect(entries, at, end, step.hits);
+    step.searched += end - at;
+    at = end;
+    return at < entries.length;
+  }
+
+  const slices = inSlices(clock, searchStride);
+  while (!(await slices.next()).done) {
+    yield step;
+    step = { hits: [], searched: 0 };
+  }
+}

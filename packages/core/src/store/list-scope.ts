@@ -1,0 +1,46 @@
+import { compareKeys } from '../model/compare-keys';
+import type { KeyEntry, ListPage } from '../model/key-entry';
+import { SEPARATORS, type KeyScope } from '../model/key-scope';
+import { PROBE_SIZE } from '../model/limits';
+import { createPager } from './pager';
+
+/** Every key of a scope, in Cloudflare's order, a page at a time. No page is empty. */
+export async function* listScope(
+  listPage: ListPage,
+  scope: KeyScope,
+): AsyncGenerator<KeyEntry[], void> {
+  if (scope.kind === 'prefix') yield* listPrefix(listPage, scope.prefix);
+  else if (scope.kind === 'branch') yield* listBranch(listPage, '', scope.segments);
+  else if (scope.entries.length > 0) {
+    const unique = new Map(scope.entries.map((entry) => [entry.name, entry]));
+    yield [...unique.values()].sort((a, b) => compareKeys(a.name, b.name));
+  }
+}
+
+async function* listPrefix(listPage: ListPage, prefix: string): AsyncGenerator<KeyEntry[], void> {
+  const pager = createPager(prefix);
+  while (!pager.done) {
+    const keys = await pager.next(listPage);
+    if (keys.length > 0) yield keys;
+  }
+}
+
+/** A branch n deep has 2^n spellings, so each level first asks which of its two are in use. */
+async function* listBranch(
+  listPage: ListPage,
+  stem: string,
+  [segment, ...deeper]: string[],
+): AsyncGenerator<KeyEntry[], void> {
+  if (segment === undefined) return yield* listPrefix(listPage, stem);
+  for (const separator of SEPARATORS) {
+    const prefix = stem + segment + separator;
+    if (deeper.length === 0 || (await mayHoldKeys(listPage, prefix))) {
+      yield* listBranch(listPage, prefix, deeper);
+    }
+  }
+}
+
+async function mayHoldKeys(listPage: ListPage, prefix: string): Promise<boolean> {
+  const { keys, cursor } = await listPage({ prefix, limit: PROBE_SIZE });
+  return keys.length > 0 || cursor !== null;
+}

@@ -1,0 +1,2 @@
+export { systemClock, type Clock } from './clock';
+export { createBreather, inSlices } from './slicing';

@@ -1,0 +1,35 @@
+// Two ways to let the screen draw during long work. A plain loop takes breaths; work that shows
+// its results as it goes runs in slices.
+
+import type { Clock } from './clock';
+import { sleep, throwIfCancelled } from './wait';
+
+const SLICE_MS = 25;
+/** An `await` for each row would cost more than the row. */
+export const ROWS_PER_BREATH = 2000;
+
+/** Await the result inside a long loop: it lets the screen draw, and notices a cancel. */
+export function createBreather(clock: Clock, signal?: AbortSignal): () => Promise<void> {
+  let sliceStart = clock.now();
+  return async () => {
+    throwIfCancelled(signal);
+    if (clock.now() - sliceStart < SLICE_MS) return;
+    await sleep(clock, 0, signal);
+    sliceStart = clock.now();
+  };
+}
+
+/**
+ * Calls `step` until it returns `false`, and gives the screen a turn whenever a slice of time is
+ * used up. Yields after each slice, the last one included. Leaving the loop stops the work.
+ */
+export async function* inSlices(clock: Clock, step: () => boolean): AsyncGenerator<void> {
+  for (;;) {
+    const deadline = clock.now() + SLICE_MS;
+    let more = step();
+    while (more && clock.now() < deadline) more = step();
+    yield;
+    if (!more) return;
+    await sleep(clock, 0);
+  }
+}
