@@ -78,3 +78,13 @@ test('a namespace deleted elsewhere leaves the sidebar when it is found missing'
   await app.clock.advance(1000);
   expect(sidebar(app)).toEqual([]);
 });
+
+test('a namespace says whether Cloudflare decodes the paths of its keys', async () => {
+  const app = await signedInApp();
+  app.otherStore.supportsUrlEncoding = false;
+  await app.settle(app.session.refresh());
+  expect([app.store, app.otherStore].map((it) => app.namespaceOf(it).decodesPaths)).toEqual([
+    true,
+    false,
+  ]);
+});

@@ -1,2 +1,3 @@
 export { createStandIn, type StandIn } from './stand-in';
 export type { SeedKey } from './store/namespace';
+export { VPN_ADDRESS } from './store/standard-tokens';

@@ -106,6 +106,7 @@ export function createStandIn(options: StandInOptions = {}) {
     second,
     tokens: addStandardTokens(world, main, second),
     credentials: world.credentials,
+    device: world.device,
     addAccount: world.addAccount,
     addToken: world.addToken,
 

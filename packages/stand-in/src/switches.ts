@@ -8,6 +8,10 @@ export type Switches = {
   /** `latin-1` is a server that decodes text in a way that the client does not expect. */
   bulkGetText: 'drops-bom' | 'keeps-bom' | 'latin-1';
   bulkGetExpiration: boolean;
+  /** Whether a bulk record's `value` is refused above 26,214,400 characters, as the schema says. */
+  bulkValueLimit: boolean;
+  /** Whether a value comes with its `expiration` header. Miniflare sends none. */
+  expirationHeader: boolean;
   contentLength: boolean;
   missingKey: 'envelope' | 'bare';
   unsuccessfulKeysIn: 'success' | 'error';
@@ -26,6 +30,8 @@ export type Switches = {
   readLagMs: number;
   /** How long a namespace answers "not found" after its creation. */
   newNamespaceLagMs: number;
+  /** What becomes of a request to delete a namespace that a Worker binds. */
+  boundNamespaceDelete: 'refused' | 'deleted';
   accessTokenSeconds: number;
   /** Whether a refresh returns a new refresh token and ends the old one. */
   rotateRefreshTokens: boolean;
@@ -38,6 +44,8 @@ export const DEFAULT_SWITCHES: Switches = {
   bulkGet: 'served',
   bulkGetText: 'drops-bom',
   bulkGetExpiration: false,
+  bulkValueLimit: false,
+  expirationHeader: true,
   contentLength: true,
   missingKey: 'envelope',
   unsuccessfulKeysIn: 'success',
@@ -50,6 +58,7 @@ export const DEFAULT_SWITCHES: Switches = {
   listLagMs: 0,
   readLagMs: 0,
   newNamespaceLagMs: 0,
+  boundNamespaceDelete: 'refused',
   accessTokenSeconds: 3600,
   rotateRefreshTokens: true,
   cors: false,

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { VPN_ADDRESS } from '../src';
 import { OK, setUp } from './set-up';
 
 describe.each([401, 403])('with refusals as %i', (refusalStatus) => {
@@ -7,6 +8,9 @@ describe.each([401, 403])('with refusals as %i', (refusalStatus) => {
   test.each([
     ['readWrite', ['active', no(1000), 1, 'ok', 'ok']],
     ['readOnly', ['active', no(1000), 1, 'ok', no(10000)]],
+    ['editor', ['active', no(1000), 1, 'ok', 'ok']],
+    ['metadataOnly', ['active', no(1000), 1, no(10000), no(10000)]],
+    ['vpnOnly', ['active', no(1000), '403/9109', '403/9109', '403/9109']],
     ['accountOwned', [no(1000), 'active', 1, 'ok', 'ok']],
     ['noAccounts', ['active', no(1000), 0, 'ok', 'ok']],
     ['accountsRefused', ['active', no(1000), no(9109), 'ok', 'ok']],
@@ -53,4 +57,32 @@ test('namespace calls fail with their own codes', async () => {
   expect((await call('GET', `${namespaces}/${id}`)).outcome).toEqual([404, 10013]);
   await clock.advance(1000);
   expect((await call('GET', `${namespaces}/${id}`)).outcome).toEqual(OK);
+});
+
+test('a token that is limited to addresses names the one that it refuses', async () => {
+  const { standIn, call } = setUp();
+  const list = () => call('GET', 'keys', undefined, { token: standIn.tokens.vpnOnly });
+  expect((await list()).text).toContain('Cannot use the access token from location: 198.51.100.23');
+  standIn.device.address = VPN_ADDRESS;
+  expect((await list()).outcome).toEqual(OK);
+});
+
+test.each(['editor', 'metadataOnly'])('%s lists namespaces, and changes none', async (kind) => {
+  const { standIn, namespace, namespaces, call } = setUp();
+  const ask = async (method, path) =>
+    (await call(method, path, { title: 'NEW' }, { token: standIn.tokens[kind] })).status;
+  const one = `${namespaces}/${namespace.id}`;
+  expect([await ask('GET', namespaces), await ask('GET', one)]).toEqual([200, 200]);
+  expect([await ask('POST', namespaces), await ask('PUT', one), await ask('DELETE', one)]).toEqual([
+    403, 403, 403,
+  ]);
+});
+
+test('a namespace that a Worker binds can be switched to go all the same', async () => {
+  const { standIn, namespace, namespaces, call } = setUp({
+    switches: { boundNamespaceDelete: 'deleted' },
+  });
+  namespace.boundTo = 'storefront';
+  expect((await call('DELETE', `${namespaces}/${namespace.id}`)).outcome).toEqual(OK);
+  expect(standIn.main.namespaces.size).toBe(0);
 });

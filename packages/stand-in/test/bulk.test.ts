@@ -27,6 +27,19 @@ describe('bulk writes', () => {
     expect((await call('POST', 'bulk/delete', Array(10_001).fill('a'))).status).toBe(400);
   });
 
+  test.each([
+    [false, 26_214_404, OK],
+    [true, 26_214_400, OK],
+    [true, 26_214_404, [400, 10001]],
+  ])(
+    'with the value limit %s, %i characters of base64',
+    async (bulkValueLimit, length, outcome) => {
+      const { call } = setUp({ switches: { bulkValueLimit } });
+      const record = { key: 'k', value: 'A'.repeat(length), base64: true };
+      expect((await call('PUT', 'bulk', [record])).outcome).toEqual(outcome);
+    },
+  );
+
   test('any metadata lands on its own record, however the body is laid out', async () => {
     const tricky = fc.constantFrom('"metadata":1', 'metadata', '\\', '},{', { metadata: [{}, 2] });
     const row = fc.record(

@@ -80,6 +80,27 @@ describe('single keys', () => {
     expect(await listAll('prefix=a+')).toEqual([['a b']]);
   });
 
+  test('a namespace without URL encoding takes a path as it stands, and a body as usual', async () => {
+    const { namespace, namespaces, call } = setUp();
+    namespace.supportsUrlEncoding = false;
+    namespace.put('a:b', 'plain');
+    expect((await call('GET', namespaces)).json.result[0].supports_url_encoding).toBe(false);
+    expect((await call('GET', 'values/a%3Ab')).outcome).toEqual([404, 10009]);
+    expect((await call('GET', 'values/a:b')).text).toBe('plain');
+    expect((await call('POST', 'bulk/get', { keys: ['a:b'] })).json.result.values).toEqual({
+      'a:b': 'plain',
+    });
+    namespace.put('a%3Ab', 'escaped');
+    expect((await call('GET', 'values/a%3Ab')).text).toBe('escaped');
+  });
+
+  test('the expiration header can be switched off', async () => {
+    const { namespace, call, now } = setUp({ switches: { expirationHeader: false } });
+    namespace.put('k', 'v', { expiration: now + 99 });
+    const { text, headers } = await call('GET', 'values/k');
+    expect([text, headers.get('expiration')]).toEqual(['v', null]);
+  });
+
   test('a multipart write keeps every byte, and the tokens of its metadata', async () => {
     const { call, now } = setUp();
     const value = Buffer.from('\xff\r\n--\n\0', 'latin1');

@@ -10,6 +10,7 @@ function account(name: string, titles: string[], traits = {}): AccountOverview {
     account: owner,
     jurisdiction: null,
     instant: false,
+    decodesPaths: true,
   }));
   return { ...owner, namespaces, credentialId: '1', access: 'write', problem: null, ...traits };
 }

@@ -33,6 +33,7 @@ export function toNamespace(item: unknown, account: Account): Namespace {
     account,
     jurisdiction: typeof jurisdiction === 'string' ? jurisdiction : null,
     instant: field(item, 'mode') === 'instant',
+    decodesPaths: field(item, 'supports_url_encoding') !== false,
   };
 }
 

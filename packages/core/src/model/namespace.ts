@@ -10,6 +10,8 @@ export type Namespace = {
   jurisdiction: string | null;
   /** Instant namespaces keep no metadata for Workers. */
   instant: boolean;
+  /** Whether Cloudflare decodes `%xx` in a key's path here. Old namespaces may not. */
+  decodesPaths: boolean;
 };
 
 const MAX_TITLE_LENGTH = 512;

@@ -4,9 +4,12 @@ import { fromBase64 } from '../wire/bytes';
 import { rawMetadata } from '../wire/raw-metadata';
 import { fieldsOf, jsonBody, lagOf, type NamespaceCall } from './call';
 import { ApiError, emptySuccess, invalid, malformed, quotaSpent, success } from './envelope';
+import { admitChanges } from './instant';
 import { checkExpiration, checkMetadata, checkName, checkValue } from './limits';
 
 const MAX_KEYS = 10_000;
+/** The schema counts characters, so this is 18.75 MiB of a value in base64. */
+const MAX_VALUE_LENGTH = 26_214_400;
 
 export function bulkPut(call: NamespaceCall) {
   const { text, json } = jsonBody(call);
@@ -24,7 +27,7 @@ export function bulkPut(call: NamespaceCall) {
       throw invalid(`Duplicate key with different contents: "${name}"`);
     }
     changes.set(name, {
-      value: checkValue(valueOf(row.value, row.base64)),
+      value: checkValue(valueOf(call, row.value, row.base64)),
       expiration: checkExpiration(row.expiration, row.expiration_ttl, now),
       metadata: checkMetadata(metadata.get(index)),
     });
@@ -44,9 +47,12 @@ function checkList(json: unknown): unknown[] {
   return json;
 }
 
-function valueOf(value: unknown, base64: unknown = false) {
+function valueOf({ switches }: NamespaceCall, value: unknown, base64: unknown = false) {
   if (typeof value !== 'string' || typeof base64 !== 'boolean') {
     throw malformed('"value" must be a string, and "base64" a boolean');
+  }
+  if (switches.bulkValueLimit && value.length > MAX_VALUE_LENGTH) {
+    throw invalid(`"value" must be at most ${MAX_VALUE_LENGTH} characters`);
   }
   try {
     return base64 ? fromBase64(value) : value;
@@ -58,9 +64,11 @@ function valueOf(value: unknown, base64: unknown = false) {
 /** Runs only once every record has passed, so one bad record changes nothing. */
 function apply(call: NamespaceCall, operation: Operation, changes: Map<string, StoredKey | null>) {
   const { account, namespace, switches, fault } = call;
+  admitChanges(call, changes);
   const inPart = switches.quotaCrossing === 'partial';
   const allowed = account.spend(operation, changes.size, { inPart });
   if (allowed === 0 && changes.size > 0) throw quotaSpent();
+  namespace.operations[operation] += allowed;
 
   const unsuccessful: string[] = [];
   const lag = lagOf(call);

@@ -47,8 +47,9 @@ export function integerParameter(
   throw new ApiError(400, 10028, `${name} must be an integer from ${min} to ${max}`);
 }
 
-export function charge({ account }: AccountCall, operation: Operation, count = 1) {
+export function charge({ account, namespace }: NamespaceCall, operation: Operation, count = 1) {
   if (account.spend(operation, count) < count) throw quotaSpent();
+  namespace.operations[operation] += count;
 }
 
 /** How long readers may go on seeing what a write replaces. */

@@ -37,7 +37,7 @@ export function renameNamespace(call: NamespaceCall) {
 }
 
 export function deleteNamespace({ account, namespace, switches }: NamespaceCall) {
-  if (namespace.boundTo) {
+  if (namespace.boundTo && switches.boundNamespaceDelete === 'refused') {
     const message = `namespace has associated scripts: ${namespace.boundTo}`;
     throw new ApiError(400, 10052, message);
   }
@@ -54,10 +54,10 @@ function checkTitle({ account }: AccountCall, title: unknown) {
   throw new ApiError(400, 10014, 'a namespace with this account ID and title already exists');
 }
 
-const describe = ({ id, title, jurisdiction, mode }: Namespace) => ({
+const describe = ({ id, title, supportsUrlEncoding, jurisdiction, mode }: Namespace) => ({
   id,
   title,
-  supports_url_encoding: true,
+  supports_url_encoding: supportsUrlEncoding,
   jurisdiction,
   mode,
 });

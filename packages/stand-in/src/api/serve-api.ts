@@ -1,5 +1,5 @@
-import { isWrite, type Route } from '../route';
-import { statusAt } from '../store/credential';
+import { isWrite, type CallName, type Route } from '../route';
+import { covers, statusAt, type Right } from '../store/credential';
 import type { Reply } from '../wire/messages';
 import { listAccounts, verifyToken } from './accounts';
 import { bulkDelete, bulkPut } from './bulk-change';
@@ -19,6 +19,13 @@ import { deleteValue, getMetadata, getValue, putValue } from './values';
 
 const ID = /^[0-9a-f]{32}$/;
 
+/** The least that a call within an account needs. */
+function rightFor(call: CallName): Right {
+  const onNamespaces = /-namespaces?$/.test(call);
+  if (isWrite(call)) return onNamespaces ? 'write' : 'edit';
+  return onNamespaces ? 'metadata' : 'read';
+}
+
 /** Checks the credential, then the permission, then what the path names, then the body. */
 export async function serveApi(call: Call, route: Route, isProbe: boolean): Promise<Reply> {
   const { switches, clock } = call;
@@ -32,8 +39,11 @@ export async function serveApi(call: Call, route: Route, isProbe: boolean): Prom
 
   function asUser(): UserCall {
     const credential = call.credentials.get(token());
-    if (credential && statusAt(credential, clock.now()) === 'active')
-      return { ...call, credential };
+    if (credential && statusAt(credential, clock.now()) === 'active') {
+      const { address } = call.device;
+      if (credential.addresses?.includes(address) ?? true) return { ...call, credential };
+      throw new ApiError(403, 9109, `Cannot use the access token from location: ${address}`);
+    }
     const asExpiredGrant = credential?.kind === 'oauth' && switches.refusalStatus === 403;
     throw asExpiredGrant ? new ApiError(403, 9109, 'Invalid access token') : refused(switches);
   }
@@ -43,9 +53,8 @@ export async function serveApi(call: Call, route: Route, isProbe: boolean): Prom
     if (!ID.test(accountId)) throw noRoute();
     const account = call.accounts.find(({ id }) => id === accountId);
     const right = account && user.credential.rights.get(account);
-    const writes = isWrite(route.call) && (!isProbe || switches.emptyWriteNeedsPermission);
-    if (account && (right === 'write' || (right === 'read' && !writes)))
-      return { ...user, account };
+    const needed = isProbe && !switches.emptyWriteNeedsPermission ? 'read' : rightFor(route.call);
+    if (account && right && covers(right, needed)) return { ...user, account };
     throw refused(switches);
   }
 
@@ -63,9 +72,10 @@ export async function serveApi(call: Call, route: Route, isProbe: boolean): Prom
   }
 
   async function onKey(): Promise<KeyCall> {
-    const name = decodeURIComponent(key);
+    const outer = await withKeys();
+    const name = outer.namespace.supportsUrlEncoding ? decodeURIComponent(key) : key;
     call.noteKeys([name]);
-    return { ...(await withKeys()), name: checkName(name) };
+    return { ...outer, name: checkName(name) };
   }
 
   switch (route.call) {

@@ -4,13 +4,16 @@ import { parseMultipart } from '../wire/multipart';
 import { compact } from '../wire/raw-metadata';
 import { charge, lagOf, type KeyCall } from './call';
 import { ApiError, emptySuccess, failure, malformed, rawSuccess } from './envelope';
+import { admitChanges } from './instant';
 import { checkExpiration, checkMetadata, checkValue } from './limits';
 
 export function getValue(call: KeyCall): Reply {
   const key = read(call);
   if (!key) return missingKey(call);
   const headers: Reply['headers'] = { 'content-type': 'application/octet-stream' };
-  if (key.expiration !== null) headers.expiration = String(key.expiration);
+  if (call.switches.expirationHeader && key.expiration !== null) {
+    headers.expiration = String(key.expiration);
+  }
   return { status: 200, headers, body: toBytes(key.value) };
 }
 
@@ -29,12 +32,14 @@ export function putValue(call: KeyCall) {
     metadata: checkMetadata(metadata),
     expiration: checkExpiration(seconds('expiration'), seconds('expiration_ttl'), clock.now()),
   };
+  admitChanges(call, new Map([[name, key]]));
   charge(call, 'writes');
   namespace.store.write(name, key, lagOf(call));
   return emptySuccess(switches);
 }
 
 export function deleteValue(call: KeyCall) {
+  admitChanges(call, new Map([[call.name, null]]));
   charge(call, 'deletes');
   call.namespace.store.write(call.name, null, lagOf(call));
   return emptySuccess(call.switches);

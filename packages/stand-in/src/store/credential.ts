@@ -1,7 +1,15 @@
 import type { Account } from './account';
 
-/** `none` is an account that the credential lists but whose KV it may not touch. */
-export type Right = 'write' | 'read' | 'none';
+/**
+ * Each right includes those before it. `none` is an account that the credential lists but whose KV
+ * it may not touch. `metadata` is the role Metadata Read-Only, which lists namespaces but not what
+ * they hold. `edit` is the role Editor, which changes keys but not namespaces.
+ */
+const RIGHTS = ['none', 'metadata', 'read', 'edit', 'write'] as const;
+export type Right = (typeof RIGHTS)[number];
+
+export const covers = (held: Right, needed: Right) =>
+  RIGHTS.indexOf(held) >= RIGHTS.indexOf(needed);
 
 /** Tests change its fields to end or narrow a credential in mid-run. */
 export type Credential = {
@@ -12,6 +20,8 @@ export type Credential = {
   expiresAt: number | null;
   rights: Map<Account, Right>;
   accountList: 'listed' | 'empty' | 'refused';
+  /** The only IP addresses that it works from. The verify calls are exempt. */
+  addresses?: string[];
 };
 
 export const statusAt = ({ status, expiresAt }: Credential, now: number) =>

@@ -15,20 +15,25 @@ export type SeedKey = [name: string, value: string | Uint8Array, options?: KeyOp
 export type NamespaceOptions = {
   jurisdiction?: string;
   mode?: 'instant';
-  /** The Worker that is bound to it, and so blocks its deletion. */
+  /** With `false`, a key's name in a path is taken as it stands, and `%2F` is no slash. */
+  supportsUrlEncoding?: boolean;
+  /** The Worker that is bound to it, which may block its deletion. */
   boundTo?: string;
   /** Drawn from only when the keys are first needed, so a generator costs nothing until then. */
   keys?: Iterable<SeedKey>;
 };
 
 const KEYS_PER_SLICE = 2000;
+/** In an instant namespace, for each key written or deleted and for each list request. */
+const CENTS_PER_OPERATION = 10;
+const CENTS_PER_READ = 20 / 1_000_000;
 
 /** A namespace. Its methods go round the API: they seed it, inspect it, or act as a second writer. */
 export function createNamespace(
   clock: Clock,
   id: string,
   title: string,
-  { keys = [], ...traits }: NamespaceOptions,
+  { keys = [], supportsUrlEncoding = true, ...traits }: NamespaceOptions,
 ) {
   const store = createKeyStore(clock);
   const seeds = keys[Symbol.iterator]();
@@ -51,12 +56,24 @@ export function createNamespace(
     return store.page(prefix, null, Infinity).keys;
   }
 
-  return {
+  const namespace = {
     id,
     title,
+    supportsUrlEncoding,
     ...traits,
     visibleFrom: -Infinity,
+    lastWriteAt: -Infinity,
     store,
+    /** What the API has counted here. A bulk call counts each of its keys. */
+    operations: { reads: 0, writes: 0, deletes: 0, lists: 0 },
+
+    /** What those operations cost, to the cent. Outside instant mode a plan includes them. */
+    dollarsSpent() {
+      if (namespace.mode !== 'instant') return 0;
+      const { reads, writes, deletes, lists } = namespace.operations;
+      const cents = (writes + deletes + lists) * CENTS_PER_OPERATION + reads * CENTS_PER_READ;
+      return Math.round(cents) / 100;
+    },
 
     /** Seeds in slices, since the demo shares its thread with the screens. */
     async ready() {
@@ -80,6 +97,7 @@ export function createNamespace(
     /** Every live key, in listing order. */
     snapshot: () => new Map(entries('').map(([name, key]) => [name, inspect(key)])),
   };
+  return namespace;
 }
 
 export type Namespace = ReturnType<typeof createNamespace>;

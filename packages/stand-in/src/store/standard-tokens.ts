@@ -2,6 +2,8 @@ import type { Account } from './account';
 import type { Right } from './credential';
 import type { World } from './world';
 
+export const VPN_ADDRESS = '203.0.113.7';
+
 /** One token of each kind that a user may paste. */
 export function addStandardTokens({ addToken }: World, main: Account, second: Account) {
   const onMain = (right: Right) => new Map([[main, right]]);
@@ -9,6 +11,9 @@ export function addStandardTokens({ addToken }: World, main: Account, second: Ac
   return {
     readWrite: addToken(onMain('write')),
     readOnly: addToken(onMain('read')),
+    editor: addToken(onMain('edit')),
+    metadataOnly: addToken(onMain('metadata')),
+    vpnOnly: addToken(onMain('write'), { addresses: [VPN_ADDRESS] }),
     secondAccount: addToken([[second, 'write']]),
     bothAccounts: addToken(onBoth('write')),
     mixed: addToken(onBoth('read')),

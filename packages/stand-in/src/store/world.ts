@@ -20,6 +20,8 @@ export function createWorld(clock: Clock, switches: Switches) {
     newId,
     accounts,
     credentials,
+    /** Where the client's calls come from. A test moves it on or off the VPN. */
+    device: { address: '198.51.100.23' },
 
     addAccount: (name: string) => {
       const account = createAccount(clock, newId, name);
