@@ -1,5 +1,5 @@
 import { formatCount } from '../model/format-count';
-import { MAX_JSON_DEPTH, skipWhitespace, valueEnd } from '../values/json/value-end';
+import { MAX_JSON_DEPTH, skipSpace, valueEnd } from '../values/json/tokens';
 
 const NEEDED = 'Import needs a JSON array of records, such as [{"key":"a","value":"1"}].';
 
@@ -48,7 +48,7 @@ export function notAnArrayProblem(head: string): string {
   const end = valueEnd(first, 0);
   if (/[{,]\s*"key"\s*:\s*"/.test(end === -1 ? first : first.slice(0, end))) {
     if (/^\{\s*"[^"]*"\s*:\s*\[/.test(head)) return `The records are inside an object. ${NEEDED}`;
-    const alone = end !== -1 && skipWhitespace(head, end) === head.length;
+    const alone = end !== -1 && skipSpace(head, end) === head.length;
     return alone
       ? 'This file holds one record without an array. Put "[" before it and "]" after it.'
       : `This file has records one after another (JSON Lines), not in an array. ${NEEDED}`;

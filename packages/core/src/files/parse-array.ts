@@ -1,5 +1,5 @@
 import { parseWithRawMetadata } from '../values/json/parse-with-raw-metadata';
-import { skipWhitespace, valueEnd } from '../values/json/value-end';
+import { skipSpace, valueEnd } from '../values/json/tokens';
 import { BulkFileError } from './bulk-file-error';
 import * as problems from './file-problems';
 
@@ -31,7 +31,7 @@ export async function* parseArray(
   let wanted = batchLength;
 
   function take(isLast: boolean): Batch {
-    text = text.slice(skipWhitespace(text, 0));
+    text = text.slice(skipSpace(text, 0));
     if (text === '') return { items: [], text };
     if (place === 'after') throw new BulkFileError(problems.TEXT_AFTER_END);
     if (place === 'before') {
@@ -59,7 +59,7 @@ export async function* parseArray(
   yield take(true);
   if (place === 'before') throw new BulkFileError(problems.EMPTY);
   if (place === 'inside') throw new BulkFileError(problems.cutOff(count));
-  if (skipWhitespace(text, 0) < text.length) throw new BulkFileError(problems.TEXT_AFTER_END);
+  if (skipSpace(text, 0) < text.length) throw new BulkFileError(problems.TEXT_AFTER_END);
 }
 
 function guessItems(text: string): Taken | null {
@@ -86,7 +86,7 @@ function scanItems(text: string, before: number): Taken {
   let length = 0;
   for (;;) {
     const row = before + items.length + 1;
-    const start = skipWhitespace(text, length);
+    const start = skipSpace(text, length);
     if (text[start] === ']') {
       if (row === 1) return { items, length: start + 1, ended: true };
       throw new BulkFileError(problems.syntaxProblem(row - 1, ',]'));
@@ -95,7 +95,7 @@ function scanItems(text: string, before: number): Taken {
     let next: number;
     try {
       end = valueEnd(text, start);
-      next = end === -1 ? text.length : skipWhitespace(text, end);
+      next = end === -1 ? text.length : skipSpace(text, end);
       if (next === text.length) return { items, length, ended: false };
       items.push(parseWithRawMetadata(text.slice(start, end)));
     } catch (error) {

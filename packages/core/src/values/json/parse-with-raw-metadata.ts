@@ -1,5 +1,5 @@
 import { compactJson } from './compact-json';
-import { valueEnd } from './value-end';
+import { valueEnd } from './tokens';
 
 const NAME = '"metadata"';
 const COLON = /[ \t\n\r]*:[ \t\n\r]*/y;

@@ -1,11 +1,16 @@
-// These read text that is known to be JSON, or a piece of such text. They always move forward.
+// The one JSON scanner. It matches quotes and brackets, validates nothing, and always moves forward,
+// so it also reads a piece of a text. Phones have no JIT: `indexOf` and patterns do the walking.
 
 import type { Lazy } from '../row';
 
+/** Legal metadata nests at most 512 deep, so nothing that we can store comes near this. */
+export const MAX_JSON_DEPTH = 1000;
+
 const SPACE = /[ \t\r\n\ufeff]*/y;
 const BARE_WORD = /[^ \t\r\n",:[\]{}]+/y;
-/** Bounded, so that no regex engine runs out of room to backtrack. */
-const UP_TO_BRACKET = /(?:[^"[\]{}]{1,500}|"[^"\\]{0,500}"){0,100}/y;
+// These repeat a bounded number of times, as each repeat takes room on the engine's stack.
+const UP_TO_BRACKET = /(?:[^"[\]{}]+|"[^"\\]*"){0,256}/y;
+const STRING_BODY = /(?:[^"\\]+|\\[^]){0,1024}/y;
 const FOLLOWS_A_STRING = ' \t\r\n,:]}';
 const CHARS_PER_STEP = 50_000;
 
@@ -25,12 +30,20 @@ function isEscaped(text: string, quote: number): boolean {
   return (quote - at) % 2 === 1;
 }
 
-/** Where the string ends that `at` is inside of. */
-function stringEnd(text: string, at: number): number {
-  let quote = text.indexOf('"', at);
-  while (quote >= 0 && isEscaped(text, quote)) quote = text.indexOf('"', quote + 1);
-  return quote < 0 ? text.length : quote + 1;
+/** The quote that closes the string that `from` is inside of, or -1. */
+function closingQuote(text: string, from: number): number {
+  // Most strings end at the next quote, which `indexOf` finds far sooner than a pattern does.
+  const quote = text.indexOf('"', from);
+  if (quote < 0 || text[quote - 1] !== '\\' || !isEscaped(text, quote)) return quote;
+  for (let at = quote + 1; ;) {
+    const next = matchEnd(STRING_BODY, text, at);
+    if (text[next] === '"') return next;
+    if (next === at) return -1;
+    at = next;
+  }
 }
+
+const stringEnd = (text: string, from: number) => closingQuote(text, from) + 1 || text.length;
 
 export const tokenEnd = (text: string, at: number) =>
   text[at] === '"' ? stringEnd(text, at + 1) : Math.max(at + 1, matchEnd(BARE_WORD, text, at));
@@ -38,19 +51,49 @@ export const tokenEnd = (text: string, at: number) =>
 export const isOpener = (token: string | undefined) => token === '{' || token === '[';
 export const isCloser = (token: string | undefined) => token === '}' || token === ']';
 
-/** Where the object or array ends that opens at `start`. */
-export function* containerEnd(text: string, start: number): Lazy<never, number> {
-  let depth = 0;
-  let pauseAt = start + CHARS_PER_STEP;
-  for (let at = start; at < text.length; at = matchEnd(UP_TO_BRACKET, text, tokenEnd(text, at))) {
-    if (isOpener(text[at])) depth++;
-    else if (isCloser(text[at]) && --depth === 0) return at + 1;
-    if (at > pauseAt) {
-      pauseAt = at + CHARS_PER_STEP;
-      yield null;
+/** A walk through an object or array. It is over when `depth` is back at 0. */
+type Walk = { at: number; depth: number };
+
+/** Goes on until the walk is over or has passed `until`. */
+function walkOn(text: string, walk: Walk, until: number, maxDepth: number) {
+  let { at, depth } = walk;
+  while (depth > 0 && at < until) {
+    at = matchEnd(UP_TO_BRACKET, text, at);
+    const char = text[at++];
+    if (char === '}' || char === ']') depth--;
+    else if (char === '"') at = stringEnd(text, at);
+    else if ((char === '{' || char === '[') && ++depth > maxDepth) {
+      throw new RangeError('JSON is nested too deeply');
     }
   }
-  return text.length;
+  walk.at = at;
+  walk.depth = depth;
+}
+
+/** Where the object or array ends that opens at `start`, at any depth, or the text's end. */
+export function* containerEnd(text: string, start: number): Lazy<never, number> {
+  const walk = { at: start + 1, depth: 1 };
+  for (;;) {
+    walkOn(text, walk, Math.min(text.length, walk.at + CHARS_PER_STEP), Infinity);
+    if (walk.depth === 0 || walk.at >= text.length) return Math.min(walk.at, text.length);
+    yield null;
+  }
+}
+
+/**
+ * The index just past the value that starts at `start`, or -1 if the text ends first, as one that
+ * is still arriving may. Throws a RangeError past `MAX_JSON_DEPTH`.
+ */
+export function valueEnd(text: string, start: number): number {
+  const first = text[start];
+  if (first === '"') return closingQuote(text, start + 1) + 1 || -1;
+  if (first !== '{' && first !== '[') {
+    const end = matchEnd(BARE_WORD, text, start);
+    return end < text.length ? end : -1;
+  }
+  const walk = { at: start + 1, depth: 1 };
+  walkOn(text, walk, text.length, MAX_JSON_DEPTH);
+  return walk.depth === 0 ? walk.at : -1;
 }
 
 /**
