@@ -1,5 +1,6 @@
-import { Gunzip, Inflate, Unzlib } from 'fflate';
+import { deflateSync, Gunzip, gzipSync, Inflate, Unzlib, zlibSync } from 'fflate';
 import { concatBytes } from '../../model/bytes';
+import type { InspectedValue } from '../detect-type';
 import type { Lazy } from '../row';
 import { checkDecodedSize, readsAsText, succeeds, type Decoder } from './decoder';
 
@@ -45,3 +46,20 @@ export const deflate: Decoder = {
     type === 'binary' && (hasZlibHeader(bytes) || succeeds(() => startsAsRawDeflate(bytes))),
   decode: ({ bytes }) => expand(hasZlibHeader(bytes) ? Unzlib : Inflate, bytes),
 };
+
+/** What a gzip or deflate value holds, and the way back. `null` if it cannot be expanded. */
+export function decompress(value: InspectedValue) {
+  const decoder = [gzip, deflate].find((it) => it.fits(value));
+  if (!decoder) return null;
+  const asDeflate = hasZlibHeader(value.bytes) ? zlibSync : deflateSync;
+  const compress = (bytes: Uint8Array) =>
+    decoder === gzip ? gzipSync(bytes, { mtime: 0 }) : asDeflate(bytes);
+  try {
+    const steps = decoder.decode(value);
+    for (let step = steps.next(); ; step = steps.next()) {
+      if (step.done) return { bytes: step.value, encoding: decoder.label, compress };
+    }
+  } catch {
+    return null;
+  }
+}

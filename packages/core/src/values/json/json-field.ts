@@ -13,7 +13,8 @@ export type JsonField = {
 
 const PLAIN_NAME = /^"[A-Za-z_]\w*"$/;
 
-function step({ name, index }: JsonField): string {
+/** One step of a JSONPath, such as `.flags`, `["new-checkout"]` or `[0]`. */
+export function pathStep({ name, index }: Pick<JsonField, 'name' | 'index'>): string {
   if (name === null) return `[${index}]`;
   return PLAIN_NAME.test(name) ? `.${name.slice(1, -1)}` : `[${name}]`;
 }
@@ -21,6 +22,6 @@ function step({ name, index }: JsonField): string {
 /** The field's JSONPath, such as `$.flags["new-checkout"].regions[0]`. */
 export function jsonPath(field: JsonField): string {
   const steps: string[] = [];
-  for (let at = field; at.parent; at = at.parent) steps.push(step(at));
+  for (let at = field; at.parent; at = at.parent) steps.push(pathStep(at));
   return `$${steps.reverse().join('')}`;
 }
