@@ -34,8 +34,8 @@ export default {
   forbidden: [
     ...coreLayerRules,
     rule(
-      'only-the-runner-writes',
-      { pathNot: ['^packages/core/src/changes/runner/', TESTS] },
+      'only-the-executor-writes',
+      { pathNot: ['^packages/core/src/changes/executor/', TESTS] },
       { path: '^packages/core/src/cloudflare/writes\\.ts$' },
     ),
     rule(

@@ -1,32 +1,40 @@
-export { dropsOf } from './define-plan';
-export type {
-  InvalidRow,
-  KeyChange,
-  KeySnapshot,
-  OnProgress,
-  Operation,
-  Plan,
-  PlanKind,
-  PlanningProgress,
-  PlanRow,
+export type { Outcome, OutcomeCounts } from './executor/ledger';
+export { HAS_GROWN } from './executor/namespace-executor';
+export { startRun, type Run, type RunOptions, type RunProgress } from './executor/run';
+export { branchTotals, findRows } from './find-rows';
+export type { Journal, JournalEntry } from './journal';
+export {
+  changesOf,
+  dropsOf,
+  isCarriedOut,
+  plannedResult,
+  snapshotOf,
+  type KeyChange,
+  type KeySnapshot,
+} from './operation';
+export {
+  isKeyPlan,
+  type InvalidRow,
+  type KeyPlan,
+  type NamespacePlan,
+  type OnProgress,
+  type Operation,
+  type Plan,
+  type PlanKind,
+  type PlanningProgress,
 } from './plan';
-export { planCopy } from './planners/plan-copy';
-export { planDelete } from './planners/plan-delete';
-export { planDeleteKeys } from './planners/plan-delete-keys';
-export { planExpiration } from './planners/plan-expiration';
-export { countAtRisk, planBackup, planExport } from './planners/plan-export';
+export type { Selection } from './planners/find-keys';
+export { planCopy, planRename } from './planners/plan-copy';
 export { planImport } from './planners/plan-import';
-export { planKeyCopy } from './planners/plan-key-copy';
+export { joinPlans, planDelete, planKeyCopy, planWrite, type KeyEdit } from './planners/plan-key';
 export {
   planCreateNamespace,
   planDeleteNamespace,
   planRenameNamespace,
 } from './planners/plan-namespace';
-export { planRename } from './planners/plan-rename';
-export { planSync } from './planners/plan-sync';
-export { planUndo } from './planners/plan-undo';
-export { planWrite, type KeyEdit } from './planners/plan-write';
-export type { Selection } from './planners/selection';
-export type { Outcome, OutcomeCounts } from './runner/ledger';
-export { startRun, type Run, type RunOptions, type RunProgress } from './runner/run';
-export { branchTotals, findRows } from './survey-rows';
+export { planBackup, planDeleteKeys, planExpiration, planExport } from './planners/plan-selection';
+export { planAgain, planUndo, planUndoRun } from './planners/plan-undo';
+export { openPreview, type Preview, type PreviewRow, type PreviewTally } from './preview';
+export { GROUPS, type Group } from './reviewed-rows';
+export { priceOf, tallyPlan, timeProblem } from './tally';
+export { valueLine, type ValueLine } from './value-line';

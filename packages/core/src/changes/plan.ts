@@ -1,18 +1,88 @@
-import type { KeyRecord, KeyWrite } from '../model/key-record';
-import type { Account, Namespace } from '../model/namespace';
-import type { Forecast } from '../store/forecast';
-import type { Reader } from '../store/reader';
-import type { Work } from './runner/work';
+// A plan is data: a list of operations, each with what it expects to find. Making one changes
+// nothing, and it can be trimmed, joined to another or reversed. The executor carries it out.
 
-export type PlanKind =
+import type { BulkFile } from '../files/read-bulk-file';
+import type { Expiry } from '../model/expiry';
+import type { KeyRecord, KeyWrite } from '../model/key-record';
+import type { Account, Jurisdiction, Namespace } from '../model/namespace';
+import type { Version } from '../model/version';
+import type { Clash } from '../values/merge/clash';
+
+/** A key, and what it held when it was reviewed. `null` is a name that was free. */
+export type KeyPlace = {
+  namespace: Namespace;
+  name: string;
+  expects: Version | null;
+  /** Whatever it holds will do, and `expects` is only what was last seen of it. */
+  anyVersion?: boolean;
+  /** The listing could not say whether the key exists. A preview reads it. */
+  inDoubt?: boolean;
+  /** Where `expects` is a pending write of the app's own: what Cloudflare answered instead. */
+  answered?: KeyRecord | null;
+};
+
+/** A named change to a key's own record. */
+export type Transform = { name: 'expiry'; expiry: Expiry };
+
+/** What is known of a row of the plan's file, whose value is read when its turn comes. */
+export type FileValue = Expiry & {
+  from: 'file';
+  row: number;
+  size: number;
+  metadata: string | null;
+  /** The parts that the file does not mention, which an existing key keeps. */
+  keeps?: { metadata?: boolean; expiration?: boolean };
+  /** How the value begins. */
+  start?: string | null;
+};
+
+export type ValueSource =
+  | { from: 'hand'; record: KeyWrite }
+  | { from: 'source' }
+  | { from: 'itself'; transform: Transform }
+  | FileValue;
+
+export type Operation = KeyPlace & {
+  /** A move puts the source's record here, and then deletes the source. */
+  action: 'put' | 'move' | 'delete' | 'export';
+  value?: ValueSource;
+  /** The key that the value comes from, or that must be as expected for this to go ahead. */
+  source?: KeyPlace;
+  /** What must succeed first: one row, or every put of the plan. */
+  needs?: number | 'puts';
+  /** Why it is left alone on purpose. */
+  skip?: string | null;
+  /** Why it was held back already in the preview. */
+  heldBack?: string;
+};
+
+export type NamespaceOperation =
+  | { action: 'create'; account: Account; title: string; jurisdiction?: Jurisdiction }
+  | { action: 'rename'; namespace: Namespace; title: string }
+  /** It goes ahead only if the namespace holds no more than `atMostKeys`. */
+  | { action: 'delete'; namespace: Namespace; atMostKeys: number | null };
+
+export type PlanWarning = { level: 'note' | 'danger'; message: string };
+
+/** A row of an import file that is left out. `row` counts from 1. */
+export type InvalidRow = { row: number; name: string | null; problem: string };
+
+type PlanBase = {
+  /** Where the change lands, or for an export, what is read. */
+  account: Account;
+  size: number;
+  warnings: readonly PlanWarning[];
+  /** What the user must type before Confirm. */
+  typedConfirmation: string | null;
+};
+
+export type KeyPlanKind =
   | 'write-key'
   | 'delete-key'
   | 'rename-key'
   | 'copy-key'
+  | 'staged'
   | 'undo'
-  | 'create-namespace'
-  | 'rename-namespace'
-  | 'delete-namespace'
   | 'export'
   | 'import'
   | 'delete-keys'
@@ -21,42 +91,43 @@ export type PlanKind =
   | 'expiration'
   | 'sync';
 
-export type Operation =
-  'put' | 'overwrite' | 'delete' | 'export' | 'ns_create' | 'ns_rename' | 'ns_delete';
-
-export type KeySnapshot = {
-  /** `null` where the value has not been read: listings carry no size. */
-  size: number | null;
-  expiration: number | null;
-  /** Counts from the write, in place of `expiration`. */
-  ttl?: number;
-  metadata: string | null;
-};
-
-export type PlanRow = {
-  op: Operation;
-  /** The key that is touched, or the title that a namespace will have. */
-  name: string;
-  /** The name or title that it comes from, where that is another. */
-  from?: string;
-  before: KeySnapshot | null;
-  after: KeySnapshot | null;
-  /** Why the row will be left alone. */
-  skip?: string | null;
-};
-
-/** One key, whole, before and after. */
-export type KeyChange = {
+export type KeyPlan = PlanBase & {
+  kind: KeyPlanKind;
   namespace: Namespace;
-  name: string;
-  before: KeyRecord | null;
-  after: KeyWrite | null;
+  /** Where the values come from, if that is another namespace. */
+  source: Namespace | null;
+  /**
+   * A bulk plan has a preview, and its run goes key by key and waits out a lost network.
+   * Any other is shown whole, is held back whole, and stops, since the user is there to decide.
+   */
+  bulk: boolean;
+  /** Derived on demand: a million operation objects would not fit. */
+  operation(row: number): Operation;
+  file?: BulkFile;
+  invalid: readonly InvalidRow[];
+  /** Set where the user may choose to skip keys that exist, to the choice that is made at first. */
+  skipsExisting?: boolean;
+  /** What the rows expect has been seen before, so the preview holds back a key that differs. */
+  wasCompared?: boolean;
+  /** The time, by the server's clock, after which its writes would be refused. */
+  finishBy?: number;
+  /** Someone changed the key during the edit. `isMerged` says that the plan builds on theirs. */
+  conflict?: { isMerged: boolean; clashes: readonly Clash[] };
 };
 
-export type PlanWarning = { level: 'note' | 'danger'; message: string };
+export type NamespacePlan = PlanBase & {
+  kind: 'create-namespace' | 'rename-namespace' | 'delete-namespace';
+  /** `null` for one that is yet to be created. */
+  namespace: Namespace | null;
+  source: null;
+  bulk: false;
+  change: NamespaceOperation;
+};
 
-/** A row of an import file that is left out. `row` counts from 1. */
-export type InvalidRow = { row: number; name: string | null; problem: string };
+export type Plan = KeyPlan | NamespacePlan;
+export type PlanKind = Plan['kind'];
+
+export const isKeyPlan = (plan: Plan): plan is KeyPlan => 'operation' in plan;
 
 export type PlanningProgress = {
   step: 'listing' | 'reading-file' | 'checking-target';
@@ -66,41 +137,3 @@ export type PlanningProgress = {
 };
 
 export type OnProgress = (progress: PlanningProgress) => void;
-
-/** A frozen list of what will happen. Making one changes nothing; `startRun` carries it out. */
-export type Plan = {
-  kind: PlanKind;
-  /** Where the change lands, or for an export, what is read. */
-  account: Account;
-  /** `null` only for a namespace that is yet to be created. */
-  namespace: Namespace | null;
-  /** Where the values come from, if that is another namespace. */
-  source: Namespace | null;
-  /** A bulk run waits out a lost network. Any other stops, since the user is there to decide. */
-  bulk: boolean;
-
-  size: number;
-  /** Derived on demand: a million row objects would not fit. */
-  row(index: number): PlanRow;
-  /** Rows that will be carried out, by operation. */
-  totals: ReadonlyMap<Operation, number>;
-  /** How many of those lose something, by what they lose. */
-  drops: ReadonlyMap<string, number>;
-  /** Rows that will be left alone, by reason. */
-  skips: ReadonlyMap<string, readonly number[]>;
-  invalid: readonly InvalidRow[];
-  warnings: readonly PlanWarning[];
-  /** For a single-key plan, each row with its values. Empty otherwise. */
-  changes: readonly KeyChange[];
-
-  /** What the user must type before Confirm. */
-  typedConfirmation: string | null;
-  /** Where there are two, the user must choose one. */
-  readers: readonly Reader[];
-  forecast(reader: Reader): Forecast;
-  /** Where keys exist at the target: the choice made for them, and the plan with the other. */
-  existing: { count: number; skipped: boolean; toggle(): Promise<Plan> } | null;
-
-  /** The runner's to call: only it can make a `Work`. */
-  carryOut(work: Work): Promise<void>;
-};

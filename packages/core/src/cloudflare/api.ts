@@ -1,7 +1,6 @@
 import type { Namespace } from '../model/namespace';
 import type { Clock } from '../time/clock';
 import type { ConnectionStatus } from './connection';
-import type { RecentWrites } from './recent-writes';
 import type { Reply } from './reply';
 import type { ApiRequest, CallOptions } from './request';
 
@@ -15,7 +14,8 @@ export type Api = {
   clock: Clock;
   status: ConnectionStatus;
   serverNow(): number;
-  recent: RecentWrites;
+  /** Resolves once background work could make so many calls without a pause between them. */
+  waitForRoom(calls: number, signal?: AbortSignal): Promise<void>;
   /** Tells the session of a confirmed change, so that the sidebar need not wait for a listing. */
   noteNamespace(change: 'created' | 'renamed' | 'deleted', namespace: Namespace): void;
   /** The signal given to `withOptions`, for work between requests. */
@@ -23,8 +23,8 @@ export type Api = {
 };
 
 /** The same API, with `options` on every request. */
-export const withOptions = (api: Api, options: CallOptions): Api => ({
+export const withOptions = <Full extends Api>(api: Full, options: CallOptions): Full => ({
   ...api,
   signal: options.signal ?? api.signal,
-  send: (accountId, request) => api.send(accountId, { ...options, ...request }),
+  send: (accountId: string, request: ApiRequest) => api.send(accountId, { ...options, ...request }),
 });

@@ -39,6 +39,9 @@ const DATE_PRECISION_MS = 2000;
 /** Without it a phone's HTTP stack may keep production values on disk. */
 const NO_STORE = { 'Cache-Control': 'no-store' };
 
+const encodeBody = ({ body }: ApiRequest) =>
+  typeof body === 'string' ? { type: 'application/json', bytes: encodeUtf8(body) } : body;
+
 /** The app's one way to Cloudflare: pacing, timeouts, retries, and what they say of the network. */
 export function createConnection(options: ConnectionOptions) {
   const { clock, budget = DEFAULT_BUDGET, oauth = null } = options;
@@ -79,33 +82,32 @@ export function createConnection(options: ConnectionOptions) {
   }
 
   async function sendOnce(request: ApiRequest, token: () => Promise<string>): Promise<Reply> {
-    const { method, path, body, signal, write, maxBytes, onProgress } = request;
+    const { method, path, signal, write, maxBytes, onProgress } = request;
     const release = await pacer.acquire(request.background ? 'background' : 'tap', signal);
     let reply: HttpReply | undefined;
     let sentAt: number | undefined;
     try {
       // Asked for only now: a token can expire while its request waits.
       const headers: Record<string, string> = { Authorization: `Bearer ${await token()}` };
-      if (body !== undefined) headers['Content-Type'] = 'application/json';
+      const body = encodeBody(request);
+      if (body) headers['Content-Type'] = body.type;
       throwIfCancelled(signal);
-      if (clock.now() > (write?.sendBy ?? Infinity)) throw new KvError('outdated');
+      write?.onLeave();
       sentAt = clock.now();
       reply = await exchange({
         url: apiBaseUrl + path,
         method,
         headers,
-        body: body === undefined ? undefined : encodeUtf8(body),
-        signal: write ? undefined : signal,
+        body: body?.bytes,
+        signal: write ? write.abandon : signal,
         maxBytes,
         onProgress,
       });
       learnServerTime(reply, sentAt);
       return openReply(reply, request.raw ?? false);
     } catch (error) {
-      const unanswered = isPassingFault(error) || isKind(error, 'offline');
-      if (sentAt !== undefined && unanswered && !toKvError(error).report) {
-        write?.onUnconfirmed();
-      }
+      const lost = isPassingFault(error) || isKind(error, 'offline', 'cancelled');
+      if (sentAt !== undefined && !toKvError(error).report) write?.onFailure(lost);
       throw error;
     } finally {
       release(reply?.headers);
@@ -115,7 +117,7 @@ export function createConnection(options: ConnectionOptions) {
   async function send(request: ApiRequest, token: () => Promise<string>): Promise<Reply> {
     const retryDelay = createRetryPolicy(request);
     for (;;) {
-      const leave = await request.gate?.enter();
+      const leave = await request.limit?.enter(request.write !== undefined);
       try {
         const reply = await sendOnce(request, token);
         // The same call goes through again, so the account has moved to a paid plan.
@@ -144,6 +146,7 @@ export function createConnection(options: ConnectionOptions) {
     /** Milliseconds by Cloudflare's clock, which is the one that expirations answer to. */
     serverNow,
     send,
+    waitForRoom: pacer.waitForRoom,
     exchange,
     /** For when the device says that its network changed. */
     checkNetwork: reachability.check,

@@ -1,7 +1,13 @@
 import { KvError } from '../model/kv-error';
 import { isCloudflareId, type Account, type Namespace } from '../model/namespace';
 import type { Send } from './api';
-import { accountVerifyPath, formEncode, namespacesPath, USER_VERIFY_PATH } from './paths';
+import {
+  accountVerifyPath,
+  formEncode,
+  namespacePath,
+  namespacesPath,
+  USER_VERIFY_PATH,
+} from './paths';
 import { field } from './reply';
 
 const ACCOUNTS_PER_PAGE = 50;
@@ -24,6 +30,9 @@ export const listNamespaces = (send: Send, account: Account): Promise<Namespace[
   readAllPages(send, namespacesPath(account.id), NAMESPACES_PER_PAGE, (item) =>
     toNamespace(item, account),
   );
+
+export const getNamespace = async (send: Send, known: Namespace): Promise<Namespace> =>
+  toNamespace((await send({ method: 'GET', path: namespacePath(known) })).result, known.account);
 
 export function toNamespace(item: unknown, account: Account): Namespace {
   const jurisdiction = field(item, 'jurisdiction');

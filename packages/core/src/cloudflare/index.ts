@@ -2,5 +2,3 @@ export { withOptions, type Api } from './api';
 export { createConnection } from './connection';
 export { MANAGE_GRANTS_URL, MANAGE_TOKENS_URL, tokenFormUrl } from './dashboard-links';
 export { oauthScopes, type AuthorisationCode } from './oauth';
-export { keyPages } from './reads';
-export type { ListingOverlay } from './recent-writes';

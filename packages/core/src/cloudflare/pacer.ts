@@ -1,5 +1,5 @@
 import type { Clock } from '../time/clock';
-import { waitFor } from '../time/wait';
+import { sleep, waitFor } from '../time/wait';
 import type { HttpHeaders } from './http';
 
 /** At most `calls` in any `ms`. Background work leaves `reserve` of them for the user's taps. */
@@ -34,9 +34,11 @@ export function createPacer(
   let inFlight = 0;
   let cancelTimer = () => {};
 
-  function nextSlot(priority: Priority): number {
+  function nextSlot(priority: Priority, wanted = 1): number {
     const freedAt = budget.map(({ calls, ms, reserve }) => {
-      const oldest = sentAt.at(priority === 'tap' ? -calls : reserve - calls);
+      const allowed = priority === 'tap' ? calls : calls - reserve;
+      // A window too small for all that is wanted is passed through with short pauses.
+      const oldest = sentAt.at((wanted < allowed && ms > NOTICEABLE_MS ? wanted - 1 : 0) - allowed);
       return oldest === undefined ? 0 : oldest + ms;
     });
     return Math.max(heldUntil[priority], ...freedAt);
@@ -89,6 +91,13 @@ export function createPacer(
       admit();
       await admitted;
       return release;
+    },
+
+    async waitForRoom(calls: number, signal?: AbortSignal): Promise<void> {
+      const until = nextSlot('background', calls);
+      if (until - clock.now() < NOTICEABLE_MS) return;
+      onWait(until);
+      await sleep(clock, until - clock.now(), signal).finally(admit);
     },
 
     /** Nothing is sent for `ms`: a 429 concerns every call of the user's. */

@@ -18,10 +18,22 @@ export const namespacesPath = (accountId: string) =>
 export const namespacePath = ({ account, id }: Pick<Namespace, 'account' | 'id'>) =>
   `${namespacesPath(account.id)}/${checkedId(id)}`;
 
+/** Characters that a path carries as they are. */
+const NEEDS_NO_ESCAPE = /^[\w.~!$&'()*+,;=:@-]+$/;
+
+/** Where Cloudflare decodes no escapes, a path would name another key than one that needs them. */
+export const fitsInPath = ({ decodesPaths }: Namespace, name: string) =>
+  decodesPaths || NEEDS_NO_ESCAPE.test(name);
+
+export const NO_PATH =
+  'This older namespace cannot serve a key with such a name byte for byte, so it is left alone.';
+
 /** URL parsers collapse `.` and `..` even when escaped, so those names never get this far. */
 export function keyPath(namespace: Namespace, part: 'values' | 'metadata', name: string): string {
   refuse(keyNameProblem(name));
-  return `${namespacePath(namespace)}/${part}/${encodeURIComponent(name)}`;
+  refuse(fitsInPath(namespace, name) ? null : NO_PATH);
+  const segment = namespace.decodesPaths ? encodeURIComponent(name) : name;
+  return `${namespacePath(namespace)}/${part}/${segment}`;
 }
 
 /** Empty parameters are left out. */

@@ -78,16 +78,21 @@ export async function getMetadata(
 
 export type BulkText = Omit<KeyEntry, 'name'> & { text: string };
 
-/** Up to 100 values decoded as text, which damages some; `null` where the reply holds none. */
+/**
+ * Up to 100 values decoded as text, which damages some. `null` is a key that does not exist, and
+ * `undefined` one that the reply leaves out. A reply past `maxBytes` is `too-large`.
+ */
 export async function getTexts(
   api: Api,
   namespace: Namespace,
   names: readonly string[],
-): Promise<(BulkText | null)[]> {
+  maxBytes: number,
+): Promise<(BulkText | null | undefined)[]> {
   const { result } = await api.send(namespace.account.id, {
     method: 'POST',
     path: `${namespacePath(namespace)}/bulk/get`,
     body: JSON.stringify({ keys: names, type: 'text', withMetadata: true }),
+    maxBytes,
     once: true,
     optional: true,
   });
@@ -95,7 +100,7 @@ export async function getTexts(
   return names.map((name) => {
     const entry = field(values, name);
     const text = field(entry, 'value');
-    if (typeof text !== 'string') return null;
+    if (typeof text !== 'string') return entry === null ? null : undefined;
     return {
       text,
       expiration: toExpiration(field(entry, 'expiration')),

@@ -51,6 +51,7 @@ export function bulkReport(result: unknown): BulkReport {
 /** Opens the envelope, or throws what it says. A stored value may look like one: `raw` skips it. */
 export function openReply(reply: HttpReply, raw: boolean): Reply {
   if (raw && reply.status === 200) return reply;
+  if (reply.status === 200 && !reply.bytes) throw new KvError('too-large');
   const envelope = parseJsonBody(reply);
   const result = field(envelope, 'result');
   if (reply.status < 300 && field(envelope, 'success') === true) {

@@ -1,11 +1,12 @@
 import type { KvError } from '../model/kv-error';
 import type { DownloadOptions } from './http';
 
-/** Lets a run decide, before each try, whether one more of its requests may be in flight. */
-export type Gate = {
-  /** Whether `enter` waits out a lost network, so that being offline costs no try. */
-  waitsForNetwork: boolean;
-  enter(): Promise<(failure: KvError | null) => void>;
+/**
+ * Lets a job decide, before each try, whether one more of its requests may be in flight.
+ * `enter` waits out a lost network, so that being offline costs no try.
+ */
+export type RequestLimit = {
+  enter(isWrite: boolean): Promise<(failure: KvError | null) => void>;
 };
 
 export type CallOptions = {
@@ -13,22 +14,25 @@ export type CallOptions = {
   signal?: AbortSignal;
   /** Goes behind the user's taps. */
   background?: boolean;
-  gate?: Gate;
+  limit?: RequestLimit;
 };
 
+/** The connection never sends a write again after a lost reply: its caller looks first. */
 export type WriteOptions = {
-  /** Device time after which the request must not leave: what it rests on is too old by then. */
-  sendBy?: number;
-  /** Called each time that the request left and no usable reply came. */
-  onUnconfirmed: () => void;
+  /** Called last before each try leaves. It throws to keep the request back. */
+  onLeave: () => void;
+  /** Called when a try has failed. If its reply was `lost`, it may have been applied. */
+  onFailure: (lost: boolean) => void;
+  /** Gives up on a reply, which `signal` never does. */
+  abandon?: AbortSignal;
 };
 
 export type ApiRequest = CallOptions &
   DownloadOptions & {
     method: 'GET' | 'POST' | 'PUT' | 'DELETE';
     path: string;
-    /** JSON text. */
-    body?: string;
+    /** JSON text, or bytes of another type. */
+    body?: string | { type: string; bytes: Uint8Array<ArrayBuffer> };
     /** Present on calls that change something. */
     write?: WriteOptions;
     /** The reply is a stored value, with no envelope. */

@@ -14,8 +14,8 @@ export function createRetryPolicy(request: ApiRequest): (error: KvError) => numb
   let announcedWaits = 0;
 
   return (error) => {
-    if (error.report) return null;
-    if (error.kind === 'offline') return request.gate?.waitsForNetwork ? 0 : null;
+    if (error.report || (request.write && error.kind !== 'throttled')) return null;
+    if (error.kind === 'offline') return request.limit ? 0 : null;
     if (error.kind === 'throttled') {
       if (error.retryAfterMs === undefined) return BACKOFF_MS[backoffs++] ?? null;
       return announcedWaits++ < MAX_ANNOUNCED_WAITS ? error.retryAfterMs : null;

@@ -1,9 +1,13 @@
-// Every call that changes something at Cloudflare. Only the runner may import this file.
+// Every call that changes something at Cloudflare. Only the executor may import this file.
+import { concatBytes, encodeUtf8 } from '../model/bytes';
+import type { KeyWrite } from '../model/key-record';
 import type { BulkReport } from '../model/kv-error';
 import type { Account, Jurisdiction, Namespace } from '../model/namespace';
+import { valueBytes } from '../model/stored-value';
+import { digestOf } from '../model/version';
 import type { Api } from './api';
 import { toNamespace } from './directory';
-import { namespacePath, namespacesPath } from './paths';
+import { formEncode, keyPath, namespacePath, namespacesPath } from './paths';
 import { bulkReport } from './reply';
 import type { WriteOptions } from './request';
 
@@ -33,7 +37,35 @@ export async function writeKeys(
   return bulkReport(result);
 }
 
-/** Never repeated after a lost reply: the caller looks first. */
+/** For a binary value that is legal in KV, and as base64 may be too long for a bulk call. */
+export async function putValue(
+  api: Api,
+  namespace: Namespace,
+  record: KeyWrite,
+  write: WriteOptions,
+): Promise<BulkReport> {
+  const { name, ttl, expiration, metadata } = record;
+  const bytes = valueBytes(record);
+  // A value cannot hold its own digest, so this boundary is in no part.
+  const boundary = `cloud-kv-${digestOf(record)}`;
+  const part = (headers: string) => `--${boundary}\r\nContent-Disposition: form-data; ${headers}`;
+  // Built as bytes, since `FormData` rewrites line ends.
+  const head =
+    (metadata === null ? '' : `${part('name="metadata"')}\r\n\r\n${metadata}\r\n`) +
+    `${part('name="value"; filename="value"')}\r\nContent-Type: application/octet-stream\r\n\r\n`;
+  const query = formEncode(ttl === undefined ? { expiration } : { expiration_ttl: ttl });
+  await api.send(namespace.account.id, {
+    method: 'PUT',
+    path: `${keyPath(namespace, 'values', name)}?${query}`,
+    body: {
+      type: `multipart/form-data; boundary=${boundary}`,
+      bytes: concatBytes([encodeUtf8(head), bytes, encodeUtf8(`\r\n--${boundary}--\r\n`)]),
+    },
+    write,
+  });
+  return bulkReport(null);
+}
+
 export async function createNamespace(
   api: Api,
   account: Account,
@@ -45,7 +77,6 @@ export async function createNamespace(
     path: namespacesPath(account.id),
     body: JSON.stringify(settings),
     write,
-    once: true,
   });
   return toNamespace(result, account);
 }

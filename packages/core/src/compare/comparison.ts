@@ -1,175 +1,158 @@
-import { proxy, ref } from 'valtio/vanilla';
-import type { OnProgress } from '../changes/plan';
-import { planSync } from '../changes/planners/plan-sync';
-import { withOptions, type Api } from '../cloudflare/api';
-import type { ListingOverlay } from '../cloudflare/recent-writes';
-import type { KeyEntry } from '../model/key-entry';
+import { createPlaceReader } from '../changes/read-places';
+import { startJob, type JobState } from '../jobs/job';
 import { inScope, type NameScope } from '../model/key-scope';
-import { refuse, toKvError, type KvError } from '../model/kv-error';
+import { isKind, KvError, refuse } from '../model/kv-error';
 import { forecastReading } from '../store/forecast';
+import { readInBatches } from '../store/read-in-batches';
 import { readersFor, type Reader } from '../store/reader';
-import { compareListings } from './compare-listings';
-import { compareValues } from './compare-values';
-import { countFindings, noFindings, type NamespacePair, type Verdict } from './findings';
+import type { Kv } from '../store/store';
+import { compareListings, compareRecords, type KeyPair } from './compare-sides';
+import {
+  createFindings,
+  VERDICTS,
+  type Finding,
+  type NamespacePair,
+  type Verdict,
+} from './findings';
+import { planSync } from './plan-sync';
 
-type ComparisonState = {
-  /** `choosing` waits for `read`, and `stopped` for `resume`. */
-  phase: 'listing' | 'choosing' | 'reading' | 'stopped' | 'done';
-  /** Why it stopped or asks again, unless the user stopped it. */
-  error: KvError | null;
+export type ComparisonProgress = {
   /** Names seen so far. */
   listed: number;
   /** `null` until both listings are whole, since half a listing proves nothing. */
   counts: Record<Verdict, number> | null;
-  /** Keys on both sides that are settled only by their values, and how many of those are read. */
+  /** Keys on both sides, whose values have to be read, and how many of those are. */
   toRead: number;
   read: number;
   readers: Reader[];
+  /** `null` while the user has yet to choose one. */
   reader: Reader | null;
+  /** When the listing began. */
+  startedAt: number;
   /** The app has since written to keys that were compared. */
   outdated: boolean;
 };
 
-export type Comparison = ReturnType<typeof createComparison>;
+type State = Pick<JobState<Readonly<Omit<ComparisonProgress, 'readers'>>>, 'status' | 'progress'>;
+
+/** `choosing` waits for `read`, and `stopped` for `resume`. */
+export function comparisonPhase({ status, progress: { counts, reader } }: State) {
+  if (counts && !reader) return 'choosing';
+  if (status === 'done' || status === 'stopped') return status;
+  return counts ? 'reading' : 'listing';
+}
 
 /** True only when every key was read exactly, on both sides, and nothing differs. */
-export const isIdentical = ({
-  phase,
-  reader,
-  counts,
-  listed,
-  outdated,
-}: Pick<ComparisonState, 'phase' | 'reader' | 'counts' | 'listed' | 'outdated'>) =>
-  phase === 'done' &&
-  reader === 'exact' &&
-  !outdated &&
-  counts?.same === listed &&
-  counts.unknown === 0;
+export const isIdentical = (state: State) => {
+  const { reader, outdated, counts } = state.progress;
+  const isAllSame = VERDICTS.every((verdict) => verdict === 'same' || counts?.[verdict] === 0);
+  return comparisonPhase(state) === 'done' && reader === 'exact' && !outdated && isAllSame;
+};
 
-/** Compares a scope of two namespaces once it is opened. It only reads. */
-export function createComparison(api: Api, pair: NamespacePair, scope: NameScope) {
+export type Comparison = ReturnType<typeof startComparison>;
+
+/** Compares a scope of two namespaces. It only reads. */
+export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
   refuse(pair.source.id === pair.target.id ? 'Choose two different namespaces.' : null);
-  const state = proxy<ComparisonState>({
-    phase: 'listing',
-    error: null,
-    listed: 0,
-    counts: null,
-    toRead: 0,
-    read: 0,
-    readers: [],
-    reader: null,
-    outdated: false,
-  });
-  let findings = noFindings();
-  let undecided: KeyEntry[] = [];
-  let settledByListing = 0;
-  let running: { job: AbortController; rest: Promise<void> } | null = null;
+  let findings = createFindings();
+  let toRead: Finding[] = [];
+  const wasRead = new Set<Finding>();
 
-  const findingCount = () => Object.values(findings).reduce((sum, keys) => sum + keys.length, 0);
+  const job = startJob<ComparisonProgress>(kv, {
+    long: true,
+    progress: {
+      ...{ listed: 0, counts: null, toRead: 0, read: 0 },
+      ...{ readers: [], reader: null, startedAt: kv.clock.now(), outdated: false },
+    },
+    async work({ kv: paced }, { progress }) {
+      if (!progress.counts) {
+        ({ findings, toRead } = await compareListings(
+          paced,
+          pair,
+          scope,
+          (count) => (progress.listed = count),
+        ));
+        progress.toRead = toRead.length;
+        progress.readers = readersFor(2 * toRead.length);
+        if (progress.readers.length === 1) progress.reader = 'exact';
+        publish();
+      }
+      const { reader } = progress;
+      if (!reader) return;
+      const places = createPlaceReader(paced, { reader, purpose: 'show' });
+      const left = toRead.filter((key) => !wasRead.has(key));
+      try {
+        await readInBatches(paced, left, { reader, readers: places.readers }, async (batch) => {
+          const compared = await compareRecords(places, pair, batch, findings);
+          for (const key of compared.keys()) wasRead.add(key);
+          publish();
+          return batch.filter((key) => !compared.has(key));
+        });
+      } catch (error) {
+        if (isKind(error, 'inexact')) distrustFastReads();
+        throw error;
+      }
+    },
+  });
+  const { progress } = job.state;
 
   function publish(): void {
-    state.counts = countFindings(findings);
-    state.read = findingCount() - settledByListing;
-  }
-
-  async function list(jobApi: Api): Promise<void> {
-    state.phase = 'listing';
-    ({ findings, undecided } = await compareListings(jobApi, pair, scope, (listed) => {
-      state.listed = listed;
-    }));
-    settledByListing = findingCount();
-    state.toRead = undecided.length;
-    state.readers = readersFor(2 * undecided.length);
-    if (state.readers.length === 1) state.reader = 'exact';
-    publish();
-  }
-
-  async function advance(jobApi: Api): Promise<void> {
-    if (!state.counts) await list(jobApi);
-    const { reader } = state;
-    state.phase = reader ? 'reading' : 'choosing';
-    if (!reader) return;
-    await compareValues(jobApi, pair, undecided.slice(state.read), {
-      reader,
-      findings,
-      onBatch: publish,
-    }).finally(publish);
-    state.phase = 'done';
-  }
-
-  async function runUntilRest(job: AbortController): Promise<void> {
-    state.error = null;
-    try {
-      await advance(withOptions(api, { signal: job.signal, background: true }));
-    } catch (thrown) {
-      const error = toKvError(thrown);
-      state.phase = 'stopped';
-      state.error = job.signal.aborted ? null : ref(error);
-      if (error.kind === 'inexact') distrustFastReads();
-    } finally {
-      // One side may still be reading ahead.
-      job.abort();
-      running = null;
-    }
-  }
-
-  function resume(): Promise<void> {
-    if (!running) {
-      const job = new AbortController();
-      running = { job, rest: runUntilRest(job) };
-    }
-    return running.rest;
+    Object.assign(progress, { counts: findings.counts(), read: wasRead.size });
   }
 
   function distrustFastReads(): void {
-    const wasRead = new Set(undecided.slice(0, state.read).map(({ name }) => name));
-    const fromListing = ({ name }: { name: string }) => !wasRead.has(name);
-    findings = {
-      ...findings,
-      same: [],
-      different: findings.different.filter(fromListing),
-      unknown: findings.unknown.filter(fromListing),
-    };
-    Object.assign(state, { phase: 'choosing', readers: ['exact'], reader: null });
+    for (const { name } of wasRead) findings.remove(name);
+    wasRead.clear();
+    Object.assign(progress, { readers: ['exact'], reader: null });
     publish();
   }
 
-  function noteWrites(namespaceId: string, changed: ListingOverlay): void {
+  const stopWatching = kv.store.onWrites((namespaceId, writes) => {
     if (namespaceId !== pair.source.id && namespaceId !== pair.target.id) return;
-    state.outdated ||= [...changed.keys()].some((name) => inScope(scope, name));
-  }
+    progress.outdated ||= writes.some(({ name }) => inScope(scope, name));
+  });
 
   return {
+    ...job,
     ...pair,
-    state,
-    /** Its lists only grow while keys are read; `state.counts` says when. */
-    findings: () => findings,
-    forecast: (reader: Reader) => forecastReading(2 * undecided.length, reader),
+    /** The first `limit` keys of a group. `progress.counts` says when they have changed. */
+    findings: (verdict: Verdict, limit?: number) => findings.list(verdict, limit),
+    forecast: (reader: Reader) => forecastReading(2 * toRead.length, reader),
 
-    /** Starts the work, and returns what ends it for good. */
-    open(): () => void {
-      const stopWatching = api.recent.subscribe(noteWrites);
-      void resume();
-      return () => {
-        running?.job.abort();
-        stopWatching();
-      };
+    read(reader: Reader): void {
+      progress.reader ??= reader;
+      job.resume();
     },
-    /** Resolves when the work next comes to rest. A failure shows in `state`. */
-    resume,
-    read(reader: Reader): Promise<void> {
-      if (state.phase === 'choosing') state.reader = reader;
-      return resume();
-    },
-    stop: () => running?.job.abort(),
 
-    /** Makes the target match the source. Keys that are unknown or not yet read are left alone. */
-    planSync: (planApi: Api, options: { deleteExtras: boolean; onProgress?: OnProgress }) =>
-      planSync(planApi, {
-        ...pair,
-        differences: [...findings.different.map(({ source }) => source), ...findings.onlyInSource],
-        extras: options.deleteExtras ? findings.onlyInTarget : [],
-        onProgress: options.onProgress,
-      }),
+    /** Reads one key exactly on both sides, for its diff. A sync then expects what that showed. */
+    async open(finding: Finding, through: Kv = kv): Promise<KeyPair> {
+      const places = createPlaceReader(through, { reader: 'exact', purpose: 'show' });
+      const result = (await compareRecords(places, pair, [finding], findings)).get(finding);
+      publish();
+      if (typeof result !== 'object') throw new KvError('invalid', result);
+      return result;
+    },
+
+    /** Keys that are unknown or not yet read are left alone, as are those that `isChosen` refuses. */
+    planSync(
+      through: Kv,
+      { deleteExtras, isChosen }: { deleteExtras: boolean; isChosen?: (name: string) => boolean },
+    ) {
+      const verdicts: Verdict[] = [
+        'different',
+        'onlyInSource',
+        ...(deleteExtras ? ['onlyInTarget' as const] : []),
+      ];
+      const chosen = verdicts
+        .flatMap((verdict) => findings.list(verdict))
+        .filter(({ name }) => isChosen?.(name) ?? true);
+      return planSync(through, pair, chosen);
+    },
+
+    /** Ends it for good. */
+    close(): void {
+      job.stop();
+      stopWatching();
+    },
   };
 }

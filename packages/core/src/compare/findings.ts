@@ -1,53 +1,70 @@
-import type { KeyEntry } from '../model/key-entry';
 import type { Namespace } from '../model/namespace';
-import { sameJson } from '../model/same-json';
+import { matchesExpiration, matchesMetadata, type Version } from '../model/version';
 
 export type NamespacePair = { source: Namespace; target: Namespace };
 
 export type Aspect = 'value' | 'metadata' | 'expiration';
 
-export type Difference = {
+/** A key as it was seen on each side, which is what a sync then expects. `null` is no such key. */
+export type Finding = {
   name: string;
-  source: KeyEntry;
-  /** Those that were seen to differ. */
-  aspects: Aspect[];
-  /** Where the listings already differ the value is not read, and may differ too. */
-  valueCompared: boolean;
+  source: Version | null;
+  target: Version | null;
+  /** Those that were seen to differ. Until both values are read, the value may differ too. */
+  aspects?: Aspect[];
+  /** Why it could not be compared. */
+  reason?: string;
 };
 
-/** Names and listing entries only. No value outlives the moment in which it is compared. */
-export type Findings = {
-  different: Difference[];
-  onlyInSource: KeyEntry[];
-  onlyInTarget: KeyEntry[];
-  /** Neither the same nor different, as far as anyone can tell. */
-  unknown: { name: string; reason: string }[];
-  same: KeyEntry[];
-};
-
-export type Verdict = keyof Findings;
+/** `unknown` is neither the same nor different, as far as anyone can tell. */
+export const VERDICTS = ['different', 'onlyInSource', 'onlyInTarget', 'unknown', 'same'] as const;
+export type Verdict = (typeof VERDICTS)[number];
 
 export const NOT_SHOWN_YET = 'Cloudflare does not show this app’s last write to it yet';
 
-export const noFindings = (): Findings => ({
-  different: [],
-  onlyInSource: [],
-  onlyInTarget: [],
-  unknown: [],
-  same: [],
-});
-
-export const countFindings = (findings: Findings): Record<Verdict, number> => ({
-  different: findings.different.length,
-  onlyInSource: findings.onlyInSource.length,
-  onlyInTarget: findings.onlyInTarget.length,
-  unknown: findings.unknown.length,
-  same: findings.same.length,
-});
-
-export function differingAspects(source: KeyEntry, target: KeyEntry): Aspect[] {
+export function differingAspects(source: Version, target: Version): Aspect[] {
   const aspects: Aspect[] = [];
-  if (!sameJson(source.metadata, target.metadata)) aspects.push('metadata');
-  if (source.expiration !== target.expiration) aspects.push('expiration');
+  if (!matchesMetadata(source, target)) aspects.push('metadata');
+  if (!matchesExpiration(source, target)) aspects.push('expiration');
   return aspects;
+}
+
+export type Findings = ReturnType<typeof createFindings>;
+
+/** Each name under one verdict. No value outlives the moment in which it is compared. */
+export function createFindings() {
+  const groups = Object.fromEntries(VERDICTS.map((verdict) => [verdict, new Map()])) as Record<
+    Verdict,
+    Map<string, Finding>
+  >;
+
+  function remove(name: string): void {
+    for (const verdict of VERDICTS) groups[verdict].delete(name);
+  }
+
+  return {
+    remove,
+
+    /** A key that keeps its verdict keeps its place. */
+    set(verdict: Verdict, finding: Finding): void {
+      if (!groups[verdict].has(finding.name)) remove(finding.name);
+      groups[verdict].set(finding.name, finding);
+    },
+
+    /** The first `limit` of a group. */
+    list(verdict: Verdict, limit = Infinity): Finding[] {
+      const found: Finding[] = [];
+      for (const finding of groups[verdict].values()) {
+        if (found.length >= limit) break;
+        found.push(finding);
+      }
+      return found;
+    },
+
+    counts: () =>
+      Object.fromEntries(VERDICTS.map((verdict) => [verdict, groups[verdict].size])) as Record<
+        Verdict,
+        number
+      >,
+  };
 }

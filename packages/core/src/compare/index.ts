@@ -1,2 +1,3 @@
-export { createComparison, isIdentical, type Comparison } from './comparison';
-export type { Findings, NamespacePair, Verdict } from './findings';
+export type { KeyPair } from './compare-sides';
+export { comparisonPhase, isIdentical, startComparison, type Comparison } from './comparison';
+export { VERDICTS, type Finding, type NamespacePair, type Verdict } from './findings';

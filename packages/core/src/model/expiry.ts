@@ -1,4 +1,3 @@
-import type { KeyRecord, KeyWrite } from './key-record';
 import { expirationProblem, ttlProblem } from './limits';
 
 /** When a key is to expire: never, at a Unix time, or so many seconds after it is written. */
@@ -19,15 +18,4 @@ export function expirySkip({ expiration, ttl }: Expiry, now: number): string | n
   const secondsLeft = expiration - now / 1000;
   if (secondsLeft <= 0) return 'Already expired';
   return secondsLeft < BULK_MARGIN_SECONDS ? 'Expires in under 2 minutes' : null;
-}
-
-/** The record that a write leaves behind. It was applied between two times by the server's clock. */
-export function asWritten(write: KeyWrite, earliest: number, latest: number): KeyRecord {
-  if (write.ttl === undefined) return write;
-  const { ttl, ...record } = write;
-  return {
-    ...record,
-    expiration: Math.floor(latest / 1000) + ttl,
-    expirationSlack: Math.ceil((latest - earliest) / 1000),
-  };
 }

@@ -14,6 +14,7 @@ export {
   isWholeNamespace,
   scopeLabel,
   segmentLabel,
+  WHOLE_NAMESPACE,
   type KeyScope,
   type NameScope,
 } from './key-scope';
@@ -27,3 +28,4 @@ export {
 } from './limits';
 export { JURISDICTIONS, namespaceTitleProblem, type Account, type Namespace } from './namespace';
 export { BYTE_ORDER_MARK, toStoredValue, valueBytes, type StoredValue } from './stored-value';
+export { wasRead, type Version } from './version';

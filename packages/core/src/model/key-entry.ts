@@ -3,10 +3,10 @@ export type KeyEntry = {
   name: string;
   /** Unix seconds. */
   expiration: number | null;
-  /** Where the app worked `expiration` out from a TTL: how many seconds too late it may be. */
-  expirationSlack?: number;
   /** Compact JSON text, never parsed and written again: that would round long integers. */
   metadata: string | null;
+  /** In a screen's listing: the app has just done this to the key, and Cloudflare shows otherwise. */
+  pending?: 'written' | 'deleted';
 };
 
 export type KeyPage = {

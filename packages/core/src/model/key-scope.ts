@@ -6,6 +6,8 @@ export type NameScope = { kind: 'prefix'; prefix: string } | { kind: 'branch'; s
 
 export type KeyScope = NameScope | { kind: 'keys'; entries: KeyEntry[] };
 
+export const WHOLE_NAMESPACE: NameScope = { kind: 'prefix', prefix: '' };
+
 /** In the order that Cloudflare lists them. */
 export const SEPARATORS = ['/', ':'] as const;
 
@@ -40,10 +42,32 @@ export function scopeLabel(scope: KeyScope): string {
   }
 }
 
-/** The start of each name that a rename replaces. Each key keeps the separator after a branch. */
-export function scopePrefix(scope: KeyScope): string {
-  if (scope.kind === 'keys') return '';
-  return scope.kind === 'prefix' ? scope.prefix : scope.segments.join(':');
+/** Whether a name is among a scope's keys. */
+export function chooserOf(scope: KeyScope): (name: string) => boolean {
+  if (scope.kind !== 'keys') return (name) => inScope(scope, name);
+  const names = new Set(scope.entries.map(({ name }) => name));
+  return (name) => names.has(name);
+}
+
+/**
+ * Gives each of a scope's names `prefix` in place of the scope's own, or is `null` if that is the
+ * same. In a branch a key keeps its own separators, after the branch and after each level above it
+ * that stays: `img/icons/a` with `img:logos` becomes `img/logos/a`.
+ */
+export function renamerOf(scope: KeyScope, prefix: string): ((name: string) => string) | null {
+  if (scope.kind !== 'branch') {
+    const old = scope.kind === 'prefix' ? scope.prefix : '';
+    return prefix === old ? null : (name) => prefix + name.slice(old.length);
+  }
+  const [old, typed] = [scope.segments, splitKey(prefix)];
+  const replaced = old.join(':').length;
+  if (typed.join(':') === old.join(':')) return null;
+  let kept = 0;
+  for (let depth = 0; depth < Math.min(old.length, typed.length) - 1; depth++) {
+    if (old[depth] !== typed[depth]) break;
+    kept += old[depth]!.length + 1;
+  }
+  return (name) => name.slice(0, kept) + prefix.slice(kept) + name.slice(replaced);
 }
 
 export const isWholeNamespace = (scope: KeyScope) =>

@@ -21,10 +21,11 @@ const MESSAGES = {
   rejected: 'Cloudflare refused the request.',
   /** Caught on the device, before anything was sent. */
   invalid: 'That cannot be sent.',
-  stale: 'The key was changed by someone else after you reviewed it.',
-  lagging: 'Cloudflare does not show what this app just wrote to the key. Try again in a minute.',
-  /** The request waited past its `sendBy`, and was not sent. */
-  outdated: 'The write waited too long to be sent. Try again.',
+  changing: 'The key changed each time that it was read. Try again in a minute.',
+  /** What a write rests on was no longer fresh when its turn came, so it was not sent. */
+  'look-too-old': 'The connection is too slow to write within seconds of reading. Try again.',
+  'journal-full': 'This run has replaced more than the app can keep for Undo.',
+  'costs-money': 'Listing an instant namespace costs $0.10 each time.',
   inexact: "Cloudflare's bulk reads differ from its single reads. Read exactly instead.",
   storage: "The device's secure storage could not be written.",
   cancelled: 'Cancelled',
@@ -44,6 +45,8 @@ export class KvError extends Error {
   retryAfterMs?: number;
   /** Set when a refused bulk write names the keys that failed. */
   report?: BulkReport;
+  /** Set on `inexact` where such texts had passed their check, and have been used. */
+  afterUse?: boolean;
 
   constructor(kind: KvErrorKind, message: string = MESSAGES[kind]) {
     super(message);

@@ -46,3 +46,13 @@ export function expirationProblem(expiration: number, now: number): string | nul
   if (expiration > MAX_EXPIRATION) return EXPIRATION_TOO_LATE;
   return expiration < now / 1000 + MIN_TTL_SECONDS ? EXPIRATION_TOO_SOON : null;
 }
+
+export const INSTANT_LIMITS = { nameBytes: 300, keys: 10_000, bytes: 1_000_000 };
+
+/** What keeps a key out of an instant namespace. */
+export function instantKeyProblem(name: string, metadata: string | null): string | null {
+  if (metadata !== null) return 'An instant namespace keeps no metadata';
+  return utf8Length(name) > INSTANT_LIMITS.nameBytes
+    ? 'In an instant namespace a key name can be at most 300 bytes'
+    : null;
+}

@@ -21,6 +21,6 @@ export const sameJson = (a: string | null, b: string | null): boolean =>
 
 const rounded = (json: string | null) => json && JSON.stringify(JSON.parse(json));
 
-/** As `sameJson`, but one may also be what a server makes of the other by rounding its numbers. */
-export const sameJsonOrRounded = (a: string | null, b: string | null): boolean =>
-  sameJson(a, b) || sameJson(rounded(a), b) || sameJson(a, rounded(b));
+/** Whether `stored` is `sent`, or what a server makes of it by rounding its numbers. */
+export const isJsonAsSent = (sent: string | null, stored: string | null): boolean =>
+  sameJson(sent, stored) || sameJson(rounded(sent), stored);

@@ -1,7 +1,8 @@
 import { RE2JS, RE2JSException } from 're2js';
 import { containsText, type TextMatcher } from '../model/contains-text';
 import type { KeyEntry } from '../model/key-entry';
-import { expiryRange, type ExpiryRange } from './expiry-ranges';
+import { compactJson } from '../values/json/compact-json';
+import { expiryRange, hasExpired, type ExpiryRange } from './expiry-ranges';
 
 export type NameSyntax = 'substring' | 'glob' | 'regex';
 
@@ -97,11 +98,16 @@ function globToExpression(glob: string): string {
   return `^${body}$`;
 }
 
+/** People type `"plan": "pro"`, and also `plan": "pro`, which begins inside a string. */
+const compactPiece = (typed: string) =>
+  /^[^"]*"\s*[:,}\]]/.test(typed) ? compactJson(`"${typed}`).slice(1) : compactJson(typed);
+
 function filters({ metadata = '', expiry, ignoreCase = false }: KeyQuery, now: number) {
-  // Metadata is kept compact, while people type `"plan": "pro"`.
+  // Metadata is kept compact.
   const asTyped = containsText(metadata, ignoreCase);
-  const compact = containsText(metadata.replace(/"\s*:\s+/g, '":'), ignoreCase);
+  const compact = containsText(compactPiece(metadata), ignoreCase);
   return (entry: KeyEntry): boolean => {
+    if (hasExpired(entry.expiration, now)) return false;
     if (metadata !== '') {
       if (entry.metadata === null) return false;
       if (!asTyped(entry.metadata) && !compact(entry.metadata)) return false;

@@ -1,7 +1,8 @@
+import type { KeyEntry } from '../model/key-entry';
 import type { LoadedKeys } from '../store/loaded-keys';
 import type { Clock } from '../time/clock';
 import { createBreather } from '../time/slicing';
-import { EXPIRY_RANGES, expiryRange, type ExpiryRange } from './expiry-ranges';
+import { EXPIRY_RANGES, expiryRange, hasExpired, type ExpiryRange } from './expiry-ranges';
 
 export type BranchSize = { segment: string; count: number; complete: boolean };
 
@@ -21,10 +22,15 @@ const STRIDE = 256;
 
 /** Figures from the loaded keys alone. `now` is the server's time in milliseconds. */
 export async function namespaceInsights(
-  keys: LoadedKeys,
+  listed: LoadedKeys,
   now: number,
   clock: Clock,
 ): Promise<NamespaceInsights> {
+  const live: KeyEntry[] = [];
+  await visitInSlices(listed.all, clock, (entry) => {
+    if (!hasExpired(entry.expiration, now) && entry.pending !== 'deleted') live.push(entry);
+  });
+  const keys = live.length === listed.all.length ? listed : listed.only(live);
   const path = sharedPath(keys);
   const scope = { kind: 'branch', segments: path } as const;
 

@@ -6,8 +6,8 @@ import type { KeyMatcher } from './key-query';
 /** A key that was found. A search inside values adds the text around the match. */
 export type SearchHit = KeyEntry & { excerpt?: string };
 
-/** One step of a search: its new hits, how many more keys it tried, and how many of those failed. */
-export type SearchStep = { hits: SearchHit[]; searched: number; unread?: number };
+/** One step of a search: its new hits, and how many more keys it tried. */
+export type SearchStep = { hits: SearchHit[]; searched: number };
 
 /** Searches listed keys in slices, so that the first hits show at once and typing stays smooth. */
 export async function* searchKeys(

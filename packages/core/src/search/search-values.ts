@@ -1,34 +1,104 @@
-import type { Api } from '../cloudflare/api';
+import { ref } from 'valtio/vanilla';
+import { startJob } from '../jobs/job';
 import { encodeBase64, encodeUtf8 } from '../model/bytes';
+import { compareKeys } from '../model/compare-keys';
 import { caselessLiteral } from '../model/contains-text';
-import type { KeyEntry } from '../model/key-entry';
+import { toEntry, type KeyRecord } from '../model/key-record';
 import type { Namespace } from '../model/namespace';
 import type { StoredValue } from '../model/stored-value';
-import { readRecords } from '../store/read-records';
-import type { Reader } from '../store/reader';
-import type { SearchStep } from './search-keys';
+import { readInBatches } from '../store/read-in-batches';
+import { bestKnown, createReader, type Reader } from '../store/reader';
+import type { Kv } from '../store/store';
+import type { SearchHit } from './search-keys';
 
 export type ValueQuery = { text: string; ignoreCase: boolean; reader: Reader };
+
+export type KeyGroup = { namespace: Namespace; keys: readonly SearchHit[] };
+
+/** `unread` counts the keys, among those `searched`, whose value could not be read. */
+export type ValueSearchProgress = {
+  found: readonly KeyGroup[];
+  searched: number;
+  unread: number;
+  total: number;
+  startedAt: number;
+};
+
+export type ValueSearch = ReturnType<typeof startValueSearch>;
 
 const CHARS_BEFORE = 10;
 const EXCERPT_LENGTH = 90;
 
-/** Reads each value and looks for plain text in it. A value that cannot be read counts as unread. */
-export async function* searchValues(
-  api: Api,
-  namespace: Namespace,
-  entries: readonly KeyEntry[],
-  query: ValueQuery,
-): AsyncGenerator<SearchStep, void> {
+/** Reads each value and looks for plain text in it. The hits follow the app's own later writes. */
+export function startValueSearch(kv: Kv, sources: readonly KeyGroup[], query: ValueQuery) {
   const excerptOf = createExcerpter(query);
-  for await (const results of readRecords(api, namespace, entries, { reader: query.reader })) {
-    const hits = results.flatMap((result) => {
-      const excerpt = result.kind === 'read' ? excerptOf(result.record) : null;
-      return excerpt === null ? [] : [{ ...result.entry, excerpt }];
-    });
-    const unread = results.filter(({ kind }) => kind === 'failed').length;
-    yield { hits, searched: results.length, unread };
+  const groups = sources.map((source) => ({
+    ...source,
+    searched: new Set<string>(),
+    hits: new Map<string, SearchHit>(),
+  }));
+  type Group = (typeof groups)[number];
+
+  /** Returns whether the hits have changed. */
+  function match({ hits }: Group, name: string, record: KeyRecord | null): boolean {
+    const excerpt = record && excerptOf(record);
+    if (!record || excerpt === null) return hits.delete(name);
+    hits.set(name, { ...toEntry(record), excerpt });
+    return true;
   }
+
+  function publishHits(): void {
+    const found = groups.flatMap(({ namespace, hits }) => {
+      const keys = [...hits.values()].sort((a, b) => compareKeys(a.name, b.name));
+      return keys.length > 0 ? { namespace, keys } : [];
+    });
+    job.state.progress.found = ref(found);
+  }
+
+  const total = sources.reduce((count, { keys }) => count + keys.length, 0);
+  const job = startJob<ValueSearchProgress>(kv, {
+    long: true,
+    progress: { found: [], searched: 0, unread: 0, total, startedAt: kv.clock.now() },
+    async work({ kv: paced }, { progress }) {
+      for (const group of groups) {
+        const reader = createReader(paced, group.namespace, {
+          reader: query.reader,
+          purpose: 'show',
+        });
+        const left = group.keys.filter(({ name }) => !group.searched.has(name));
+        await readInBatches(paced, left, { ...query, readers: () => [reader] }, async (batch) => {
+          const readings = await reader.read(batch.map((hint) => ({ name: hint.name, hint })));
+          const before = group.searched.size;
+          let hasChanged = false;
+          for (const [at, reading] of readings.entries()) {
+            const { name } = batch[at]!;
+            if (!reading) continue;
+            group.searched.add(name);
+            if (reading.kind !== 'read') progress.unread++;
+            else hasChanged = match(group, name, bestKnown(reading)) || hasChanged;
+          }
+          progress.searched += group.searched.size - before;
+          if (hasChanged) publishHits();
+          return batch.filter((_, at) => !readings[at]);
+        });
+      }
+    },
+  });
+
+  const stopFollowing = kv.store.onWrites((namespaceId, writes) => {
+    const group = groups.find(({ namespace }) => namespace.id === namespaceId);
+    const known = group ? writes.filter(({ name }) => group.searched.has(name)) : [];
+    if (known.filter(({ name, after }) => match(group!, name, after)).length > 0) publishHits();
+  });
+
+  return {
+    ...job,
+    /** Ends it for good. */
+    close(): void {
+      job.stop();
+      stopFollowing();
+    },
+  };
 }
 
 function createExcerpter({ text, ignoreCase }: ValueQuery) {

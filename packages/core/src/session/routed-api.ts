@@ -1,6 +1,5 @@
 import type { Api } from '../cloudflare/api';
 import type { Connection } from '../cloudflare/connection';
-import { createRecentWrites } from '../cloudflare/recent-writes';
 import { isKind, KvError } from '../model/kv-error';
 import { sleep } from '../time/wait';
 import { byTitle, loadReach, type Identity } from './identity';
@@ -33,7 +32,7 @@ export function createRoutedApi(
     clock,
     status,
     serverNow,
-    recent: createRecentWrites(clock),
+    waitForRoom: connection.waitForRoom,
 
     async send(accountId, request) {
       // Each refusal weakens one credential, so this ends with an answer or with none left.

@@ -3,6 +3,7 @@ import { subscribeKey } from 'valtio/vanilla/utils';
 import type { Connection } from '../cloudflare/connection';
 import { exchangeCode, type AuthorisationCode } from '../cloudflare/oauth';
 import { KvError } from '../model/kv-error';
+import { withStore } from '../store/store';
 import { checkToken, type NeedsAccountId, type TokenSignIn } from './check-token';
 import { createCredentialStore, type Credential, type Secrets } from './credential-store';
 import { loadIdentity, type Identity } from './identity';
@@ -111,7 +112,7 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
 
   return {
     state,
-    api: createRoutedApi(connection, () => identities, publish),
+    api: withStore(createRoutedApi(connection, () => identities, publish)),
     refresh,
 
     /** Reads the stored credentials, with no network. Follow it with `refresh`. */

@@ -1,9 +1,15 @@
-export { forecastReading } from './forecast';
+export { DOLLARS_EACH, forecastReading, type Forecast } from './forecast';
 export { scopePath, type TreeRow } from './key-tree';
 export { listKeys } from './list-keys';
 export { listScope } from './list-scope';
-export { createListing, MANY_KEYS, MANY_LIST_CALLS, type Listing } from './listing';
+export { MANY_KEYS, MANY_LIST_CALLS, type Listing } from './listing';
 export { rowReader, type LoadedKeys } from './loaded-keys';
-export { readKey, viewKey, type KeyView } from './read-key';
-export { readRecords } from './read-records';
-export { FAST_READER_LOSS, type Reader } from './reader';
+export {
+  PREVIEW_LIMIT_BYTES,
+  type Doubt,
+  type LoadedKey,
+  type OpenKey,
+  type OpenKeyState,
+} from './open-key';
+export { FAST_READER_LOSS, readKey, type Reader } from './reader';
+export type { Kv } from './store';

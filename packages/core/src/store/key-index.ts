@@ -5,7 +5,7 @@ import type { KeyEntry } from '../model/key-entry';
 export type KeyRange = { start: number; end: number };
 
 /** What a name now holds: an entry, or `null` once the key is deleted. */
-type KeyChange = { name: string; entry: KeyEntry | null };
+export type EntryChange = { name: string; entry: KeyEntry | null };
 
 export type KeyIndex = ReturnType<typeof createKeyIndex>;
 
@@ -43,7 +43,7 @@ export function createKeyIndex(entries: KeyEntry[] = []) {
     },
 
     /** Takes changes sorted by name. Only the stretch that they span is rebuilt. */
-    apply(changes: readonly KeyChange[]): void {
+    apply(changes: readonly EntryChange[]): void {
       if (changes.length === 0) return;
       const start = positionOf(changes[0]!.name);
       const end = bisect(

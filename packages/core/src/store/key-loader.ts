@@ -1,20 +1,35 @@
-import type { ListingOverlay } from '../cloudflare/recent-writes';
 import { compareKeys } from '../model/compare-keys';
-import type { ListPage } from '../model/key-entry';
+import type { KeyEntry, ListPage } from '../model/key-entry';
+import { toEntry } from '../model/key-record';
 import type { NameScope } from '../model/key-scope';
+import { isKind } from '../model/kv-error';
 import { PAGE_SIZE, PROBE_SIZE } from '../model/limits';
+import { matches } from '../model/version';
 import { firstGap, type Gap } from './first-gap';
-import { createKeyIndex } from './key-index';
+import { createKeyIndex, type EntryChange } from './key-index';
 import { countKeys } from './key-tree';
 import { loadedKeys } from './loaded-keys';
 import { createPager, type Pager } from './pager';
+import type { UnlistedWrites } from './pending-writes';
 
 /** A cursor cannot skip, so a branch's own walk reads again what is loaded. This much may be. */
 const MAX_KEYS_TO_LIST_AGAIN = 5 * PAGE_SIZE;
 
-/** Fills an index a page at a time. Our own recent writes win over a page that lags. */
-export function createKeyLoader(recentWrites: () => ListingOverlay) {
+/** After a larger run, the keys that Cloudflare does not list yet show at the next Refresh. */
+const MAX_UNLISTED_SHOWN = PAGE_SIZE;
+
+/** A listing has no values, so it cannot tell its own lag from someone else's write. */
+function besideOwnWrite(listed: KeyEntry, own: ReturnType<UnlistedWrites['get']>): KeyEntry {
+  if (!own || own.lost || matches(own.after, listed)) return listed;
+  if (!own.after) return { ...listed, pending: 'deleted' };
+  const isReplaced = own.replaced !== undefined && matches(own.replaced, listed);
+  return { ...(isReplaced ? toEntry(own.after) : listed), pending: 'written' };
+}
+
+/** Fills an index a page at a time, and marks the keys on which the app knows better, or might. */
+export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   const index = createKeyIndex();
+  const marked = new Set<string>();
   const walks: Pager[] = [];
   const inFlight = new Map<Pager, Promise<void>>();
 
@@ -34,11 +49,16 @@ export function createKeyLoader(recentWrites: () => ListingOverlay) {
 
   async function turnPage(pager: Pager, listPage: ListPage, limit: number) {
     try {
+      const own = unlistedWrites();
       const listed = await pager.next(listPage, limit);
-      const own = recentWrites();
-      index.apply(
-        listed.map((entry) => ({ name: entry.name, entry })).filter(({ name }) => !own.has(name)),
-      );
+      const ownSince = unlistedWrites();
+      const changes = listed.map((entry) => ({ name: entry.name, entry }));
+      for (const change of own.isEmpty && ownSince.isEmpty ? [] : changes) {
+        const { name, entry } = change;
+        change.entry = besideOwnWrite(entry, ownSince.get(name) ?? own.get(name));
+        if (change.entry.pending) marked.add(name);
+      }
+      index.apply(changes);
     } finally {
       inFlight.delete(pager);
     }
@@ -50,10 +70,16 @@ export function createKeyLoader(recentWrites: () => ListingOverlay) {
     if (!gap) return null;
     const pager = pagerFor(gap);
     // Two screens may want the same page. A cursor is used once.
-    const page =
-      inFlight.get(pager) ?? turnPage(pager, listPage, gap.probe ? PROBE_SIZE : PAGE_SIZE);
-    inFlight.set(pager, page);
-    await page;
+    const theirs = inFlight.get(pager);
+    if (theirs) {
+      await theirs.catch((error: unknown) => {
+        if (!isKind(error, 'cancelled')) throw error;
+      });
+    } else {
+      const page = turnPage(pager, listPage, gap.probe ? PROBE_SIZE : PAGE_SIZE);
+      inFlight.set(pager, page);
+      await page;
+    }
     return pager;
   }
 
@@ -66,17 +92,35 @@ export function createKeyLoader(recentWrites: () => ListingOverlay) {
     }
   }
 
-  function applyWrites(writes: ListingOverlay): void {
-    const changes = Array.from(writes, ([name, entry]) => ({ name, entry }));
+  const apply = (changes: EntryChange[]) =>
     index.apply(changes.sort((a, b) => compareKeys(a.name, b.name)));
-  }
 
-  applyWrites(recentWrites());
+  /** Adds the keys that the app has just written, and that no page has brought. */
+  function addUnlisted(): void {
+    const own = unlistedWrites();
+    const names = [...own.names()];
+    const missing = (names.length > MAX_UNLISTED_SHOWN ? [] : names).flatMap((name) => {
+      const write = own.get(name);
+      if (!write?.after || write.lost || index.find(name)) return [];
+      marked.add(name);
+      return { name, entry: { ...toEntry(write.after), pending: 'written' as const } };
+    });
+    apply(missing);
+  }
 
   return {
     loadPage,
     loadNext,
-    applyWrites,
+    apply,
+    addUnlisted,
+    size: () => index.entries().length,
+    hasListed: () => walks.some(({ done, last }) => done || last !== null),
+    /** The names that were marked since the last call, and still are. */
+    takeMarked(): string[] {
+      const names = [...marked].filter((name) => index.find(name)?.pending);
+      marked.clear();
+      return names;
+    },
     snapshot: () =>
       loadedKeys({
         index: createKeyIndex(index.entries().slice()),

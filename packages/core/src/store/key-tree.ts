@@ -24,7 +24,7 @@ export const scopeEntries = (index: KeyIndex, scope: NameScope) =>
   );
 
 /** The prefix that most of a branch's keys have, or with colons where it has none. */
-export function branchSpelling(index: KeyIndex, segments: string[]): string {
+export function branchPrefix(index: KeyIndex, segments: string[]): string {
   const [longest] = scopeRuns(index, { kind: 'branch', segments }).sort(
     (a, b) => total([b]) - total([a]),
   );

@@ -1,52 +1,91 @@
-import type { Api } from '../cloudflare/api';
-import { keyPages } from '../cloudflare/reads';
-import { compareKeys } from '../model/compare-keys';
-import type { KeyEntry } from '../model/key-entry';
-import { inScope, type KeyScope } from '../model/key-scope';
-import type { Namespace } from '../model/namespace';
-import { listScope } from './list-scope';
+// Listings for plans and comparisons. They are Cloudflare's own, with nothing left out: a name that
+// the app has just deleted stays in, and a read of the key decides.
 
-/** A scope's keys, sorted, a page at a time, with the app's own recent writes laid over them. */
+import { compareKeys } from '../model/compare-keys';
+import type { KeyEntry, ListPage } from '../model/key-entry';
+import { toEntry, type KeyRecord } from '../model/key-record';
+import { inScope, type KeyScope } from '../model/key-scope';
+import { PROBE_SIZE } from '../model/limits';
+import type { Namespace } from '../model/namespace';
+import { matches } from '../model/version';
+import { sleep } from '../time/wait';
+import { listScope } from './list-scope';
+import { createPager } from './pager';
+import type { Writer } from './pending-writes';
+import type { Kv } from './store';
+
+/** `inDoubt` marks a name that the listing and a recent write of the app's disagree about. */
+export type ListedKey = KeyEntry & Pick<KeyRecord, 'sent'> & { inDoubt?: true };
+
+/** What a listing says of exactly this name. A name sorts first among those that it begins. */
+export async function lookUpEntry(kv: Kv, namespace: Namespace, name: string) {
+  const pager = createPager(name);
+  const listPage = kv.store.listPage(kv, namespace);
+  let [first] = await pager.next(listPage, PROBE_SIZE);
+  while (!first && !pager.done) [first] = await pager.next(listPage);
+  return first?.name === name ? first : null;
+}
+
+/** Sleeps, and lets the job say that it is waiting for Cloudflare to show a write. */
+export async function waitForLag(kv: Kv, ms: number, until: number): Promise<void> {
+  if (ms <= 0) return;
+  kv.onLagWait?.(until);
+  await sleep(kv.clock, ms, kv.signal).finally(() => kv.onLagWait?.(null));
+}
+
+/** A huge run outgrows what is remembered of it. Its minute is then waited out, not guessed at. */
+export function outwaitForgotten(kv: Kv, namespace: Namespace, except?: Writer): Promise<void> {
+  const until = kv.store.pending.forgottenUntil(namespace.id, except);
+  return waitForLag(kv, until - kv.clock.now(), until);
+}
+
+/** A scope's keys, sorted, a page at a time, with those that the app wrote too recently to be listed. */
 export async function* listKeyPages(
-  api: Api,
+  kv: Kv,
   namespace: Namespace,
   scope: KeyScope,
-): AsyncGenerator<KeyEntry[]> {
-  const overlay = new Map(api.recent.over(namespace.id));
-  const written = [...overlay.values()]
-    .flatMap((entry) => (entry && scope.kind !== 'keys' && inScope(scope, entry.name) ? entry : []))
+): AsyncGenerator<ListedKey[], void> {
+  await outwaitForgotten(kv, namespace);
+  const listPage = kv.store.listPage(kv, namespace);
+  const follow = (prefix: string): ListPage =>
+    kv.store.bookmarks(namespace).follow(prefix, listPage);
+  const pages = listScope(listPage, scope, follow);
+  const unlisted = kv.store.pending.unlistedIn(namespace.id, kv.clock.now());
+  if (unlisted.isEmpty || scope.kind === 'keys') return yield* pages;
+
+  const written = [...unlisted.names()]
+    .flatMap((name) => (inScope(scope, name) && unlisted.get(name)) || [])
     .sort((a, b) => compareKeys(a.name, b.name));
+  const asOwn = ({ after }: (typeof written)[number]): ListedKey[] =>
+    after ? [{ ...toEntry(after), sent: after.sent, inDoubt: true }] : [];
   let next = 0;
 
-  for await (const page of listScope(keyPages(api, namespace), scope)) {
-    if (overlay.size === 0) {
-      yield page;
-      continue;
-    }
-    const merged: KeyEntry[] = [];
-    for (const listed of page) {
-      for (let own = written[next]; own; own = written[++next]) {
-        const order = compareKeys(own.name, listed.name);
-        if (order > 0) break;
-        if (order < 0) merged.push(own);
+  for await (const page of pages) {
+    yield page.flatMap((listed) => {
+      const keys: ListedKey[] = [];
+      while (written[next] && compareKeys(written[next]!.name, listed.name) < 0) {
+        keys.push(...asOwn(written[next++]!));
       }
-      const own = overlay.get(listed.name);
-      if (own !== null) merged.push(own ?? listed);
-    }
-    if (merged.length > 0) yield merged;
+      const own = written[next]?.name === listed.name ? written[next++] : undefined;
+      if (!own || matches(own.after, listed)) return [...keys, listed];
+      const mayLag = own.replaced === undefined || matches(own.replaced, listed);
+      const [ownEntry] = mayLag && !own.lost ? asOwn(own) : [];
+      return [...keys, ownEntry ?? { ...listed, inDoubt: true as const }];
+    });
   }
-  if (next < written.length) yield written.slice(next);
+  const rest = written.slice(next).flatMap(asOwn);
+  if (rest.length > 0) yield rest;
 }
 
 /** All of them or an error: a listing that failed part-way is never returned. */
 export async function listKeys(
-  api: Api,
+  kv: Kv,
   namespace: Namespace,
   scope: KeyScope,
   onProgress?: (listed: number) => void,
-): Promise<KeyEntry[]> {
-  const entries: KeyEntry[] = [];
-  for await (const page of listKeyPages(api, namespace, scope)) {
+): Promise<ListedKey[]> {
+  const entries: ListedKey[] = [];
+  for await (const page of listKeyPages(kv, namespace, scope)) {
     for (const entry of page) entries.push(entry);
     onProgress?.(entries.length);
   }

@@ -4,13 +4,17 @@ import { SEPARATORS, type KeyScope } from '../model/key-scope';
 import { PROBE_SIZE } from '../model/limits';
 import { createPager } from './pager';
 
+/** Gives the calls with which to walk along one prefix. */
+type Walk = (prefix: string) => ListPage;
+
 /** Every key of a scope, in Cloudflare's order, a page at a time. No page is empty. */
 export async function* listScope(
   listPage: ListPage,
   scope: KeyScope,
+  walk: Walk = () => listPage,
 ): AsyncGenerator<KeyEntry[], void> {
-  if (scope.kind === 'prefix') yield* listPrefix(listPage, scope.prefix);
-  else if (scope.kind === 'branch') yield* listBranch(listPage, '', scope.segments);
+  if (scope.kind === 'prefix') yield* listPrefix(walk(scope.prefix), scope.prefix);
+  else if (scope.kind === 'branch') yield* listBranch(listPage, walk, '', scope.segments);
   else if (scope.entries.length > 0) {
     const unique = new Map(scope.entries.map((entry) => [entry.name, entry]));
     yield [...unique.values()].sort((a, b) => compareKeys(a.name, b.name));
@@ -28,14 +32,15 @@ async function* listPrefix(listPage: ListPage, prefix: string): AsyncGenerator<K
 /** A branch n deep has 2^n spellings, so each level first asks which of its two are in use. */
 async function* listBranch(
   listPage: ListPage,
+  walk: Walk,
   stem: string,
   [segment, ...deeper]: string[],
 ): AsyncGenerator<KeyEntry[], void> {
-  if (segment === undefined) return yield* listPrefix(listPage, stem);
+  if (segment === undefined) return yield* listPrefix(walk(stem), stem);
   for (const separator of SEPARATORS) {
     const prefix = stem + segment + separator;
     if (deeper.length === 0 || (await mayHoldKeys(listPage, prefix))) {
-      yield* listBranch(listPage, prefix, deeper);
+      yield* listBranch(listPage, walk, prefix, deeper);
     }
   }
 }

@@ -1,22 +1,35 @@
 import type { KeyEntry } from '../model/key-entry';
 import type { NameScope } from '../model/key-scope';
 import { firstGap, type Coverage } from './first-gap';
-import { branchSpelling, countKeys, scopeEntries, treeRows, type TreeRow } from './key-tree';
-
-export type LoadedKeys = ReturnType<typeof loadedKeys>;
+import { createKeyIndex } from './key-index';
+import { branchPrefix, countKeys, scopeEntries, treeRows, type TreeRow } from './key-tree';
 
 /** The keys of a namespace as they stood at one moment. Later pages never change it. */
-export function loadedKeys(coverage: Coverage) {
+export type LoadedKeys = {
+  all: readonly KeyEntry[];
+  find(name: string): KeyEntry | null;
+  count(scope: NameScope): number;
+  entries(scope: NameScope): KeyEntry[];
+  /** Whether every key of a scope, or of one `child` branch of it, is loaded. */
+  isComplete(scope: NameScope, child?: string): boolean;
+  /** The prefix that most of a branch's keys have. */
+  prefixOf(segments: string[]): string;
+  rows(scope: NameScope): Generator<TreeRow, undefined>;
+  /** The same listing, with only these of its keys. */
+  only(entries: KeyEntry[]): LoadedKeys;
+};
+
+export function loadedKeys(coverage: Coverage): LoadedKeys {
   const { index } = coverage;
   return {
     all: index.entries(),
-    find: (name: string) => index.find(name),
-    count: (scope: NameScope) => countKeys(index, scope),
-    entries: (scope: NameScope): KeyEntry[] => scopeEntries(index, scope),
-    /** Whether every key of a scope, or of one `child` branch of it, is loaded. */
-    isComplete: (scope: NameScope, child?: string) => firstGap(coverage, scope, child) === null,
-    spelling: (segments: string[]) => branchSpelling(index, segments),
-    rows: (scope: NameScope) => treeRows(index, scope),
+    find: (name) => index.find(name),
+    count: (scope) => countKeys(index, scope),
+    entries: (scope) => scopeEntries(index, scope),
+    isComplete: (scope, child) => firstGap(coverage, scope, child) === null,
+    prefixOf: (segments) => branchPrefix(index, segments),
+    rows: (scope) => treeRows(index, scope),
+    only: (entries) => loadedKeys({ ...coverage, index: createKeyIndex(entries) }),
   };
 }
 

@@ -8,9 +8,8 @@ const MAX_FRUITLESS_PAGES = 500;
 export type Pager = ReturnType<typeof createPager>;
 
 /** One walk along the listing of one prefix. A failed request leaves it where it was. */
-export function createPager(prefix: string) {
+export function createPager(prefix: string, cursor: string | null = null) {
   const cursors = new Set<string>();
-  let cursor: string | null = null;
   let fruitlessPages = 0;
 
   const pager = {

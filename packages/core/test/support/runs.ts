@@ -1,4 +1,4 @@
-import { createBulkFileWriter, startRun } from '../../src';
+import { createBulkFileWriter, openPreview, startRun } from '../../src';
 
 export const EVERYTHING = { kind: 'prefix', prefix: '' } as const;
 export const under = (prefix) => ({ kind: 'prefix', prefix }) as const;
@@ -36,27 +36,58 @@ export function memoryFile() {
   return { writer, text, records: () => JSON.parse(text()) };
 }
 
-/** Confirms a plan, or the one that a planner is making, and waits for the run to end. */
-export async function confirm({ api, settle }, planning, options = {}) {
-  const plan = await settle(Promise.resolve(planning));
-  const run = startRun(api, plan, { typed: plan.typedConfirmation, ...options });
-  await settle(run.settled());
+/**
+ * Opens a bulk plan's preview and waits for it. Where it asks before reading, `reads` answers.
+ * With `reads: false` it goes on without reading in any case.
+ */
+export async function previewOf({ api, settle }, planning, { reads = true, ...choices } = {}) {
+  const preview = openPreview(api, await settle(Promise.resolve(planning)));
+  preview.choose(choices);
+  if (!reads) preview.goOnWithoutReading();
+  await settle(preview.rested());
+  if (preview.state.asking) preview.read();
+  await settle(preview.rested());
+  return preview;
+}
+
+/** Confirms a preview, or a plan that is shown whole, and returns its run at once. */
+export function start({ api }, reviewed, options = {}) {
+  const { plan, options: chosen } = reviewed.confirm?.() ?? { plan: reviewed };
+  return startRun(api, plan, { typed: plan.typedConfirmation, ...chosen, ...options });
+}
+
+/** Takes a planner's work or a plan through its review, as the app does. */
+export async function review(app, planning, choices = {}) {
+  const plan = await app.settle(Promise.resolve(planning));
+  return plan.bulk ? previewOf(app, plan, choices) : plan;
+}
+
+/** Reviews what is not reviewed yet, confirms it, and waits for the run to come to rest. */
+export async function confirm(app, planning, { choices = {}, ...options } = {}) {
+  const run = start(app, await review(app, planning, choices), options);
+  await app.settle(run.rested());
   return run;
 }
 
 export async function resume({ settle }, run) {
   run.resume();
-  await settle(run.settled());
+  await settle(run.rested());
 }
 
-/** A run's state, and the outcomes that any key has. */
-export const summaryOf = ({ progress: { state, counts } }) => ({
-  state,
-  ...Object.fromEntries(Object.entries(counts).filter(([, count]) => count)),
+/** A run's status, and the outcomes that any key has. */
+export const summaryOf = ({ state: { status, progress } }) => ({
+  status,
+  ...Object.fromEntries(Object.entries(progress.counts).filter(([, count]) => count)),
 });
 
+/** How many rows a preview has in each group that has any. */
+export const groupsOf = ({ state: { tally } }) =>
+  Object.fromEntries(
+    Object.entries(tally.groups).flatMap(([group, { all }]) => (all ? [[group, all]] : [])),
+  );
+
 export const namesWith = (run, ...outcomes) =>
-  run.rowsWith(...outcomes).map((row) => run.plan.row(row).name);
+  run.rowsWith(...outcomes).map((row) => run.plan.operation(row).name);
 
 export function textOf(store, name) {
   const key = store.get(name);

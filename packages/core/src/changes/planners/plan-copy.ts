@@ -1,34 +1,88 @@
-import type { Api } from '../../cloudflare/api';
-import { definePlan, within } from '../define-plan';
-import type { Plan } from '../plan';
-import { copyRow, copyRows } from './copy-rows';
-import { EXISTS, withExistingChoice } from './find-existing';
-import { listCopies, type Destination } from './list-copies';
-import type { Selection } from './selection';
+// Copy, Duplicate and Rename: each pairs the selected keys with their places at a destination.
+
+import { chooserOf, inScope, renamerOf, SEPARATORS, type KeyScope } from '../../model/key-scope';
+import { refuse } from '../../model/kv-error';
+import { keyNameProblem } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
+import type { Kv } from '../../store/store';
+import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
+import type { KeyPlan, Operation } from '../plan';
+import { definePlan } from './define-plan';
+import { findExisting, listSelection, placeOf, type Selection } from './find-keys';
+
+/** `prefix` takes the place of the scope's own; without it the names stay. */
+type Destination = { target: Namespace; prefix?: string };
+
+const FROM_SOURCE = { from: 'source' } as const;
+
+/**
+ * Within one namespace, no key is written over one that the same run reads, and running it
+ * again moves nothing twice. Returns why a key is left alone for that.
+ */
+function overlapRule(scope: KeyScope, prefix: string) {
+  const isRead = chooserOf(scope);
+  const separators = scope.kind === 'branch' && scope.segments.length > 0 ? SEPARATORS : [''];
+  const targets = separators.map((separator) => prefix + separator);
+  return scope.kind !== 'keys' && targets.some((target) => inScope(scope, target))
+    ? (name: string, newName: string) => {
+        const stem = newName.slice(0, prefix.length);
+        const isThere = separators.some((separator) => name.startsWith(stem + separator));
+        return isThere ? 'Already under the new prefix' : null;
+      }
+    : (_name: string, newName: string) =>
+        isRead(newName) ? 'Its new name is among the keys being read' : null;
+}
+
+async function planTransfer(
+  kv: Kv,
+  input: Selection & Destination,
+  action: Operation['action'],
+): Promise<KeyPlan> {
+  const { namespace, scope, target, prefix, onProgress } = input;
+  const inPlace = target.id === namespace.id;
+  const renamer = prefix === undefined ? null : renamerOf(scope, prefix);
+  refuse(
+    inPlace && !renamer ? 'The target is the source. Choose another namespace or prefix.' : null,
+  );
+  const newName = renamer ?? ((name: string) => name);
+
+  const entries = await listSelection(kv, input);
+  const overlap = inPlace ? overlapRule(scope, prefix ?? '') : () => null;
+  const breathe = createBreather(kv.clock, kv.signal);
+  const rowsByName = new Map<string, number>();
+  const clashes = new Map<number, string>();
+  for (const [row, entry] of entries.entries()) {
+    if (row % ROWS_PER_BREATH === 0) await breathe();
+    const name = newName(entry.name);
+    const clash =
+      overlap(entry.name, name) ??
+      (rowsByName.has(name) ? 'Another key gets the same new name' : keyNameProblem(name));
+    if (clash) clashes.set(row, clash);
+    else rowsByName.set(name, row);
+  }
+  const { placeAt } = await findExisting(kv, target, rowsByName, onProgress);
+
+  return definePlan(kv, {
+    kind: action === 'move' ? 'rename' : 'copy',
+    namespace: target,
+    source: namespace,
+    bulk: true,
+    // A key whose new name holds something else stays, and so does that, unless the user says.
+    skipsExisting: action === 'move',
+    size: entries.length,
+    operation: (row) => ({
+      action,
+      ...placeAt(row, newName(entries[row]!.name)),
+      value: FROM_SOURCE,
+      source: placeOf(namespace, entries[row]!),
+      skip: clashes.get(row),
+    }),
+  });
+}
 
 /** Copies keys to another namespace, or duplicates them under another prefix. */
-export async function planCopy(
-  api: Api,
-  input: Selection & Destination & { skipExisting?: boolean },
-): Promise<Plan> {
-  const { namespace: source, target } = input;
-  const { size, existingCount, clashOf, copyOf } = await listCopies(api, input);
-  const now = api.serverNow();
+export const planCopy = (kv: Kv, input: Selection & Destination) => planTransfer(kv, input, 'put');
 
-  return withExistingChoice(existingCount, input.skipExisting ?? false, (skipExisting) =>
-    definePlan(api, {
-      kind: 'copy',
-      ...within(target),
-      source,
-      bulk: true,
-      values: 'streamed',
-      size,
-      row(index) {
-        const row = copyRow(copyOf(index), now);
-        row.skip = clashOf(index) ?? (row.before && skipExisting ? EXISTS : row.skip);
-        return row;
-      },
-      carryOut: (work) => copyRows(work, { source, target }, work.ledger.openRows(), copyOf),
-    }),
-  );
-}
+/** Moves keys under another prefix. Each is deleted only once its copy is confirmed. */
+export const planRename = (kv: Kv, input: Selection & { prefix: string }) =>
+  planTransfer(kv, { ...input, target: input.namespace }, 'move');

@@ -1,6 +1,7 @@
-import type { Api } from '../../cloudflare/api';
 import { formatQuantity } from '../../model/format-count';
+import { WHOLE_NAMESPACE } from '../../model/key-scope';
 import { KvError, refuse } from '../../model/kv-error';
+import { PAGE_SIZE } from '../../model/limits';
 import {
   namespaceTitleProblem,
   type Account,
@@ -8,68 +9,92 @@ import {
   type Namespace,
 } from '../../model/namespace';
 import { listKeyPages } from '../../store/list-keys';
-import { definePlan, within } from '../define-plan';
-import type { OnProgress, Plan, PlanRow } from '../plan';
-import { findByTitle } from '../runner/namespace-sender';
+import type { Kv } from '../../store/store';
+import { findByTitle, readNamespace } from '../executor/namespace-executor';
+import type { NamespaceOperation, NamespacePlan, OnProgress, PlanWarning } from '../plan';
+import { danger, note } from './define-plan';
 
-const oneRow = (row: Pick<PlanRow, 'op' | 'name' | 'from'>) => ({
-  size: 1,
-  row: () => ({ ...row, before: null, after: null }),
-});
+const MAY_BE_BOUND = danger(
+  'Cloudflare may delete a namespace that a Worker is still bound to. That Worker then fails.',
+);
 
-async function checkTitle(api: Api, account: Account, title: string): Promise<void> {
+function planOf(change: NamespaceOperation, warnings: PlanWarning[]): NamespacePlan {
+  const namespace = change.action === 'create' ? null : change.namespace;
+  return {
+    kind: `${change.action}-namespace`,
+    account: change.action === 'create' ? change.account : change.namespace.account,
+    namespace,
+    source: null,
+    bulk: false,
+    size: 1,
+    change,
+    warnings,
+    typedConfirmation: change.action === 'delete' ? change.namespace.title : null,
+  };
+}
+
+async function checkTitle(kv: Kv, account: Account, title: string): Promise<void> {
   refuse(namespaceTitleProblem(title));
-  if (await findByTitle(api, account, title)) throw new KvError('duplicate-title');
+  if (await findByTitle(kv, account, title)) throw new KvError('duplicate-title');
 }
 
 export async function planCreateNamespace(
-  api: Api,
+  kv: Kv,
   input: { account: Account; title: string; jurisdiction?: Jurisdiction },
-): Promise<Plan> {
+): Promise<NamespacePlan> {
   const { title, jurisdiction } = input;
   const account = { id: input.account.id, name: input.account.name };
-  await checkTitle(api, account, title);
-  const message = `Its data will stay in the ${jurisdiction?.toUpperCase()} jurisdiction. That cannot be changed later.`;
-  return definePlan(api, {
-    kind: 'create-namespace',
-    account,
-    namespace: null,
-    ...oneRow({ op: 'ns_create', name: title }),
-    warnings: jurisdiction ? [{ level: 'note', message }] : [],
-    carryOut: (work) => work.namespaces.create(account, { title, jurisdiction }),
-  });
+  await checkTitle(kv, account, title);
+  const stays = `Its data will stay in the ${jurisdiction?.toUpperCase()} jurisdiction. That cannot be changed later.`;
+  return planOf(
+    { action: 'create', account, title, jurisdiction },
+    jurisdiction ? [note(stays)] : [],
+  );
 }
 
 export async function planRenameNamespace(
-  api: Api,
-  { namespace, title }: { namespace: Namespace; title: string },
-): Promise<Plan> {
-  await checkTitle(api, namespace.account, title);
-  return definePlan(api, {
-    kind: 'rename-namespace',
-    ...within(namespace),
-    ...oneRow({ op: 'ns_rename', name: title, from: namespace.title }),
-    carryOut: (work) => work.namespaces.rename(namespace, title),
-  });
+  kv: Kv,
+  { namespace: known, title }: { namespace: Namespace; title: string },
+): Promise<NamespacePlan> {
+  const [namespace] = await Promise.all([
+    readNamespace(kv, known),
+    checkTitle(kv, known.account, title),
+  ]);
+  return planOf({ action: 'rename', namespace, title }, []);
 }
 
+type DeleteInput = {
+  namespace: Namespace;
+  /** It grew since its last review. The user is asked once more, and it then stays deletable. */
+  isBusy?: boolean;
+  onProgress?: OnProgress;
+};
+
 /** Counts every key first: no call gives a total. */
-export async function planDeleteNamespace(
-  api: Api,
-  { namespace, onProgress }: { namespace: Namespace; onProgress?: OnProgress },
-): Promise<Plan> {
-  let count = 0;
-  for await (const page of listKeyPages(api, namespace, { kind: 'prefix', prefix: '' })) {
+export async function planDeleteNamespace(kv: Kv, input: DeleteInput): Promise<NamespacePlan> {
+  const { isBusy, onProgress } = input;
+  const namespace = await readNamespace(kv, input.namespace);
+  // What was paid for may be old, and the count is what the user decides by.
+  if (namespace.instant && isBusy) await kv.store.listing(namespace).refresh(WHOLE_NAMESPACE);
+  let [count, justDeleted] = [0, 0];
+  for await (const page of listKeyPages(kv, namespace, WHOLE_NAMESPACE)) {
     count += page.length;
+    justDeleted += page.filter(({ inDoubt, sent }) => inDoubt && !sent).length;
     onProgress?.({ step: 'listing', count });
   }
-  const message = `This namespace holds ${formatQuantity(count, 'key')}`;
-  return definePlan(api, {
-    kind: 'delete-namespace',
-    ...within(namespace),
-    ...oneRow({ op: 'ns_delete', name: namespace.title }),
-    warnings: [{ level: count > 0 ? 'danger' : 'note', message }],
-    typedConfirmation: namespace.title,
-    carryOut: (work) => work.namespaces.delete(namespace),
-  });
+  const holds = `This namespace holds ${formatQuantity(count, 'key')}`;
+  const warnings = [
+    count > 0 ? danger(holds) : note(holds),
+    ...(justDeleted > 0
+      ? [
+          note(
+            `That counts ${formatQuantity(justDeleted, 'key')} that this app has just changed or deleted, and Cloudflare still lists.`,
+          ),
+        ]
+      : []),
+    ...(isBusy ? [danger('Something is writing to it. Keys that it adds are deleted too.')] : []),
+    MAY_BE_BOUND,
+  ];
+  const atMostKeys = isBusy || count >= PAGE_SIZE ? null : count;
+  return planOf({ action: 'delete', namespace, atMostKeys }, warnings);
 }

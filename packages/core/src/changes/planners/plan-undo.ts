@@ -1,34 +1,166 @@
-import type { Api } from '../../cloudflare/api';
+// Planners over a run that has happened: its undo, and a fresh review of what it left undone.
+
 import { expiryProblem } from '../../model/expiry';
-import { sameRecord } from '../../model/key-record';
 import { KvError, refuse } from '../../model/kv-error';
-import { readKey } from '../../store/read-key';
-import type { KeyChange, Plan, PlanWarning } from '../plan';
-import { planKeyChanges } from './key-changes';
+import type { Namespace } from '../../model/namespace';
+import { matches } from '../../model/version';
+import { FAST_READER_LOSS } from '../../store/reader';
+import type { Kv } from '../../store/store';
+import type { Run } from '../executor/run';
+import type { JournalEntry } from '../journal';
+import type { KeyPlace, KeyPlan, OnProgress, Operation } from '../plan';
+import { danger, definePlan, listed, note } from './define-plan';
+import { findExisting, rowsByNameOf } from './find-keys';
+import { planOfKeys, putOf, readPlace } from './plan-key';
 
-const CHANGED_SINCE: PlanWarning = {
-  level: 'danger',
-  message: 'This key has changed since. Undo will discard that change too.',
-};
+const CHANGED_SINCE = danger('This key has changed since. Undo will discard that change too.');
+const KEPT_FAST = note(`These values were kept by the fast reader, so ${FAST_READER_LOSS}.`);
 
-/** Puts back what `run.applied()` replaced: bytes, metadata and expiration. */
-export async function planUndo(api: Api, applied: readonly KeyChange[]): Promise<Plan> {
-  const reversals: KeyChange[] = [];
-  let changedSince = false;
-  for (const { namespace, name, before, after } of [...applied].reverse()) {
+const idOf = (namespace: Namespace, name: string) => namespace.id + name;
+
+/**
+ * Puts back what an entry replaced, over what `place` holds. A record that was moved gives up its
+ * new name only once its old one holds it: the copy may be the only one.
+ */
+function reversalOf(
+  entry: JournalEntry,
+  place: KeyPlace,
+  rowOf: (id: string) => number | undefined,
+): Operation {
+  const { namespace, before, movedFrom } = entry;
+  const operation = before ? putOf(place, before) : { action: 'delete' as const, ...place };
+  if (movedFrom === undefined) return operation;
+  const needs = rowOf(idOf(namespace, movedFrom));
+  if (needs !== undefined) return { ...operation, needs };
+  return { ...operation, source: { namespace, name: movedFrom, expects: {} } };
+}
+
+function rowFinder(entries: readonly JournalEntry[]) {
+  const hasMoves = entries.some(({ movedFrom }) => movedFrom !== undefined);
+  const rows = new Map(
+    hasMoves ? entries.map(({ namespace, name }, row) => [idOf(namespace, name), row]) : [],
+  );
+  return (id: string) => rows.get(id);
+}
+
+/** Undoes a change that was shown whole. It starts from what the keys hold now, and says if that differs. */
+export async function planUndo(kv: Kv, changes: readonly JournalEntry[]): Promise<KeyPlan> {
+  for (const { before } of changes) {
     refuse(
-      before && expiryProblem(before, api.serverNow())
+      before && expiryProblem(before, kv.serverNow())
         ? 'This cannot be undone: the earlier value has expired, or will within a minute.'
         : null,
     );
-    const { record: current } = await readKey(api, namespace, name);
-    changedSince ||= !sameRecord(current, after);
-    if (current || before) reversals.push({ namespace, name, before: current, after: before });
   }
-
-  const [first, ...rest] = reversals;
+  const read = await Promise.all(
+    [...changes]
+      .reverse()
+      .map(async (entry) => ({ entry, place: await readPlace(kv, entry, entry.after) })),
+  );
+  const left = read.filter(({ entry, place }) => entry.before ?? place.expects);
+  const rowOf = rowFinder(left.map(({ entry }) => entry));
+  const [first, ...rest] = left.map(({ entry, place }) => reversalOf(entry, place, rowOf));
   if (!first) throw new KvError('invalid', 'There is nothing to undo: the key is already gone.');
-  return planKeyChanges(api, 'undo', [first, ...rest], {
-    warnings: changedSince ? [CHANGED_SINCE] : [],
+
+  for (const { source } of [first, ...rest]) {
+    const isOnlyCopy = source && !(await readPlace(kv, source)).expects;
+    refuse(
+      isOnlyCopy
+        ? 'This cannot be undone: the key is gone from its old name, so this is its only copy.'
+        : null,
+    );
+  }
+  // A write whose reply was lost may never have landed, and the key is then as it was.
+  const hasChanged = left.some(
+    ({ entry, place }) =>
+      !matches(entry.after, place.expects) && !matches(entry.before, place.expects),
+  );
+  return planOfKeys(kv, [first, ...rest], {
+    kind: 'undo',
+    warnings: hasChanged ? [CHANGED_SINCE] : [],
+  });
+}
+
+/** Undoes a bulk run. A key that has changed since is held back. */
+export async function planUndoRun(
+  kv: Kv,
+  changes: readonly JournalEntry[],
+  onProgress?: OnProgress,
+): Promise<KeyPlan> {
+  const { namespace } = changes[0] ?? {};
+  if (!namespace) throw new KvError('invalid', 'This run changed nothing.');
+  const { existing, placeAt } = await findExisting(
+    kv,
+    namespace,
+    rowsByNameOf(changes),
+    onProgress,
+  );
+  const isInDoubt = Uint8Array.from(changes, ({ name }, row) =>
+    Number(existing.has(row) || !!placeAt(row, name).inDoubt),
+  );
+  const rowOf = rowFinder(changes);
+  return definePlan(kv, {
+    kind: 'undo',
+    namespace,
+    bulk: true,
+    wasCompared: true,
+    size: changes.length,
+    warnings: changes.some(({ before }) => before?.fast) ? [KEPT_FAST] : [],
+    operation(row) {
+      const entry = changes[row]!;
+      const place = {
+        namespace,
+        name: entry.name,
+        expects: entry.after,
+        inDoubt: isInDoubt[row] === 1,
+      };
+      return reversalOf(entry, place, rowOf);
+    },
+  });
+}
+
+/** The rows of a bulk run that were neither done nor skipped, expecting what their keys hold now. */
+export async function planAgain(
+  kv: Kv,
+  run: Run & { plan: KeyPlan },
+  onProgress?: OnProgress,
+): Promise<KeyPlan> {
+  const { plan } = run;
+  const rows = run.rowsWith('held-back', 'failed', 'unconfirmed', 'not-attempted');
+  const newRows = new Map(rows.map((row, at) => [row, at]));
+  const left = rows.map((row) => plan.operation(row));
+  const hasSources = left.some(({ value }) => value?.from === 'source');
+  const sourceNames = left.map(({ source, name }) => source ?? { name });
+  const [targets, sources] = await Promise.all([
+    findExisting(kv, plan.namespace, rowsByNameOf(left), onProgress),
+    hasSources ? findExisting(kv, plan.source ?? plan.namespace, rowsByNameOf(sourceNames)) : null,
+  ]);
+
+  const operations = left.map(
+    ({ action, name, value, source, needs, anyVersion, expects }, row): Operation => {
+      const place = targets.placeAt(row, name);
+      const needed = typeof needs === 'number' ? newRows.get(needs) : needs;
+      const isStranded = typeof needs === 'number' && needed === undefined;
+      const needsRecord = action === 'delete' || action === 'export' || value?.from === 'itself';
+      return {
+        ...{ action, value, ...place, needs: needed },
+        // A key that must exist and is not listed is read, to tell.
+        expects: place.expects ?? (needsRecord ? (expects ?? {}) : null),
+        anyVersion: action === 'export' && anyVersion,
+        source: isStranded
+          ? { ...plan.operation(needs), expects: {}, anyVersion: false }
+          : source && value?.from === 'source'
+            ? { ...source, expects: sources?.existing.get(row) ?? {} }
+            : source,
+      };
+    },
+  );
+  return definePlan(kv, {
+    ...plan,
+    ...listed(operations),
+    invalid: [],
+    warnings: [],
+    wasCompared: false,
+    skipsExisting: plan.kind === 'rename' ? true : plan.skipsExisting,
   });
 }

@@ -12,7 +12,7 @@ const ANCHOR_PLACES = [1 / 2, 1 / 4, 3 / 4];
 const ANCHOR_REACH = { least: 8_192, most: 500_000, total: 8_000_000 };
 
 /** The length that `matches`, found in shrinking strides so that the engine compares the text. */
-function sharedLength(most: number, matches: (from: number, to: number) => boolean): number {
+export function sharedLength(most: number, matches: (from: number, to: number) => boolean): number {
   let length = 0;
   for (let stride = LARGEST_STRIDE; stride >= 1; stride /= 2) {
     while (length + stride <= most && matches(length, length + stride)) length += stride;

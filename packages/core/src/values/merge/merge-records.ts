@@ -1,7 +1,7 @@
 import { encodeUtf8 } from '../../model/bytes';
 import { formatQuantity } from '../../model/format-count';
-import { sameExpiration, type KeyRecord, type KeyWrite } from '../../model/key-record';
-import { sameJsonOrRounded } from '../../model/same-json';
+import type { KeyRecord, KeyWrite } from '../../model/key-record';
+import { sameJson } from '../../model/same-json';
 import {
   BYTE_ORDER_MARK,
   sameValue,
@@ -11,6 +11,7 @@ import {
   withoutByteOrderMark,
   type StoredValue,
 } from '../../model/stored-value';
+import { matchesExpiration } from '../../model/version';
 import { decompress } from '../decoders/compressed';
 import { inspectValue, isImage } from '../detect-type';
 import { isStrictJson } from '../json/is-strict-json';
@@ -95,7 +96,7 @@ function mergeMetadata(metadata: Versions<string | null>, settle: Settle): strin
   }
   const clash = { id: 'metadata', label: 'Metadata' };
   return metadata[
-    sideToTake(metadata, sameJsonOrRounded) ??
+    sideToTake(metadata, sameJson) ??
       settle({ ...clash, mine: mine ?? REMOVED, theirs: theirs ?? REMOVED })
   ];
 }
@@ -108,7 +109,7 @@ function describeExpiry({ expiration, ttl }: KeyWrite): string {
 
 function mergeExpiry(records: Versions<KeyWrite>, settle: Settle) {
   const { base, mine, theirs } = records;
-  const sameExpiry = (a: KeyWrite, b: KeyWrite) => a.ttl === b.ttl && sameExpiration(a, b);
+  const sameExpiry = (a: KeyWrite, b: KeyWrite) => a.ttl === b.ttl && matchesExpiration(a, b);
   const shown = { mine: describeExpiry(mine), theirs: describeExpiry(theirs) };
   // Clocks differ by seconds, but what the user typed is exact.
   const isUntouched = mine.ttl === undefined && mine.expiration === base.expiration;

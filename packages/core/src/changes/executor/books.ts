@@ -1,0 +1,146 @@
+// What a run of keys knows of itself, from its first write to the settling of its last lost reply:
+// each row's outcome, the writes in doubt, the moves that are half done, and the journal.
+
+import type { KeyRecord, KeyWrite } from '../../model/key-record';
+import type { Namespace } from '../../model/namespace';
+import { matches } from '../../model/version';
+import type { Answer } from '../../store/reader';
+import type { Kv } from '../../store/store';
+import { MAX_JOURNAL_WEIGHT, type Journal, type Replacement } from '../journal';
+import { SAME } from '../operation';
+import type { KeyPlan } from '../plan';
+import { byNamespace } from '../read-places';
+import type { Ledger, Outcome } from './ledger';
+
+/** One write or delete of one key. A move has two. */
+export type Step = {
+  row: number;
+  namespace: Namespace;
+  name: string;
+  /** `null` deletes the key. */
+  write: KeyWrite | null;
+  /** What the look found there. It is left out where there was no look. */
+  replaced?: KeyRecord | null;
+  /** After this time the look that it rests on is too old. */
+  sendBy: number;
+  /** Set on a move's put, to the name that is yet to be deleted. */
+  movedFrom?: string;
+};
+
+/** A step that has left, with the record that it leaves behind if it was applied. */
+export type Sent = Step & { after: KeyRecord | null };
+
+/** Steps whose replies were lost, and the row's outcome if none of them proves to have landed. */
+type Doubt = { steps: Sent[]; until: number; otherwise: [Outcome, string | null] };
+
+export const HALF_MOVED = 'Copied, but still under its old name too';
+
+export type Books = ReturnType<typeof createBooks>;
+
+export function createBooks(
+  kv: Kv,
+  plan: KeyPlan,
+  ledger: Ledger,
+  { journal, keepsUndo }: { journal: Journal; keepsUndo: () => boolean },
+) {
+  const doubts = new Map<number, Doubt>();
+  /** By row, the copy that a move has written while its source is still there. */
+  const copies = new Map<number, KeyRecord>();
+  const writer = {};
+
+  function set(row: number, outcome: Outcome, reason: string | null): void {
+    const half = outcome !== 'done' && copies.has(row) ? HALF_MOVED : null;
+    ledger.set(row, outcome, half && reason ? `${half}. ${reason}` : (half ?? reason));
+  }
+
+  /** A later refusal cannot take back a write that may have happened, so it waits its turn. */
+  function settle(row: number, outcome: Outcome, reason: string | null = null): void {
+    const doubt = doubts.get(row);
+    if (doubt) doubt.otherwise = [outcome, reason];
+    set(row, doubt ? 'unconfirmed' : outcome, reason);
+  }
+
+  function tellStore(steps: Sent[], news: { lost: boolean; until: number }): void {
+    for (const group of byNamespace(steps)) {
+      const writes = group.map(({ name, after, replaced }) => ({ name, after, replaced }));
+      kv.store.noteWrites(group[0]!.namespace, writer, writes, { ...news, check: !plan.bulk });
+    }
+  }
+
+  const toReplacement = ({ namespace, name, replaced, after, movedFrom }: Sent): Replacement[] =>
+    replaced === undefined ? [] : [{ namespace, name, before: replaced, after, movedFrom }];
+
+  /** Cloudflare confirmed these steps, or a read has shown them. */
+  function confirm(steps: Sent[], until: number): void {
+    for (const step of steps) {
+      const { row, after, movedFrom } = step;
+      const isRepeat = !plan.bulk || (movedFrom !== undefined && copies.has(row));
+      for (const change of keepsUndo() ? toReplacement(step) : []) {
+        journal.keep(change, { whole: !plan.bulk, isRepeat });
+      }
+      doubts.delete(row);
+      if (movedFrom !== undefined && after) copies.set(row, after);
+      else copies.delete(row);
+      set(row, movedFrom === undefined ? 'done' : 'not-attempted', null);
+    }
+    tellStore(steps, { lost: false, until });
+  }
+
+  return {
+    writer,
+    ledger,
+    doubts,
+    copies,
+    confirm,
+    settle,
+    /** Whether Resume would take the row up. */
+    isOpen: (row: number) =>
+      ledger.outcome(row) === 'not-attempted' ||
+      (ledger.outcome(row) === 'unconfirmed' && doubts.has(row)),
+    /** Whether a row that waits for this one may go ahead. */
+    succeeded: (row: number) => ledger.outcome(row) === 'done' || ledger.reason(row) === SAME,
+    keepsUndo,
+    isJournalFull: () => plan.bulk && keepsUndo() && journal.weight() > MAX_JOURNAL_WEIGHT,
+
+    /** These steps left, and no usable reply came. */
+    doubt(steps: Sent[], until: number): void {
+      for (const step of steps) {
+        const earlier = doubts.get(step.row)?.steps ?? [];
+        doubts.set(step.row, {
+          steps: [...earlier, step],
+          until,
+          otherwise: ['not-attempted', null],
+        });
+        set(step.row, 'unconfirmed', null);
+      }
+      tellStore(steps, { lost: true, until });
+    },
+
+    /** `key` is the name that was not as expected. */
+    holdBack(row: number, key: string, reason: string): void {
+      settle(row, 'held-back', reason);
+      // Where a lost write's key holds someone else's record, that is what the user must hear.
+      // Should the write show after all, it still counts.
+      if (doubts.get(row)?.steps.some(({ name }) => name === key)) set(row, 'held-back', reason);
+    },
+
+    /** The lost step, if any, that `answer` shows to have landed. */
+    landed(row: number, name: string, { record, pending }: Answer): Sent | undefined {
+      const steps = pending ? [] : (doubts.get(row)?.steps ?? []);
+      return steps.findLast((step) => step.name === name && matches(step.after, record));
+    },
+
+    /** Its minute is over, and Cloudflare never showed the write. */
+    dismiss(row: number): void {
+      const otherwise = doubts.get(row)?.otherwise;
+      doubts.delete(row);
+      if (otherwise) set(row, ...otherwise);
+    },
+
+    /** What the lost steps would have replaced. */
+    maybeReplaced: () =>
+      [...doubts].flatMap(([row, { steps }]) =>
+        ledger.outcome(row) === 'unconfirmed' ? steps.flatMap(toReplacement) : [],
+      ),
+  };
+}

@@ -1,0 +1,191 @@
+// The one executor of keys: look, compare with what was expected, keep what is replaced, write,
+// record. Looks run ahead of the writes, so that they cost requests but little time.
+
+import type { BulkFileWriter } from '../../files/bulk-file-writer';
+import type { Turn } from '../../jobs/job';
+import { REQUESTS_AT_ONCE } from '../../jobs/request-limit';
+import type { KeyRecord } from '../../model/key-record';
+import { isKind, KvError } from '../../model/kv-error';
+import { pauseBefore } from '../../store/check-pending';
+import { waitForLag } from '../../store/list-keys';
+import type { Reader } from '../../store/reader';
+import { inBackground } from '../../time/at-once';
+import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
+import { throwIfCancelled } from '../../time/wait';
+import { createFileRows } from '../file-rows';
+import type { KeyPlan } from '../plan';
+import type { Books } from './books';
+import { cutIntoChunks, MAX_CHUNK_KEYS } from './chunks';
+import type { Item } from './decide';
+import { createLooker } from './look';
+import { createChunkWriter, type LookedChunk } from './write-chunk';
+
+const MAX_BYTES_IN_FLIGHT = 32 * 1024 * 1024;
+const CHUNKS_LOOKED_AHEAD = 2;
+/** More pending keys than this are read once more early, and then when their minute is over. */
+const MAX_KEYS_POLLED = 100;
+const EARLY_RETRY_MS = 5000;
+
+export const WAITS_FOR_OTHERS = 'Left alone, since a write that it waits for did not succeed';
+const WITH_THE_OTHERS = 'Held back with the others';
+
+export type KeyWork = {
+  plan: KeyPlan;
+  books: Books;
+  reader: Reader;
+  /** Where an export goes. */
+  file: BulkFileWriter | undefined;
+  /** Gives up on the replies of writes in flight. */
+  abandon: AbortSignal;
+  /** What the reading has shown so far, for the summary. */
+  notes: { fastRows: Uint8Array; usedBulk: boolean; keepsMarks: boolean };
+};
+
+type Chunk = LookedChunk & { exported: { row: number; record: KeyRecord }[]; bytes: number };
+
+/** Carries out the rows that are open. It ends only when no write is in flight. */
+export async function changeKeys(turn: Turn, work: KeyWork): Promise<void> {
+  const { plan, books } = work;
+  const breathe = createBreather(turn.kv.clock, turn.kv.signal);
+  const first: number[] = [];
+  const dependent: number[] = [];
+  for (let row = 0; row < plan.size; row++) {
+    if (row % ROWS_PER_BREATH === 0) await breathe();
+    if (!books.isOpen(row)) continue;
+    const { skip, heldBack, needs } = plan.operation(row);
+    if (skip || heldBack) books.settle(row, skip ? 'skipped' : 'held-back', skip ?? heldBack);
+    else (needs !== undefined && plan.bulk ? dependent : first).push(row);
+  }
+  await changeInRounds(turn, work, first);
+  if (dependent.length === 0) return;
+
+  // A put that the user saw held back in the preview is not one that the deletes count on.
+  const putsSucceeded = !books.ledger
+    .rowsWith('not-attempted', 'unconfirmed', 'failed', 'held-back')
+    .map((row) => plan.operation(row))
+    .some(({ action, heldBack }) => action === 'put' && !heldBack);
+  const mayGo = (row: number) => {
+    const { needs } = plan.operation(row);
+    if (needs === 'puts' ? putsSucceeded : books.succeeded(needs!)) return true;
+    books.settle(row, 'held-back', WAITS_FOR_OTHERS);
+    return false;
+  };
+  await changeInRounds(turn, work, dependent.filter(mayGo));
+}
+
+/** A key whose last write Cloudflare does not show yet is put last, waited for, and read again. */
+async function changeInRounds(turn: Turn, work: KeyWork, all: number[]): Promise<void> {
+  const { clock } = turn.kv;
+  for (let rows = all, round = 0; rows.length > 0; round++) {
+    const { later, until } = await changeRows(turn, work, rows);
+    rows = later;
+    if (rows.length === 0) return;
+    const forMany = Math.min(round === 0 ? EARLY_RETRY_MS : Infinity, until - clock.now());
+    const pause = rows.length > MAX_KEYS_POLLED ? forMany : pauseBefore(round, clock.now(), until);
+    await waitForLag(turn.kv, pause, until);
+  }
+}
+
+/** One pass over `rows`. It returns those that have to wait, and until when at the latest. */
+async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
+  const { plan, books, reader, notes } = work;
+  const chunks = await cutIntoChunks(kv, plan, rows, { reader, keepsUndo: books.keepsUndo() });
+  const fileRows = createFileRows(kv, plan, chunks.ordered);
+  const looker = createLooker(kv, plan, books, { reader, freeNames: chunks.freeNames });
+  const writer = createChunkWriter(kv, plan, books, work.abandon);
+  const deferred = { later: [] as number[], until: 0 };
+
+  async function lookAt(items: Item[]): Promise<Chunk> {
+    await fileRows.fill(items);
+    const { results, look } = await looker.look(items);
+    throwIfCancelled(kv.signal);
+    const chunk: Chunk = { items, look, steps: [], exported: [], bytes: 0 };
+    const isHeldWhole = !plan.bulk && results.some(({ kind }) => kind === 'hold');
+
+    for (const [at, result] of results.entries()) {
+      const { row } = items[at]!;
+      if (result.kind === 'done') books.settle(row, 'done');
+      else if (result.kind === 'skip') books.settle(row, 'skipped', result.reason);
+      else if (result.kind === 'failed') books.settle(row, 'failed', result.error.message);
+      else if (result.kind === 'hold') books.holdBack(row, result.key, result.reason);
+      else if (isHeldWhole) books.settle(row, 'held-back', WITH_THE_OTHERS);
+      else if (result.kind === 'export') chunk.exported.push({ row, record: result.record });
+      else if (result.kind === 'write') chunk.steps.push(...result.steps);
+      else if (result.kind === 'later') {
+        deferred.later.push(row);
+        deferred.until = Math.max(deferred.until, result.until);
+      }
+    }
+    chunks.sendBack(items.filter((_, at) => results[at]!.kind === 'again'));
+    notes.keepsMarks ||= looker.readers().some(({ keepsMarks }) => keepsMarks());
+    return chunk;
+  }
+
+  async function write(chunk: Chunk): Promise<void> {
+    const { exported, steps } = chunk;
+    for (const { row, write, replaced } of steps) {
+      if (write?.fast) notes.fastRows[row] = 1;
+      notes.usedBulk ||= !!(write?.fast ?? (books.keepsUndo() && replaced?.fast));
+    }
+    if (steps.length > 0) chunks.sendBack(...(await writer.write(chunk)));
+    if (exported.length > 0) await work.file!.append(exported.map(({ record }) => record));
+    for (const { row, record } of exported) {
+      books.settle(row, 'done');
+      notes.usedBulk ||= !!record.fast;
+    }
+  }
+
+  // At most a tenth of the job, so that Stop always leaves something.
+  const maxKeysInFlight = Math.max(MAX_CHUNK_KEYS, plan.size / 10);
+  const maxWrites = plan.namespace.instant ? 1 : REQUESTS_AT_ONCE;
+  const writing = new Map<Promise<void>, Chunk>();
+  const looking: Promise<Chunk>[] = [];
+  const breathe = createBreather(kv.clock, kv.signal);
+
+  function hasRoomFor(chunk: Chunk): boolean {
+    const all = [...writing.values(), chunk];
+    const total = (part: (one: Chunk) => number) => all.reduce((sum, one) => sum + part(one), 0);
+    return (
+      writing.size < maxWrites &&
+      total(({ items }) => items.length) <= maxKeysInFlight &&
+      total(({ bytes }) => bytes) <= MAX_BYTES_IN_FLIGHT
+    );
+  }
+
+  function lookAhead(): void {
+    const { size, looksAhead } = writer.pace;
+    const most = plan.bulk && looksAhead ? CHUNKS_LOOKED_AHEAD : Number(writing.size === 0);
+    while (looking.length < most && !chunks.isEmpty()) {
+      const capacity = Math.min(size, ...looker.readers().map((it) => it.capacity()));
+      looking.push(inBackground(lookAt(chunks.next(capacity))));
+    }
+  }
+
+  async function launch(chunk: Chunk): Promise<void> {
+    chunk.bytes = chunk.steps.reduce((sum, { write }) => sum + (write?.value.length ?? 0), 0);
+    while (writing.size > 0 && !hasRoomFor(chunk)) await Promise.race(writing.keys());
+    await breathe();
+    if (books.isJournalFull()) throw new KvError('journal-full');
+    const written: Promise<void> = write(chunk)
+      .catch(halt)
+      .then(() => void writing.delete(written));
+    writing.set(written, chunk);
+  }
+
+  try {
+    for (lookAhead(); looking.length + writing.size > 0; lookAhead()) {
+      if (looking[0]) await launch(await looking[0]).finally(() => void looking.shift());
+      else await Promise.race(writing.keys());
+      throwIfCancelled(kv.signal);
+    }
+  } catch (error) {
+    // The run goes on after that one, with the exact reader.
+    if (!isKind(error, 'inexact')) halt(error);
+    throw error;
+  } finally {
+    await Promise.allSettled([...writing.keys(), ...looking]);
+    looker.close();
+    await fileRows.close();
+  }
+  return deferred;
+}

@@ -1,0 +1,108 @@
+import { subscribe } from 'valtio/vanilla';
+import { KvError } from '../../model/kv-error';
+import type { Namespace } from '../../model/namespace';
+import { readingCost } from '../../store/forecast';
+import { outwaitForgotten } from '../../store/list-keys';
+import { PENDING_MS } from '../../store/pending-writes';
+import type { Answer, Reader, Reading } from '../../store/reader';
+import type { Kv } from '../../store/store';
+import { lookFor, readsSource } from '../operation';
+import type { KeyPlace, KeyPlan } from '../plan';
+import { createPlaceReader } from '../read-places';
+import type { Books } from './books';
+import { createDecider, type Decision, type Item } from './decide';
+import { createFreeNames } from './free-names';
+import type { LookStamp } from './send';
+
+/** A key that could not be read is `failed`, and one that was left unread is looked at `again`. */
+export type Looked = Decision | { kind: 'failed'; error: KvError } | { kind: 'again' };
+
+type Options = { reader: Reader; freeNames: number };
+
+const FREE: Omit<Answer, 'at'> = { kind: 'read', record: null, pending: null, likeReplaced: false };
+
+/** Looks at the keys of a chunk, as late as it can, and decides what becomes of each. */
+export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Options) {
+  const { reader } = options;
+  const places = createPlaceReader(kv, { reader, purpose: 'write' });
+  const decide = createDecider(plan, books);
+  const mayList = plan.bulk && !plan.namespace.instant;
+  const freeNames = createFreeNames(kv, plan.namespace, books.writer, options.freeNames);
+  /** By row, since when its key has kept changing under the reader. */
+  const changingSince = new Map<number, number>();
+
+  let pauses = 0;
+
+  // No look counts that was made before a pause.
+  const notePause = () => {
+    if (kv.status.online && kv.status.foreground && kv.status.waitingUntil === null) return;
+    freeNames.forget();
+    if (!kv.status.online || !kv.status.foreground) pauses++;
+  };
+  const stopWatching = subscribe(kv.status, notePause, true);
+
+  /** A plan that is held back whole needs every key, however large. */
+  async function read(wanted: KeyPlace[]): Promise<Map<KeyPlace, Reading>> {
+    const readings = await places.read(wanted);
+    const left = plan.bulk ? [] : wanted.filter((place) => !readings.has(place));
+    return left.length === 0 ? readings : new Map([...readings, ...(await read(left))]);
+  }
+
+  function unread(row: number, reading: Reading | undefined): Looked {
+    if (!reading) return { kind: 'again' };
+    const error = reading.kind === 'failed' ? reading.error : new KvError('too-large');
+    if (!plan.bulk) throw error;
+    if (error.kind !== 'changing') return { kind: 'failed', error };
+    const since = changingSince.get(row) ?? kv.clock.now();
+    changingSince.set(row, since);
+    const until = since + PENDING_MS;
+    return kv.clock.now() <= until ? { kind: 'later', until } : { kind: 'failed', error };
+  }
+
+  async function look(items: Item[]): Promise<{ results: Looked[]; look: LookStamp }> {
+    const sources: KeyPlace[] = [];
+    const targets: KeyPlace[] = [];
+    const shouldBeFree: KeyPlace[] = [];
+    for (const { row, operation } of items) {
+      const need = lookFor(operation, books.keepsUndo());
+      const wasSent = books.doubts.has(row) || books.copies.has(row);
+      if (readsSource(operation)) sources.push(operation.source!);
+      if (need === 'free' && mayList && !wasSent) shouldBeFree.push(operation);
+      else if (need !== 'nothing') targets.push(operation);
+    }
+
+    const reads = sources.length + targets.length;
+    if (plan.bulk && reads + shouldBeFree.length > 0) {
+      for (const namespace of [plan.namespace, plan.source].filter((it): it is Namespace => !!it)) {
+        await outwaitForgotten(kv, namespace, books.writer);
+      }
+      // A pause for the rate limit between a look and its write would waste the look.
+      if (reads > 1) await kv.waitForRoom(2 * (readingCost(reads, reader).requests + 4), kv.signal);
+    }
+
+    const pausesBefore = pauses;
+    const stamp = { moment: kv.store.pending.moment(), isCurrent: () => pauses === pausesBefore };
+    // The key that is replaced is read last, since its look must be the freshest.
+    const fromSources = await read(sources);
+    const free =
+      shouldBeFree.length > 0 ? await freeNames.look(shouldBeFree) : new Map<KeyPlace, number>();
+    const atTargets = await read([...targets, ...shouldBeFree.filter((place) => !free.has(place))]);
+
+    const results = items.map((item) => {
+      const { row, operation } = item;
+      const freeAt = free.get(operation);
+      const source = readsSource(operation) ? fromSources.get(operation.source!) : null;
+      if (source !== null && source?.kind !== 'read') return unread(row, source);
+      const needsLook = freeAt === undefined && lookFor(operation, books.keepsUndo()) !== 'nothing';
+      const target = needsLook ? atTargets.get(operation) : null;
+      if (target !== null && target?.kind !== 'read') return unread(row, target);
+      return decide(item, {
+        source: source ?? undefined,
+        target: freeAt === undefined ? (target ?? undefined) : { ...FREE, at: freeAt },
+      });
+    });
+    return { results, look: stamp };
+  }
+
+  return { look, readers: places.readers, close: stopWatching };
+}

@@ -1,0 +1,126 @@
+// Writes a chunk that has been looked at, and decides how to go on after each kind of setback.
+
+import type { Kv } from '../../store/store';
+import { sleep } from '../../time/wait';
+import type { KeyPlan } from '../plan';
+import { byNamespace } from '../read-places';
+import type { Books, Step } from './books';
+import { MAX_CHUNK_KEYS } from './chunks';
+import { FRESH_MS, type Item } from './decide';
+import { createSender, NOT_WRITTEN, type LookStamp, type Setback } from './send';
+
+const FAULT_PAUSES_MS = [1000, 2000, 4000, 8000];
+/** Someone is watching a spinner, so a single change gives up sooner than a run does. */
+const SINGLE_CHANGE_RETRIES = 2;
+/** A key takes one write a second. */
+const RESEND_PAUSE_MS = 1100;
+const MAX_RESENDS = 3;
+const DISTURBED_PAUSE_MS = 500;
+/** On a link too slow to write while a look is fresh, looking again would never end. */
+const MAX_TOO_OLD_IN_A_ROW = 12;
+
+export type LookedChunk = { items: Item[]; steps: Step[]; look: LookStamp };
+
+export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: AbortSignal) {
+  const { clock, signal } = kv;
+  const send = createSender(kv, plan, books, abandon);
+  /** How much can be looked at, and how early, for its write to leave in time. */
+  const pace = { size: MAX_CHUNK_KEYS, looksAhead: true };
+  let tooOldInARow = 0;
+
+  function slowDown({ why, error }: Setback, items: Item[]): void {
+    const isThrottled = why === 'throttled';
+    const limit = isThrottled && !plan.bulk ? SINGLE_CHANGE_RETRIES : MAX_TOO_OLD_IN_A_ROW;
+    const cannotShrink = isThrottled || items.length === 1 || !plan.bulk;
+    if (cannotShrink && ++tooOldInARow > limit) throw error;
+    if (!isThrottled) pace.size = Math.min(pace.size, Math.ceil(items.length / 2));
+    pace.looksAhead = false;
+  }
+
+  async function afterBeingLeftOut(items: Item[]): Promise<Item[][]> {
+    const tries = Math.max(...items.map((item) => ++item.refusals));
+    const left = items.filter(({ row, refusals }) => {
+      if (refusals > MAX_RESENDS) books.settle(row, 'failed', NOT_WRITTEN);
+      return refusals <= MAX_RESENDS;
+    });
+    if (left.length > 0) await sleep(clock, RESEND_PAUSE_MS * 2 ** (tries - 1), signal);
+    return [left];
+  }
+
+  async function afterFault({ why, error }: Setback, items: Item[]): Promise<Item[][]> {
+    // The next request waits for the network, and no key is the worse for it.
+    if (error.kind === 'offline') return [items];
+    const faults = Math.max(...items.map((item) => ++item.faults));
+    if (!plan.bulk && faults > SINGLE_CHANGE_RETRIES) throw error;
+    if (items.length === 1 && faults > FAULT_PAUSES_MS.length) {
+      books.settle(items[0]!.row, 'failed', error.message);
+      return [];
+    }
+    const pause = FAULT_PAUSES_MS[faults - 1] ?? FAULT_PAUSES_MS.at(-1)!;
+    if (why === 'fault') await sleep(clock, pause, signal);
+    // A chunk that keeps failing may be too large, or hold one record that the server chokes on.
+    const half = Math.ceil(items.length / 2);
+    return faults > 1 ? [items.slice(0, half), items.slice(half)] : [items];
+  }
+
+  /** Pauses as the setback asks, and returns its rows in the groups to look at again. */
+  async function recover(setback: Setback, items: Item[]): Promise<Item[][]> {
+    switch (setback.why) {
+      case 'disturbed':
+        await sleep(clock, DISTURBED_PAUSE_MS, signal);
+        return [items];
+      case 'too-old':
+      case 'throttled':
+        slowDown(setback, items);
+        return [items];
+      case 'left-out':
+        return afterBeingLeftOut(items);
+      case 'fault':
+      case 'unclear':
+        return afterFault(setback, items);
+    }
+  }
+
+  /** Resolves to the rows that must be looked at again, in the groups to do that in. */
+  async function write({ items, steps, look }: LookedChunk): Promise<Item[][]> {
+    const slack = Math.min(...steps.map(({ sendBy }) => sendBy)) - clock.now();
+    const itemsByRow = new Map(items.map((item) => [item.row, item]));
+    const setbacks: Setback[] = [];
+    async function sendAll(some: Step[]): Promise<void> {
+      for (const group of byNamespace(some)) setbacks.push(...(await send(group, look)));
+    }
+
+    const puts = steps.filter((step) => step.write);
+    await sendAll(puts);
+    const setBack = new Set(setbacks.flatMap((setback) => setback.steps.map(({ row }) => row)));
+    const isConfirmed = (row: number) =>
+      !setBack.has(row) &&
+      (books.succeeded(row) ||
+        (books.copies.has(row) && books.isOpen(row) && !books.doubts.has(row)));
+    const unconfirmed = new Set(puts.flatMap(({ row }) => (isConfirmed(row) ? [] : row)));
+    // A delete goes only once what it waits for is confirmed: its move's put, or another row.
+    const mayDelete = ({ row, write }: Step) => {
+      const { needs } = itemsByRow.get(row)!.operation;
+      const waits = plan.bulk ? unconfirmed.has(row) : unconfirmed.size > 0;
+      return !write && !waits && (typeof needs !== 'number' || books.succeeded(needs));
+    };
+    await sendAll(steps.filter(mayDelete));
+
+    if (setbacks.length === 0) {
+      tooOldInARow = 0;
+      const hasSlack = slack > FRESH_MS.record / 2;
+      if (hasSlack)
+        Object.assign(pace, { size: Math.min(2 * pace.size, MAX_CHUNK_KEYS), looksAhead: true });
+    }
+    const again: Item[][] = [];
+    for (const setback of setbacks) {
+      const theirs = setback.steps.map(({ row }) => itemsByRow.get(row)!);
+      again.push(...(await recover(setback, theirs)));
+    }
+    // A plan that is held back whole is also looked at whole.
+    const goesOnWhole = !plan.bulk && again.some(({ length }) => length > 0);
+    return goesOnWhole ? [items.filter(({ row }) => books.isOpen(row))] : again;
+  }
+
+  return { write, pace };
+}

@@ -1,0 +1,138 @@
+// A preview is a run that stops short of writing: it reads what the executor would, and notes what
+// it found. The plan then expects exactly that.
+
+import type { KeyRecord, KeyWrite } from '../model/key-record';
+import { matches, toVersion, wasRead, type Version } from '../model/version';
+import type { Answer, Reader, Reading } from '../store/reader';
+import type { Kv } from '../store/store';
+import { createFileRows } from './file-rows';
+import {
+  describeChange,
+  describeSourceChange,
+  GONE,
+  holdsAlready,
+  readsSource,
+  resultOf,
+  type KeyChange,
+} from './operation';
+import type { KeyPlace, KeyPlan, Operation } from './plan';
+import { createPlaceReader } from './read-places';
+import { valueLine, type ValueLine } from './value-line';
+
+/** What reading one row has shown. No value outlives that moment. */
+export type Finding = {
+  /** `unknown` could not be read, or has a write pending. The run looks at it again. */
+  verdict: 'changed' | 'same' | 'new' | 'gone' | 'held-back' | 'unknown';
+  expects?: Version | null;
+  source?: Version | null;
+  line?: ValueLine;
+  reason?: string;
+};
+
+/** Later rows show no line until they are opened, which keeps a million of them in memory. */
+export const MAX_ROWS_WITH_A_LINE = 20_000;
+
+type RowToRead = { row: number; operation: Operation; fromFile?: KeyWrite };
+type Found = { finding: Finding; change?: KeyChange };
+
+/** Whether the key itself has to be read to tell what the row will do. */
+export const targetNeedsReading = ({ action, value, expects, inDoubt }: Operation) =>
+  action !== 'export' && value?.from !== 'itself' && (expects !== null || !!inDoubt);
+
+/**
+ * What the plan takes a key to hold. That is the app's own write while it is pending, which the
+ * run then waits for. But a delete that may have been overtaken must not hide the key that it is about.
+ */
+function heldAt({ record, pending }: Answer, isSubject: boolean): KeyRecord | null {
+  if (!pending) return record;
+  return pending.why === 'unsure' && isSubject ? (pending.written ?? record) : pending.written;
+}
+
+/** What is expected already may be lighter than what was found, and says the same. */
+function expecting(known: Version | null, found: KeyRecord | null): Version | null {
+  const isKnown = known && wasRead(known) && !known.fast && matches(known, found);
+  return isKnown ? known : found && toVersion(found);
+}
+
+function judge(
+  plan: KeyPlan,
+  item: RowToRead,
+  target: Answer | undefined,
+  source: Answer | undefined,
+): Found {
+  const { operation, fromFile } = item;
+  const { action, namespace, name, source: from } = operation;
+  const found = target ? heldAt(target, action !== 'put' && action !== 'move') : null;
+  const held = source && heldAt(source, true);
+  const since = plan.kind === 'undo' ? 'the run' : 'the comparison';
+  const isPending = !!target?.pending;
+
+  if (held === null && operation.value?.from === 'source')
+    return { finding: { verdict: 'gone', reason: GONE } };
+  const needsRecord =
+    action === 'delete' || action === 'export' || operation.value?.from === 'itself';
+  if (needsRecord && !found) {
+    return { finding: isPending ? { verdict: 'unknown' } : { verdict: 'gone', reason: GONE } };
+  }
+
+  const after = action === 'export' ? null : resultOf(operation, { found, source: held, fromFile });
+  const change = { namespace, name, before: found, after };
+  const line = valueLine(found, after);
+  const isSame = action !== 'export' && holdsAlready(found, after);
+  const holdBack = (reason: string): Found => ({
+    finding: { verdict: 'held-back', reason, line },
+    change,
+  });
+  if (plan.wasCompared && from && held !== undefined && !matches(from.expects, held)) {
+    return holdBack(describeSourceChange(from.expects, held, since));
+  }
+  if (plan.wasCompared && target && !isSame && !matches(operation.expects, found)) {
+    return holdBack(describeChange(operation.expects, found, since));
+  }
+
+  const finding: Finding = {
+    verdict: !found ? 'new' : isSame && !isPending ? 'same' : 'changed',
+    expects: expecting(operation.expects, found),
+    source: from && held !== undefined ? expecting(from.expects, held) : undefined,
+    line,
+  };
+  return { finding, change };
+}
+
+/** Reads rows of a plan, which must be asked for in the order of `rows`. */
+export function createRowReader(kv: Kv, plan: KeyPlan, rows: readonly number[], reader: Reader) {
+  const places = createPlaceReader(kv, { reader, purpose: 'show' });
+  const fileRows = createFileRows(kv, plan, rows);
+
+  /** Where values are large, some rows are left out of the result. */
+  async function read(
+    batch: readonly number[],
+    { always = false } = {},
+  ): Promise<Map<number, Found>> {
+    const items = batch.map((row): RowToRead => ({ row, operation: plan.operation(row) }));
+    const readsTarget = (operation: Operation) =>
+      always || !!plan.wasCompared || targetNeedsReading(operation);
+    const wanted = items.flatMap(({ operation }): KeyPlace[] => [
+      ...(readsTarget(operation) ? [operation] : []),
+      ...(readsSource(operation) ? [operation.source!] : []),
+    ]);
+    const [readings] = await Promise.all([places.read(wanted), fileRows.fill(items)]);
+
+    const found = new Map<number, Found>();
+    for (const item of items) {
+      const { row, operation } = item;
+      const parts: (Reading | undefined | null)[] = [
+        readsTarget(operation) ? readings.get(operation) : null,
+        readsSource(operation) ? readings.get(operation.source!) : null,
+      ];
+      const failure = parts.find((part) => part?.kind === 'failed');
+      const [target, source] = parts.map((part) => (part?.kind === 'read' ? part : undefined));
+      if (failure)
+        found.set(row, { finding: { verdict: 'unknown', reason: failure.error.message } });
+      else if (!parts.includes(undefined)) found.set(row, judge(plan, item, target, source));
+    }
+    return found;
+  }
+
+  return { read, readers: places.readers, close: fileRows.close };
+}

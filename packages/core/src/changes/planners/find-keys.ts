@@ -1,0 +1,120 @@
+// How planners learn which keys there are. Each only lists, and spends few of the day's list calls.
+
+import { compareKeys } from '../../model/compare-keys';
+import { WHOLE_NAMESPACE, type KeyScope } from '../../model/key-scope';
+import type { Namespace } from '../../model/namespace';
+import { MIN_KEYS_PER_LIST } from '../../store/fetch-parts';
+import { READS_PER_LIST } from '../../store/forecast';
+import { listKeyPages, listKeys, type ListedKey } from '../../store/list-keys';
+import { readersFor } from '../../store/reader';
+import type { Kv } from '../../store/store';
+import type { KeyPlace, OnProgress } from '../plan';
+
+/** The keys that a bulk plan starts from. */
+export type Selection = { namespace: Namespace; scope: KeyScope; onProgress?: OnProgress };
+
+const FEWEST_PAGES = 3;
+
+/** A listed key as an operation expects it. */
+export const placeOf = (namespace: Namespace, listed: ListedKey): KeyPlace => ({
+  namespace,
+  name: listed.name,
+  expects: listed,
+  inDoubt: listed.inDoubt,
+});
+
+/** The first and last of the names bound them all, and share what they all share. */
+function span(names: ReadonlyMap<string, unknown>) {
+  let [first = ''] = names.keys();
+  let last = first;
+  for (const name of names.keys()) {
+    if (compareKeys(name, first) < 0) first = name;
+    else if (compareKeys(name, last) > 0) last = name;
+  }
+  let prefix = '';
+  for (const character of first) {
+    if (!last.startsWith(prefix + character)) break;
+    prefix += character;
+  }
+  return { prefix, last };
+}
+
+/**
+ * Lists the part of a namespace that holds some names, for as long as that costs less than reading
+ * them would. `placeAt` then says what each name holds, or that it must be read to tell.
+ */
+export async function findExisting(
+  kv: Kv,
+  namespace: Namespace,
+  rowsByName: ReadonlyMap<string, number>,
+  onProgress?: OnProgress,
+) {
+  const existing = new Map<number, ListedKey>();
+  const { prefix, last } = span(rowsByName);
+  // The fast reader takes expirations from a listing, so each page spares it many single reads.
+  const keysPerPage = readersFor(rowsByName.size).length > 1 ? MIN_KEYS_PER_LIST : READS_PER_LIST;
+  let pagesLeft = Math.max(FEWEST_PAGES, Math.floor(rowsByName.size / keysPerPage));
+  let reached: string | null = null;
+  let count = 0;
+
+  const pages = rowsByName.size > 0 ? listKeyPages(kv, namespace, { kind: 'prefix', prefix }) : [];
+  for await (const page of pages) {
+    for (const entry of page) {
+      const row = rowsByName.get(entry.name);
+      if (row !== undefined) existing.set(row, entry);
+    }
+    onProgress?.({ step: 'checking-target', count: (count += page.length) });
+    const end = page.at(-1)!.name;
+    if (compareKeys(end, last) >= 0) break;
+    if (--pagesLeft > 0) continue;
+    reached = end;
+    break;
+  }
+
+  return {
+    existing,
+    placeAt(row: number, name: string): KeyPlace {
+      const listed = existing.get(row);
+      if (listed) return placeOf(namespace, listed);
+      const inDoubt = reached !== null && compareKeys(name, reached) > 0;
+      return { namespace, name, expects: null, inDoubt };
+    },
+  };
+}
+
+export function rowsByNameOf(keys: readonly { name: string }[]): Map<string, number> {
+  const rowsByName = new Map<string, number>();
+  keys.forEach(({ name }, row) => rowsByName.set(name, row));
+  return rowsByName;
+}
+
+/** The keys of a scope as they are listed now. Picked rows may have been listed long ago. */
+export async function listSelection(kv: Kv, selection: Selection): Promise<ListedKey[]> {
+  const { namespace, scope, onProgress } = selection;
+  const report = (count: number) => onProgress?.({ step: 'listing', count });
+  const entries = await listKeys(kv, namespace, scope, report);
+  if (scope.kind !== 'keys') return entries;
+  const { existing } = await findExisting(kv, namespace, rowsByNameOf(entries), ({ count }) =>
+    report(count),
+  );
+  return entries.map((entry, row) => existing.get(row) ?? entry);
+}
+
+/** A namespace's keys from its first, up to one that is not chosen. */
+export async function listWhile(
+  kv: Kv,
+  namespace: Namespace,
+  isChosen: (name: string) => boolean,
+  onProgress?: OnProgress,
+): Promise<{ entries: ListedKey[]; isEveryKey: boolean }> {
+  const entries: ListedKey[] = [];
+  for await (const page of listKeyPages(kv, namespace, WHOLE_NAMESPACE)) {
+    for (const entry of page) {
+      // A key that the app has just deleted does not spare the user the typing of the title.
+      if (isChosen(entry.name)) entries.push(entry);
+      else if (!entry.inDoubt || entry.sent) return { entries, isEveryKey: false };
+    }
+    onProgress?.({ step: 'listing', count: entries.length });
+  }
+  return { entries, isEveryKey: entries.length > 0 };
+}

@@ -1,0 +1,203 @@
+// Plans for one key, whose values are in hand and shown whole.
+
+import { expiryProblem, type Expiry } from '../../model/expiry';
+import type { KeyRecord, KeyWrite } from '../../model/key-record';
+import { KvError, refuse } from '../../model/kv-error';
+import { keyNameProblem, metadataSizeProblem, valueSizeProblem } from '../../model/limits';
+import type { Namespace } from '../../model/namespace';
+import { toStoredValue, valueBytes, valueSize, type StoredValue } from '../../model/stored-value';
+import { matches, type Version } from '../../model/version';
+import { readWholeKey } from '../../store/reader';
+import type { Kv } from '../../store/store';
+import { createBreather } from '../../time/slicing';
+import { detectType, isJson } from '../../values/detect-type';
+import { compactJson } from '../../values/json/compact-json';
+import { metadataProblem } from '../../values/json/metadata-problem';
+import { mergeRecords, type Picks } from '../../values/merge/merge-records';
+import { changesOf, holdsAlready } from '../operation';
+import type { KeyPlace, KeyPlan, Operation, PlanWarning } from '../plan';
+import { danger, definePlan, listed, note } from './define-plan';
+
+export type KeyAddress = { namespace: Namespace; name: string };
+
+/** A field that is left out keeps what the key holds, even if someone has changed it since. */
+export type KeyEdit = KeyAddress & {
+  /** What the editor was opened on; `null` for a new key. */
+  basis: KeyRecord | null;
+  value?: Uint8Array;
+  expiry?: Expiry;
+  /** JSON text, or `null` for none. */
+  metadata?: string | null;
+  /** Where someone has changed the key since, apply the edit to their record, with these picks. */
+  merge?: Picks;
+  /** The basis has only just been read, and the look at Confirm is check enough. */
+  trustsBasis?: boolean;
+};
+
+/** A place whose record is in hand. */
+export type ReadPlace = KeyPlace & { expects: KeyRecord | null };
+
+const NAME_TAKEN = danger('A key with this name already exists, and will be overwritten.');
+/** Text that starts with a byte-order mark travels as base64, which then starts like this. */
+const MARKED_TEXT = '77u/';
+
+/** Reads a key for a plan. While the app's own write is pending, the plan starts from that. */
+export async function readPlace(
+  kv: Kv,
+  { namespace, name }: KeyAddress,
+  known?: Version | null,
+): Promise<ReadPlace> {
+  refuse(keyNameProblem(name));
+  const hint = known ?? kv.store.loadedEntry(namespace, name) ?? undefined;
+  const { record, pending } = await readWholeKey(kv, namespace, { name, hint }, 'write');
+  // What the app deleted unread may have been written again, and is then the key to work on.
+  if (!pending || (pending.why === 'unsure' && !pending.written))
+    return { namespace, name, expects: record };
+  const { written } = pending;
+  return { namespace, name, expects: written, answered: written === record ? undefined : record };
+}
+
+export function planOfKeys(
+  kv: Kv,
+  operations: [Operation, ...Operation[]],
+  parts: Pick<KeyPlan, 'kind'> & Partial<KeyPlan>,
+): KeyPlan {
+  for (const { after } of operations.flatMap(changesOf)) {
+    if (!after) continue;
+    refuse(valueSizeProblem(valueSize(after)));
+    refuse(after.metadata && metadataSizeProblem(after.metadata));
+    refuse(expiryProblem(after, kv.serverNow()));
+  }
+  return definePlan(kv, { namespace: operations[0].namespace, ...listed(operations), ...parts });
+}
+
+export const putOf = (place: KeyPlace, record: KeyWrite): Operation => ({
+  action: 'put',
+  ...place,
+  value: { from: 'hand', record },
+});
+
+const holdsJson = (stored: StoredValue) =>
+  stored.base64
+    ? stored.value.startsWith(MARKED_TEXT) && detectType(valueBytes(stored)) === 'json'
+    : isJson(stored.value);
+
+function toStoredMetadata(typed: string | null): string | null {
+  if (typed === null) return null;
+  refuse(metadataProblem(typed));
+  const compact = compactJson(typed);
+  return compact === 'null' ? null : compact;
+}
+
+/** The edit made to `kept`, which gives whatever the edit leaves out. */
+function edited({ name, value, expiry, metadata }: KeyEdit, kept: KeyRecord | null): KeyWrite {
+  const stored = value ? toStoredValue(value) : kept;
+  if (!stored) throw new KvError('invalid', 'A new key needs a value');
+  return {
+    name,
+    value: stored.value,
+    base64: stored.base64,
+    ...(expiry ?? { expiration: kept?.expiration ?? null }),
+    metadata: metadata === undefined ? (kept?.metadata ?? null) : toStoredMetadata(metadata),
+  };
+}
+
+function valueWarnings(before: KeyRecord | null, after: KeyWrite): PlanWarning[] {
+  if (!before) return [];
+  if (holdsAlready(before, after) && before.metadata === after.metadata) {
+    return [note('Nothing differs from what is stored.')];
+  }
+  if (before.value === after.value) return [];
+  if (after.value === '') return [danger('The value will be emptied.')];
+  const breaksJson = !holdsJson(after) && holdsJson(before);
+  return breaksJson ? [danger('The value was valid JSON, and no longer is.')] : [];
+}
+
+/** Creates or edits one key. */
+export async function planWrite(kv: Kv, edit: KeyEdit): Promise<KeyPlan> {
+  const { namespace, name, basis, merge } = edit;
+  const place = edit.trustsBasis
+    ? { namespace, name, expects: basis }
+    : await readPlace(kv, edit, basis);
+  const before = place.expects;
+  const breathe = createBreather(kv.clock, kv.signal);
+  const warnings: PlanWarning[] = [];
+  let after = edited(edit, basis && (before ?? basis));
+  let conflict: KeyPlan['conflict'];
+
+  // After a lost reply the key holds this very edit, which is nobody else's change.
+  const own = kv.store.pending.lastWrite(namespace.id, name);
+  const isOwn = own !== undefined && matches(own.after, before);
+  if (basis && before && !matches(basis, before)) {
+    const { merged, clashes } = mergeRecords(
+      { base: basis, mine: edited(edit, basis), theirs: before },
+      merge,
+    );
+    const isMoot = holdsAlready(before, after);
+    if (merge) after = merged;
+    if (!isMoot) conflict = { isMerged: merge !== undefined, clashes };
+    const who = isOwn ? 'This app' : 'Someone';
+    const changed = `${who} changed this key after you opened it.`;
+    if (!isMoot)
+      warnings.push(
+        merge ? note(`${changed} Your change is applied to the new value.`) : danger(changed),
+      );
+  } else if (!basis && before && !(isOwn && holdsAlready(before, after))) warnings.push(NAME_TAKEN);
+  else if (basis && !before)
+    warnings.push(danger('This key is gone since you opened it, and will be created.'));
+
+  // For a large value, each of these steps is a pass over megabytes.
+  await breathe();
+  warnings.push(...valueWarnings(before, after));
+  await breathe();
+  return planOfKeys(kv, [putOf(place, after)], { kind: 'write-key', warnings, conflict });
+}
+
+export async function planDelete(kv: Kv, address: KeyAddress): Promise<KeyPlan> {
+  const place = await readPlace(kv, address);
+  if (!place.expects) throw new KvError('key-missing');
+  return planOfKeys(kv, [{ action: 'delete', ...place }], { kind: 'delete-key' });
+}
+
+/** Duplicates one key or copies it to another namespace. With `move`, renames it. */
+export async function planKeyCopy(
+  kv: Kv,
+  { from, to, move = false }: { from: KeyAddress; to: KeyAddress; move?: boolean },
+): Promise<KeyPlan> {
+  const isItself = from.namespace.id === to.namespace.id && from.name === to.name;
+  refuse(isItself ? 'Choose another name or namespace: this is the key itself' : null);
+  const [source, target] = await Promise.all([readPlace(kv, from), readPlace(kv, to)]);
+  if (!source.expects) throw new KvError('key-missing');
+
+  const operation: Operation = move
+    ? { action: 'move', ...target, value: { from: 'source' }, source }
+    : {
+        ...putOf(target, { ...source.expects, name: to.name }),
+        source: { ...source, anyVersion: true },
+      };
+  return planOfKeys(kv, [operation], {
+    kind: move ? 'rename-key' : 'copy-key',
+    source: from.namespace,
+    warnings: target.expects ? [NAME_TAKEN] : [],
+  });
+}
+
+/**
+ * Joins plans of single keys, so that one Confirm looks at all their keys and holds every change
+ * back if any has changed. No two may touch one key.
+ */
+export function joinPlans(kv: Kv, plans: readonly KeyPlan[]): KeyPlan {
+  const operations: Operation[] = [];
+  for (const plan of plans) {
+    const offset = operations.length;
+    for (let row = 0; row < plan.size; row++) {
+      const { needs, ...operation } = plan.operation(row);
+      operations.push({ ...operation, needs: typeof needs === 'number' ? needs + offset : needs });
+    }
+  }
+  const keys = operations.flatMap(changesOf).map(({ namespace, name }) => namespace.id + name);
+  refuse(new Set(keys).size < keys.length ? 'Two of these changes are to the same key.' : null);
+  const [first, ...rest] = operations;
+  if (!first) throw new KvError('invalid', 'No change is waiting.');
+  return planOfKeys(kv, [first, ...rest], { kind: 'staged' });
+}

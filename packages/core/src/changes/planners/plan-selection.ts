@@ -1,0 +1,109 @@
+// The bulk plans that act on keys where they are: export, delete and a change of expiration.
+
+import { BULK_MARGIN_SECONDS, expiryProblem, expirySkip, type Expiry } from '../../model/expiry';
+import { chooserOf } from '../../model/key-scope';
+import { refuse } from '../../model/kv-error';
+import type { Namespace } from '../../model/namespace';
+import type { Kv } from '../../store/store';
+import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
+import { isAtRisk } from '../operation';
+import type { KeyPlace, KeyPlan } from '../plan';
+import { tallyPlan, timeProblem } from '../tally';
+import { danger, definePlan } from './define-plan';
+import { listSelection, listWhile, placeOf, type Selection } from './find-keys';
+
+export const EVERY_KEY = danger('This is every key in the namespace.');
+
+/** Each key goes into the file as it is when it is read, whatever was listed. */
+const planExportOf = (
+  kv: Kv,
+  namespace: Namespace,
+  size: number,
+  place: (row: number) => KeyPlace,
+) =>
+  definePlan(kv, {
+    kind: 'export',
+    namespace,
+    bulk: true,
+    size,
+    operation(row) {
+      const { name, expects } = place(row);
+      return { action: 'export', namespace, name, expects, anyVersion: true };
+    },
+  });
+
+export async function planExport(kv: Kv, selection: Selection): Promise<KeyPlan> {
+  const { namespace } = selection;
+  const entries = await listSelection(kv, selection);
+  return planExportOf(kv, namespace, entries.length, (row) => placeOf(namespace, entries[row]!));
+}
+
+/** An export of the keys that `plan` would overwrite or delete. */
+export async function planBackup(kv: Kv, plan: KeyPlan): Promise<KeyPlan> {
+  const breathe = createBreather(kv.clock, kv.signal);
+  const rows: number[] = [];
+  for (let row = 0; row < plan.size; row++) {
+    if (row % ROWS_PER_BREATH === 0) await breathe();
+    if (isAtRisk(plan.operation(row))) rows.push(row);
+  }
+  return planExportOf(kv, plan.namespace, rows.length, (at) => plan.operation(rows[at]!));
+}
+
+/** Deletes exactly the keys listed now, and none that appear later. */
+export async function planDeleteKeys(kv: Kv, selection: Selection): Promise<KeyPlan> {
+  const { namespace, scope, onProgress } = selection;
+  // A prefix, a branch or a selection can hold every key too, which only a listing of all shows.
+  const { entries: leading, isEveryKey } = await listWhile(
+    kv,
+    namespace,
+    chooserOf(scope),
+    onProgress,
+  );
+  // A prefix's keys are listed side by side, so those that lead the namespace are all of them.
+  const isComplete = isEveryKey || (scope.kind === 'prefix' && leading.length > 0);
+  const entries = isComplete ? leading : await listSelection(kv, selection);
+  return definePlan(kv, {
+    kind: 'delete-keys',
+    namespace,
+    bulk: true,
+    size: entries.length,
+    operation: (row) => ({ action: 'delete', ...placeOf(namespace, entries[row]!) }),
+    typedConfirmation: isEveryKey ? namespace.title : null,
+    warnings: isEveryKey ? [EVERY_KEY] : [],
+  });
+}
+
+/** Gives many keys one expiry. KV can do that only by writing each value again. */
+export async function planExpiration(
+  kv: Kv,
+  { expiry, ...selection }: Selection & { expiry: Expiry },
+): Promise<KeyPlan> {
+  const { namespace } = selection;
+  const { expiration, ttl } = expiry;
+  refuse(expiryProblem(expiry, kv.serverNow()));
+  refuse(
+    expirySkip(expiry, kv.serverNow()) &&
+      'For many keys, choose a time at least 2 minutes away, or use a TTL',
+  );
+  const entries = await listSelection(kv, selection);
+  const value = { from: 'itself', transform: { name: 'expiry', expiry } } as const;
+  const isAtATime = ttl === undefined && expiration !== null;
+  const plan = definePlan(kv, {
+    kind: 'expiration',
+    namespace,
+    bulk: true,
+    size: entries.length,
+    finishBy: isAtATime ? (expiration - BULK_MARGIN_SECONDS) * 1000 : undefined,
+    operation(row) {
+      const entry = entries[row]!;
+      const hasIt = ttl === undefined && expiration === entry.expiration && !entry.inDoubt;
+      const skip = hasIt ? 'Already has this expiration' : null;
+      return { action: 'put', ...placeOf(namespace, entry), value, skip };
+    },
+  });
+  if (isAtATime) {
+    const tally = await tallyPlan(kv, plan, { undo: true });
+    refuse(timeProblem(kv, plan, tally.forecast(tally.readers.at(-1)!)));
+  }
+  return plan;
+}

@@ -1,0 +1,88 @@
+// A plan's operations as its preview leaves them: expecting what was read, less what was left out.
+
+import type { Finding } from './findings';
+import { isCarriedOut, SAME, usesOwnRecord } from './operation';
+import type { KeyPlan, Operation } from './plan';
+
+export type Choices = {
+  skipExisting: boolean;
+  /** Write the keys that seem to hold their value already, since a fast reading can be wrong. */
+  writeSame: boolean;
+  withoutReading: boolean;
+  undo: boolean;
+};
+
+/** `overwrite` is a key that exists, or may, and whose value was not read. */
+export const GROUPS = [
+  'changed',
+  'overwrite',
+  'new',
+  'delete',
+  'export',
+  'same',
+  'held-back',
+  'skipped',
+] as const;
+export type Group = (typeof GROUPS)[number];
+
+export const LEFT_OUT = 'Left out by you';
+const EXISTS = 'Already exists';
+const ONLY_COPY = 'Kept, since its old name is not being restored';
+
+type Review = { findings: ReadonlyMap<number, Finding>; leftOut: Uint8Array; choices: Choices };
+
+export function reviewed(
+  plan: KeyPlan,
+  { findings, leftOut, choices }: Review,
+): KeyPlan['operation'] {
+  function withFinding(operation: Operation, { verdict, expects, source, reason }: Finding): void {
+    if (verdict === 'gone') operation.skip = reason;
+    else if (verdict === 'held-back') operation.heldBack = reason;
+    if (expects === undefined) return;
+    Object.assign(operation, { expects, inDoubt: false });
+    if (operation.source && source !== undefined)
+      operation.source = { ...operation.source, expects: source };
+  }
+
+  function skipOf(operation: Operation, finding: Finding | undefined): string | undefined {
+    const { action, value, expects, inDoubt } = operation;
+    const isSame = finding?.verdict === 'same';
+    // A move whose copy is there already has only its source left to delete.
+    if (action === 'move' && isSame) return undefined;
+    if (choices.skipExisting && value && expects && !inDoubt) return EXISTS;
+    return isSame && !choices.writeSame ? SAME : undefined;
+  }
+
+  return function operationAt(row) {
+    const operation = plan.operation(row);
+    if (!isCarriedOut(operation)) return operation;
+    const finding = findings.get(row);
+    if (finding) withFinding(operation, finding);
+    if (!isCarriedOut(operation)) return operation;
+
+    const { action, needs, expects, inDoubt } = operation;
+    const mayGoUnseen =
+      !finding && !plan.wasCompared && action !== 'move' && !usesOwnRecord(operation);
+    if (choices.skipExisting && inDoubt) operation.expects = null;
+    else if (choices.withoutReading && mayGoUnseen && (expects || inDoubt))
+      operation.anyVersion = true;
+
+    const needed = typeof needs === 'number' ? operationAt(needs) : null;
+    const isStranded = needed && !isCarriedOut(needed) && needed.skip !== SAME;
+    operation.skip =
+      skipOf(operation, finding) ?? (leftOut[row] ? LEFT_OUT : isStranded ? ONLY_COPY : null);
+    return operation;
+  };
+}
+
+/** A row that is left out stays in its group, so that it can be ticked again. */
+export function groupOf(operation: Operation, finding: Finding | undefined): Group {
+  const { action, value, skip, heldBack, expects, inDoubt } = operation;
+  if (heldBack) return 'held-back';
+  if (skip && skip !== SAME && skip !== LEFT_OUT) return 'skipped';
+  if (action === 'export' || action === 'delete') return action;
+  const verdict = finding?.verdict;
+  if (verdict === 'same' || verdict === 'changed' || verdict === 'new') return verdict;
+  if (value?.from === 'itself') return 'changed';
+  return expects || inDoubt ? 'overwrite' : 'new';
+}

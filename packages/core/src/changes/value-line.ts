@@ -1,0 +1,33 @@
+import type { StoredValue } from '../model/stored-value';
+import { cutPoint } from '../values/cut-point';
+import { sharedLength } from '../values/diff/changed-ranges';
+
+/** A change in one line. A side is `null` where it is binary, and left out where there is none. */
+export type ValueLine = { before?: string | null; after?: string | null };
+
+const LINE_LENGTH = 60;
+const CONTEXT_LENGTH = 16;
+
+export function excerptOf({ value, base64 }: StoredValue, from = 0): string | null {
+  if (base64) return null;
+  const [start, end] = [cutPoint(value, from), cutPoint(value, from + LINE_LENGTH)];
+  const parts = [start > 0 ? '…' : '', value.slice(start, end), end < value.length ? '…' : ''];
+  // Through JSON, since a plain slice would keep the whole value in memory.
+  return JSON.parse(JSON.stringify(parts.join(''))) as string;
+}
+
+/** Both values from just before their first difference. */
+export function valueLine(before: StoredValue | null, after: StoredValue | null): ValueLine {
+  if (!before || !after) {
+    return {
+      before: before ? excerptOf(before) : undefined,
+      after: after ? excerptOf(after) : undefined,
+    };
+  }
+  const [a, b] = [before.value, after.value];
+  const shortest = Math.min(a.length, b.length);
+  const shared =
+    a === b ? 0 : sharedLength(shortest, (from, to) => a.slice(from, to) === b.slice(from, to));
+  const from = shared > CONTEXT_LENGTH * 1.5 ? shared - CONTEXT_LENGTH : 0;
+  return { before: excerptOf(before, from), after: excerptOf(after, from) };
+}

@@ -1,0 +1,76 @@
+import { subscribe } from 'valtio/vanilla';
+import type { ConnectionStatus } from '../cloudflare/connection';
+import type { RequestLimit } from '../cloudflare/request';
+import { isKind, isPassingFault, type KvError } from '../model/kv-error';
+import { waitFor } from '../time/wait';
+
+export const REQUESTS_AT_ONCE = 8;
+/** After a sign of strain, this many successes earn one more request at a time. */
+const SUCCESSES_PER_REQUEST = 10;
+/** With this many in a row, going on would only fail key after key. */
+const MAX_FAULTS_IN_A_ROW = 24;
+
+type Options = {
+  requestsAtOnce?: number;
+  /** Told of each fault of the server's, and with `null` of the success that ends them. */
+  onFault: (fault: KvError | null) => void;
+  giveUp: (error: KvError) => void;
+};
+
+/** Admits a job's requests: none while paused, and one at a time after a sign of strain. */
+export function createRequestLimit(
+  status: ConnectionStatus,
+  signal: AbortSignal,
+  { requestsAtOnce = REQUESTS_AT_ONCE, onFault, giveUp }: Options,
+): RequestLimit {
+  const waiting = new Set<() => void>();
+  let inFlight = 0;
+  let successes = Infinity;
+  let faultsInARow = 0;
+  let faultIsInWrites = false;
+
+  function admit(): void {
+    const most = Math.min(1 + Math.floor(successes / SUCCESSES_PER_REQUEST), requestsAtOnce);
+    for (const start of waiting) {
+      if (inFlight >= most || !status.online || !status.foreground) return;
+      waiting.delete(start);
+      inFlight++;
+      start();
+    }
+  }
+
+  function leave(failure: KvError | null, isWrite: boolean): void {
+    inFlight--;
+    if (failure && isPassingFault(failure)) {
+      successes = 0;
+      faultIsInWrites ||= isWrite;
+      onFault(failure);
+      if (++faultsInARow >= MAX_FAULTS_IN_A_ROW) giveUp(failure);
+    } else if (isKind(failure, 'throttled')) {
+      successes = 0;
+    } else {
+      successes++;
+      // The look before each new try may pass while every write fails.
+      if (isWrite || !faultIsInWrites) {
+        faultsInARow = 0;
+        faultIsInWrites = false;
+        onFault(null);
+      }
+    }
+    admit();
+  }
+
+  signal.addEventListener('abort', subscribe(status, admit));
+
+  return {
+    async enter(isWrite) {
+      const admitted = waitFor(signal, (start) => {
+        waiting.add(start);
+        return () => waiting.delete(start);
+      });
+      admit();
+      await admitted;
+      return (failure) => leave(failure, isWrite);
+    },
+  };
+}

@@ -1,0 +1,83 @@
+// A record is never put together from readings that may be of different versions. A part is tied
+// to the value by coming with it, or by being the same before the value was read and after.
+
+import type { BulkText, Download } from '../cloudflare/reads';
+import type { KeyRecord } from '../model/key-record';
+import { toStoredValue } from '../model/stored-value';
+import {
+  matches,
+  matchesExpiration,
+  matchesMetadata,
+  matchesValue,
+  wasRead,
+  type Version,
+} from '../model/version';
+import type { Parts } from './fetch-parts';
+
+export type Joined = {
+  record: KeyRecord;
+  /**
+   * - `whole`: the parts are of one version.
+   * - `changed`: they may not be. Another try will tell, with these as its hint.
+   * - `unlisted`: only a listing can give the expiration, and it does not show this version.
+   */
+  fit: 'whole' | 'changed' | 'unlisted';
+  expirationListed: boolean;
+};
+
+export const entryPart = ({ expiration, metadata, sent }: Version): Version => ({
+  expiration,
+  metadata,
+  sent,
+});
+
+/** A record from a bulk read. `listsAfresh` says that the hint's expiration will not do. */
+export function joinText(
+  { name, hint, listed }: Parts,
+  { text: value, metadata, expiration }: BulkText,
+  { isComplete, listsAfresh }: { isComplete: boolean; listsAfresh: boolean },
+): Joined {
+  const entry = listsAfresh ? listed : hint;
+  const record: KeyRecord = {
+    name,
+    value,
+    base64: false,
+    metadata,
+    expiration: isComplete ? expiration : (entry?.expiration ?? null),
+    fast: true,
+  };
+  if (isComplete) return { record, fit: 'whole', expirationListed: false };
+  const isListed = entry && matchesMetadata(entry, record);
+  const isSteady = hint && matches(entryPart(hint), record);
+  const fit = isListed ? (isSteady ? 'whole' : 'changed') : 'unlisted';
+  return { record, fit, expirationListed: true };
+}
+
+/**
+ * A record from a single read, or `null` if its metadata could not be found.
+ * `hintMayLead` says that the hint may be newer than the value, as a listing can be.
+ */
+export function joinDownload(
+  { name, hint, listed, text, agrees, lacksHeader = false, ...parts }: Parts,
+  { bytes, expiration }: Download,
+  { hintMayLead }: { hintMayLead: boolean },
+): Joined | null {
+  const metadata = agrees ? text?.metadata : parts.metadata;
+  if (metadata === undefined) return null;
+  const entry = listed && matchesMetadata(listed, { metadata }) ? listed : null;
+  const record: KeyRecord = {
+    name,
+    ...toStoredValue(bytes ?? new Uint8Array()),
+    metadata,
+    expiration: lacksHeader ? ((entry ?? hint)?.expiration ?? null) : expiration,
+  };
+  if (lacksHeader && !entry) return { record, fit: 'unlisted', expirationListed: true };
+
+  const isTied = agrees
+    ? !hint || matches(entryPart(hint), record)
+    : hint?.metadata !== undefined &&
+      matchesMetadata(hint, record) &&
+      (!lacksHeader || matchesExpiration(hint, record)) &&
+      (!hintMayLead || (wasRead(hint) && matchesValue(hint, record)));
+  return { record, fit: isTied ? 'whole' : 'changed', expirationListed: lacksHeader };
+}
