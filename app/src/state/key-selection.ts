@@ -1,4 +1,4 @@
-import type { KeyEntry, ListingOverlay } from '@cloud-kv/core';
+import type { KeyEntry } from '@cloud-kv/core';
 import { proxy, ref } from 'valtio';
 import { currentApi, onSessionReset } from './session';
 
@@ -15,15 +15,15 @@ function createKeySelection() {
     new Map(state.selected?.namespaceId === namespaceId ? state.selected.keys : []);
 
   function set(namespaceId: string, keys: Selected['keys']) {
-    stopFollowing ??= currentApi().recent.subscribe(follow);
+    stopFollowing ??= currentApi().store.onWrites(follow);
     state.selected = ref({ namespaceId, keys });
   }
 
   /** A cancelled review keeps the selection. It ends once one of its keys has changed. */
-  function follow(namespaceId: string, writes: ListingOverlay) {
+  function follow(namespaceId: string, writes: readonly { name: string }[]) {
     if (namespaceId !== state.selected?.namespaceId) return;
     const { keys } = state.selected;
-    if ([...writes.keys()].some((name) => keys.has(name))) end();
+    if (writes.some(({ name }) => keys.has(name))) end();
   }
 
   function end() {

@@ -1,34 +1,60 @@
-import { createListing, keyPages, type Listing, type Namespace } from '@cloud-kv/core';
-import { currentApi, onSessionReset } from './session';
-
-const listings = new Map<string, { listing: Listing; unsubscribe: () => void }>();
-
-onSessionReset(() => {
-  for (const { listing, unsubscribe } of listings.values()) {
-    listing.stopLoadAll();
-    unsubscribe();
-  }
-  listings.clear();
-});
+import {
+  isAtWork,
+  startLoadAll,
+  type Job,
+  type Listing,
+  type LoadAllProgress,
+  type Namespace,
+  type NameScope,
+} from '@cloud-kv/core';
+import { useEffect, useMemo } from 'react';
+import { proxy, ref, useSnapshot } from 'valtio';
+import { currentApi, currentSession, onSessionReset } from './session';
 
 /** One listing a namespace, shared by the tree, search and insights. Asking sends nothing. */
-export function listingOf(namespace: Namespace): Listing {
-  const known = listings.get(namespace.id);
-  if (known) return known.listing;
-
-  const api = currentApi();
-  const listing = createListing({
-    listPage: keyPages(api, namespace),
-    recentWrites: () => api.recent.over(namespace.id),
-    clock: api.clock,
-  });
-  const unsubscribe = api.recent.subscribe((namespaceId, writes) => {
-    if (namespaceId === namespace.id) listing.applyWrites(writes);
-  });
-  listings.set(namespace.id, { listing, unsubscribe });
-  return listing;
-}
+export const listingOf = (namespace: Namespace): Listing => currentApi().store.listing(namespace);
 
 /** What the listing says of a key, if it is loaded. */
-export const loadedEntry = (namespaceId: string, name: string) =>
-  listings.get(namespaceId)?.listing.state.keys.find(name) ?? null;
+export const loadedEntry = (namespace: Namespace, name: string) =>
+  currentApi().store.loadedEntry(namespace, name);
+
+function holdListings(namespaces: readonly Namespace[]): () => void {
+  const releases = namespaces.map((namespace) => currentApi().store.holdListing(namespace));
+  return () => releases.forEach((release) => release());
+}
+
+/** The store keeps these listings while the screen is open. `namespaces` must keep its identity. */
+export function useListings(namespaces: readonly Namespace[]): Listing[] {
+  useEffect(() => holdListings(namespaces), [namespaces]);
+  return useMemo(() => namespaces.map(listingOf), [namespaces]);
+}
+
+type Loading = { namespaces: readonly Namespace[]; job: Job<LoadAllProgress> };
+
+/** Kept outside the screens, so that Load All goes on while the user browses. */
+const loadings = proxy({ atWork: ref<Loading[]>([]) });
+
+onSessionReset(() => {
+  for (const { job } of loadings.atWork) job.stop();
+  const { api, state } = currentSession();
+  api.store.forget(({ account }) => !state.accounts.some(({ id }) => id === account.id));
+});
+
+/** Resolves with how it ended. */
+export async function loadAll(namespaces: readonly Namespace[], scope: NameScope) {
+  const loading = { namespaces, job: startLoadAll(currentApi(), namespaces, scope) };
+  const release = holdListings(namespaces);
+  loadings.atWork = ref([...loadings.atWork, loading]);
+  await loading.job.rested();
+  loadings.atWork = ref(loadings.atWork.filter((other) => other !== loading));
+  release();
+  return loading.job.state;
+}
+
+/** The Load All that is at work on one of these namespaces, whichever screen started it. */
+export function useLoadAllIn(namespaces: readonly Namespace[]): Job | undefined {
+  const isOurs = ({ id }: Namespace) => namespaces.some((namespace) => namespace.id === id);
+  return useSnapshot(loadings).atWork.find(
+    (loading) => isAtWork(loading.job.state) && loading.namespaces.some(isOurs),
+  )?.job;
+}

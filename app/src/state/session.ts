@@ -4,7 +4,7 @@ import {
   systemClock,
   type Access,
   type AccountOverview,
-  type Api,
+  type Kv,
   type Namespace,
   type Secrets,
   type Session,
@@ -42,7 +42,7 @@ subscribe(real.session.state, () => {
 });
 
 export const currentSession = (): Session => current.cloud.session;
-export const currentApi = (): Api => currentSession().api;
+export const currentApi = (): Kv => currentSession().api;
 
 /** Calls `drop` when an account is signed out of or the demo is left: what was loaded must go. */
 export function onSessionReset(drop: () => void): void {

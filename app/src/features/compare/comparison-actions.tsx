@@ -1,13 +1,13 @@
 import type { Comparison, NameScope } from '@cloud-kv/core';
-import { useSnapshot } from 'valtio';
 import { useConnectionStatus } from '../../state/session';
 import { Button, formatDuration, Inline, Notice, Stack, Text } from '../../ui';
 import { SyncActions } from './sync-actions';
+import { useComparisonState } from './use-comparison';
 
 type Props = { comparison: Comparison; scope: NameScope; canSync: boolean; onRestart: () => void };
 
 export function ComparisonActions({ comparison, scope, canSync, onRestart }: Props) {
-  const { phase, readers, counts, outdated } = useSnapshot(comparison.state);
+  const { phase, readers, counts, outdated } = useComparisonState(comparison);
   const { online } = useConnectionStatus();
 
   if (phase === 'listing' || phase === 'reading')
@@ -36,7 +36,7 @@ export function ComparisonActions({ comparison, scope, canSync, onRestart }: Pro
                 label={`Compare ${reader}`}
                 variant="primary"
                 disabled={!online}
-                onPress={() => void comparison.read(reader)}
+                onPress={() => comparison.read(reader)}
               />
               <Text variant="caption" color="muted" centered>
                 About {formatDuration(comparison.forecast(reader).seconds * 1000)}
@@ -59,7 +59,7 @@ export function ComparisonActions({ comparison, scope, canSync, onRestart }: Pro
 
   const next =
     phase === 'stopped' ? (
-      <Button label="Resume" disabled={!online} onPress={() => void comparison.resume()} />
+      <Button label="Resume" disabled={!online} onPress={comparison.resume} />
     ) : (
       again
     );

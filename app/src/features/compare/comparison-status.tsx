@@ -1,5 +1,4 @@
 import { isIdentical, type Comparison, type Verdict } from '@cloud-kv/core';
-import { useSnapshot } from 'valtio';
 import {
   formatCount,
   formatQuantity,
@@ -10,6 +9,7 @@ import {
   Stack,
   Text,
 } from '../../ui';
+import { useComparisonState } from './use-comparison';
 
 const FAST_CAVEAT = 'A fast reading can miss a difference that is only a leading byte-order mark.';
 
@@ -23,7 +23,7 @@ function describeCounts({ different, onlyInSource, onlyInTarget }: Record<Verdic
 
 /** How far the comparison is, and exactly what it has shown. */
 export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
-  const state = useSnapshot(comparison.state);
+  const state = useComparisonState(comparison);
   const { phase, error, counts, listed, read, toRead, reader } = state;
   const progress = `Read ${formatCount(read)} of ${formatQuantity(toRead, 'key')} on both sides`;
 
@@ -76,7 +76,7 @@ export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
       </Notice>
     );
   }
-  if (isIdentical(state)) {
+  if (isIdentical(state.state)) {
     return (
       <Notice tone="success" title="Identical">
         {listed === 0

@@ -1,7 +1,6 @@
 import type { NamespacePair, NameScope } from '@cloud-kv/core';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
-import { useSnapshot } from 'valtio';
 import { useDraftGuard } from '../../navigation';
 import { useKeepAwake } from '../../platform/keep-awake';
 import { useCanWrite } from '../../state/session';
@@ -11,7 +10,7 @@ import { ComparisonStatus } from './comparison-status';
 import { FindingsList } from './findings-list';
 import { KeyDiffSheet } from './key-diff-sheet';
 import { PairRow } from './pair-row';
-import { useComparison } from './use-comparison';
+import { useComparison, useComparisonState } from './use-comparison';
 
 type Props = {
   pair: NamespacePair;
@@ -33,7 +32,7 @@ const END_COMPARISON = {
 
 export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props) {
   const { comparison, restart } = useComparison(pair, scope);
-  const { phase, readers, reader, counts, listed, outdated } = useSnapshot(comparison.state);
+  const { phase, readers, reader, counts, listed, outdated } = useComparisonState(comparison);
   const canSync = useCanWrite(pair.target);
   const [openName, setOpenName] = useState<string | null>(null);
   // A stray tap must neither end a costly reading nor lose what a long one has left to act on.

@@ -1,4 +1,4 @@
-import type { Findings, Verdict } from '@cloud-kv/core';
+import { wasRead, type Comparison, type Finding, type Verdict } from '@cloud-kv/core';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Equal from 'lucide-react-native/icons/equal';
 import EqualNot from 'lucide-react-native/icons/equal-not';
@@ -24,19 +24,18 @@ export type FindingRow = { verdict: Verdict } & (
   | { kind: 'more'; hidden: number }
 );
 
-function noteOn(finding: Findings[Verdict][number]): string | undefined {
-  if ('reason' in finding) return finding.reason;
-  if (!('aspects' in finding)) return undefined;
-  const note = `Differs in ${finding.aspects.join(' and ')}`;
-  return finding.valueCompared ? note : `${note}; value not compared`;
+function noteOn({ reason, aspects, source }: Finding): string | undefined {
+  if (reason !== undefined || !aspects) return reason;
+  const note = `Differs in ${aspects.join(' and ')}`;
+  return source && wasRead(source) ? note : `${note}; value not compared`;
 }
 
-export function findingRows(findings: Findings, counts: Shown, shown: Shown): FindingRow[] {
+export function findingRows(comparison: Comparison, counts: Shown, shown: Shown): FindingRow[] {
   return (Object.keys(VERDICTS) as Verdict[]).flatMap((verdict) => {
     const count = counts[verdict];
     if (count === 0) return [];
     const rows: FindingRow[] = [{ kind: 'group', verdict, count }];
-    for (const finding of findings[verdict].slice(0, shown[verdict])) {
+    for (const finding of comparison.findings(verdict, shown[verdict])) {
       rows.push({ kind: 'key', verdict, name: finding.name, note: noteOn(finding) });
     }
     const hidden = count - shown[verdict];

@@ -1,8 +1,8 @@
 import type { Comparison, Verdict } from '@cloud-kv/core';
 import { useState, type ReactElement } from 'react';
-import { useSnapshot } from 'valtio';
 import { Badge, formatCount, Icon, List, Row, StoredText, Text, visibleText } from '../../ui';
 import { findingRows, VERDICTS, type FindingRow, type Shown } from './finding-rows';
+import { useComparisonState } from './use-comparison';
 
 /** Few enough that every group's heading is a short scroll away. */
 const FIRST_ROWS = 25;
@@ -19,7 +19,7 @@ const SHOWN_AT_FIRST: Shown = {
 type Props = { comparison: Comparison; header: ReactElement; onOpen: (name: string) => void };
 
 export function FindingsList({ comparison, header, onOpen }: Props) {
-  const { counts } = useSnapshot(comparison.state);
+  const { counts } = useComparisonState(comparison);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const show = (verdict: Verdict, count: number) => setShown({ ...shown, [verdict]: count });
 
@@ -61,7 +61,7 @@ export function FindingsList({ comparison, header, onOpen }: Props) {
 
   return (
     <List
-      data={counts ? findingRows(comparison.findings(), counts, shown) : []}
+      data={counts ? findingRows(comparison, counts, shown) : []}
       ListHeaderComponent={header}
       keyExtractor={(row) =>
         row.kind === 'key' ? `key ${row.name}` : `${row.kind} ${row.verdict}`

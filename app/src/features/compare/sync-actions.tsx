@@ -23,7 +23,7 @@ export function SyncActions({ comparison, scope, counts, disabled, secondary }: 
   if (writes + counts.onlyInTarget === 0) return null;
 
   const sync = () =>
-    review((api, onProgress) => comparison.planSync(api, { deleteExtras, onProgress }), {
+    review((api) => comparison.planSync(api, { deleteExtras }), {
       background: true,
       subtitle: describeScope(scope),
       scope,

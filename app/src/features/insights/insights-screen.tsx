@@ -8,7 +8,6 @@ import {
 } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
 import type { ScreenProps } from '../../navigation';
-import { listingOf } from '../../state/listings';
 import { currentApi, useNamespace } from '../../state/session';
 import { LoadingState, Screen } from '../../ui';
 import { LoadControls, NamespaceGone, namespaceLabel, NoKeys, useScopeKeys } from '../keys';
@@ -22,7 +21,7 @@ export function InsightsScreen({ route }: ScreenProps<'Insights'>) {
 }
 
 function Insights({ namespace }: { namespace: Namespace }) {
-  const loaded = useScopeKeys(listingOf(namespace), ALL_KEYS);
+  const loaded = useScopeKeys(namespace, ALL_KEYS);
   const insights = useInsights(loaded.keys);
 
   return (

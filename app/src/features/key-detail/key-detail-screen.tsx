@@ -63,7 +63,7 @@ function KeyDetail({
     );
 
   // Until the key is read, its listing already knows the expiration and the metadata.
-  const entry = shown ? shown.kind === 'large' && shown.entry : loadedEntry(namespace.id, name);
+  const entry = shown ? shown.kind === 'large' && shown.entry : loadedEntry(namespace, name);
 
   return (
     <Screen

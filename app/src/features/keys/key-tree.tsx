@@ -38,13 +38,13 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
     [filter, segments],
   );
   const listing = listingOf(namespace);
-  const loaded = useScopeKeys(listing, scope);
+  const loaded = useScopeKeys(namespace, scope);
   const canWrite = useCanWrite(namespace);
   const signedOut = useSignedOutNotice(namespace.account.id);
   const { selected } = useSnapshot(treeSelection.state);
   const checked = selected?.namespaceId === namespaceId ? selected.keys : undefined;
   const path = scopePath(scope);
-  const branchPrefix = loaded.keys.spelling(segments);
+  const branchPrefix = loaded.keys.prefixOf(segments);
   const insideBranch = branchPrefix + filter;
 
   async function openExactKey() {

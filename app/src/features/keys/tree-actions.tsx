@@ -40,7 +40,7 @@ export function TreeActions({ namespace, scope, loaded }: Props) {
     },
     {
       label: 'Refresh',
-      description: `Listed at ${formatTime(loaded.listedAt)}`,
+      description: loaded.listedAt ? `Listed at ${formatTime(loaded.listedAt)}` : undefined,
       icon: RefreshCw,
       onPress: () => void loaded.refresh(),
     },

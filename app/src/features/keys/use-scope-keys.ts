@@ -1,6 +1,14 @@
-import { PAGE_SIZE, toKvError, type KvError, type Listing, type NameScope } from '@cloud-kv/core';
-import { useCallback, useEffect, useState } from 'react';
+import {
+  PAGE_SIZE,
+  toKvError,
+  type KvError,
+  type Listing,
+  type Namespace,
+  type NameScope,
+} from '@cloud-kv/core';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSnapshot } from 'valtio';
+import { loadAll, useListings, useLoadAllIn } from '../../state/listings';
 import { useConnectionStatus } from '../../state/session';
 
 /** A pause in typing. Each list call counts against the account's daily quota. */
@@ -10,8 +18,11 @@ const STALE_AFTER_MS = 30_000;
 export type ScopeKeys = ReturnType<typeof useScopeKeys>;
 
 /** What is loaded of a scope, and the ways to load more. `scope` must keep its identity. */
-export function useScopeKeys(listing: Listing, scope: NameScope) {
-  const { keys, loadingAll, listCalls, refreshes, listedAt } = useSnapshot(listing.state);
+export function useScopeKeys(namespace: Namespace, scope: NameScope) {
+  const namespaces = useMemo(() => [namespace], [namespace]);
+  const listing = useListings(namespaces)[0]!;
+  const loading = useLoadAllIn(namespaces);
+  const { keys, listCalls, restarts, listedAt } = useSnapshot(listing.state);
   const { online } = useConnectionStatus();
   const [last, setLast] = useState<{ scope: NameScope; busy: boolean; error?: KvError }>();
 
@@ -30,7 +41,7 @@ export function useScopeKeys(listing: Listing, scope: NameScope) {
       void track(isStale(listing, scope) ? listing.refresh(scope) : listing.open(scope));
     const timer = setTimeout(load, scope.kind === 'prefix' ? TYPING_PAUSE_MS : 0);
     return () => clearTimeout(timer);
-  }, [listing, scope, track, refreshes, online]);
+  }, [listing, scope, track, restarts, online]);
 
   const attempt = last?.scope === scope ? last : undefined;
   return {
@@ -40,16 +51,17 @@ export function useScopeKeys(listing: Listing, scope: NameScope) {
     busy: attempt?.busy ?? false,
     error: attempt?.error,
     online,
-    loadingAll,
+    loadingAll: loading !== undefined,
     listCalls,
     listedAt,
     loadNext: () => void track(listing.loadNext(scope)),
     loadAll() {
-      const loading = listing.loadAll(scope);
       setLast(undefined);
-      loading.catch((error: unknown) => setLast({ scope, busy: false, error: toKvError(error) }));
+      void loadAll(namespaces, scope).then(
+        ({ error }) => error && setLast({ scope, busy: false, error }),
+      );
     },
-    stopLoadAll: listing.stopLoadAll,
+    stopLoadAll: () => loading?.stop(),
     refresh: () => track(listing.refresh(scope)),
   };
 }
@@ -57,6 +69,6 @@ export function useScopeKeys(listing: Listing, scope: NameScope) {
 /** Coming back to a namespace lists it again, unless that would throw away more than a page. */
 function isStale({ state }: Listing, scope: NameScope): boolean {
   const isRoot = scope.kind === 'branch' && scope.segments.length === 0;
-  const cheap = !state.loadingAll && state.keys.all.length <= PAGE_SIZE;
-  return isRoot && cheap && Date.now() - state.listedAt > STALE_AFTER_MS;
+  const cheap = state.keys.all.length <= PAGE_SIZE;
+  return isRoot && cheap && Date.now() - (state.listedAt ?? Infinity) > STALE_AFTER_MS;
 }

@@ -53,6 +53,6 @@ function withStep(results: SearchResults, namespace: Namespace, step: SearchStep
   return {
     found,
     searched: results.searched + step.searched,
-    unread: results.unread + (step.unread ?? 0),
+    unread: 0,
   };
 }

@@ -1,7 +1,7 @@
-import { isKind, toKvError, type Listing, type Namespace } from '@cloud-kv/core';
-import { useCallback, useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+import { toKvError, type Listing, type Namespace } from '@cloud-kv/core';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { subscribe } from 'valtio';
-import { listingOf } from '../../state/listings';
+import { listingOf, loadAll, useListings, useLoadAllIn } from '../../state/listings';
 import { useConnectionStatus } from '../../state/session';
 
 /** Each costs a list call, so further namespaces wait for Load All. */
@@ -12,13 +12,13 @@ export type SearchSources = ReturnType<typeof useSearchSources>;
 /** The loaded keys of some namespaces, and the way to load the rest. */
 export function useSearchSources(namespaces: readonly Namespace[], prefix: string) {
   const scope = useMemo(() => ({ kind: 'prefix', prefix }) as const, [prefix]);
-  const watched = useMemo(() => watchKeys(namespaces.map(listingOf)), [namespaces]);
+  const listings = useListings(namespaces);
+  const watched = useMemo(() => watchKeys(listings), [listings]);
   const loaded = useSyncExternalStore(watched.subscribe, watched.read);
   const { online } = useConnectionStatus();
   const [failure, setFailure] = useState<string | null>(null);
-  const [loadingAll, setLoadingAll] = useState(false);
   const [opened, setOpened] = useState<{ namespaces: unknown; prefix: string }>();
-  const loading = useRef<Listing>(null);
+  const loading = useLoadAllIn(namespaces);
 
   const fail = useCallback((namespace: Namespace, error: unknown) => {
     setFailure(`${namespace.title}: ${toKvError(error).message}`);
@@ -36,23 +36,14 @@ export function useSearchSources(namespaces: readonly Namespace[], prefix: strin
     );
     return () => {
       current = false;
-      loading.current?.stopLoadAll();
     };
   }, [namespaces, scope, fail]);
 
-  async function loadAll() {
+  async function loadRest() {
     setFailure(null);
-    setLoadingAll(true);
-    for (const namespace of namespaces) {
-      loading.current = listingOf(namespace);
-      const goesOn = await loading.current.loadAll(scope).catch((error: unknown) => {
-        fail(namespace, error);
-        return !isKind(error, 'offline', 'quota', 'throttled');
-      });
-      if (!goesOn) break;
-    }
-    loading.current = null;
-    setLoadingAll(false);
+    const { error, progress } = await loadAll(namespaces, scope);
+    for (const { namespace, error } of progress.failures) fail(namespace, error);
+    if (error) setFailure(error.message);
   }
 
   const sources = useMemo(
@@ -68,12 +59,9 @@ export function useSearchSources(namespaces: readonly Namespace[], prefix: strin
     listCalls: watched.listCalls(),
     online,
     failure,
-    loadingAll,
-    loadAll: () => void loadAll(),
-    stopLoadAll() {
-      loading.current?.stopLoadAll();
-      setLoadingAll(false);
-    },
+    loadingAll: loading !== undefined,
+    loadAll: () => void loadRest(),
+    stopLoadAll: () => loading?.stop(),
   };
 }
 

@@ -1,6 +1,7 @@
+import { PREVIEW_LIMIT_BYTES } from '@cloud-kv/core';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { PREVIEW_LIMIT_BYTES, type OpenKey } from '../../state/open-key';
+import type { OpenKey } from '../../state/open-key';
 import { EmptyState, ErrorState, formatBytes, LoadingState } from '../../ui';
 
 const PREVIEW_LIMIT = formatBytes(PREVIEW_LIMIT_BYTES);
