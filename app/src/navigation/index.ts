@@ -10,4 +10,10 @@ export {
   replace,
 } from './navigate';
 export type { Routes, ScreenProps } from './routes';
-export { useDraftGuard } from './use-draft-guard';
+export {
+  askAboutDrafts,
+  noteDraftsConfirmed,
+  useDraftGuard,
+  useResultGuard,
+  useSweepGuard,
+} from './use-draft-guard';

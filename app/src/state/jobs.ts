@@ -1,64 +1,51 @@
-import {
-  createBulkFileWriter,
-  startRun,
-  type BulkFileWriter,
-  type Plan,
-  type Run,
-  type RunOptions,
-} from '@cloud-kv/core';
-import { ref } from 'valtio';
-import { createOutputFile, type OutputFile } from '../platform/output-file';
-import { currentApi } from './session';
+// The registry of long work. Whatever is in it keeps the screen awake and has a row in Activity,
+// for as long as it is at work.
 
-export type JobOptions = Pick<RunOptions, 'reader' | 'typed'>;
+import { isAtWork, type Job } from '@cloud-kv/core';
+import { useEffect, useRef } from 'react';
+import { proxy, ref, useSnapshot } from 'valtio';
+import { subscribeKey } from 'valtio/utils';
+import { newId } from '../platform/new-id';
 
-/** A run, with what the app adds to it. */
-export type Job = {
-  run: Run;
-  /** An export of the keys at risk, which must be handed over before the reviewed plan starts. */
-  isBackup: boolean;
-  output: { file: OutputFile; writer: BulkFileWriter; stem: string } | null;
-  /** When it last started or resumed, and how many rows had succeeded by then. */
-  since: { at: number; done: number };
+export type JobLabel<Progress> = {
+  /** What it is doing: "Comparing". */
+  title: string;
+  /** The title of the namespace that it works in, if there is just one. */
+  place?: string;
+  /** How far it is: "120 of 4,000 keys". */
+  describe(progress: Progress): string;
+  /** Leads to the screen that shows it. */
+  show(): void;
 };
 
-function createOutput({ namespace }: Plan, isBackup: boolean): Job['output'] {
-  const file = createOutputFile();
-  const time = new Date().toISOString().slice(0, 16).replace('T', '-').replace(':', '');
-  const stem = `${namespace?.title}${isBackup ? '-backup' : ''}-${time}`;
-  return { file, writer: createBulkFileWriter(file), stem };
+export type TrackedJob = { id: string; job: Job; label(): JobLabel<unknown> };
+
+const registry = proxy({ atWork: ref<TrackedJob[]>([]) });
+
+/** Follows a job through Stop and Resume, until the returned function is called. */
+export function trackJob<Progress>(job: Job<Progress>, label: () => JobLabel<Progress>) {
+  const tracked: TrackedJob = { id: newId(), job, label };
+
+  function list(isListed: boolean): void {
+    if (isListed === registry.atWork.includes(tracked)) return;
+    const others = registry.atWork.filter((other) => other !== tracked);
+    registry.atWork = ref(isListed ? [tracked, ...others] : others);
+  }
+
+  const unsubscribe = subscribeKey(job.state, 'status', () => list(isAtWork(job.state)));
+  list(isAtWork(job.state));
+  return () => {
+    unsubscribe();
+    list(false);
+  };
 }
 
-export function startJob(plan: Plan, options: JobOptions, isBackup = false) {
-  const output = plan.kind === 'export' ? createOutput(plan, isBackup) : null;
-  const run = startRun(currentApi(), plan, { ...options, file: output?.writer });
-  return ref<Job>({ run, isBackup, output, since: { at: Date.now(), done: 0 } });
+/** `trackJob`, for as long as the component is mounted. The label need not be memoised. */
+export function useTrackedJob<Progress>(job: Job<Progress> | null, label: JobLabel<Progress>) {
+  const latest = useRef(label);
+  useEffect(() => void (latest.current = label));
+  useEffect(() => (job ? trackJob(job, () => latest.current) : undefined), [job]);
 }
 
-export function resumeJob(job: Job, { retryFailed }: { retryFailed: boolean }): void {
-  job.since = { at: Date.now(), done: job.run.progress.counts.done };
-  if (retryFailed) job.run.retryFailed();
-  else job.run.resume();
-}
-
-export const isActive = ({ state }: Pick<Run['progress'], 'state'>) =>
-  state === 'running' || state === 'stopping';
-
-/** A rename has two rows for each key, which has moved once its delete is done. */
-export function countKeysDone({ plan, progress, rowsWith }: Run): number {
-  if (plan.kind !== 'rename') return progress.counts.done;
-  return rowsWith('done').filter((row) => plan.row(row).op === 'delete').length;
-}
-
-/** Hands over the job's file. Resolves to false if the user cancels. */
-export async function shareOutput({ run, output, isBackup }: Job): Promise<boolean> {
-  if (!output) return false;
-  const ending = run.progress.state === 'done' ? '.json' : '-incomplete.json';
-  return output.file[isBackup ? 'save' : 'share'](output.stem + ending, 'application/json');
-}
-
-export async function discardJob({ run, output }: Job): Promise<void> {
-  run.stop();
-  await run.settled();
-  output?.file.discard();
-}
+/** Newest first. */
+export const useJobsAtWork = (): readonly TrackedJob[] => useSnapshot(registry).atWork;
