@@ -1,0 +1,1 @@
+export { AskToList, refreshLabel } from './ask-to-list';
