@@ -13,6 +13,14 @@ import { useRowInset } from './row-inset';
 
 type Named = { title: string; label?: string } | { title: ReactNode; label: string };
 
+/** `mixed` is a group of which only some are ticked. A press then ticks them all. */
+type Tick = {
+  label: string;
+  checked: boolean | 'mixed';
+  disabled?: boolean;
+  onChange: (checked: boolean) => void;
+};
+
 type Props = Named & {
   subtitle?: ReactNode;
   icon?: Glyph;
@@ -27,6 +35,8 @@ type Props = Named & {
   selected?: boolean;
   /** Makes the row a checkbox. */
   checked?: boolean;
+  /** A checkbox of its own, before a row that a press still opens. */
+  tick?: Tick;
   expanded?: boolean;
   tone?: Tone;
   /** Leaves out the hairline below. */
@@ -41,6 +51,7 @@ export function Row(props: Props) {
   const { title, subtitle, value, selected, checked, expanded, disabled, onPress, action } = props;
   const styles = useStyles();
   const inset = useRowInset();
+  const content = [styles.content, props.tick && styles.afterTick];
   const label =
     props.label ?? [title, subtitle, value].filter((part) => typeof part === 'string').join(', ');
 
@@ -48,6 +59,7 @@ export function Row(props: Props) {
     <View
       style={[styles.row, !props.undivided && styles.divided, inset, selected && styles.selected]}
     >
+      {props.tick && <RowTick {...props.tick} />}
       {onPress ? (
         <Touchable
           label={label}
@@ -59,17 +71,33 @@ export function Row(props: Props) {
           disabled={disabled}
           onPress={onPress}
           onLongPress={props.onLongPress}
-          style={[styles.content, disabled && styles.disabled]}
+          style={[content, disabled && styles.disabled]}
         >
           <RowContent {...props} />
         </Touchable>
       ) : (
-        <View accessible role="group" aria-label={label} style={styles.content}>
+        <View accessible role="group" aria-label={label} style={content}>
           <RowContent {...props} />
         </View>
       )}
       {action && <View style={styles.action}>{action}</View>}
     </View>
+  );
+}
+
+function RowTick({ label, checked, disabled, onChange }: Tick) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(checked !== true)}
+      style={[styles.tick, disabled && styles.disabled]}
+    >
+      <CheckMark checked={checked} />
+    </Touchable>
   );
 }
 
@@ -122,6 +150,8 @@ const useStyles = makeStyles((theme) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  tick: { justifyContent: 'center', paddingLeft: space.lg, paddingRight: space.md },
+  afterTick: { paddingLeft: 0 },
   disabled: { opacity: 0.5 },
   words: { flex: 1, gap: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },
