@@ -19,9 +19,11 @@ function open(title) {
 }
 
 async function confirm(plan, options = {}) {
-  const run = core.startRun(api, plan, options);
-  await run.settled();
-  if (run.progress.error) throw run.progress.error;
+  const preview = plan.bulk ? core.openPreview(api, plan) : null;
+  await preview?.rested();
+  const run = core.startRun(api, preview?.confirm().plan ?? plan, options);
+  await run.rested();
+  if (run.state.error) throw run.state.error;
 }
 
 async function editKey() {

@@ -24,7 +24,7 @@ describe.each([401, 403])('where Cloudflare refuses with %i', (refusalStatus) =>
   test('a live token whose write is refused turns read-only in that account alone', async () => {
     const app = await start();
     credentialOf(app).rights.set(app.standIn.main, 'read');
-    expect((await remove(app)).progress.error.message).toBe('This sign-in has no write access');
+    expect((await remove(app)).state.error.message).toBe('This sign-in has no write access');
     expect(app.access()).toEqual(['read', 'write']);
     expect(await list(app)).toHaveLength(1);
   });
@@ -88,7 +88,7 @@ test('signing in again replaces the dead identity, and a stopped run goes on', a
 
   await app.signIn(app.standIn.tokens.readWrite, { replaces: app.session.state.identities[0].id });
   await resume(app, run);
-  expect(summaryOf(run)).toEqual({ state: 'done', done: 1 });
+  expect(summaryOf(run)).toEqual({ status: 'done', done: 1 });
   expect((await app.restart()).session.state.identities).toHaveLength(1);
 });
 

@@ -5,9 +5,11 @@ import {
   confirm,
   EVERYTHING,
   fileOf,
+  groupsOf,
   memoryFile,
   namesWith,
   numberedKeys,
+  previewOf,
   resume,
   summaryOf,
   textOf,
@@ -78,20 +80,23 @@ describe('the file', () => {
     const file = fileOf([{ key: 'a', value: '1' }]);
     const plan = await app.settle(planImport(app.api, { namespace: app.namespace, file }));
     file.read = fileOf([{ key: 'b', value: '1' }]).read;
-    expect((await confirm(app, plan)).progress.error.message).toContain('has changed');
+    expect((await confirm(app, plan)).state.error.message).toContain('has changed');
     expect(app.store.names()).toEqual([]);
   });
 });
 
 test('the preview tells new from overwritten, counts drops, and can skip what exists', async () => {
   const app = await signedInApp({ keys: [['key:00001', 'old', { metadata: '1' }]] });
-  const plan = await preview(app, rows(1001));
-  expect(Object.fromEntries(plan.totals)).toEqual({ put: 1000, overwrite: 1 });
-  expect(Object.fromEntries(plan.drops)).toEqual({ 'metadata will be removed': 1 });
-  expect(plan.forecast('exact').quotaWarning).toContain('1,000 writes');
+  const reviewed = await previewOf(app, preview(app, rows(1001)));
+  const { drops, forecast } = reviewed.state.tally;
+  expect(groupsOf(reviewed)).toEqual({ new: 1000, changed: 1 });
+  expect(Object.fromEntries(drops)).toEqual({ 'metadata will be removed': 1 });
+  expect(forecast('exact').quotaWarning).toContain('1,000 writes');
 
-  expect(summaryOf(await confirm(app, plan.existing.toggle()))).toEqual({
-    state: 'done',
+  reviewed.choose({ skipExisting: true });
+  await app.settle(reviewed.rested());
+  expect(summaryOf(await confirm(app, reviewed))).toEqual({
+    status: 'done',
     done: 1000,
     skipped: 1,
   });
@@ -104,7 +109,7 @@ test('a few names are looked up, where listing a large target would cost more', 
     app,
     ['a', 'key:19999'].map((key) => ({ key, value: '' })),
   );
-  expect(Object.fromEntries(plan.totals)).toEqual({ put: 1, overwrite: 1 });
+  expect(groupsOf(await previewOf(app, plan))).toEqual({ new: 1, changed: 1 });
   expect(app.standIn.requests()).toHaveLength(3);
 });
 
@@ -118,7 +123,7 @@ describe('the run', () => {
   ] as const)('writes all 3,000 rows when the second chunk meets %j', async (fault) => {
     const app = await signedInApp();
     app.standIn.inject(fault, { on: 'bulk-put', skip: 1 });
-    expect(summaryOf(await load(app, rows(3000)))).toEqual({ state: 'done', done: 3000 });
+    expect(summaryOf(await load(app, rows(3000)))).toEqual({ status: 'done', done: 3000 });
     expect(app.store.names()).toHaveLength(3000);
   });
 
@@ -143,7 +148,7 @@ describe('the run', () => {
     for (let second = 0; second < 40; second++)
       app.clock.setTimer(second * 1000, () => online.push(app.connection.status.online));
     expect(summaryOf(await load(app, [{ key: 'a', value: 'x'.repeat(4_000_000) }]))).toEqual({
-      state: 'done',
+      status: 'done',
       done: 1,
     });
     expect(online).toEqual(Array(40).fill(true));
@@ -161,11 +166,11 @@ describe('the run', () => {
       app.standIn.main.quotaLeft().writes = left;
       const run = await load(app, rows(1500));
       expect(summaryOf(run)).toEqual({
-        state: 'stopped',
+        status: 'stopped',
         done: left,
         'not-attempted': 1500 - left,
       });
-      expect(run.progress.error.message).toContain('00:00 UTC');
+      expect(run.state.error.message).toContain('00:00 UTC');
       expect(app.access()).toEqual(['write', 'write']);
 
       await app.clock.advance(app.connection.status.quotaResetsAt - app.clock.now() + 2000);
@@ -194,8 +199,8 @@ describe('the run', () => {
 
       mend();
       run.retryFailed();
-      await app.settle(run.settled());
-      expect(summaryOf(run)).toEqual({ state: 'done', done: 3 });
+      await app.settle(run.rested());
+      expect(summaryOf(run)).toEqual({ status: 'done', done: 3 });
     },
   );
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { planExpiration, planRename, readRecords } from '../src';
+import { planExpiration, planExport, planRename } from '../src';
 import { signedInApp } from './support/app';
 import { confirm, numberedKeys, summaryOf, under } from './support/runs';
 
@@ -12,36 +12,33 @@ const smallThenLarge = (count, size) => [
 ];
 
 test.each([
-  ['a change of expiration', planExpiration, { expiry: { expiration: null, ttl: 600 } }, 46],
-  ['a rename', planRename, { prefix: 'moved:' }, 92],
-])('%s sends large values alone, though small ones came first', async (_, planner, input, done) => {
+  ['a change of expiration', planExpiration, { expiry: { expiration: null, ttl: 600 } }],
+  ['a rename', planRename, { prefix: 'moved:' }],
+])('%s sends large values alone, though small ones came first', async (_, planner, input) => {
   const app = await signedInApp({ keys: smallThenLarge(6, 3 * MIB) });
   const selection = { namespace: app.namespace, scope: under('k:') };
   const run = await confirm(app, planner(app.api, { ...selection, ...input }));
-  expect(summaryOf(run)).toEqual({ state: 'done', done });
+  expect(summaryOf(run)).toEqual({ status: 'done', done: 46 });
   const sizes = app.standIn.requests('write').map(({ bodySize }) => bodySize);
   expect(Math.max(...sizes)).toBeLessThan(5 * MIB);
 });
 
 test('reading ahead holds no more than 32 MB of them', async () => {
-  const keys = smallThenLarge(6, 7 * MIB);
-  const { api, namespace, settle } = await signedInApp({ keys });
-  const entries = keys.map(([name]) => ({ name, expiration: null, metadata: null }));
-  let [held, most, count] = [0, 0, 0];
-  async function send(...call) {
-    const reply = await api.send(...call);
-    most = Math.max(most, (held += reply.bytes?.length ?? 0));
+  const app = await signedInApp({ keys: smallThenLarge(12, 7 * MIB) });
+  const { api, namespace } = app;
+  let [held, most] = [0, 0];
+  async function send(accountId, request) {
+    const reply = await api.send(accountId, request);
+    most = Math.max(most, (held += request.raw ? (reply.bytes?.length ?? 0) : 0));
     return reply;
   }
-  async function readAll() {
-    const reading = readRecords({ ...api, send }, namespace, entries, { reader: 'exact' });
-    for await (const results of reading) {
-      for (const { record } of results) held -= record.value.length;
-      count += results.length;
-      await new Promise((resolve) => api.clock.setTimer(1000, resolve));
-    }
+  async function append(records) {
+    await new Promise((resolve) => api.clock.setTimer(1000, resolve));
+    for (const { value } of records) held -= value.length;
   }
-  await settle(readAll());
-  expect(count).toBe(46);
+  const planning = planExport(api, { namespace, scope: under('k:') });
+  const file = { append, close() {} };
+  const run = await confirm({ ...app, api: { ...api, send } }, planning, { file });
+  expect(summaryOf(run)).toEqual({ status: 'done', done: 52 });
   expect(most).toBeLessThanOrEqual(32 * MIB);
 });

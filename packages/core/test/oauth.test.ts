@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { keyPages } from '../src';
+import { keyPages } from '../src/cloudflare/reads';
 import { signedInApp, startApp } from './support/app';
 
 const list = ({ api, namespace }) => keyPages(api, namespace)({ prefix: '' });

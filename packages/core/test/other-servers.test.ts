@@ -3,7 +3,6 @@ import { createStandIn } from '@cloud-kv/stand-in';
 import { createSimulatedClock } from '@cloud-kv/stand-in/node';
 import { describe, expect, test } from 'vitest';
 import {
-  createComparison,
   encodeUtf8,
   isIdentical,
   planCopy,
@@ -13,6 +12,7 @@ import {
   planUndo,
   planWrite,
   readKey,
+  startComparison,
 } from '../src';
 import { signedInApp } from './support/app';
 import { confirm, EVERYTHING, fileOf, namesWith, summaryOf, textOf } from './support/runs';
@@ -27,7 +27,7 @@ function appBehind(wrap, options = {}) {
 
 /** An edit as the editor makes it: on top of the app's own last write. */
 function edit({ api, namespace }, changes) {
-  const basis = api.recent.history(namespace.id, 'k').at(-1)?.after ?? null;
+  const basis = api.store.pending.lastWrite(namespace.id, 'k')?.after ?? null;
   return planWrite(api, { namespace, name: 'k', basis, ...changes });
 }
 
@@ -48,7 +48,7 @@ describe('a server that parses metadata and writes it again', () => {
     const app = await appBehind(reserialise);
     const run = await confirm(app, edit(app, { value: encodeUtf8('1'), metadata }));
     expect((await app.settle(edit(app, { value: encodeUtf8('2') }))).warnings).toEqual([]);
-    expect((await app.settle(planUndo(app.api, run.applied()))).warnings).toEqual([]);
+    expect((await app.settle(planUndo(app.api, run.changes()))).warnings).toEqual([]);
   });
 
   test.each(METADATA)('a key can be edited straight after its import: %s', async (metadata) => {
@@ -70,10 +70,10 @@ describe('a server that parses metadata and writes it again', () => {
     const app = await appBehind(reserialise, { keys });
     const { api, namespace: source, other: target } = app;
     await confirm(app, planCopy(api, { namespace: source, scope: EVERYTHING, target }));
-    const comparison = createComparison(api, { source, target }, EVERYTHING);
-    await app.settle(comparison.resume());
-    expect(comparison.state.counts).toMatchObject({ same: 3, unknown: 0 });
-    expect(comparison.findings().different).toMatchObject([{ name: 'k3' }]);
+    const comparison = startComparison(api, { source, target }, EVERYTHING);
+    await app.settle(comparison.rested());
+    expect(comparison.state.progress.counts).toMatchObject({ same: 3, unknown: 0 });
+    expect(comparison.findings('different')).toMatchObject([{ name: 'k3' }]);
     expect(isIdentical(comparison.state)).toBe(false);
   });
 
@@ -82,7 +82,7 @@ describe('a server that parses metadata and writes it again', () => {
     const app = await appBehind(reserialise, { keys });
     const plan = await app.settle(edit(app, { value: encodeUtf8('mine') }));
     app.store.put('k', 'v', { metadata: '12345678901234567892' });
-    expect((await confirm(app, plan)).progress.error.kind).toBe('stale');
+    expect((await confirm(app, plan)).outcome(0)).toBe('held-back');
   });
 });
 
@@ -98,7 +98,7 @@ describe('a server that answers a write long after applying it', () => {
     const expiry = { expiration: null, ttl: 600 };
     const run = await confirm(app, edit(app, { value: encodeUtf8('1'), expiry }));
     expect((await app.settle(edit(app, { value: encodeUtf8('2') }))).warnings).toEqual([]);
-    expect((await app.settle(planUndo(app.api, run.applied()))).warnings).toEqual([]);
+    expect((await app.settle(planUndo(app.api, run.changes()))).warnings).toEqual([]);
   });
 
   test('a key imported with a TTL can be edited, and keeps its real expiration', async () => {
@@ -139,7 +139,7 @@ describe('a bulk reply that does not account for every key', () => {
     app.standIn.inject({ ...reply(200, 0, []), applied: true }, { on: 'write', times: Infinity });
     const selection = { namespace: app.namespace, scope: EVERYTHING };
     const run = await confirm(app, planDeleteKeys(app.api, selection));
-    expect(summaryOf(run)).toEqual({ state: 'done', done: 1 });
+    expect(summaryOf(run)).toEqual({ status: 'done', done: 1 });
   });
 });
 
@@ -150,5 +150,7 @@ test('a body that ends quietly, short of its length, is no value', async () => {
     return { status: 200, headers: reply.headers, body: new Response('who').body };
   }
   const { api, namespace, settle } = await appBehind(cutShort, { keys: [['k', 'whole']] });
-  await expect(settle(readKey(api, namespace, 'k'))).rejects.toMatchObject({ kind: 'no-reply' });
+  await expect(
+    settle(readKey(api, namespace, { name: 'k' }, { purpose: 'show' })),
+  ).rejects.toMatchObject({ kind: 'no-reply' });
 });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { keyPages, withOptions } from '../src';
+import { withOptions } from '../src';
+import { keyPages } from '../src/cloudflare/reads';
 import { busiestWindow, signedInApp } from './support/app';
 
 const list = ({ api, namespace }, options = {}) =>

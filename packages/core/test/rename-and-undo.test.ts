@@ -10,9 +10,8 @@ import {
   startRun,
 } from '../src';
 import { signedInApp } from './support/app';
-import { confirm, numberedKeys, resume, summaryOf, textOf, under } from './support/runs';
+import { confirm, contentsOf, numberedKeys, resume, summaryOf, under } from './support/runs';
 
-const contents = (store) => store.names().map((name) => [name, textOf(store, name)]);
 const renameKey = ({ api, namespace }, name = 'k') =>
   planKeyCopy(api, { from: { namespace, name }, to: { namespace, name: 'new' }, move: true });
 
@@ -38,16 +37,16 @@ describe('renaming "a:" to "a:old:"', () => {
         ],
       ])('no key is lost or doubled after %s', async (_, goOn) => {
         const app = await signedInApp({
-          keys: numberedKeys(40, 'a:'),
+          keys: numberedKeys(220, 'a:'),
           switches: { listLagMs: lag, readLagMs: lag },
         });
         app.standIn.inject(fault, { on, skip: 2 });
         const mend = app.standIn.inject({ kind: 'quota' }, { on, skip: 3, times: Infinity });
         const run = await confirm(app, rename(app));
-        expect(run.progress.state).toBe('stopped');
+        expect(run.state.status).toBe('stopped');
         mend();
         await goOn(app, run);
-        expect(contents(app.store)).toEqual(numberedKeys(40, 'a:old:'));
+        expect(contentsOf(app.store)).toEqual(numberedKeys(220, 'a:old:'));
       });
     });
   });
@@ -59,7 +58,7 @@ describe('renaming "a:" to "a:old:"', () => {
     ];
     const app = await signedInApp({ keys });
     await confirm(app, rename(app));
-    expect(contents(app.store)).toEqual(keys);
+    expect(contentsOf(app.store)).toEqual(keys);
   });
 
   test('a value that takes a minute to upload still moves', async () => {
@@ -76,9 +75,9 @@ describe('renaming "a:" to "a:old:"', () => {
       keys: numberedKeys(3, 'a:'),
       latency: { perRequestMs: 12_000 },
     });
-    expect((await confirm(app, rename(app))).progress).toMatchObject({
-      state: 'stopped',
-      error: { kind: 'outdated' },
+    expect((await confirm(app, rename(app))).state).toMatchObject({
+      status: 'stopped',
+      error: { kind: 'look-too-old' },
     });
   });
 });
@@ -106,18 +105,18 @@ describe('renaming one key', () => {
       { on: 'bulk-put', times: Infinity },
     );
     await confirm(app, renameKey(app));
-    expect(contents(app.store)).toEqual([['k', 'v']]);
+    expect(contentsOf(app.store)).toEqual([['k', 'v']]);
   });
 
   test('keeps the source when the copy was deleted while the run was stopped', async () => {
     const app = await signedInApp({ keys: [['k', 'v']] });
     const run = startRun(app.api, await app.settle(renameKey(app)));
     app.standIn.intercept(({ call }) => void (call === 'bulk-put' && run.stop()));
-    await app.settle(run.settled());
+    await app.settle(run.rested());
     app.store.delete('new');
     await app.clock.advance(180_000);
     await resume(app, run);
-    expect(contents(app.store)).toEqual([['k', 'v']]);
+    expect(contentsOf(app.store)).toEqual([['k', 'v']]);
   });
 });
 
@@ -134,7 +133,7 @@ describe('undo', () => {
       value: encodeUtf8('mine'),
       expiry: { expiration: null, ttl: 600 },
     });
-  const undo = ({ api, settle }, run) => settle(planUndo(api, run.applied()));
+  const undo = ({ api, settle }, run) => settle(planUndo(api, run.changes()));
 
   describe.each([0, 60_000])('with a lag of %i ms', (lag) => {
     test.each([
@@ -148,13 +147,13 @@ describe('undo', () => {
         const app = await signedInApp({ keys, switches: { listLagMs: lag, readLagMs: lag } });
         const before = app.store.snapshot();
         const run = await confirm(app, change(app));
-        const after = contents(app.store);
+        const after = contentsOf(app.store);
 
         const undone = await confirm(app, undo(app, run));
         expect(undone.plan.warnings).toEqual([]);
         expect(app.store.snapshot()).toEqual(before);
         await confirm(app, undo(app, undone));
-        expect(contents(app.store)).toEqual(after);
+        expect(contentsOf(app.store)).toEqual(after);
       },
     );
   });
@@ -165,7 +164,7 @@ describe('undo', () => {
     app.store.put('k', 'theirs');
     const plan = await undo(app, run);
     expect(plan.warnings[0].message).toContain('changed since');
-    expect(summaryOf(await confirm(app, plan))).toEqual({ state: 'done', done: 1 });
+    expect(summaryOf(await confirm(app, plan))).toEqual({ status: 'done', done: 1 });
   });
 
   test('does not bring back a value that has expired', async () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { keyPages, KvError, listScope } from '../src';
+import { KvError, listScope } from '../src';
+import { keyPages } from '../src/cloudflare/reads';
 import { signedInApp } from './support/app';
 
 async function listAll({ api, namespace }) {

@@ -60,7 +60,7 @@ describe.each(Object.keys(JOURNEYS))('%s', (journey) => {
           const run = await JOURNEYS[journey](app, 'fast');
           const arrived = lines(app.otherStore);
           const expected = lines(app.store).map((line, i) =>
-            losesMarks && run.progress.mayHaveLostMarks && line !== arrived[i]
+            losesMarks && run.state.progress.mayHaveLostMarks && line !== arrived[i]
               ? line.replace('"hex":"efbbbf', '"hex":"')
               : line,
           );

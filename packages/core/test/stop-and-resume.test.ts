@@ -18,6 +18,8 @@ import {
   namesWith,
   numberedKeys,
   resume,
+  review,
+  start,
   summaryOf,
   under,
 } from './support/runs';
@@ -49,13 +51,13 @@ async function* stoppedAtEachRequest(size, plan) {
   for (let stopAt = 1, sent = 1; sent >= stopAt - 1; stopAt++) {
     const app = await signedInApp({ keys: numberedKeys(size) });
     const [before, file] = [app.store.snapshot(), memoryFile()];
-    const run = startRun(app.api, await app.settle(plan(app, size)), {
+    const run = start(app, await review(app, plan(app, size)), {
       file: file.writer,
-      typed: 'CONFIG',
+      reader: size > 500 ? 'fast' : 'exact',
     });
     sent = 0;
     app.standIn.intercept(() => void (++sent === stopAt && app.clock.setTimer(1, run.stop)));
-    await app.settle(run.settled());
+    await app.settle(run.rested());
     await app.clock.advance(60_000);
     yield { app, run, before, file };
   }
@@ -72,12 +74,20 @@ describe('Stop at every request', () => {
     'of a run to %s: the summary is the store’s real change, and Resume ends it',
     async (job, size) => {
       const states = new Set();
+      const keysPerRow = job === 'rename' ? 2 : 1;
       for await (const { app, run, before } of stoppedAtEachRequest(size, JOBS[job])) {
-        states.add(run.progress.state);
-        expect(namesWith(run, 'done').sort()).toEqual(changedKeys(before, app.store));
+        states.add(run.state.status);
+        expect(
+          run
+            .changes()
+            .map(({ name }) => name)
+            .sort(),
+        ).toEqual(changedKeys(before, app.store));
+        const { counts, halfMoved } = run.state.progress;
+        expect(run.changes()).toHaveLength(counts.done * keysPerRow + halfMoved);
         expect(namesWith(run, 'failed', 'unconfirmed', 'skipped')).toEqual([]);
         await resume(app, run);
-        expect(changedKeys(before, app.store)).toHaveLength(run.plan.size);
+        expect(changedKeys(before, app.store)).toHaveLength(size * keysPerRow);
       }
       expect([...states]).toEqual(['stopped', 'done']);
     },
@@ -98,7 +108,7 @@ describe('delete by prefix', () => {
     const app = await signedInApp({ keys: numberedKeys(size) });
     return {
       ...app,
-      run: startRun(app.api, await app.settle(JOBS.delete(app)), { typed: 'CONFIG' }),
+      run: start(app, await review(app, JOBS.delete(app), { reads: false })),
     };
   }
 
@@ -111,9 +121,9 @@ describe('delete by prefix', () => {
       const { run, store, clock, settle } = await begin(size);
       await clock.advance(10);
       run.stop();
-      await settle(run.settled());
+      await settle(run.rested());
       expect(summaryOf(run)).toEqual({
-        state: 'stopped',
+        status: 'stopped',
         done: inFlight,
         'not-attempted': size - inFlight,
       });
@@ -135,16 +145,16 @@ describe('delete by prefix', () => {
     await app.clock.advance(100);
     const restore = interrupt(app);
     await app.clock.advance(3_600_000);
-    expect([app.run.progress.state, app.store.names().length]).toEqual(['running', 3000]);
+    expect([app.run.state.status, app.store.names().length]).toEqual(['running', 3000]);
     restore();
-    await app.settle(app.run.settled());
-    expect(summaryOf(app.run)).toEqual({ state: 'done', done: 5000 });
+    await app.settle(app.run.rested());
+    expect(summaryOf(app.run)).toEqual({ status: 'done', done: 5000 });
   });
 
   test('sends eight chunks at a time, and one at a time after a 429', async () => {
     const app = await signedInApp({ keys: numberedKeys(100_000) });
     app.standIn.inject({ kind: 'throttle' }, { on: 'bulk-delete', skip: 16, times: 8 });
-    await confirm(app, JOBS.delete(app));
+    await confirm(app, JOBS.delete(app), { choices: { reads: false } });
     const times = app.standIn.requests('bulk-delete').map(({ at }) => at);
     const waves = [...new Set(times)].map((at) => times.filter((other) => other === at).length);
     expect(waves.slice(0, 5)).toEqual([8, 8, 8, 1, 1]);

@@ -1,12 +1,10 @@
 import { expect, it } from 'vitest';
 import { systemClock } from '../time/clock';
-import { branchTotals, findRows } from './survey-rows';
+import { branchTotals, findRows } from './find-rows';
 
 const pace = { clock: systemClock };
-const planOf = (names) => ({
-  size: names.length,
-  row: (index) => ({ name: names[index], skip: names[index] === 'skipped' ? 'Why not' : null }),
-});
+const totalsOf = (names) =>
+  branchTotals(names.length, (row) => (names[row] === 'skipped' ? null : names[row]), pace);
 
 it.each([
   [[], []],
@@ -34,18 +32,16 @@ it.each([
     ],
   ],
 ])('totals %j at the first level where the names part', async (names, expected) => {
-  const totals = await branchTotals(planOf(names), pace);
+  const totals = await totalsOf(names);
   expect(totals.map(({ prefix, count }) => [prefix, count])).toEqual(expected);
 });
 
 it('gives no totals for a level of IDs', async () => {
   const names = Array.from({ length: 1001 }, (_, id) => `user:${id}:profile`);
-  expect(await branchTotals(planOf(names), pace)).toEqual([]);
+  expect(await totalsOf(names)).toEqual([]);
 });
 
 it('finds no more rows than were asked for', async () => {
-  const matches = ({ name }) => name.startsWith('a');
-  expect(await findRows(planOf(['a', 'b', 'a1', 'a2']), { matches, limit: 2 }, pace)).toEqual([
-    0, 2,
-  ]);
+  const matches = (row) => row !== 1;
+  expect(await findRows(4, { matches, limit: 2 }, pace)).toEqual([0, 2]);
 });

@@ -5,9 +5,9 @@ import {
   createSession,
   listKeys,
   planWrite,
+  readKey,
   startRun,
   systemClock,
-  viewKey,
 } from '../../src';
 import { memorySecrets } from '../support/app';
 import { EVERYTHING } from '../support/runs';
@@ -203,14 +203,14 @@ test('the empty write is accepted, and the app signs in, writes and reads', asyn
     writer,
     await planWrite(api, { namespace, name: 'every byte', basis: null, value }),
   );
-  await run.settled();
-  expect(run.progress).toMatchObject({ state: 'done', error: null });
+  await run.rested();
+  expect(run.state).toMatchObject({ status: 'done', error: null });
   await vi.waitUntil(
     async () => (await call('GET', `${scratch}/values/every%20byte`)).bytes.equals(value),
     PATIENCE,
   );
 
-  expect(await viewKey(api, namespace, ODD_NAME)).toMatchObject({
+  expect(await readKey(api, namespace, { name: ODD_NAME }, { purpose: 'show' })).toMatchObject({
     record: { value: 'odd', metadata: '0' },
   });
   expect(await listKeys(api, namespace, EVERYTHING)).toContainEqual({

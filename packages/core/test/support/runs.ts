@@ -1,4 +1,5 @@
-import { createBulkFileWriter, openPreview, startRun } from '../../src';
+import { createBulkFileWriter, encodeUtf8, openPreview, planWrite, startRun } from '../../src';
+import { bestKnown, readKey } from '../../src/store/reader';
 
 export const EVERYTHING = { kind: 'prefix', prefix: '' } as const;
 export const under = (prefix) => ({ kind: 'prefix', prefix }) as const;
@@ -93,3 +94,24 @@ export function textOf(store, name) {
   const key = store.get(name);
   return key && Buffer.from(key.bytes).toString();
 }
+
+/** What an editor opened on the key would start from. */
+export async function basisOf({ api, namespace, settle }, name) {
+  return bestKnown(await settle(readKey(api, namespace, { name }, { purpose: 'show' })));
+}
+
+/** Opens the editor on a key, and reviews an edit. */
+export async function reviewEdit(app, name, { text, ...edit }: any) {
+  const { api, namespace, settle } = app;
+  const basis = 'basis' in edit ? edit.basis : await basisOf(app, name);
+  const value = text === undefined ? undefined : encodeUtf8(text);
+  return settle(planWrite(api, { namespace, name, basis, value, ...edit }));
+}
+
+export async function exported(app, planning, options = {}) {
+  const file = memoryFile();
+  await confirm(app, planning, { file: file.writer, ...options });
+  return file.records();
+}
+
+export const contentsOf = (store) => store.names().map((name) => [name, textOf(store, name)]);

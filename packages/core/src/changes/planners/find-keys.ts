@@ -13,8 +13,6 @@ import type { KeyPlace, OnProgress } from '../plan';
 /** The keys that a bulk plan starts from. */
 export type Selection = { namespace: Namespace; scope: KeyScope; onProgress?: OnProgress };
 
-const FEWEST_PAGES = 3;
-
 /** A listed key as an operation expects it. */
 export const placeOf = (namespace: Namespace, listed: ListedKey): KeyPlace => ({
   namespace,
@@ -53,7 +51,7 @@ export async function findExisting(
   const { prefix, last } = span(rowsByName);
   // The fast reader takes expirations from a listing, so each page spares it many single reads.
   const keysPerPage = readersFor(rowsByName.size).length > 1 ? MIN_KEYS_PER_LIST : READS_PER_LIST;
-  let pagesLeft = Math.max(FEWEST_PAGES, Math.floor(rowsByName.size / keysPerPage));
+  let pagesLeft = Math.floor(rowsByName.size / keysPerPage);
   let reached: string | null = null;
   let count = 0;
 
