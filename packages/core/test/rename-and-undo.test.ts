@@ -71,10 +71,8 @@ describe('renaming "a:" to "a:old:"', () => {
   });
 
   test('a link too slow for a fresh read ends the run, and does not read for ever', async () => {
-    const app = await signedInApp({
-      keys: numberedKeys(3, 'a:'),
-      latency: { perRequestMs: 12_000 },
-    });
+    const app = await signedInApp({ keys: numberedKeys(3, 'a:') });
+    app.standIn.inject({ kind: 'delay', ms: 12_000 }, { on: 'bulk-get', times: Infinity });
     expect((await confirm(app, rename(app))).state).toMatchObject({
       status: 'stopped',
       error: { kind: 'look-too-old' },

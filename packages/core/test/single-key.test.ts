@@ -155,6 +155,13 @@ describe('at Confirm', () => {
     expect(app.standIn.requests('write')).toHaveLength(1);
   });
 
+  test('a link too slow for a fresh read ends the run, and does not read for ever', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']] });
+    app.standIn.inject({ kind: 'delay', ms: 12_000 }, { on: 'bulk-get', times: Infinity });
+    const run = await confirm(app, reviewEdit(app, 'k', { text: 'mine' }));
+    expect(run.state).toMatchObject({ status: 'stopped', error: { kind: 'look-too-old' } });
+  });
+
   test('a slow link needs only one round trip between the look and the write', async () => {
     const app = await signedInApp({ keys: [['k', 'v']], latency: { perRequestMs: 9000 } });
     const run = await confirm(app, reviewEdit(app, 'k', { text: 'mine' }));

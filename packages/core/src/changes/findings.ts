@@ -66,6 +66,8 @@ function judge(
   const held = source && heldAt(source, true);
   const since = plan.kind === 'undo' ? 'the run' : 'the comparison';
   const isPending = !!target?.pending;
+  if (plan.wasCompared && target?.pending?.why === 'unconfirmed')
+    return { finding: { verdict: 'unknown' } };
 
   if (held === null && operation.value?.from === 'source')
     return { finding: { verdict: 'gone', reason: GONE } };

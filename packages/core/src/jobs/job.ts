@@ -78,7 +78,7 @@ export function startJob<Progress>(kv: Kv, options: JobOptions<Progress>): Job<P
 
     const onFault = (fault: KvError | null) => (state.fault = fault && ref(fault));
     const limit = long
-      ? createRequestLimit(kv.status, signal, { requestsAtOnce, onFault, giveUp: halt })
+      ? createRequestLimit(kv, signal, { requestsAtOnce, onFault, giveUp: halt })
       : undefined;
     const jobKv = {
       ...withOptions(kv, { signal, limit, background: long }),

@@ -1,5 +1,5 @@
 import { subscribe } from 'valtio/vanilla';
-import type { ConnectionStatus } from '../cloudflare/connection';
+import type { Api } from '../cloudflare/api';
 import type { RequestLimit } from '../cloudflare/request';
 import { isKind, isPassingFault, type KvError } from '../model/kv-error';
 import { waitFor } from '../time/wait';
@@ -7,8 +7,8 @@ import { waitFor } from '../time/wait';
 export const REQUESTS_AT_ONCE = 8;
 /** After a sign of strain, this many successes earn one more request at a time. */
 const SUCCESSES_PER_REQUEST = 10;
-/** With this many in a row, going on would only fail key after key. */
-const MAX_FAULTS_IN_A_ROW = 24;
+/** With this many in a row, for this long, going on would only fail key after key. */
+const MAX_FAULTS = { inARow: 24, ms: 120_000 };
 
 type Options = {
   requestsAtOnce?: number;
@@ -19,7 +19,7 @@ type Options = {
 
 /** Admits a job's requests: none while paused, and one at a time after a sign of strain. */
 export function createRequestLimit(
-  status: ConnectionStatus,
+  { status, clock }: Api,
   signal: AbortSignal,
   { requestsAtOnce = REQUESTS_AT_ONCE, onFault, giveUp }: Options,
 ): RequestLimit {
@@ -27,6 +27,7 @@ export function createRequestLimit(
   let inFlight = 0;
   let successes = Infinity;
   let faultsInARow = 0;
+  let firstFaultAt = 0;
   let faultIsInWrites = false;
 
   function admit(): void {
@@ -45,7 +46,9 @@ export function createRequestLimit(
       successes = 0;
       faultIsInWrites ||= isWrite;
       onFault(failure);
-      if (++faultsInARow >= MAX_FAULTS_IN_A_ROW) giveUp(failure);
+      if (faultsInARow++ === 0) firstFaultAt = clock.now();
+      const isLasting = clock.now() - firstFaultAt >= MAX_FAULTS.ms;
+      if (faultsInARow >= MAX_FAULTS.inARow && isLasting) giveUp(failure);
     } else if (isKind(failure, 'throttled')) {
       successes = 0;
     } else {

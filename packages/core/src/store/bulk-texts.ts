@@ -39,7 +39,7 @@ export function createBulkTexts(kv: Kv, namespace: Namespace) {
   const trusted = new Set<boolean>();
   let batchSize = MAX_BULK_READ;
   let firstReply: Promise<unknown> | undefined;
-  let sinceCheck = 0;
+  let [seen, sampled] = [0, 0];
 
   /** Resolves to whether the batch was answered. */
   async function ask(batch: TextSlot[], maxBytes: number): Promise<boolean> {
@@ -134,8 +134,9 @@ export function createBulkTexts(kv: Kv, namespace: Namespace) {
       const slots = all.filter(({ name }) => fitsInPath(namespace, name));
       const last = slots.at(-1);
       if (!last) return;
-      const isDue = sample && (sinceCheck += slots.length) > CHECK_EVERY;
-      if (isDue) sinceCheck -= CHECK_EVERY;
+      seen += slots.length;
+      const isDue = sample && seen > Math.max(1, trusted.size + sampled) * CHECK_EVERY;
+      if (isDue) sampled++;
       await Promise.all([checkKind(true, slots), checkKind(false, slots), isDue && passes(last)]);
     },
 

@@ -51,7 +51,7 @@ export type Parts = TextSlot & {
 /** With fewer keys on a page, reading them singly spends less than listing it. */
 export const MIN_KEYS_PER_LIST = 10;
 /** One try starts no more requests once it holds this much. */
-export const MAX_HELD_BYTES = 8 * 1024 * 1024;
+export const MAX_HELD_BYTES = 6 * 1024 * 1024;
 /** A larger value is not downloaded a second time for the sake of its metadata. */
 const MAX_TWICE_BYTES = 128 * 1024;
 const SINGLES_AT_ONCE = 8;

@@ -74,7 +74,7 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
     stop();
     const { signal } = (loading = new AbortController());
     state.received = 0;
-    const hint = shownRecord() ?? kv.store.loadedEntry(namespace, name) ?? undefined;
+    const hint = shownRecord();
     const onProgress = (received: number) => void (signal.aborted || (state.received = received));
     try {
       const options = { purpose, maxBytes, onProgress };

@@ -2,7 +2,8 @@ import { fitsInPath, NO_PATH } from '../cloudflare/paths';
 import { decodeUtf8 } from '../model/bytes';
 import type { KeyEntry } from '../model/key-entry';
 import { toEntry, type KeyRecord } from '../model/key-record';
-import { KvError } from '../model/kv-error';
+import { KvError, refuse } from '../model/kv-error';
+import { keyNameProblem } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { BYTE_ORDER_MARK } from '../model/stored-value';
 import { matches, type Version } from '../model/version';
@@ -200,11 +201,12 @@ export async function readKey(
   wanted: Wanted,
   options: FetchOptions,
 ): Promise<Exclude<Reading, { kind: 'failed' }>> {
-  const [reading] = await createReader(kv, namespace, { ...options, reader: 'exact' }).read([
-    wanted,
-  ]);
+  const { name, hint = kv.store.loadedEntry(namespace, name) ?? undefined } = wanted;
+  refuse(keyNameProblem(name));
+  const reader = createReader(kv, namespace, { ...options, reader: 'exact' });
+  const [reading] = await reader.read([{ name, hint }]);
   if (!reading || reading.kind === 'failed') throw reading?.error ?? new KvError('unexpected');
-  if (reading.kind === 'read') kv.store.learn(namespace, new Map([[wanted.name, reading]]));
+  if (reading.kind === 'read') kv.store.learn(namespace, new Map([[name, reading]]));
   return reading;
 }
 

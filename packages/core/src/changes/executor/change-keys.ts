@@ -137,7 +137,7 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
 
   // At most a tenth of the job, so that Stop always leaves something.
   const maxKeysInFlight = Math.max(MAX_CHUNK_KEYS, plan.size / 10);
-  const maxWrites = plan.namespace.instant ? 1 : REQUESTS_AT_ONCE;
+  const maxWrites = plan.namespace.instant || work.file ? 1 : REQUESTS_AT_ONCE;
   const writing = new Map<Promise<void>, Chunk>();
   const looking: Promise<Chunk>[] = [];
   const breathe = createBreather(kv.clock, kv.signal);

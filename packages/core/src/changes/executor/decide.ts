@@ -56,7 +56,7 @@ export function createDecider(plan: KeyPlan, books: Books) {
         record?.fast && after && matchesValue(after, record) && matchesMetadata(after, record);
       return lost.some(mayBeOwn) && !matches(place.expects, record) ? undefined : pending.written;
     }
-    if (!startsFromPending) return undefined;
+    if (!startsFromPending || (plan.bulk && pending.why === 'unconfirmed')) return undefined;
     if (pending.why !== 'unsure') return pending.written;
     if (place.answered !== undefined && matches(place.answered, record)) return pending.written;
     return plan.bulk ? undefined : record;
@@ -125,7 +125,10 @@ export function createDecider(plan: KeyPlan, books: Books) {
     const hasCopy = isThere && !isOpen;
     const removal: Step = {
       ...{ row, namespace: from!.namespace, name: from!.name, write: null, replaced: held },
-      sendBy: Math.min(source!.at + FRESH_MS.record, hasCopy ? sendBy : Infinity),
+      sendBy: Math.min(
+        source!.at + FRESH_MS.record,
+        hasCopy ? target!.at + FRESH_MS.free : Infinity,
+      ),
     };
     return {
       kind: 'write',

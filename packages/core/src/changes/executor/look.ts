@@ -6,6 +6,7 @@ import { outwaitForgotten } from '../../store/list-keys';
 import { PENDING_MS } from '../../store/pending-writes';
 import type { Answer, Reader, Reading } from '../../store/reader';
 import type { Kv } from '../../store/store';
+import { inBackground } from '../../time/at-once';
 import { lookFor, readsSource } from '../operation';
 import type { KeyPlace, KeyPlan } from '../plan';
 import { createPlaceReader } from '../read-places';
@@ -82,12 +83,15 @@ export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Optio
 
     const pausesBefore = pauses;
     const stamp = { moment: kv.store.pending.moment(), isCurrent: () => pauses === pausesBefore };
-    // The key that is replaced is read last, since its look must be the freshest.
-    const fromSources = await read(sources);
+    // The key that is replaced is read last, since its look must be the freshest. In a move that is
+    // half done that is the source, which is as large as its copy, so the two are read together.
+    const readingSources = inBackground(read(sources));
+    if (!items.some(({ row }) => books.copies.has(row))) await readingSources;
     const free =
       shouldBeFree.length > 0 ? await freeNames.look(shouldBeFree) : new Map<KeyPlace, number>();
     const atTargets = await read([...targets, ...shouldBeFree.filter((place) => !free.has(place))]);
 
+    const fromSources = await readingSources;
     const results = items.map((item) => {
       const { row, operation } = item;
       const freeAt = free.get(operation);

@@ -2,6 +2,7 @@
 
 import { compareKeys } from '../../model/compare-keys';
 import { WHOLE_NAMESPACE, type KeyScope } from '../../model/key-scope';
+import { PAGE_SIZE } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import { MIN_KEYS_PER_LIST } from '../../store/fetch-parts';
 import { READS_PER_LIST } from '../../store/forecast';
@@ -51,7 +52,7 @@ export async function findExisting(
   const { prefix, last } = span(rowsByName);
   // The fast reader takes expirations from a listing, so each page spares it many single reads.
   const keysPerPage = readersFor(rowsByName.size).length > 1 ? MIN_KEYS_PER_LIST : READS_PER_LIST;
-  let pagesLeft = Math.floor(rowsByName.size / keysPerPage);
+  const maxKeys = Math.max(1, Math.floor(rowsByName.size / keysPerPage)) * PAGE_SIZE;
   let reached: string | null = null;
   let count = 0;
 
@@ -61,10 +62,11 @@ export async function findExisting(
       const row = rowsByName.get(entry.name);
       if (row !== undefined) existing.set(row, entry);
     }
-    onProgress?.({ step: 'checking-target', count: (count += page.length) });
+    count += page.length;
+    onProgress?.({ step: 'checking-target', count });
     const end = page.at(-1)!.name;
     if (compareKeys(end, last) >= 0) break;
-    if (--pagesLeft > 0) continue;
+    if (count < maxKeys) continue;
     reached = end;
     break;
   }

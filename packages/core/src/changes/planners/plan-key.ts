@@ -3,7 +3,7 @@
 import { expiryProblem, type Expiry } from '../../model/expiry';
 import type { KeyRecord, KeyWrite } from '../../model/key-record';
 import { KvError, refuse } from '../../model/kv-error';
-import { keyNameProblem, metadataSizeProblem, valueSizeProblem } from '../../model/limits';
+import { metadataSizeProblem, valueSizeProblem } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import { toStoredValue, valueBytes, valueSize, type StoredValue } from '../../model/stored-value';
 import { matches, type Version } from '../../model/version';
@@ -47,8 +47,7 @@ export async function readPlace(
   { namespace, name }: KeyAddress,
   known?: Version | null,
 ): Promise<ReadPlace> {
-  refuse(keyNameProblem(name));
-  const hint = known ?? kv.store.loadedEntry(namespace, name) ?? undefined;
+  const hint = known ?? undefined;
   const { record, pending } = await readWholeKey(kv, namespace, { name, hint }, 'write');
   // What the app deleted unread may have been written again, and is then the key to work on.
   if (!pending || (pending.why === 'unsure' && !pending.written))

@@ -366,7 +366,7 @@ describe('metadata and expiration', () => {
   });
 
   test('my TTL stands, unless they changed the expiration too', () => {
-    const base = { expiration: IN_2030, expirationSlack: 10 };
+    const base = { expiration: IN_2030, sent: { slack: 10 } };
     expect(mergeParts(base, { ttl: 600 }, { expiration: IN_2030 - 8 })).toEqual({
       merged: record('v', { ttl: 600 }),
       clashes: [],
