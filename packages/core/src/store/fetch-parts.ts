@@ -132,8 +132,11 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
   }
 
   async function fetchMany(all: Parts[], { hold, areLate }: Guide): Promise<void> {
-    const startsInBulk = (parts: Parts) => !parts.exactly || parts.hint === null || !hasPath(parts);
-    await texts.fill(all.filter(startsInBulk), hold);
+    // An exact reading starts with the values, and asks in bulk only for those that prove small.
+    const startsInBulk = all.some(
+      (parts) => !parts.exactly || parts.hint === null || !hasPath(parts),
+    );
+    if (startsInBulk) await texts.fill(all, hold);
     for (const parts of areLate(all)) parts.isLate = true;
     const keys = all.filter(({ isLate }) => !isLate);
 
@@ -152,7 +155,7 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
 
     const singles = keys.filter((parts) => {
       const isAbsentStill = parts.text === null && parts.hint === null;
-      const isDue = parts.asked ?? !startsInBulk(parts);
+      const isDue = parts.asked ?? !startsInBulk;
       return isDue && hasPath(parts) && !parts.textServes && !isAbsentStill;
     });
     await Promise.all([

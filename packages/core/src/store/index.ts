@@ -2,7 +2,7 @@ export { DOLLARS_EACH, forecastReading, type Forecast } from './forecast';
 export { scopePath, type TreeRow } from './key-tree';
 export { listKeys } from './list-keys';
 export { listScope } from './list-scope';
-export { MANY_KEYS, MANY_LIST_CALLS, type Listing } from './listing';
+export { createListing, MANY_KEYS, MANY_LIST_CALLS, type Listing } from './listing';
 export { rowReader, type LoadedKeys } from './loaded-keys';
 export {
   PREVIEW_LIMIT_BYTES,

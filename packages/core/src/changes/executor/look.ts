@@ -65,6 +65,8 @@ export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Optio
     const targets: KeyPlace[] = [];
     const shouldBeFree: KeyPlace[] = [];
     for (const { row, operation } of items) {
+      // A move that is half done expects its own copy.
+      operation.expects = books.copies.get(row) ?? operation.expects;
       const need = lookFor(operation, books.keepsUndo());
       const wasSent = books.doubts.has(row) || books.copies.has(row);
       if (readsSource(operation)) sources.push(operation.source!);
