@@ -1,5 +1,6 @@
 export {
   closeScreen,
+  dropScreen,
   findScreen,
   openBesideTree,
   openBranch,

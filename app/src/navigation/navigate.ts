@@ -50,6 +50,11 @@ export function closeScreen(routeKey: string): void {
   if (index > 0) navigationRef.dispatch(StackActions.pop(routes.length - index));
 }
 
+/** Takes one screen out from under those above it. */
+export function dropScreen(routeKey: string): void {
+  show(currentStack().filter((route) => route.key !== routeKey));
+}
+
 /** The key of the screen with this name and these parameters, if it is open. */
 export function findScreen(...[name, params]: Destination): string | undefined {
   return currentStack().find((route) => isSameRoute(route, { name, params }))?.key;

@@ -1,77 +1,49 @@
-import type { NameScope } from '@cloud-kv/core';
 import { proxy, ref, useSnapshot } from 'valtio';
 import { newId } from '../platform/new-id';
-import { isActive } from './jobs';
-import { createReview, type Planner, type Review, type ReviewHooks } from './review';
+import {
+  createReview,
+  type Planner,
+  type Review,
+  type ReviewEvents,
+  type ReviewOptions,
+} from './review';
 import { onSessionReset } from './session';
-
-export type ReviewExtras = {
-  /** Which keys a bulk plan is for, or which file, in words for its header. */
-  subtitle?: string;
-  /** For a copy or a sync: the keys that Verify compares. A selection has none. */
-  scope?: NameScope;
-  /** Frees what the planner reads from, such as a picked file. */
-  onRelease?: () => void;
-};
-
-export type OpenReview = Review &
-  ReviewExtras & {
-    /** The user left it while it ran, and has yet to see how it ended. */
-    awaited: boolean;
-  };
 
 /** Each one holds its whole plan, and perhaps a file. */
 const MAX_SET_ASIDE = 3;
 
-const store = proxy({ reviews: ref<OpenReview[]>([]) });
-onSessionReset(() => store.reviews.forEach(({ id }) => releaseReview(id)));
+const open = proxy({ reviews: ref<Review[]>([]) });
+onSessionReset(() => open.reviews.forEach(({ id }) => endReview(id)));
 
-const findReview = (id: string) => store.reviews.find((review) => review.id === id);
+const findReview = (id: string) => open.reviews.find((review) => review.id === id);
 
 /** Starts planning. The review lasts until its screen closes, or longer if it has work left. */
-export function openReview(planner: Planner, options: ReviewHooks & ReviewExtras): Review {
-  const { subtitle, scope, onRelease } = options;
-  const extras = { subtitle, scope, onRelease, awaited: false };
-  const review = { ...createReview(newId(), planner, options), ...extras };
-  store.reviews = ref([...store.reviews, review]);
-  review.makePlan();
+export function openReview(planner: Planner, options: ReviewOptions, events: ReviewEvents): Review {
+  const review = createReview(newId(), planner, options, events);
+  open.reviews = ref([...open.reviews, review]);
   return review;
 }
 
-export function releaseReview(id: string): void {
+export function endReview(id: string): void {
   const review = findReview(id);
-  store.reviews = ref(store.reviews.filter((other) => other !== review));
-  void review?.discard().then(review.onRelease);
-}
-
-function setAwaited(id: string, awaited: boolean): void {
-  store.reviews = ref(store.reviews.map((old) => (old.id === id ? { ...old, awaited } : old)));
-}
-
-/** Whether Activity should still lead to it: to resume it, or to fetch its file. */
-function hasWorkLeft({ state: { job, shared } }: Review): boolean {
-  if (!job?.run.plan.bulk || job.isBackup) return false;
-  return job.run.progress.state !== 'done' || (job.output !== null && !shared);
+  if (!review) return;
+  open.reviews = ref(open.reviews.filter((other) => other !== review));
+  const { onRelease } = review.options;
+  // "Review again" reads the same file as the review that it follows.
+  const isInUse = open.reviews.some(({ options }) => options.onRelease === onRelease);
+  void review.end().then(isInUse ? undefined : onRelease);
 }
 
 /** Notes that a screen shows the review. Call the result when that screen closes. */
 export function showReview(id: string): () => void {
-  const review = findReview(id);
-  if (!review) return () => {};
-  review.state.onScreen = true;
-  setAwaited(id, false);
-
+  findReview(id)?.show();
   return () => {
-    const { state } = review;
-    state.onScreen = false;
-    if (state.job && isActive(state.job.run.progress)) return setAwaited(id, true);
-    if (!hasWorkLeft(review)) return releaseReview(id);
-    store.reviews
-      .filter((other) => !other.awaited && !other.state.onScreen && hasWorkLeft(other))
-      .filter((other) => other.id !== id)
+    if (!findReview(id)?.leave()) return endReview(id);
+    open.reviews
+      .filter((other) => other.id !== id && other.state.presence === 'aside')
       .slice(0, 1 - MAX_SET_ASIDE)
-      .forEach((oldest) => releaseReview(oldest.id));
+      .forEach((oldest) => endReview(oldest.id));
   };
 }
 
-export const useReviews = (): readonly OpenReview[] => useSnapshot(store).reviews;
+export const useReviews = (): readonly Review[] => useSnapshot(open).reviews;

@@ -1,166 +1,340 @@
+// One change, from its planning through Confirm and a backup to the last of its lost replies.
+
 import {
-  countAtRisk,
+  forecastReading,
+  isAtWork,
+  isKeyPlan,
+  openPreview,
   planBackup,
+  readersFor,
+  startJob,
+  startRun,
   toKvError,
-  withOptions,
-  type Api,
+  type Forecast,
+  type Job,
+  type KeyPlan,
+  type Kv,
   type KvError,
+  type NameScope,
   type OnProgress,
   type Plan,
   type PlanningProgress,
+  type Preview,
+  type Reader,
+  type Run,
+  type RunOptions,
 } from '@cloud-kv/core';
-import { proxy, ref } from 'valtio';
-import { recordActivity, type ActivityEntry } from './activity';
-import { discardJob, resumeJob, shareOutput, startJob, type Job, type JobOptions } from './jobs';
+import { proxy, ref, subscribe, useSnapshot } from 'valtio';
+import { subscribeKey } from 'valtio/utils';
+import { markUndone, recordActivity } from './activity';
+import { isPaid } from './paid-accounts';
+import { createReviewFile, type ReviewFile } from './review-file';
 import { currentApi } from './session';
 
-export type Planner = (api: Api, onProgress: OnProgress) => Promise<Plan>;
+/** `heldBack` is empty at first. It then says why each earlier Confirm was held back. */
+export type Planner = (
+  kv: Kv,
+  onProgress: OnProgress,
+  heldBack: readonly string[],
+) => Promise<Plan>;
 
-export type ReviewHooks = {
-  /** Lets the user's taps go ahead of the planner's requests. */
+export type ReviewOptions = {
+  /** For a plan that lists many keys: the user's taps go ahead of its requests. */
   background?: boolean;
-  /** A plan that is not a bulk one has been carried out in full. */
-  onDone(entry: ActivityEntry, plan: Plan): void;
+  /** Which keys a bulk plan is for, or which file, in words for its header. */
+  subtitle?: string;
+  /** For a copy or a sync: the keys that Verify compares. A selection has none. */
+  scope?: NameScope;
+  /** The entry in Activity that this reverses. */
+  undoes?: string;
+  /** Frees what the planner reads from, such as a picked file. */
+  onRelease?: () => void;
+};
+
+export type ReviewEvents = {
+  /** Its run has started, so anything may have been sent from here on. */
+  onStart(): void;
+  /** A plan that is shown whole has been carried out in full. */
+  onDone(plan: Plan): void;
+  /** The user left such a plan after Confirm, and in time: nothing had been sent. */
+  onWithdrawn(): void;
   onError(error: KvError): void;
 };
 
+/** A run, with what was known of it at Confirm. */
+export type Work = {
+  run: Run;
+  /** How many of the plan's rows it is to carry out. */
+  keys: number;
+  file: ReviewFile | null;
+  /** For a bulk run: the reader that was chosen, and the cost with either. */
+  reader: Reader;
+  forecasts: Record<Reader, Forecast> | null;
+  /** The entry in Activity that is undone once this is complete. */
+  undoes?: string;
+};
+
+type Reviewing = { name: 'reviewing'; plan: Plan; preview: Preview | null };
+
+export type Stage =
+  | { name: 'planning'; job: Job<PlanningProgress | null> }
+  | Reviewing
+  /** `goOn` starts the confirmed plan, once the backup has been handed over. */
+  | { name: 'backing-up'; work: Work; reviewed: Reviewing; goOn(): void }
+  | { name: 'running'; work: Work; wasBackedUp: boolean };
+
 export type ReviewState = {
-  plan: Plan | null;
-  /** The plan is being made, changed or started. */
+  stage: Stage;
+  /** `awaited` was left with its outcome open. `aside` was left with work that Activity leads to. */
+  presence: 'shown' | 'awaited' | 'aside';
+  heldBack: readonly string[];
+  /** Some write of this review was applied, or left without a reply. It never turns false again. */
+  mayHaveWritten: boolean;
+  /** The account of the last request that failed, which is known even before there is a plan. */
+  failedAccountId: string | null;
+  /** The reader of a backup, and of what is kept for Undo, matters only above 500 keys. */
+  choices: { backup: boolean; exactBackup: boolean; exactUndo: boolean };
+  /** A backup is being planned, or a file handed over. */
   busy: boolean;
-  planning: PlanningProgress | null;
-  /** From anything but the run itself, which keeps its own. */
+  /** From either of those. A job keeps its own. */
   error: KvError | null;
-  /** The last Confirm met a key that had changed, and this plan replaces that one. */
-  replanned: boolean;
-  job: Job | null;
-  /** The file of the job as it stands has reached the user. */
+  /** The file, as it stands, has reached the user. */
   shared: boolean;
-  wantsBackup: boolean;
-  backedUp: boolean;
-  onScreen: boolean;
 };
 
 export type Review = ReturnType<typeof createReview>;
 
-/** One change, from its planning through Confirm and a backup to the end of its run. */
-export function createReview(id: string, planner: Planner, hooks: ReviewHooks) {
-  const state = proxy<ReviewState>({
-    plan: null,
-    busy: false,
-    planning: null,
-    error: null,
-    replanned: false,
-    job: null,
-    shared: false,
-    wantsBackup: false,
-    backedUp: false,
-    onScreen: false,
-  });
-  const controller = new AbortController();
-  const { signal } = controller;
-  const api = withOptions(currentApi(), { signal, background: hooks.background });
-  const jobs: Job[] = [];
-  let startAfterBackup = () => {};
+/** Whether every row has been carried out, or was skipped on purpose. */
+export const isComplete = ({ plan, state }: Run) =>
+  !isAtWork(state) && state.progress.counts.done + state.progress.counts.skipped === plan.size;
 
-  /** Runs one step at a time, so that a double tap does nothing twice. */
-  async function step(work: () => Promise<void> | void): Promise<void> {
-    if (state.busy || signal.aborted) return;
+const byReader = (forecast: (reader: Reader) => Forecast) => ({
+  exact: forecast('exact'),
+  fast: forecast('fast'),
+});
+
+export function createReview(
+  id: string,
+  planner: Planner,
+  options: ReviewOptions,
+  events: ReviewEvents,
+) {
+  const session = currentApi();
+  const kv: Kv = {
+    ...session,
+    send: (accountId, request) =>
+      session.send(accountId, request).catch((error: unknown) => {
+        state.failedAccountId = accountId;
+        throw error;
+      }),
+  };
+  const state = proxy<ReviewState>({
+    stage: ref(startPlanning()),
+    presence: 'shown',
+    heldBack: ref([]),
+    mayHaveWritten: false,
+    failedAccountId: null,
+    choices: { backup: false, exactBackup: false, exactUndo: false },
+    busy: false,
+    error: null,
+    shared: false,
+  });
+  /** The latest run. It stays alive through a fresh plan, since a lost write may yet show. */
+  let latest: { work: Work; unsubscribe(): void } | null = null;
+  let hasEnded = false;
+
+  function enter(stage: Stage): void {
+    Object.assign(state, { stage: ref(stage), error: null, shared: false });
+  }
+
+  function reportErrors(job: Job): void {
+    subscribeKey(job.state, 'error', (error) => error && !hasEnded && events.onError(error));
+  }
+
+  function startPlanning(): Stage {
+    const job = startJob<PlanningProgress | null>(kv, {
+      long: options.background ?? false,
+      progress: null,
+      async work({ kv: paced }, planning) {
+        const plan = await planner(paced, (step) => (planning.progress = step), state.heldBack);
+        if (paced.signal.aborted) return;
+        const preview =
+          isKeyPlan(plan) && plan.bulk
+            ? openPreview(kv, plan, { isPaid: isPaid(plan.account.id) })
+            : null;
+        enter({ name: 'reviewing', plan, preview });
+      },
+    });
+    reportErrors(job);
+    return { name: 'planning', job };
+  }
+
+  /** Closes the run before this one, and calls `onChange` whenever this one moves. */
+  function follow(work: Work, onChange: () => void): Work {
+    void closeLatest();
+    const { run } = work;
+    const stops = [
+      subscribe(run.state, onChange),
+      subscribeKey(run.state, 'status', () => {
+        state.shared = false;
+        // A share sheet must not spring up over whatever else the user is doing.
+        if (isComplete(run) && state.presence === 'shown') handOver();
+      }),
+    ];
+    latest = { work, unsubscribe: () => stops.forEach((stop) => stop()) };
+    reportErrors(run);
+    return work;
+  }
+
+  async function closeLatest(): Promise<void> {
+    if (!latest) return;
+    const { work, unsubscribe } = latest;
+    latest = null;
+    unsubscribe();
+    work.run.close();
+    await work.run.rested();
+    work.file?.discard();
+  }
+
+  function start(plan: Plan, given: RunOptions, known: Omit<Work, 'run' | 'file'>): void {
+    const file = plan.kind === 'export' ? createReviewFile(plan.namespace, 'export') : null;
+    const journal = plan.bulk ? undefined : latest?.work.run.journal;
+    const run = startRun(kv, plan, { ...given, journal, file: file?.writer });
+    const work = follow({ ...known, run, file }, noteOutcome);
+    enter({ name: 'running', work, wasBackedUp: state.stage.name === 'backing-up' });
+    events.onStart();
+  }
+
+  function noteOutcome(): void {
+    if (!latest) return;
+    const { run, keys, undoes } = latest.work;
+    const { counts, halfMoved, settling } = run.state.progress;
+    state.mayHaveWritten ||= settling || counts.done + counts.unconfirmed + halfMoved > 0;
+    recordActivity(id, run, keys);
+    if (undoes && isComplete(run)) markUndone(undoes);
+    if (run.plan.bulk || isAtWork(run.state)) return;
+
+    if (isComplete(run)) {
+      latest.unsubscribe();
+      events.onDone(run.plan);
+    } else if (state.presence === 'shown') {
+      planAgainIfHeldBack();
+    } else if (!state.mayHaveWritten && counts['not-attempted'] > 0 && !run.state.error) {
+      events.onWithdrawn();
+    }
+  }
+
+  function planAgainIfHeldBack(): void {
+    const run = state.stage.name === 'running' ? state.stage.work.run : null;
+    if (!run || run.plan.bulk || isAtWork(run.state)) return;
+    const reasons = run.rowsWith('held-back').flatMap((row) => run.reason(row) ?? []);
+    if (reasons.length === 0) return;
+    state.heldBack = ref([...state.heldBack, ...reasons]);
+    enter(startPlanning());
+  }
+
+  /** One at a time, so that a double tap does nothing twice. */
+  async function attempt(step: () => Promise<void> | void): Promise<void> {
+    if (state.busy || hasEnded) return;
     Object.assign(state, { busy: true, error: null });
     try {
-      await work();
-    } catch (thrown) {
-      if (signal.aborted) return;
-      state.error = ref(toKvError(thrown));
-      hooks.onError(state.error);
+      await step();
+    } catch (error) {
+      state.error = ref(toKvError(error));
     } finally {
       state.busy = false;
     }
   }
 
-  const makePlan = () =>
-    step(async () => {
-      Object.assign(state, { plan: null, planning: null, job: null });
-      state.plan = ref(await planner(api, (progress) => (state.planning = progress)));
-    });
-
-  function start(plan: Plan, options: JobOptions, isBackup = false): void {
-    if (signal.aborted) return;
-    const job = startJob(plan, options, isBackup);
-    jobs.push(job);
-    state.job = job;
-    void follow(job);
+  async function backUp(plan: KeyPlan, reviewed: Reviewing, goOn: () => void): Promise<void> {
+    const backup = await planBackup(kv, plan);
+    if (hasEnded) return;
+    const { size: keys } = backup;
+    const reader = state.choices.exactBackup ? 'exact' : readersFor(keys).at(-1)!;
+    const file = createReviewFile(plan.namespace, 'backup');
+    const run = startRun(kv, backup, { reader, file: file.writer });
+    const forecasts = byReader((either) => forecastReading(keys, either));
+    const work = follow({ run, file, keys, reader, forecasts }, () => {});
+    enter({ name: 'backing-up', work, reviewed, goOn });
   }
 
-  async function follow({ run, isBackup, output }: Job): Promise<void> {
-    state.shared = false;
-    await run.settled();
-    if (signal.aborted) return;
-    const { plan, progress } = run;
-    const mayHaveChanged = progress.counts.done + progress.counts.unconfirmed > 0;
-    const entry = !isBackup && (plan.bulk || mayHaveChanged) ? recordActivity(id, run) : null;
-
-    if (plan.bulk) {
-      // A share sheet must not spring up over whatever else the user is doing.
-      if (output && progress.state === 'done' && state.onScreen) await share();
-    } else if (entry && progress.state === 'done') {
-      hooks.onDone(entry, plan);
-    } else if (progress.error?.kind === 'stale') {
-      state.replanned = true;
-      await makePlan();
-    } else if (progress.error) {
-      hooks.onError(progress.error);
+  function confirm(given: Pick<RunOptions, 'reader' | 'typed'>): Promise<void> | void {
+    const { stage } = state;
+    if (stage.name !== 'reviewing') return;
+    const { preview } = stage;
+    const { reader = 'exact' } = given;
+    const { undoes } = options;
+    if (!preview) {
+      return start(stage.plan, given, { keys: stage.plan.size, reader, forecasts: null, undoes });
     }
+
+    const { plan, options: chosen } = preview.confirm();
+    const { keys, atRisk, leftOut, forecast } = preview.state.tally!;
+    const known = { keys, reader, forecasts: byReader(forecast) };
+    function goOn(): void {
+      preview?.close();
+      start(plan, { ...chosen, ...given }, leftOut > 0 ? known : { ...known, undoes });
+    }
+    return state.choices.backup && atRisk > 0 ? backUp(plan, stage, goOn) : goOn();
   }
 
-  const share = () =>
-    step(async () => {
-      const { job } = state;
-      if (!job || !(await shareOutput(job))) return;
-      state.shared = true;
-      if (!job.isBackup || job.run.progress.state !== 'done') return;
-      state.backedUp = true;
-      startAfterBackup();
+  function handOver(): void {
+    const { stage } = state;
+    if (!('work' in stage) || !stage.work.file) return;
+    const { file, run } = stage.work;
+    void attempt(async () => {
+      state.shared = await file.handOver(isComplete(run));
+      const mayGoOn = state.shared && isComplete(run) && state.stage === stage && !hasEnded;
+      if (mayGoOn && stage.name === 'backing-up') stage.goOn();
     });
+  }
 
   return {
     id,
+    options,
     state,
-    makePlan: () => void makePlan(),
-    share: () => void share(),
+    handOver,
+    confirm: (given: Parameters<typeof confirm>[0]) => void attempt(() => confirm(given)),
+    choose: (changed: Partial<ReviewState['choices']>) =>
+      void Object.assign(state.choices, changed),
 
-    toggleExisting: () =>
-      void step(async () => {
-        if (state.plan?.existing) state.plan = ref(await state.plan.existing.toggle());
-      }),
-
-    toggleBackup: () => void (state.wantsBackup = !state.wantsBackup),
-
-    confirm: (options: JobOptions) =>
-      void step(async () => {
-        const { plan, job } = state;
-        if (!plan || job) return;
-        if (!state.wantsBackup || countAtRisk(plan) === 0) return start(plan, options);
-        startAfterBackup = () => start(plan, options);
-        start(await planBackup(api, plan), {}, true);
-      }),
-
-    resume(options: { retryFailed: boolean }): void {
-      const progress = state.job?.run.progress;
-      if (!state.job || (progress?.state !== 'stopped' && progress?.state !== 'failed')) return;
-      resumeJob(state.job, options);
-      void follow(state.job);
+    /** Leaves a backup, for the plan that it was to precede. */
+    backToPlan(): void {
+      if (state.stage.name !== 'backing-up') return;
+      void closeLatest();
+      enter(state.stage.reviewed);
     },
 
-    /** Leaves a backup that did not finish, for the plan that it was to precede. */
-    backToPlan(): void {
-      if (state.job?.isBackup) Object.assign(state, { job: null, error: null });
+    show(): void {
+      state.presence = 'shown';
+      planAgainIfHeldBack();
+    },
+
+    /**
+     * Its screen has closed. A bulk run goes on, and a single change sends nothing more.
+     * Returns false if nothing is left to wait for or to come back to.
+     */
+    leave(): boolean {
+      if (!latest) return false;
+      const { run, file } = latest.work;
+      if (!run.plan.bulk) run.stop();
+      const isOpen = isAtWork(run.state) || (!run.plan.bulk && run.state.progress.settling);
+      state.presence = isOpen ? 'awaited' : 'aside';
+      if (isOpen || !run.plan.bulk || state.stage.name === 'backing-up') return isOpen;
+      return !isComplete(run) || (file !== null && !state.shared);
     },
 
     /** Stops whatever is going on, and deletes the files. */
-    async discard(): Promise<void> {
-      controller.abort();
-      await Promise.all(jobs.map(discardJob));
+    async end(): Promise<void> {
+      hasEnded = true;
+      const { stage } = state;
+      if (stage.name === 'planning') stage.job.stop();
+      if (stage.name === 'reviewing') stage.preview?.close();
+      if (stage.name === 'backing-up') stage.reviewed.preview?.close();
+      await closeLatest();
     },
   };
 }
+
+/** What it holds below its first level is a `ref`, which a snapshot hands on as it is. */
+export const useReviewState = ({ state }: Review) => useSnapshot(state) as Readonly<ReviewState>;

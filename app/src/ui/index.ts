@@ -1,9 +1,11 @@
 export { Button, type Action } from './controls/button';
+export { CheckMark } from './controls/check-mark';
 export { Checkbox } from './controls/checkbox';
 export { Chip } from './controls/chip';
 export { IconButton } from './controls/icon-button';
 export { Segmented } from './controls/segmented';
 export { SwitchRow } from './controls/switch-row';
+export { TapShield } from './controls/tap-shield';
 export { Touchable } from './controls/touchable';
 export { Badge } from './feedback/badge';
 export { Banner } from './feedback/banner';

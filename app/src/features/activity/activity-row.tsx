@@ -1,5 +1,7 @@
-import { push } from '../../navigation';
-import type { ActivityEntry } from '../../state/activity';
+import { Fragment } from 'react';
+import { useSnapshot } from 'valtio';
+import type { ActivityEntry, ChangeSample } from '../../state/activity';
+import type { TrackedJob } from '../../state/jobs';
 import { useReviews } from '../../state/open-reviews';
 import { useAccess, useConnectionStatus } from '../../state/session';
 import {
@@ -10,45 +12,78 @@ import {
   Icon,
   Row,
   shortened,
+  Spinner,
   StoredText,
   Text,
   visibleText,
 } from '../../ui';
-import { describeEntry, OPERATIONS, reviewUndo } from '../plan';
+import {
+  ChangeLine,
+  describeEntry,
+  describeLine,
+  describeUndoGap,
+  lineOf,
+  markOf,
+  reviewUndo,
+  showPlanReview,
+} from '../plan';
+
+const shortTitle = (title: string | undefined) => title && shortened(visibleText(title), 32);
+const joined = (parts: (string | false | null | undefined)[], by: string) =>
+  parts.filter(Boolean).join(by);
 
 function describeShortfall({ counts }: ActivityEntry): string {
-  const { failed, unconfirmed, 'not-attempted': notProcessed } = counts;
-  return Object.entries({ failed, unconfirmed, 'not processed': notProcessed })
+  const { failed, unconfirmed, 'held-back': heldBack, 'not-attempted': notProcessed } = counts;
+  return Object.entries({
+    failed,
+    unconfirmed,
+    'held back': heldBack,
+    'not processed': notProcessed,
+  })
     .filter(([, count]) => count > 0)
     .map(([outcome, count]) => `${formatCount(count)} ${outcome}`)
     .join(', ');
 }
 
+/** A rename is told by its two names. Any other sample needs its name, unless that is the subject. */
+function showSample(sample: ChangeSample, { subject }: ActivityEntry) {
+  const { name, oldName } = sample;
+  if (oldName !== undefined) return { id: name, line: { before: oldName, after: name } };
+  return { id: name, name: name === subject ? undefined : name, line: lineOf(sample) };
+}
+
 export function ActivityRow({ entry }: { entry: ActivityEntry }) {
   const { id, subject, namespace, account } = entry;
   const { online } = useConnectionStatus();
-  const canUndo = useAccess(account.id) === 'write' && entry.applied.length > 0;
-  const canReopen = useReviews().some((review) => review.id === id) && entry.bulk;
+  const canUndo = useAccess(account.id) === 'write' && entry.changes.length > 0;
+  const canReopen = useReviews().some((review) => review.id === id);
 
-  const [operation = 'overwrite'] = entry.totals.keys();
-  const renames = entry.kind === 'rename' || entry.kind === 'rename-key';
-  const { icon, tone } = OPERATIONS[renames ? 'ns_rename' : operation];
+  const { icon, tone } = markOf(entry);
   const words = describeEntry(entry);
   const what = subject === null ? words : `${words} ${visibleText(subject)}`;
-  const shortfall = describeShortfall(entry);
-  const title = namespace && shortened(visibleText(namespace.title), 32);
-  const place = [formatTime(entry.at), title, account.name].filter(Boolean).join(' · ');
+  const samples = entry.samples.map((sample) => showSample(sample, entry));
+  const caveats = joined([describeShortfall(entry), describeUndoGap(entry)], '. ');
+  const place = joined([formatTime(entry.at), shortTitle(namespace?.title), account.name], ' · ');
+  const told = samples.map(({ name, line }) =>
+    joined([name && visibleText(name), line && describeLine(line)], ': '),
+  );
 
   return (
     <Row
-      label={[what, place, shortfall, entry.undone && 'Undone'].filter(Boolean).join(', ')}
+      label={joined([what, ...told, place, caveats, entry.undone && 'Undone'], ', ')}
       title={
         <>
           <Text variant="label">{words}</Text>
           {subject !== null && <StoredText text={subject} />}
-          {shortfall !== '' && (
+          {samples.map(({ id: key, name, line }) => (
+            <Fragment key={key}>
+              {name !== undefined && <StoredText text={name} variant="monoSmall" />}
+              {line && <ChangeLine line={line} />}
+            </Fragment>
+          ))}
+          {caveats !== '' && (
             <Text variant="caption" color="warning">
-              {shortfall}
+              {caveats}
             </Text>
           )}
         </>
@@ -57,7 +92,7 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
       subtitle={place}
       trailing={entry.undone && <Badge label="Undone" />}
       chevron={canReopen}
-      onPress={canReopen ? () => push('PlanReview', { planId: id }) : undefined}
+      onPress={canReopen ? () => showPlanReview(id) : undefined}
       action={
         canUndo && (
           <Button
@@ -66,10 +101,27 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
             variant="plain"
             compact
             disabled={!online}
-            onPress={() => reviewUndo(entry)}
+            onPress={() => reviewUndo(id)}
           />
         )
       }
+    />
+  );
+}
+
+/** Work that is still going. */
+export function JobRow({ tracked: { job, label } }: { tracked: TrackedJob }) {
+  const { progress } = useSnapshot(job.state);
+  const { title, place, describe, show } = label();
+  const standing = joined([describe(progress), shortTitle(place)], ' · ');
+  return (
+    <Row
+      label={joined([title, standing], ', ')}
+      title={<Text variant="label">{title}</Text>}
+      subtitle={standing}
+      leading={<Spinner />}
+      chevron
+      onPress={show}
     />
   );
 }

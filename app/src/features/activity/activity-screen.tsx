@@ -1,23 +1,29 @@
+import { isAtWork } from '@cloud-kv/core';
 import History from 'lucide-react-native/icons/history';
 import { useActivity } from '../../state/activity';
+import { useJobsAtWork } from '../../state/jobs';
 import { EmptyState, List, Screen } from '../../ui';
-import { ActivityRow } from './activity-row';
+import { ActivityRow, JobRow } from './activity-row';
 
 export function ActivityScreen() {
-  const entries = useActivity();
+  // A run that is going has its row among the jobs.
+  const rows = [...useJobsAtWork(), ...useActivity().filter((entry) => !isAtWork(entry))];
   return (
     <Screen title="Activity" subtitle="Kept until the app closes" body="fill">
-      {entries.length === 0 ? (
+      {rows.length === 0 ? (
         <EmptyState
           icon={History}
           title="No changes yet"
-          message="What you change appears here. A change to a single key can be undone."
+          message="What you change appears here, and can be undone."
         />
       ) : (
         <List
-          data={entries}
+          data={rows}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ActivityRow entry={item} />}
+          getItemType={(row) => ('job' in row ? 'job' : 'entry')}
+          renderItem={({ item }) =>
+            'job' in item ? <JobRow tracked={item} /> : <ActivityRow entry={item} />
+          }
         />
       )}
     </Screen>

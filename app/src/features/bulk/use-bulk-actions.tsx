@@ -5,8 +5,8 @@ import {
   planExpiration,
   planExport,
   planRename,
-  type Api,
   type KeyScope,
+  type Kv,
   type Namespace,
   type Plan,
   type Selection,
@@ -31,7 +31,7 @@ import { PrefixSheet } from './prefix-sheet';
 import { reviewImport } from './review-import';
 import { TargetSheet } from './target-sheet';
 
-type ScopePlanner = (api: Api, selection: Selection) => Promise<Plan>;
+type ScopePlanner = (api: Kv, selection: Selection) => Promise<Plan>;
 
 /** The Pro actions on many keys, as menu items. Render `sheet` once. */
 export function useBulkActions(namespace: Namespace) {

@@ -1,4 +1,4 @@
-import { planDeleteNamespace, type Namespace } from '@cloud-kv/core';
+import { HAS_GROWN, planDeleteNamespace, type Namespace } from '@cloud-kv/core';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -40,9 +40,17 @@ export function NamespaceMenu({ namespace, selected, ...menu }: Props) {
       destructive: true,
       disabled: !online,
       onPress: () =>
-        review((api, onProgress) => planDeleteNamespace(api, { namespace, onProgress }), {
-          onDone: selected ? openSidebar : undefined,
-        }),
+        review(
+          (api, onProgress, heldBack) =>
+            planDeleteNamespace(api, {
+              namespace,
+              onProgress,
+              isBusy: heldBack.includes(HAS_GROWN),
+            }),
+          {
+            onDone: selected ? openSidebar : undefined,
+          },
+        ),
     },
   ];
   const items = useCanWrite(namespace) ? [copyId, ...changes] : [copyId];

@@ -1,110 +1,106 @@
-import { dropsOf, type Operation, type Plan, type PlanRow } from '@cloud-kv/core';
+import {
+  dropsOf,
+  GROUPS,
+  plannedResult,
+  type Group,
+  type Preview,
+  type PreviewTally,
+} from '@cloud-kv/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback, useState } from 'react';
-import type { OpenReview } from '../../state/open-reviews';
-import { Button, formatBytes, Notice, Screen, shortened, visibleText } from '../../ui';
-import { BranchTotals } from './branch-totals';
-import { ConfirmControls } from './confirm-controls';
-import { CostForecast } from './cost-forecast';
-import { InvalidRows } from './invalid-rows';
-import { KeyLine } from './key-line';
-import { OPERATIONS, OUTCOMES } from './marks';
-import { NewExpiry } from './new-expiry';
+import { useMemo, useState } from 'react';
+import { useResultGuard } from '../../navigation';
+import { Screen } from '../../ui';
+import { GROUP_MARKS } from './marks';
 import { PlanPlace } from './plan-place';
-import { PlanWarnings } from './plan-warnings';
-import { describeExpiry, keyCount, titleOf } from './plan-words';
-import { RowList } from './row-list';
-import { RunChoices } from './run-choices';
+import { titleOf } from './plan-words';
+import { PreviewFooter } from './preview-footer';
+import { PreviewNotices } from './preview-notices';
+import { PreviewOptions } from './preview-options';
+import { PreviewRow, RowDiffSheet } from './preview-row';
+import { BranchTicks, TickAll } from './preview-ticks';
+import { RowList, type RowTest } from './row-list';
 import { Tallies, type Tally } from './tallies';
+import { usePreviewState, type PreviewProps } from './use-preview-state';
 
-type Group = Operation | 'skipped' | 'drops';
-type Props = { review: OpenReview; plan: Plan; onClose: () => void };
+/** The rows that lose metadata or an expiration can be listed by themselves too. */
+type Filter = Group | 'drops';
 
-function talliesOf({ totals, skips, drops }: Plan): Tally<Group>[] {
-  const skipped = [...skips.values()].reduce((sum, rows) => sum + rows.length, 0);
-  const dropped = [...drops.values()].reduce((sum, count) => sum + count, 0);
-  const tallies: Tally<Group>[] = [
-    ...Array.from(totals, ([id, count]) => ({ id, count, ...OPERATIONS[id] })),
-    { id: 'skipped', count: skipped, ...OUTCOMES.skipped },
+const DROP_READING = {
+  title: 'End this preview?',
+  message: 'The values that it has read would have to be read again.',
+};
+
+function talliesOf(tally: PreviewTally | null): Tally<Filter>[] {
+  if (!tally) return [];
+  const dropped = [...tally.drops.values()].reduce((sum, count) => sum + count, 0);
+  const tallies: Tally<Filter>[] = [
+    ...GROUPS.map((id) => ({ id, count: tally.groups[id].all, ...GROUP_MARKS[id] })),
     { id: 'drops', count: dropped, label: 'Drops', icon: TriangleAlert, tone: 'danger' },
   ];
   return tallies.filter(({ count }) => count > 0);
 }
 
-function isInGroup(row: PlanRow, group: Group): boolean {
-  if (row.skip) return group === 'skipped';
-  return group === 'drops' ? dropsOf(row).length > 0 : row.op === group;
+function sectionsOf(
+  preview: Preview,
+  tally: PreviewTally | null,
+  filter: Filter | null,
+): RowTest[] {
+  if (!tally) return [];
+  if (filter === 'drops') {
+    const losesSomething: RowTest = (row) => {
+      const { operation, isOptional } = preview.row(row);
+      return isOptional && dropsOf(operation.expects, plannedResult(operation)).length > 0;
+    };
+    return [losesSomething];
+  }
+  const groups = filter ? [filter] : GROUPS.filter((group) => tally.groups[group].all > 0);
+  return groups.map((group) => (row) => tally.groupAt(row) === group);
 }
 
-function detailOf({ from, before, after }: PlanRow): string {
-  const expiry = after?.ttl ?? after?.expiration ?? null;
-  return [
-    from !== undefined && `from ${shortened(visibleText(from), 64)}`,
-    typeof after?.size === 'number' && formatBytes(after.size),
-    after && expiry !== null && expiry !== before?.expiration && `expires ${describeExpiry(after)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
+/** What a bulk run will do to every key, as a diff from which any part can be left out. */
+export function BulkPreview({ review, preview, onClose }: PreviewProps & { onClose: () => void }) {
+  const { plan } = preview;
+  const { tally, isCostly } = usePreviewState(preview);
+  const [picked, setFilter] = useState<Filter | null>(null);
+  const [opened, setOpened] = useState<number | null>(null);
+  useResultGuard(isCostly, DROP_READING);
 
-/** Every key that a bulk run will touch, and what it will cost, before anything is sent. */
-export function BulkPreview({ review, plan, onClose }: Props) {
-  const [picked, setGroup] = useState<Group | null>(null);
-  const [branch, setBranch] = useState<string | null>(null);
-  const tallies = talliesOf(plan);
-  // Skipping existing keys takes the Overwrite tally away, and with it that filter.
-  const group = tallies.find(({ id }) => id === picked)?.id ?? null;
-  const hasWork = keyCount(plan) > 0;
-  const { quotaWarning } = plan.forecast('exact');
-
-  const matches = useCallback(
-    (row: PlanRow) => row.name.startsWith(branch ?? '') && (!group || isInGroup(row, group)),
-    [branch, group],
-  );
+  const tallies = talliesOf(tally);
+  // A reading or a choice can empty a group, which takes its filter away too.
+  const filter = tallies.find(({ id }) => id === picked)?.id ?? null;
+  const sections = useMemo(() => sectionsOf(preview, tally, filter), [preview, tally, filter]);
 
   return (
     <Screen
       title={titleOf(plan)}
-      subtitle={review.subtitle}
+      subtitle={review.options.subtitle}
       body="fill"
-      footer={
-        hasWork ? (
-          <ConfirmControls review={review} plan={plan} onCancel={onClose} />
-        ) : (
-          <Button label="Close" onPress={onClose} />
-        )
-      }
+      footer={<PreviewFooter review={review} preview={preview} onClose={onClose} />}
     >
       <RowList
         plan={plan}
-        matches={matches}
+        sections={sections}
         header={
           <>
             <PlanPlace plan={plan} />
-            {tallies.length > 0 && <Tallies tallies={tallies} chosen={group} onChoose={setGroup} />}
-            {!hasWork && <Notice title="Nothing to do">This plan would touch no key.</Notice>}
-            {hasWork && plan.kind === 'expiration' && <NewExpiry plan={plan} />}
-            <PlanWarnings plan={plan} />
-            {quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}
-            {plan.invalid.length > 0 && <InvalidRows rows={plan.invalid} />}
-            <RunChoices review={review} plan={plan} />
-            {hasWork && <CostForecast plan={plan} />}
-            {hasWork && <BranchTotals plan={plan} chosen={branch} onChoose={setBranch} />}
+            <Tallies tallies={tallies} chosen={filter} onChoose={setFilter} />
+            <PreviewNotices preview={preview} />
+            <PreviewOptions review={review} preview={preview} />
+            <BranchTicks preview={preview} />
           </>
         }
-        renderRow={(row) =>
-          row.skip ? (
-            <KeyLine name={row.name} mark={OUTCOMES.skipped} detail={row.skip} />
-          ) : (
-            <KeyLine
-              name={row.name}
-              mark={OPERATIONS[row.op]}
-              detail={detailOf(row)}
-              losses={dropsOf(row)}
-            />
-          )
-        }
+        renderForAll={(isListed) => <TickAll preview={preview} isListed={isListed} />}
+        renderRow={(row) => (
+          <PreviewRow
+            row={preview.row(row)}
+            onTick={(included) => preview.include([row], included)}
+            onOpen={() => setOpened(row)}
+          />
+        )}
       />
+      {opened !== null && (
+        <RowDiffSheet preview={preview} row={opened} onClose={() => setOpened(null)} />
+      )}
     </Screen>
   );
 }

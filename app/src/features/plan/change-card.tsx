@@ -1,10 +1,17 @@
-import { type KeySnapshot, type Plan } from '@cloud-kv/core';
+import {
+  snapshotOf,
+  type KeyChange,
+  type KeySnapshot,
+  type NamespacePlan,
+  type Operation,
+} from '@cloud-kv/core';
 import { StyleSheet } from 'react-native';
 import {
   Badge,
   Divider,
   Fact,
   formatBytes,
+  Inline,
   Span,
   Stack,
   StoredText,
@@ -12,7 +19,8 @@ import {
   visibleText,
 } from '../../ui';
 import { MetadataFact, ValueDiff } from '../values';
-import { OPERATIONS } from './marks';
+import { adds, removes, replaces, type Mark } from './marks';
+import { PendingAnswer } from './pending-answer';
 import { describeExpiry } from './plan-words';
 
 const FITS_ONE_LINE = 24;
@@ -22,43 +30,90 @@ const sizeOf = ({ size }: KeySnapshot) => (size === null ? 'Unknown' : formatByt
 const metadataOf = ({ metadata }: KeySnapshot) =>
   metadata === null ? 'None' : visibleText(metadata);
 
-/** One operation, with what the key holds before and after it. */
-export function ChangeCard({ plan, index }: { plan: Plan; index: number }) {
-  const { op, name, from, before, after } = plan.row(index);
-  const change = plan.changes[index];
-  const sides = { before, after };
-  const keptMetadata = before?.metadata === after?.metadata && after?.metadata;
-  // The delete that ends a rename loses nothing: its value was shown with the write.
-  const endsRename = op === 'delete' && plan.size > 1 && index > 0;
+function markFor({ before, after }: KeyChange): Mark {
+  if (!after) return removes('Delete');
+  return before ? replaces('Overwrite') : adds('Write new');
+}
+
+/** One key of a plan that is shown whole. A move has two. */
+export function ChangeCard({ operation, change }: { operation: Operation; change: KeyChange }) {
+  const { action, source, value } = operation;
+  const endsMove = action === 'move' && change.after === null;
+  const from = value && !endsMove ? source : undefined;
 
   return (
     <Stack>
-      <Divider />
-      <Stack gap="sm">
-        <Badge {...OPERATIONS[op]} />
-        <StoredText text={name} wrap style={styles.name} />
-      </Stack>
-      {endsRename ? (
+      <Heading mark={markFor(change)} name={change.name} />
+      <PendingAnswer written={change.before} answered={change.answered} />
+      {endsMove ? (
         <Text variant="caption" color="muted">
           Only once the write above is confirmed
         </Text>
       ) : (
-        <Stack gap="xs">
-          {from !== undefined && from !== name && (
-            <Fact label={op === 'ns_rename' ? 'Old title' : 'From'}>
-              <StoredText text={from} wrap />
-            </Fact>
-          )}
-          <BeforeAfter label="Size" describe={sizeOf} {...sides} />
-          <BeforeAfter label="Expiration" describe={describeExpiry} {...sides} />
-          {keptMetadata ? (
-            <MetadataFact json={keptMetadata} />
-          ) : (
-            <BeforeAfter label="Metadata" describe={metadataOf} stored {...sides} />
-          )}
-        </Stack>
+        <ChangeDetails change={change} from={from?.name} />
       )}
-      {change && !endsRename && <ValueDiff before={change.before} after={change.after} />}
+      {from && action === 'put' && (
+        <PendingAnswer
+          written={from.expects as KeyChange['before']}
+          answered={from.answered}
+          ofSource
+        />
+      )}
+    </Stack>
+  );
+}
+
+/** What a key holds before and after, its value first. `from` is the name that it is copied from. */
+export function ChangeDetails({ change, from }: { change: KeyChange; from?: string }) {
+  const [before = null, after = null] = [change.before, change.after].map(
+    (it) => it && snapshotOf(it),
+  );
+  const sides = { before, after };
+  const keptMetadata = before?.metadata === after?.metadata && after?.metadata;
+  return (
+    <>
+      <ValueDiff before={change.before} after={change.after} />
+      <Stack gap="xs">
+        {from !== undefined && from !== change.name && (
+          <Fact label="From">
+            <StoredText text={from} wrap />
+          </Fact>
+        )}
+        <BeforeAfter label="Size" describe={sizeOf} {...sides} />
+        <BeforeAfter label="Expiration" describe={describeExpiry} {...sides} />
+        {keptMetadata ? (
+          <MetadataFact json={keptMetadata} />
+        ) : (
+          <BeforeAfter label="Metadata" describe={metadataOf} stored {...sides} />
+        )}
+      </Stack>
+    </>
+  );
+}
+
+export function NamespaceCard({ change }: Pick<NamespacePlan, 'change'>) {
+  if (change.action === 'create')
+    return <Heading mark={adds('Create namespace')} name={change.title} />;
+  if (change.action === 'delete')
+    return <Heading mark={removes('Delete namespace')} name={change.namespace.title} />;
+  return (
+    <Stack>
+      <Heading mark={replaces('Rename')} name={change.title} />
+      <Fact label="Old title">
+        <StoredText text={change.namespace.title} wrap />
+      </Fact>
+    </Stack>
+  );
+}
+
+function Heading({ mark, name }: { mark: Mark; name: string }) {
+  return (
+    <Stack>
+      <Divider />
+      <Inline wrap>
+        <Badge {...mark} />
+        <StoredText text={name} wrap style={styles.name} />
+      </Inline>
     </Stack>
   );
 }

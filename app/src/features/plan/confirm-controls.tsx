@@ -1,40 +1,60 @@
-import { FAST_READER_LOSS, type Plan, type Reader } from '@cloud-kv/core';
+import type { Plan, Reader } from '@cloud-kv/core';
 import { useState } from 'react';
-import type { Review } from '../../state/review';
-import { useAccess, useConnectionStatus } from '../../state/session';
-import {
-  Button,
-  formatDuration,
-  Inline,
-  Notice,
-  shortened,
-  Stack,
-  Text,
-  TextField,
-  visibleText,
-} from '../../ui';
-import { confirmLabel, countOf, titleOf } from './plan-words';
-import { useReviewState } from './use-review-state';
+import { StyleSheet } from 'react-native';
+import { useReviewState, type Review } from '../../state/review';
+import { useConnectionStatus } from '../../state/session';
+import { Button, Inline, Notice, shortened, Stack, Text, TextField, visibleText } from '../../ui';
+import { useAccessObstacle } from './obstacles';
+import { formatPrice } from './plan-words';
 
-type Props = { review: Review; plan: Plan; onCancel: () => void };
+/** One way to confirm. */
+export type Offer = {
+  label: string;
+  reader?: Reader;
+  /** Set in an instant namespace, where every write is dear. */
+  dollars?: number;
+  /** What this way takes, or risks. */
+  note?: string;
+  /** Why it cannot be taken. */
+  problem?: string | null;
+};
 
-export function ConfirmControls({ review, plan, onCancel }: Props) {
-  const { busy, job, error } = useReviewState(review);
+type Props = {
+  review: Review;
+  plan: Plan;
+  offers: Offer[];
+  /** The title that must be typed first. */
+  title: string | null;
+  isRisky: boolean;
+  isReady?: boolean;
+  isSending?: boolean;
+  onCancel: () => void;
+};
+
+export function ConfirmControls(props: Props) {
+  const { review, plan, offers, title, isRisky, isReady = true, isSending, onCancel } = props;
+  const { busy, error } = useReviewState(review);
   const { online } = useConnectionStatus();
-  const mayRun = useAccess(plan.account.id) === 'write' || plan.kind === 'export';
+  const obstacle = useAccessObstacle(plan);
   const [typed, setTyped] = useState('');
+  const mayConfirm = isReady && online && !obstacle && (title === null || typed === title);
 
-  const title = plan.typedConfirmation;
-  const disabled = !online || !mayRun || (title !== null && typed !== title);
-  const working = busy || job !== null;
-  const deletes = plan.kind !== 'rename' && plan.kind !== 'rename-key';
-  const loses = deletes && countOf(plan, 'delete', 'ns_delete') > 0;
-  const confirm = (reader?: Reader) => review.confirm({ reader, typed });
+  const buttonFor = ({ label, dollars, reader, problem }: Offer) => (
+    <Button
+      label={dollars ? `${label} for ${formatPrice(dollars)}` : label}
+      variant={isRisky ? 'danger' : 'primary'}
+      grow
+      busy={busy || isSending}
+      disabled={!mayConfirm || !!problem}
+      onPress={() => review.confirm({ reader, typed })}
+    />
+  );
+  const cancel = <Button label="Cancel" variant="plain" onPress={onCancel} />;
 
   return (
     <>
       {error && <Notice tone="danger">{error.message}</Notice>}
-      {!mayRun && <Notice tone="warning">This sign-in has no write access</Notice>}
+      {obstacle}
       {title !== null && (
         <TextField
           label="Type the namespace title to confirm"
@@ -44,33 +64,38 @@ export function ConfirmControls({ review, plan, onCancel }: Props) {
           onChangeText={setTyped}
         />
       )}
-      {plan.readers.length > 1 ? (
-        <Inline style={{ alignItems: 'flex-start' }}>
-          {plan.readers.map((reader) => (
-            <Stack key={reader} gap="xs" grow>
-              <Button
-                label={`${titleOf(plan)} ${reader}`}
-                variant={loses ? 'danger' : 'primary'}
-                disabled={disabled || working}
-                onPress={() => confirm(reader)}
-              />
-              <Text variant="caption" color="muted" centered>
-                About {formatDuration(plan.forecast(reader).seconds * 1000)}
-                {reader === 'fast' ? `, but ${FAST_READER_LOSS}` : ', byte for byte'}
-              </Text>
-            </Stack>
-          ))}
-        </Inline>
+      {offers.length === 1 ? (
+        <>
+          <OfferNote {...offers[0]!} />
+          <Inline>
+            {cancel}
+            {buttonFor(offers[0]!)}
+          </Inline>
+        </>
       ) : (
-        <Button
-          label={confirmLabel(plan)}
-          variant={loses ? 'danger' : 'primary'}
-          busy={working}
-          disabled={disabled}
-          onPress={() => confirm()}
-        />
+        <>
+          <Inline style={styles.fromTop}>
+            {offers.map((offer) => (
+              <Stack key={offer.label} gap="xs" grow>
+                <Inline>{buttonFor(offer)}</Inline>
+                <OfferNote {...offer} />
+              </Stack>
+            ))}
+          </Inline>
+          {cancel}
+        </>
       )}
-      <Button label="Cancel" variant="plain" compact disabled={job !== null} onPress={onCancel} />
     </>
   );
 }
+
+function OfferNote({ note, problem }: Offer) {
+  if (!problem && !note) return null;
+  return (
+    <Text variant="caption" color={problem ? 'danger' : 'muted'} centered>
+      {problem ?? note}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ fromTop: { alignItems: 'flex-start' } });

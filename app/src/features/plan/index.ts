@@ -1,5 +1,6 @@
-export { OPERATIONS } from './marks';
-export { describeEntry, describeScope } from './plan-words';
+export { ChangeLine, describeLine, lineOf } from './change-line';
+export { markOf } from './marks';
 export { PlanReviewScreen } from './plan-review-screen';
+export { describeEntry, describeScope, describeUndoGap } from './plan-words';
 export { RunBar } from './run-bar';
-export { reviewUndo, useReview } from './use-review';
+export { reviewUndo, showPlanReview, useReview } from './use-review';

@@ -1,44 +1,33 @@
 import type { Namespace, Plan } from '@cloud-kv/core';
-import { Badge, Fact, Inline, shortened, Stack, StoredText, Text } from '../../ui';
+import { Badge, Inline, shortened, Stack, StoredText, Text } from '../../ui';
 
 /** Where a plan acts. Two accounts may each have a namespace of one title, so both are named. */
 export function PlanPlace({ plan: { account, namespace, source } }: { plan: Plan }) {
-  if (source && namespace) {
-    return (
-      <Stack gap="sm">
-        <Fact label="From">
-          <Title namespace={source} withAccount />
-        </Fact>
-        <Fact label="To">
-          <Title namespace={namespace} withAccount />
-        </Fact>
-      </Stack>
-    );
-  }
+  if (!namespace) return <Muted>{`In ${account.name}`}</Muted>;
+  if (!source) return <Place namespace={namespace} />;
   return (
     <Stack gap="xs">
-      <Fact label="Account">{account.name}</Fact>
-      {namespace && (
-        <Fact label="Namespace">
-          <Title namespace={namespace} />
-        </Fact>
-      )}
+      <Place side="From" namespace={source} />
+      <Place side="To" namespace={namespace} />
     </Stack>
   );
 }
 
-function Title({ namespace, withAccount }: { namespace: Namespace; withAccount?: boolean }) {
+function Place({ side, namespace }: { side?: string; namespace: Namespace }) {
   return (
-    <>
-      <Inline>
-        <StoredText text={shortened(namespace.title, 48)} wrap />
-        {namespace.jurisdiction && <Badge label={namespace.jurisdiction.toUpperCase()} />}
-      </Inline>
-      {withAccount && (
-        <Text variant="caption" color="muted">
-          {namespace.account.name}
-        </Text>
-      )}
-    </>
+    <Inline wrap style={{ rowGap: 0 }}>
+      {side && <Muted minWidth={32}>{side}</Muted>}
+      <StoredText text={shortened(namespace.title, 48)} wrap style={{ fontWeight: '700' }} />
+      {namespace.jurisdiction && <Badge label={namespace.jurisdiction.toUpperCase()} />}
+      <Muted>{namespace.account.name}</Muted>
+    </Inline>
+  );
+}
+
+function Muted({ children, minWidth }: { children: string; minWidth?: number }) {
+  return (
+    <Text variant="caption" color="muted" style={{ minWidth }}>
+      {children}
+    </Text>
   );
 }

@@ -1,13 +1,22 @@
+import { isAtWork } from '@cloud-kv/core';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { useEffect } from 'react';
-import { closeScreen, type ScreenProps } from '../../navigation';
-import { showReview, useReviews, type OpenReview } from '../../state/open-reviews';
+import { useSnapshot } from 'valtio';
+import { closeScreen, useResultGuard, type ScreenProps } from '../../navigation';
+import { showReview, useReviews } from '../../state/open-reviews';
+import { useReviewState, type Review } from '../../state/review';
 import { EmptyState, Screen } from '../../ui';
 import { BulkPreview } from './bulk-preview';
-import { BulkRun } from './bulk-run';
 import { Planning } from './planning';
+import type { RunProps } from './run-figures';
+import { RunProgressView } from './run-progress-view';
+import { RunSummary } from './run-summary';
 import { SingleReview } from './single-review';
-import { useReviewState } from './use-review-state';
+
+const DROP_BACKUP = {
+  title: 'Drop this backup and its run?',
+  message: 'The backup has not been saved, and the run that waits for it will not start.',
+};
 
 /** Every change passes through here, from one key to a million. */
 export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>) {
@@ -15,7 +24,7 @@ export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>) {
   const review = useReviews().find(({ id }) => id === planId);
   useEffect(() => showReview(planId), [planId]);
 
-  if (review) return <Stage review={review} onClose={() => closeScreen(route.key)} />;
+  if (review) return <CurrentStage review={review} onClose={() => closeScreen(route.key)} />;
   return (
     <Screen title="Plan Review">
       <EmptyState icon={ClipboardX} title="This plan is no longer open" />
@@ -23,10 +32,24 @@ export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>) {
   );
 }
 
-function Stage(props: { review: OpenReview; onClose: () => void }) {
-  const { plan, job } = useReviewState(props.review);
-  if (!plan) return <Planning {...props} />;
-  if (!plan.bulk) return <SingleReview {...props} plan={plan} />;
-  if (!job) return <BulkPreview {...props} plan={plan} />;
-  return <BulkRun {...props} key={String(job.isBackup)} job={job} />;
+function CurrentStage(props: { review: Review; onClose: () => void }) {
+  const { stage } = useReviewState(props.review);
+  if (stage.name === 'planning') return <Planning {...props} job={stage.job} />;
+  if (stage.name === 'reviewing') {
+    const { plan, preview } = stage;
+    if (preview) return <BulkPreview {...props} preview={preview} />;
+    return <SingleReview {...props} plan={plan} run={null} />;
+  }
+  const { run } = stage.work;
+  if (!run.plan.bulk) return <SingleReview {...props} plan={run.plan} run={run} />;
+  const isBackup = stage.name === 'backing-up';
+  return <BulkRun {...props} key={stage.name} work={stage.work} isBackup={isBackup} />;
+}
+
+function BulkRun(props: RunProps) {
+  const isGoing = isAtWork(useSnapshot(props.work.run.state));
+  // One that is still going is not lost by leaving: a bar leads back to it.
+  const unlessKept = useResultGuard(props.isBackup && !isGoing, DROP_BACKUP);
+  if (isGoing) return <RunProgressView {...props} />;
+  return <RunSummary {...props} onBackToPlan={() => unlessKept(props.review.backToPlan)} />;
 }

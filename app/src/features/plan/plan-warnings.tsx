@@ -1,24 +1,23 @@
 import type { Plan } from '@cloud-kv/core';
-import { formatQuantity, Notice, Stack } from '../../ui';
+import { Notice, Stack } from '../../ui';
 
-/** A bulk preview has less room, so its drops share one notice. */
-function describeDrops({ drops, bulk }: Plan): string[] {
-  if (!bulk || drops.size === 0) return [...drops.keys()];
-  const lines = Array.from(drops, ([drop, count]) => `${formatQuantity(count, 'key')}: ${drop}`);
-  return [lines.join('\n')];
-}
+type Props = {
+  /** What keys would lose without the user having typed it away. */
+  drops: readonly string[];
+  warnings: Plan['warnings'];
+};
 
 /** What the plan would drop, then whatever else its planner wants known. */
-export function PlanWarnings({ plan }: { plan: Plan }) {
-  if (plan.drops.size + plan.warnings.length === 0) return null;
+export function PlanWarnings({ drops, warnings }: Props) {
+  if (drops.length + warnings.length === 0) return null;
   return (
     <Stack gap="sm">
-      {describeDrops(plan).map((drops) => (
-        <Notice key={drops} tone="danger">
-          {drops}
+      {drops.map((drop) => (
+        <Notice key={drop} tone="danger">
+          {drop}
         </Notice>
       ))}
-      {plan.warnings.map(({ level, message }) => (
+      {warnings.map(({ level, message }) => (
         <Notice key={message} tone={level === 'danger' ? 'danger' : 'neutral'}>
           {message}
         </Notice>

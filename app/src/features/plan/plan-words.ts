@@ -1,14 +1,13 @@
 import {
   scopeLabel,
+  type Expiry,
+  type Forecast,
   type KeyScope,
-  type KeySnapshot,
-  type Operation,
   type Plan,
   type PlanKind,
-  type RunProgress,
 } from '@cloud-kv/core';
-import type { ActivityEntry } from '../../state/activity';
-import { formatDateTime, formatDuration, formatQuantity, visibleText } from '../../ui';
+import { createsKey, type ActivityEntry } from '../../state/activity';
+import { formatCount, formatDateTime, formatDuration, formatQuantity, visibleText } from '../../ui';
 
 type Words = { act: string; doing: string; did: string };
 
@@ -19,6 +18,7 @@ const KINDS: Record<PlanKind, Words> = {
   'delete-key': words('delete key', 'Deleting', 'Deleted'),
   'rename-key': words('rename key', 'Renaming', 'Renamed to'),
   'copy-key': words('copy key', 'Copying', 'Copied to'),
+  staged: words('apply all', 'Saving', 'Changed'),
   undo: words('undo', 'Undoing', 'Undid the change to'),
   'create-namespace': words('create namespace', 'Creating', 'Created namespace'),
   'rename-namespace': words('rename namespace', 'Renaming', 'Renamed namespace to'),
@@ -36,52 +36,57 @@ const NEW_KEY = words('write new key', 'Saving', 'Created');
 const DUPLICATE_KEY = words('duplicate key', 'Duplicating', 'Duplicated as');
 const DUPLICATE = words('duplicate', 'Duplicating', 'Duplicated');
 
-type Outline = Pick<Plan, 'kind' | 'totals' | 'source'>;
-
-export function wordsFor({ kind, totals, source }: Outline): Words {
-  if (kind === 'write-key' && totals.has('put')) return NEW_KEY;
+export function wordsFor(change: Plan | ActivityEntry): Words {
+  const { kind, source } = change;
+  if ('createsKey' in change ? change.createsKey : createsKey(change)) return NEW_KEY;
   if (kind === 'copy-key' && !source) return DUPLICATE_KEY;
   if (kind === 'copy' && !source) return DUPLICATE;
   return KINDS[kind];
 }
 
 /** The name of a bulk job. */
-export function titleOf(plan: Outline): string {
+export function titleOf(plan: Plan): string {
   if (plan.kind === 'expiration') return 'Change expiration';
   return wordsFor(plan).act.replace(/^./, (first) => first.toUpperCase());
 }
 
-export const countOf = ({ totals }: Outline, ...operations: Operation[]) =>
-  operations.reduce((sum, operation) => sum + (totals.get(operation) ?? 0), 0);
-
-/** A rename has two rows for each key, and always the delete. */
-export const keyCount = (plan: Outline) =>
-  plan.kind === 'rename'
-    ? countOf(plan, 'delete')
-    : countOf(plan, 'put', 'overwrite', 'delete', 'export');
-
-export function confirmLabel(plan: Plan): string {
-  const { act } = wordsFor(plan);
-  return `Confirm: ${act}${plan.bulk ? ` ${formatQuantity(keyCount(plan), 'key')}` : ''}`;
+export function formatPrice(dollars: number): string {
+  const cents = Math.round(dollars * 100);
+  if (cents === 0) return 'under $0.01';
+  return `$${formatCount(Math.floor(cents / 100))}.${String(cents % 100).padStart(2, '0')}`;
 }
 
 export const describeScope = (scope: KeyScope) => `For ${visibleText(scopeLabel(scope))}`;
 
-export function describeExpiry({ expiration, ttl }: KeySnapshot): string {
+export function describeExpiry({ expiration, ttl }: Expiry): string {
   if (ttl !== undefined) return `${formatDuration(ttl * 1000)} after the write`;
   return expiration === null ? 'Never' : formatDateTime(expiration * 1000);
 }
 
-export const ENDINGS: Partial<Record<RunProgress['state'], string>> = {
-  done: 'Done',
-  stopped: 'Stopped',
-  failed: 'Finished with failures',
-};
-
 /** The words that come before the entry's `subject`, if it has one. */
 export function describeEntry(entry: ActivityEntry): string {
   const { act, did } = wordsFor(entry);
-  const [verb, count] =
-    entry.state === 'done' ? [did, entry.keysDone] : [`Began to ${act}`, keyCount(entry)];
-  return entry.bulk ? `${verb} ${formatQuantity(count, 'key')}` : verb;
+  const { counts, keys } = entry;
+  const ranToItsEnd = counts.done === keys || (entry.bulk && entry.status === 'done');
+  const [verb, count] = ranToItsEnd ? [did, counts.done] : [`Began to ${act}`, keys];
+  return entry.subject === null ? `${verb} ${formatQuantity(count, 'key')}` : verb;
+}
+
+/** Says so where Undo would not reverse all that a run changed. */
+export function describeUndoGap({ gap, changes, undone }: ActivityEntry): string | null {
+  if (gap === null) return null;
+  if (undone) return 'Only the part that was kept has been undone';
+  const part = `Undo covers only ${formatQuantity(changes.length, 'change')}`;
+  if (gap === 'undo-off') return changes.length > 0 ? part : 'Undo was off for this run';
+  return `${changes.length > 0 ? part : 'Too old to undo'}: newer changes needed the memory`;
+}
+
+export const describeTime = ({ seconds }: Forecast) => `about ${formatDuration(seconds * 1000)}`;
+
+/** What Cloudflare bills. List calls are scarce, so they are named even where there are none. */
+export function describeCost({ reads, writes, deletes, lists }: Forecast): string {
+  const billed = Object.entries({ read: reads, write: writes, delete: deletes })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatQuantity(count, noun));
+  return [...billed, formatQuantity(lists, 'list call')].join(', ');
 }

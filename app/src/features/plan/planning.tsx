@@ -1,5 +1,8 @@
-import { MANY_LIST_CALLS, PAGE_SIZE, type PlanningProgress } from '@cloud-kv/core';
-import type { Review } from '../../state/review';
+import { MANY_LIST_CALLS, PAGE_SIZE, type Job, type PlanningProgress } from '@cloud-kv/core';
+import { useEffect } from 'react';
+import { useSnapshot } from 'valtio';
+import { useTrackedJob } from '../../state/jobs';
+import { useReviewState, type Review } from '../../state/review';
 import {
   Button,
   ErrorState,
@@ -9,9 +12,19 @@ import {
   Notice,
   Screen,
 } from '../../ui';
-import { useReviewState } from './use-review-state';
+import { AskToList } from '../instant';
+import { useFailure } from './obstacles';
+import { ReviewFooter } from './review-footer';
+import { showPlanReview } from './use-review';
+import { useWait, WaitNotice } from './waiting';
 
-function describe({ step, count, total = 0 }: PlanningProgress): string {
+type Props = { review: Review; job: Job<PlanningProgress | null>; onClose: () => void };
+
+const MAKING = 'Making the plan';
+
+function describe(progress: PlanningProgress | null): string {
+  if (!progress) return '';
+  const { step, count, total = 0 } = progress;
   if (step === 'reading-file') {
     return `Reading the file: ${formatBytes(count)} of ${formatBytes(total)}`;
   }
@@ -19,32 +32,54 @@ function describe({ step, count, total = 0 }: PlanningProgress): string {
   return step === 'listing' ? `${keys} listed so far` : `Checking the target: ${keys} so far`;
 }
 
-export function Planning({ review, onClose }: { review: Review; onClose: () => void }) {
-  const { planning, error } = useReviewState(review);
-  const listed = planning && planning.step !== 'reading-file' ? planning.count : 0;
-  // Our own refusals, and a file's faults, would only come out the same again.
-  const mayPass = error?.kind !== 'invalid' && error?.kind !== 'key-missing';
+export function Planning({ review, job, onClose }: Props) {
+  const { progress, error } = useSnapshot(job.state) as typeof job.state;
+  const { mayHaveWritten } = useReviewState(review);
+  const { signIn, hasPassed } = useFailure(review, error);
+  const wait = useWait(job);
+  useTrackedJob(job, { title: MAKING, describe, show: () => showPlanReview(review.id) });
+  // Planning only reads, so it can start again unasked.
+  useEffect(() => void (hasPassed && job.resume()), [hasPassed, job]);
+
+  function body() {
+    if (error?.namespace) return <AskToList namespace={error.namespace} onAgree={job.resume} />;
+    if (error) {
+      // Our own refusals, and a file's faults, would only come out the same again.
+      const mayPass = error.kind !== 'invalid' && error.kind !== 'key-missing' && !signIn;
+      return (
+        <ErrorState
+          title={mayHaveWritten ? 'Your earlier try may have been applied' : 'Nothing was changed'}
+          message={error.message}
+          onRetry={mayPass ? job.resume : undefined}
+        />
+      );
+    }
+    const listed = progress && progress.step !== 'reading-file' ? progress.count : 0;
+    return (
+      <>
+        <LoadingState label={MAKING} message={describe(progress) || undefined} />
+        {wait && <WaitNotice wait={wait} />}
+        {listed > MANY_LIST_CALLS * PAGE_SIZE && (
+          <Notice tone="warning">
+            Each 1,000 keys take one list call. The free plan allows 1,000 a day, and your live
+            Workers share them.
+          </Notice>
+        )}
+      </>
+    );
+  }
 
   return (
     <Screen
       title="Plan Review"
-      footer={<Button label={error ? 'Close' : 'Cancel'} onPress={onClose} />}
+      footer={
+        <ReviewFooter isWaiting={!error || !!signIn}>
+          {signIn}
+          <Button label={error && !error.namespace ? 'Close' : 'Cancel'} onPress={onClose} />
+        </ReviewFooter>
+      }
     >
-      {error ? (
-        <ErrorState
-          title="Nothing was changed"
-          message={error.message}
-          onRetry={mayPass ? review.makePlan : undefined}
-        />
-      ) : (
-        <LoadingState label="Making the plan" message={planning ? describe(planning) : undefined} />
-      )}
-      {!error && listed > MANY_LIST_CALLS * PAGE_SIZE && (
-        <Notice tone="warning">
-          Each 1,000 keys take one list call. The free plan allows 1,000 a day, and your live
-          Workers share them.
-        </Notice>
-      )}
+      {body()}
     </Screen>
   );
 }

@@ -1,69 +1,101 @@
-import { findRows, type Plan, type PlanRow } from '@cloud-kv/core';
+import { findRows, type KeyPlan } from '@cloud-kv/core';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { Divider, List, SearchField, Stack, Text } from '../../ui';
-import { useSurvey } from './use-survey';
+import { StyleSheet } from 'react-native';
+import { Divider, Inline, List, SearchField, space, Stack, Text } from '../../ui';
+import { useRowPass } from './use-row-pass';
+
+export type RowTest = (row: number) => boolean;
 
 type Props = {
-  plan: Plan;
-  /** Keep it stable: the rows are searched again whenever it changes. */
-  matches: (row: PlanRow, index: number) => boolean;
-  renderRow: (row: PlanRow, index: number) => ReactElement;
+  plan: KeyPlan;
+  /** The rows of the first come first. Keep it stable: they are found again whenever it changes. */
+  sections: readonly RowTest[];
+  renderRow: (row: number) => ReactElement;
   /** Scrolls away above the filter. */
   header: ReactNode;
+  /** A control for all the rows that are listed, which stands before the filter. */
+  renderForAll?: (isListed: RowTest) => ReactNode;
 };
 
 const FEW_ROWS = 8;
 const ROWS_PER_PAGE = 500;
 
 /** A plan's rows behind a filter. They are found a page at a time, as the user scrolls. */
-export function RowList({ plan, matches, renderRow, header }: Props) {
+export function RowList({ plan, sections, renderRow, header, renderForAll }: Props) {
   const [text, setText] = useState('');
   const [limit, setLimit] = useState(ROWS_PER_PAGE);
-  const rows = useSurvey(
+  const hasText = useCallback<RowTest>(
+    (row) => text === '' || plan.operation(row).name.includes(text),
+    [plan, text],
+  );
+  const isListed = useCallback<RowTest>(
+    (row) => sections.some((isIn) => isIn(row)) && hasText(row),
+    [sections, hasText],
+  );
+  const rows = useRowPass(
     useCallback(
-      (pace) =>
-        findRows(
-          plan,
-          { limit, matches: (row, index) => row.name.includes(text) && matches(row, index) },
-          pace,
-        ),
-      [plan, matches, text, limit],
+      async (pace) => {
+        let found: number[] = [];
+        for (const isIn of sections) {
+          if (found.length >= limit) break;
+          const wanted = {
+            limit: limit - found.length,
+            matches: (row: number) => isIn(row) && hasText(row),
+          };
+          found = found.concat(await findRows(plan.size, wanted, pace));
+        }
+        return found;
+      },
+      [plan, sections, hasText, limit],
     ),
   );
+  const forAll = plan.size > 1 && renderForAll?.(isListed);
 
   return (
     <List
       data={rows}
       extraData={renderRow}
       keyExtractor={String}
-      renderItem={({ item }) => renderRow(plan.row(item), item)}
+      renderItem={({ item }) => renderRow(item)}
       onEndReachedThreshold={2}
       onEndReached={() => rows?.length === limit && setLimit(limit * 2)}
       ListHeaderComponent={
         <>
-          <Stack padded>
+          <Stack gap="sm" style={styles.header}>
             {header}
-            {plan.size > FEW_ROWS && (
-              <SearchField
-                label="Filter keys"
-                value={text}
-                onChangeText={(next) => {
-                  setText(next);
-                  setLimit(ROWS_PER_PAGE);
-                }}
-              />
-            )}
           </Stack>
+          <Inline gap="none" style={[styles.tools, !forAll && styles.inset]}>
+            {forAll}
+            {plan.size > FEW_ROWS && (
+              <Stack grow style={styles.filter}>
+                <SearchField
+                  label="Filter keys"
+                  value={text}
+                  onChangeText={(next) => {
+                    setText(next);
+                    setLimit(ROWS_PER_PAGE);
+                  }}
+                />
+              </Stack>
+            )}
+          </Inline>
           <Divider />
         </>
       }
       ListEmptyComponent={
         <Stack padded>
           <Text color="muted" centered>
-            {rows && plan.size > 0 ? 'No keys match' : ''}
+            {rows && text !== '' ? 'No keys match' : ''}
           </Text>
         </Stack>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  tools: { paddingRight: space.lg },
+  inset: { paddingLeft: space.lg },
+  filter: { paddingBottom: space.xs },
+});

@@ -1,50 +1,81 @@
+import { isAtWork, type Run } from '@cloud-kv/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
-import { push } from '../../navigation';
+import { useSnapshot } from 'valtio';
 import { useCloseWarning } from '../../platform/close-warning';
 import { useKeepAwake } from '../../platform/keep-awake';
-import { isActive } from '../../state/jobs';
-import { useReviews, type OpenReview } from '../../state/open-reviews';
-import { useConnectionStatus } from '../../state/session';
-import { Banner, formatCount, formatQuantity } from '../../ui';
-import { ENDINGS } from './plan-words';
-import { jobDoing, jobTitle, settledCount, unitOf } from './run-figures';
-import { useProgress, useReviewState } from './use-review-state';
+import { useJobsAtWork, useTrackedJob } from '../../state/jobs';
+import { useReviews } from '../../state/open-reviews';
+import { isComplete, useReviewState, type Review, type Work } from '../../state/review';
+import { Banner } from '../../ui';
+import { describeEnding, describeProgress, runDoing, runTitle } from './run-figures';
+import { showPlanReview } from './use-review';
+import { useWait } from './waiting';
 
-/** Mounted once. It keeps the screen awake during a run, and leads back to any that was left. */
+/** Mounted once. It keeps the screen awake during any job, and leads back to a run that was left. */
 export function RunBar() {
-  return useReviews().map((review) => <RunLine key={review.id} review={review} />);
+  useKeepAwake(useJobsAtWork().length > 0);
+  return useReviews().map((review) => <ReviewLine key={review.id} review={review} />);
 }
 
-function RunLine({ review }: { review: OpenReview }) {
-  const { job } = useReviewState(review);
-  const { state, counts } = useProgress(job);
-  const { online } = useConnectionStatus();
-  const active = state !== undefined && isActive({ state });
-  useKeepAwake(active);
-  useCloseWarning(active);
-  if (!review.awaited) return null;
+function ReviewLine({ review }: { review: Review }) {
+  const { stage, presence } = useReviewState(review);
+  const isAwaited = presence === 'awaited';
+  if (!('work' in stage)) return isAwaited && <SingleLine review={review} isOpen />;
+  const isBackup = stage.name === 'backing-up';
+  return <RunLine {...{ review, isBackup, isAwaited }} work={stage.work} />;
+}
 
-  const action = { label: 'Show', onPress: () => push('PlanReview', { planId: review.id }) };
-  if (job && counts && active) {
-    const { plan } = job.run;
-    const doing = online || !plan.bulk ? jobDoing(job) : `${jobTitle(job)} paused`;
+type LineProps = { review: Review; work: Work; isBackup: boolean; isAwaited: boolean };
+
+const showing = ({ id }: Review) => ({ label: 'Show', onPress: () => showPlanReview(id) });
+
+function RunLine({ review, work, isBackup, isAwaited }: LineProps) {
+  const { run, file } = work;
+  const state = useSnapshot(run.state) as Run['state'];
+  const wait = useWait(run);
+  const isOpen = isAtWork(state) || state.progress.settling;
+  const action = showing(review);
+  useCloseWarning(isOpen);
+  useTrackedJob(run, {
+    title: runDoing(run, isBackup),
+    place: run.plan.namespace?.title,
+    describe: (progress) => (run.plan.bulk ? describeProgress(work, progress) : ''),
+    show: action.onPress,
+  });
+  if (!isAwaited) return null;
+  if (!run.plan.bulk) return <SingleLine review={review} isOpen={isOpen} />;
+
+  const title = runTitle(run, isBackup);
+  if (isAtWork(state)) {
     return (
-      <Banner tone="accent" icon={Layers} action={action} ticking>
-        {doing}: {formatCount(settledCount(counts))} of {formatQuantity(plan.size, unitOf(plan))}
+      <Banner tone={wait ? 'warning' : 'accent'} icon={Layers} action={action} ticking>
+        {wait
+          ? `${title} ${wait.heading.replace(/^./, (first) => first.toLowerCase())}`
+          : runDoing(run, isBackup)}
+        : {describeProgress(work, state.progress)}
       </Banner>
     );
   }
-  const finished = state === 'done' && !job?.isBackup;
-  const ending = state === 'done' && job?.output ? 'the file is ready' : state && ENDINGS[state];
+  const complete = isComplete(run);
+  const isFinished = complete && !isBackup;
   return (
     <Banner
-      tone={finished ? 'success' : 'warning'}
-      icon={finished ? CircleCheck : CircleAlert}
+      tone={isFinished ? 'success' : 'warning'}
+      icon={isFinished ? CircleCheck : CircleAlert}
       action={action}
     >
-      {job?.run.plan.bulk ? `${jobTitle(job)}: ${ending}` : 'Your change needs another look'}
+      {`${title}: ${complete && file ? 'the file is ready' : describeEnding(state)}`}
+    </Banner>
+  );
+}
+
+/** A single change that was left before its outcome. A success ends in a toast instead. */
+function SingleLine({ review, isOpen }: { review: Review; isOpen: boolean }) {
+  return (
+    <Banner tone="warning" icon={CircleAlert} action={showing(review)}>
+      {isOpen ? 'Finding out whether your change was applied' : 'Your change needs another look'}
     </Banner>
   );
 }

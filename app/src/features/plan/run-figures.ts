@@ -1,22 +1,24 @@
-import type { Outcome, OutcomeCounts, Plan } from '@cloud-kv/core';
-import type { Job } from '../../state/jobs';
-import { formatCount, formatDuration } from '../../ui';
+import type { Outcome, OutcomeCounts, Run, RunProgress } from '@cloud-kv/core';
+import type { Review, Work } from '../../state/review';
+import { formatCount, formatQuantity } from '../../ui';
 import { OUTCOMES } from './marks';
 import { titleOf, wordsFor } from './plan-words';
 import type { Tally } from './tallies';
 
+export type RunProps = { review: Review; work: Work; isBackup: boolean; onClose: () => void };
+
 const ALWAYS_SHOWN: Outcome[] = ['done', 'failed', 'skipped'];
-const SHORTEST_SAMPLE_MS = 1000;
-/** A run that is forecast to take longer will wait for Cloudflare's five-minute rate window. */
-const RATE_WINDOW_SECONDS = 300;
 
-export const jobTitle = ({ isBackup, run }: Job) => (isBackup ? 'Backup' : titleOf(run.plan));
-export const jobDoing = ({ isBackup, run }: Job) =>
-  isBackup ? 'Backing up' : wordsFor(run.plan).doing;
+export const runTitle = ({ plan }: Run, isBackup: boolean) => (isBackup ? 'Backup' : titleOf(plan));
+export const runDoing = ({ plan }: Run, isBackup: boolean) =>
+  isBackup ? 'Backing up' : wordsFor(plan).doing;
 
-export const unitOf = ({ kind }: Plan) => (kind === 'rename' ? 'step' : 'key');
+/** Of the keys that were confirmed: those that the preview left alone are no part of the work. */
+export const settledCount = ({ keys }: Work, counts: OutcomeCounts) =>
+  Math.max(0, keys - counts['not-attempted'] - counts.unconfirmed);
 
-export const settledCount = ({ done, failed, skipped }: OutcomeCounts) => done + failed + skipped;
+export const describeProgress = (work: Work, { counts }: RunProgress) =>
+  `${formatCount(settledCount(work, counts))} of ${formatQuantity(work.keys, 'key')}`;
 
 export const outcomeTallies = (counts: OutcomeCounts, others: Outcome[]): Tally<Outcome>[] =>
   [...ALWAYS_SHOWN, ...others.filter((id) => counts[id] > 0)].map((id) => ({
@@ -25,18 +27,10 @@ export const outcomeTallies = (counts: OutcomeCounts, others: Outcome[]): Tally<
     ...OUTCOMES[id],
   }));
 
-/** `120 keys a second · about 40 s left`, or `null` while it is too early to say. */
-export function describePace({ run, since }: Job, counts: OutcomeCounts, now: number) {
-  const { plan, progress } = run;
-  const elapsed = now - since.at;
-  const perSecond = ((counts.done - since.done) * 1000) / elapsed;
-  if (elapsed < SHORTEST_SAMPLE_MS || perSecond <= 0) return null;
-
-  const left = plan.size - settledCount(counts);
-  const { seconds } = plan.forecast(progress.reader);
-  // Such a run starts in a burst, and its rate so far says nothing of the waits to come.
-  const atLeast = seconds > RATE_WINDOW_SECONDS ? (seconds * left) / plan.size : 0;
-  const timeLeft = formatDuration(Math.max(left / perSecond, atLeast) * 1000);
-  const rate = perSecond < 10 ? perSecond.toFixed(1) : formatCount(perSecond);
-  return `${rate} ${unitOf(plan)}s a second · about ${timeLeft} left`;
+/** How a run that is at rest has ended. */
+export function describeEnding({ status, error, progress: { counts } }: Run['state']): string {
+  if (error?.kind === 'journal-full') return 'Paused';
+  if (status !== 'done') return 'Stopped';
+  if (counts.failed + counts.unconfirmed > 0) return 'Finished with failures';
+  return counts['held-back'] > 0 ? 'Finished with keys held back' : 'Done';
 }

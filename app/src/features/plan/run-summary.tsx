@@ -1,82 +1,90 @@
-import type { Outcome, PlanRow, Run } from '@cloud-kv/core';
-import { useCallback, useMemo, useState } from 'react';
-import { countKeysDone } from '../../state/jobs';
-import { formatCount, formatQuantity, Notice, Screen, Stack, Text } from '../../ui';
-import type { RunProps } from './bulk-run';
+import type { KeyPlan, Outcome, OutcomeCounts, Run } from '@cloud-kv/core';
+import { useMemo, useState } from 'react';
+import { useSnapshot } from 'valtio';
+import { formatCount, formatQuantity, Screen, shortened, Stack, Text, visibleText } from '../../ui';
 import { KeyLine } from './key-line';
-import { OPERATIONS, OUTCOMES } from './marks';
+import { OUTCOMES } from './marks';
 import { PlanPlace } from './plan-place';
-import { ENDINGS } from './plan-words';
 import { RowList } from './row-list';
-import { jobTitle, outcomeTallies } from './run-figures';
+import { describeEnding, outcomeTallies, runTitle, type RunProps } from './run-figures';
 import { SummaryActions } from './summary-actions';
 import { SummaryNotes } from './summary-notes';
 import { Tallies } from './tallies';
-import { useProgress } from './use-review-state';
 
-const NEEDS_ATTENTION: Outcome[] = ['failed', 'unconfirmed'];
+/** What needs attention comes first. */
+const ORDER: Outcome[] = ['failed', 'unconfirmed', 'held-back', 'done', 'not-attempted', 'skipped'];
 
-function describeResult(run: Run): string {
-  const { kind, size } = run.plan;
-  const done = formatCount(countKeysDone(run));
-  return kind === 'rename'
-    ? `${done} of ${formatQuantity(size / 2, 'key')} renamed. Below, each counts twice: its write, then its delete.`
-    : `${done} of ${formatQuantity(size, 'key')} succeeded`;
+function describeResult({ kind, size }: KeyPlan, { done, skipped }: OutcomeCounts): string {
+  const result = `${formatCount(done)} of ${formatQuantity(size, 'key')} ${kind === 'rename' ? 'renamed' : 'succeeded'}`;
+  return skipped > 0 && done + skipped === size ? `${result}, and the rest skipped` : result;
 }
 
-/** What became of every key of a run that has ended. */
-export function RunSummary(props: RunProps) {
-  const { run } = props.job;
-  const { plan } = run;
-  const { state, counts, error } = useProgress(props.job);
-  const [only, setOnly] = useState(NEEDS_ATTENTION.find((id) => counts[id] > 0) ?? null);
-  const result = useMemo(() => describeResult(run), [run]);
-  const matches = useCallback(
-    (_: PlanRow, index: number) => !only || run.outcome(index) === only,
-    [run, only],
-  );
-  const mixed = plan.totals.has('delete') && plan.totals.size > 1;
+function describeRow(run: Run, plan: KeyPlan, row: number): string {
+  const { action, source } = plan.operation(row);
+  const mayMix = plan.kind === 'sync' || plan.kind === 'undo';
+  return [
+    mayMix && action === 'delete' && 'Delete',
+    action === 'move' && source && `from ${shortened(visibleText(source.name), 64)}`,
+    visibleText(run.reason(row) ?? ''),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function useSections(run: Run, counts: OutcomeCounts, only: Outcome | null) {
+  return useMemo(() => {
+    const outcomes = only ? [only] : ORDER.filter((outcome) => counts[outcome] > 0);
+    return outcomes.map((outcome) => (row: number) => run.outcome(row) === outcome);
+  }, [run, counts, only]);
+}
+
+/** What became of every key of a run that is at rest. Lost replies go on being settled meanwhile. */
+export function RunSummary({ onBackToPlan, ...props }: RunProps & { onBackToPlan: () => void }) {
+  const { review, work, isBackup } = props;
+  const { run } = work;
+  const plan = run.plan as KeyPlan;
+  const state = useSnapshot(run.state) as Run['state'];
+  const { counts } = state.progress;
+  const [picked, setOnly] = useState<Outcome | null>(null);
+  const only = picked && counts[picked] > 0 ? picked : null;
+  const tallies = outcomeTallies(counts, ['held-back', 'unconfirmed', 'not-attempted']);
+  const sections = useSections(run, counts, only);
 
   return (
     <Screen
-      title={jobTitle(props.job)}
-      subtitle={props.review.subtitle}
+      title={runTitle(run, isBackup)}
+      subtitle={review.options.subtitle}
       body="fill"
-      footer={<SummaryActions {...props} />}
+      footer={<SummaryActions {...props} onBackToPlan={onBackToPlan} />}
     >
       <RowList
         plan={plan}
-        matches={matches}
+        sections={sections}
         header={
           <>
+            <PlanPlace plan={plan} />
             <Stack gap="xs">
               <Text
                 role="heading"
                 aria-level={2}
                 variant="title"
-                color={state === 'failed' ? 'danger' : 'text'}
+                color={counts.failed > 0 ? 'danger' : 'text'}
               >
-                {ENDINGS[state]}
+                {describeEnding(state)}
               </Text>
               <Text color="muted" tabular>
-                {result}
+                {describeResult(plan, counts)}
               </Text>
             </Stack>
-            {error && <Notice tone="danger">{error.message}</Notice>}
-            <Tallies
-              tallies={outcomeTallies(counts, ['unconfirmed', 'not-attempted'])}
-              chosen={only}
-              onChoose={setOnly}
-            />
+            <Tallies tallies={tallies} chosen={only} onChoose={setOnly} />
             <SummaryNotes {...props} />
-            <PlanPlace plan={plan} />
           </>
         }
-        renderRow={({ name, op }, index) => (
+        renderRow={(row) => (
           <KeyLine
-            name={name}
-            mark={OUTCOMES[run.outcome(index)]}
-            detail={[mixed && OPERATIONS[op].label, run.reason(index)].filter(Boolean).join(' · ')}
+            name={plan.operation(row).name}
+            mark={OUTCOMES[run.outcome(row)]}
+            detail={describeRow(run, plan, row)}
           />
         )}
       />

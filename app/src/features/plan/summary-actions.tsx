@@ -1,81 +1,96 @@
+import type { Run } from '@cloud-kv/core';
 import { Platform } from 'react-native';
+import { useSnapshot } from 'valtio';
 import { replace } from '../../navigation';
+import { useActivity } from '../../state/activity';
+import { isComplete, useReviewState } from '../../state/review';
 import { useConnectionStatus } from '../../state/session';
 import { Button, formatCount, Inline } from '../../ui';
-import type { RunProps } from './bulk-run';
-import { useProgress, useReviewState } from './use-review-state';
+import { useAccessObstacle } from './obstacles';
+import { ReviewFooter } from './review-footer';
+import type { RunProps } from './run-figures';
+import { reviewUndo } from './use-review';
 
 const HAND_OVER = Platform.OS === 'web' ? 'Download' : 'Share';
 const SAVE = Platform.OS === 'android' ? 'Save' : HAND_OVER;
 
-export function SummaryActions({ review, job, onClose }: RunProps) {
-  const { state, counts } = useProgress(job);
+/** Whatever would send more stands in a row of its own, clear of where Confirm and Stop were. */
+export function SummaryActions(props: RunProps & { onBackToPlan: () => void }) {
+  const { review, work, isBackup, onClose, onBackToPlan } = props;
+  const { run, file } = work;
+  const { error, progress } = useSnapshot(run.state) as Run['state'];
+  const { counts } = progress;
   const { busy, shared } = useReviewState(review);
   const { online } = useConnectionStatus();
-  const { source, namespace } = job.run.plan;
-  const done = state === 'done';
-  const resumable = counts['not-attempted'] + counts.unconfirmed > 0 || state === 'stopped';
+  const obstacle = useAccessObstacle(run.plan);
+  const entry = useActivity().find(({ id }) => id === review.id);
 
-  let fileLabel = `${HAND_OVER} ${done ? 'file' : 'incomplete file'}`;
-  if (job.isBackup) fileLabel = `${SAVE} backup and go on`;
+  const { source, namespace } = run.plan;
+  const { scope } = review.options;
+  const complete = isComplete(run);
+  const isFull = error?.kind === 'journal-full';
+  const canResume = counts['not-attempted'] + counts.unconfirmed > 0 && run.canResume();
+  const disabled = !online || busy || !!obstacle;
+
+  let fileLabel = `${HAND_OVER} ${complete ? 'file' : 'incomplete file'}`;
+  if (isBackup) fileLabel = `${SAVE} backup and go on`;
   else if (shared) fileLabel = `${HAND_OVER} again`;
 
   return (
-    <>
-      {!done && (
+    <ReviewFooter>
+      {obstacle}
+      {(canResume || counts.failed > 0) && (
         <Inline wrap>
-          {resumable && (
+          {canResume && (
             <Button
-              label="Resume"
-              variant="primary"
+              label={isFull ? 'Go on without Undo' : 'Resume'}
+              variant={isFull ? 'danger' : 'primary'}
               grow
-              disabled={!online || busy}
-              onPress={() => review.resume({ retryFailed: false })}
+              disabled={disabled}
+              onPress={isFull ? run.goOnWithoutUndo : run.resume}
             />
           )}
-          {counts.failed > 0 && (
+          {counts.failed > 0 && !isFull && (
             <Button
               label={`Retry ${formatCount(counts.failed)} failed`}
-              variant={resumable ? 'secondary' : 'primary'}
+              variant={canResume ? 'secondary' : 'primary'}
               grow
-              disabled={!online || busy}
-              onPress={() => review.resume({ retryFailed: true })}
+              disabled={disabled}
+              onPress={run.retryFailed}
             />
           )}
         </Inline>
       )}
-      {job.output && (done || !job.isBackup) && (
-        <Button
-          label={fileLabel}
-          variant={done && !shared ? 'primary' : 'secondary'}
-          busy={busy}
-          onPress={review.share}
-        />
-      )}
-      {source && namespace && review.scope && !resumable && (
-        <Button
-          label="Verify"
-          variant={done ? 'primary' : 'secondary'}
-          disabled={!online}
-          onPress={() =>
-            replace('Compare', {
-              namespaceId: source.id,
-              targetId: namespace.id,
-              scope: review.scope,
-            })
-          }
-        />
-      )}
-      {job.isBackup ? (
-        <Button label="Back to the plan" variant="plain" compact onPress={review.backToPlan} />
-      ) : (
-        <Button
-          label="Close"
-          variant={done ? 'secondary' : 'plain'}
-          compact={!done}
-          onPress={onClose}
-        />
-      )}
-    </>
+      <Inline wrap>
+        {isBackup ? (
+          <Button label="Back to the plan" variant="plain" grow onPress={onBackToPlan} />
+        ) : (
+          <Button label="Close" grow onPress={onClose} />
+        )}
+        {!!entry?.changes.length && (
+          <Button label="Undo" grow disabled={disabled} onPress={() => reviewUndo(review.id)} />
+        )}
+        {file && (complete || !isBackup) && (
+          <Button
+            label={fileLabel}
+            variant={complete && !shared ? 'primary' : 'secondary'}
+            grow
+            busy={busy}
+            onPress={review.handOver}
+          />
+        )}
+        {source && namespace && scope && !canResume && (
+          <Button
+            label="Verify"
+            variant={complete ? 'primary' : 'secondary'}
+            grow
+            disabled={!online}
+            onPress={() =>
+              replace('Compare', { namespaceId: source.id, targetId: namespace.id, scope })
+            }
+          />
+        )}
+      </Inline>
+    </ReviewFooter>
   );
 }

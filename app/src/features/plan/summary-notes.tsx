@@ -1,41 +1,78 @@
-import { FAST_READER_LOSS } from '@cloud-kv/core';
+import { FAST_READER_LOSS, type KeyPlan, type Run } from '@cloud-kv/core';
+import { useSnapshot } from 'valtio';
+import { useActivity } from '../../state/activity';
+import { isComplete, useReviewState } from '../../state/review';
 import { formatQuantity, Notice } from '../../ui';
-import type { RunProps } from './bulk-run';
-import { useProgress, useReviewState } from './use-review-state';
+import { useAccessObstacle, useFailure } from './obstacles';
+import { describeUndoGap } from './plan-words';
+import type { RunProps } from './run-figures';
+import { reviewAgain } from './use-review';
 
 /** Whatever the counts alone would leave untold. */
-export function SummaryNotes({ review, job }: RunProps) {
-  const { state, counts, reader, mayHaveLostMarks } = useProgress(job);
-  const { error: shareError, backedUp, busy } = useReviewState(review);
-  const { plan } = job.run;
-  const readValues = counts.done > 0 && plan.forecast(reader).reads > 0;
+export function SummaryNotes({ review, work, isBackup }: RunProps) {
+  const { run, file } = work;
+  const { error, progress } = useSnapshot(run.state) as Run['state'];
+  const { counts, halfMoved, settling, usedBulk, mayHaveLostMarks } = progress;
+  const { stage, error: fileError, busy } = useReviewState(review);
+  const { hasPassed } = useFailure(review, error);
+  const obstacle = useAccessObstacle(run.plan);
+  const entry = useActivity().find(({ id }) => id === review.id);
+
+  const plan = run.plan as KeyPlan;
+  const complete = isComplete(run);
+  const again = { label: 'Review again', onPress: () => reviewAgain(review, work) };
+  const undoGap = entry && counts.done > 0 && describeUndoGap(entry);
+  const carriesValues = ['export', 'copy', 'rename', 'expiration', 'sync'].includes(plan.kind);
 
   return (
     <>
-      {shareError && (
+      {error?.kind === 'journal-full' ? (
+        <Notice tone="warning" title="Go on without Undo?">
+          {`${error.message} What it has changed so far can still be undone, and the rest could not be.`}
+        </Notice>
+      ) : (
+        error && !hasPassed && !obstacle && <Notice tone="danger">{error.message}</Notice>
+      )}
+      {fileError && (
         <Notice tone="danger" title="The file could not be handed over">
-          {shareError.message}
+          {fileError.message}
         </Notice>
       )}
-      {job.isBackup && !busy && (
+      {isBackup && !busy && (
         <Notice tone="warning" title="Nothing has been changed">
-          {state === 'done'
+          {complete
             ? 'The run starts once you have saved the backup.'
             : 'The run starts only after a complete backup.'}
         </Notice>
       )}
-      {counts.unconfirmed > 0 && (
-        <Notice tone="warning">
-          Cloudflare’s reply was lost for the unconfirmed keys, so they may or may not have changed.
-          Sending them again is safe.
+      {counts['held-back'] > 0 && !isBackup && (
+        <Notice tone="warning" action={again}>
+          {`${formatQuantity(counts['held-back'], 'key was', 'keys were')} not as you reviewed, or waited for one that was not. Each row says what was found.`}
         </Notice>
       )}
-      {job.output && !job.isBackup && state !== 'done' && (
+      {counts.unconfirmed > 0 && settling && (
+        <Notice tone="warning">
+          Cloudflare’s reply was lost for the unconfirmed keys, so they may or may not have changed.
+          The app is reading them to find out, and sending them again is safe.
+        </Notice>
+      )}
+      {counts.unconfirmed > 0 && !settling && (
+        <Notice tone="warning" action={counts['held-back'] > 0 ? undefined : again}>
+          The unconfirmed keys were written, but perhaps not with the right bytes.
+        </Notice>
+      )}
+      {halfMoved > 0 && (
+        <Notice tone="warning">
+          {`${formatQuantity(halfMoved, 'key is', 'keys are')} copied, and still under the old name too.`}
+        </Notice>
+      )}
+      {undoGap && <Notice>{undoGap}.</Notice>}
+      {file && !isBackup && !complete && (
         <Notice tone="warning">
           The file is valid JSON, but holds only the keys that succeeded. Its name says so.
         </Notice>
       )}
-      {job.output?.writer.hasScalarMetadata && (
+      {file?.writer.hasScalarMetadata && (
         <Notice tone="warning">
           Some metadata is a string, number or boolean. This app can import the file, but wrangler
           will refuse it.
@@ -44,10 +81,12 @@ export function SummaryNotes({ review, job }: RunProps) {
       {plan.invalid.length > 0 && (
         <Notice>Not imported: {formatQuantity(plan.invalid.length, 'invalid row')}.</Notice>
       )}
-      {backedUp && <Notice tone="success">The keys at risk were backed up first.</Notice>}
-      {readValues && (
+      {stage.name === 'running' && stage.wasBackedUp && (
+        <Notice tone="success">The keys at risk were backed up first.</Notice>
+      )}
+      {counts.done > 0 && (carriesValues || mayHaveLostMarks) && (
         <Notice>
-          {reader === 'fast' ? 'Values were read fast' : 'Values were read exactly'}
+          {`Values were ${carriesValues ? 'read' : 'kept for Undo'} ${usedBulk ? 'fast' : 'exactly'}`}
           {mayHaveLostMarks ? `: ${FAST_READER_LOSS}.` : ', byte for byte.'}
         </Notice>
       )}

@@ -8,6 +8,7 @@ import {
   space,
   Text,
   Touchable,
+  touchTarget,
   useTheme,
 } from '../../ui';
 import type { Mark } from './marks';
@@ -21,32 +22,31 @@ type Props<Id> = {
   onChoose?: (id: Id | null) => void;
 };
 
+/** Totals, as one line of chips. */
 export function Tallies<Id>({ tallies, chosen, onChoose }: Props<Id>) {
   const styles = useStyles();
   const { tones } = useTheme();
   return (
-    <Inline wrap>
+    <Inline wrap style={styles.line}>
       {tallies.map(({ id, count, label, icon, tone: fullTone }) => {
         const tone = count === 0 ? 'neutral' : fullTone;
         const name = `${label}: ${formatCount(count)}`;
         const { ink, tint } = tones[tone];
-        const style = [
-          styles.tally,
-          tallies.length === 4 && styles.half,
-          { backgroundColor: tint, borderColor: id === chosen ? ink : tint },
-        ];
-        const content = (
-          <>
-            <Text variant="title" color={tone} tabular>
+        const chip = (
+          <View
+            style={[
+              styles.chip,
+              { backgroundColor: tint, borderColor: id === chosen ? ink : tint },
+            ]}
+          >
+            <Icon icon={icon} color={tone} size={13} />
+            <Text variant="label" color={tone} tabular>
               {formatCount(count)}
             </Text>
-            <Inline gap="xs">
-              <Icon icon={icon} color={tone} size={13} />
-              <Text variant="caption" color={tone}>
-                {label}
-              </Text>
-            </Inline>
-          </>
+            <Text variant="caption" color={tone}>
+              {label}
+            </Text>
+          </View>
         );
         return onChoose ? (
           <Touchable
@@ -56,13 +56,13 @@ export function Tallies<Id>({ tallies, chosen, onChoose }: Props<Id>) {
             accessibilityHint="Lists only these keys"
             aria-checked={id === chosen}
             onPress={() => onChoose(id === chosen ? null : id)}
-            style={style}
+            style={styles.target}
           >
-            {content}
+            {chip}
           </Touchable>
         ) : (
-          <View key={label} accessible role="group" aria-label={name} style={style}>
-            {content}
+          <View key={label} accessible role="group" aria-label={name} style={styles.target}>
+            {chip}
           </View>
         );
       })}
@@ -71,13 +71,15 @@ export function Tallies<Id>({ tallies, chosen, onChoose }: Props<Id>) {
 }
 
 const useStyles = makeStyles(() => ({
-  tally: {
-    flexGrow: 1,
-    minWidth: 96,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.md,
+  line: { columnGap: 6, rowGap: 0 },
+  target: { minHeight: touchTarget, justifyContent: 'center', borderRadius: radius.lg },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 5,
+    borderRadius: radius.full,
     borderWidth: 2,
   },
-  half: { flexBasis: '40%' },
 }));

@@ -1,15 +1,23 @@
-import { planUndo, type KvError, type Plan } from '@cloud-kv/core';
-import { closeScreen, findScreen, push } from '../../navigation';
+import {
+  planAgain,
+  planUndo,
+  planUndoRun,
+  type KeyPlan,
+  type KvError,
+  type Plan,
+  type Run,
+} from '@cloud-kv/core';
+import { closeScreen, dropScreen, findScreen, noteDraftsConfirmed, push } from '../../navigation';
 import { haptics } from '../../platform/haptics';
-import { markUndone, type ActivityEntry } from '../../state/activity';
-import { openReview, releaseReview, type ReviewExtras } from '../../state/open-reviews';
-import type { Planner } from '../../state/review';
+import { findActivity } from '../../state/activity';
+import { endReview, openReview } from '../../state/open-reviews';
+import type { Planner, Review, ReviewOptions, Work } from '../../state/review';
 import { dismissToast, shortened, showToast, visibleText } from '../../ui';
 import { describeEntry } from './plan-words';
 
-type ReviewOptions = ReviewExtras & {
-  /** For a plan that lists many keys: the user's taps go ahead of its requests. */
-  background?: boolean;
+type Options = ReviewOptions & {
+  /** The plan was confirmed, and its run has started. */
+  onStart?: () => void;
   /** A single change was carried out, and Plan Review has just closed. */
   onDone?: (plan: Plan) => void;
   /** Return true to show the error yourself: Plan Review then closes. */
@@ -22,7 +30,7 @@ let last = { planId: '', at: 0 };
 
 const screenOf = (planId: string) => findScreen('PlanReview', { planId });
 
-function review(planner: Planner, options: ReviewOptions = {}, undoes?: string): void {
+function review(planner: Planner, { onStart, onDone, onError, ...options }: Options = {}): void {
   if (Date.now() - last.at < DOUBLE_TAP_MS && screenOf(last.planId)) return options.onRelease?.();
 
   function close(): boolean {
@@ -31,36 +39,74 @@ function review(planner: Planner, options: ReviewOptions = {}, undoes?: string):
     return screen !== undefined;
   }
 
-  const { id } = openReview(planner, {
-    ...options,
-    onDone(entry, plan) {
-      if (undoes) markUndone(undoes);
+  const { id } = openReview(planner, options, {
+    onStart() {
+      noteDraftsConfirmed();
+      onStart?.();
+    },
+    onDone(plan) {
       haptics.success();
-      announce(entry);
+      announce(id);
       // If the user has gone elsewhere, the caller must not move them again.
-      if (close()) options.onDone?.(plan);
-      else releaseReview(id);
+      if (close()) onDone?.(plan);
+      else endReview(id);
+    },
+    onWithdrawn() {
+      showToast('Stopped before anything was sent');
+      endReview(id);
     },
     onError(error) {
-      if (options.onError?.(error)) close();
+      if (screenOf(id) && onError?.(error)) close();
     },
   });
   last = { planId: id, at: Date.now() };
   dismissToast();
-  push('PlanReview', { planId: id });
+  showPlanReview(id);
 }
 
-function announce(entry: ActivityEntry): void {
-  const canUndo = entry.applied.length > 0 && entry.kind !== 'undo';
+function announce(id: string): void {
+  const entry = findActivity(id);
+  if (!entry) return;
+  const canUndo = entry.changes.length > 0 && entry.kind !== 'undo';
   showToast(
-    `${describeEntry(entry)} ${shortened(visibleText(entry.subject ?? ''), 40)}`,
-    canUndo ? { label: 'Undo', onPress: () => reviewUndo(entry) } : undefined,
+    `${describeEntry(entry)} ${shortened(visibleText(entry.subject ?? ''), 40)}`.trimEnd(),
+    canUndo ? { label: 'Undo', onPress: () => reviewUndo(id) } : undefined,
   );
 }
 
-export function reviewUndo({ id, applied }: ActivityEntry): void {
-  review((api) => planUndo(api, applied), {}, id);
+/** A run that is being undone or taken up afresh must not be resumed as well. */
+function supersede(id: string): void {
+  const screen = screenOf(id);
+  if (screen) dropScreen(screen);
+  endReview(id);
+}
+
+/** Opens the review that reverses an entry of Activity. */
+export function reviewUndo(id: string): void {
+  const entry = findActivity(id);
+  if (!entry) return;
+  const { bulk, changes } = entry;
+  review(
+    (kv, onProgress) => (bulk ? planUndoRun(kv, changes, onProgress) : planUndo(kv, changes)),
+    {
+      background: bulk,
+      subtitle: bulk ? describeEntry(entry) : undefined,
+      undoes: id,
+      onStart: () => supersede(id),
+    },
+  );
+}
+
+/** Opens a fresh review of what a bulk run has left undone. */
+export function reviewAgain({ id, options }: Review, { run, undoes }: Work): void {
+  review((kv, onProgress) => planAgain(kv, run as Run & { plan: KeyPlan }, onProgress), {
+    ...options,
+    undoes,
+    onStart: () => supersede(id),
+  });
 }
 
 /** `review(planner)` opens Plan Review, the one way to any change. */
-export const useReview = (): ((planner: Planner, options?: ReviewOptions) => void) => review;
+export const useReview = (): typeof review => review;
+
+export const showPlanReview = (planId: string) => push('PlanReview', { planId });

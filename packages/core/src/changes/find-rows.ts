@@ -1,7 +1,7 @@
 import type { Clock } from '../time/clock';
 import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
 
-type Pace = { clock: Clock; signal?: AbortSignal };
+export type Pace = { clock: Clock; signal?: AbortSignal };
 
 /** `prefix` ends in a separator. It is `null` for the keys that are in none of the branches. */
 export type BranchTotal = { prefix: string | null; count: number };
@@ -12,7 +12,7 @@ const MAX_DISTINCT = 1000;
 const NEXT_SEGMENT = /[^:/]*[:/]/y;
 
 /** Visits rows until `visit` returns false, leaving the screen time to draw. */
-async function visitRows(
+export async function visitRows(
   size: number,
   { clock, signal }: Pace,
   visit: (row: number) => boolean,

@@ -1,8 +1,8 @@
 export type { Outcome, OutcomeCounts } from './executor/ledger';
 export { HAS_GROWN } from './executor/namespace-executor';
 export { startRun, type Run, type RunOptions, type RunProgress } from './executor/run';
-export { branchTotals, findRows } from './find-rows';
-export type { Journal, JournalEntry } from './journal';
+export { findRows } from './find-rows';
+export { MAX_JOURNAL_WEIGHT, type Journal, type JournalEntry } from './journal';
 export {
   changesOf,
   dropsOf,
@@ -37,4 +37,4 @@ export { planAgain, planUndo, planUndoRun } from './planners/plan-undo';
 export { openPreview, type Preview, type PreviewRow, type PreviewTally } from './preview';
 export { GROUPS, type Group } from './reviewed-rows';
 export { priceOf, tallyPlan, timeProblem } from './tally';
-export { valueLine, type ValueLine } from './value-line';
+export { narrowed, valueLine, type ValueLine } from './value-line';

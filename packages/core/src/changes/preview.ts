@@ -3,7 +3,7 @@
 
 import { proxy, ref } from 'valtio/vanilla';
 import { isAtWork, startJob, type Job } from '../jobs/job';
-import { KvError, refuse } from '../model/kv-error';
+import { KvError, recoverWith, refuse } from '../model/kv-error';
 import { addCosts, forecast, readingCost, type Forecast } from '../store/forecast';
 import { outwaitForgotten } from '../store/list-keys';
 import { readInBatches } from '../store/read-in-batches';
@@ -12,6 +12,7 @@ import type { Kv } from '../store/store';
 import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
 import { sleep } from '../time/wait';
 import type { RunOptions } from './executor/run';
+import { branchTotals, findRows, visitRows, type Pace } from './find-rows';
 import {
   createRowReader,
   MAX_ROWS_WITH_A_LINE,
@@ -22,7 +23,7 @@ import { JOURNAL_WEIGHT_PER_KEY, MAX_JOURNAL_WEIGHT } from './journal';
 import { isCarriedOut, readsSource, type KeyChange } from './operation';
 import type { KeyPlan, Operation } from './plan';
 import { EVERY_KEY } from './planners/plan-selection';
-import { groupOf, GROUPS, reviewed, type Choices, type Group } from './reviewed-rows';
+import { groupOf, GROUPS, LEFT_OUT, reviewed, type Choices, type Group } from './reviewed-rows';
 import { tallyPlan, type Tally } from './tally';
 import type { ValueLine } from './value-line';
 
@@ -34,6 +35,8 @@ const REQUESTS_AT_ONCE = 16;
 export type PreviewRow = {
   operation: Operation;
   group: Group;
+  /** Its tick alone decides whether it is carried out. */
+  isOptional: boolean;
   /** The user has taken its tick away. */
   isLeftOut: boolean;
   line: ValueLine | undefined;
@@ -46,6 +49,10 @@ export type PreviewTally = Tally & {
   groups: Record<Group, { all: number; chosen: number }>;
   /** Rows that would meet a key that exists. */
   existing: number;
+  /** Rows that lack only their tick. */
+  leftOut: number;
+  /** As it was counted. It is far cheaper than `row`, for going through a million. */
+  groupAt(row: number): Group;
 };
 
 export type PreviewState = {
@@ -54,8 +61,14 @@ export type PreviewState = {
   tally: PreviewTally | null;
   /** The tally does not show the last choice or reading yet. */
   counting: boolean;
+  /** How many calls of `includeWhere` are still looking for their rows. */
+  ticking: number;
+  /** It rises when the user changes what `row` gives, which is before the tally shows it. */
+  edits: number;
   /** Reading would cost this much, preview and run together, so it waits for `read`. */
-  asking: { keys: number; forecast: Forecast } | null;
+  asking: { keys: number; reader: Reader; forecast: Forecast } | null;
+  /** A reading that had to be asked about has begun. */
+  isCostly: boolean;
   reading: Job<{ read: number; toRead: number }> | null;
   /** The reader that rows have come through, if any have. */
   reader: Reader | null;
@@ -82,24 +95,35 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
     },
     tally: null,
     counting: true,
+    ticking: 0,
+    edits: 0,
     asking: null,
+    isCostly: false,
     reading: null,
     reader: null,
   });
   /** The reader that the user agreed to, where they were asked. */
   let agreed: Reader | undefined;
+  /** The reader that the last reading used, or asked about. */
+  let offered: Reader | undefined;
   let lines = 0;
   let counting: Promise<void> | null = null;
   let isStale = false;
 
   const current = () => reviewed(plan, { findings, leftOut, choices: { ...state.choices } });
   let operationAt = current();
+  const mayBeFast = () =>
+    [plan.namespace, plan.source].every((it) => !it || kv.store.habits.readsFast(it));
 
   async function countOnce(): Promise<PreviewTally> {
     const groups = emptyGroups();
-    let existing = 0;
+    const groupCodes = new Uint8Array(plan.size);
+    let [existing, unticked] = [0, 0];
     const visit = (operation: Operation, row: number) => {
-      const counts = groups[groupOf(operation, findings.get(row))];
+      const group = groupOf(operation, findings.get(row));
+      const counts = groups[group];
+      groupCodes[row] = GROUPS.indexOf(group);
+      unticked += Number(operation.skip === LEFT_OUT);
       counts.all++;
       counts.chosen += Number(isCarriedOut(operation));
       existing += Number(operation.value !== undefined && operation.expects !== null);
@@ -109,7 +133,11 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
       undo: state.choices.undo,
       visit,
     });
-    return { ...tally, groups, existing };
+    return {
+      ...{ ...tally, groups, existing, leftOut: unticked },
+      readers: mayBeFast() ? tally.readers : ['exact'],
+      groupAt: (row) => GROUPS[groupCodes[row]!]!,
+    };
   }
 
   async function countUntilCurrent(): Promise<void> {
@@ -184,16 +212,15 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
       progress: { read: 0, toRead: 0 },
       async work({ kv: paced }, { progress }) {
         const { rows, reads } = await findUnread(paced);
-        const mayBeFast = [plan.namespace, plan.source].every(
-          (it) => !it || kv.store.habits.readsFast(it),
-        );
-        const reader = mayBeFast ? (agreed ?? readersFor(reads).at(-1)!) : 'exact';
+        const reader = mayBeFast() ? (agreed ?? readersFor(reads).at(-1)!) : 'exact';
+        offered = reader;
         const cost = costOfReading(reads, reader);
         const isFew = readersFor(reads).length === 1;
         const isCostly = cost.seconds > ASK_ABOVE.seconds || (!isPaid && reads > ASK_ABOVE.reads);
         if (isCostly && !isFew && agreed !== reader) {
-          return void (state.asking = ref({ keys: rows.length, forecast: cost }));
+          return void (state.asking = ref({ keys: rows.length, reader, forecast: cost }));
         }
+        state.isCostly ||= isCostly && !isFew;
         Object.assign(progress, { read: 0, toRead: rows.length });
         if (rows.length === 0) return;
         for (const namespace of [plan.namespace, plan.source]) {
@@ -233,6 +260,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
 
   const isReady = () =>
     !state.counting &&
+    state.ticking === 0 &&
     (state.choices.withoutReading || (state.reading?.state.status === 'done' && !state.asking));
 
   /** What the plan warns of and has typed. With a row left out, it no longer takes every key. */
@@ -241,6 +269,16 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
     if (chosen === all)
       return { typedConfirmation: plan.typedConfirmation, warnings: plan.warnings };
     return { typedConfirmation: null, warnings: plan.warnings.filter((it) => it !== EVERY_KEY) };
+  }
+
+  const isOptional = (operation: Operation) =>
+    isCarriedOut(operation) || operation.skip === LEFT_OUT;
+
+  /** Gives rows their tick, or takes it away. */
+  function include(rows: Iterable<number>, included: boolean): void {
+    for (const row of rows) leftOut[row] = Number(!included);
+    state.edits++;
+    recount();
   }
 
   recount();
@@ -252,6 +290,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
     /** Whether Confirm may be offered. */
     isReady,
     asks,
+    include,
 
     row(row: number): PreviewRow {
       const [operation, finding] = [operationAt(row), findings.get(row)];
@@ -261,6 +300,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
       return {
         operation,
         group: groupOf(operation, finding),
+        isOptional: isOptional(operation),
         isLeftOut: leftOut[row] === 1,
         line: finding?.line ?? start,
         failure: finding?.verdict === 'unknown' ? finding.reason : undefined,
@@ -269,18 +309,52 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
 
     choose(changed: Partial<Omit<Choices, 'withoutReading'>>): void {
       Object.assign(state.choices, changed);
+      state.edits++;
       recount();
       if (changed.skipExisting !== undefined && !state.choices.withoutReading) startReading();
     },
 
-    /** Gives rows their tick, or takes it away. */
-    include(rows: Iterable<number>, included: boolean): void {
-      for (const row of rows) leftOut[row] = Number(!included);
-      recount();
+    /** As `include`, for a whole group or branch. Confirm waits until its rows are found. */
+    async includeWhere(matches: (row: number) => boolean, included: boolean): Promise<void> {
+      state.ticking++;
+      const pace = { clock: kv.clock, signal: life.signal };
+      include(
+        await findRows(plan.size, { matches }, pace).catch(recoverWith([], 'cancelled')),
+        included,
+      );
+      state.ticking--;
+    },
+
+    /** Of the matching rows that have a tick to give or take. */
+    async countTicks(matches: (row: number) => boolean, pace: Pace) {
+      const ticks = { ticked: 0, leftOut: 0 };
+      await visitRows(plan.size, pace, (row) => {
+        if (matches(row) && isOptional(operationAt(row)))
+          ticks[leftOut[row] ? 'leftOut' : 'ticked']++;
+        return true;
+      });
+      return ticks;
+    },
+
+    /** The branches of such rows, with how many of each are left out. */
+    async branches(pace: Pace) {
+      const nameOf = (row: number) => {
+        const operation = operationAt(row);
+        return isOptional(operation) ? operation.name : null;
+      };
+      const totals = await branchTotals(plan.size, nameOf, pace);
+      const branches = totals.map((total) => ({ ...total, leftOut: 0 }));
+      await visitRows(plan.size, pace, (row) => {
+        const name = leftOut[row] ? nameOf(row) : null;
+        const branch = name && branches.find(({ prefix }) => name.startsWith(prefix ?? ''));
+        if (branch) branch.leftOut++;
+        return true;
+      });
+      return branches;
     },
 
     /** Agrees to the reading that was asked about, or takes up one that was declined or stopped. */
-    read(reader: Reader = kv.store.habits.readsFast(plan.namespace) ? 'fast' : 'exact'): void {
+    read(reader?: Reader): void {
       const isRedone = reader === 'exact' && state.reader === 'fast';
       if (isRedone) findings.clear();
       if (isRedone || state.choices.withoutReading) {
@@ -288,7 +362,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
         state.reader = isRedone ? null : state.reader;
         recount();
       }
-      agreed = reader;
+      agreed = reader ?? offered;
       startReading();
     },
 
@@ -310,6 +384,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
       const found = (await read([row], { always: true }).finally(close)).get(row);
       if (found && found.finding.verdict !== 'unknown' && plan.kind !== 'export') {
         findings.set(row, found.finding);
+        state.edits++;
         recount();
       }
       if (!found?.change)

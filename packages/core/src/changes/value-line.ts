@@ -16,6 +16,9 @@ export function excerptOf({ value, base64 }: StoredValue, from = 0): string | nu
   return JSON.parse(JSON.stringify(parts.join(''))) as string;
 }
 
+const sharedStart = (a: string, b: string) =>
+  sharedLength(Math.min(a.length, b.length), (from, to) => a.slice(from, to) === b.slice(from, to));
+
 /** Both values from just before their first difference. */
 export function valueLine(before: StoredValue | null, after: StoredValue | null): ValueLine {
   if (!before || !after) {
@@ -25,9 +28,18 @@ export function valueLine(before: StoredValue | null, after: StoredValue | null)
     };
   }
   const [a, b] = [before.value, after.value];
-  const shortest = Math.min(a.length, b.length);
-  const shared =
-    a === b ? 0 : sharedLength(shortest, (from, to) => a.slice(from, to) === b.slice(from, to));
+  const shared = a === b ? 0 : sharedStart(a, b);
   const from = shared > CONTEXT_LENGTH * 1.5 ? shared - CONTEXT_LENGTH : 0;
   return { before: excerptOf(before, from), after: excerptOf(after, from) };
+}
+
+/** The line with less of its shared start, so that the difference is within `room` characters. */
+export function narrowed(line: ValueLine, room: number): ValueLine {
+  const { before, after } = line;
+  if (!before || !after || before === after) return line;
+  const shared = sharedStart(before, after);
+  const fits = Math.max(before.length, after.length) <= room || shared <= room / 2;
+  if (fits) return line;
+  const from = cutPoint(before, shared - Math.floor(room / 3));
+  return { before: `…${before.slice(from)}`, after: `…${after.slice(from)}` };
 }

@@ -1,3 +1,5 @@
+import type { Namespace } from './namespace';
+
 const MESSAGES = {
   offline: 'Cloudflare cannot be reached. Check your connection.',
   'no-reply': 'Cloudflare did not answer in time. Try again.',
@@ -47,6 +49,8 @@ export class KvError extends Error {
   report?: BulkReport;
   /** Set on `inexact` where such texts had passed their check, and have been used. */
   afterUse?: boolean;
+  /** Set on `costs-money`, to the namespace that would have to be listed. */
+  namespace?: Namespace;
 
   constructor(kind: KvErrorKind, message: string = MESSAGES[kind]) {
     super(message);

@@ -11,5 +11,5 @@ export {
   type OpenKey,
   type OpenKeyState,
 } from './open-key';
-export { FAST_READER_LOSS, readKey, type Reader } from './reader';
+export { FAST_READER_LOSS, readersFor, readKey, type Reader } from './reader';
 export type { Kv } from './store';

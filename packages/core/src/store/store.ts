@@ -99,7 +99,9 @@ export function withStore(api: Api): Kv {
   function freshPage(through: Api, namespace: Namespace): ListPage {
     const listPage = keyPages(through, namespace);
     return async (query) => {
-      if (namespace.instant && !mayList[namespace.id]) throw new KvError('costs-money');
+      if (namespace.instant && !mayList[namespace.id]) {
+        throw Object.assign(new KvError('costs-money'), { namespace });
+      }
       const page = await listPage(query);
       habits.noteListed(namespace, page.keys, api.serverNow());
       return page;

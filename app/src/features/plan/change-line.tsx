@@ -1,0 +1,67 @@
+import { narrowed, type KeySnapshot, type ValueLine } from '@cloud-kv/core';
+import { StyleSheet } from 'react-native';
+import { Inline, Text, visibleText, type Tone } from '../../ui';
+import { describeExpiry } from './plan-words';
+
+/** About what each side has of a phone's row. */
+const ROOM = 18;
+
+type Change = { line?: ValueLine; before: KeySnapshot | null; after: KeySnapshot | null };
+
+/** The first part of a key that changes: its value, its expiration or its metadata. */
+export function lineOf({ line, before, after }: Change): ValueLine | undefined {
+  const keepsValue = !line || (line.before === line.after && line.before !== null);
+  if (!before || !after || !keepsValue) return line;
+  if (after.ttl !== undefined || before.expiration !== after.expiration) {
+    return { before: describeExpiry(before), after: describeExpiry(after) };
+  }
+  if (!line || before.metadata === after.metadata) return line;
+  return { before: before.metadata ?? 'no metadata', after: after.metadata ?? 'no metadata' };
+}
+
+function wordsOf(side: string | null): string {
+  if (side === null) return '(binary)';
+  return side === '' ? '(empty)' : visibleText(side);
+}
+
+const isUnchanged = ({ before, after }: ValueLine) => before === after && before !== null;
+
+/** For a screen reader. */
+export function describeLine(line: ValueLine): string {
+  const sides = isUnchanged(line) ? [line.after] : [line.before, line.after];
+  return sides.flatMap((side) => (side === undefined ? [] : wordsOf(side))).join(' → ');
+}
+
+/** Old → new, in one line. Each side gives way at its end, after the difference has begun. */
+export function ChangeLine({ line }: { line: ValueLine }) {
+  const { before, after } = narrowed(line, ROOM);
+  if (isUnchanged(line)) return <Side text={after} tone="muted" />;
+  return (
+    <Inline gap="none">
+      <Side text={before} tone="danger" />
+      {before !== undefined && after !== undefined && (
+        <Text variant="monoSmall" color="muted">
+          {' → '}
+        </Text>
+      )}
+      <Side text={after} tone="success" />
+    </Inline>
+  );
+}
+
+function Side({ text, tone }: { text: string | null | undefined; tone: Tone | 'muted' }) {
+  if (text === undefined) return null;
+  const words = wordsOf(text);
+  return (
+    <Text
+      variant="monoSmall"
+      color={tone}
+      numberOfLines={1}
+      style={words.length > ROOM / 2 && styles.long}
+    >
+      {words}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ long: { flexShrink: 1, minWidth: 64 } });

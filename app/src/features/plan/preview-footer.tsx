@@ -1,0 +1,173 @@
+import {
+  FAST_READER_LOSS,
+  timeProblem,
+  type Preview,
+  type PreviewTally,
+  type Reader,
+} from '@cloud-kv/core';
+import { useSnapshot } from 'valtio';
+import { useTrackedJob } from '../../state/jobs';
+import { useReviewState } from '../../state/review';
+import { currentApi } from '../../state/session';
+import {
+  Button,
+  formatCount,
+  formatQuantity,
+  Inline,
+  Notice,
+  ProgressBar,
+  Stack,
+  Text,
+} from '../../ui';
+import { ConfirmControls, type Offer } from './confirm-controls';
+import { useFailure } from './obstacles';
+import { describeCost, describeTime, titleOf, wordsFor } from './plan-words';
+import { ReviewFooter } from './review-footer';
+import {
+  lookingReader,
+  picksReader,
+  usePreviewState,
+  type PreviewProps,
+} from './use-preview-state';
+import { showPlanReview } from './use-review';
+import { useWait, WaitNotice } from './waiting';
+
+type Props = PreviewProps & { onClose: () => void };
+type Reading = NonNullable<Preview['state']['reading']>;
+
+const WITHOUT_READING = 'Go on without reading';
+
+/** The one thing that a preview needs next: leave to read, the end of its reading, or Confirm. */
+export function PreviewFooter(props: Props) {
+  const { preview } = props;
+  const { asking, reading, choices } = usePreviewState(preview);
+  const { status, progress } = useSnapshot(reading!.state);
+  const isReading = status !== 'done' && !choices.withoutReading;
+  const hasRowsToRead = progress.toRead > 0 || status === 'stopped';
+
+  const step = asking ? 'asking' : isReading && hasRowsToRead ? 'reading' : 'confirming';
+  return (
+    <ReviewFooter key={step} isWaiting>
+      {step === 'asking' && <Question {...props} />}
+      {step === 'reading' && <ReadingProgress {...props} job={reading!} />}
+      {step === 'confirming' && <Confirmation {...props} />}
+    </ReviewFooter>
+  );
+}
+
+function Question({ preview, onClose }: Props) {
+  const { asking } = usePreviewState(preview);
+  if (!asking) return null;
+  const { keys, reader, forecast } = asking;
+  return (
+    <>
+      <Notice tone="accent" title={`Read ${formatQuantity(keys, 'value')} first?`}>
+        {`That shows what changes, and lets you undo it. With the run’s own checks it takes ${describeTime(forecast)} and ${describeCost(forecast)}.`}
+        {reader === 'exact' && ' The fast reader cannot be used here.'}
+      </Notice>
+      <Button label={WITHOUT_READING} onPress={preview.goOnWithoutReading} />
+      <Inline>
+        <Button label="Cancel" variant="plain" onPress={onClose} />
+        <Button label="Read values" variant="primary" grow onPress={() => preview.read()} />
+      </Inline>
+    </>
+  );
+}
+
+const describeReading = ({ read, toRead }: Reading['state']['progress']) =>
+  `${formatCount(read)} of ${formatQuantity(toRead, 'key')}`;
+
+function ReadingProgress({ review, preview, job, onClose }: Props & { job: Reading }) {
+  const { progress, error } = useSnapshot(job.state) as Reading['state'];
+  const { signIn, hasPassed } = useFailure(review, error);
+  const wait = useWait(job);
+  useTrackedJob(job, {
+    title: 'Reading values',
+    place: preview.plan.namespace.title,
+    describe: describeReading,
+    show: () => showPlanReview(review.id),
+  });
+  const retry = { label: 'Try again', onPress: () => preview.read() };
+
+  return (
+    <>
+      {wait && <WaitNotice wait={wait} />}
+      {signIn}
+      {error && !signIn && (
+        <Notice tone="danger" title="Not every value was read" action={retry}>
+          {hasPassed ? undefined : error.message}
+        </Notice>
+      )}
+      <Stack gap="xs">
+        <ProgressBar label="Reading values" value={progress.read / (progress.toRead || 1)} />
+        <Text variant="caption" color="muted" tabular>
+          Reading values: {describeReading(progress)}
+        </Text>
+      </Stack>
+      <Inline>
+        <Button label="Cancel" variant="plain" onPress={onClose} />
+        <Button label={WITHOUT_READING} grow onPress={preview.goOnWithoutReading} />
+      </Inline>
+    </>
+  );
+}
+
+function offersFor({ plan, state }: Preview, tally: PreviewTally, exactUndo: boolean): Offer[] {
+  function by(reader: Reader) {
+    const forecast = tally.forecast(reader);
+    const dollars = plan.namespace.instant ? forecast.dollars : 0;
+    return { reader, forecast, dollars, problem: timeProblem(currentApi(), plan, forecast) };
+  }
+
+  if (picksReader(tally)) {
+    return tally.readers.map(by).map((offer) => ({
+      ...offer,
+      label: `${titleOf(plan)} ${offer.reader}`,
+      note: `${formatQuantity(tally.keys, 'key')} in ${describeTime(offer.forecast)}, ${offer.reader === 'fast' ? `but ${FAST_READER_LOSS}` : 'byte for byte'}`,
+    }));
+  }
+  const offer = by(lookingReader(tally, exactUndo && state.choices.undo));
+  const keepsFast = offer.reader === 'fast' && state.choices.undo;
+  const isSlow = offer.reader === 'exact' && offer.forecast.seconds > 60;
+  let note: string | undefined;
+  if (keepsFast) note = `On Undo, ${FAST_READER_LOSS}. Options has Exact Undo.`;
+  else if (isSlow) note = `Values are read exactly, which takes ${describeTime(offer.forecast)}.`;
+  return [
+    {
+      ...offer,
+      note,
+      label: `Confirm: ${wordsFor(plan).act} ${formatQuantity(tally.keys, 'key')}`,
+    },
+  ];
+}
+
+function Confirmation({ review, preview, onClose }: Props) {
+  const { plan } = preview;
+  const { tally } = usePreviewState(preview);
+  const { exactUndo } = useReviewState(review).choices;
+  if (!tally) return <Button label="Cancel" onPress={onClose} />;
+
+  if (tally.keys + tally.leftOut === 0) {
+    const isAllSame = tally.groups.same.all > 0 && tally.groups.same.all === plan.size;
+    return (
+      <>
+        <Notice title="Nothing to do">
+          {isAllSame ? 'Every key holds this already.' : 'This plan would touch no key.'}
+        </Notice>
+        <Button label="Close" onPress={onClose} />
+      </>
+    );
+  }
+  const { typedConfirmation, warnings } = preview.asks();
+  return (
+    <ConfirmControls
+      review={review}
+      plan={plan}
+      offers={offersFor(preview, tally, exactUndo)}
+      title={typedConfirmation}
+      isRisky={tally.groups.delete.chosen > 0 || warnings.some(({ level }) => level === 'danger')}
+      isReady={preview.isReady() && tally.keys > 0 && !tally.problem}
+      onCancel={onClose}
+    />
+  );
+}

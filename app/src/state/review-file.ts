@@ -1,0 +1,22 @@
+import { createBulkFileWriter, type Namespace } from '@cloud-kv/core';
+import { createOutputFile } from '../platform/output-file';
+
+export type ReviewFile = ReturnType<typeof createReviewFile>;
+
+/** The file that an export or a backup writes, which lasts as long as its review. */
+export function createReviewFile({ title }: Namespace, kind: 'export' | 'backup') {
+  const file = createOutputFile();
+  const time = new Date().toISOString().slice(0, 16).replace('T', '-').replace(':', '');
+  const stem = `${title}${kind === 'backup' ? '-backup' : ''}-${time}`;
+
+  return {
+    writer: createBulkFileWriter(file),
+    discard: file.discard,
+
+    /** Resolves to false if the user cancels. */
+    handOver(isComplete: boolean): Promise<boolean> {
+      const name = `${stem}${isComplete ? '' : '-incomplete'}.json`;
+      return file[kind === 'backup' ? 'save' : 'share'](name, 'application/json');
+    },
+  };
+}
