@@ -1,4 +1,4 @@
-import { encodeBase64 } from '@cloud-kv/core';
+import { encodeBase64, imageSize, isTooLargeToDecode } from '@cloud-kv/core';
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useMemo, useState } from 'react';
@@ -6,16 +6,14 @@ import { View } from 'react-native';
 import { EmptyState, formatCount, makeStyles, radius, space, Text } from '../ui';
 
 type Props = { bytes: Uint8Array; mimeType: string; label: string };
-type Outcome = { uri: string; size: { width: number; height: number } | 'broken' };
 
-/** An image drawn from bytes in memory. No cache sees it. */
+/** An image drawn from bytes in memory, if its header promises a bearable size. No cache sees it. */
 export function ImageView({ bytes, mimeType, label }: Props) {
   const styles = useStyles();
-  const uri = useMemo(() => `data:${mimeType};base64,${encodeBase64(bytes)}`, [bytes, mimeType]);
-  const [outcome, setOutcome] = useState<Outcome>();
-  const size = outcome?.uri === uri ? outcome.size : undefined;
+  const size = useMemo(() => imageSize(bytes), [bytes]);
+  const [undecodable, setUndecodable] = useState<Uint8Array>();
 
-  if (size === 'broken') {
+  if (!size || undecodable === bytes) {
     return (
       <EmptyState
         icon={ImageOff}
@@ -25,23 +23,46 @@ export function ImageView({ bytes, mimeType, label }: Props) {
     );
   }
 
+  const pixels = `${formatCount(size.width)} × ${formatCount(size.height)} pixels`;
+  if (isTooLargeToDecode(size)) {
+    return (
+      <EmptyState
+        icon={ImageOff}
+        title={pixels}
+        message="This image is too large to draw: it could take all of the app's memory. Its bytes are unchanged."
+      />
+    );
+  }
+
   return (
     <View style={styles.frame}>
-      <Image
-        source={{ uri }}
-        alt={label}
-        accessible
-        accessibilityLabel={label}
-        cachePolicy="none"
-        contentFit="scale-down"
-        onLoad={({ source }) => setOutcome({ uri, size: source })}
-        onError={() => setOutcome({ uri, size: 'broken' })}
-        style={styles.image}
+      <Picture
+        bytes={bytes}
+        mimeType={mimeType}
+        label={label}
+        onError={() => setUndecodable(bytes)}
       />
       <Text variant="caption" color="muted" centered tabular>
-        {size ? `${formatCount(size.width)} × ${formatCount(size.height)} pixels` : ' '}
+        {pixels}
       </Text>
     </View>
+  );
+}
+
+function Picture({ bytes, mimeType, label, onError }: Props & { onError: () => void }) {
+  const styles = useStyles();
+  const uri = useMemo(() => `data:${mimeType};base64,${encodeBase64(bytes)}`, [bytes, mimeType]);
+  return (
+    <Image
+      source={{ uri }}
+      alt={label}
+      accessible
+      accessibilityLabel={label}
+      cachePolicy="none"
+      contentFit="scale-down"
+      onError={onError}
+      style={styles.image}
+    />
   );
 }
 

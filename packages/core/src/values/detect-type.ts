@@ -19,9 +19,13 @@ const LONGEST_SIGNATURE = 12;
 /** A leading byte-order mark is passed over, as RFC 8259 allows. */
 export const isJson = (text: string) => isStrictJson(withoutByteOrderMark(text));
 
-export function inspectValue(bytes: Uint8Array): InspectedValue {
+export function imageType(bytes: Uint8Array): ImageType | undefined {
   const head = String.fromCharCode(...bytes.subarray(0, LONGEST_SIGNATURE));
-  const image = SIGNATURES.find(([, signature]) => signature.test(head))?.[0];
+  return SIGNATURES.find(([, signature]) => signature.test(head))?.[0];
+}
+
+export function inspectValue(bytes: Uint8Array): InspectedValue {
+  const image = imageType(bytes);
   const text = decodeUtf8(bytes);
   const type = image ?? (text === null ? 'binary' : isJson(text) ? 'json' : 'text');
   return { bytes, text, type };

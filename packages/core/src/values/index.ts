@@ -1,10 +1,18 @@
 export { decodersFor, decodeValue, type Decoded } from './decoders/decode-value';
 export type { Decoder } from './decoders/decoder';
-export { inspectValue, isImage, isJson, type InspectedValue, type ValueType } from './detect-type';
+export {
+  imageType,
+  inspectValue,
+  isImage,
+  isJson,
+  type InspectedValue,
+  type ValueType,
+} from './detect-type';
 export type { DiffRow } from './diff/diff-rows';
 export { diffValues, type ValueDifference } from './diff/diff-values';
 export { fromEditable, toEditable } from './editable-text';
 export { hexRows } from './hex-rows';
+export { imageSize, isTooLargeToDecode } from './image-size';
 export { compactJson } from './json/compact-json';
 export { draftToken, fieldDraft, replaceField } from './json/edit-field';
 export { formatJson } from './json/format-json';
