@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import {
   button,
   expect,
@@ -276,13 +277,13 @@ test.describe('the draft', () => {
 });
 
 test.describe('a file as the value', () => {
-  async function pick(page, bytes) {
+  async function pick(page, bytes, item = 'Choose a file') {
     const path = test.info().outputPath('data.bin');
     await writeFile(path, bytes);
     await button(page, 'Set from a file or photo').click();
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
-      button(page, 'Choose a file').click(),
+      button(page, item).click(),
     ]);
     await chooser.setFiles(path);
   }
@@ -293,6 +294,21 @@ test.describe('a file as the value', () => {
     await expect(shownText(page, 'Binary, 256 bytes')).toBeVisible();
     await reviewAndConfirm(page);
     expect(Buffer.from(namespace.get('a').bytes)).toEqual(EVERY_BYTE);
+  });
+
+  test('as a photo is stored upright and without its location', async ({ page, standIn }) => {
+    const photo = await sharp({ create: { width: 30, height: 20, channels: 3, background: 'red' } })
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
+      .jpeg()
+      .toBuffer();
+    const namespace = await edit(page, standIn, ['a', 'text']);
+    await pick(page, photo, 'Choose a photo');
+    await expect(shownText(page, '20 × 30 pixels')).toBeVisible();
+    await reviewAndConfirm(page);
+
+    const { format, exif } = await sharp(namespace.get('a').bytes).metadata();
+    expect({ format, exif }).toEqual({ format: 'jpeg', exif: undefined });
   });
 
   test('is refused above 25 MiB, and the text stays', async ({ page, standIn }) => {

@@ -1,6 +1,7 @@
 import { concatBytes, createBulkFileWriter, encodeUtf8 } from '@cloud-kv/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
@@ -62,14 +63,43 @@ test('a picked file is read in pieces, twice, and leaves no copy behind', async 
   expect(filesOnDisk()).toEqual([]);
 });
 
-test('a photo is asked for as it is stored', async () => {
-  const uri = pickersCopy(new Uint8Array([0xff, 0xd8, 0xff]));
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, fileName: 'tent.jpg' }] });
+describe('a photo', () => {
+  const saveAsync = jest.fn(async () => ({ uri: pickersCopy(Buffer.from('pixels')) }));
+  const renderAsync = jest.fn(async () => ({ saveAsync, release() {} }));
 
-  expect([...(await readAll(await pickPhoto()))]).toEqual([0xff, 0xd8, 0xff]);
-  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ quality: 1, preferredAssetRepresentationMode: 'current' }),
-  );
+  function choose(fileName, start) {
+    const uri = pickersCopy(Buffer.from(`${start} GPS`, 'latin1'));
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, fileName }] });
+    jest.spyOn(ImageManipulator, 'manipulate').mockReturnValue({ renderAsync, release() {} });
+    return pickPhoto();
+  }
+
+  test.each([
+    ['tent.HEIC', '\0\0\0\x18ftypheic', 'tent.jpg', 'jpeg'],
+    ['tent.jpeg', '\xff\xd8\xff', 'tent.jpg', 'jpeg'],
+    ['map.v2.png', '\x89PNG', 'map.v2.png', 'png'],
+    [null, 'RIFF....WEBP', 'photo.png', 'png'],
+  ])('named %s is drawn anew, and the original is deleted', async (picked, start, name, format) => {
+    const photo = await choose(picked, start);
+
+    expect(photo.name).toBe(name);
+    expect(saveAsync).toHaveBeenLastCalledWith(expect.objectContaining({ format }));
+    expect((await readAll(photo)).toString()).toBe('pixels');
+    expect(filesOnDisk().map((file) => file.textSync())).toEqual(['pixels']);
+  });
+
+  test('that is a GIF is asked for, and kept, as it is stored', async () => {
+    expect((await readAll(await choose('a.gif', 'GIF89a'))).toString()).toBe('GIF89a GPS');
+    expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ quality: 1, preferredAssetRepresentationMode: 'current' }),
+    );
+  });
+
+  test('that cannot be drawn is refused, and leaves no copy behind', async () => {
+    renderAsync.mockRejectedValueOnce(new Error('Could not load the image'));
+    await expect(choose('tent.dng', 'II*')).rejects.toThrow('Could not load');
+    expect(filesOnDisk()).toEqual([]);
+  });
 });
 
 test('cancelling a picker picks nothing', async () => {

@@ -47,8 +47,18 @@ export function ValueField({ control, stored, file, onFile }: Props) {
       label="Set from a file or photo"
       icon={Paperclip}
       items={[
-        { label: 'Choose a file', icon: FileUp, onPress: () => void choose(pickFile) },
-        { label: 'Choose a photo', icon: Image, onPress: () => void choose(pickPhoto) },
+        {
+          label: 'Choose a file',
+          description: 'Byte for byte',
+          icon: FileUp,
+          onPress: () => void choose(pickFile),
+        },
+        {
+          label: 'Choose a photo',
+          description: 'Without its location, and at most 4,096 pixels a side',
+          icon: Image,
+          onPress: () => void choose(pickPhoto),
+        },
       ]}
     />
   );
