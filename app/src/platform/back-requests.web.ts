@@ -19,8 +19,11 @@ export function useBackRequests(canGoBack: boolean, goBack: () => void): void {
     }
 
     // Dialogs close as Escape is released, so this listens then too, and ahead of them.
-    function onKeyUp({ key, isComposing }: KeyboardEvent) {
-      if (key === 'Escape' && !isComposing && !dialogIsOpen()) goBack();
+    function onKeyUp(event: KeyboardEvent) {
+      if (event.key !== 'Escape' || event.isComposing || dialogIsOpen()) return;
+      // Going back may open a question, which this same key would otherwise close.
+      event.stopPropagation();
+      goBack();
     }
 
     addSpareEntry();

@@ -30,7 +30,7 @@ export { Section } from './layout/section';
 export { Inline, Stack } from './layout/stack';
 export { WayBackContext } from './layout/way-back';
 export { askToConfirm, ConfirmationHost } from './overlays/confirmation';
-export { Cover } from './overlays/cover';
+export { Cover, LockedContext } from './overlays/cover';
 export { Menu, MenuButton, type MenuItem } from './overlays/menu';
 export { Sheet } from './overlays/sheet';
 export { dismissToast, showToast, ToastHost } from './overlays/toast';

@@ -1,9 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
-import { onActiveChange, onForegroundChange } from '../../platform/foreground';
-import { lockAfterAbsence, unlockApp, useAppLock } from '../../state/app-lock';
-import { Cover, EmptyState } from '../../ui';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { unlockApp, useAppLock, watchAbsences } from '../../state/app-lock';
+import { Cover, EmptyState, LockedContext } from '../../ui';
 
 type Props = {
   children: ReactNode;
@@ -13,25 +12,20 @@ type Props = {
 
 /** Hides the app in the app switcher and while it is locked. What is under it stays mounted. */
 export function PrivacyCover({ children, overlays }: Props) {
-  const { enabled, locked } = useAppLock();
-  const [active, setActive] = useState(true);
+  const { locked, covered } = useAppLock();
 
-  useEffect(() => onActiveChange(setActive), []);
-  useEffect(() => onForegroundChange(lockAfterAbsence), []);
+  useEffect(() => watchAbsences(), []);
   useEffect(() => {
     if (!locked) return;
     Keyboard.dismiss();
     void unlockApp();
   }, [locked]);
 
-  // iOS takes the switcher's picture after the app has had time to draw. Android takes it before,
-  // so there the app's config turns the picture off, and this only keeps a lock from coming late.
-  const covered = locked || (!active && (enabled || Platform.OS === 'ios'));
-
   return (
     <>
-      <View aria-hidden={locked} style={{ flex: 1 }}>
-        {children}
+      {/* Flattened until it is hidden, it would then attach open sheets anew, above the cover. */}
+      <View collapsable={false} aria-hidden={locked} style={{ flex: 1 }}>
+        <LockedContext value={locked}>{children}</LockedContext>
         {!locked && overlays}
       </View>
       {covered && (

@@ -23,7 +23,8 @@ export function Screen({ title, pinned, body = 'padded', footer, children, ...he
     <View style={styles.screen}>
       {title !== undefined && (
         <View style={styles.top}>
-          <View style={cramped && styles.folded}>
+          {/* Flattened until it clips, it would then detach its children and close their sheets. */}
+          <View collapsable={false} style={cramped && styles.folded}>
             <Header title={title} {...header} />
           </View>
           {pinned && <View style={styles.pinned}>{pinned}</View>}

@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { BackHandler, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useTheme } from '../theme/use-theme';
+
+/** True under a cover that only the device's owner may lift. */
+export const LockedContext = createContext(false);
 
 /** An opaque page above everything, open sheets included. */
 export function Cover({ children }: { children: ReactNode }) {

@@ -1,5 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { Screen } from '../layout/screen';
 import { MenuButton } from './menu';
 
 jest.useFakeTimers();
@@ -29,4 +30,12 @@ test('closing the menu runs nothing', async () => {
   await press('Close');
   dismissed();
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test("a header's sheet lies in a view that folding cannot flatten or unflatten", async () => {
+  await render(<Screen title="Key" actions={<MenuButton label="Actions" items={[]} />} />);
+  await press('Actions');
+
+  const [kept] = screen.container.queryAll(({ props }) => props.collapsable === false);
+  expect(kept.queryAll(({ type }) => type === 'Modal')).toHaveLength(1);
 });

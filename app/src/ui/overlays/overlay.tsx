@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -8,10 +8,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaddedContext } from '../layout/row-inset';
 import { makeStyles } from '../theme/make-styles';
 import { hairline, radius, space } from '../theme/tokens';
+import { LockedContext } from './cover';
+import { OverlayToasts } from './toast';
 
 type Props = {
   label: string;
@@ -28,6 +31,10 @@ type Props = {
 export function Overlay({ label, visible, onClose, onDismiss, placement, style, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const locked = useContext(LockedContext);
+  // Android puts the newest window on top, so one that is asked for behind the lock waits.
+  const [open, setOpen] = useState(visible && !locked);
+  if (open !== visible && !(visible && locked)) setOpen(visible);
   const docked = placement === 'bottom';
   const clearOfBars = {
     marginTop: insets.top,
@@ -45,29 +52,35 @@ export function Overlay({ label, visible, onClose, onDismiss, placement, style, 
       // In a browser the focus trap starts and ends only with the animation.
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={label}
-      visible={visible}
+      visible={open}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.scrim}
-      >
-        <View style={[docked ? styles.bottom : styles.center, clearOfBars]}>
-          <View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.panel,
-              docked && [styles.docked, { paddingBottom: insets.bottom }],
-              style,
-            ]}
-          >
-            <PaddedContext value={false}>{children}</PaddedContext>
+      {/* On Android a toast hears its swipe only under a root in the same window. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.scrim}
+        >
+          <View style={[docked ? styles.bottom : styles.center, clearOfBars]}>
+            <View
+              aria-hidden={locked}
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.panel,
+                docked && [styles.docked, { paddingBottom: insets.bottom }],
+                locked && styles.blank,
+                style,
+              ]}
+            >
+              <PaddedContext value={false}>{children}</PaddedContext>
+            </View>
+            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
           </View>
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+        {open && !locked && <OverlayToasts />}
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -89,6 +102,8 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.overlay,
     boxShadow: theme.shadow,
   },
+  // Android also opens a sheet's window anew, above the cover, when its screen comes back.
+  blank: { opacity: 0, pointerEvents: 'none' },
   docked: {
     maxWidth: '100%',
     borderWidth: 0,

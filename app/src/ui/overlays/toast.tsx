@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
-import { toast, Toaster } from 'sonner-native';
+import { toast, Toaster, type ToasterProps } from 'sonner-native';
+import { proxy, useSnapshot } from 'valtio';
 import type { Action } from '../controls/button';
 import { Touchable } from '../controls/touchable';
 import { useTallestFooter } from '../layout/footer-heights';
@@ -13,6 +13,9 @@ import { makeStyles } from '../theme/make-styles';
 import { radius, space, touchTarget } from '../theme/tokens';
 
 const maxWidth = 420;
+
+/** A sheet or dialog is a window above the app's, so the last of them to open draws the toasts. */
+const overlays = proxy<string[]>([]);
 
 /** Reports a success. A failure belongs in the page, where it stays until it is dealt with. */
 export function showToast(message: string, action?: Action): void {
@@ -28,13 +31,15 @@ export function dismissToast(): void {
 
 function Toast({ message, action }: { message: string; action?: Action }) {
   const styles = useStyles();
+  // An action would open a screen under the sheet, which has to be dealt with first.
+  const canAct = useSnapshot(overlays).length === 0;
   return (
     <View role="status" style={styles.toast}>
       <Icon icon={Check} color="onAccent" size={18} />
       <Text variant="label" color="onAccent" numberOfLines={3} style={styles.message}>
         {message}
       </Text>
-      {action && (
+      {action && canAct && (
         <Touchable
           label={action.label}
           style={styles.action}
@@ -52,26 +57,34 @@ function Toast({ message, action }: { message: string; action?: Action }) {
   );
 }
 
-/** The library's own layer on iOS is modal: VoiceOver could reach nothing else during a toast. */
-function AboveSheets({ children }: { children: ReactNode }) {
-  return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {children}
-    </FullWindowOverlay>
-  );
-}
-
 /** Mounted once, at the root. */
 export function ToastHost() {
   const offset = useSafeAreaInsets().bottom + useTallestFooter() + space.md;
+  const isOnTop = useSnapshot(overlays).length === 0;
+  return isOnTop && <Toasts position="bottom-center" offset={offset} />;
+}
+
+/** Mounted in each open overlay. At the top, a toast stays clear of a sheet's main action. */
+export function OverlayToasts() {
+  const id = useId();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    overlays.push(id);
+    return () => void overlays.splice(overlays.indexOf(id), 1);
+  }, [id]);
+  const isOnTop = useSnapshot(overlays).at(-1) === id;
+  return isOnTop && <Toasts position="top-center" offset={top + space.sm} />;
+}
+
+function Toasts(place: Pick<ToasterProps, 'position' | 'offset'>) {
   const windowWidth = useWindowDimensions().width;
   // The strip that holds a toast takes its swipes, so it is no wider than the toast.
   const width = Math.min(maxWidth, windowWidth - 2 * space.lg);
   return (
     <Toaster
-      position="bottom-center"
-      offset={offset}
-      ToasterOverlayWrapper={Platform.OS === 'ios' ? AboveSheets : undefined}
+      {...place}
+      // The library's own layer on iOS is modal: VoiceOver could reach nothing else during a toast.
+      fullWindowOverlay={false}
       positionerStyle={{ width, left: (windowWidth - width) / 2 }}
     />
   );
