@@ -11,6 +11,7 @@ jest.mock('expo-constants', () => {
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
+    WHEN_UNLOCKED: 'WHEN_UNLOCKED',
     WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'WHEN_UNLOCKED_THIS_DEVICE_ONLY',
     getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),

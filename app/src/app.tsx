@@ -5,9 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { RunBar } from './features/plan';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
 import { RootNavigator } from './shell/root-navigator';
-import { restoreAppLock } from './state/app-lock';
-import { restoreLicence } from './state/licence';
-import { restoreSession } from './state/session';
+import { restoreFromDevice } from './state/start-up';
 import { ConfirmationHost, ErrorBoundary, SafeFrame, ThemeProvider, ToastHost } from './ui';
 
 export function App() {
@@ -48,11 +46,6 @@ function Workspace() {
 /** True once the device's storage has been read, so that Welcome never flashes past. */
 function useRestored(): boolean {
   const [restored, setRestored] = useState(false);
-  useEffect(() => {
-    // A store that cannot be read leaves its part empty, and the rest of the app usable.
-    void Promise.allSettled([restoreAppLock(), restoreLicence(), restoreSession()]).then(() =>
-      setRestored(true),
-    );
-  }, []);
+  useEffect(() => void restoreFromDevice().then(() => setRestored(true)), []);
   return restored;
 }

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-lib
 import { Directory, File, Paths } from 'expo-file-system';
 import { setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { fetch } from 'expo/fetch';
-import { Dimensions, Linking } from 'react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 import signedByGo from '../../server/token/testdata/licence.json';
 import { App } from './app';
@@ -97,7 +97,10 @@ test('a token and a value reach only Cloudflare, and only the token is stored', 
     });
   }
   expect(callsOf(...logs)).not.toContain('Marked');
-  expect([Paths.cache, Paths.document].flatMap((it) => filesIn(new Directory(it)))).toEqual([]);
+  const files = [Paths.cache, Paths.document].flatMap((it) => filesIn(new Directory(it)));
+  expect(files.map(({ name, size }) => [name, size])).toEqual(
+    Platform.OS === 'ios' ? [['installed.marker', 0]] : [],
+  );
   expect(callsOf(setItemAsync).match(/Marked[A-Z][a-z]+/g)).toEqual(['MarkedToken']);
   for (const [, , options] of setItemAsync.mock.calls) {
     expect(options).toEqual({ keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY });

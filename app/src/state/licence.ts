@@ -6,7 +6,7 @@ import { platformFetch } from '../platform/fetch';
 import { onForegroundChange } from '../platform/foreground';
 import { licenceSecrets } from '../platform/secrets';
 
-// A licence belongs to the device, so it outlasts signing out and holds in the demo too.
+// A licence belongs to no sign-in, so it outlasts signing out and holds in the demo too.
 const licensing = createLicensing({
   serverUrl: config.licence?.serverUrl ?? null,
   publicKey: config.licence?.publicKey ?? '',

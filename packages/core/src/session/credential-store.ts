@@ -97,3 +97,10 @@ export function createCredentialStore(secrets: Secrets) {
     },
   };
 }
+
+/** Deletes every stored credential, damaged ones too, without telling Cloudflare. */
+export async function eraseCredentials(secrets: Secrets): Promise<void> {
+  const store = createCredentialStore(secrets);
+  await store.removeDamaged();
+  for (const { id } of (await store.load()).credentials) await store.remove(id);
+}

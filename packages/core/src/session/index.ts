@@ -1,3 +1,3 @@
-export type { Secrets } from './credential-store';
+export { eraseCredentials, type Secrets } from './credential-store';
 export type { Access, AccountOverview, IdentityOverview } from './overview';
 export { createSession, type Session } from './session';

@@ -1,0 +1,40 @@
+import { eraseCredentials } from '@cloud-kv/core';
+import { Platform } from 'react-native';
+import { markers } from '../platform/markers';
+import { credentialSecrets, preferenceSecrets } from '../platform/secrets';
+import { forgetAppLock, restoreAppLock } from './app-lock';
+import { restoreLicence } from './licence';
+import { restoreSession } from './session';
+
+const INSTALLED = 'installed';
+
+/** Reads what the device has stored. A part that cannot be read stays empty, and the rest usable. */
+export async function restoreFromDevice(): Promise<void> {
+  const cleared = Platform.OS === 'ios' ? forgetDeletedApp() : Promise.resolve();
+  await Promise.allSettled([
+    cleared.then(restoreSession),
+    cleared.then(restoreAppLock, restoreAppLock),
+    restoreLicence(),
+  ]);
+}
+
+/**
+ * Deleting an iOS app removes its files and leaves its Keychain items. So each installation signs
+ * both, and a signed Keychain without the file was left by a deleted one. Version 1.0.0 signed
+ * neither, so an upgrade from it keeps everything. The licence is always kept.
+ */
+async function forgetDeletedApp(): Promise<void> {
+  if (!markers.has(INSTALLED) && (await isKeychainSigned())) {
+    await eraseCredentials(credentialSecrets);
+    await forgetAppLock();
+    await preferenceSecrets.delete(INSTALLED);
+  }
+  // The file goes first: a signed Keychain alone would sign the user out at the next start.
+  if (markers.set(INSTALLED)) await signKeychain().catch(() => {});
+}
+
+const isKeychainSigned = async () => (await preferenceSecrets.get(INSTALLED)) !== null;
+
+async function signKeychain(): Promise<void> {
+  if (!(await isKeychainSigned())) await preferenceSecrets.set(INSTALLED, 'yes');
+}
