@@ -1,6 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 
-/** Resolves to false if the system refused. */
-export function copyText(text: string): Promise<boolean> {
-  return setStringAsync(text).catch(() => false);
+/**
+ * Resolves to false if the system refused. Android shows no preview of the text, and iOS passes it
+ * to the user's other devices only when it is meant for them.
+ */
+export function copyText(text: string, { forOtherDevices = false } = {}): Promise<boolean> {
+  const options = { android: { isSensitive: true }, ios: { localOnly: !forOtherDevices } };
+  return setStringAsync(text, options).catch(() => false);
 }

@@ -31,7 +31,7 @@ function LicenceCode({ code }: { code: string }) {
   const [copyRefused, setCopyRefused] = useState(false);
 
   async function copy() {
-    const copied = await copyText(code);
+    const copied = await copyText(code, { forOtherDevices: true });
     setCopyRefused(!copied);
     if (copied) showToast('License code copied');
   }

@@ -35,7 +35,7 @@ export function SearchField({
     <View style={[styles.field, focused && styles.focused]}>
       <Icon icon={icon} size={18} />
       <TextInput
-        {...verbatimInput}
+        {...verbatimInput()}
         {...input}
         aria-label={label}
         placeholder={placeholder}

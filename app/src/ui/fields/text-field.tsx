@@ -38,7 +38,7 @@ export function TextField({
   return (
     <FieldFrame label={label} error={error} hint={hint} counter={counter} accessory={accessory}>
       <TextInput
-        {...((verbatim || secure) && verbatimInput)}
+        {...((verbatim || secure) && verbatimInput({ multiline: input.multiline, secure }))}
         {...input}
         aria-label={label}
         aria-invalid={invalid}
