@@ -1,7 +1,13 @@
 import { addNetworkStateListener } from 'expo-network';
 
-/** The system's own view of the network. It contacts no host to form it. */
-export function onNetworkChange(listener: (connected: boolean) => void): () => void {
-  const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+/** Reports a network lost, found or swapped for another kind. It contacts no host to learn that. */
+export function onNetworkChange(listener: () => void): () => void {
+  let last: string | undefined;
+  const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android repeats itself at each change of signal strength or estimated speed.
+    const network = [type, isConnected, isInternetReachable].join();
+    if (network !== last) listener();
+    last = network;
+  });
   return () => subscription.remove();
 }
