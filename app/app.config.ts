@@ -9,7 +9,8 @@ import { checkRelease } from './config/check-release';
 import { readIdentity } from './config/identity';
 import { iosConfig } from './config/ios-config';
 import { withBlankRecents } from './config/with-blank-recents';
-import { withNoHttpCache } from './config/with-no-http-cache';
+import { withHttpClient } from './config/with-http-client';
+import { withSteadyActivity } from './config/with-steady-activity';
 
 // Xcode and Gradle make a release's bundle with `expo export:embed`, so no route skips the check.
 const isRelease =
@@ -56,5 +57,5 @@ export default function appConfig(): ExpoConfig {
     ],
     extra: { appConfig: readAppConfig(settings), eas: { projectId: process.env.EAS_PROJECT_ID } },
   };
-  return withNoHttpCache(withBlankRecents(config));
+  return withHttpClient(withSteadyActivity(withBlankRecents(config)));
 }

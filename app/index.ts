@@ -4,6 +4,6 @@ import { App } from './src/app';
 import './src/platform/consent-page';
 import { clearTemporaryFiles } from './src/platform/temporary-files';
 
-// Not in an effect: Android mounts the app again when the text size changes, while exports go on.
+// Not in an effect: Android mounts the app again when it recreates the activity, while exports go on.
 clearTemporaryFiles();
 registerRootComponent(App);

@@ -9,6 +9,14 @@ const API_REASONS = {
   UserDefaults: ['CA92.1'],
 };
 
+/** The licence server keeps each order, with nothing that names its buyer. See docs/privacy.md. */
+const PURCHASES = {
+  NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypePurchaseHistory',
+  NSPrivacyCollectedDataTypeLinked: false,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+};
+
 export function iosConfig(
   { identifier, appLink }: Identity,
   isRelease: boolean,
@@ -21,6 +29,8 @@ export function iosConfig(
     associatedDomains: appLink && [`applinks:${appLink.host}`, `webcredentials:${appLink.host}`],
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // The share sheet's Save Image writes as this app, and iOS ends an app that gives no reason.
+      NSPhotoLibraryAddUsageDescription: 'An image that you share can be saved to your photos.',
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: !isRelease,
@@ -29,7 +39,7 @@ export function iosConfig(
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
-      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyCollectedDataTypes: [PURCHASES],
       NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
         NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
         NSPrivacyAccessedAPITypeReasons: reasons,

@@ -60,6 +60,33 @@ describe('the Android project', () => {
     );
   });
 
+  test('finds a dead connection, and never resends a write by itself', async () => {
+    const application = await kotlin('MainApplication');
+    expect(application).toMatch(/\.pingInterval\(10, \S+SECONDS\)/);
+    expect(application).toMatch(/\.connectTimeout\(10, \S+SECONDS\)/);
+    expect(application).toContain('override fun isOneShot() = true');
+    expect(await installed('react-native/ReactAndroid/build.gradle.kts')).toContain(
+      'api(libs.okio)',
+    );
+    // The lines are written for Kotlin's view of OkHttp, which came with version 4.
+    expect(await installed('react-native/gradle/libs.versions.toml')).toMatch(/^okhttp = "[45]\./m);
+  });
+
+  test('keeps its screens through a change of settings, and never mirrors them', async () => {
+    const claimed = /android:configChanges="([^"]+)"/.exec(await manifest())[1].split('|');
+    expect(claimed).toEqual(
+      expect.arrayContaining([
+        'density',
+        'fontScale',
+        'layoutDirection',
+        'locale',
+        'orientation',
+        'uiMode',
+      ]),
+    );
+    expect(await manifest()).toContain('android:supportsRtl="false"');
+  });
+
   test('allows no backup, no cleartext and no picture in the app switcher', async () => {
     expect(await manifest()).toContain('android:allowBackup="false"');
     expect(await manifest()).toContain('@xml/secure_store_data_extraction_rules');
@@ -124,18 +151,30 @@ describe('the iOS project', () => {
     expect((await plist('Info.plist')).match(/NS\w+(?=UsageDescription)/g)).toEqual([
       'NSFaceID',
       'NSLocalNetwork',
+      'NSPhotoLibraryAdd',
       'NSPhotoLibrary',
     ]);
-    // The development launcher's own build phase takes the middle one out of a release.
+    // The development launcher's own build phase takes the local network out of a release.
     expect(await written('ios/CloudKV.xcodeproj/project.pbxproj')).toContain(
       'Strip Local Network Keys for Release',
     );
   });
 
-  test('declares that it tracks nobody and collects nothing', async () => {
+  test('declares that it tracks nobody, and keeps only purchases that name nobody', async () => {
     const privacy = await plist('PrivacyInfo.xcprivacy');
     expect(privacy).toContain('<key>NSPrivacyTracking</key><false/>');
-    expect(privacy).toContain('<key>NSPrivacyCollectedDataTypes</key><array/>');
+    expect(privacy.match(/(?<=<key>NSPrivacyCollectedDataType<\/key><string>)\w+/g)).toEqual([
+      'NSPrivacyCollectedDataTypePurchaseHistory',
+    ]);
+    expect(privacy).toContain('<key>NSPrivacyCollectedDataTypeLinked</key><false/>');
+    expect(privacy).toContain('<key>NSPrivacyCollectedDataTypeTracking</key><false/>');
+  });
+
+  test('is in English alone, which keeps iOS from mirroring it', async () => {
+    expect(await written('ios/CloudKV.xcodeproj/project.pbxproj')).toMatch(
+      /knownRegions = \(\s+en,\s+Base,\s+\)/,
+    );
+    expect(await plist('Info.plist')).not.toContain('CFBundleLocalizations');
   });
 
   test('runs on an iPad, under the configured identifier and app link', async () => {
