@@ -58,6 +58,16 @@ test('a draft survives rotation, and going back asks first', async () => {
   expect(screen.getByLabelText('Value')).toHaveDisplayValue('draft');
 });
 
+test('the privacy policy opens from Settings, with no network', async () => {
+  await render(<App />);
+  await press('Try the demo');
+  await press('Settings');
+  await press('Privacy policy');
+
+  expect(screen.getByRole('heading', { name: 'Deleting your data' })).toBeOnTheScreen();
+  expect(platformFetch).not.toHaveBeenCalled();
+});
+
 test('a stored token opens the app on the Sidebar, until it is signed out', async () => {
   const standIn = createStandIn();
   standIn.main.addNamespace('CONFIG');

@@ -1,9 +1,12 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { config } from '../../platform/config';
-import { Row, Section, Text } from '../../ui';
+import { Row, Section, Sheet, Stack, Text } from '../../ui';
+import { PRIVACY_POLICY } from './privacy-policy';
 
 const hostOf = (url: string) => new URL(url).host;
 
@@ -24,10 +27,11 @@ export function PrivacySection() {
     <Section title="About privacy" footer={NO_OTHER_HOST}>
       <Row
         icon={EyeOff}
-        title="Nothing is collected"
+        title="Nothing about you is collected"
         subtitle="No analytics, no telemetry and no app account."
       />
       <Row icon={HardDrive} title="Little is kept" subtitle={WHAT_IS_KEPT} />
+      <PolicyRow />
       <Host
         name="api.cloudflare.com"
         receives="Gets your credential, with each read and each change you confirm."
@@ -39,10 +43,31 @@ export function PrivacySection() {
       {licenceServer && (
         <Host
           name={hostOf(licenceServer)}
-          receives="The license server. Gets an order or a license code when you buy or restore Pro, and never a credential."
+          receives="The license server. Keeps your order for Pro, which names nobody, and never gets a credential."
         />
       )}
     </Section>
+  );
+}
+
+function PolicyRow() {
+  const [visible, setVisible] = useState(false);
+  return (
+    <>
+      <Row icon={FileText} title="Privacy policy" chevron onPress={() => setVisible(true)} />
+      <Sheet title="Privacy policy" visible={visible} onClose={() => setVisible(false)}>
+        {PRIVACY_POLICY.map(({ heading, paragraphs }) => (
+          <Stack key={heading} gap="sm">
+            <Text role="heading" aria-level={2} variant="heading">
+              {heading}
+            </Text>
+            {paragraphs.map((paragraph) => (
+              <Text key={paragraph}>{paragraph}</Text>
+            ))}
+          </Stack>
+        ))}
+      </Sheet>
+    </>
   );
 }
 
