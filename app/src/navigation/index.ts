@@ -10,4 +10,4 @@ export {
   replace,
 } from './navigate';
 export type { Routes, ScreenProps } from './routes';
-export { useDraftGuard } from './use-draft-guard';
+export { afterDiscardingDrafts, askToDiscard, useDraftGuard } from './use-draft-guard';

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useCloseWarning } from '../platform/close-warning';
 import { askToConfirm } from '../ui';
 
@@ -11,6 +11,16 @@ const discardDraft = {
   destructive: true,
 };
 
+let openDrafts = 0;
+
+export const askToDiscard = () => askToConfirm(discardDraft);
+
+/** For what ends every screen at once, which no screen can hold up by itself. */
+export function afterDiscardingDrafts(leave: () => void): void {
+  if (openDrafts === 0) leave();
+  else void askToDiscard().then((discard) => discard && leave());
+}
+
 /**
  * Asks before a screen with a draft is removed, whatever removes it.
  * Call the returned function once the draft is saved, and the screen may go without the question.
@@ -19,6 +29,11 @@ export function useDraftGuard(hasDraft: boolean, question = discardDraft): () =>
   const navigation = useNavigation();
   const released = useRef(false);
 
+  useEffect(() => {
+    if (!hasDraft) return;
+    openDrafts++;
+    return () => void openDrafts--;
+  }, [hasDraft]);
   useCloseWarning(hasDraft);
   usePreventRemove(hasDraft, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);

@@ -3,6 +3,7 @@ export { Checkbox } from './controls/checkbox';
 export { Chip } from './controls/chip';
 export { IconButton } from './controls/icon-button';
 export { Segmented } from './controls/segmented';
+export { SwitchMark } from './controls/switch-mark';
 export { SwitchRow } from './controls/switch-row';
 export { Touchable } from './controls/touchable';
 export { Badge } from './feedback/badge';

@@ -1,7 +1,7 @@
 import { planDelete, type Namespace } from '@cloud-kv/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { closeScreen, push, type ScreenProps } from '../../navigation';
 import { loadedEntry } from '../../state/listings';
 import { useOpenKey } from '../../state/open-key';
@@ -11,18 +11,22 @@ import { NamespaceGone, namespaceLabel } from '../keys';
 import { useReview } from '../plan';
 import { useSignedOutNotice } from '../sign-in';
 import { UnloadedValue } from '../values';
+import { DraftBar } from './draft-bar';
 import { KeyFacts } from './key-facts';
 import { KeyMenu } from './key-menu';
-import { KeyPreview } from './key-preview';
+import { KeyPreview, ValueSheet } from './key-preview';
+import { useValueEdits } from './use-value-edits';
 
 function KeyDetail({
   namespace,
   name,
   onDeleted,
+  onDraft,
 }: {
   namespace: Namespace;
   name: string;
   onDeleted: () => void;
+  onDraft: (namespace: Namespace | undefined) => void;
 }) {
   const openKey = useOpenKey(namespace, name);
   const { shown, failure, reload } = openKey;
@@ -31,6 +35,9 @@ function KeyDetail({
   const signedOut = useSignedOutNotice(namespace.account.id);
   const { online } = useConnectionStatus();
   const [menuFailure, setMenuFailure] = useState<string | null>(null);
+  const edits = useValueEdits(namespace, shown?.kind === 'found' ? shown : null);
+  const drafted = edits.isUnsaved ? namespace : undefined;
+  useEffect(() => onDraft(drafted), [onDraft, drafted]);
 
   const reviewDelete = () =>
     review((api) => planDelete(api, { namespace, name }), { onDone: onDeleted });
@@ -62,6 +69,8 @@ function KeyDetail({
       </Inline>
     );
 
+  const footer = canWrite ? writeControls : signedOut;
+
   // Until the key is read, its listing already knows the expiration and the metadata.
   const entry = shown ? shown.kind === 'large' && shown.entry : loadedEntry(namespace.id, name);
 
@@ -71,15 +80,18 @@ function KeyDetail({
       storedTitle
       subtitle={namespaceLabel(namespace)}
       actions={
-        <KeyMenu namespace={namespace} name={name} openKey={openKey} onFailure={setMenuFailure} />
+        <>
+          <KeyMenu namespace={namespace} name={name} openKey={openKey} onFailure={setMenuFailure} />
+          <ValueSheet edits={edits} />
+        </>
       }
       body={shown?.kind === 'found' ? 'fill' : 'padded'}
-      footer={canWrite ? writeControls : signedOut}
+      footer={edits.count > 0 ? <DraftBar edits={edits} notice={signedOut} /> : footer}
     >
       {shown?.kind === 'found' ? (
         <KeyPreview
-          namespace={namespace}
           loaded={shown}
+          edits={edits}
           header={
             <>
               {failure && (
@@ -108,7 +120,16 @@ function KeyDetail({
 
 export function KeyDetailScreen({ route }: ScreenProps<'KeyDetail'>) {
   const { namespaceId, name } = route.params;
-  const namespace = useNamespace(namespaceId);
+  // A namespace that goes out of reach must not take a draft with it.
+  const [drafted, setDrafted] = useState<Namespace>();
+  const namespace = useNamespace(namespaceId) ?? drafted;
   if (!namespace) return <NamespaceGone />;
-  return <KeyDetail namespace={namespace} name={name} onDeleted={() => closeScreen(route.key)} />;
+  return (
+    <KeyDetail
+      namespace={namespace}
+      name={name}
+      onDeleted={() => closeScreen(route.key)}
+      onDraft={setDrafted}
+    />
+  );
 }

@@ -1,54 +1,37 @@
-import {
-  encodeUtf8,
-  planWrite,
-  replaceField,
-  type JsonField,
-  type Namespace,
-} from '@cloud-kv/core';
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { LoadedKey } from '../../state/open-key';
-import { useCanWrite, useConnectionStatus } from '../../state/session';
-import { useReview } from '../plan';
-import { FieldSheet, ValueViewer } from '../values';
+import { FieldSheet, TextSheet, ValueViewer } from '../values';
+import type { ValueEdits } from './use-value-edits';
 
-/** A field is known by its place in one text, so the key that it was found in stays with it. */
-type ChosenField = LoadedKey & { field: JsonField };
+type Props = { loaded: LoadedKey; edits: ValueEdits; header: ReactNode };
 
-type Props = { namespace: Namespace; loaded: LoadedKey; header: ReactNode };
-
-/** A key's value, in which one JSON field at a time can be changed. */
-export function KeyPreview({ namespace, loaded, header }: Props) {
-  const review = useReview();
-  const canWrite = useCanWrite(namespace);
-  const { online } = useConnectionStatus();
-  const [chosen, setChosen] = useState<ChosenField | null>(null);
-  // The sheet makes way for Plan Review, and comes back with its draft after a Cancel.
-  const isOnTop = useIsFocused();
-  const close = () => setChosen(null);
-
-  function reviewField({ record, value, field }: ChosenField, token: string) {
-    const changed = encodeUtf8(replaceField(value.text ?? '', field, token));
-    const edit = { namespace, name: record.name, basis: record, value: changed };
-    review((api) => planWrite(api, edit), { onDone: close });
-  }
-
+/** A key's value, with the edits that wait in its draft. */
+export function KeyPreview({ loaded, edits, header }: Props) {
   return (
-    <>
-      <ValueViewer
-        value={loaded.value}
-        header={header}
-        onField={(field) => setChosen({ ...loaded, field })}
-      />
-      {chosen && (
-        <FieldSheet
-          field={chosen.field}
-          visible={isOnTop}
-          offline={!online}
-          onClose={close}
-          onReview={canWrite ? (token) => reviewField(chosen, token) : undefined}
-        />
-      )}
-    </>
+    <ValueViewer
+      name={loaded.record.name}
+      value={edits.draftValue ?? loaded.value}
+      header={header}
+      tree={edits.tree}
+      editing={edits.editing}
+    />
+  );
+}
+
+/** It stands apart from the preview, which goes if someone deletes the key. */
+export function ValueSheet({ edits: { sheet, editing } }: { edits: ValueEdits }) {
+  if (!sheet) return null;
+  const { name, text, field } = sheet;
+  const controls = { ...sheet.controls, offline: editing.offline };
+  if (!field)
+    return <TextSheet {...controls} name={name} text={text} onReview={sheet.reviewText} />;
+  return (
+    <FieldSheet
+      {...controls}
+      {...field}
+      canWrite={editing.canWrite}
+      onKeep={sheet.keep}
+      onReview={sheet.reviewField}
+    />
   );
 }

@@ -24,16 +24,28 @@ async function openDemoKey(namespace, name) {
 beforeEach(() => act(async () => Dimensions.set({ window: { width: 390, height: 844 } })));
 afterEach(() => act(async () => leaveDemo()));
 
-test('a flag is flipped from the tree in four taps', async () => {
+test('a flag is a switch, and one tap on it opens the review', async () => {
   await openDemoKey('CONFIG', 'flags');
   await press('Tree', 'tab');
-  await press('newCheckout: false');
-  await press('Set to true');
+  await press('newCheckout', 'switch');
   expect(
     await screen.findByLabelText(/^Added: "newCheckout": true/, {}, patience),
   ).toBeOnTheScreen();
   await press(/^Confirm/);
   expect(await find('newCheckout: true')).toBeOnTheScreen();
+  expect(await find('newCheckout', 'switch')).toBeChecked();
+});
+
+test('a typed field survives turning the device, and joins a draft', async () => {
+  await openDemoKey('CONFIG', 'flags');
+  await press('Tree', 'tab');
+  await press('Add field');
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'limit');
+  await act(async () => Dimensions.set({ window: { width: 844, height: 390 } }));
+  await fireEvent.changeText(await screen.findByLabelText('JSON value'), '12');
+  await press('Add to draft');
+  await press('Review 1 edit');
+  expect(await screen.findByLabelText(/^Added: "limit": 12/, {}, patience)).toBeOnTheScreen();
 });
 
 test.each([

@@ -6,7 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState } from 'react';
-import { openBesideTree, openNamespace } from '../../navigation';
+import { afterDiscardingDrafts, openBesideTree, openNamespace } from '../../navigation';
 import { currentSession, leaveDemo, useIsDemo, useSession } from '../../state/session';
 import { IconButton, List, Screen, SearchField, visibleText } from '../../ui';
 import { AccountRow } from './account-row';
@@ -82,7 +82,11 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
             onPress={() => openBesideTree('Search', {})}
           />
           {isDemo ? (
-            <IconButton label="Leave the demo" icon={LogOut} onPress={leaveDemo} />
+            <IconButton
+              label="Leave the demo"
+              icon={LogOut}
+              onPress={() => afterDiscardingDrafts(leaveDemo)}
+            />
           ) : (
             <IconButton
               label="Add sign-in"

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { push } from '../../navigation';
+import { afterDiscardingDrafts, push } from '../../navigation';
 import { leaveDemo, useIsDemo, useSession } from '../../state/session';
 import { Button, Row, Section } from '../../ui';
 import { IdentityRow } from './identity-row';
@@ -12,7 +12,14 @@ export function IdentitiesSection() {
         <Row
           title="Demo"
           subtitle="Made-up accounts that live inside the app. Leaving discards your changes."
-          action={<Button label="Leave the demo" variant="plain" compact onPress={leaveDemo} />}
+          action={
+            <Button
+              label="Leave the demo"
+              variant="plain"
+              compact
+              onPress={() => afterDiscardingDrafts(leaveDemo)}
+            />
+          }
         />
       ) : (
         <>

@@ -1,96 +1,202 @@
-import { draftToken, fieldDraft, hasLoneSurrogate, jsonPath, type JsonField } from '@cloud-kv/core';
-import Copy from 'lucide-react-native/icons/copy';
+import {
+  containerAt,
+  fieldInput,
+  inputToken,
+  NOT_ONE_VALUE,
+  plainName,
+  readFlag,
+  toKvError,
+  type FieldEdit,
+  type FieldInput,
+  type FieldPlace,
+} from '@cloud-kv/core';
 import { useState } from 'react';
-import { Button, Inline, Sheet, Text, TextField } from '../../ui';
-import { copyWithToast } from './copy-with-toast';
+import { Button, Inline, Notice, Segmented, Text, TextField } from '../../ui';
+import { EditSheet, type EditSheetControls } from './edit-sheet';
+import { addLabel, FieldActions, holdsFields, type FieldAction } from './field-actions';
 
-/** A longer field is changed in the Key Editor, which takes it in parts. */
+/** A longer field is changed in the Key Editor. */
 const LONGEST_FIELD = 20_000;
-const OPPOSITES = new Map([
-  ['true', 'false'],
-  ['false', 'true'],
-]);
 
-type Props = {
-  field: JsonField;
-  visible: boolean;
-  onClose: () => void;
-  /** Absent where the value cannot be written. */
-  onReview?: (token: string) => void;
-  offline?: boolean;
+const INPUT_KINDS = [
+  { value: 'text', label: 'Text' },
+  { value: 'json', label: 'JSON' },
+] as const;
+
+const NAME_LABELS: Partial<Record<FieldEdit['kind'], string>> = {
+  rename: 'New name',
+  duplicate: 'Name of the copy',
 };
 
-/** One field of a JSON value, to copy or to change. */
-export function FieldSheet({ field, visible, onClose, onReview, offline }: Props) {
-  const [stored] = useState(() => fieldDraft(field));
-  const [input, setInput] = useState(stored.input);
-  const [leaving, setLeaving] = useState(false);
-  const path = jsonPath(field);
-  const opposite = OPPOSITES.get(field.token);
-  const isEditable = onReview && !opposite && field.token.length <= LONGEST_FIELD;
-  const typed =
-    hasLoneSurrogate(input) && stored.as === 'json' ? null : draftToken({ ...stored, input });
-  const token = opposite ?? typed;
+/** What the sheet asks for. `null` is something that it does not ask. */
+type Form = {
+  kind: FieldEdit['kind'];
+  place: FieldPlace;
+  name: string | null;
+  value: FieldInput | null;
+};
 
-  // Asked in place, since iOS shows no dialog over a sheet.
-  const question = (
+function openForm(kind: Form['kind'], place: FieldPlace): Form {
+  const { name, token } = place.field;
+  if (kind === 'add') {
+    const container = containerAt(place)!;
+    const isObject = container.field.token.startsWith('{');
+    return { kind, place: container, name: isObject ? '' : null, value: { as: 'json', input: '' } };
+  }
+  if (kind === 'set') {
+    const isTyped = !holdsFields(place) && token.length <= LONGEST_FIELD;
+    return { kind, place, name: null, value: isTyped ? fieldInput(place.field) : null };
+  }
+  if (kind === 'remove' || name === null) return { kind, place, name: null, value: null };
+  return {
+    kind,
+    place,
+    name: plainName(name) + (kind === 'duplicate' ? '_copy' : ''),
+    value: null,
+  };
+}
+
+/** The edit that the form stands for, or `null` while it is not complete. */
+function editOf({ kind, name, value }: Form): FieldEdit | null {
+  if (name === '') return null;
+  if (kind === 'remove') return { kind };
+  if (kind === 'rename' || kind === 'duplicate') return { kind, name: name ?? '' };
+  const token = value && inputToken(value);
+  if (token === null) return null;
+  return kind === 'set' ? { kind, token } : { kind, name: name ?? '', token };
+}
+
+type ValueInputProps = { value: FieldInput; hint?: string; onChange: (value: FieldInput) => void };
+
+function ValueInput({ value, hint, onChange }: ValueInputProps) {
+  const [lines] = useState(value.input.length > 60 ? 5 : 2);
+  return (
     <>
-      <Text role="alert" variant="label">
-        Discard your change?
-      </Text>
-      <Inline wrap>
-        <Button grow label="Keep editing" onPress={() => setLeaving(false)} />
-        <Button grow label="Discard" variant="danger" onPress={onClose} />
-      </Inline>
+      <TextField
+        label={value.as === 'text' ? 'Text' : 'JSON value'}
+        value={value.input}
+        onChangeText={(input) => onChange({ ...value, input })}
+        error={value.input !== '' && inputToken(value) === null ? NOT_ONE_VALUE : undefined}
+        hint={hint}
+        placeholder={value.as === 'json' ? '12, true, "text", {} or []' : undefined}
+        verbatim
+        multiline
+        lines={lines}
+      />
+      <Segmented
+        label="Store as"
+        options={INPUT_KINDS}
+        value={value.as}
+        onChange={(as) => onChange({ ...value, as })}
+      />
     </>
   );
-  const review = onReview && (opposite || isEditable) && (
-    <Button
-      label={opposite ? `Set to ${opposite}` : 'Review'}
-      variant="primary"
-      disabled={offline || token === null || token === field.token}
-      onPress={() => token !== null && onReview(token)}
-    />
+}
+
+/** Both throw if the edit cannot be made. */
+type FieldWrites = Record<'onKeep' | 'onReview', (place: FieldPlace, edit: FieldEdit) => void>;
+
+type Props = EditSheetControls &
+  FieldWrites & { place: FieldPlace; opensOn?: 'add'; canWrite: boolean; offline: boolean };
+
+/** One field of a JSON value: to copy, change, rename, duplicate, remove or add to. */
+export function FieldSheet({
+  place,
+  opensOn,
+  canWrite,
+  offline,
+  onKeep,
+  onReview,
+  ...controls
+}: Props) {
+  const [opened, setOpened] = useState(() => openForm(opensOn ?? 'set', place));
+  const [form, setForm] = useState(opened);
+  const [problem, setProblem] = useState<string>();
+  const { kind, name, value } = form;
+  const { token } = place.field;
+
+  const hasTyped = name !== opened.name || value?.input !== opened.value?.input;
+  const isUntouched = !hasTyped && value?.as === opened.value?.as;
+  const flag = kind === 'set' && isUntouched ? readFlag(token) : null;
+  const edit: FieldEdit | null = flag ? { kind: 'set', token: flag.opposite } : editOf(form);
+  const changesNothing =
+    edit?.kind === 'set' ? edit.token === token : kind === 'rename' && !hasTyped;
+
+  function change(fields: Partial<Form>) {
+    setForm({ ...form, ...fields });
+    setProblem(undefined);
+  }
+
+  function submit(write: FieldWrites['onKeep'], at = form.place, made = edit) {
+    try {
+      if (made) write(at, made);
+    } catch (error) {
+      setProblem(toKvError(error).message);
+    }
+  }
+
+  function act(action: FieldAction) {
+    const next = openForm(action, place);
+    if (next.name === null && next.value === null) return submit(onKeep, place, editOf(next));
+    setOpened(next);
+    change(next);
+  }
+
+  const footer = canWrite && (name !== null || value !== null) && (
+    <Inline wrap>
+      <Button
+        grow
+        label={flag ? `Add ${flag.oppositeWord} to draft` : 'Add to draft'}
+        disabled={!edit || changesNothing}
+        onPress={() => submit(onKeep)}
+      />
+      <Button
+        grow
+        label={flag ? `Set to ${flag.oppositeWord}` : 'Review'}
+        variant="primary"
+        disabled={offline || !edit || changesNothing}
+        onPress={() => submit(onReview)}
+      />
+    </Inline>
   );
 
   return (
-    <Sheet
-      title={path.slice(0, LONGEST_FIELD)}
-      storedTitle
-      visible={visible}
-      onClose={() => (input === stored.input ? onClose() : setLeaving(true))}
-      footer={leaving ? question : review}
+    <EditSheet
+      {...controls}
+      title={place.path.slice(0, LONGEST_FIELD)}
+      subtitle={kind === 'add' ? addLabel(form.place) : undefined}
+      hasTyped={hasTyped}
+      footer={footer}
     >
-      {isEditable ? (
+      {name !== null && (
         <TextField
-          label={stored.as === 'text' ? 'Text' : 'JSON value'}
-          value={input}
-          onChangeText={setInput}
-          error={token === null ? 'Enter one JSON value, such as 12, true or "text"' : undefined}
-          hint="Only this field changes"
+          label={NAME_LABELS[kind] ?? 'Name'}
+          value={name}
+          onChangeText={(typed) => change({ name: typed })}
+          error={problem}
           verbatim
-          multiline
-          lines={stored.input.length > 60 ? 5 : 2}
+          autoFocus
+        />
+      )}
+      {value && canWrite ? (
+        <ValueInput
+          key={kind}
+          value={value}
+          hint={kind === 'set' ? 'Only this field changes' : undefined}
+          onChange={(typed) => change({ value: typed })}
         />
       ) : (
-        <Text variant="mono" selectable numberOfLines={12}>
-          {field.token.slice(0, LONGEST_FIELD)}
-        </Text>
+        kind === 'set' &&
+        !holdsFields(place) && (
+          <Text variant="mono" selectable numberOfLines={12}>
+            {token.slice(0, LONGEST_FIELD)}
+          </Text>
+        )
       )}
-      <Inline wrap>
-        <Button
-          label="Copy path"
-          icon={Copy}
-          compact
-          onPress={() => void copyWithToast('Path', path)}
-        />
-        <Button
-          label="Copy field"
-          icon={Copy}
-          compact
-          onPress={() => void copyWithToast('Field', stored.input)}
-        />
-      </Inline>
-    </Sheet>
+      {problem && name === null && <Notice tone="danger">{problem}</Notice>}
+      {kind === 'set' && (
+        <FieldActions place={place} onAction={canWrite ? act : undefined} disabled={hasTyped} />
+      )}
+    </EditSheet>
   );
 }

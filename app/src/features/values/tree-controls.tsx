@@ -1,9 +1,10 @@
 import FoldVertical from 'lucide-react-native/icons/fold-vertical';
+import Plus from 'lucide-react-native/icons/plus';
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
-import { IconButton, Inline, SearchField, Stack } from '../../ui';
+import { IconButton, Inline, SearchField, Stack, type Action } from '../../ui';
 import type { JsonTree } from './use-json-tree';
 
-export function TreeControls({ tree }: { tree: JsonTree }) {
+export function TreeControls({ tree, add }: { tree: JsonTree; add?: Action }) {
   return (
     <Inline gap="xs">
       <Stack grow>
@@ -15,6 +16,7 @@ export function TreeControls({ tree }: { tree: JsonTree }) {
         disabled={tree.query !== ''}
         onPress={tree.toggleAll}
       />
+      {add && <IconButton {...add} icon={Plus} />}
     </Inline>
   );
 }

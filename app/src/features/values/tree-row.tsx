@@ -1,34 +1,57 @@
-import { jsonPath, type TreeNode } from '@cloud-kv/core';
+import { readFlag, type FieldMark, type Flag, type TreeNode } from '@cloud-kv/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListTree from 'lucide-react-native/icons/list-tree';
 import { View } from 'react-native';
 import {
+  Badge,
   hairline,
   Icon,
   IconButton,
   makeStyles,
   space,
+  SwitchMark,
   Text,
   Touchable,
   touchTarget,
   visibleText,
 } from '../../ui';
 import { CodeText } from './code-text';
-import { copyWithToast } from './copy-with-toast';
 import { indent } from './indent';
 
-export function TreeRow({ node, onPress }: { node: TreeNode; onPress: () => void }) {
+type Props = {
+  node: TreeNode;
+  mark: FieldMark | null;
+  isRevealed: boolean;
+  offline: boolean;
+  onFold: () => void;
+  onOpen: () => void;
+  /** Absent where the value cannot be written. */
+  onFlip?: (flag: Flag) => void;
+  /** For a search hit. */
+  onReveal?: () => void;
+};
+
+const MARKS = {
+  new: { label: '+ New', tone: 'success' },
+  changed: { label: '~ Edited', tone: 'warning' },
+} as const;
+
+export function TreeRow({ node, mark, isRevealed, offline, ...actions }: Props) {
   const styles = useStyles();
   const { field, depth, preview, fold } = node;
+  const { onFold, onOpen, onFlip, onReveal } = actions;
   const label = visibleText(node.label);
+  const flag = readFlag(field.token);
+  const name = fold ? label : `${label}: ${preview.map((span) => span.text).join('')}`;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRevealed && styles.revealed]}>
       <Touchable
-        label={fold ? label : `${label}: ${preview.map((span) => span.text).join('')}`}
+        label={mark ? `${name}, not saved` : name}
         aria-expanded={fold ? fold === 'open' : undefined}
-        onPress={onPress}
+        onPress={fold ? onFold : onOpen}
         style={[styles.content, { paddingLeft: space.md + indent(depth) }]}
       >
         <View style={styles.chevron}>
@@ -39,32 +62,57 @@ export function TreeRow({ node, onPress }: { node: TreeNode; onPress: () => void
             {label}
           </Text>
           <CodeText spans={preview} numberOfLines={2} style={styles.piece} />
+          {mark && <Badge {...MARKS[mark]} />}
         </View>
       </Touchable>
+      {flag && onFlip && (
+        <Touchable
+          role="switch"
+          label={label}
+          aria-checked={flag.on}
+          disabled={offline}
+          onPress={() => onFlip(flag)}
+          style={[styles.switch, offline && styles.disabled]}
+        >
+          <SwitchMark on={flag.on} />
+        </Touchable>
+      )}
       {fold && (
-        <IconButton
-          label={`Copy path of ${label}`}
-          icon={Copy}
-          color="muted"
-          size={14}
-          onPress={() => void copyWithToast('Path', jsonPath(field))}
-        />
+        <IconButton label={`Actions for ${label}`} icon={Ellipsis} color="muted" onPress={onOpen} />
+      )}
+      {onReveal && (
+        <IconButton label={`Show ${label} in the tree`} icon={ListTree} onPress={onReveal} />
       )}
     </View>
   );
 }
 
 const useStyles = makeStyles((theme) => ({
-  row: { flexDirection: 'row', borderBottomWidth: hairline, borderColor: theme.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderBottomWidth: hairline,
+    borderColor: theme.border,
+  },
+  revealed: { backgroundColor: theme.tones.accent.tint },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: touchTarget,
-    paddingRight: space.lg,
+    paddingRight: space.md,
     paddingVertical: space.xs,
   },
   chevron: { width: 20 },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
   piece: { flexShrink: 1, minWidth: 0 },
+  switch: { justifyContent: 'center', minHeight: touchTarget, paddingHorizontal: space.md },
+  disabled: { opacity: 0.4 },
 }));

@@ -49,8 +49,8 @@ export function useLazyRows<Item>(makeRows: () => Lazy<Item>, pageSize: number) 
     stale,
     done: done && !stale,
     busy: stale || (!done && rows.length < wanted),
-    readMore() {
-      if (!done && !stale) setWanted((count) => Math.max(count, rows.length + pageSize));
+    readMore(more = pageSize) {
+      if (!done && !stale) setWanted((count) => Math.max(count, rows.length + more));
     },
   };
 }

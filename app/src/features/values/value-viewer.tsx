@@ -1,6 +1,15 @@
-import type { InspectedValue, JsonField, Lazy, Row, TreeNode } from '@cloud-kv/core';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  markOf,
+  rootPlace,
+  type InspectedValue,
+  type Lazy,
+  type Row,
+  type TreeNode,
+} from '@cloud-kv/core';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View as Box } from 'react-native';
+import { useSnapshot } from 'valtio';
 import { ImageView } from '../../platform/image-view';
 import {
   Button,
@@ -15,14 +24,17 @@ import {
 } from '../../ui';
 import { CodeText } from './code-text';
 import { DecodedNotice } from './decoded-notice';
+import { addLabel } from './field-actions';
 import { indent } from './indent';
+import { isShort, ShortValue } from './short-value';
 import { TreeControls } from './tree-controls';
 import { TreeRow } from './tree-row';
 import { TYPE_NAMES } from './type-names';
 import { useDecoded } from './use-decoded';
-import { useJsonTree } from './use-json-tree';
+import type { JsonTree } from './use-json-tree';
 import { useLazyRows } from './use-lazy-rows';
-import { DATES, plainView, viewRows, viewsOf } from './views';
+import type { ValueEditing } from './value-editing';
+import { chooseView, DATES, plainView, viewChoice, viewRows, viewsOf } from './views';
 
 const ROWS_PER_PAGE = 600;
 const HEX_PREVIEW_BYTES = 4096;
@@ -30,25 +42,33 @@ const HEX_PREVIEW_BYTES = 4096;
 const WIDE_HEX = 560;
 
 type Props = {
+  /** The key's name. */
+  name: string;
   value: InspectedValue;
   /** Scrolls away with the value. */
   header: ReactNode;
-  /** A field of the tree was tapped. */
-  onField: (field: JsonField) => void;
+  tree: JsonTree;
+  editing: ValueEditing;
 };
 
 /** Every view of one value, as a virtualised list that fills its parent. */
-export function ValueViewer({ value, header, onField }: Props) {
+export function ValueViewer({ name, value, header, tree, editing }: Props) {
   const views = useMemo(() => viewsOf(value), [value]);
-  const [label, setLabel] = useState<string>();
+  const { label } = useSnapshot(viewChoice);
   const chosen = views.find((view) => view.label === label) ?? plainView(value);
 
   const decoded = useDecoded(value, chosen.kind === 'decoded' ? chosen.decoder : undefined);
   const inner = decoded && 'value' in decoded ? decoded : null;
   const shown = chosen.kind === 'decoded' ? (inner?.value ?? null) : value;
-  const view = inner ? (inner.token ? DATES : plainView(inner.value)) : chosen;
+  const isLarge = isShort(value) && ['json', 'text', 'tree'].includes(chosen.kind);
+  const view = inner
+    ? inner.token
+      ? DATES
+      : plainView(inner.value)
+    : isLarge
+      ? plainView(value)
+      : chosen;
 
-  const tree = useJsonTree(value.text ?? '');
   const [bytesPerRow, setBytesPerRow] = useState(8);
   const [limit, setLimit] = useState(HEX_PREVIEW_BYTES);
   const lines = useCallback(
@@ -58,11 +78,42 @@ export function ValueViewer({ value, header, onField }: Props) {
   const makeRows: () => Lazy<Row | TreeNode> = view.kind === 'tree' ? tree.nodes : lines;
   const { rows, stale, busy, done, readMore } = useLazyRows(makeRows, ROWS_PER_PAGE);
 
-  function press({ field, fold }: TreeNode) {
+  const list = useRef<FlashListRef<Row | TreeNode>>(null);
+  const { revealed } = tree;
+  const scrolledTo = useRef(revealed);
+  useEffect(() => {
+    if (!revealed || revealed === scrolledTo.current || stale || view.kind !== 'tree') return;
+    const index = rows.findIndex((row) => 'path' in row && row.path === revealed.path);
+    if (index < 0 && !done) return readMore(Math.max(rows.length, ROWS_PER_PAGE));
+    scrolledTo.current = revealed;
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  });
+
+  const root = useMemo(
+    () => (view.kind === 'tree' ? rootPlace(value.text ?? '') : null),
+    [view, value],
+  );
+
+  function treeRow(node: TreeNode) {
+    const { draft, canWrite, offline } = editing;
     // A stale row may point into a value that has since been replaced.
-    if (stale) return;
-    if (fold) tree.toggle(field);
-    else onField(field);
+    const unlessStale = (act: () => void) => stale || act();
+    return (
+      <TreeRow
+        node={node}
+        mark={draft && markOf(draft, node.path, node.fold === 'folded')}
+        isRevealed={tree.query === '' && node.path === revealed?.path}
+        offline={offline && !draft}
+        onFold={() => unlessStale(() => tree.toggle(node))}
+        onOpen={() => unlessStale(() => editing.openField(node))}
+        onFlip={
+          canWrite
+            ? (flag) => unlessStale(() => editing.flip(node, { kind: 'set', token: flag.opposite }))
+            : undefined
+        }
+        onReveal={tree.query === '' ? undefined : () => tree.reveal(node.path)}
+      />
+    );
   }
 
   function ending(): ReactNode {
@@ -76,11 +127,12 @@ export function ValueViewer({ value, header, onField }: Props) {
         />
       );
     }
+    if (isLarge) return <ShortValue name={name} value={value} editing={editing} />;
     if (busy) return <Spinner />;
     if (done && rows.length === 0) {
       return (
         <Text color="muted">
-          {view.kind === 'tree' ? 'No field matches' : 'The value is empty'}
+          {view.kind === 'tree' && tree.query !== '' ? 'No field matches' : 'The value is empty'}
         </Text>
       );
     }
@@ -93,13 +145,14 @@ export function ValueViewer({ value, header, onField }: Props) {
       onLayout={(event) => setBytesPerRow(event.nativeEvent.layout.width >= WIDE_HEX ? 16 : 8)}
     >
       <List
-        data={rows}
+        ref={list}
+        data={isLarge ? [] : rows}
         getItemType={(item) => ('field' in item ? 'node' : 'line')}
-        onEndReached={readMore}
+        onEndReached={() => readMore()}
         onEndReachedThreshold={3}
         renderItem={({ item }) =>
           'field' in item ? (
-            <TreeRow node={item} onPress={() => press(item)} />
+            treeRow(item)
           ) : (
             <CodeText
               selectable
@@ -118,11 +171,20 @@ export function ValueViewer({ value, header, onField }: Props) {
                 role="tab"
                 options={views.map((option) => ({ value: option.label, label: option.label }))}
                 value={chosen.label}
-                onChange={setLabel}
+                onChange={chooseView}
               />
             )}
             {chosen.kind === 'decoded' && <DecodedNotice decoded={decoded} />}
-            {view.kind === 'tree' && <TreeControls tree={tree} />}
+            {root && (
+              <TreeControls
+                tree={tree}
+                add={
+                  editing.canWrite
+                    ? { label: addLabel(root), onPress: () => editing.openField(root, 'add') }
+                    : undefined
+                }
+              />
+            )}
             {view.kind === 'hex' && shown && shown.bytes.length > limit && (
               <Inline wrap style={styles.spread}>
                 <Text variant="caption" color="muted">

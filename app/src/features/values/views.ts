@@ -11,6 +11,7 @@ import {
   type Lazy,
   type Row,
 } from '@cloud-kv/core';
+import { proxy } from 'valtio';
 
 export type View =
   | { label: string; kind: 'json' | 'text' | 'dates' | 'tree' | 'image' | 'hex' }
@@ -22,6 +23,13 @@ const TREE: View = { label: 'Tree', kind: 'tree' };
 const IMAGE: View = { label: 'Image', kind: 'image' };
 const HEX: View = { label: 'Hex', kind: 'hex' };
 export const DATES: View = { label: 'Dates', kind: 'dates' };
+
+/** The tab that was last chosen. It stays for every key that offers it. */
+export const viewChoice = proxy({ label: null as string | null });
+
+export function chooseView(label: string): void {
+  viewChoice.label = label;
+}
 
 /** The view that the value's type calls for. */
 export function plainView({ type }: InspectedValue): View {

@@ -11,15 +11,31 @@ export {
 export type { DiffRow } from './diff/diff-rows';
 export { diffValues, type ValueDifference } from './diff/diff-values';
 export { fromEditable, toEditable } from './editable-text';
+export { readFlag, type Flag } from './flag';
 export { hexRows } from './hex-rows';
 export { imageSize, isTooLargeToDecode } from './image-size';
 export { compactJson } from './json/compact-json';
-export { draftToken, fieldDraft, replaceField } from './json/edit-field';
+export { plainName } from './json/container';
+export {
+  fieldInput,
+  inputToken,
+  NOT_ONE_VALUE,
+  type FieldEdit,
+  type FieldInput,
+} from './json/edit-field';
 export { formatJson } from './json/format-json';
-export { jsonPath, type JsonField } from './json/json-field';
+export {
+  markOf,
+  startDraft,
+  withEdit,
+  withoutLastEdit,
+  type FieldMark,
+  type JsonDraft,
+} from './json/json-draft';
+export { isInside, type FieldPlace } from './json/json-field';
 export { jsonRows } from './json/json-rows';
 export { jsonSpans } from './json/json-spans';
-export { findNodes, treeNodes, type TreeNode } from './json/json-tree';
+export { containerAt, findNodes, rootPlace, treeNodes, type TreeNode } from './json/json-tree';
 export { metadataProblem } from './json/metadata-problem';
 export type { Lazy, Row, Span, SpanKind } from './row';
 export { findInParts, splitIntoParts, type PartPlace } from './text-parts';

@@ -11,6 +11,16 @@ export type JsonField = {
   token: string;
 };
 
+/** A field with the text that it is in. That is the value itself, or what a string of it spells. */
+export type FieldPlace = {
+  text: string;
+  field: JsonField;
+  /** The string that spells `text`. */
+  host: FieldPlace | null;
+  /** From the value's root, through any such strings. */
+  path: string;
+};
+
 const PLAIN_NAME = /^"[A-Za-z_]\w*"$/;
 
 /** One step of a JSONPath, such as `.flags`, `["new-checkout"]` or `[0]`. */
@@ -25,3 +35,7 @@ export function jsonPath(field: JsonField): string {
   for (let at = field; at.parent; at = at.parent) steps.push(pathStep(at));
   return `$${steps.reverse().join('')}`;
 }
+
+/** Whether `path` leads to something inside the field at `outer`. */
+export const isInside = (path: string, outer: string) =>
+  path.startsWith(outer) && (path[outer.length] === '.' || path[outer.length] === '[');

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { compactJson } from '..';
 import { drain, jsonText, rowText } from '../../../test/support/value-helpers';
-import { draftToken, fieldDraft, replaceField } from './edit-field';
+import { fieldInput, inputToken, replaceField } from './edit-field';
 import { formatJson } from './format-json';
 import { jsonPath } from './json-field';
 import { jsonLines } from './json-lines';
@@ -91,7 +91,7 @@ test('a comma between tokens is found from any offset', () => {
 
 test('the tree lists each field under its name or index, without the root', () => {
   const text = '{"on":true,"":[1,{"a":2}],"shut":{"b":3}}';
-  expect(listed(treeNodes(text, ({ name }) => name === '"shut"'))).toEqual([
+  expect(listed(treeNodes(text, (path) => path === '$.shut'))).toEqual([
     'on = true',
     '"" = ',
     '  0 = 1',
@@ -132,15 +132,15 @@ describe('replacing a field', () => {
             leaf.start === field.start ? '7' : leaf.token,
           ]),
         );
-        expect(draftToken(fieldDraft(field))).toBe(field.token);
+        expect(inputToken(fieldInput(field))).toBe(field.token);
       }),
       { seed: 5, numRuns: 300 },
     );
   });
 
   test('takes one JSON value and no more', () => {
-    expect(draftToken({ as: 'json', input: '1,"admin":true' })).toBeNull();
-    expect(draftToken({ as: 'text', input: 'a","admin":"b' })).toBe('"a\\",\\"admin\\":\\"b"');
+    expect(inputToken({ as: 'json', input: '1,"admin":true' })).toBeNull();
+    expect(inputToken({ as: 'text', input: 'a","admin":"b' })).toBe('"a\\",\\"admin\\":\\"b"');
   });
 });
 

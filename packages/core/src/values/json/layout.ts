@@ -109,3 +109,12 @@ export function writeContainer(
   });
   return `${text[open]}${pieces.join('')}${tail}${text[close]}`;
 }
+
+/** The entries that would write a container as it is. */
+export const entriesOf = ({ members }: Container): Entry[] => members.map((_, had) => ({ had }));
+
+/** The whole text, with `entries` as the container's members. */
+export const withMembers: typeof writeContainer = (container, entries, options) =>
+  container.text.slice(0, container.open) +
+  writeContainer(container, entries, options) +
+  container.text.slice(container.close + 1);
