@@ -1,6 +1,7 @@
-import { RE2JS, RE2JSException } from 're2js';
+import { RE2JS } from 're2js';
 import { containsText, type TextMatcher } from '../model/contains-text';
 import type { KeyEntry } from '../model/key-entry';
+import { compileLinear, patternLengthProblem } from '../values/linear-pattern';
 import { expiryRange, type ExpiryRange } from './expiry-ranges';
 
 export type NameSyntax = 'substring' | 'glob' | 'regex';
@@ -23,17 +24,13 @@ export type KeyMatcher = {
   stride: number;
 };
 
-const MAX_PATTERN_LENGTH = 1000;
-/** Matching is linear in the name, times the size of the compiled pattern. */
-const MAX_PROGRAM_SIZE = 1500;
 const NATIVE_STRIDE = 4096;
 
 /** `now` is the server's time in milliseconds. A bad pattern gives a problem, in words. */
 export function compileKeyQuery(query: KeyQuery, now: number): KeyMatcher | { problem: string } {
   const { pattern, syntax, ignoreCase = false } = query;
-  if (pattern.length > MAX_PATTERN_LENGTH) {
-    return { problem: 'A pattern can be at most 1,000 characters' };
-  }
+  const problem = patternLengthProblem(pattern);
+  if (problem) return { problem };
   const passesFilters = filters(query, now);
   if (syntax === 'substring' && !ignoreCase) return substringMatcher(pattern, passesFilters);
 
@@ -64,26 +61,16 @@ function substringMatcher(needle: string, passes: (entry: KeyEntry) => boolean):
   };
 }
 
-/** RE2 never backtracks, so no pattern can hang the app as one given to `RegExp` could. */
 function linearMatcher({
   pattern,
   syntax,
   ignoreCase,
 }: KeyQuery): TextMatcher | { problem: string } {
-  try {
-    const expression = RE2JS.compile(
-      syntax === 'glob' ? globToExpression(pattern) : pattern,
-      RE2JS.DOTALL | (ignoreCase ? RE2JS.CASE_INSENSITIVE : 0),
-    );
-    return expression.programSize() > MAX_PROGRAM_SIZE
-      ? { problem: 'This pattern repeats too much to search with' }
-      : (name) => expression.test(name);
-  } catch (error) {
-    if (!(error instanceof RE2JSException)) throw error;
-    return {
-      problem: `Not a valid pattern: ${error.message.replace('error parsing regexp: ', '')}`,
-    };
-  }
+  const expression = compileLinear(
+    syntax === 'glob' ? globToExpression(pattern) : pattern,
+    RE2JS.DOTALL | (ignoreCase ? RE2JS.CASE_INSENSITIVE : 0),
+  );
+  return 'problem' in expression ? expression : (name) => expression.test(name);
 }
 
 /** A glob matches the whole name: `*` any run, `?` one character, `[a-c]`, `[!a-c]`, `\*`. */
