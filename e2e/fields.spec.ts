@@ -1,17 +1,19 @@
 import {
   button,
+  changedLines,
+  confirm,
   expect,
   expectAccessible,
   field,
   namespaceRow,
+  reviewAndConfirm,
   seedAndOpenKey,
   shownText,
+  storedText,
   test,
   treeRow,
 } from './support';
 
-const storedText = (namespace, name) => Buffer.from(namespace.get(name).bytes).toString();
-const changedLines = (page) => page.getByRole('group', { name: /^(Added|Removed): / });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const flag = (page, name) => page.getByRole('switch', { name, exact: true });
 
@@ -19,16 +21,6 @@ async function openAsTree(page, standIn, seed) {
   const namespace = await seedAndOpenKey(page, standIn, seed);
   await tab(page, 'Tree').click();
   return namespace;
-}
-
-async function confirm(page) {
-  await button(page, /^Confirm/).click();
-  await expect(button(page, 'Undo')).toBeVisible();
-}
-
-async function reviewAndConfirm(page) {
-  await button(page, 'Review').click();
-  await confirm(page);
 }
 
 test.describe('one JSON field', () => {

@@ -2,12 +2,16 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import {
   button,
+  changedLines,
+  confirm,
   expect,
   expectAccessible,
   field,
   openTree,
+  reviewAndConfirm,
   seedAndOpenKey,
   shownText,
+  storedText,
   test,
 } from './support';
 
@@ -15,8 +19,6 @@ const EVERY_BYTE = Buffer.from(Array.from({ length: 256 }, (_, byte) => byte));
 const TOO_SOON = 'Expiration must be at least 60 seconds away';
 
 const inSeconds = (seconds) => Math.floor(Date.now() / 1000) + seconds;
-const storedText = (namespace, name) => Buffer.from(namespace.get(name).bytes).toString();
-const changedLines = (page) => page.getByRole('group', { name: /^(Added|Removed): / });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function edit(page, standIn, seed) {
@@ -31,16 +33,6 @@ async function startNewKey(page, standIn, keys = []) {
   await openTree(page, standIn.tokens.readWrite, 'CONFIG');
   await button(page, '+ Key').first().click();
   return namespace;
-}
-
-async function confirm(page) {
-  await button(page, /^Confirm/).click();
-  await expect(button(page, 'Undo')).toBeVisible();
-}
-
-async function reviewAndConfirm(page) {
-  await button(page, 'Review').click();
-  await confirm(page);
 }
 
 test.describe('rules', () => {

@@ -5,7 +5,16 @@ export { connectionMode, namespaceRow } from './sidebar';
 export { pasteToken, signIn, signOut } from './sign-in';
 export { completePurchase, openCheckout, openProUnlock, unlockPro } from './unlock-pro';
 export { numberedKeys, openTree, treeRow } from './key-tree';
-export { button, field, seedAndOpenKey, shownText } from './key-detail';
+export {
+  button,
+  changedLines,
+  confirm,
+  field,
+  reviewAndConfirm,
+  seedAndOpenKey,
+  shownText,
+  storedText,
+} from './key-detail';
 export { tour } from './tour';
 export {
   bulkAction,

@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import type { StandIn } from '@cloud-kv/stand-in';
 import { openTree } from './key-tree';
 
-type Seed = Parameters<ReturnType<StandIn['main']['addNamespace']>['put']>;
+type Namespace = ReturnType<StandIn['main']['addNamespace']>;
+type Seed = Parameters<Namespace['put']>;
 
 /** Stores one key in a new namespace, CONFIG, signs in and opens its Key Detail. */
 export async function seedAndOpenKey(
@@ -29,3 +30,19 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 /** Screens further down the stack stay in the page, hidden. */
 export const shownText = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const storedText = (namespace: Namespace, name: string) =>
+  Buffer.from(namespace.get(name)!.bytes).toString();
+
+/** The lines of Plan Review's diff that are added or removed. */
+export const changedLines = (page: Page) => page.getByRole('group', { name: /^(Added|Removed): / });
+
+export async function confirm(page: Page) {
+  await button(page, /^Confirm/).click();
+  await expect(button(page, 'Undo')).toBeVisible();
+}
+
+export async function reviewAndConfirm(page: Page) {
+  await button(page, 'Review').click();
+  await confirm(page);
+}
