@@ -83,7 +83,7 @@ test('an import shows overwrites, drops, repeats and invalid rows, and can skip 
   const rows = [
     { key: 'old', value: 'replaced' },
     { key: 'new', value: 'first' },
-    { key: 'object', value: {} },
+    { key: 'missing', value: null },
     { key: 'late', value: '', expiration: 1_800_000_000_000 },
     { key: 'new', value: 'last' },
   ];
@@ -91,7 +91,7 @@ test('an import shows overwrites, drops, repeats and invalid rows, and can skip 
 
   await expect(page.getByText('1 key: metadata will be removed')).toBeVisible();
   await expect(page.getByText('The last one wins')).toBeVisible();
-  await expect(page.getByText('Row 3: "value" is an object')).toBeVisible();
+  await expect(page.getByText('Row 3: "value" is null')).toBeVisible();
   await expect(page.getByText('Row 4: Expiration is in seconds')).toBeVisible();
   await expectAccessible(page);
 
@@ -112,7 +112,7 @@ test('a file that cannot be imported is named for what it is', async ({ page, st
   await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
   for (const [content, cause] of [
     ['[{"name":"a"}]', 'key list without values'],
-    ['{"a":"1"}', 'wrangler kv bulk get'],
+    ['{"a":"1"}', 'Import needs JSON records'],
     [Buffer.from('\ufeff[]', 'utf16le'), 'UTF-16'],
     ['[{"key":"a","value":"1"},{"key":"b', 'cut off after row 1'],
   ] as const) {

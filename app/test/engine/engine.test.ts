@@ -38,6 +38,10 @@ test('an export imports to the same keys and bytes', () => {
   expect(seen.imported).toEqual(seen.exported);
 });
 
+test('a workbook and a CSV file are read', () => {
+  expect(seen.tables).toEqual([['é', '=1']]);
+});
+
 test('values are recognised, decoded and compared', () => {
   expect(seen.types).toEqual(expect.arrayContaining(['png', 'jpeg', 'gif', 'webp', 'binary']));
   expect(seen.layers).toEqual(expect.arrayContaining(['gzip', 'MessagePack', 'JWT']));

@@ -1,6 +1,7 @@
 // A user's day in the demo, without the screens. It prints what it saw, for engine.test.ts to judge.
 import * as core from '@cloud-kv/core';
 import { createDemo } from '@cloud-kv/stand-in/demo';
+import { sheetRows, workbook } from '../../../packages/core/test/support/workbook';
 import signedByGo from '../../../server/token/testdata/licence.json';
 
 const demo = createDemo({ latency: {} });
@@ -66,6 +67,33 @@ async function exportAndImport() {
   return { exported: contents(from), imported: contents(to) };
 }
 
+/** A workbook's rows, written as CSV and read again. */
+async function readTables() {
+  async function recordsIn(pieces) {
+    const records = [];
+    async function* read() {
+      yield* pieces;
+    }
+    for await (const rows of core.readBulkFile({ name: 'table', size: 0, read })) {
+      records.push(...rows.map(({ record }) => record));
+    }
+    return records;
+  }
+  const pieces = [];
+  const csv = core.createBulkFileWriter({ write: (piece) => void pieces.push(piece) }, 'csv');
+  await csv.append(
+    await recordsIn([
+      workbook({
+        Keys: sheetRows([
+          ['key', 'value'],
+          ['é', '=1'],
+        ]),
+      }),
+    ]),
+  );
+  return (await recordsIn(pieces)).map(({ name, value }) => [name, value]);
+}
+
 /** Runs lazy work to its end. */
 function finish(lazy) {
   const items = [];
@@ -116,6 +144,7 @@ async function main() {
     edited: await editKey(),
     ...(await exportAndImport()),
     ...viewValues(),
+    tables: await readTables(),
     diff: diffJson(),
     licenceCode: await loadLicence(),
   };

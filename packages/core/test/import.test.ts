@@ -37,7 +37,7 @@ describe('the file', () => {
 
   test.each([
     ['[{"name":"a"}]', /key list/i],
-    ['{"a":"1"}', /bulk get/],
+    ['Short link;Target\n/a;/b', /not plainly key and value/],
     ['[{"key":"a","value":"1"},{"key":"b","va', /cut off|ends/i],
     [Buffer.from('\ufeff[{"key":"a","value":"1"}]', 'utf16le'), /UTF-16/],
   ])('one that is unusable as a whole names its cause, case %#', async (content, cause) => {
@@ -58,7 +58,7 @@ describe('the file', () => {
   test('invalid rows are listed by number, and the others imported', async () => {
     const app = await signedInApp();
     const { plan } = await load(app, [
-      { key: 'object', value: {} },
+      { key: 'no value' },
       { key: 'nulls', value: '1', expiration: null, metadata: null },
       { key: 'millis', value: '1', expiration: 1_800_000_000_000 },
       { key: '..', value: '1' },

@@ -7,12 +7,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { planExport, planImport } from '../src';
 import { signedInApp } from './support/app';
 import { anyKeys } from './support/arbitraries';
+import { pairsIn, read } from './support/files';
 import { confirm, EVERYTHING, fileOf, memoryFile } from './support/runs';
 
-/** What real wrangler and the app each make of one file, at the same moment. */
-async function loadBothWays(text) {
-  const app = await signedInApp({ latency: { perRequestMs: 0 } });
-  const { standIn, store, otherStore } = app;
+/** Runs one of real wrangler's bulk commands on a file with this text, and gives what it prints. */
+async function runBulkCommand({ standIn, store }, command, text) {
   const server = await serve(standIn);
   const folder = await mkdtemp(join(tmpdir(), 'parity-'));
   onTestFinished(() => server.close());
@@ -21,7 +20,14 @@ async function loadBothWays(text) {
   const path = join(folder, 'keys.json');
   await writeFile(path, text);
   const target = { ...server, token: standIn.tokens.readWrite, accountId: standIn.main.id };
-  await runWrangler(target, ['kv', 'bulk', 'put', path, '--remote', '--namespace-id', store.id]);
+  return runWrangler(target, ['kv', 'bulk', command, path, '--remote', '--namespace-id', store.id]);
+}
+
+/** What real wrangler and the app each make of one file, at the same moment. */
+async function loadBothWays(text) {
+  const app = await signedInApp({ latency: { perRequestMs: 0 } });
+  const { store, otherStore } = app;
+  await runBulkCommand(app, 'put', text);
   await confirm(app, planImport(app.api, { namespace: app.other, file: fileOf(text) }));
   return { byWrangler: store.snapshot(), byApp: otherStore.snapshot() };
 }
@@ -60,4 +66,17 @@ test('a file written for wrangler imports with the same result', async () => {
   );
   expect(byWrangler.size).toBe(records.length);
   expect(byApp).toEqual(byWrangler);
+});
+
+test('what `wrangler kv bulk get` prints is read as it stands', async () => {
+  const keys = [
+    ['a', '{"on":true}'],
+    ['é', 'two\nlines'],
+  ];
+  const app = await signedInApp({ keys, latency: { perRequestMs: 0 } });
+  const printed = await runBulkCommand(app, 'get', '["a","é","gone"]');
+  expect(pairsIn(await read(printed))).toEqual([
+    ...keys,
+    ['gone', expect.stringContaining('null')],
+  ]);
 });

@@ -2,6 +2,15 @@ import { encodeUtf8 } from '../model/bytes';
 import type { KeyRecord } from '../model/key-record';
 import { recordJson } from '../model/record-json';
 import { oneAtATime } from '../time/one-at-a-time';
+import { CSV_HEADER, csvLines } from './tables/csv-export';
+
+export const EXPORT_FORMATS = {
+  json: { extension: 'json', mimeType: 'application/json' },
+  jsonl: { extension: 'jsonl', mimeType: 'application/x-ndjson' },
+  csv: { extension: 'csv', mimeType: 'text/csv' },
+};
+
+export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
 export type FileSink = {
   write(bytes: Uint8Array, position: number): Promise<void> | void;
@@ -10,19 +19,44 @@ export type FileSink = {
 
 export type BulkFileWriter = {
   append(records: KeyRecord[]): Promise<void>;
-  /** Makes the file valid JSON. More may be appended afterwards, which is how an export resumes. */
+  /** Makes the file whole. More may be appended afterwards, which is how an export resumes. */
   close(): Promise<void>;
   /** Empties the file. */
   reset(): Promise<void>;
-  /** wrangler refuses a file whose metadata is a string, number or boolean; KV does not. */
+  /** wrangler refuses a JSON file whose metadata is a string, number or boolean; KV does not. */
   readonly hasScalarMetadata: boolean;
 };
 
 const isScalar = ({ metadata }: KeyRecord) =>
   metadata !== null && metadata[0] !== '{' && metadata[0] !== '[';
 
-/** Writes a JSON array, one record a line. Calls may overlap; they take effect in order. */
-export function createBulkFileWriter(sink: FileSink): BulkFileWriter {
+/** The text of some records, and that which ends the file. Both differ while it has no record. */
+type Syntax = {
+  records(records: KeyRecord[], isEmpty: boolean): string;
+  ending(isEmpty: boolean): string;
+};
+
+const SYNTAXES: Record<ExportFormat, Syntax> = {
+  json: {
+    records: (records, isEmpty) => (isEmpty ? '[\n' : ',\n') + records.map(recordJson).join(',\n'),
+    ending: (isEmpty) => (isEmpty ? '[]\n' : '\n]\n'),
+  },
+  jsonl: {
+    records: (records) => `${records.map(recordJson).join('\n')}\n`,
+    ending: () => '',
+  },
+  csv: {
+    records: (records, isEmpty) => (isEmpty ? CSV_HEADER : '') + csvLines(records),
+    ending: (isEmpty) => (isEmpty ? CSV_HEADER : ''),
+  },
+};
+
+/** Writes one record a line. Calls may overlap; they take effect in order. */
+export function createBulkFileWriter(
+  sink: FileSink,
+  format: ExportFormat = 'json',
+): BulkFileWriter {
+  const syntax = SYNTAXES[format];
   /** The end of the last whole record. A failed write leaves it alone, and is overwritten. */
   let end = 0;
   let hasScalarMetadata = false;
@@ -32,14 +66,14 @@ export function createBulkFileWriter(sink: FileSink): BulkFileWriter {
     append: (records) =>
       inTurn(async () => {
         if (records.length === 0) return;
-        const bytes = encodeUtf8((end === 0 ? '[\n' : ',\n') + records.map(recordJson).join(',\n'));
+        const bytes = encodeUtf8(syntax.records(records, end === 0));
         await sink.write(bytes, end);
         end += bytes.length;
-        hasScalarMetadata ||= records.some(isScalar);
+        hasScalarMetadata ||= format === 'json' && records.some(isScalar);
       }),
     close: () =>
       inTurn(async () => {
-        const bytes = encodeUtf8(end === 0 ? '[]\n' : '\n]\n');
+        const bytes = encodeUtf8(syntax.ending(end === 0));
         await sink.write(bytes, end);
         await sink.truncate(end + bytes.length);
       }),

@@ -1,3 +1,13 @@
+export type { BulkFile } from './bulk-file';
 export { BulkFileError } from './bulk-file-error';
-export { createBulkFileWriter, type BulkFileWriter, type FileSink } from './bulk-file-writer';
-export { readBulkFile, type BulkFile } from './read-bulk-file';
+export {
+  createBulkFileWriter,
+  EXPORT_FORMATS,
+  type BulkFileWriter,
+  type FileSink,
+} from './bulk-file-writer';
+export { assignRole } from './columns';
+export { outlineFile } from './outline-file';
+export { pastedRows } from './pasted-rows';
+export { readBulkFile } from './read-bulk-file';
+export { readKeyNames } from './read-key-names';

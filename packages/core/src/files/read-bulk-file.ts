@@ -1,46 +1,90 @@
-import type { KeyWrite } from '../model/key-record';
+import type { BulkFile, BulkRow, DateOrder, OnBytesRead } from './bulk-file';
 import { BulkFileError } from './bulk-file-error';
-import { decodeText, PIECE_BYTES } from './decode-text';
-import { KEY_LIST } from './file-problems';
-import { isObject, judgeRow } from './judge-row';
-import { parseArray } from './parse-array';
+import { columnsProblem } from './columns';
+import { createDateReader, orderQuestion, type DateReader } from './expiration-text';
+import { judgeRecords } from './json/json-rows';
+import { createCellMapper } from './map-cells';
+import { openSource, readCells } from './open-source';
+import type { Source } from './source';
 
-/** `read` starts from the beginning each time: an import reads its file twice. */
-export type BulkFile = { name: string; size: number; read(): AsyncIterable<Uint8Array> };
+export type { BulkFile, BulkRow };
 
-/** `row` counts the items of the array from 1. */
-export type BulkRow =
-  { row: number; record: KeyWrite } | { row: number; name: string | null; problem: string };
+const ONLY_NAMES =
+  'This is a list of names, with nothing to import: a key list without values cannot make keys.';
+const NOT_PLAIN =
+  'The columns of this file are not plainly key and value. Choose what each is for.';
+
+function refuseUnclear(source: Source, { choices }: BulkFile): void {
+  if (source.doubt) throw new BulkFileError(source.doubt, 'layout');
+  if (choices?.columns) {
+    const problem = columnsProblem(choices.columns);
+    if (problem) throw new BulkFileError(problem, 'layout');
+  } else if (source.hasOnlyNames) throw new BulkFileError(ONLY_NAMES, 'names');
+  else if (!source.isPlain) throw new BulkFileError(NOT_PLAIN, 'layout');
+}
+
+async function* readRows(
+  source: Source,
+  { choices = {} }: BulkFile,
+  dates: DateReader,
+  onProgress: OnBytesRead | undefined,
+): AsyncGenerator<BulkRow[]> {
+  const { columns = source.columns, keyPrefix = '' } = choices;
+  if (source.format === 'json' && !choices.columns) {
+    const reading = { isMap: source.isMap, keyPrefix, dates };
+    for await (const batch of source.batches(onProgress)) yield judgeRecords(batch, reading);
+  } else {
+    const toRow = createCellMapper({ format: source.format, columns, keyPrefix }, dates);
+    for await (const batch of readCells(source, columns, onProgress)) yield batch.map(toRow);
+  }
+}
+
+/** Puts a note on the whole file onto the first row that has nothing new of its own to say. */
+function createNoter(note: string | undefined): (rows: BulkRow[]) => void {
+  const said = new Set<string | undefined>([undefined]);
+  return (rows) => {
+    for (const row of rows) {
+      if (said.has(note)) return;
+      if ('problem' in row) continue;
+      if (said.has(row.note)) row.note = note;
+      said.add(row.note);
+    }
+  };
+}
 
 /**
- * Streams the input format of `wrangler kv bulk put`. A fault of the whole file throws a
- * `BulkFileError` where it is met, so act on no row before one pass has reached the end.
+ * Streams the keys of a file in any format, in batches that may be empty. Every pass gives the same
+ * rows. A fault of the whole file throws a `BulkFileError` where it is met, so act on no row before
+ * one pass has reached the end.
  */
 export async function* readBulkFile(
   file: BulkFile,
-  onProgress?: (bytesRead: number) => void,
+  onProgress?: OnBytesRead,
 ): AsyncGenerator<BulkRow[]> {
-  let row = 0;
-  let namesOnly = true;
-  const pieces = decodeText(file.read(), onProgress);
-  for await (const { items, text } of parseArray(pieces, PIECE_BYTES / 2)) {
-    if (items.length === 0) continue;
-    namesOnly &&= items.every(isNameOnly);
-    // The file is valid UTF-8, so only an escape can spell half a surrogate pair.
-    const mayHoldSurrogates = text.includes('\\ud') || text.includes('\\uD');
-    yield items.map((item) => {
-      const verdict = judgeRow(item, mayHoldSurrogates);
-      row++;
-      return typeof verdict === 'string'
-        ? { row, name: nameOf(item), problem: verdict }
-        : { row, record: verdict };
-    });
+  const source = yield* openSource(file);
+  refuseUnclear(source, file);
+  const addNote = createNoter(source.note);
+  let lastRow = 0;
+
+  /** From a date that needs an order on, it gives no rows, and only looks for dates that show one. */
+  async function* pass(order: DateOrder | undefined): AsyncGenerator<BulkRow[], DateReader> {
+    const dates = createDateReader(order);
+    const given = lastRow;
+    for await (const batch of readRows(source, file, dates, onProgress)) {
+      const isUnsure = !order && dates.ambiguousDate() !== null;
+      const rows = isUnsure ? [] : given > 0 ? batch.filter(({ row }) => row > given) : batch;
+      addNote(rows);
+      lastRow = rows.at(-1)?.row ?? lastRow;
+      yield rows;
+    }
+    return dates;
   }
-  if (namesOnly && row > 0) throw new BulkFileError(KEY_LIST);
+
+  const chosen = file.choices?.dateOrder;
+  const dates = yield* pass(chosen);
+  const ambiguous = dates.ambiguousDate();
+  if (chosen || ambiguous === null) return;
+  const settled = dates.settledOrder();
+  if (!settled) throw new BulkFileError(orderQuestion(ambiguous), 'date-order');
+  yield* pass(settled);
 }
-
-const isNameOnly = (item: unknown) =>
-  typeof item === 'string' || (isObject(item) && 'name' in item && !('value' in item));
-
-const nameOf = (item: unknown) =>
-  isObject(item) && typeof item.key === 'string' ? item.key : null;

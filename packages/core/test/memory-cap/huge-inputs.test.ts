@@ -23,6 +23,12 @@ test.each([
   ['deep JSON', /^200001,100000,1$/],
   ['gzip of 4 GB', /more than 5 MB/],
   ['record of 1 GB', /Row 1 is over 64 MiB long/],
+  ['CSV of 400 MB', /^6400 keys$/],
+  ['CSV cell of 1 GB', /Row 2 is over 64 MiB long/],
+  ['CSV cell of 25 MiB of quotes', /^1 keys$/],
+  ['CSV of a long cell, then millions of blank rows', /^1 keys$/],
+  ['workbook that lies about 200 MB', /damaged/],
+  ['workbook of 60 MiB of shared strings', /^1 keys$/],
   ['endless cursor', /never ends/],
   ['reply of 30 MB that is no envelope', /did not come from Cloudflare's API/],
 ])('%s gets a clear result under a memory cap', async (input, expected) => {

@@ -8,10 +8,13 @@ import {
   jsonRows,
   planExport,
   planImport,
+  readBulkFile,
   treeNodes,
 } from '../../src';
 import { signedInApp } from '../support/app';
+import { fileIn } from '../support/files';
 import { drain } from '../support/value-helpers';
+import { declareSize, sheetRows, workbook } from '../support/workbook';
 
 const MIB = 1024 * 1024;
 const nested = (core) => `${'['.repeat(100_000)}${core}${']'.repeat(100_000)}`;
@@ -29,6 +32,31 @@ async function refusalOf(plan, fault?) {
 const exportAll = ({ api, namespace }) =>
   planExport(api, { namespace, scope: { kind: 'prefix', prefix: '' } });
 
+/** A file of `head`, and then `piece(n)` for each of so many pieces. */
+function generated(head, pieces, piece) {
+  async function* read() {
+    yield Buffer.from(head);
+    for (let at = 0; at < pieces; at++) yield Buffer.from(piece(at));
+  }
+  return { name: 'huge', size: pieces * MIB, read };
+}
+
+/** Keeps every name and all metadata, as a preview does. */
+async function keysIn(file) {
+  const kept = [];
+  try {
+    for await (const rows of readBulkFile(file)) {
+      for (const { record, problem } of rows) {
+        if (problem) return problem;
+        kept.push([record.name, record.metadata]);
+      }
+    }
+    return `${kept.length} keys`;
+  } catch (error) {
+    return error.message;
+  }
+}
+
 const INPUTS = {
   'deep JSON'() {
     const difference = diffValues(inspect(nested(1)), inspect(nested(2)));
@@ -45,13 +73,36 @@ const INPUTS = {
   },
 
   'record of 1 GB'() {
-    async function* read() {
-      yield Buffer.from('[{"key":"a","value":"');
-      for (let sent = 0; sent < 1024; sent++) yield Buffer.alloc(MIB, 'x');
-      yield Buffer.from('"}]');
-    }
-    const file = { name: 'huge.json', size: 1024 * MIB, read };
+    const file = generated('[{"key":"a","value":"', 1024, () => Buffer.alloc(MIB, 'x'));
     return refusalOf(({ api, namespace }) => planImport(api, { namespace, file }));
+  },
+
+  'CSV of 400 MB'() {
+    const value = 'x'.repeat(MIB / 16);
+    const rows = (at) => `user:${at}:a-long-name,${value},9007199254740993\n`.repeat(16);
+    return keysIn(generated('key,value,metadata\n', 400, rows));
+  },
+
+  'CSV cell of 1 GB': () => keysIn(generated('key,value\na,"', 1024, () => `${'x'.repeat(MIB)}\n`)),
+
+  'CSV cell of 25 MiB of quotes': () =>
+    keysIn(generated('key,value\na,"', 51, (at) => (at < 50 ? '"'.repeat(MIB) : '"'))),
+
+  'CSV of a long cell, then millions of blank rows': () =>
+    keysIn(generated('key,value\na,', 25, (at) => (at < 17 ? 'x' : '\n').repeat(MIB))),
+
+  'workbook that lies about 200 MB'() {
+    const bomb = workbook({ Keys: ' '.repeat(200 * MIB) });
+    return keysIn(fileIn(declareSize(bomb, 'xl/worksheets/0.xml', 60 * MIB)));
+  },
+
+  'workbook of 60 MiB of shared strings'() {
+    const strings = `<si><t>${'x'.repeat(43)}工</t></si>`.repeat(1_000_000);
+    const Keys = sheetRows([
+      ['key', 'value'],
+      ['a', { xml: '<c t="s"><v>999999</v></c>' }],
+    ]);
+    return keysIn(fileIn(workbook({ Keys }, { strings })));
   },
 
   'endless cursor': () => refusalOf(exportAll, { kind: 'endless-cursor' }),
