@@ -1,12 +1,17 @@
 import { writeFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import {
   button,
+  changedLines,
+  confirm,
   expect,
   expectAccessible,
   field,
   openTree,
+  reviewAndConfirm,
   seedAndOpenKey,
   shownText,
+  storedText,
   test,
 } from './support';
 
@@ -14,8 +19,6 @@ const EVERY_BYTE = Buffer.from(Array.from({ length: 256 }, (_, byte) => byte));
 const TOO_SOON = 'Expiration must be at least 60 seconds away';
 
 const inSeconds = (seconds) => Math.floor(Date.now() / 1000) + seconds;
-const storedText = (namespace, name) => Buffer.from(namespace.get(name).bytes).toString();
-const changedLines = (page) => page.getByRole('group', { name: /^(Added|Removed): / });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function edit(page, standIn, seed) {
@@ -30,16 +33,6 @@ async function startNewKey(page, standIn, keys = []) {
   await openTree(page, standIn.tokens.readWrite, 'CONFIG');
   await button(page, '+ Key').first().click();
   return namespace;
-}
-
-async function confirm(page) {
-  await button(page, /^Confirm/).click();
-  await expect(button(page, 'Undo')).toBeVisible();
-}
-
-async function reviewAndConfirm(page) {
-  await button(page, 'Review').click();
-  await confirm(page);
 }
 
 test.describe('rules', () => {
@@ -276,13 +269,13 @@ test.describe('the draft', () => {
 });
 
 test.describe('a file as the value', () => {
-  async function pick(page, bytes) {
+  async function pick(page, bytes, item = 'Choose a file') {
     const path = test.info().outputPath('data.bin');
     await writeFile(path, bytes);
     await button(page, 'Set from a file or photo').click();
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
-      button(page, 'Choose a file').click(),
+      button(page, item).click(),
     ]);
     await chooser.setFiles(path);
   }
@@ -293,6 +286,21 @@ test.describe('a file as the value', () => {
     await expect(shownText(page, 'Binary, 256 bytes')).toBeVisible();
     await reviewAndConfirm(page);
     expect(Buffer.from(namespace.get('a').bytes)).toEqual(EVERY_BYTE);
+  });
+
+  test('as a photo is stored upright and without its location', async ({ page, standIn }) => {
+    const photo = await sharp({ create: { width: 30, height: 20, channels: 3, background: 'red' } })
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
+      .jpeg()
+      .toBuffer();
+    const namespace = await edit(page, standIn, ['a', 'text']);
+    await pick(page, photo, 'Choose a photo');
+    await expect(shownText(page, '20 × 30 pixels')).toBeVisible();
+    await reviewAndConfirm(page);
+
+    const { format, exif } = await sharp(namespace.get('a').bytes).metadata();
+    expect({ format, exif }).toEqual({ format: 'jpeg', exif: undefined });
   });
 
   test('is refused above 25 MiB, and the text stays', async ({ page, standIn }) => {

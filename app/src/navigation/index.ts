@@ -12,7 +12,8 @@ export {
 } from './navigate';
 export type { Routes, ScreenProps } from './routes';
 export {
-  askAboutDrafts,
+  afterDiscardingDrafts,
+  askToDiscard,
   noteDraftsConfirmed,
   useDraftGuard,
   useResultGuard,

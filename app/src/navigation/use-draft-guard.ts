@@ -31,8 +31,14 @@ export function noteDraftsConfirmed(): void {
   for (const guard of guards) guard.noteConfirm();
 }
 
-/** For what closes every screen without asking them. Resolves to whether that may go ahead. */
-export const askAboutDrafts = async () => (await [...guards].at(-1)?.ask()) ?? true;
+export const askToDiscard = () => askToConfirm(DISCARD_DRAFT);
+
+/** For what closes every screen without asking them. */
+export function afterDiscardingDrafts(leave: () => void): void {
+  const latest = [...guards].at(-1);
+  if (latest) void latest.ask().then((discard) => discard && leave());
+  else leave();
+}
 
 function useGuard(isActive: boolean, question: Question): Guard['ask'] {
   const wasConfirmed = useRef(false);
