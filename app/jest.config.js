@@ -4,6 +4,7 @@ const ES_MODULES = [
   '@shopify/flash-list',
   'jsonc-parser',
   'lucide-react-native',
+  'saxen',
   'sonner-native',
   'valtio',
 ];
