@@ -126,6 +126,18 @@ test('several edits of the tree make one review, in its own indentation', async 
   await expect(button(page, 'a: 2')).toBeVisible();
 });
 
+test('a value that was encoded twice unfolds, and stays so encoded', async ({ page, standIn }) => {
+  const namespace = await openAsTree(page, standIn, ['a', JSON.stringify('{"on":true}')]);
+  await button(page, 'Actions for $').click();
+  await expect(button(page, 'Add field')).toBeVisible();
+  await expect(button(page, /^(Remove|Duplicate)$/)).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  await button(page, '$').click();
+  await flag(page, 'on').click();
+  await confirm(page);
+  expect(storedText(namespace, 'a')).toBe(JSON.stringify('{"on":false}'));
+});
+
 test('a found field is shown among its siblings, far down a long value', async ({
   page,
   standIn,

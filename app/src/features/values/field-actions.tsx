@@ -51,13 +51,15 @@ export function FieldActions({ place, onAction, disabled }: Props) {
               onPress={() => onAction('rename')}
             />
           )}
-          <Button
-            {...button}
-            label="Duplicate"
-            icon={CopyPlus}
-            disabled={disabled}
-            onPress={() => onAction('duplicate')}
-          />
+          {field.parent && (
+            <Button
+              {...button}
+              label="Duplicate"
+              icon={CopyPlus}
+              disabled={disabled}
+              onPress={() => onAction('duplicate')}
+            />
+          )}
         </Inline>
       )}
       <Inline wrap>
@@ -75,7 +77,7 @@ export function FieldActions({ place, onAction, disabled }: Props) {
             onPress={() => void copyWithToast('Field', fieldInput(field).input)}
           />
         )}
-        {onAction && (
+        {onAction && field.parent && (
           <Button
             {...button}
             label="Remove"

@@ -9,11 +9,11 @@ const LONGEST_SHORT_VALUE = 200;
 /** Up to this, a value fits one line of a phone in the largest type. */
 const LONGEST_WORD = 14;
 
-/** One line of text, or JSON that is not an object or array. */
+/** One line of text, or JSON that is not an object or array, bare or inside a string. */
 export const isShort = ({ text, type }: InspectedValue) =>
   text !== null &&
   text.length <= LONGEST_SHORT_VALUE &&
-  (type === 'text' ? !/[\r\n]/.test(text.trim()) : type === 'json' && !/^\s*[[{]/.test(text));
+  (type === 'text' ? !/[\r\n]/.test(text.trim()) : type === 'json' && !/^\s*"?[[{]/.test(text));
 
 type Props = { name: string; value: InspectedValue; editing: ValueEditing };
 

@@ -61,13 +61,8 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
   const inner = decoded && 'value' in decoded ? decoded : null;
   const shown = chosen.kind === 'decoded' ? (inner?.value ?? null) : value;
   const isLarge = isShort(value) && ['json', 'text', 'tree'].includes(chosen.kind);
-  const view = inner
-    ? inner.token
-      ? DATES
-      : plainView(inner.value)
-    : isLarge
-      ? plainView(value)
-      : chosen;
+  const ownView = isLarge ? plainView(value) : chosen;
+  const view = inner ? (inner.token ? DATES : plainView(inner.value)) : ownView;
 
   const [bytesPerRow, setBytesPerRow] = useState(8);
   const [limit, setLimit] = useState(HEX_PREVIEW_BYTES);
@@ -175,11 +170,11 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
               />
             )}
             {chosen.kind === 'decoded' && <DecodedNotice decoded={decoded} />}
-            {root && (
+            {view.kind === 'tree' && (
               <TreeControls
                 tree={tree}
                 add={
-                  editing.canWrite
+                  root && editing.canWrite
                     ? { label: addLabel(root), onPress: () => editing.openField(root, 'add') }
                     : undefined
                 }
