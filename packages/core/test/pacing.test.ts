@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { keyPages, withOptions } from '../src';
+import { secondsToSend } from '../src/cloudflare/pacer';
 import { busiestWindow, signedInApp } from './support/app';
 
 const list = ({ api, namespace }, options = {}) =>
@@ -41,6 +42,49 @@ describe('the budget', () => {
     await app.settle(list(app), 100);
     await app.settle(background);
     expect(app.connection.status.waitingUntil).toBeNull();
+  });
+
+  /** The longest wait for a key, of two calls, that is opened so often beside an endless export. */
+  async function longestTap(app, everyMs) {
+    const controller = new AbortController();
+    const exporting = times(8, async () => {
+      for (;;) await list(app, { background: true, signal: controller.signal });
+    }).catch(() => {});
+    let longest = 0;
+    for (const end = app.clock.now() + 900_000; app.clock.now() < end;) {
+      await app.clock.advance(everyMs);
+      const start = app.clock.now();
+      await app.settle(times(2, () => list(app)));
+      longest = Math.max(longest, app.clock.now() - start);
+    }
+    controller.abort();
+    await app.settle(exporting);
+    expect(busiestWindow(app.standIn, 300_000)).toBeLessThanOrEqual(1000);
+    return longest;
+  }
+
+  test('someone who opens a key every four seconds beside an export never waits', async () => {
+    const app = await signedInApp();
+    expect(await longestTap(app, 4000)).toBeLessThan(1000);
+    expect(app.standIn.requests().length).toBeGreaterThan(2800);
+  });
+
+  test('someone faster waits for seconds, and not for the end of the window', async () => {
+    expect(await longestTap(await signedInApp(), 500)).toBeLessThan(13_000);
+  });
+
+  test('an export leaves taps their share of what the dashboard has left', async () => {
+    const app = await signedInApp();
+    app.standIn.rateLimit.spend(700);
+    expect(await longestTap(app, 5000)).toBeLessThan(1000);
+  });
+
+  test.each([500, 801, 950, 2000])('the forecast knows how long %i calls take', async (calls) => {
+    const app = await signedInApp();
+    await app.clock.advance(300_000);
+    const start = app.clock.now();
+    await app.settle(times(calls, () => list(app, { background: true })));
+    expect(Math.abs((app.clock.now() - start) / 1000 - secondsToSend(calls, 0))).toBeLessThan(10);
   });
 });
 

@@ -6,13 +6,17 @@ import type { HttpHeaders } from './http';
 export type RateWindow = { calls: number; ms: number; reserve: number };
 
 /** Cloudflare allows a user 1,200, shared with the dashboard and deploys, then locks them out. */
-export const USER_WINDOW: RateWindow = { calls: 1000, ms: 300_000, reserve: 50 };
+const USER_WINDOW: RateWindow = { calls: 1000, ms: 300_000, reserve: 50 };
 /** Cloudflare allows an address 200. */
 const ADDRESS_WINDOW: RateWindow = { calls: 170, ms: 1000, reserve: 10 };
 export const DEFAULT_BUDGET = [USER_WINDOW, ADDRESS_WINDOW];
 
 /** Calls left, by Cloudflare's own count, at which taps and background work stop. */
 const FLOOR = { tap: 50, background: 75 };
+/** With so few left above its floor, background work spreads them over the time to the reset. */
+const SCARCE_CALLS = 150;
+/** As many as a run has in flight. */
+const CALLS_AT_ONCE = 8;
 const LONGEST_HOLD_MS = 60 * 60_000;
 /** A shorter wait is not worth a countdown. */
 const NOTICEABLE_MS = 1000;
@@ -21,6 +25,37 @@ type Priority = keyof typeof FLOOR;
 /** Call it when the request has ended, with the reply's headers if there was a reply. */
 type Release = (headers?: HttpHeaders) => void;
 
+/** At most `calls` in any `ms`. */
+type Limit = { calls: number; ms: number };
+
+/** The same limit, but the last `spread` of its calls come free in `steps`, and not at once. */
+const staggered = ({ calls, ms }: Limit, spread: number, steps: number): Limit[] =>
+  Array.from({ length: steps + 1 }, (_, step) => ({
+    calls: calls - Math.round((spread * step) / steps),
+    ms: Math.ceil(ms * (1 - step / (steps + 1))),
+  }));
+
+/**
+ * Nobody may use up a window at its start. Taps can then take what background work has yet to be
+ * given, and past that they wait seconds, where they would wait for the window to end.
+ */
+const limitsOf = (budget: readonly RateWindow[]): Record<Priority, Limit[]> => ({
+  tap: budget.flatMap((window) => staggered(window, window.reserve, 50)),
+  background: budget.flatMap(({ calls, ms, reserve }) =>
+    staggered({ calls: calls - reserve, ms }, 3 * reserve, 5),
+  ),
+});
+
+/** How long so many background calls take on an untouched budget, for a forecast. */
+export function secondsToSend(calls: number, secondsEach: number): number {
+  const perWindow = USER_WINDOW.calls - USER_WINDOW.reserve;
+  const windows = Math.floor(Math.max(0, calls - 1) / perWindow);
+  const rest = calls - windows * perWindow;
+  const passed = limitsOf([USER_WINDOW]).background.find((limit) => limit.calls < rest);
+  const waitMs = windows * USER_WINDOW.ms + (passed?.ms ?? 0);
+  return waitMs / 1000 + (rest - (passed?.calls ?? 0)) * secondsEach;
+}
+
 /** The one queue that every call to Cloudflare passes, whichever credential makes it. */
 export function createPacer(
   clock: Clock,
@@ -28,6 +63,7 @@ export function createPacer(
   onWait: (until: number | null) => void,
 ) {
   const remembered = Math.max(0, ...budget.map((window) => window.calls));
+  const limits = limitsOf(budget);
   const sentAt: number[] = [];
   const queues = { tap: new Set<() => void>(), background: new Set<() => void>() };
   const heldUntil = { tap: 0, background: 0 };
@@ -35,8 +71,8 @@ export function createPacer(
   let cancelTimer = () => {};
 
   function nextSlot(priority: Priority): number {
-    const freedAt = budget.map(({ calls, ms, reserve }) => {
-      const oldest = sentAt.at(priority === 'tap' ? -calls : reserve - calls);
+    const freedAt = limits[priority].map(({ calls, ms }) => {
+      const oldest = sentAt.at(-calls);
       return oldest === undefined ? 0 : oldest + ms;
     });
     return Math.max(heldUntil[priority], ...freedAt);
@@ -63,7 +99,7 @@ export function createPacer(
   }
 
   function hold(priority: Priority, ms: number): void {
-    const until = clock.now() + Math.min(ms, LONGEST_HOLD_MS);
+    const until = clock.now() + Math.min(Math.ceil(ms), LONGEST_HOLD_MS);
     heldUntil[priority] = Math.max(heldUntil[priority], until);
   }
 
@@ -72,7 +108,8 @@ export function createPacer(
     for (const policy of headers?.get('ratelimit')?.split(',') ?? []) {
       const left = Number(/\br=(\d+)/.exec(policy)?.[1]) - inFlight;
       const resetMs = Number(/\bt=(\d+)/.exec(policy)?.[1] ?? 0) * 1000;
-      if (left <= FLOOR.background) hold('background', resetMs);
+      const spare = left - FLOOR.background;
+      if (spare < SCARCE_CALLS) hold('background', resetMs / Math.max(1, spare / CALLS_AT_ONCE));
       if (left <= FLOOR.tap) hold('tap', resetMs);
     }
   };

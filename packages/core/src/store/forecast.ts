@@ -1,4 +1,4 @@
-import { USER_WINDOW } from '../cloudflare/pacer';
+import { secondsToSend } from '../cloudflare/pacer';
 import { formatCount } from '../model/format-count';
 import { requestsToRead, type Reader } from './reader';
 
@@ -20,18 +20,14 @@ const SECONDS_PER_KEY = 0.0001;
 export function forecast(requests: number, counts: Partial<Operations>): Forecast {
   const operations = { reads: 0, writes: 0, deletes: 0, ...counts };
   const { reads, writes, deletes } = operations;
-  const perWindow = USER_WINDOW.calls - USER_WINDOW.reserve;
-  const waits = Math.floor(Math.max(0, requests - 1) / perWindow);
-  const working =
-    (requests - waits * perWindow) * SECONDS_PER_REQUEST +
-    (reads + writes + deletes) * SECONDS_PER_KEY;
+  const sending = secondsToSend(requests, SECONDS_PER_REQUEST);
   const passed = (['reads', 'writes', 'deletes'] as const)
     .filter((name) => operations[name] > FREE_PER_DAY[name])
     .map((name) => `${formatCount(FREE_PER_DAY[name])} ${name}`);
   return {
     ...operations,
     requests,
-    seconds: Math.ceil((waits * USER_WINDOW.ms) / 1000 + working),
+    seconds: Math.ceil(sending + (reads + writes + deletes) * SECONDS_PER_KEY),
     quotaWarning:
       passed.length === 0
         ? null
