@@ -77,6 +77,8 @@ test.describe(() => {
   test('a spent daily quota says when it resets, in local time', async ({ page, standIn }) => {
     standIn.inject({ kind: 'quota' });
     await button(page, 'greeting').click();
-    await expect(page.getByRole('timer')).toHaveText(/^Daily quota spent – resets at 09:00, in /);
+    await expect(page.getByRole('timer')).toHaveText(
+      /^Daily quota spent in Fernway Outdoor – resets at 09:00, in /,
+    );
   });
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  addToken,
   button,
   connectionMode,
   expect,
@@ -13,12 +14,6 @@ import {
 
 const accountRow = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) });
-
-async function addToken(page: Page, token: string) {
-  await button(page, 'Add sign-in').click();
-  await pasteToken(page, token);
-  await expect(connectionMode(page)).toBeVisible();
-}
 
 test.beforeEach(({ standIn }) => {
   standIn.main.addNamespace('CONFIG');

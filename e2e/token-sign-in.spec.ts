@@ -91,6 +91,7 @@ for (const refusalStatus of [401, 403] as const) {
         await pasteToken(page, token);
         await expect(page.getByRole('alert')).toHaveText(message);
         await expect(tokenField(page)).toHaveValue(token);
+        await expect(page.getByLabel('Account ID')).toBeHidden();
       }
     });
   });
@@ -123,7 +124,8 @@ test('an old-style token that opens nothing is rejected once it names an account
 }) => {
   await page.goto('/');
   await pasteToken(page, 'x'.repeat(40));
-  await expect(page.getByText('If the token is right')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Check that you copied all of it');
+  await button(page, 'Enter account ID').click();
   await connect(page);
   await expect(page.getByRole('alert')).toHaveText('Enter the account ID');
   await page.getByLabel('Account ID').fill(standIn.main.id);
@@ -152,6 +154,23 @@ test('a lost network is not called a rejection, and Connect works once it is bac
   reconnect();
   await connect(page);
   await expect(namespaceRow(page, 'CONFIG')).toBeVisible();
+});
+
+test('a throttled sign-in counts down, and backing out of it signs nobody in', async ({
+  page,
+  standIn,
+}) => {
+  await page.clock.install();
+  standIn.inject({ kind: 'throttle', retryAfter: 300 });
+  await page.goto('/');
+  await pasteToken(page, standIn.tokens.readWrite);
+  await expect(page.getByRole('timer')).toContainText('Throttled – continuing in');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('timer')).toBeHidden();
+  await page.clock.fastForward('06:00');
+  await button(page, 'Paste API token').click();
+  await expect(tokenField(page)).toBeEmpty();
+  expect(standIn.requests()).toHaveLength(1);
 });
 
 test('the write probe is disclosed, and connecting read-only skips it', async ({

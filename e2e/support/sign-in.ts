@@ -14,6 +14,13 @@ export async function signIn(page: Page, token: string) {
   await expect(page.getByRole('button', { name: 'Settings', exact: true })).toBeVisible();
 }
 
+/** From the Sidebar or Settings, until the form has closed. */
+export async function addToken(page: Page, token: string) {
+  await page.getByRole('button', { name: 'Add sign-in', exact: true }).click();
+  await pasteToken(page, token);
+  await expect(page.getByLabel('API token', { exact: true })).toBeHidden();
+}
+
 /** From the Sidebar. `identity` is a part of the row's words, where there are several. */
 export async function signOut(page: Page, identity = '') {
   await page.getByRole('button', { name: 'Settings', exact: true }).click();

@@ -8,6 +8,7 @@ export {
   openSidebar,
   push,
   replace,
+  useOpenNamespaceId,
 } from './navigate';
-export type { Routes, ScreenProps } from './routes';
+export type { Routes, ScreenProps, SignInPurpose } from './routes';
 export { afterDiscardingDrafts, askToDiscard, useDraftGuard } from './use-draft-guard';

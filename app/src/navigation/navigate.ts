@@ -3,6 +3,7 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import type { Routes } from './routes';
 import { branchStack, browsingPart, isSameRoute, reusing, type StackRoute } from './stack';
@@ -19,7 +20,7 @@ type Destination = {
 }[keyof Routes];
 
 function currentStack(): readonly StackRoute[] {
-  return navigationRef.getRootState()?.routes ?? [];
+  return navigationRef.current?.getRootState()?.routes ?? [];
 }
 
 function show(wanted: StackRoute[]): void {
@@ -54,6 +55,18 @@ export function closeScreen(routeKey: string): void {
 export function findScreen(...[name, params]: Destination): string | undefined {
   return currentStack().find((route) => isSameRoute(route, { name, params }))?.key;
 }
+
+const onNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
+
+function openNamespaceId(): string | undefined {
+  const named = currentStack().map(
+    ({ params }) => (params as { namespaceId?: string } | undefined)?.namespaceId,
+  );
+  return named.findLast(Boolean);
+}
+
+/** The namespace that the user is working in, for what is drawn outside the stack. */
+export const useOpenNamespaceId = () => useSyncExternalStore(onNavigation, openNamespaceId);
 
 export function openSidebar(): void {
   show([{ name: 'Sidebar' }]);

@@ -1,15 +1,21 @@
-import type { ExpiryRange, NameScope } from '@cloud-kv/core';
+import type { Account, ExpiryRange, NameScope } from '@cloud-kv/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignInPurpose = {
+  /** The identity that a successful sign-in takes the place of. */
+  replaces?: string;
+  /** The account in which work waits for it. */
+  mustReach?: Account;
+};
 
 /** Every screen and its parameters. These are ids and names only; the data lives in `state/`. */
 export type Routes = {
   Welcome: undefined;
-  /** `replaces` is the identity that a successful sign-in takes the place of. */
-  TokenEntry: { replaces?: string } | undefined;
-  AddSignIn: { replaces?: string } | undefined;
+  TokenEntry: SignInPurpose & { readOnly: boolean };
+  AddSignIn: SignInPurpose | undefined;
 
   Sidebar: undefined;
-  NamespaceForm: { accountId: string; namespaceId?: string };
+  NamespaceForm: { account: Account; namespaceId?: string };
   Settings: undefined;
 
   KeyTree: { namespaceId: string; segments: string[] };

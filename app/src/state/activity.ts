@@ -1,7 +1,7 @@
 import type { KeyChange, OutcomeCounts, Plan, Run, RunProgress } from '@cloud-kv/core';
 import { proxy, ref, useSnapshot } from 'valtio';
-import { countKeysDone } from './jobs';
-import { onSessionReset } from './session';
+import { countKeysDone, touches } from './jobs';
+import { onAccountsGone } from './session';
 
 /** What is kept of a run. It holds no plan, which may list a million keys. */
 export type ActivityEntry = Pick<
@@ -26,7 +26,9 @@ const MAX_ENTRIES = 100;
 const MAX_UNDO_SIZE = 64 * 1024 * 1024;
 
 const activity = proxy({ entries: ref<ActivityEntry[]>([]) });
-onSessionReset(() => (activity.entries = ref([])));
+onAccountsGone(({ accountIds }) => {
+  activity.entries = ref(activity.entries.filter((entry) => !touches(entry, accountIds)));
+});
 
 const sizeOf = (applied: readonly KeyChange[]) =>
   applied.reduce(

@@ -44,6 +44,12 @@ export function resumeJob(job: Job, { retryFailed }: { retryFailed: boolean }): 
 export const isActive = ({ state }: Pick<Run['progress'], 'state'>) =>
   state === 'running' || state === 'stopping';
 
+/** Whether a plan writes to one of these accounts, or reads from one. */
+export const touches = (
+  { account, source }: Pick<Plan, 'account' | 'source'>,
+  accountIds: ReadonlySet<string>,
+) => accountIds.has(account.id) || (source !== null && accountIds.has(source.account.id));
+
 /** A rename has two rows for each key, which has moved once its delete is done. */
 export function countKeysDone({ plan, progress, rowsWith }: Run): number {
   if (plan.kind !== 'rename') return progress.counts.done;

@@ -1,6 +1,6 @@
 import type { KeyEntry, ListingOverlay } from '@cloud-kv/core';
 import { proxy, ref } from 'valtio';
-import { currentApi, onSessionReset } from './session';
+import { currentApi, onAccountsGone } from './session';
 
 /** Selected keys are always of one namespace, as every action on them is. */
 type Selected = { namespaceId: string; keys: ReadonlyMap<string, KeyEntry> };
@@ -32,7 +32,9 @@ function createKeySelection() {
     state.selected = null;
   }
 
-  onSessionReset(end);
+  onAccountsGone(({ namespaceIds }) => {
+    if (state.selected && namespaceIds.has(state.selected.namespaceId)) end();
+  });
 
   return {
     state,

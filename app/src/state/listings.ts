@@ -1,14 +1,15 @@
 import { createListing, keyPages, type Listing, type Namespace } from '@cloud-kv/core';
-import { currentApi, onSessionReset } from './session';
+import { currentApi, onAccountsGone } from './session';
 
 const listings = new Map<string, { listing: Listing; unsubscribe: () => void }>();
 
-onSessionReset(() => {
-  for (const { listing, unsubscribe } of listings.values()) {
+onAccountsGone(({ namespaceIds }) => {
+  for (const [id, { listing, unsubscribe }] of listings) {
+    if (!namespaceIds.has(id)) continue;
     listing.stopLoadAll();
     unsubscribe();
+    listings.delete(id);
   }
-  listings.clear();
 });
 
 /** One listing a namespace, shared by the tree, search and insights. Asking sends nothing. */

@@ -12,7 +12,7 @@ import {
 } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
 import { proxy, ref, useSnapshot } from 'valtio';
-import { currentApi, useConnectionStatus } from './session';
+import { currentApi, useConnectionStatus, useOnAccessBack } from './session';
 
 export type LoadedKey = { kind: 'found'; record: KeyRecord; value: InspectedValue };
 type ShownKey = LoadedKey | Exclude<KeyView, { kind: 'found' }>;
@@ -119,6 +119,7 @@ export function useOpenKey(namespace: Namespace, name: string) {
   useEffect(() => {
     if (online && openKey.state.failure) openKey.reload();
   }, [online, openKey]);
+  useOnAccessBack(namespace.account.id, () => openKey.state.failure && openKey.reload());
 
   const { shown, received, failure } = useSnapshot(openKey.state);
   const { reload, loadWhole, cancel } = openKey;

@@ -1,9 +1,9 @@
 import type { NameScope } from '@cloud-kv/core';
 import { proxy, ref, useSnapshot } from 'valtio';
 import { newId } from '../platform/new-id';
-import { isActive } from './jobs';
+import { isActive, touches } from './jobs';
 import { createReview, type Planner, type Review, type ReviewHooks } from './review';
-import { onSessionReset } from './session';
+import { onAccountsGone } from './session';
 
 export type ReviewExtras = {
   /** Which keys a bulk plan is for, or which file, in words for its header. */
@@ -24,7 +24,12 @@ export type OpenReview = Review &
 const MAX_SET_ASIDE = 3;
 
 const store = proxy({ reviews: ref<OpenReview[]>([]) });
-onSessionReset(() => store.reviews.forEach(({ id }) => releaseReview(id)));
+// A review with no plan yet ends with its screen.
+onAccountsGone(({ accountIds }) => {
+  for (const { id, state } of store.reviews) {
+    if (state.plan && touches(state.plan, accountIds)) releaseReview(id);
+  }
+});
 
 const findReview = (id: string) => store.reviews.find((review) => review.id === id);
 

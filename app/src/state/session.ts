@@ -5,11 +5,13 @@ import {
   type Access,
   type AccountOverview,
   type Api,
+  type GoneAccounts,
   type Namespace,
   type Secrets,
   type Session,
 } from '@cloud-kv/core';
-import { proxy, ref, subscribe, useSnapshot } from 'valtio';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { proxy, ref, useSnapshot } from 'valtio';
 import { config } from '../platform/config';
 import { platformFetch } from '../platform/fetch';
 import { memorySecrets } from '../platform/memory-secrets';
@@ -18,9 +20,13 @@ import { credentialSecrets } from '../platform/secrets';
 
 type Server = Omit<Parameters<typeof createConnection>[0], 'clock'>;
 
+const goneListeners = new Set<(gone: GoneAccounts) => void>();
+
 function open(server: Server, secrets: Secrets) {
   const connection = createConnection({ ...server, clock: systemClock });
-  return ref({ connection, session: createSession({ connection, secrets, newId }) });
+  const session = createSession({ connection, secrets, newId });
+  session.onAccountsGone((gone) => goneListeners.forEach((drop) => drop(gone)));
+  return ref({ connection, session });
 }
 
 const real = open(
@@ -30,23 +36,16 @@ const real = open(
 
 /** The demo takes the real session's place for a while, and shares nothing with it. */
 const current = proxy({ cloud: real });
-const resetListeners = new Set<() => void>();
-const dropData = () => resetListeners.forEach((drop) => drop());
-
-// Only a sign-out that takes accounts away drops data: a refresh must never end anyone's work.
-let before = { identities: 0, accounts: 0 };
-subscribe(real.session.state, () => {
-  const { identities, accounts } = real.session.state;
-  if (identities.length < before.identities && accounts.length < before.accounts) dropData();
-  before = { identities: identities.length, accounts: accounts.length };
-});
 
 export const currentSession = (): Session => current.cloud.session;
 export const currentApi = (): Api => currentSession().api;
 
-/** Calls `drop` when an account is signed out of or the demo is left: what was loaded must go. */
-export function onSessionReset(drop: () => void): void {
-  resetListeners.add(drop);
+/**
+ * Calls `drop` when signing out, a replaced sign-in or leaving the demo takes accounts away.
+ * What was loaded from those accounts must go, and what belongs to the others must stay.
+ */
+export function onAccountsGone(drop: (gone: GoneAccounts) => void): void {
+  goneListeners.add(drop);
 }
 
 /** Resolves once the stored sign-ins are read. Their accounts load after that. */
@@ -65,9 +64,9 @@ export async function enterDemo(): Promise<void> {
 
 export function leaveDemo(): void {
   if (current.cloud === real) return;
-  current.cloud.connection.close();
+  const demo = current.cloud;
   current.cloud = real;
-  dropData();
+  demo.session.close();
 }
 
 export function setForeground(foreground: boolean): void {
@@ -77,7 +76,7 @@ export function setForeground(foreground: boolean): void {
 /** For when the device says that its network changed. Signed out, nothing is sent. */
 export function checkNetwork(): void {
   const { connection, session } = current.cloud;
-  if (session.state.identities.length > 0) void connection.checkNetwork();
+  if (session.state.identities.length > 0) void connection.checkNetwork().then(session.recheck);
 }
 
 const withId = (accounts: readonly AccountOverview[], namespaceId: string | undefined) =>
@@ -99,8 +98,23 @@ export function useNamespace(id: string | undefined): Namespace | undefined {
   return withId(useSession().accounts, id);
 }
 
+/** `undefined` once no sign-in reaches it. */
+export const useAccount = (accountId: string | undefined) =>
+  useSession().accounts.find(({ id }) => id === accountId);
+
 export function useAccess(accountId: string | undefined): Access {
-  return useSession().accounts.find(({ id }) => id === accountId)?.access ?? 'signed-out';
+  return useAccount(accountId)?.access ?? 'signed-out';
+}
+
+/** Calls `retry` when an account that could not be read can be again, as after a new sign-in. */
+export function useOnAccessBack(accountId: string, retry: () => void): void {
+  const canRead = useAccount(accountId)?.obstacles.read === null;
+  const couldRead = useRef(canRead);
+  const onBack = useEffectEvent(retry);
+  useEffect(() => {
+    if (canRead && !couldRead.current) onBack();
+    couldRead.current = canRead;
+  }, [canRead]);
 }
 
 /** Whether to show write controls. Being offline disables them, and does not hide them. */

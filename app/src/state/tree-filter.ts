@@ -1,18 +1,22 @@
 import { proxy, useSnapshot } from 'valtio';
-import { onSessionReset } from './session';
+import { onAccountsGone } from './session';
 
 /** One level of one namespace's tree. */
 type TreePlace = { namespaceId: string; segments: readonly string[] };
 
+const NO_FILTER = { namespaceId: '', place: '', text: '' };
+
 // Kept outside the screen, which is mounted anew when a resize moves it into a pane.
-const filter = proxy({ place: '', text: '' });
+const filter = proxy({ ...NO_FILTER });
 
 const placeId = ({ namespaceId, segments }: TreePlace) => JSON.stringify([namespaceId, segments]);
 
-onSessionReset(() => Object.assign(filter, { place: '', text: '' }));
+onAccountsGone(({ namespaceIds }) => {
+  if (namespaceIds.has(filter.namespaceId)) Object.assign(filter, NO_FILTER);
+});
 
 export function setTreeFilter(place: TreePlace, text: string): void {
-  Object.assign(filter, { place: placeId(place), text });
+  Object.assign(filter, { namespaceId: place.namespaceId, place: placeId(place), text });
 }
 
 /** Leaves a filter that was typed elsewhere alone, for the way back. */

@@ -168,7 +168,7 @@ describe('the run', () => {
       expect(run.progress.error.message).toContain('00:00 UTC');
       expect(app.access()).toEqual(['write', 'write']);
 
-      await app.clock.advance(app.connection.status.quotaResetsAt - app.clock.now() + 2000);
+      await app.clock.advance(app.session.state.accounts[0].quotaResetsAt - app.clock.now() + 2000);
       await resume(app, run);
       expect(app.store.names()).toHaveLength(1500);
     },

@@ -59,12 +59,25 @@ test.each([
   { kind: 'drop' },
   { kind: 'challenge' },
   { kind: 'throttle' },
+  { kind: 'reply', status: 403, body: '{"error":"blocked by policy"}' },
 ] as const)('a refresh that meets %j signs nobody out', async (fault) => {
   const app = await signedInApp({ oauth: true });
   await app.clock.advance(3_600_000);
   const mend = app.standIn.inject(fault, { on: 'oauth-token', times: Infinity });
   await expect(app.settle(list(app))).rejects.toThrow();
   mend();
+  expect(await app.settle(list(app))).toEqual({ keys: [], cursor: null });
+});
+
+test('a refresh whose reply is lost asks to sign in again, and the new sign-in takes over', async () => {
+  const app = await signedInApp({ oauth: true });
+  await app.clock.advance(3_600_000);
+  app.standIn.inject({ kind: 'drop', applied: true }, { on: 'oauth-token' });
+  await expect(app.settle(list(app))).rejects.toMatchObject({ kind: 'signed-out' });
+
+  const replaces = app.session.state.accounts[0].obstacles.read.credentialId;
+  await app.settle(app.session.signInWithCode({ ...app.standIn.oauth.approve(), replaces }));
+  expect(app.session.state.identities).toMatchObject([{ access: 'write' }]);
   expect(await app.settle(list(app))).toEqual({ keys: [], cursor: null });
 });
 

@@ -88,6 +88,27 @@ describe('the budget', () => {
   });
 });
 
+describe('a device clock that is turned back', () => {
+  test('does not lengthen a wait, or move the server’s time', async () => {
+    const app = await signedInApp();
+    app.standIn.inject({ kind: 'throttle', retryAfter: 300 });
+    const waiting = list(app);
+    await app.clock.advance(100_000);
+    app.device.aheadMs -= 3_600_000;
+    await app.clock.advance(200_100);
+    expect(app.api.serverNow()).toBe(app.clock.now());
+    await app.settle(waiting, 1000);
+  });
+
+  test('does not stall the next call', async () => {
+    const app = await signedInApp();
+    await app.settle(times(400, () => list(app)));
+    app.device.aheadMs -= 3_600_000;
+    await app.settle(list(app), 2000);
+    expect(app.api.clock.now()).toBe(app.clock.now());
+  });
+});
+
 describe('a 429', () => {
   test('holds every call for as long as Retry-After says, with a countdown', async () => {
     const app = await signedInApp();
@@ -125,10 +146,11 @@ describe('a 429', () => {
     app.standIn.inject({ kind: 'quota' });
     await expect(app.settle(list(app))).rejects.toThrow('00:00 UTC');
     expect(app.standIn.requests()).toHaveLength(1);
-    expect(app.connection.status.quotaResetsAt).toBe(Date.UTC(2027, 0, 16));
+    const resets = () => app.session.state.accounts.map(({ quotaResetsAt }) => quotaResetsAt);
+    expect(resets()).toEqual([Date.UTC(2027, 0, 16), null]);
 
     await app.settle(list(app));
-    expect(app.connection.status.quotaResetsAt).toBeNull();
+    expect(resets()).toEqual([null, null]);
   });
 });
 

@@ -5,6 +5,7 @@ import { useOpenKey, type LoadedKey } from '../../state/open-key';
 import { findNamespace } from '../../state/session';
 import { Screen } from '../../ui';
 import { NamespaceGone } from '../keys';
+import { useAccessNotice } from '../sign-in';
 import { UnloadedValue } from '../values';
 import { KeyEditor } from './key-editor';
 
@@ -17,13 +18,14 @@ function ExistingKeyEditor({
   onSaved: () => void;
 }) {
   const openKey = useOpenKey(editor.namespace, name);
+  const accessNotice = useAccessNotice(editor.namespace.account, 'read');
   // A draft stays on the key that it began with, whatever happens to that key meanwhile.
   const [opened, setOpened] = useState<LoadedKey>();
   if (!opened && openKey.shown?.kind === 'found') setOpened(openKey.shown);
 
   if (opened) return <KeyEditor {...editor} opened={opened} />;
   return (
-    <Screen title="Edit key">
+    <Screen title="Edit key" footer={accessNotice}>
       <UnloadedValue openKey={openKey} />
     </Screen>
   );

@@ -4,12 +4,12 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
-import { currentApi, useCanWrite, useConnectionStatus } from '../../state/session';
+import { currentApi, useConnectionStatus } from '../../state/session';
 import { Button, Notice, Screen } from '../../ui';
 import { ExpirationField } from '../expiration';
 import { namespaceLabel } from '../keys';
 import { useReview } from '../plan';
-import { useSignedOutNotice } from '../sign-in';
+import { useAccessNotice } from '../sign-in';
 import { formFor, keyFormSchema, textProblem, toEdit, type KeyForm } from './key-form';
 import { MetadataField } from './metadata-field';
 import { NameField } from './name-field';
@@ -37,8 +37,7 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   const [file, setFile] = useState<ValueFile>();
   const releaseDraft = useDraftGuard(formState.isDirty);
   const review = useReview();
-  const canWrite = useCanWrite(namespace);
-  const signedOut = useSignedOutNotice(namespace.account.id);
+  const accessNotice = useAccessNotice(namespace.account, 'write');
   const { online } = useConnectionStatus();
 
   // A key that is about to expire cannot be written back as it is, and the field should say why.
@@ -63,7 +62,7 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
       title={opened ? 'Edit key' : 'New key'}
       subtitle={namespaceLabel(namespace)}
       footer={
-        canWrite ? (
+        accessNotice ?? (
           <>
             {expiresTooSoon && (
               <Notice tone="warning">
@@ -77,12 +76,6 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
               onPress={() => void handleSubmit(reviewEdit)()}
             />
           </>
-        ) : (
-          (signedOut ?? (
-            <Notice tone="warning">
-              This account cannot be written to now. Your draft stays here.
-            </Notice>
-          ))
         )
       }
     >

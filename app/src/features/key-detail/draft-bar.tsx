@@ -6,7 +6,7 @@ import type { ValueEdits } from './use-value-edits';
 
 /** Takes the place of Edit and Delete while edits wait for their review. */
 export function DraftBar({ edits, notice }: { edits: ValueEdits; notice: ReactNode }) {
-  const { canWrite, offline } = edits.editing;
+  const { offline } = edits.editing;
   const count = formatQuantity(edits.count, 'edit');
   const discard = (
     <Button
@@ -16,7 +16,7 @@ export function DraftBar({ edits, notice }: { edits: ValueEdits; notice: ReactNo
     />
   );
 
-  if (!canWrite) {
+  if (notice) {
     return (
       <>
         {notice}

@@ -9,7 +9,7 @@ import { useCanWrite, useConnectionStatus, useNamespace } from '../../state/sess
 import { Button, Inline, Notice, Screen } from '../../ui';
 import { NamespaceGone, namespaceLabel } from '../keys';
 import { useReview } from '../plan';
-import { useSignedOutNotice } from '../sign-in';
+import { useAccessNotice } from '../sign-in';
 import { UnloadedValue } from '../values';
 import { DraftBar } from './draft-bar';
 import { KeyFacts } from './key-facts';
@@ -32,7 +32,8 @@ function KeyDetail({
   const { shown, failure, reload } = openKey;
   const review = useReview();
   const canWrite = useCanWrite(namespace);
-  const signedOut = useSignedOutNotice(namespace.account.id);
+  const readNotice = useAccessNotice(namespace.account, 'read');
+  const writeNotice = useAccessNotice(namespace.account, 'write');
   const { online } = useConnectionStatus();
   const [menuFailure, setMenuFailure] = useState<string | null>(null);
   const edits = useValueEdits(namespace, shown?.kind === 'found' ? shown : null);
@@ -69,7 +70,7 @@ function KeyDetail({
       </Inline>
     );
 
-  const footer = canWrite ? writeControls : signedOut;
+  const footer = readNotice ?? (canWrite && writeControls);
 
   // Until the key is read, its listing already knows the expiration and the metadata.
   const entry = shown ? shown.kind === 'large' && shown.entry : loadedEntry(namespace.id, name);
@@ -86,7 +87,7 @@ function KeyDetail({
         </>
       }
       body={shown?.kind === 'found' ? 'fill' : 'padded'}
-      footer={edits.count > 0 ? <DraftBar edits={edits} notice={signedOut} /> : footer}
+      footer={edits.count > 0 ? <DraftBar edits={edits} notice={writeNotice} /> : footer}
     >
       {shown?.kind === 'found' ? (
         <KeyPreview

@@ -5,10 +5,10 @@ import { useSnapshot } from 'valtio';
 import { openBesideTree, openKey } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
 import { listingOf } from '../../state/listings';
-import { useCanWrite, useNamespace } from '../../state/session';
+import { useCanWrite, useNamespace, useOnAccessBack } from '../../state/session';
 import { clearTreeFilter, setTreeFilter, useTreeFilter } from '../../state/tree-filter';
 import { Badge, Button, Screen, SearchField, visibleText } from '../../ui';
-import { useSignedOutNotice } from '../sign-in';
+import { useAccessNotice } from '../sign-in';
 import { Breadcrumb } from './breadcrumb';
 import { LoadControls } from './load-controls';
 import { NamespaceGone } from './namespace-gone';
@@ -40,7 +40,8 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
   const listing = listingOf(namespace);
   const loaded = useScopeKeys(listing, scope);
   const canWrite = useCanWrite(namespace);
-  const signedOut = useSignedOutNotice(namespace.account.id);
+  const accessNotice = useAccessNotice(namespace.account, 'read');
+  useOnAccessBack(namespace.account.id, () => loaded.error && loaded.loadNext());
   const { selected } = useSnapshot(treeSelection.state);
   const checked = selected?.namespaceId === namespaceId ? selected.keys : undefined;
   const path = scopePath(scope);
@@ -90,7 +91,7 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
             onDone={treeSelection.end}
           />
         ) : (
-          (signedOut ?? (
+          (accessNotice ?? (
             <LoadControls loaded={loaded}>
               {canWrite ? (
                 <Button

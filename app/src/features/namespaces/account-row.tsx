@@ -25,7 +25,7 @@ type Props = {
 };
 
 export function AccountRow({ account, expanded, showAccess }: Props) {
-  const { id, name, access, namespaces } = account;
+  const { id, name, access, obstacles, namespaces } = account;
   const styles = useStyles();
   const { online } = useConnectionStatus();
   const facts = [
@@ -53,14 +53,14 @@ export function AccountRow({ account, expanded, showAccess }: Props) {
           )}
         </View>
       </Touchable>
-      {access === 'write' && (
+      {!obstacles.manage && (
         <Button
           label="+ Namespace"
           accessibilityLabel={`+ Namespace in ${name}`}
           variant="plain"
           compact
           disabled={!online}
-          onPress={() => openBesideTree('NamespaceForm', { accountId: id })}
+          onPress={() => openBesideTree('NamespaceForm', { account: { id, name } })}
         />
       )}
     </View>

@@ -1,9 +1,13 @@
 import type { AccountOverview } from '@cloud-kv/core';
 import { currentSession } from '../../state/session';
 import { Inline, Notice, Spinner, Stack, Text } from '../../ui';
-import { useSignedOutNotice } from '../sign-in';
+import { ObstacleNotice } from '../sign-in';
+import { obstacleUnder } from './directory-rows';
 
-/** Why an account shows no namespaces, or only those that were loaded earlier. */
+const WRITE_ASSUMED =
+  'Cloudflare has not yet said whether this token may write. You can try, and the app keeps asking.';
+
+/** Why an account shows no namespaces, only those that were loaded earlier, or fewer controls. */
 export function AccountStatus({ account }: { account: AccountOverview }) {
   return (
     <Stack padded>
@@ -12,20 +16,16 @@ export function AccountStatus({ account }: { account: AccountOverview }) {
   );
 }
 
-function Explanation({ id, access, problem, namespaces }: AccountOverview) {
-  const signedOut = useSignedOutNotice(id);
-
-  if (signedOut) return signedOut;
+function Explanation({ obstacles, problem, namespaces, writeAssumed }: AccountOverview) {
+  const obstacle = obstacleUnder({ obstacles });
   if (problem) return <ProblemNotice problem={problem} />;
+  if (obstacle) return <ObstacleNotice obstacle={obstacle} />;
+  if (writeAssumed) return <Notice>{WRITE_ASSUMED}</Notice>;
   return (
     <Inline>
       {!namespaces && <Spinner />}
       <Text variant="caption" color="muted" style={{ flex: 1 }}>
-        {!namespaces
-          ? 'Loading namespaces'
-          : access === 'none'
-            ? 'This sign-in has no KV access to this account. Add one with the Workers KV Storage permission.'
-            : 'No namespaces in this account'}
+        {namespaces ? 'No namespaces in this account' : 'Loading namespaces'}
       </Text>
     </Inline>
   );

@@ -12,7 +12,16 @@ function account(name: string, titles: string[], traits = {}): AccountOverview {
     instant: false,
     decodesPaths: true,
   }));
-  return { ...owner, namespaces, credentialId: '1', access: 'write', problem: null, ...traits };
+  return {
+    ...owner,
+    namespaces,
+    access: 'write',
+    obstacles: { read: null, write: null, manage: null },
+    writeAssumed: false,
+    problem: null,
+    quotaResetsAt: null,
+    ...traits,
+  };
 }
 
 const accounts = [account('Shop', ['CONFIG', 'USERS']), account('Blog', ['config'])];

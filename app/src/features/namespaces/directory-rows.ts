@@ -7,6 +7,15 @@ export type DirectoryRow = { key: string; account: AccountOverview } & (
   | { kind: 'namespace'; namespace: Namespace }
 );
 
+/** What to say under an account. A refused address concerns a whole sign-in, and is said once. */
+export function obstacleUnder({ obstacles: { read, manage } }: Pick<AccountOverview, 'obstacles'>) {
+  if (read) return read.kind === 'wrong-address' ? null : read;
+  return manage?.kind === 'no-namespace-access' ? manage : null;
+}
+
+const hasStatus = (account: AccountOverview) =>
+  !account.namespaces?.length || account.problem || account.writeAssumed || obstacleUnder(account);
+
 /**
  * Accounts and their namespaces as one flat list. The filter matches a part of a title or of an
  * account's name, or the start of a namespace's ID, and opens every account in which it matches.
@@ -30,9 +39,7 @@ export function directoryRows(
     const expanded = wanted !== '' || !collapsed.includes(account.id);
     const rows: DirectoryRow[] = [{ kind: 'account', key: account.id, account, expanded }];
     if (!expanded) return rows;
-    if (all.length === 0 || account.problem || account.access === 'signed-out') {
-      rows.push({ kind: 'status', key: `${account.id} status`, account });
-    }
+    if (hasStatus(account)) rows.push({ kind: 'status', key: `${account.id} status`, account });
     return rows.concat(
       shown.map((namespace) => ({
         kind: 'namespace',

@@ -2,13 +2,15 @@ import { useSession } from '../../state/session';
 import { Stack } from '../../ui';
 import { DamagedStorageNotice, SignedOutNotice } from '../sign-in';
 import { ProblemNotice } from './account-status';
+import { obstacleUnder } from './directory-rows';
 
-/** Trouble with a sign-in that has no account in the list to show it under. */
+/** Trouble with a sign-in that no account in the list shows. */
 export function IdentityNotices() {
   const { identities, accounts, storageDamaged } = useSession();
   const signedOut = identities.filter(
     ({ id, access }) =>
-      access === 'signed-out' && !accounts.some(({ credentialId }) => credentialId === id),
+      access === 'signed-out' &&
+      !accounts.some((account) => obstacleUnder(account)?.credentialId === id),
   );
   const problems = new Set(
     identities.flatMap(({ access, problem }) => (access !== 'signed-out' && problem) || []),

@@ -23,7 +23,7 @@ export function NamespaceChoices({ writable, excludeId, selectedId, onChoose }: 
   const offered = useSession().accounts.flatMap((account) => {
     const namespaces = account.namespaces?.filter(({ id }) => id !== excludeId) ?? [];
     const usable = account.access === 'write' || (account.access === 'read' && !writable);
-    return usable && namespaces.length > 0 ? { ...account, namespaces, problem: null } : [];
+    return usable && namespaces.length > 0 ? { ...account, namespaces } : [];
   });
 
   return (
@@ -38,7 +38,7 @@ export function NamespaceChoices({ writable, excludeId, selectedId, onChoose }: 
       </Stack>
       <List
         ref={list}
-        data={directoryRows(offered, filter)}
+        data={directoryRows(offered, filter).filter(({ kind }) => kind !== 'status')}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) =>

@@ -10,9 +10,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { closeScreen, useDraftGuard, type ScreenProps } from '../../navigation';
-import { useConnectionStatus, useNamespace, useSession } from '../../state/session';
+import { useConnectionStatus, useNamespace } from '../../state/session';
 import { Button, FieldFrame, FormField, Notice, Screen, Segmented } from '../../ui';
 import { useReview } from '../plan';
+import { useAccessNotice } from '../sign-in';
 import { jurisdictionName } from './jurisdiction-name';
 
 const schema = z.object({
@@ -30,8 +31,7 @@ const JURISDICTION_OPTIONS = [
 
 /** Creates a namespace, or renames the one that `namespaceId` names. */
 export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
-  const { accountId, namespaceId } = route.params;
-  const account = useSession().accounts.find(({ id }) => id === accountId);
+  const { account, namespaceId } = route.params;
   const namespace = useNamespace(namespaceId);
   const { online } = useConnectionStatus();
   const review = useReview();
@@ -46,14 +46,15 @@ export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
   const release = useDraftGuard(formState.isDirty);
 
   const obstacle =
-    namespaceId && !namespace
-      ? 'This namespace no longer exists.'
-      : account?.access !== 'write' && 'This sign-in has no write access';
+    useAccessNotice(account, 'manage') ??
+    (namespaceId && !namespace ? (
+      <Notice tone="danger">This namespace no longer exists.</Notice>
+    ) : null);
   const isReady =
     online && !obstacle && typed !== namespace?.title && !namespaceTitleProblem(typed);
 
   const submit = handleSubmit((values) => {
-    if (!account || !isReady) return;
+    if (!isReady) return;
     const { title } = values;
     review(
       (api) =>
@@ -81,7 +82,7 @@ export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
   return (
     <Screen
       title={namespaceId ? 'Rename namespace' : 'New namespace'}
-      subtitle={account?.name}
+      subtitle={account.name}
       footer={
         <Button
           label="Review"
@@ -91,7 +92,7 @@ export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
         />
       }
     >
-      {obstacle && <Notice tone="danger">{obstacle}</Notice>}
+      {obstacle}
       <FormField
         control={control}
         name="title"

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { openBesideTree, openSidebar } from '../../navigation';
-import { useCanWrite, useConnectionStatus } from '../../state/session';
+import { useAccount, useConnectionStatus } from '../../state/session';
 import { Menu, type MenuItem } from '../../ui';
 import { useReview } from '../plan';
 import { copyWithToast } from '../values';
@@ -32,7 +32,7 @@ export function NamespaceMenu({ namespace, selected, ...menu }: Props) {
       label: 'Rename',
       icon: Pencil,
       disabled: !online,
-      onPress: () => openBesideTree('NamespaceForm', { accountId: account.id, namespaceId: id }),
+      onPress: () => openBesideTree('NamespaceForm', { account, namespaceId: id }),
     },
     {
       label: 'Delete',
@@ -45,7 +45,8 @@ export function NamespaceMenu({ namespace, selected, ...menu }: Props) {
         }),
     },
   ];
-  const items = useCanWrite(namespace) ? [copyId, ...changes] : [copyId];
+  const mayManage = useAccount(account.id)?.obstacles.manage === null;
+  const items = mayManage ? [copyId, ...changes] : [copyId];
 
   return <Menu {...menu} title={title} storedTitle subtitle={account.name} items={items} />;
 }

@@ -1,10 +1,13 @@
 import { proxy, useSnapshot } from 'valtio';
-import { onSessionReset } from '../../state/session';
+import { currentSession, onAccountsGone } from '../../state/session';
 
 // Kept out here because the Sidebar is mounted afresh when a resize turns it into a pane.
 const view = proxy({ filter: '', collapsed: [] as readonly string[] });
 
-onSessionReset(() => Object.assign(view, { filter: '', collapsed: [] }));
+onAccountsGone(({ accountIds }) => {
+  view.collapsed = view.collapsed.filter((id) => !accountIds.has(id));
+  if (currentSession().state.accounts.length === 0) view.filter = '';
+});
 
 /** Synchronous, or the filter field would lose its caret. */
 export const useSidebarView = () => useSnapshot(view, { sync: true });

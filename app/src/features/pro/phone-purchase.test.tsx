@@ -12,6 +12,7 @@ jest.mock('../../platform/fetch', () => ({ platformFetch: jest.fn() }));
 jest.mock('../../platform/config', () => ({
   config: {
     scheme: 'cloudkv',
+    apiBaseUrl: 'https://api.stand-in.invalid/client/v4',
     whyNoLicence: null,
     licence: {
       serverUrl: 'https://licence.test',

@@ -1,4 +1,5 @@
 import { config } from '../../platform/config';
+import { useIsDemo } from '../../state/session';
 import { Button, Inline, Notice, Screen, Spinner, Stack, Text } from '../../ui';
 import { ProBenefits } from './pro-benefits';
 import { usePurchase } from './use-purchase';
@@ -10,6 +11,7 @@ const FAILED_ORDERS = {
 
 export function PurchaseView({ onRestore }: { onRestore: () => void }) {
   const { price, problem, isBusy, isWaiting, failedOrder, buy, resume } = usePurchase();
+  const isDemo = useIsDemo();
 
   const footer = (
     <>
@@ -45,6 +47,11 @@ export function PurchaseView({ onRestore }: { onRestore: () => void }) {
         {price === null && !problem && <Spinner />}
         <Text color="muted">one-time, no subscription</Text>
       </Inline>
+      {isDemo && config.licence && (
+        <Notice tone="warning" title="This purchase is not part of the demo">
+          Buy opens the real checkout. The license stays when you leave the demo.
+        </Notice>
+      )}
       {problem ? (
         <Notice tone="danger" title={problem}>
           {config.whyNoLicence}

@@ -9,7 +9,8 @@ const CONSEQUENCES = {
   oauth: 'The sign-in is deleted from this device, and its access is withdrawn at Cloudflare.',
 };
 
-const WHAT_ELSE_ENDS = 'Activity is cleared, and any run stops.';
+const WHAT_ELSE_ENDS =
+  'In the accounts that only it reaches, Activity is cleared and any run stops.';
 
 type Identity = Pick<IdentityOverview, 'id' | 'kind' | 'access'>;
 

@@ -1,7 +1,7 @@
+export { ObstacleNotice, SignedOutNotice, useAccessNotice } from './access-notice';
 export { AddSignInScreen } from './add-sign-in-screen';
 export { DamagedStorageNotice } from './damaged-storage-notice';
 export { DashboardLink } from './dashboard-link';
-export { signInAgain } from './sign-in-again';
-export { SignedOutNotice, useSignedOutNotice } from './signed-out-notice';
+export { signInAgain } from './sign-in-flow';
 export { TokenEntryScreen } from './token-entry-screen';
 export { WelcomeScreen } from './welcome-screen';

@@ -2,24 +2,25 @@ import { oauthScopes } from '@cloud-kv/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useState } from 'react';
-import { push } from '../../navigation';
+import { push, type SignInPurpose } from '../../navigation';
 import { config } from '../../platform/config';
 import { askForConsent } from '../../platform/oauth';
-import { currentSession } from '../../state/session';
+import { currentSession, useSession } from '../../state/session';
 import { Button, Notice, Stack, SwitchRow } from '../../ui';
 import { useAttempt } from './use-attempt';
 
-type Props = { replaces?: string; onSignedIn?: () => void };
+type Props = { purpose?: SignInPurpose; onSignedIn?: () => void };
 
 /** The two ways in. The one that this copy of the app can complete is the primary button. */
-export function SignInOptions({ replaces, onSignedIn }: Props) {
+export function SignInOptions({ purpose, onSignedIn }: Props) {
   const { oauth, whyNoOauth } = config;
-  const [write, setWrite] = useState(true);
+  const replaced = useSession().identities.find(({ id }) => id === purpose?.replaces);
+  const [write, setWrite] = useState(!replaced?.readOnly);
   const [explained, setExplained] = useState(false);
   const consent = useAttempt();
   const exchange = useAttempt();
   const failure = consent.failure ?? exchange.failure;
-  const enterToken = () => push('TokenEntry', { replaces });
+  const enterToken = () => push('TokenEntry', { ...purpose, readOnly: !write });
 
   function authorise() {
     if (!oauth) return setExplained(true);
@@ -27,8 +28,10 @@ export function SignInOptions({ replaces, onSignedIn }: Props) {
       // Taken now, so that a late answer can never land in a demo that was opened meanwhile.
       const session = currentSession();
       const code = await askForConsent(oauth, oauthScopes(write));
-      if (code)
-        exchange.attempt(() => session.signInWithCode({ ...code, replaces }).then(onSignedIn));
+      if (!code) return;
+      exchange.attempt((signal) =>
+        session.signInWithCode({ ...code, ...purpose, signal }).then(onSignedIn),
+      );
     });
   }
 
@@ -55,12 +58,16 @@ export function SignInOptions({ replaces, onSignedIn }: Props) {
         busy={exchange.busy}
         onPress={authorise}
       />
-      <Button
-        label="Paste API token"
-        icon={KeyRound}
-        variant={oauth ? 'secondary' : 'primary'}
-        onPress={enterToken}
-      />
+      {exchange.busy ? (
+        <Button label="Cancel" onPress={exchange.cancel} />
+      ) : (
+        <Button
+          label="Paste API token"
+          icon={KeyRound}
+          variant={oauth ? 'secondary' : 'primary'}
+          onPress={enterToken}
+        />
+      )}
     </Stack>
   );
 }

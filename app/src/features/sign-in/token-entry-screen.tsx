@@ -1,47 +1,52 @@
-import { isKind, KvError, tokenFormUrl, toKvError } from '@cloud-kv/core';
+import { isKind, tokenFormUrl, toKvError } from '@cloud-kv/core';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { ScreenProps } from '../../navigation';
 import { currentSession } from '../../state/session';
 import { Button, FormField, Notice, Screen, Section, SwitchRow } from '../../ui';
 import { DashboardLink } from './dashboard-link';
-import { leaveSignIn } from './leave-sign-in';
+import { leaveSignIn } from './sign-in-flow';
+import { useCancellation } from './use-attempt';
 
 type Values = { token: string; accountId: string; readOnly: boolean };
 
 const PROBE_DISCLOSURE =
   'Cloudflare does not say what a token may do. To find out, the app sends each account one bulk write of no keys. It changes nothing, but may show in an audit log. Connecting read-only skips it.';
 
+const NOT_RECOGNISED = 'Cloudflare does not recognize this token. Check that you copied all of it.';
+
+/** How the form asks for the account ID. A token that may just be mistyped gets only an offer. */
+type AccountQuestion = 'none' | 'offered' | 'asked';
+
 export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
-  const replaces = route.params?.replaces;
+  const { readOnly: startsReadOnly, ...purpose } = route.params;
   const { control, handleSubmit, setError, formState } = useForm<Values>({
-    defaultValues: { token: '', accountId: '', readOnly: false },
+    defaultValues: { token: '', accountId: '', readOnly: startsReadOnly },
   });
   const { field: readOnly } = useController({ control, name: 'readOnly' });
-  const [accountHint, setAccountHint] = useState<string | null>(null);
+  const [question, setQuestion] = useState<AccountQuestion>('none');
+  const { nextSignal } = useCancellation();
 
   const connect = handleSubmit(async (values) => {
     const session = currentSession();
     const isFirst = session.state.identities.length === 0;
+    const signal = nextSignal();
     try {
-      const result = await session.signInWithToken({ ...values, replaces });
+      const result = await session.signInWithToken({ ...values, ...purpose, signal });
       // The first sign-in swaps the whole stack by itself.
-      if (result.kind === 'signed-in') return isFirst ? undefined : leaveSignIn(replaces);
-      if (result.rejected) setError('token', { message: new KvError('token-rejected').message });
-      else if (accountHint) setError('accountId', { message: 'Enter the account ID' });
-      setAccountHint(
-        result.rejected
-          ? 'Needed only if the token belongs to an account, not to a user.'
-          : 'Cloudflare lists no account for this token. If the token is right, the app needs its account.',
-      );
+      if (result.kind === 'signed-in') return isFirst ? undefined : leaveSignIn(purpose, route.key);
+      if (question === 'asked') return setError('accountId', { message: 'Enter the account ID' });
+      if (!result.recognised) setError('token', { message: NOT_RECOGNISED });
+      setQuestion(result.recognised ? 'asked' : 'offered');
     } catch (error) {
-      setError(fieldAtFault(error), { message: toKvError(error).message });
+      if (!signal.aborted) setError(fieldAtFault(error), { message: toKvError(error).message });
     }
   });
 
   return (
     <Screen
-      title={replaces ? 'Replace token' : 'Connect with a token'}
+      title={purpose.replaces ? 'Replace token' : 'Connect with a token'}
+      subtitle={purpose.mustReach?.name}
       footer={
         <Button
           label="Connect"
@@ -61,14 +66,20 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
         enterKeyHint="go"
         onSubmitEditing={() => void connect()}
       />
-      {accountHint && (
+      {question === 'offered' && (
+        <Notice action={{ label: 'Enter account ID', onPress: () => setQuestion('asked') }}>
+          If an account owns the token, and not a user, Cloudflare may need that account to check
+          it.
+        </Notice>
+      )}
+      {question === 'asked' && (
         <FormField
           control={control}
           name="accountId"
           label="Account ID"
-          hint={`${accountHint} Paste the ID, or the address of the account's dashboard.`}
+          hint="Cloudflare lists no account for this token. Paste the ID, or the address of the account's dashboard."
           verbatim
-          autoFocus={!formState.errors.token}
+          autoFocus
           enterKeyHint="go"
           onSubmitEditing={() => void connect()}
         />
@@ -94,5 +105,5 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
 
 function fieldAtFault(error: unknown) {
   if (isKind(error, 'bad-account')) return 'accountId';
-  return isKind(error, 'token-rejected', 'invalid') ? 'token' : 'root';
+  return isKind(error, 'token-rejected', 'invalid', 'no-access') ? 'token' : 'root';
 }

@@ -12,7 +12,14 @@ import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { useAnnouncement } from './use-announcement';
 
-type Props = { tone?: Tone; icon?: Glyph; title?: string; action?: Action; children?: ReactNode };
+type Props = {
+  tone?: Tone;
+  icon?: Glyph;
+  title?: string;
+  /** One, or a few with the likeliest first. */
+  action?: Action | Action[];
+  children?: ReactNode;
+};
 
 const icons: Record<Tone, Glyph> = {
   neutral: Info,
@@ -23,7 +30,14 @@ const icons: Record<Tone, Glyph> = {
 };
 
 /** A message that stays in the page. Its children are text. */
-export function Notice({ tone = 'neutral', icon = icons[tone], title, action, children }: Props) {
+export function Notice({
+  tone = 'neutral',
+  icon = icons[tone],
+  title,
+  action = [],
+  children,
+}: Props) {
+  const actions = [action].flat();
   const { tint } = useTheme().tones[tone];
   useAnnouncement(...(tone === 'danger' || tone === 'warning' ? [title, children] : []));
   return (
@@ -46,9 +60,11 @@ export function Notice({ tone = 'neutral', icon = icons[tone], title, action, ch
             {children}
           </Text>
         )}
-        {action && (
-          <View style={styles.action}>
-            <Button {...action} variant="plain" compact />
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((it) => (
+              <Button key={it.label} {...it} variant="plain" compact />
+            ))}
           </View>
         )}
       </View>
@@ -61,8 +77,9 @@ const styles = StyleSheet.create({
   icon: { paddingTop: 1 },
   words: { flex: 1, gap: 2 },
   message: { fontSize: 14, lineHeight: 20 },
-  action: {
-    alignItems: 'flex-start',
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     marginLeft: -space.md,
     marginTop: -space.xs,
     marginBottom: -space.md,

@@ -12,6 +12,7 @@ export type Send = (request: ApiRequest) => Promise<Reply>;
 export type Api = {
   /** Sends as the account's strongest credential. */
   send(accountId: string, request: ApiRequest): Promise<Reply>;
+  /** It never goes back, so it can differ from the device's. Measure waits and ages by it. */
   clock: Clock;
   status: ConnectionStatus;
   serverNow(): number;

@@ -1,7 +1,7 @@
 import { proxy } from 'valtio/vanilla';
 import { encodeUtf8 } from '../model/bytes';
 import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
-import type { Clock } from '../time/clock';
+import { steadyClock, type Clock } from '../time/clock';
 import { sleep, throwIfCancelled } from '../time/wait';
 import { createHttp, type Fetch, type HttpReply, type HttpRequest } from './http';
 import { createPacer, DEFAULT_BUDGET, type RateWindow } from './pacer';
@@ -20,20 +20,16 @@ export type ConnectionOptions = {
   budget?: readonly RateWindow[];
 };
 
-/** Times are milliseconds by the device's clock. */
 export type ConnectionStatus = {
   online: boolean;
   /** Set by the app. Bulk runs pause while it is false. */
   foreground: boolean;
-  /** Requests are queued behind a 429 or the rate budget until then. */
+  /** Requests are queued behind a 429 or the rate budget until then, by the connection's clock. */
   waitingUntil: number | null;
-  /** When the last daily quota that was found spent resets. */
-  quotaResetsAt: number | null;
 };
 
 export type Connection = ReturnType<typeof createConnection>;
 
-const DAY_MS = 86_400_000;
 /** The `Date` header counts whole seconds, so a smaller gap is no sign of a wrong clock. */
 const DATE_PRECISION_MS = 2000;
 /** Without it a phone's HTTP stack may keep production values on disk. */
@@ -41,13 +37,13 @@ const NO_STORE = { 'Cache-Control': 'no-store' };
 
 /** The app's one way to Cloudflare: pacing, timeouts, retries, and what they say of the network. */
 export function createConnection(options: ConnectionOptions) {
-  const { clock, budget = DEFAULT_BUDGET, oauth = null } = options;
+  const { budget = DEFAULT_BUDGET, oauth = null } = options;
+  const clock = steadyClock(options.clock);
   const apiBaseUrl = options.apiBaseUrl.replace(/\/$/, '');
   const status = proxy<ConnectionStatus>({
     online: true,
     foreground: true,
     waitingUntil: null,
-    quotaResetsAt: null,
   });
   const pacer = createPacer(clock, budget, (until) => (status.waitingUntil = until));
   const http = createHttp(options.fetch, clock, () => reachability.report(false));
@@ -55,7 +51,6 @@ export function createConnection(options: ConnectionOptions) {
   const reachability = createReachability(clock, status, () =>
     http({ url: apiBaseUrl + USER_VERIFY_PATH, method: 'GET', headers: NO_STORE }),
   );
-  let overQuotaPath: string | null = null;
   let serverAheadMs = 0;
   const serverNow = () => clock.now() + serverAheadMs;
 
@@ -118,18 +113,12 @@ export function createConnection(options: ConnectionOptions) {
       const leave = await request.gate?.enter();
       try {
         const reply = await sendOnce(request, token);
-        // The same call goes through again, so the account has moved to a paid plan.
-        if (request.path === overQuotaPath) status.quotaResetsAt = null;
         leave?.(null);
         return reply;
       } catch (thrown) {
         const error = toKvError(thrown);
         const delay = retryDelay(error);
         if (error.kind === 'throttled') pacer.holdAll(delay ?? error.retryAfterMs ?? 0);
-        if (error.kind === 'quota') {
-          overQuotaPath = request.path;
-          status.quotaResetsAt = clock.now() + DAY_MS - (serverNow() % DAY_MS);
-        }
         leave?.(error);
         if (delay === null) throw error;
         if (error.kind !== 'throttled') await sleep(clock, delay, request.signal);

@@ -40,7 +40,9 @@ async function requestGrant(connection: Connection, form: Record<string, string>
   };
   const accessToken = text('access_token');
   if (reply.status !== 200 || !accessToken) {
-    if (reply.status < 500 && reply.status !== 429 && text('error')) return null;
+    // OAuth refuses with 400 or 401. Another status may be a proxy's.
+    const refusal = [400, 401].includes(reply.status) && text('error');
+    if (refusal || (reply.status < 500 && text('error') === 'invalid_grant')) return null;
     throw new KvError('server');
   }
   const lifetime = Number(field(body, 'expires_in'));

@@ -24,6 +24,9 @@ export function keyPath(namespace: Namespace, part: 'values' | 'metadata', name:
   return `${namespacePath(namespace)}/${part}/${encodeURIComponent(name)}`;
 }
 
+/** Whether a call concerns what a namespace holds, and not the namespace itself. */
+export const isKeyPath = (path: string) => /\/kv\/namespaces\/\w+\/./.test(path);
+
 /** Empty parameters are left out. */
 export const formEncode = (parameters: Record<string, string | number | null | undefined>) =>
   Object.entries(parameters)

@@ -24,6 +24,9 @@ const KIND_BY_CODE = new Map<unknown, KvErrorKind>([
 const TTL_TOO_SHORT = 10034;
 const QUOTED_KINDS: KvErrorKind[] = ['namespace-in-use', 'too-large', 'rejected'];
 const MAX_QUOTE_LENGTH = 300;
+// These refusals share their code with a dead token's, and only their words tell them apart.
+const WRONG_ADDRESS = /from location\b:? ?([\da-f.:]{3,45})?/i;
+const FORBIDDEN = /^Unauthorized to access/i;
 
 /** A property of something that came off the network, whatever that turned out to be. */
 export const field = (holder: unknown, name: string): unknown =>
@@ -77,15 +80,29 @@ function describeFailure(reply: HttpReply, envelope: unknown, raw: boolean): KvE
   const trusted = known !== 'refused' || (![405, 429].includes(reply.status) && reply.status < 500);
   const kind = (trusted && known) || kindByStatus(reply, Array.isArray(listed), raw);
   const quote = field(errors[0], 'message');
+  if (kind === 'refused') return describeRefusal(errors);
   return QUOTED_KINDS.includes(kind) && typeof quote === 'string'
     ? withDetail(kind, `It said: ${quote.slice(0, MAX_QUOTE_LENGTH)}`)
     : new KvError(kind);
 }
 
-function kindByStatus({ status, headers }: HttpReply, enveloped: boolean, raw: boolean) {
+function describeRefusal(errors: unknown[]): KvError {
+  const said = errors
+    .map((error) => field(error, 'message'))
+    .filter((it) => typeof it === 'string');
+  const [limited, address] = WRONG_ADDRESS.exec(said.join('\n')) ?? [];
+  if (limited) return withDetail('wrong-address', address ? `You are at ${address}.` : '');
+  return Object.assign(new KvError('refused'), {
+    forbidden: said.some((it) => FORBIDDEN.test(it)),
+  });
+}
+
+function kindByStatus({ status, headers, bytes }: HttpReply, enveloped: boolean, raw: boolean) {
   if (status === 429) return 'throttled';
   if (status >= 500 || status === 408 || headers.get('cf-mitigated')) return 'server';
-  if (status === 401 || status === 403) return 'refused';
+  // A page in place of the envelope is a proxy's refusal, which says nothing of the credential.
+  if (status === 401 || status === 403)
+    return enveloped || !bytes?.length ? 'refused' : 'bad-reply';
   if (status === 413 || status === 414) return 'too-large';
   if (status === 404 && raw && !enveloped) return 'key-missing';
   if (status === 404 || status === 405) return 'no-route';

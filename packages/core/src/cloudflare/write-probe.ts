@@ -1,5 +1,5 @@
 import { isKind } from '../model/kv-error';
-import type { Account } from '../model/namespace';
+import type { Account, Namespace } from '../model/namespace';
 import type { Send } from './api';
 import { namespacePath } from './paths';
 
@@ -12,11 +12,13 @@ const NO_NAMESPACE = '0'.repeat(32);
 export async function probeWriteAccess(
   send: Send,
   account: Account,
-  namespaceId = NO_NAMESPACE,
+  namespaces: readonly Namespace[],
 ): Promise<boolean | null> {
+  // An instant namespace bills its writes dearly, and may count an empty one.
+  const id = namespaces.find(({ instant }) => !instant)?.id ?? NO_NAMESPACE;
   try {
-    const path = `${namespacePath({ account, id: namespaceId })}/bulk`;
-    await send({ method: 'PUT', path, body: '[]' });
+    const path = `${namespacePath({ account, id })}/bulk`;
+    await send({ method: 'PUT', path, body: '[]', once: true });
     return true;
   } catch (error) {
     if (isKind(error, 'namespace-missing', 'quota')) return true;

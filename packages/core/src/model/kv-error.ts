@@ -10,6 +10,9 @@ const MESSAGES = {
   'signed-out': 'Sign in again: Cloudflare no longer accepts this sign-in.',
   'token-rejected': 'Token rejected by provider',
   'no-write-access': 'This sign-in has no write access',
+  'no-namespace-access': 'This sign-in may not create, rename or delete namespaces.',
+  'wrong-address':
+    'This token works only from certain IP addresses. Use your VPN, or add this one to the token.',
   'no-access': 'This sign-in has no KV access to this account.',
   'bad-account': 'Check the account ID: Cloudflare shows no KV store for it.',
   'key-missing': 'This key no longer exists',
@@ -44,6 +47,8 @@ export class KvError extends Error {
   retryAfterMs?: number;
   /** Set when a refused bulk write names the keys that failed. */
   report?: BulkReport;
+  /** A refusal was worded as one for a missing permission. That is a hint, and no proof. */
+  forbidden?: boolean;
 
   constructor(kind: KvErrorKind, message: string = MESSAGES[kind]) {
     super(message);

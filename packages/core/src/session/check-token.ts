@@ -1,16 +1,16 @@
 import type { Send } from '../cloudflare/api';
 import type { Connection } from '../cloudflare/connection';
 import { listAccounts, listNamespaces, tokenStatus } from '../cloudflare/directory';
-import { isKind, KvError, recoverWith, refuse } from '../model/kv-error';
+import { isKind, KvError, recoverWith, refuse, toKvError } from '../model/kv-error';
 import { isCloudflareId, type Account } from '../model/namespace';
 
-export type TokenSignIn = { token: string; readOnly?: boolean; accountId?: string };
+export type PastedToken = { token: string; accountId?: string };
 
 /**
  * The token lists no account, so the user must name one.
- * `rejected` says that Cloudflare refused every call, and that the token looks like no account's.
+ * Unless Cloudflare `recognised` it, it is more likely mistyped than an account's.
  */
-export type NeedsAccountId = { kind: 'needs-account-id'; rejected: boolean };
+export type NeedsAccountId = { kind: 'needs-account-id'; recognised: boolean };
 
 type ValidToken = {
   kind: 'valid';
@@ -58,23 +58,32 @@ async function verifies(send: Send, ownerId: string | null): Promise<boolean> {
   return status === 'active';
 }
 
+/** `null` where Cloudflare gives no sign of knowing the token. */
+const visibleAccounts = (send: Send): Promise<Account[] | null> =>
+  listAccounts(send).catch((error: unknown) => {
+    if (!isKind(error, 'refused', 'rejected')) throw error;
+    return isKind(error, 'rejected') || toKvError(error).forbidden ? [] : null;
+  });
+
 /** Finds out whether a pasted token works, and whether a user or an account owns it. */
 export async function checkToken(
   connection: Connection,
-  pasted: TokenSignIn,
+  pasted: PastedToken,
+  signal?: AbortSignal,
 ): Promise<ValidToken | NeedsAccountId> {
   const accessToken = cleanToken(pasted.token);
   const typedAccountId = cleanAccountId(pasted.accountId ?? '');
-  const send: Send = (request) => connection.send(request, () => Promise.resolve(accessToken));
+  const send: Send = (request) =>
+    connection.send({ ...request, signal }, () => Promise.resolve(accessToken));
 
   const ownedByUser = await verifies(send, null);
-  const listed = await listAccounts(send).catch((error: unknown) =>
-    isKind(error, 'refused') ? null : recoverWith<Account[]>([], 'rejected')(error),
-  );
+  const listed = await visibleAccounts(send);
   const accountId = listed?.[0]?.id ?? typedAccountId;
   if (!accountId) {
-    const rejected = !ownedByUser && !listed && !MAY_BELONG_TO_ACCOUNT.test(accessToken);
-    return { kind: 'needs-account-id', rejected };
+    const recognised = ownedByUser || listed !== null;
+    if (!recognised && !MAY_BELONG_TO_ACCOUNT.test(accessToken))
+      throw new KvError('token-rejected');
+    return { kind: 'needs-account-id', recognised };
   }
   if (!ownedByUser && !(await verifies(send, accountId))) throw new KvError('token-rejected');
 

@@ -15,7 +15,7 @@ const credentialSchema = z.object({
   kind: z.enum(['oauth', 'token']),
   accessToken: z.string(),
   refreshToken: z.nullable(z.string()),
-  /** Milliseconds by the device's clock. */
+  /** Milliseconds by the device's clock. If that is changed, a refusal brings the refresh about. */
   expiresAt: z.nullable(z.number()),
   scopes: z.array(z.string()),
   /** For a token, only that the user did not choose read-only: each account is probed. */

@@ -1,22 +1,33 @@
 import { listAccounts, listNamespaces } from '../cloudflare/directory';
+import type { ApiRequest } from '../cloudflare/request';
 import { probeWriteAccess } from '../cloudflare/write-probe';
-import { isKind, recoverWith, toKvError, type KvError } from '../model/kv-error';
+import { isKind, isPassingFault, recoverWith, toKvError, type KvError } from '../model/kv-error';
 import type { Account, Namespace } from '../model/namespace';
 import { unnamedAccount } from './check-token';
 import type { Login } from './login';
 
+/** To read keys, to change them, or to create, rename and delete namespaces. */
+export type Need = 'read' | 'write' | 'manage';
+
 /** What one credential can do in one account. */
 export type Reach = {
   account: Account;
-  access: 'write' | 'read' | 'none';
+  /** As far as is known. A refusal takes one away, and loading the account gives it another try. */
+  may: Record<Need, boolean>;
+  /** Whether Cloudflare has answered for `may.write`. */
+  writeChecked: boolean;
   /** `null` until they have been listed once. */
   namespaces: readonly Namespace[] | null;
   /** Why the last load failed. What was loaded before it stays. */
   error: KvError | null;
+  /** The call that last met a spent daily quota, and when that resets by Cloudflare's clock. */
+  overQuota: { path: string; resetsAt: number } | null;
 };
 
 /** A signed-in credential and the accounts that it reaches, by account ID. */
 export type Identity = { login: Login; reaches: Map<string, Reach>; error: KvError | null };
+
+type LoadOptions = Pick<ApiRequest, 'signal' | 'once'>;
 
 const ACCOUNTS_AT_ONCE = 6;
 
@@ -24,6 +35,20 @@ export const byTitle = (a: Namespace, b: Namespace) => {
   const [first, second] = [a.title.toLowerCase(), b.title.toLowerCase()];
   return first < second ? -1 : Number(first > second);
 };
+
+const sendingWith = (login: Login, options: LoadOptions): Login => ({
+  ...login,
+  send: (request) => login.send({ ...options, ...request }),
+});
+
+const unloadedReach = (account: Account): Reach => ({
+  account,
+  may: { read: true, write: false, manage: true },
+  writeChecked: false,
+  namespaces: null,
+  error: null,
+  overQuota: null,
+});
 
 async function accountsOf({ send, credential }: Login): Promise<Account[]> {
   const { typedAccountId } = credential();
@@ -34,36 +59,59 @@ async function accountsOf({ send, credential }: Login): Promise<Account[]> {
     : [...listed, unnamedAccount(typedAccountId)];
 }
 
-async function canWrite(login: Login, reach: Reach, namespaces: Namespace[]): Promise<boolean> {
-  const { kind, canWrite: permitted } = login.credential();
-  if (!permitted || kind === 'oauth') return permitted;
-  if (reach.access === 'write') return true;
-  return (await probeWriteAccess(login.send, reach.account, namespaces[0]?.id)) ?? false;
+/** A check that gets no answer takes nothing away: a real write will show what is allowed. */
+export async function checkWriteAccess(
+  login: Login,
+  reach: Reach,
+  namespaces = reach.namespaces ?? [],
+): Promise<void> {
+  const { kind, canWrite } = login.credential();
+  const isProbed = canWrite && kind === 'token';
+  const answer = isProbed
+    ? await probeWriteAccess(login.send, reach.account, namespaces)
+    : canWrite;
+  if (answer !== null || !reach.writeChecked) reach.may.write = answer ?? true;
+  reach.writeChecked ||= answer !== null;
 }
+
+export const isWriteAssumed = ({ may, writeChecked }: Reach) => may.write && !writeChecked;
 
 export async function loadReach(login: Login, reach: Reach): Promise<void> {
   try {
     const namespaces = (await listNamespaces(login.send, reach.account)).sort(byTitle);
-    const access = (await canWrite(login, reach, namespaces)) ? 'write' : 'read';
-    Object.assign(reach, { namespaces, access, error: null });
+    if (!reach.may.write || !reach.writeChecked) await checkWriteAccess(login, reach, namespaces);
+    Object.assign(reach.may, { read: true, manage: true });
+    Object.assign(reach, { namespaces, error: null });
   } catch (error) {
     if (isKind(error, 'refused')) {
-      Object.assign(reach, { namespaces: [], access: 'none', error: null });
+      reach.may.read = false;
+      Object.assign(reach, { namespaces: reach.namespaces ?? [], error: null });
     } else reach.error = toKvError(error);
   }
 }
 
+async function forEachReach(identity: Identity, work: (reach: Reach) => Promise<void>) {
+  const waiting = identity.reaches.values();
+  const workInTurn = async () => {
+    for (const reach of waiting) await work(reach);
+  };
+  await Promise.all(Array.from({ length: ACCOUNTS_AT_ONCE }, workInTurn));
+}
+
 /** Never throws: each failure is kept beside the identity or the account that it concerns. */
-export async function loadIdentity(identity: Identity, onChange: () => void): Promise<void> {
-  const { login } = identity;
+export async function loadIdentity(
+  identity: Identity,
+  onChange: () => void,
+  options: LoadOptions = {},
+): Promise<void> {
+  const login = sendingWith(identity.login, options);
   try {
     const accounts = await accountsOf(login);
     identity.error = null;
     identity.reaches = new Map(
       accounts.map((account) => {
-        const known = identity.reaches.get(account.id);
-        const fresh: Reach = { account, access: 'read', namespaces: null, error: null };
-        return [account.id, known ? Object.assign(known, { account }) : fresh];
+        const reach = identity.reaches.get(account.id) ?? unloadedReach(account);
+        return [account.id, Object.assign(reach, { account })];
       }),
     );
   } catch (error) {
@@ -72,13 +120,28 @@ export async function loadIdentity(identity: Identity, onChange: () => void): Pr
   } finally {
     onChange();
   }
+  await forEachReach(identity, (reach) => loadReach(login, reach).then(onChange));
+}
 
-  const waiting = identity.reaches.values();
-  const loadInTurn = async () => {
-    for (const reach of waiting) {
-      await loadReach(login, reach);
-      onChange();
-    }
-  };
-  await Promise.all(Array.from({ length: ACCOUNTS_AT_ONCE }, loadInTurn));
+const mayPass = (error: KvError | null) =>
+  isPassingFault(error) || isKind(error, 'offline', 'throttled', 'wrong-address');
+
+const needsLoading = ({ login, error }: Identity) => mayPass(error) || !!login.wrongAddress();
+
+/** Whether something is wrong or unknown that asking again may put right. */
+export const isInDoubt = (identity: Identity) =>
+  identity.login.isAlive() &&
+  (needsLoading(identity) ||
+    [...identity.reaches.values()].some((reach) => mayPass(reach.error) || isWriteAssumed(reach)));
+
+/** Asks again, once, for only what is in doubt. */
+export async function clearDoubts(identity: Identity, onChange: () => void): Promise<void> {
+  const options = { once: true };
+  if (needsLoading(identity)) return loadIdentity(identity, onChange, options);
+  const login = sendingWith(identity.login, options);
+  await forEachReach(identity, async (reach) => {
+    if (mayPass(reach.error)) await loadReach(login, reach);
+    else if (isWriteAssumed(reach)) await checkWriteAccess(login, reach);
+  });
+  onChange();
 }

@@ -1,3 +1,6 @@
 export { eraseCredentials, type Secrets } from './credential-store';
-export type { Access, AccountOverview, IdentityOverview } from './overview';
+export type { GoneAccounts } from './departures';
+export type { Need } from './identity';
+export type { AccountOverview, IdentityOverview, Obstacle } from './overview';
+export type { Access } from './routes';
 export { createSession, type Session } from './session';

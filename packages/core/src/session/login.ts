@@ -2,7 +2,7 @@ import type { Send } from '../cloudflare/api';
 import type { Connection } from '../cloudflare/connection';
 import { listAccounts, tokenStatus } from '../cloudflare/directory';
 import { refreshGrant, revokeGrant, WRITE_SCOPE, type Grant } from '../cloudflare/oauth';
-import { isKind, KvError, recoverWith } from '../model/kv-error';
+import { isKind, KvError, recoverWith, toKvError } from '../model/kv-error';
 import type { Credential, CredentialStore } from './credential-store';
 
 export type Login = ReturnType<typeof createLogin>;
@@ -26,20 +26,22 @@ function oneAtATime<T>(task: () => Promise<T>): () => Promise<T> {
   return () => (running ??= task().finally(() => (running = null)));
 }
 
-/** One credential in use: keeps it fresh, and tells "signed out" from "not allowed". */
+/** One credential in use: keeps it fresh, and tells "signed out" from "not allowed" and "not from here". */
 export function createLogin(
   connection: Connection,
   store: CredentialStore,
   stored: Credential,
-  onDeath: () => void,
+  onChange: () => void,
 ) {
   let credential = stored;
   let alive = true;
+  let forgotten = false;
+  let wrongAddress: KvError | null = null;
   let renewal: Promise<void> | null = null;
 
   function die(): never {
     alive = false;
-    onDeath();
+    onChange();
     throw new KvError('signed-out');
   }
 
@@ -83,7 +85,7 @@ export function createLogin(
   });
 
   /** Throws `refused` only for a credential that is known to be alive. */
-  const send: Send = async (request) => {
+  const sendChecked: Send = async (request) => {
     let used: string | undefined;
     try {
       return await connection.send(request, async () => (used = await accessToken()));
@@ -98,19 +100,50 @@ export function createLogin(
     }
   };
 
+  function noteAddress(refusal: KvError | null): void {
+    if (refusal?.message === wrongAddress?.message) return;
+    wrongAddress = refusal;
+    onChange();
+  }
+
+  const send: Send = async (request) => {
+    try {
+      const reply = await sendChecked(request);
+      noteAddress(null);
+      return reply;
+    } catch (error) {
+      if (isKind(error, 'wrong-address')) noteAddress(toKvError(error));
+      else if (isKind(error, 'refused')) noteAddress(null);
+      throw error;
+    }
+  };
+
   return {
     send,
     credential: () => credential,
     isAlive: () => alive,
+    /** Cloudflare's refusal of this device's IP address, until a call gets past it. */
+    wrongAddress: () => wrongAddress,
+
+    /** Asks after a token that Cloudflare had ended, since a disabled one can be enabled again. */
+    async revive(): Promise<void> {
+      if (alive || forgotten || credential.kind !== 'token') return;
+      const asDead: Send = (request) =>
+        connection.send(request, () => Promise.resolve(credential.accessToken));
+      const status = await tokenStatus(asDead, credential.ownerId).catch(() => null);
+      alive = status === 'active' && !forgotten;
+    },
 
     /** Deletes the credential from the device. */
     async forget(): Promise<void> {
       alive = false;
+      forgotten = true;
       await store.remove(credential.id);
     },
 
-    /** Whether Cloudflare withdrew the grant. */
+    /** Whether Cloudflare withdrew the grant. Only its owner can end a token. */
     async revoke(): Promise<boolean> {
+      if (credential.kind === 'token') return false;
       await renewal?.catch(() => {});
       return revokeGrant(connection, credential).then(
         () => true,

@@ -1,17 +1,23 @@
+import type { KvErrorKind } from '../model/kv-error';
 import type { Account, Namespace } from '../model/namespace';
-import type { Identity, Reach } from './identity';
+import { isWriteAssumed, type Identity, type Need } from './identity';
+import { ACCESS_LEVELS, refusalOf, routesTo, strengthOf, type Access, type Route } from './routes';
 
-/** Weakest first. */
-const ACCESS_LEVELS = ['signed-out', 'none', 'read', 'write'] as const;
-export type Access = (typeof ACCESS_LEVELS)[number];
+/** Why no sign-in can serve a need. `credentialId` is the one that comes nearest. */
+export type Obstacle = { kind: KvErrorKind; message: string; credentialId: string };
 
-/** An account as the sidebar shows it: once, through its strongest credential. */
+/** An account as the sidebar shows it: once, with the most that any sign-in can do there. */
 export type AccountOverview = Account & {
-  credentialId: string;
   access: Access;
+  obstacles: Record<Need, Obstacle | null>;
+  /** Its write controls are shown although Cloudflare has yet to say that they will work. */
+  writeAssumed: boolean;
   /** `null` until they have been listed once. */
   namespaces: readonly Namespace[] | null;
+  /** Why they could not be loaded, where no obstacle says so. */
   problem: string | null;
+  /** When a daily quota that was found spent resets, in milliseconds by Cloudflare's clock. */
+  quotaResetsAt: number | null;
 };
 
 /** A sign-in as Settings shows it. It holds no secret. */
@@ -21,49 +27,61 @@ export type IdentityOverview = {
   accountNames: string[];
   /** The most that it can do in any account. */
   access: Access;
+  /** It could write nowhere, and so its replacement should not unless the user says so. */
+  readOnly: boolean;
   problem: string | null;
 };
 
-export type Route = { identity: Identity; reach: Reach; access: Access };
+const bestAccess = (routes: Route[]) =>
+  ACCESS_LEVELS[Math.max(...routes.map(strengthOf))] ?? 'none';
 
-const strength = (access: Access) => ACCESS_LEVELS.indexOf(access);
-
-const routesOf = (identity: Identity): Route[] =>
-  [...identity.reaches.values()].map((reach) => ({
-    identity,
-    reach,
-    access: identity.login.isAlive() ? reach.access : 'signed-out',
-  }));
-
-/** By account ID, the credential to use. */
-export function strongestRoutes(identities: readonly Identity[]): Map<string, Route> {
-  const strongest = new Map<string, Route>();
-  for (const route of identities.flatMap(routesOf)) {
-    const rival = strongest.get(route.reach.account.id);
-    if (!rival || strength(route.access) > strength(rival.access)) {
-      strongest.set(route.reach.account.id, route);
-    }
+function describeAccount(identities: readonly Identity[], account: Account): AccountOverview {
+  function obstacleTo(need: Need): Obstacle | null {
+    const [route] = routesTo(identities, account.id, need);
+    const refusal = route && refusalOf(route, need);
+    if (!refusal) return null;
+    const credentialId = route.identity.login.credential().id;
+    return { kind: refusal.kind, message: refusal.message, credentialId };
   }
-  return strongest;
+
+  const routes = routesTo(identities, account.id, 'read');
+  const reaches = routes.map(({ reach }) => reach);
+  const shown = reaches.find(({ namespaces }) => namespaces) ?? reaches[0];
+  const obstacles = {
+    read: obstacleTo('read'),
+    write: obstacleTo('write'),
+    manage: obstacleTo('manage'),
+  };
+  const writers = routes.filter((route) => !refusalOf(route, 'write'));
+  return {
+    ...(shown?.account ?? account),
+    access: bestAccess(routes),
+    obstacles,
+    writeAssumed: writers.length > 0 && writers.every(({ reach }) => isWriteAssumed(reach)),
+    namespaces: shown?.namespaces ?? null,
+    problem: obstacles.read ? null : (shown?.error?.message ?? null),
+    quotaResetsAt: Math.max(...reaches.map(({ overQuota }) => overQuota?.resetsAt ?? 0)) || null,
+  };
 }
 
-export const describeAccount = ({ identity, reach, access }: Route): AccountOverview => ({
-  ...reach.account,
-  credentialId: identity.login.credential().id,
-  access,
-  namespaces: reach.namespaces,
-  problem: reach.error?.message ?? null,
-});
+export function describeAccounts(identities: readonly Identity[]): AccountOverview[] {
+  const reaches = new Map(identities.flatMap((identity) => [...identity.reaches]));
+  return [...reaches.values()].map(({ account }) => describeAccount(identities, account));
+}
 
 export function describeIdentity(identity: Identity): IdentityOverview {
-  const { id, kind } = identity.login.credential();
-  const routes = routesOf(identity);
-  const best = ACCESS_LEVELS[Math.max(...routes.map(({ access }) => strength(access)))] ?? 'none';
+  const { login, error } = identity;
+  const { id, kind, canWrite } = login.credential();
+  const reaches = [...identity.reaches.values()];
+  const checked = reaches.filter(({ writeChecked }) => writeChecked);
   return {
     id,
     kind,
-    accountNames: routes.map(({ reach }) => reach.account.name),
-    access: identity.login.isAlive() ? best : 'signed-out',
-    problem: identity.error?.message ?? null,
+    accountNames: reaches.map(({ account }) => account.name),
+    access: login.isAlive()
+      ? bestAccess(reaches.map((reach) => ({ identity, reach })))
+      : 'signed-out',
+    readOnly: !canWrite || (checked.length > 0 && !reaches.some(({ may }) => may.write)),
+    problem: (login.wrongAddress() ?? error)?.message ?? null,
   };
 }

@@ -1,19 +1,21 @@
 import { proxy, ref } from 'valtio/vanilla';
-import { subscribeKey } from 'valtio/vanilla/utils';
 import type { Connection } from '../cloudflare/connection';
 import { exchangeCode, type AuthorisationCode } from '../cloudflare/oauth';
 import { KvError } from '../model/kv-error';
-import { checkToken, type NeedsAccountId, type TokenSignIn } from './check-token';
+import type { Account } from '../model/namespace';
+import { throwIfCancelled } from '../time/wait';
+import { checkToken, type NeedsAccountId, type PastedToken } from './check-token';
 import { createCredentialStore, type Credential, type Secrets } from './credential-store';
+import { createDepartures, reachesAccount } from './departures';
 import { loadIdentity, type Identity } from './identity';
 import { createLogin, withGrant } from './login';
 import {
-  describeAccount,
+  describeAccounts,
   describeIdentity,
-  strongestRoutes,
   type AccountOverview,
   type IdentityOverview,
 } from './overview';
+import { createRechecks } from './rechecks';
 import { createRoutedApi } from './routed-api';
 
 export type SessionState = {
@@ -28,8 +30,14 @@ export type Session = ReturnType<typeof createSession>;
 
 type SessionOptions = { connection: Connection; secrets: Secrets; newId: () => string };
 
-/** "Sign in again" names the dead identity that the new one takes the place of. */
-type Replacing = { replaces?: string };
+type SignInOptions = {
+  /** "Sign in again" names the dead identity that the new one takes the place of. */
+  replaces?: string;
+  /** Work in this account waits for the sign-in, so one that does not reach it is turned down. */
+  mustReach?: Account;
+  /** A sign-in that is cancelled leaves nothing behind. */
+  signal?: AbortSignal;
+};
 
 /** Everyone who is signed in, and all the accounts that they reach together. */
 export function createSession({ connection, secrets, newId }: SessionOptions) {
@@ -42,10 +50,14 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
   });
   let identities: Identity[] = [];
   let refreshing: Promise<void> | null = null;
+  const departures = createDepartures(() => identities);
+  const rechecks = createRechecks(connection, () => identities, publish);
 
   function publish(): void {
     state.identities = ref(identities.map(describeIdentity));
-    state.accounts = ref([...strongestRoutes(identities).values()].map(describeAccount));
+    state.accounts = ref(describeAccounts(identities));
+    departures.noteLoaded();
+    rechecks.schedule();
   }
 
   const open = (credential: Credential): Identity => ({
@@ -74,45 +86,67 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
     } finally {
       publish();
     }
+    departures.announce();
   }
 
-  async function add(credential: Credential, replaces: string | undefined): Promise<void> {
-    await store.save(credential);
+  /** Loads a new identity, and throws if it is not to be kept. */
+  async function vet(identity: Identity, { replaces, mustReach, signal }: SignInOptions) {
+    await loadIdentity(identity, () => {}, { signal });
+    throwIfCancelled(signal);
+    // Without its accounts there is no telling which of the old sign-in's would go.
+    if (identity.error && (replaces || mustReach)) throw identity.error;
+    if (mustReach && !reachesAccount(identity, mustReach.id)) {
+      throw new KvError('no-access', `That sign-in has no KV access to ${mustReach.name}.`);
+    }
+  }
+
+  async function add(credential: Credential, options: SignInOptions): Promise<void> {
     const added = open(credential);
-    await loadIdentity(added, () => {});
+    try {
+      await vet(added, options);
+      await store.save(added.login.credential());
+    } catch (error) {
+      void added.login.revoke();
+      await added.login.forget().catch(() => {});
+      throw error;
+    }
     const superseded = identities.filter(({ login }) => {
       const { id, accessToken, typedAccountId } = login.credential();
       const twin =
         accessToken === credential.accessToken && typedAccountId === credential.typedAccountId;
-      return twin || id === replaces;
+      return twin || id === options.replaces;
     });
     identities = [...identities, added];
     await Promise.all(superseded.map(forget));
     publish();
   }
 
+  async function reload(identity: Identity): Promise<void> {
+    await identity.login.revive();
+    if (identity.login.isAlive()) await loadIdentity(identity, publish);
+  }
+
   /** Loads every account and namespace again. Failures show in `state`; it never rejects. */
   function refresh(): Promise<void> {
     state.refreshing = true;
-    const alive = identities.filter(({ login }) => login.isAlive());
-    refreshing ??= Promise.all(alive.map((identity) => loadIdentity(identity, publish))).then(
-      () => {
-        refreshing = null;
-        state.refreshing = false;
-      },
-    );
+    refreshing ??= Promise.all(identities.map(reload)).then(() => {
+      refreshing = null;
+      state.refreshing = false;
+    });
     return refreshing;
   }
-
-  subscribeKey(connection.status, 'online', (online) => {
-    const incomplete = [...state.identities, ...state.accounts].some(({ problem }) => problem);
-    if (online && incomplete) void refresh();
-  });
 
   return {
     state,
     api: createRoutedApi(connection, () => identities, publish),
     refresh,
+    /** For when the device's network has changed: asks at once about whatever is in doubt. */
+    recheck: rechecks.startOver,
+    /**
+     * Calls the listener when signing out, replacing a sign-in or closing the session takes
+     * accounts away. Whatever was loaded from them must go, and nothing else.
+     */
+    onAccountsGone: departures.subscribe,
 
     /** Reads the stored credentials, with no network. Follow it with `refresh`. */
     async restore(): Promise<void> {
@@ -128,22 +162,19 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
     },
 
     async signInWithToken(
-      pasted: TokenSignIn & Replacing,
+      given: PastedToken & SignInOptions & { readOnly?: boolean },
     ): Promise<{ kind: 'signed-in' } | NeedsAccountId> {
-      const checked = await checkToken(connection, pasted);
+      const checked = await checkToken(connection, given, given.signal);
       if (checked.kind !== 'valid') return checked;
-      const canWrite = !pasted.readOnly;
-      await add(
-        { ...blankCredential('token'), ...checked, kind: 'token', canWrite },
-        pasted.replaces,
-      );
+      const canWrite = !given.readOnly;
+      await add({ ...blankCredential('token'), ...checked, kind: 'token', canWrite }, given);
       return { kind: 'signed-in' };
     },
 
-    async signInWithCode(given: AuthorisationCode & Replacing): Promise<void> {
+    async signInWithCode(given: AuthorisationCode & SignInOptions): Promise<void> {
       const grant = await exchangeCode(connection, given);
       if (!grant) throw new KvError('refused', 'Cloudflare did not accept the sign-in. Try again.');
-      await add(withGrant(blankCredential('oauth'), grant), given.replaces);
+      await add(withGrant(blankCredential('oauth'), grant), given);
     },
 
     /** `revoked` is false where access is left to withdraw at Cloudflare, as a token's always is. */
@@ -151,8 +182,15 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
       const identity = identities.find(({ login }) => login.credential().id === id);
       if (!identity) return { revoked: false };
       await forget(identity);
-      const { login } = identity;
-      return { revoked: login.credential().kind === 'oauth' && (await login.revoke()) };
+      return { revoked: await identity.login.revoke() };
+    },
+
+    /** Ends the session and its connection. What is stored stays. */
+    close(): void {
+      identities = [];
+      publish();
+      departures.announce();
+      connection.close();
     },
   };
 }

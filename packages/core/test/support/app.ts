@@ -26,9 +26,10 @@ export function startApp({
   standIn = createStandIn({ clock, switches, latency: { perRequestMs: 80, ...latency } }),
   secrets = memorySecrets(),
 } = {}) {
+  const device = { aheadMs: deviceAheadMs };
   const connection = createConnection({
     fetch: standIn.fetch,
-    clock: { ...clock, now: () => clock.now() + deviceAheadMs },
+    clock: { ...clock, now: () => clock.now() + device.aheadMs },
     apiBaseUrl: standIn.apiBaseUrl,
     oauth: { baseUrl: standIn.oauthBaseUrl, clientId: standIn.oauth.clientId },
   });
@@ -37,6 +38,8 @@ export function startApp({
   return {
     clock,
     standIn,
+    /** Change `aheadMs` to set the device's clock. */
+    device,
     secrets,
     connection,
     session,
@@ -60,8 +63,8 @@ export function startApp({
 
     /** The app is killed and opened again: only secure storage is left. */
     async restart() {
-      connection.close();
-      const next = startApp({ clock, standIn, secrets, deviceAheadMs });
+      session.close();
+      const next = startApp({ clock, standIn, secrets, deviceAheadMs: device.aheadMs });
       await next.session.restore();
       await clock.run(next.session.refresh());
       return next;

@@ -1,0 +1,20 @@
+// Where a sign-in starts, and where it ends.
+
+import type { Account, IdentityOverview } from '@cloud-kv/core';
+import { closeScreen, findScreen, openSidebar, push, type SignInPurpose } from '../../navigation';
+
+/** Starts a sign-in of the same kind and access, which takes this one's place once it succeeds. */
+export function signInAgain(
+  { id, kind, readOnly }: Pick<IdentityOverview, 'id' | 'kind' | 'readOnly'>,
+  mustReach?: Account,
+): void {
+  const purpose = { replaces: id, mustReach };
+  if (kind === 'token') push('TokenEntry', { ...purpose, readOnly });
+  else push('AddSignIn', purpose);
+}
+
+/** A new sign-in ends at its accounts. Any other goes back to the work that it interrupted. */
+export function leaveSignIn(purpose: SignInPurpose, routeKey: string): void {
+  if (!purpose.replaces && !purpose.mustReach) return openSidebar();
+  closeScreen(findScreen('AddSignIn', purpose) ?? routeKey);
+}
