@@ -13,7 +13,7 @@ import {
   type ValueLine,
 } from '@cloud-kv/core';
 import { proxy, ref, useSnapshot } from 'valtio';
-import { onSessionReset } from './session';
+import { onAccountsGone, touches } from './session';
 
 /** One change, old and new, in so few bytes that it can outlive its values. */
 export type ChangeSample = {
@@ -52,7 +52,9 @@ const MAX_SAMPLES = 3;
 const MAX_WEIGHT = 2 * MAX_JOURNAL_WEIGHT;
 
 const activity = proxy({ entries: ref<ActivityEntry[]>([]) });
-onSessionReset(() => (activity.entries = ref([])));
+onAccountsGone(({ accountIds }) => {
+  activity.entries = ref(activity.entries.filter((entry) => !touches(entry, accountIds)));
+});
 
 export const findActivity = (id: string) => activity.entries.find((entry) => entry.id === id);
 

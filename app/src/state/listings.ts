@@ -4,12 +4,12 @@ import {
   type Job,
   type Listing,
   type LoadAllProgress,
-  type Namespace,
   type NameScope,
+  type Namespace,
 } from '@cloud-kv/core';
 import { useEffect, useMemo } from 'react';
 import { proxy, ref, useSnapshot } from 'valtio';
-import { currentApi, currentSession, onSessionReset } from './session';
+import { currentApi, onAccountsGone } from './session';
 
 /** One listing a namespace, shared by the tree, search and insights. Asking sends nothing. */
 export const listingOf = (namespace: Namespace): Listing => currentApi().store.listing(namespace);
@@ -34,10 +34,10 @@ type Loading = { namespaces: readonly Namespace[]; job: Job<LoadAllProgress> };
 /** Kept outside the screens, so that Load All goes on while the user browses. */
 const loadings = proxy({ atWork: ref<Loading[]>([]) });
 
-onSessionReset(() => {
-  for (const { job } of loadings.atWork) job.stop();
-  const { api, state } = currentSession();
-  api.store.forget(({ account }) => !state.accounts.some(({ id }) => id === account.id));
+onAccountsGone(({ namespaceIds }) => {
+  for (const { namespaces, job } of loadings.atWork) {
+    if (namespaces.some(({ id }) => namespaceIds.has(id))) job.stop();
+  }
 });
 
 /** Resolves with how it ended. */

@@ -1,7 +1,7 @@
 import type { Namespace } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
 import { useSnapshot } from 'valtio';
-import { currentApi, useConnectionStatus } from './session';
+import { currentApi, useConnectionStatus, useOnAccessBack } from './session';
 
 export type { LoadedKey } from '@cloud-kv/core';
 
@@ -16,6 +16,7 @@ export function useOpenKey(namespace: Namespace, name: string) {
   useEffect(() => {
     if (online && openKey.state.failure) void openKey.reload();
   }, [online, openKey]);
+  useOnAccessBack(namespace.account.id, () => openKey.state.failure && void openKey.reload());
 
   const { failure, ...state } = useSnapshot(openKey.state);
   return {

@@ -7,13 +7,20 @@ import {
   type ReviewEvents,
   type ReviewOptions,
 } from './review';
-import { onSessionReset } from './session';
+import { onAccountsGone, touches } from './session';
 
 /** Each one holds its whole plan, and perhaps a file. */
 const MAX_SET_ASIDE = 3;
 
 const open = proxy({ reviews: ref<Review[]>([]) });
-onSessionReset(() => open.reviews.forEach(({ id }) => endReview(id)));
+// A review with no plan yet ends with its screen.
+onAccountsGone(({ accountIds }) => {
+  for (const { id, state } of open.reviews) {
+    const { stage } = state;
+    const plan = stage.name === 'reviewing' ? stage.plan : 'work' in stage && stage.work.run.plan;
+    if (plan && touches(plan, accountIds)) endReview(id);
+  }
+});
 
 const findReview = (id: string) => open.reviews.find((review) => review.id === id);
 

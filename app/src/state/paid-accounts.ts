@@ -1,10 +1,10 @@
 // Cloudflare does not tell a token which plan its account is on, so the user says.
 
 import { proxy, useSnapshot } from 'valtio';
-import { onSessionReset } from './session';
+import { onAccountsGone } from './session';
 
 const accounts = proxy<{ paid: Record<string, boolean> }>({ paid: {} });
-onSessionReset(() => (accounts.paid = {}));
+onAccountsGone(({ accountIds }) => accountIds.forEach((id) => delete accounts.paid[id]));
 
 export const isPaid = (accountId: string) => accounts.paid[accountId] ?? false;
 

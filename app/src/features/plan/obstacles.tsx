@@ -1,31 +1,28 @@
 // What stands in a review's way, with the way past it. Each goes by itself once it has passed.
 
-import { isKind, type KvError, type Plan } from '@cloud-kv/core';
+import { isKeyPlan, isKind, type KvError, type Plan } from '@cloud-kv/core';
 import { useReviewState, type Review } from '../../state/review';
-import { useAccess, useConnectionStatus } from '../../state/session';
-import { Notice } from '../../ui';
-import { useSignedOutNotice } from '../sign-in';
+import { useAccount, useConnectionStatus } from '../../state/session';
+import { useAccessNotice } from '../sign-in';
 
 /** The notice for a plan that its accounts' sign-ins cannot carry out, or `null`. */
-export function useAccessObstacle({ account, source, kind }: Plan) {
-  const target = useSignedOutNotice(account.id);
-  const origin = useSignedOutNotice((source?.account ?? account).id);
-  const mayRun = useAccess(account.id) === 'write' || kind === 'export';
-  return (
-    target ??
-    origin ??
-    (mayRun ? null : <Notice tone="warning">This sign-in has no write access</Notice>)
-  );
+export function useAccessObstacle(plan: Plan) {
+  const { account, source, kind } = plan;
+  const need = isKeyPlan(plan) ? (kind === 'export' ? 'read' : 'write') : 'manage';
+  const target = useAccessNotice(account, need);
+  const origin = useAccessNotice(source?.account ?? account, 'read');
+  return target ?? origin;
 }
 
-/** The notice for the sign-in that a job failed for want of, and whether its error has passed. */
+/** The notice for the access that a job failed for want of, and whether its error has passed. */
 export function useFailure(review: Review, error: KvError | null) {
   const { failedAccountId } = useReviewState(review);
-  const signedOut = useSignedOutNotice(failedAccountId ?? '');
+  const id = failedAccountId ?? '';
+  const notice = useAccessNotice({ id, name: useAccount(id)?.name ?? 'this account' }, 'read');
   const { online } = useConnectionStatus();
-  const wantedSignIn = isKind(error, 'signed-out') && failedAccountId !== null;
+  const wantedAccess = isKind(error, 'signed-out', 'wrong-address') && failedAccountId !== null;
   return {
-    signIn: wantedSignIn ? signedOut : null,
-    hasPassed: isKind(error, 'offline') ? online : wantedSignIn && !signedOut,
+    signIn: wantedAccess ? notice : null,
+    hasPassed: isKind(error, 'offline') ? online : wantedAccess && !notice,
   };
 }

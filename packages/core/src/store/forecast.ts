@@ -1,4 +1,4 @@
-import { USER_WINDOW } from '../cloudflare/pacer';
+import { secondsToSend } from '../cloudflare/pacer';
 import { formatCount } from '../model/format-count';
 import type { Namespace } from '../model/namespace';
 import { CHECK_EVERY, MAX_BULK_READ } from './bulk-texts';
@@ -58,18 +58,14 @@ export function readingCost(keys: number, reader: Reader): Cost {
 
 export function forecast(cost: Cost, namespace?: Pick<Namespace, 'instant'> | null): Forecast {
   const { requests, reads, writes, deletes } = cost;
-  const perWindow = USER_WINDOW.calls - USER_WINDOW.reserve;
-  const waits = Math.floor(Math.max(0, requests - 1) / perWindow);
-  const working =
-    (requests - waits * perWindow) * SECONDS_PER_REQUEST +
-    (reads + writes + deletes) * SECONDS_PER_KEY;
+  const sending = secondsToSend(requests, SECONDS_PER_REQUEST);
   const prices = DOLLARS_EACH[namespace?.instant ? 'instant' : 'classic'];
   const passed = OPERATIONS.filter(
     (name) => !namespace?.instant && cost[name] > FREE_PER_DAY[name],
   ).map((name) => `${formatCount(FREE_PER_DAY[name])} ${name}`);
   return {
     ...cost,
-    seconds: Math.ceil((waits * USER_WINDOW.ms) / 1000 + working),
+    seconds: Math.ceil(sending + (reads + writes + deletes) * SECONDS_PER_KEY),
     dollars: OPERATIONS.reduce((sum, name) => sum + cost[name] * prices[name], 0),
     quotaWarning:
       passed.length === 0
