@@ -25,7 +25,7 @@ const OTHER_TEXTS: [start: RegExp, problem: string][] = [
   [/^```/, 'This file starts with a code fence. Remove the lines of backticks around it.'],
   [/^<(?:!doctype|html|\?xml)/i, 'This is a web page or XML. Import needs JSON, CSV or .xlsx.'],
   [
-    /^\/(?:\/ |\*[\s*])[^]*?\n\s*[[{]/,
+    /^\/(?:\/ |\*[\s*])[^]*?\n[ \t]*[[{]/,
     'This file starts with a comment, which JSON does not allow.',
   ],
 ];

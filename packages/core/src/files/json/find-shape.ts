@@ -43,7 +43,7 @@ function startsLines(head: string, members: Member[]): boolean {
   if (end === undefined) return false;
   const isAsWrangler = members.every(({ name }) => WRANGLER_FIELDS.has(name));
   if (end === -1) return isAsWrangler;
-  return /^\s*\}\s*,?\s*\{/.test(head.slice(end)) || (isAsWrangler && isRecord(members));
+  return /^\s*\}\s*(?:,\s*)?\{/.test(head.slice(end)) || (isAsWrangler && isRecord(members));
 }
 
 /** Where in a JSON file the keys are, as far as its head shows. */
