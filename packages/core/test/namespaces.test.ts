@@ -64,7 +64,7 @@ test('deleting a namespace of 1,001 keys says 1,001, and needs the exact title',
 
 test('a namespace that a Worker is bound to stays, and the Worker is named', async () => {
   const app = await signedInApp();
-  app.store.boundTo = 'storefront';
+  app.standIn.main.workers.set('storefront', { KV: app.store });
   const run = await confirm(app, planDeleteNamespace(app.api, { namespace: app.namespace }));
   expect(run.state.error.message).toContain('storefront');
   expect(app.standIn.requests('write')).toHaveLength(1);

@@ -1,3 +1,4 @@
+import { queryFailure } from './api/analytics';
 import { ApiError, failure, quotaSpent, throttled } from './api/envelope';
 import { matches, type LoggedRequest, type Matcher } from './request-log';
 import { toBytes } from './wire/bytes';
@@ -8,6 +9,8 @@ export type Fault =
   | { kind: 'throttle'; retryAfter?: number }
   | { kind: 'quota' }
   | { kind: 'error'; status: number; code: number; message: string }
+  /** GraphQL's own kind of failure, inside a 200 unless a status is given. */
+  | { kind: 'query-error'; message: string; status?: number }
   | { kind: 'html'; status: number; applied?: boolean }
   | { kind: 'challenge' }
   | {
@@ -96,6 +99,8 @@ export function faultReply(fault: Fault): Reply | undefined {
       return failure(quotaSpent());
     case 'error':
       return failure(new ApiError(fault.status, fault.code, fault.message));
+    case 'query-error':
+      return queryFailure(fault.message, fault.status);
     case 'html':
       return htmlPage(fault.status, `Error ${fault.status}`);
     case 'challenge':

@@ -21,6 +21,10 @@ const ROUTES = [
   ['bulk-delete', 'POST', `${NAMESPACE}/bulk/delete`],
   ['bulk-delete', 'DELETE', `${NAMESPACE}/bulk`],
   ['bulk-get', 'POST', `${NAMESPACE}/bulk/get`],
+  ['list-workers', 'GET', `${ACCOUNT}/workers/scripts`],
+  ['worker-settings', 'GET', `${ACCOUNT}/workers/scripts/(?<worker>[^/]+)/settings`],
+  ['list-pages-projects', 'GET', `${ACCOUNT}/pages/projects`],
+  ['graphql', 'POST', '/client/v4/graphql'],
   ['oauth-authorize', 'GET', '/oauth2/auth'],
   ['oauth-consent', 'POST', '/oauth2/consent'],
   ['oauth-token', 'POST', '/oauth2/token'],
@@ -29,8 +33,14 @@ const ROUTES = [
 
 export type CallName = (typeof ROUTES)[number][0] | 'wrong-method' | 'unknown';
 
-/** `key` is still percent-encoded. */
-export type Route = { call: CallName; accountId?: string; namespaceId?: string; key?: string };
+/** `key` and `worker` are still percent-encoded. */
+export type Route = {
+  call: CallName;
+  accountId?: string;
+  namespaceId?: string;
+  key?: string;
+  worker?: string;
+};
 
 const PATTERNS = ROUTES.map(([call, method, path]) => ({
   call,
@@ -44,7 +54,10 @@ export function route(method: string, path: string): Route {
     const match = pattern.method === method && pattern.path.exec(path);
     if (match) {
       const [, accountId, namespaceId, key] = match;
-      return { call: pattern.call, accountId, namespaceId, key };
+      const { call } = pattern;
+      return match.groups
+        ? { call, accountId, ...match.groups }
+        : { call, accountId, namespaceId, key };
     }
   }
   const known = path.endsWith('/') || PATTERNS.some((pattern) => pattern.path.test(path));

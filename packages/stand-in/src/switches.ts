@@ -32,6 +32,10 @@ export type Switches = {
   newNamespaceLagMs: number;
   /** What becomes of a request to delete a namespace that a Worker binds. */
   boundNamespaceDelete: 'refused' | 'deleted';
+  /** The status with which GraphQL says that a token may not read an account's analytics. */
+  analyticsRefusalStatus: 200 | 403;
+  /** How analytics spell a namespace's ID in their rows. */
+  analyticsIds: 'plain' | 'hyphenated';
   accessTokenSeconds: number;
   /** Whether a refresh returns a new refresh token and ends the old one. */
   rotateRefreshTokens: boolean;
@@ -59,6 +63,8 @@ export const DEFAULT_SWITCHES: Switches = {
   readLagMs: 0,
   newNamespaceLagMs: 0,
   boundNamespaceDelete: 'refused',
+  analyticsRefusalStatus: 200,
+  analyticsIds: 'plain',
   accessTokenSeconds: 3600,
   rotateRefreshTokens: true,
   cors: false,

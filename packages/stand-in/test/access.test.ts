@@ -46,8 +46,10 @@ test('namespaces are paged, with an empty page past the last', async () => {
 });
 
 test('namespace calls fail with their own codes', async () => {
-  const { namespace, namespaces, clock, call } = setUp({ switches: { newNamespaceLagMs: 1000 } });
-  namespace.boundTo = 'storefront';
+  const { standIn, namespace, namespaces, clock, call } = setUp({
+    switches: { newNamespaceLagMs: 1000 },
+  });
+  standIn.main.workers.set('storefront', { KV: namespace });
   expect((await call('POST', namespaces, { title: 'TEST' })).outcome).toEqual([400, 10014]);
   expect((await call('POST', namespaces, { title: '' })).outcome).toEqual([400, 10019]);
   expect((await call('DELETE', `${namespaces}/${namespace.id}`)).outcome).toEqual([400, 10052]);
@@ -82,7 +84,7 @@ test('a namespace that a Worker binds can be switched to go all the same', async
   const { standIn, namespace, namespaces, call } = setUp({
     switches: { boundNamespaceDelete: 'deleted' },
   });
-  namespace.boundTo = 'storefront';
+  standIn.main.workers.set('storefront', { KV: namespace });
   expect((await call('DELETE', `${namespaces}/${namespace.id}`)).outcome).toEqual(OK);
   expect(standIn.main.namespaces.size).toBe(0);
 });

@@ -30,3 +30,16 @@ test('its gzip is real', () => {
   const { bytes } = open('ASSETS').get('cache/best-sellers.json.gz');
   expect(JSON.parse(gunzipSync(bytes).toString()).products).toHaveLength(12);
 });
+
+test('its analytics agree with what each namespace holds', () => {
+  for (const { namespaces, usage } of [demo.main, demo.second]) {
+    for (const namespace of namespaces.values()) {
+      const today = usage.days().find(({ namespaceId }) => namespaceId === namespace.id);
+      expect(today?.size.keys ?? 0, namespace.title).toBe(namespace.names().length);
+    }
+  }
+});
+
+test('its second account has 300 Workers', () => {
+  expect(demo.second.workers.size).toBe(300);
+});

@@ -40,7 +40,9 @@ async function allowInBrowser(url, returnUrl) {
   const { headers } = await standIn.fetch(`${standIn.oauthBaseUrl}/oauth2/consent`, {
     method: 'POST',
     headers: { 'content-type': 'application/x-www-form-urlencoded' },
-    body: new TextEncoder().encode(`id=${id}&${standIn.main.id}=on&write=on&decision=allow`),
+    body: new TextEncoder().encode(
+      `id=${id}&${standIn.main.id}=on&workers-kv-storage.write=on&decision=allow`,
+    ),
   });
   return {
     type: 'success',

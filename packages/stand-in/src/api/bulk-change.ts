@@ -1,8 +1,8 @@
-import type { Operation } from '../store/account';
 import type { StoredKey } from '../store/key-store';
+import type { Operation } from '../store/usage';
 import { fromBase64 } from '../wire/bytes';
 import { rawMetadata } from '../wire/raw-metadata';
-import { fieldsOf, jsonBody, lagOf, type NamespaceCall } from './call';
+import { bill, fieldsOf, jsonBody, lagOf, type NamespaceCall } from './call';
 import { ApiError, emptySuccess, invalid, malformed, quotaSpent, success } from './envelope';
 import { admitChanges } from './instant';
 import { checkExpiration, checkMetadata, checkName, checkValue } from './limits';
@@ -68,7 +68,7 @@ function apply(call: NamespaceCall, operation: Operation, changes: Map<string, S
   const inPart = switches.quotaCrossing === 'partial';
   const allowed = account.spend(operation, changes.size, { inPart });
   if (allowed === 0 && changes.size > 0) throw quotaSpent();
-  namespace.operations[operation] += allowed;
+  bill(call, operation, allowed);
 
   const unsuccessful: string[] = [];
   const lag = lagOf(call);

@@ -1,6 +1,7 @@
-import type { Account, Operation } from '../store/account';
+import type { Account } from '../store/account';
 import type { Credential } from '../store/credential';
 import type { Namespace } from '../store/namespace';
+import type { Operation } from '../store/usage';
 import type { World } from '../store/world';
 import type { Fault } from '../faults';
 import { decode } from '../wire/bytes';
@@ -47,9 +48,15 @@ export function integerParameter(
   throw new ApiError(400, 10028, `${name} must be an integer from ${min} to ${max}`);
 }
 
-export function charge({ account, namespace }: NamespaceCall, operation: Operation, count = 1) {
-  if (account.spend(operation, count) < count) throw quotaSpent();
+/** Counts operations that the plan has allowed. */
+export function bill({ account, namespace }: NamespaceCall, operation: Operation, count: number) {
   namespace.operations[operation] += count;
+  account.usage.record(namespace, { [operation]: count });
+}
+
+export function charge(call: NamespaceCall, operation: Operation, count = 1) {
+  if (call.account.spend(operation, count) < count) throw quotaSpent();
+  bill(call, operation, count);
 }
 
 /** How long readers may go on seeing what a write replaces. */

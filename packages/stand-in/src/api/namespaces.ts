@@ -37,8 +37,11 @@ export function renameNamespace(call: NamespaceCall) {
 }
 
 export function deleteNamespace({ account, namespace, switches }: NamespaceCall) {
-  if (namespace.boundTo && switches.boundNamespaceDelete === 'refused') {
-    const message = `namespace has associated scripts: ${namespace.boundTo}`;
+  const scripts = [...account.workers].flatMap(([name, bindings]) =>
+    Object.values(bindings).some(({ id }) => id === namespace.id) ? name : [],
+  );
+  if (scripts.length > 0 && switches.boundNamespaceDelete === 'refused') {
+    const message = `namespace has associated scripts: ${scripts.join(', ')}`;
     throw new ApiError(400, 10052, message);
   }
   account.namespaces.delete(namespace.id);

@@ -1,7 +1,8 @@
 import { isWrite, type CallName, type Route } from '../route';
-import { covers, statusAt, type Right } from '../store/credential';
+import { covers, mayUse, statusAt, type Extra, type Right } from '../store/credential';
 import type { Reply } from '../wire/messages';
 import { listAccounts, verifyToken } from './accounts';
+import { queryAnalytics } from './analytics';
 import { bulkDelete, bulkPut } from './bulk-change';
 import { bulkGet } from './bulk-get';
 import type { AccountCall, Call, KeyCall, NamespaceCall, UserCall } from './call';
@@ -16,6 +17,7 @@ import {
   renameNamespace,
 } from './namespaces';
 import { deleteValue, getMetadata, getValue, putValue } from './values';
+import { getWorkerSettings, listPagesProjects, listWorkers } from './workers';
 
 const ID = /^[0-9a-f]{32}$/;
 
@@ -29,7 +31,7 @@ function rightFor(call: CallName): Right {
 /** Checks the credential, then the permission, then what the path names, then the body. */
 export async function serveApi(call: Call, route: Route, isProbe: boolean): Promise<Reply> {
   const { switches, clock } = call;
-  const { accountId = '', namespaceId = '', key = '' } = route;
+  const { accountId = '', namespaceId = '', key = '', worker = '' } = route;
 
   function token() {
     const bearer = /^Bearer ([\w.~+/=-]+)$/.exec(call.request.headers.authorization ?? '')?.[1];
@@ -55,6 +57,13 @@ export async function serveApi(call: Call, route: Route, isProbe: boolean): Prom
     const right = account && user.credential.rights.get(account);
     const needed = isProbe && !switches.emptyWriteNeedsPermission ? 'read' : rightFor(route.call);
     if (account && right && covers(right, needed)) return { ...user, account };
+    throw refused(switches);
+  }
+
+  function beyondKv(extra: Extra): AccountCall {
+    const user = asUser();
+    const account = call.accounts.find(({ id }) => id === accountId);
+    if (account && mayUse(user.credential, account, extra)) return { ...user, account };
     throw refused(switches);
   }
 
@@ -112,6 +121,14 @@ export async function serveApi(call: Call, route: Route, isProbe: boolean): Prom
       return bulkDelete(await withKeys());
     case 'bulk-get':
       return bulkGet(await withKeys());
+    case 'list-workers':
+      return listWorkers(beyondKv('workers'));
+    case 'worker-settings':
+      return getWorkerSettings(beyondKv('workers'), decodeURIComponent(worker));
+    case 'list-pages-projects':
+      return listPagesProjects(beyondKv('pages'));
+    case 'graphql':
+      return queryAnalytics(asUser());
     case 'wrong-method':
       throw new ApiError(405, 10405, 'Method not allowed');
     default:

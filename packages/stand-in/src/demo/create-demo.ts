@@ -1,6 +1,7 @@
 import { createStandIn, type StandInOptions } from '../stand-in';
 import { assetKeys, playgroundKeys } from './assets';
 import { configKeys } from './config';
+import { deployShop, deployWholesale } from './deployments';
 import {
   catalogKeys,
   pageCacheKeys,
@@ -9,6 +10,7 @@ import {
   tradePriceKeys,
   userKeys,
 } from './shop';
+import { recordTraffic } from './traffic';
 
 /** Slow enough that a person can press Stop in a run of 5,000 keys. */
 const DEMO_LATENCY = { perRequestMs: 60, perKeyMs: 1.5 };
@@ -21,7 +23,7 @@ export function createDemo(options: StandInOptions = {}) {
 
   main.addNamespace('ASSETS', { keys: assetKeys(now) });
   main.addNamespace('CATALOG', { keys: catalogKeys() });
-  main.addNamespace('CONFIG', { keys: configKeys('production', now), boundTo: 'storefront' });
+  main.addNamespace('CONFIG', { keys: configKeys('production', now) });
   main.addNamespace('CONFIG_STAGING', { keys: configKeys('staging', now) });
   main.addNamespace('PAGE_CACHE', { keys: pageCacheKeys() });
   main.addNamespace('PLAYGROUND', { keys: playgroundKeys(now) });
@@ -31,7 +33,10 @@ export function createDemo(options: StandInOptions = {}) {
   main.addNamespace('USERS', { keys: userKeys(), jurisdiction: 'eu' });
   second.addNamespace('PARTNER_LINKS', { keys: redirectKeys() });
   second.addNamespace('TRADE_PRICES', { keys: tradePriceKeys() });
+  deployShop(main);
+  deployWholesale(second);
+  for (const account of [main, second]) recordTraffic(account, clock.now());
 
-  /** `token` may write to the first account, and only read the second. */
-  return { ...standIn, token: tokens.mixed };
+  /** `token` may write to the first account, only read the second, and use every extra. */
+  return { ...standIn, token: tokens.withExtras };
 }

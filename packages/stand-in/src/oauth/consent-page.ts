@@ -1,11 +1,17 @@
 import type { Account } from '../store/account';
+import { OPTIONAL_SCOPES } from './grants';
 
 const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (char) => `&#${char.charCodeAt(0)};`);
 
 const checkbox = (name: string, label: string) =>
   `<label><input type="checkbox" name="${name}" checked> ${escapeHtml(label)}</label>`;
 
-export const consentPage = (id: string, accounts: Account[], asksWrite: boolean) => `<!DOCTYPE html>
+const declinable = (asked: string[]) =>
+  [...OPTIONAL_SCOPES].map(([scope, label]) =>
+    asked.includes(scope) ? checkbox(scope, label) : '',
+  );
+
+export const consentPage = (id: string, accounts: Account[], scopes: string[]) => `<!DOCTYPE html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -26,7 +32,7 @@ export const consentPage = (id: string, accounts: Account[], asksWrite: boolean)
       <legend>Accounts</legend>
       ${accounts.map((account) => checkbox(account.id, account.name)).join('')}
     </fieldset>
-    ${asksWrite ? checkbox('write', 'Write access') : ''}
+    ${declinable(scopes).join('')}
     <button name="decision" value="allow">Allow</button>
     <button name="decision" value="deny">Deny</button>
   </form>

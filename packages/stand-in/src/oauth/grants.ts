@@ -1,13 +1,27 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import type { Account } from '../store/account';
+import { EXTRAS, type Extra } from '../store/credential';
 import type { World } from '../store/world';
 import { encode, toBase64Url } from '../wire/bytes';
 
 export const CLIENT_ID = 'cloud-kv-editor';
-export const WRITE_SCOPE = 'workers-kv-storage.write';
+const WRITE_SCOPE = 'workers-kv-storage.write';
 const READ_SCOPE = 'workers-kv-storage.read';
 const OFFLINE_SCOPE = 'offline_access';
-export const SCOPES = ['account-settings.read', READ_SCOPE, WRITE_SCOPE, OFFLINE_SCOPE];
+const EXTRA_SCOPES: Record<Extra, string> = {
+  workers: 'workers-scripts.read',
+  pages: 'page.read',
+  analytics: 'account-analytics.read',
+};
+const REQUIRED_SCOPES = ['account-settings.read', READ_SCOPE, OFFLINE_SCOPE];
+/** Those that the user may decline, each with its words on the consent page. */
+export const OPTIONAL_SCOPES = new Map([
+  [WRITE_SCOPE, 'Write access'],
+  [EXTRA_SCOPES.workers, 'Workers Scripts Read'],
+  [EXTRA_SCOPES.pages, 'Pages Read'],
+  [EXTRA_SCOPES.analytics, 'Account Analytics Read'],
+]);
+export const SCOPES = [...REQUIRED_SCOPES, ...OPTIONAL_SCOPES.keys()];
 
 const CODE_LIFE_MS = 600_000;
 
@@ -38,7 +52,11 @@ export function createGrants(world: World) {
         : 'none';
     const accessToken = world.addToken(
       accounts.map((account) => [account, right]),
-      { kind: 'oauth', expiresAt: clock.now() + switches.accessTokenSeconds * 1000 },
+      {
+        kind: 'oauth',
+        expiresAt: clock.now() + switches.accessTokenSeconds * 1000,
+        extras: EXTRAS.filter((extra) => scopes.includes(EXTRA_SCOPES[extra])),
+      },
     );
     grant.accessTokens.push(accessToken);
     const renews =
@@ -95,10 +113,14 @@ export function createGrants(world: World) {
     controls: {
       clientId: CLIENT_ID,
       /** Skips the consent page, and gives what the client needs for the exchange. */
-      approve({ write = true, accounts = world.accounts } = {}) {
+      approve({ write = true, accounts = world.accounts, extras = [] as Extra[] } = {}) {
         const codeVerifier = newId(64);
         const redirectUri = 'https://app.stand-in.invalid/callback';
-        const scopes = SCOPES.filter((scope) => write || scope !== WRITE_SCOPE);
+        const scopes = [
+          ...REQUIRED_SCOPES,
+          ...(write ? [WRITE_SCOPE] : []),
+          ...extras.map((extra) => EXTRA_SCOPES[extra]),
+        ];
         const challenge = challengeOf(codeVerifier);
         const code = authorize({ scopes, accounts, redirectUri, challenge });
         return { code, codeVerifier, redirectUri };

@@ -4,7 +4,7 @@ import { decode } from '../wire/bytes';
 import { formatForm, parseForm, type Form } from '../wire/form';
 import { jsonReply, textReply, type Reply, type Request } from '../wire/messages';
 import { consentPage } from './consent-page';
-import { CLIENT_ID, SCOPES, WRITE_SCOPE, type Grants } from './grants';
+import { CLIENT_ID, OPTIONAL_SCOPES, SCOPES, type Grants } from './grants';
 
 /** The authorisation-code flow with PKCE, for one public client. Its replies have no envelope. */
 export function createOAuthServer({ accounts, newId }: World, grants: Grants) {
@@ -24,7 +24,7 @@ export function createOAuthServer({ accounts, newId }: World, grants: Grants) {
       return sendBack(query, refusal('invalid_scope'));
     const id = newId();
     awaitingConsent.set(id, query);
-    return textReply(200, 'text/html', consentPage(id, accounts, scopes.includes(WRITE_SCOPE)));
+    return textReply(200, 'text/html', consentPage(id, accounts, scopes));
   }
 
   function consent(form: Form) {
@@ -33,7 +33,7 @@ export function createOAuthServer({ accounts, newId }: World, grants: Grants) {
     if (!query) return error(400, 'invalid_request');
     if (form.get('decision') !== 'allow') return sendBack(query, refusal('access_denied'));
     const code = grants.authorize({
-      scopes: scopesOf(query).filter((scope) => scope !== WRITE_SCOPE || form.has('write')),
+      scopes: scopesOf(query).filter((scope) => !OPTIONAL_SCOPES.has(scope) || form.has(scope)),
       accounts: accounts.filter(({ id }) => form.has(id)),
       redirectUri: field(query, 'redirect_uri'),
       challenge: field(query, 'code_challenge'),

@@ -1,14 +1,16 @@
 import type { Clock } from '../clock';
 import type { NewId } from '../ids';
 import { createNamespace, type Namespace, type NamespaceOptions } from './namespace';
+import { createUsage, DAY_MS, type Operation } from './usage';
 
-const DAY_MS = 86_400_000;
 const FREE_PLAN = { reads: 100_000, writes: 1000, deletes: 1000, lists: 1000 };
 
-export type Operation = keyof typeof FREE_PLAN;
+/** Namespaces, by the name that code knows each by. */
+export type Bindings = Record<string, { id: string }>;
 
 export function createAccount(clock: Clock, newId: NewId, name: string) {
   const namespaces = new Map<string, Namespace>();
+  const workers = new Map<string, Bindings>();
   let today = { day: NaN, left: FREE_PLAN };
 
   const account = {
@@ -16,10 +18,19 @@ export function createAccount(clock: Clock, newId: NewId, name: string) {
     name,
     plan: 'paid' as 'free' | 'paid',
     namespaces,
+    /** By name, as the projects are. */
+    workers,
+    pagesProjects: new Map<string, { production?: Bindings; preview?: Bindings }>(),
+    usage: createUsage(clock),
 
-    addNamespace(title: string, options: NamespaceOptions = {}) {
+    /** `boundTo` names a Worker that binds it under its title, which may block its deletion. */
+    addNamespace(
+      title: string,
+      { boundTo, ...options }: NamespaceOptions & { boundTo?: string } = {},
+    ) {
       const namespace = createNamespace(clock, newId(), title, options);
       namespaces.set(namespace.id, namespace);
+      if (boundTo) workers.set(boundTo, { ...workers.get(boundTo), [title]: namespace });
       return namespace;
     },
 

@@ -17,8 +17,6 @@ export type NamespaceOptions = {
   mode?: 'instant';
   /** With `false`, a key's name in a path is taken as it stands, and `%2F` is no slash. */
   supportsUrlEncoding?: boolean;
-  /** The Worker that is bound to it, which may block its deletion. */
-  boundTo?: string;
   /** Drawn from only when the keys are first needed, so a generator costs nothing until then. */
   keys?: Iterable<SeedKey>;
 };

@@ -1,5 +1,5 @@
 import type { Account } from './account';
-import type { Right } from './credential';
+import { EXTRAS, type Right } from './credential';
 import type { World } from './world';
 
 export const VPN_ADDRESS = '203.0.113.7';
@@ -25,5 +25,6 @@ export function addStandardTokens({ addToken }: World, main: Account, second: Ac
     disabled: addToken(onMain('write'), { status: 'disabled' }),
     expired: addToken(onMain('write'), { status: 'expired' }),
     revoked: addToken(onMain('write'), { status: 'revoked' }),
+    withExtras: addToken(onBoth('read'), { extras: EXTRAS }),
   };
 }

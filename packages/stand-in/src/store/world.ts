@@ -38,6 +38,7 @@ export function createWorld(clock: Clock, switches: Switches) {
         status: 'active',
         expiresAt: null,
         accountList: 'listed',
+        extras: [],
         rights: new Map(rights),
         ...traits,
       });
