@@ -10,6 +10,7 @@ const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 const CORE_LAYERS = [
   'model',
   'time',
+  'vault',
   'values',
   'cloudflare',
   'files',

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RunBar } from './features/plan';
+import { RememberingStatus } from './features/remembering';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
 import { RootNavigator } from './shell/root-navigator';
 import { restoreFromDevice } from './state/start-up';
@@ -37,6 +38,7 @@ function Workspace() {
   return (
     <>
       <StatusBanners />
+      <RememberingStatus />
       <RunBar />
       <RootNavigator />
     </>

@@ -2,7 +2,7 @@ export { expect } from '@playwright/test';
 export { expectAccessible } from './expect-accessible';
 export { test } from './fixtures';
 export { connectionMode, namespaceRow } from './sidebar';
-export { addToken, pasteToken, signIn, signOut } from './sign-in';
+export { addToken, pasteToken, signIn, signInToStay, signOut } from './sign-in';
 export { completePurchase, openCheckout, openProUnlock, unlockPro } from './unlock-pro';
 export { numberedKeys, openTree, treeRow } from './key-tree';
 export {

@@ -1,15 +1,15 @@
 // Cloudflare does not tell a token which plan its account is on, so the user says.
 
-import { proxy, useSnapshot } from 'valtio';
-import { onAccountsGone } from './session';
+import { useSnapshot } from 'valtio';
+import { z } from 'zod';
+import { rememberedByAccount } from './remembered';
 
-const accounts = proxy<{ paid: Record<string, boolean> }>({ paid: {} });
-onAccountsGone(({ accountIds }) => accountIds.forEach((id) => delete accounts.paid[id]));
+const paid = rememberedByAccount('paid-plan', z.boolean());
 
-export const isPaid = (accountId: string) => accounts.paid[accountId] ?? false;
+export const isPaid = (accountId: string) => paid[accountId] ?? false;
 
-export function setPaid(accountId: string, paid: boolean): void {
-  accounts.paid[accountId] = paid;
+export function setPaid(accountId: string, isOnPaidPlan: boolean): void {
+  paid[accountId] = isOnPaidPlan;
 }
 
-export const useIsPaid = (accountId: string) => useSnapshot(accounts).paid[accountId] ?? false;
+export const useIsPaid = (accountId: string) => useSnapshot(paid)[accountId] ?? false;

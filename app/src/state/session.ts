@@ -23,10 +23,14 @@ type Server = Omit<Parameters<typeof createConnection>[0], 'clock'>;
 
 const goneListeners = new Set<(gone: GoneAccounts) => void>();
 
+export function announceGone(gone: GoneAccounts): void {
+  goneListeners.forEach((drop) => drop(gone));
+}
+
 function open(server: Server, secrets: Secrets) {
   const connection = createConnection({ ...server, clock: systemClock });
   const session = createSession({ connection, secrets, newId });
-  session.onAccountsGone((gone) => goneListeners.forEach((drop) => drop(gone)));
+  session.onAccountsGone(announceGone);
   return ref({ connection, session });
 }
 
@@ -38,6 +42,8 @@ const real = open(
 /** The demo takes the real session's place for a while, and shares nothing with it. */
 const current = proxy({ cloud: real });
 
+export const realSession: Session = real.session;
+export const isDemo = () => current.cloud !== real;
 export const currentSession = (): Session => current.cloud.session;
 export const currentApi = (): Kv => currentSession().api;
 
@@ -47,12 +53,6 @@ export const currentApi = (): Kv => currentSession().api;
  */
 export function onAccountsGone(drop: (gone: GoneAccounts) => void): void {
   goneListeners.add(drop);
-}
-
-/** Resolves once the stored sign-ins are read. Their accounts load after that. */
-export async function restoreSession(): Promise<void> {
-  await real.session.restore();
-  void real.session.refresh();
 }
 
 export async function enterDemo(): Promise<void> {

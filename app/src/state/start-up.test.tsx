@@ -52,6 +52,7 @@ async function start() {
   }));
   jest.doMock('expo-file-system', () => ({
     Paths: { document: 'document' },
+    Directory: class {},
     File: function (...path) {
       this.exists = files.has(path.join('/'));
       this.create = () => {
@@ -104,10 +105,11 @@ if (isIos) {
   test('an app that was deleted and installed again has only the licence', async () => {
     await start();
     keychain.get('credential.credential.b').value = '{"refreshToken":"renewal"';
+    keychain.set('preference.vault-key', { value: '00ff', moves: false });
     files.clear();
 
     expect(await start()).toEqual(ONLY_THE_LICENCE);
-    expect(JSON.stringify([...keychain])).not.toMatch(/pasted|renewal/);
+    expect(JSON.stringify([...keychain])).not.toMatch(/pasted|renewal|vault-key/);
   });
 
   test("a deleted app's credentials are not used while they cannot be erased", async () => {

@@ -2,9 +2,11 @@ import { eraseCredentials } from '@cloud-kv/core';
 import { Platform } from 'react-native';
 import { markers } from '../platform/markers';
 import { credentialSecrets, preferenceSecrets } from '../platform/secrets';
+import { vaultDevice } from '../platform/vault-device';
 import { forgetAppLock, restoreAppLock } from './app-lock';
 import { restoreLicence } from './licence';
-import { restoreSession } from './session';
+import { restoreRemembered } from './remembered';
+import { restoreSignIns } from './remembered-sign-ins';
 
 const INSTALLED = 'installed';
 
@@ -12,7 +14,7 @@ const INSTALLED = 'installed';
 export async function restoreFromDevice(): Promise<void> {
   const cleared = Platform.OS === 'ios' ? forgetDeletedApp() : Promise.resolve();
   await Promise.allSettled([
-    cleared.then(restoreSession),
+    cleared.then(restoreRemembered).then(restoreSignIns),
     cleared.then(restoreAppLock, restoreAppLock),
     restoreLicence(),
   ]);
@@ -27,6 +29,7 @@ async function forgetDeletedApp(): Promise<void> {
   if (!markers.has(INSTALLED) && (await isKeychainSigned())) {
     await eraseCredentials(credentialSecrets);
     await forgetAppLock();
+    await vaultDevice.erase();
     await preferenceSecrets.delete(INSTALLED);
   }
   // The file goes first: a signed Keychain alone would sign the user out at the next start.

@@ -10,3 +10,4 @@ export * from './session';
 export * from './store';
 export * from './time';
 export * from './values';
+export * from './vault';

@@ -1,5 +1,6 @@
 import { Screen, Section } from '../../ui';
 import { LicenceSection } from '../pro';
+import { RememberingSection } from '../remembering';
 import { AppLockRow } from '../status';
 import { IdentitiesSection } from './identities-section';
 import { PrivacySection } from './privacy-section';
@@ -11,6 +12,7 @@ export function SettingsScreen() {
       <IdentitiesSection />
       <WithdrawalSection />
       <LicenceSection />
+      <RememberingSection />
       <Section title="Security">
         <AppLockRow />
       </Section>

@@ -5,7 +5,8 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { config } from '../../platform/config';
 import { platformFetch } from '../../platform/fetch';
 import { credentialSecrets } from '../../platform/secrets';
-import { currentSession, enterDemo, leaveDemo, restoreSession } from '../../state/session';
+import { restoreSignIns } from '../../state/remembered-sign-ins';
+import { currentSession, enterDemo, leaveDemo } from '../../state/session';
 import { Sidebar } from '../namespaces';
 import { WelcomeScreen } from '.';
 
@@ -57,7 +58,7 @@ const pressSignIn = () =>
 /** Forgets what is in memory and starts from secure storage, as a new launch does. */
 async function restart() {
   await act(async () => {
-    await restoreSession();
+    await restoreSignIns();
     await currentSession().refresh();
   });
 }

@@ -1,7 +1,9 @@
 import { isKind, tokenFormUrl, toKvError } from '@cloud-kv/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import type { ScreenProps } from '../../navigation';
+import { isTokenKept, keepNewestToken } from '../../state/remembered-sign-ins';
 import { currentSession } from '../../state/session';
 import { Button, FormField, Notice, Screen, Section, SwitchRow } from '../../ui';
 import { DashboardLink } from './dashboard-link';
@@ -26,6 +28,9 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
   const { field: readOnly } = useController({ control, name: 'readOnly' });
   const [question, setQuestion] = useState<AccountQuestion>('none');
   const { nextSignal } = useCancellation();
+  const [remember, setRemember] = useState(false);
+  const { replaces } = purpose;
+  useEffect(() => void (replaces && isTokenKept(replaces).then(setRemember)), [replaces]);
 
   const connect = handleSubmit(async (values) => {
     const session = currentSession();
@@ -33,6 +38,7 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
     const signal = nextSignal();
     try {
       const result = await session.signInWithToken({ ...values, ...purpose, signal });
+      if (result.kind === 'signed-in' && remember) void keepNewestToken();
       // The first sign-in swaps the whole stack by itself.
       if (result.kind === 'signed-in') return isFirst ? undefined : leaveSignIn(purpose, route.key);
       if (question === 'asked') return setError('accountId', { message: 'Enter the account ID' });
@@ -92,6 +98,14 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
         onChange={readOnly.onChange}
       />
       {!readOnly.value && <Notice>{PROBE_DISCLOSURE}</Notice>}
+      {Platform.OS === 'web' && (
+        <SwitchRow
+          label="Remember on this device"
+          description="Keeps this token, your pins and your labels in this browser. Anyone who can use its profile is then signed in"
+          value={remember}
+          onChange={setRemember}
+        />
+      )}
       <Section title="No token yet?">
         <DashboardLink
           title="Create a token at Cloudflare"

@@ -11,7 +11,8 @@ import {
   type Lazy,
   type Row,
 } from '@cloud-kv/core';
-import { proxy } from 'valtio';
+import { z } from 'zod';
+import { remembered } from '../../state/remembered';
 
 export type View =
   | { label: string; kind: 'json' | 'text' | 'dates' | 'tree' | 'image' | 'hex' }
@@ -25,7 +26,9 @@ const HEX: View = { label: 'Hex', kind: 'hex' };
 export const DATES: View = { label: 'Dates', kind: 'dates' };
 
 /** The tab that was last chosen. It stays for every key that offers it. */
-export const viewChoice = proxy({ label: null as string | null });
+export const viewChoice = remembered('value-view', z.object({ label: z.string().nullable() }), {
+  label: null,
+});
 
 export function chooseView(label: string): void {
   viewChoice.label = label;

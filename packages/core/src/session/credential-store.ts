@@ -9,7 +9,7 @@ export type Secrets = {
   delete(key: string): Promise<void>;
 };
 
-const credentialSchema = z.object({
+export const credentialSchema = z.object({
   version: z.literal(1),
   id: z.string(),
   kind: z.enum(['oauth', 'token']),

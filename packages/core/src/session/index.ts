@@ -1,4 +1,9 @@
-export { eraseCredentials, type Secrets } from './credential-store';
+export {
+  createCredentialStore,
+  credentialSchema,
+  eraseCredentials,
+  type Secrets,
+} from './credential-store';
 export type { GoneAccounts } from './departures';
 export type { Need } from './identity';
 export type { AccountOverview, IdentityOverview, Obstacle } from './overview';

@@ -25,6 +25,8 @@ export type IdentityOverview = {
   id: string;
   kind: 'oauth' | 'token';
   accountNames: string[];
+  /** The accounts whose KV it may read, as far as they have loaded. */
+  accountIds: readonly string[];
   /** The most that it can do in any account. */
   access: Access;
   /** It could write nowhere, and so its replacement should not unless the user says so. */
@@ -78,6 +80,7 @@ export function describeIdentity(identity: Identity): IdentityOverview {
     id,
     kind,
     accountNames: reaches.map(({ account }) => account.name),
+    accountIds: reaches.flatMap(({ account, may }) => (may.read ? account.id : [])),
     access: login.isAlive()
       ? bestAccess(reaches.map((reach) => ({ identity, reach })))
       : 'signed-out',

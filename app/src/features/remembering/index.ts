@@ -1,0 +1,2 @@
+export { RememberingSection } from './remembering-section';
+export { RememberingStatus } from './remembering-status';

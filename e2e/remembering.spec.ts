@@ -1,0 +1,53 @@
+import {
+  button,
+  expect,
+  namespaceRow,
+  signIn,
+  signInToStay,
+  signOut,
+  test,
+  treeRow,
+} from './support';
+
+const tab = (page, name) => page.getByRole('radio', { name, exact: true });
+const switchNamed = (page, name) => page.getByRole('switch', { name });
+
+async function openSettingsKey(page) {
+  await namespaceRow(page, 'CONFIG').click();
+  await treeRow(page, 'settings').click();
+}
+
+test.beforeEach(({ standIn }) => {
+  standIn.main.addNamespace('CONFIG', { keys: [['settings', '{"on":true,"limit":5}']] });
+});
+
+test('the switch in Settings keeps choices, and no sign-in', async ({ page, standIn }) => {
+  await signIn(page, standIn.tokens.readWrite);
+  await button(page, 'Settings').click();
+  await switchNamed(page, 'Remember on this device').click();
+  await expect(switchNamed(page, 'Remember on this device')).toBeChecked();
+  await page.keyboard.press('Escape');
+  await openSettingsKey(page);
+  await tab(page, 'Hex').click();
+  await expect(tab(page, 'Hex')).toBeChecked();
+
+  await signIn(page, standIn.tokens.readWrite);
+  await openSettingsKey(page);
+  await expect(tab(page, 'Hex')).toBeChecked();
+});
+
+test('a kept token serves every tab, until one signs out', async ({ page, context, standIn }) => {
+  await signInToStay(page, standIn.tokens.readWrite);
+  const second = await context.newPage();
+  await second.goto('/');
+  await openSettingsKey(second);
+  await openSettingsKey(page);
+  await tab(page, 'Hex').click();
+  await expect(tab(second, 'Hex')).toBeChecked();
+
+  await page.goto('/');
+  await signOut(page);
+  await expect(button(second, 'Paste API token')).toBeVisible();
+  await second.reload();
+  await expect(button(second, 'Paste API token')).toBeVisible();
+});

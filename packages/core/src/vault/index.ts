@@ -1,0 +1,1 @@
+export { accountTag, createVault, type Cipher, type VaultDevice, type VaultProblem } from './vault';
