@@ -9,7 +9,7 @@ import {
   treeRow,
 } from './support';
 
-const tab = (page, name) => page.getByRole('radio', { name, exact: true });
+const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const switchNamed = (page, name) => page.getByRole('switch', { name });
 
 async function openSettingsKey(page) {
@@ -29,11 +29,11 @@ test('the switch in Settings keeps choices, and no sign-in', async ({ page, stan
   await page.keyboard.press('Escape');
   await openSettingsKey(page);
   await tab(page, 'Hex').click();
-  await expect(tab(page, 'Hex')).toBeChecked();
+  await expect(tab(page, 'Hex')).toHaveAttribute('aria-selected', 'true');
 
   await signIn(page, standIn.tokens.readWrite);
   await openSettingsKey(page);
-  await expect(tab(page, 'Hex')).toBeChecked();
+  await expect(tab(page, 'Hex')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a kept token serves every tab, until one signs out', async ({ page, context, standIn }) => {
@@ -43,7 +43,7 @@ test('a kept token serves every tab, until one signs out', async ({ page, contex
   await openSettingsKey(second);
   await openSettingsKey(page);
   await tab(page, 'Hex').click();
-  await expect(tab(second, 'Hex')).toBeChecked();
+  await expect(tab(second, 'Hex')).toHaveAttribute('aria-selected', 'true');
 
   await page.goto('/');
   await signOut(page);

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
 import { credentialSecrets } from '../platform/secrets';
-import { announceGone, onAccountsGone, realSession } from './session';
+import { announceSignOut, onSignOut, realSession } from './session';
 import { onVaultOpen, vault } from './vault';
 
 const ACCOUNTS = 'accounts.';
@@ -40,7 +40,7 @@ function forgetSignIn(id: string, accountIds: readonly string[]): void {
   const own = ownAccounts();
   const gone = accountIds.filter((accountId) => !own.has(accountId));
   void vault.remove((name) => name === TOKEN + id);
-  if (gone.length > 0) announceGone({ accountIds: new Set(gone), namespaceIds: new Set() });
+  if (gone.length > 0) announceSignOut({ accountIds: new Set(gone), namespaceIds: new Set() });
   // Last, so that the next start can finish a wipe that a kill cuts short.
   void vault.remove((name) => name === ACCOUNTS + id);
 }
@@ -61,7 +61,7 @@ subscribeKey(realSession.state, 'identities', noteArrivals, true);
 // This one runs later, when the session has announced the accounts that it had loaded.
 subscribeKey(realSession.state, 'identities', noteDepartures);
 onVaultOpen(() => reached.forEach((_, id) => save(id)));
-onAccountsGone(({ accountIds }) => {
+onSignOut(({ accountIds }) => {
   for (const [id, known] of reached) {
     const left = known.filter((accountId) => !accountIds.has(accountId));
     reached.set(id, left);

@@ -11,7 +11,7 @@ import { accountTag } from '@cloud-kv/core';
 import { proxy, subscribe } from 'valtio';
 import type { z } from 'zod';
 import { onOwnAccount, ownAccounts } from './remembered-sign-ins';
-import { isDemo, onAccountsGone } from './session';
+import { isDemo, onAccountsGone, onSignOut } from './session';
 import { onVaultOpen, vault } from './vault';
 
 export { isRemembering, offerToRemember, useIsRemembering } from './vault';
@@ -73,7 +73,7 @@ async function restore(): Promise<void> {
 
 onVaultOpen(() => void (restoring = restore()));
 vault.onChangeElsewhere((piece) => void (piece.startsWith(PREFIX) && readPiece(piece)));
-onAccountsGone(({ accountIds }) => {
+onSignOut(({ accountIds }) => {
   const endings = [...accountIds].map((id) => `.${accountTag(id)}`);
   for (const piece of texts.keys())
     if (endings.some((it) => piece.endsWith(it))) texts.delete(piece);
@@ -123,7 +123,12 @@ export function rememberedByAccount<T>(
   ownAccounts().forEach(show);
   onOwnAccount(show);
   showers.push((piece) => ownAccounts().forEach((id) => pieceOf(id) === piece && show(id)));
-  onAccountsGone(({ accountIds }) => accountIds.forEach((id) => delete state[id]));
-  subscribe(state, () => ownAccounts().forEach((id) => keep(pieceOf(id), state[id])));
+  onAccountsGone(({ accountIds }) => {
+    for (const id of accountIds) delete state[id];
+    for (const id of ownAccounts()) if (accountIds.has(id)) show(id);
+  });
+  subscribe(state, () => {
+    if (!isDemo()) ownAccounts().forEach((id) => keep(pieceOf(id), state[id]));
+  });
   return state;
 }

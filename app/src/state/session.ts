@@ -21,22 +21,29 @@ import { credentialSecrets } from '../platform/secrets';
 
 type Server = Omit<Parameters<typeof createConnection>[0], 'clock'>;
 
-const goneListeners = new Set<(gone: GoneAccounts) => void>();
+type Drop = (gone: GoneAccounts) => void;
 
-export function announceGone(gone: GoneAccounts): void {
-  goneListeners.forEach((drop) => drop(gone));
+const goneListeners = new Set<Drop>();
+const signOutListeners = new Set<Drop>();
+
+const announceGone: Drop = (gone) => goneListeners.forEach((drop) => drop(gone));
+
+export function announceSignOut(gone: GoneAccounts): void {
+  signOutListeners.forEach((drop) => drop(gone));
+  announceGone(gone);
 }
 
-function open(server: Server, secrets: Secrets) {
+function open(server: Server, secrets: Secrets, announce: Drop) {
   const connection = createConnection({ ...server, clock: systemClock });
   const session = createSession({ connection, secrets, newId });
-  session.onAccountsGone(announceGone);
+  session.onAccountsGone(announce);
   return ref({ connection, session });
 }
 
 const real = open(
   { fetch: platformFetch, apiBaseUrl: config.apiBaseUrl, oauth: config.oauth },
   credentialSecrets,
+  announceSignOut,
 );
 
 /** The demo takes the real session's place for a while, and shares nothing with it. */
@@ -51,14 +58,19 @@ export const currentApi = (): Kv => currentSession().api;
  * Calls `drop` when signing out, a replaced sign-in or leaving the demo takes accounts away.
  * What was loaded from those accounts must go, and what belongs to the others must stay.
  */
-export function onAccountsGone(drop: (gone: GoneAccounts) => void): void {
+export function onAccountsGone(drop: Drop): void {
   goneListeners.add(drop);
+}
+
+/** As `onAccountsGone` and before it, but never for the demo: for what is stored on the device. */
+export function onSignOut(drop: Drop): void {
+  signOutListeners.add(drop);
 }
 
 export async function enterDemo(): Promise<void> {
   const { createDemo } = await import('@cloud-kv/stand-in/demo');
   const { fetch, apiBaseUrl, token } = createDemo();
-  const demo = open({ fetch, apiBaseUrl }, memorySecrets());
+  const demo = open({ fetch, apiBaseUrl }, memorySecrets(), announceGone);
   await demo.session.signInWithToken({ token });
   current.cloud = demo;
 }

@@ -4,10 +4,10 @@ import { createVault } from '@cloud-kv/core';
 import { proxy, useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { vaultDevice } from '../platform/vault-device';
-import { isDemo, onAccountsGone, useIsDemo } from './session';
+import { isDemo, onSignOut, useIsDemo } from './session';
 
 export const vault = createVault(vaultDevice);
-onAccountsGone(({ accountIds }) => void vault.removeAccounts(accountIds));
+onSignOut(({ accountIds }) => void vault.removeAccounts(accountIds));
 
 /** Whether what is remembered outlasts the app. In the demo it never does. */
 export const isRemembering = () => vault.state.isOn && !isDemo();
