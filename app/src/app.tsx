@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SheetHost } from './features/bulk';
 import { RunBar } from './features/plan';
 import { RememberingStatus } from './features/remembering';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
@@ -41,6 +42,7 @@ function Workspace() {
       <RememberingStatus />
       <RunBar />
       <RootNavigator />
+      <SheetHost />
     </>
   );
 }

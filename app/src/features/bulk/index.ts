@@ -1,2 +1,3 @@
+export { SheetHost } from './sheet-host';
 export { useBulkActions } from './use-bulk-actions';
 export { useKeyActions } from './use-key-actions';

@@ -1,39 +1,36 @@
+import type { Namespace } from '@cloud-kv/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, FormField, Sheet } from '../../ui';
+import { closeSheet, drafts } from './sheet-host';
 
 type Props = {
   title: string;
   subtitle?: string;
   label: string;
   initial: string;
-  /** What was last typed for each question, so that neither a stray tap nor Cancel loses it. */
-  drafts: Map<string, string>;
+  namespace: Namespace;
   hint?: string;
   problem?: (name: string) => string | null;
   onReview: (name: string) => void;
-  onClose: () => void;
 };
 
 /** Asks for one key name or prefix, on the way to Plan Review. */
-export function NameSheet({ label, initial, drafts, hint, problem, onReview, ...sheet }: Props) {
-  const question = `${sheet.title} ${initial}`;
+export function NameSheet({ label, initial, namespace, hint, problem, onReview, ...sheet }: Props) {
+  const question = `${namespace.id} ${sheet.title} ${initial}`;
   const name = z.string().superRefine((typed, context) => {
     const message = problem?.(typed);
     if (message) context.addIssue({ code: 'custom', message });
   });
   const { control, handleSubmit, getValues } = useForm({
-    defaultValues: { name: drafts.get(question) ?? initial },
+    defaultValues: { name: drafts.names.get(question) ?? initial },
     resolver: zodResolver(z.object({ name })),
   });
-  useEffect(
-    () => () => void drafts.set(question, getValues('name')),
-    [drafts, question, getValues],
-  );
+  useEffect(() => () => void drafts.names.set(question, getValues('name')), [question, getValues]);
   const submit = handleSubmit((form) => {
-    sheet.onClose();
+    closeSheet();
     onReview(form.name);
   });
 
@@ -41,6 +38,7 @@ export function NameSheet({ label, initial, drafts, hint, problem, onReview, ...
     <Sheet
       {...sheet}
       visible
+      onClose={closeSheet}
       footer={<Button label="Review" variant="primary" onPress={() => void submit()} />}
     >
       <FormField

@@ -1,4 +1,6 @@
-import type { NameScope } from '@cloud-kv/core';
+import type { NameScope, Namespace } from '@cloud-kv/core';
+import { useState } from 'react';
+import { listingOf } from '../../state/listings';
 import { shortened, visibleText } from '../../ui';
 import { NameSheet } from './name-sheet';
 
@@ -6,15 +8,16 @@ type Props = {
   title: string;
   subtitle: string;
   scope: NameScope;
-  drafts: Map<string, string>;
+  namespace: Namespace;
   onReview: (prefix: string) => void;
-  onClose: () => void;
 };
 
 /** Asks what is to take the place of a scope's prefix. */
 export function PrefixSheet({ scope, onReview, ...sheet }: Props) {
   const isBranch = scope.kind === 'branch';
-  const current = isBranch ? `${scope.segments.join(':')}:` : scope.prefix;
+  const [current] = useState(() =>
+    isBranch ? listingOf(sheet.namespace).state.keys.prefixOf(scope.segments) : scope.prefix,
+  );
   // A branch spans both separators, and each of its keys keeps the one that it has.
   const toPrefix = (typed: string) => (isBranch ? typed.replace(/[:/]$/, '') : typed);
 

@@ -18,87 +18,77 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
-import { useState, type ReactNode } from 'react';
 import { useIsPro } from '../../state/licence';
 import { useCanWrite, useSession } from '../../state/session';
 import type { MenuItem } from '../../ui';
-import type { ExpirationInput } from '../expiration';
 import { describeScope, useReview } from '../plan';
 import { useProGate } from '../pro';
 import { ExpirySheet } from './expiry-sheet';
 import { NameSheet } from './name-sheet';
 import { PrefixSheet } from './prefix-sheet';
 import { reviewImport } from './review-import';
+import { forgetDrafts, showSheet } from './sheet-host';
 import { TargetSheet } from './target-sheet';
 
 type ScopePlanner = (api: Kv, selection: Selection) => Promise<Plan>;
 
-/** The Pro actions on many keys, as menu items. Render `sheet` once. */
+/** The Pro actions on many keys, as menu items. */
 export function useBulkActions(namespace: Namespace) {
   const review = useReview();
   const gate = useProGate();
   const badge = useIsPro() ? undefined : 'Pro';
   const canWrite = useCanWrite(namespace);
   const canWriteSomewhere = useSession().accounts.some(({ access }) => access === 'write');
-  const [sheet, setSheet] = useState<ReactNode>(null);
-  const [drafts] = useState(() => new Map<string, string>());
-  const [expiryDraft, setExpiryDraft] = useState<ExpirationInput>();
 
   function start(scope: KeyScope, planner: ScopePlanner) {
     review((api, onProgress) => planner(api, { namespace, scope, onProgress }), {
       background: true,
       subtitle: describeScope(scope),
       scope: scope.kind === 'keys' ? undefined : scope,
+      onStart: forgetDrafts,
     });
   }
 
   function itemsFor(scope: KeyScope): MenuItem[] {
     const named = scope.kind === 'keys' ? null : scope;
     const hasPrefix = named !== null && !isWholeNamespace(named);
-    const asking = {
-      subtitle: describeScope(scope),
-      onClose: () => setSheet(null),
-    };
+    const asking = { namespace, subtitle: describeScope(scope) };
 
     const askTarget = () =>
-      setSheet(
+      showSheet(
         <TargetSheet
-          {...asking}
+          subtitle={asking.subtitle}
           source={namespace}
           onChoose={(target) => start(scope, (api, keys) => planCopy(api, { ...keys, target }))}
         />,
       );
     const askWhatToDelete = () =>
-      setSheet(
+      showSheet(
         <NameSheet
           title="Delete prefix"
           label="Prefix"
           initial=""
-          drafts={drafts}
           hint="Every key that starts with it. Left empty, every key in the namespace."
           onReview={(prefix) => start({ kind: 'prefix', prefix }, planDeleteKeys)}
-          onClose={asking.onClose}
+          namespace={namespace}
         />,
       );
     const askPrefix = (title: string, planner: typeof planCopy) => () =>
       named &&
-      setSheet(
+      showSheet(
         <PrefixSheet
           {...asking}
           title={title}
           scope={named}
-          drafts={drafts}
           onReview={(prefix) =>
             start(scope, (api, keys) => planner(api, { ...keys, target: namespace, prefix }))
           }
         />,
       );
     const askExpiry = () =>
-      setSheet(
+      showSheet(
         <ExpirySheet
           {...asking}
-          draft={expiryDraft}
-          onLeave={setExpiryDraft}
           onReview={(expiry) =>
             start(scope, (api, keys) => planExpiration(api, { ...keys, expiry }))
           }
@@ -154,5 +144,5 @@ export function useBulkActions(namespace: Namespace) {
     );
   }
 
-  return { itemsFor, sheet };
+  return { itemsFor };
 }

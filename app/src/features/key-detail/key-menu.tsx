@@ -54,10 +54,5 @@ export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure
     { label: 'Reload', icon: RefreshCw, onPress: reload },
   ];
 
-  return (
-    <>
-      <MenuButton label="Key actions" title={name} storedTitle items={items} />
-      {keyActions.sheet}
-    </>
-  );
+  return <MenuButton label="Key actions" title={name} storedTitle items={items} />;
 }

@@ -46,7 +46,6 @@ export function SelectionBar({ namespace, keys, onSelectAll, onDone }: Props) {
         visible={choosing}
         onClose={() => setChoosing(false)}
       />
-      {bulk.sheet}
     </>
   );
 }

@@ -61,7 +61,6 @@ export function TreeActions({ namespace, scope, loaded }: Props) {
         items={bulk.itemsFor(scope)}
       />
       <MenuButton label="More" title={namespace.title} storedTitle items={more} />
-      {bulk.sheet}
     </>
   );
 }

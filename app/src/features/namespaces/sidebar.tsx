@@ -6,9 +6,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState } from 'react';
-import { afterDiscardingDrafts, openBesideTree, openNamespace } from '../../navigation';
-import { currentSession, leaveDemo, useIsDemo, useSession } from '../../state/session';
+import { openBesideTree, openNamespace } from '../../navigation';
+import { currentSession, useIsDemo, useSession } from '../../state/session';
 import { IconButton, List, Screen, SearchField, visibleText } from '../../ui';
+import { askToLeaveDemo } from '../sign-in';
 import { AccountRow } from './account-row';
 import { AccountStatus } from './account-status';
 import { directoryRows, type DirectoryRow } from './directory-rows';
@@ -82,11 +83,7 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
             onPress={() => openBesideTree('Search', {})}
           />
           {isDemo ? (
-            <IconButton
-              label="Leave the demo"
-              icon={LogOut}
-              onPress={() => afterDiscardingDrafts(leaveDemo)}
-            />
+            <IconButton label="Leave the demo" icon={LogOut} onPress={askToLeaveDemo} />
           ) : (
             <IconButton
               label="Add sign-in"

@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { afterDiscardingDrafts, push } from '../../navigation';
-import { leaveDemo, useIsDemo, useSession } from '../../state/session';
+import { push } from '../../navigation';
+import { useIsDemo, useSession } from '../../state/session';
 import { Button, Row, Section } from '../../ui';
+import { askToLeaveDemo } from '../sign-in';
 import { IdentityRow } from './identity-row';
 
 export function IdentitiesSection() {
@@ -13,12 +14,7 @@ export function IdentitiesSection() {
           title="Demo"
           subtitle="Made-up accounts that live inside the app. Leaving discards your changes."
           action={
-            <Button
-              label="Leave the demo"
-              variant="plain"
-              compact
-              onPress={() => afterDiscardingDrafts(leaveDemo)}
-            />
+            <Button label="Leave the demo" variant="plain" compact onPress={askToLeaveDemo} />
           }
         />
       ) : (

@@ -1,5 +1,6 @@
 export { ObstacleNotice, SignedOutNotice, useAccessNotice } from './access-notice';
 export { AddSignInScreen } from './add-sign-in-screen';
+export { askToLeaveDemo } from './ask-to-leave-demo';
 export { DamagedStorageNotice } from './damaged-storage-notice';
 export { DashboardLink } from './dashboard-link';
 export { signInAgain } from './sign-in-flow';
