@@ -12,6 +12,7 @@ import {
   pickImport,
   tally,
   test,
+  turnOption,
 } from './support';
 
 test.beforeEach(({ licenceServer: _running }) => {});
@@ -40,7 +41,7 @@ test('an export re-imports into an empty namespace with identical keys', async (
   await button(page, 'Back').click();
   await namespaceRow(page, 'EMPTY').click();
   await pickImport(page, file.text);
-  await expect(tally(page, 'Write new: 4')).toBeVisible();
+  await expect(tally(page, 'New: 4')).toBeVisible();
   expect(standIn.requests('write')).toEqual([]);
   await button(page, 'Confirm: import 4 keys').click();
   await expectHeading(page, 'Done');
@@ -95,7 +96,7 @@ test('an import shows overwrites, drops, repeats and invalid rows, and can skip 
   await expect(page.getByText('Row 4: Expiration is in seconds')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('switch', { name: 'Skip keys that exist' }).click();
+  await turnOption(page, 'Skip keys that exist');
   await button(page, 'Confirm: import 1 key').click();
   await expectHeading(page, 'Done');
   await expect(keyLine(page, 'old, Skipped')).toBeVisible();

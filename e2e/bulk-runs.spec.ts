@@ -12,10 +12,12 @@ import {
   openTree,
   openTreeAsPro,
   pickImport,
+  previewRow,
   shownText,
   tally,
   test,
   treeRow,
+  turnOption,
 } from './support';
 
 test.beforeEach(({ licenceServer: _running }) => {});
@@ -36,7 +38,7 @@ test('a stopped delete of 5,000 keys leaves the rest, says which, and resumes', 
   await button(page, 'Review').click();
   await expect(page.getByText('For keys starting with "page:"')).toBeVisible();
   await field(page, 'Filter keys').fill('104999');
-  await expect(keyLine(page, 'page:104999, Delete')).toBeVisible();
+  await expect(previewRow(page, 'page:104999, Delete, v')).toBeVisible();
 
   const held = standIn.hold({ on: 'bulk-delete' });
   await button(page, 'Confirm: delete 5,000 keys').click();
@@ -71,7 +73,7 @@ test('deleting every key needs the title, and waits for a complete backup', asyn
   await openTreeAsPro(page, standIn.tokens.readWrite, 'CACHE');
   await bulkAction(page, 'Delete prefix');
   await button(page, 'Review').click();
-  await page.getByRole('switch', { name: 'Back up first' }).click();
+  await turnOption(page, 'Back up first');
   await expect(button(page, 'Confirm: delete 3 keys')).toBeDisabled();
   await field(page, 'Type the namespace title to confirm').fill('CACHE');
 
@@ -82,6 +84,8 @@ test('deleting every key needs the title, and waits for a complete backup', asyn
   await button(page, 'Confirm: delete 3 keys').click();
   await expect(page.getByText('only after a complete backup')).toBeVisible();
   expect(standIn.requests('write')).toEqual([]);
+  await button(page, 'Back').click();
+  await button(page, 'Keep it').click();
 
   const backup = await downloadAfter(page, 'Retry 1 failed');
   expect(backup.name).toMatch(/^CACHE-backup-[\d-]+\.json$/);
@@ -105,7 +109,7 @@ test('a copy crosses accounts, warns of the jurisdiction, and can be verified', 
 
   await expect(shownText(page, 'Fernway Wholesale')).toBeVisible();
   await expect(page.getByText('will leave the EU jurisdiction')).toBeVisible();
-  await expect(keyLine(page, 'soon, Skipped, Expires in under 2 minutes')).toBeVisible();
+  await expect(previewRow(page, 'soon, Skipped, Expires in under 2 minutes')).toBeVisible();
   await button(page, 'Confirm: copy 1 key').click();
   await expectHeading(page, 'Done');
   expect([...target.snapshot()]).toEqual([['later', source.get('later')]]);
@@ -120,7 +124,10 @@ test('a spent quota stops the run, names the reset, and Resume writes the rest',
   const namespace = standIn.main.addNamespace('CONFIG');
   await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
   await pickImport(page, importFile(1500));
-  await expect(page.getByText('The free plan allows 1,000 writes a day')).toBeVisible();
+  const warning = page.getByText('The free plan allows 1,000 writes a day');
+  await expect(warning).toBeVisible();
+  await button(page, 'This account is paid').click();
+  await expect(warning).toBeHidden();
   const lift = standIn.inject({ kind: 'quota' }, { on: 'bulk-put', skip: 1, times: Infinity });
   await button(page, 'Confirm: import 1,500 keys').click();
 
@@ -150,8 +157,12 @@ test('a throttled run counts down and goes on while the user browses', async ({
   await button(page, 'Browse meanwhile').click();
   await expect(page.getByText(/^Importing: [\d,]+ of 2,000/)).toBeVisible();
   await expect(treeRow(page, 'k')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Activity').click();
+  await expect(button(page, /^Importing, [\d,]+ of 2,000 keys · CONFIG$/)).toBeVisible();
   held.release();
   await expect(page.getByText('Import: Done')).toBeVisible();
+  await expect(button(page, 'Undo: Imported 2,000 keys')).toBeVisible();
   await button(page, 'Show').click();
   await expect(tally(page, 'Failed: 0')).toBeVisible();
   expect(namespace.names()).toHaveLength(2000);
@@ -161,7 +172,7 @@ test('a lost network pauses the run and fails no key', async ({ page, standIn })
   const namespace = standIn.main.addNamespace('CONFIG');
   await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
   await pickImport(page, importFile(2000));
-  await expect(tally(page, 'Write new: 2,000')).toBeVisible();
+  await expect(tally(page, 'New: 2,000')).toBeVisible();
   const reconnect = standIn.inject({ kind: 'drop' }, { skip: 1, times: Infinity });
   await button(page, 'Confirm: import 2,000 keys').click();
   await expectHeading(page, 'Paused');
@@ -209,7 +220,8 @@ test('the screen stays awake for as long as a run lasts', async ({ page, standIn
   await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
   await pickImport(page, importFile(3));
   await expect(page.getByText('From keys.json')).toBeVisible();
-  expect(await locks()).toBe(0);
+  await expect(button(page, 'Confirm: import 3 keys')).toBeEnabled();
+  await expect.poll(locks).toBe(0);
 
   const held = standIn.hold({ on: 'bulk-put' });
   await button(page, 'Confirm: import 3 keys').click();
@@ -236,7 +248,7 @@ test('a small phone shows the whole place and the quota warning before Confirm',
   for (const text of await shortenedTitles.all()) await expect(text).toBeInViewport({ ratio: 1 });
 });
 
-test('a branch is duplicated, under a prefix that outlasts a stray tap and Cancel', async ({
+test('a branch is duplicated, under a prefix that outlasts a rotation, a stray tap and Cancel', async ({
   page,
   standIn,
 }) => {
@@ -247,7 +259,11 @@ test('a branch is duplicated, under a prefix that outlasts a stray tap and Cance
   await treeRow(page, 'a').click();
   await bulkAction(page, 'Duplicate');
   await field(page, 'New prefix').fill('b:');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('navigation', { name: 'Keys' })).toBeAttached();
+  await expect(field(page, 'New prefix')).toHaveValue('b:');
   await page.keyboard.press('Escape');
+  await page.setViewportSize({ width: 390, height: 844 });
   await bulkAction(page, 'Duplicate');
   await expect(field(page, 'New prefix')).toHaveValue('b:');
   await button(page, 'Review').click();
@@ -274,7 +290,7 @@ test('a rename counts only the keys that moved', async ({ page, standIn }) => {
   await bulkAction(page, 'Rename');
   await field(page, 'New prefix').fill('b:');
   await button(page, 'Review').click();
-  await button(page, /^Confirm/).click();
+  await button(page, 'Confirm: rename 1 key').click();
   await expect(page.getByText('1 of 2 keys renamed')).toBeVisible();
   expect(namespace.names()).toEqual(['a:1', 'b:1', 'b:2']);
 
@@ -303,7 +319,7 @@ for (const recovery of ['Resume', 'a reload and a second rename']) {
     }
     await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
     // The fault falls between a chunk's copies and its deletes.
-    standIn.inject({ kind: 'quota' }, { on: 'bulk-delete', skip: 2 });
+    standIn.inject({ kind: 'quota' }, { on: 'bulk-delete' });
     await rename();
     await expectHeading(page, 'Stopped');
     expect(namespace.names().length).toBeGreaterThan(40);

@@ -195,3 +195,44 @@ for (const refusalStatus of [401, 403] as const) {
     await expect(page.getByRole('button', { name: /^(Rename|Delete)$/ })).toHaveCount(0);
   });
 }
+
+test('a namespace that was renamed or has grown since its review is asked about again', async ({
+  page,
+  standIn,
+}) => {
+  const namespace = standIn.main.addNamespace('SCRATCH');
+  await signIn(page, standIn.tokens.readWrite);
+  await chooseAction(page, 'SCRATCH', 'Delete');
+  await typeTitle(page, 'SCRATCH');
+  namespace.title = 'ORDERS';
+  await confirm(page).click();
+  await expect(page.getByText('It has been renamed to “ORDERS” since the review')).toBeVisible();
+  await typeTitle(page, 'SCRATCH');
+  await expect(confirm(page)).toBeDisabled();
+
+  await typeTitle(page, 'ORDERS');
+  namespace.put('order:1', 'v');
+  await confirm(page).click();
+  await expect(page.getByText('This namespace holds 1 key')).toBeVisible();
+  await expect(page.getByText('Something is writing to it')).toBeVisible();
+  expect(standIn.requests('write')).toEqual([]);
+
+  await typeTitle(page, 'ORDERS');
+  namespace.put('order:2', 'v');
+  await confirm(page).click();
+  await expect(page.getByText('Deleted namespace ORDERS')).toBeVisible();
+});
+
+test('an instant namespace is listed only once that is agreed, and Confirm has the price', async ({
+  page,
+  standIn,
+}) => {
+  standIn.main.addNamespace('FLAGS', { mode: 'instant', keys: [['a', 'v']] });
+  await signIn(page, standIn.tokens.readWrite);
+  await chooseAction(page, 'FLAGS', 'Delete');
+  await expect(button(page, 'List keys for $0.10')).toBeVisible();
+  expect(standIn.requests('list-keys')).toEqual([]);
+  await button(page, 'List keys for $0.10').click();
+  await expect(confirm(page)).toHaveText('Confirm: delete namespace for $0.10');
+  expect(standIn.requests('list-keys')).toHaveLength(1);
+});

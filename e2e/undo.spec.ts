@@ -72,6 +72,9 @@ test('a write is undone from Activity, with a warning if the key has changed sin
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await button(page, 'Activity').click();
+  await expect(
+    page.getByRole('group', { name: /^Saved k, first → second, .*CONFIG/ }),
+  ).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Undo: Saved k').click();
   await expect(page.getByText('This key has changed since')).toBeVisible();

@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { button } from './key-detail';
 import { namespaceRow } from './sidebar';
 import { signIn } from './sign-in';
@@ -39,9 +39,19 @@ export async function downloadAfter(page: Page, name: string | RegExp) {
 export const expectHeading = (page: Page, name: string) =>
   expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 
-/** A count above a plan's or a summary's list, such as "Overwrite: 2". */
+/** A count above a plan's or a summary's list, such as "Changed: 2". */
 export const tally = (page: Page, name: string | RegExp) =>
   page.getByRole('checkbox', { name, exact: true });
 
-/** A key's line in a preview or summary: its name, then what happens to it. */
+/** A key's line in a summary: its name, then what became of it. */
 export const keyLine = (page: Page, words: string) => page.getByRole('group', { name: words });
+
+/** A key's row in a preview, by how its words begin: its name, its group, then old → new. */
+export const previewRow = (page: Page, words: string) => page.getByRole('button', { name: words });
+
+/** Unfolds a preview's options, and turns one switch. */
+export async function turnOption(page: Page, name: string) {
+  const options = button(page, 'Options');
+  if ((await options.getAttribute('aria-expanded')) === 'false') await options.click();
+  await page.getByRole('switch', { name }).click();
+}

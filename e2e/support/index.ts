@@ -23,5 +23,7 @@ export {
   keyLine,
   openTreeAsPro,
   pickImport,
+  previewRow,
   tally,
+  turnOption,
 } from './bulk';
