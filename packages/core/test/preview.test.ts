@@ -71,6 +71,25 @@ describe('an import', () => {
     expect(app.store.names()).toEqual(['key:00000', 'key:00002']);
   });
 
+  test('leaves out a branch, and is not ready until its rows are found', async () => {
+    const app = await signedInApp({ keys: [['a:same', 'v']] });
+    const keys = ['a:1', 'a:2', 'a:same', 'b:1'].map((name) => [name, 'v']);
+    const preview = await previewOf(app, importing(app, keys));
+    const inA = (row) => keys[row][0].startsWith('a:');
+    const ticking = preview.includeWhere(inA, false);
+    expect(preview.isReady()).toBe(false);
+    await app.settle(ticking);
+    preview.include([0], true);
+    await app.settle(preview.rested());
+
+    expect(preview.state.tally).toMatchObject({ keys: 2, leftOut: 1 });
+    expect(await app.settle(preview.countTicks(inA, app.api))).toEqual({ ticked: 1, leftOut: 1 });
+    expect(await app.settle(preview.branches(app.api))).toEqual([
+      { prefix: 'a:', count: 2, leftOut: 1 },
+      { prefix: 'b:', count: 1, leftOut: 0 },
+    ]);
+  });
+
   test('expects what an opened row showed', async () => {
     const app = await signedInApp({ keys: [['k', 'old']] });
     const preview = await previewOf(app, importing(app, [['k', 'mine']]));
@@ -185,6 +204,31 @@ describe('the forecast is within 20% of what the run spends', () => {
         ).toBeLessThanOrEqual(amount * 0.2);
       }
     });
+  });
+});
+
+describe('where bulk reads turn out to be refused', () => {
+  const refusing = () =>
+    signedInApp({ keys: numberedKeys(3000), switches: { bulkGet: 'refused' } });
+
+  test('a preview asks before it reads exactly, and forecasts no fast reader', async () => {
+    const app = await refusing();
+    const preview = openPreview(app.api, await app.settle(importing(app, numberedKeys(3000))));
+    await app.settle(preview.rested());
+    expect(preview.state).toMatchObject({
+      asking: { reader: 'exact' },
+      tally: { readers: ['exact'] },
+    });
+    expect(app.standIn.requests('get-value')).toEqual([]);
+  });
+
+  test('a fast run starts over in small batches, and so writes early', async () => {
+    const app = await refusing();
+    const selection = { namespace: app.namespace, scope: under('key:00'), prefix: 'new:' };
+    const run = await confirm(app, planRename(app.api, selection), { reader: 'fast' });
+    expect(summaryOf(run)).toEqual({ status: 'done', done: 1000 });
+    const [firstWrite] = app.standIn.requests('write');
+    expect(app.standIn.requests().indexOf(firstWrite)).toBeLessThan(500);
   });
 });
 

@@ -103,7 +103,7 @@ function judge(
 
 /** Reads rows of a plan, which must be asked for in the order of `rows`. */
 export function createRowReader(kv: Kv, plan: KeyPlan, rows: readonly number[], reader: Reader) {
-  const places = createPlaceReader(kv, { reader, purpose: 'show' });
+  const places = createPlaceReader(kv, { reader, purpose: 'show', startsOver: true });
   const fileRows = createFileRows(kv, plan, rows);
 
   /** Where values are large, some rows are left out of the result. */

@@ -5,7 +5,7 @@
 import { fitsInPath } from '../cloudflare/paths';
 import { getMetadata, getValue, type Download } from '../cloudflare/reads';
 import type { KeyEntry } from '../model/key-entry';
-import { isKind, isPassingFault, toKvError, type KvError } from '../model/kv-error';
+import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
 import { MAX_VALUE_BYTES } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { matchesMetadata, sizeOf, type Version } from '../model/version';
@@ -24,6 +24,8 @@ export type FetchOptions = {
   purpose: 'write' | 'show' | 'check';
   maxBytes?: number;
   onProgress?: (received: number) => void;
+  /** Its job starts over with the exact reader on `inexact`, in batches that suit that one. */
+  startsOver?: boolean;
 };
 
 /** One try at one key: what is asked, then the parts that came. */
@@ -136,7 +138,11 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
     const startsInBulk = all.some(
       (parts) => !parts.exactly || parts.hint === null || !hasPath(parts),
     );
+    const mayBeFast = habits.readsFast(namespace) && all.some(({ exactly }) => !exactly);
     if (startsInBulk) await texts.fill(all, hold);
+    // Reading a fast batch singly would take longer than any look stays fresh.
+    if (options.startsOver && mayBeFast && !habits.readsFast(namespace))
+      throw new KvError('inexact');
     for (const parts of areLate(all)) parts.isLate = true;
     const keys = all.filter(({ isLate }) => !isLate);
 

@@ -25,7 +25,7 @@ const FREE: Omit<Answer, 'at'> = { kind: 'read', record: null, pending: null, li
 /** Looks at the keys of a chunk, as late as it can, and decides what becomes of each. */
 export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Options) {
   const { reader } = options;
-  const places = createPlaceReader(kv, { reader, purpose: 'write' });
+  const places = createPlaceReader(kv, { reader, purpose: 'write', startsOver: true });
   const decide = createDecider(plan, books);
   const mayList = plan.bulk && !plan.namespace.instant;
   const freeNames = createFreeNames(kv, plan.namespace, books.writer, options.freeNames);
