@@ -1,6 +1,13 @@
-import { button, expect, field, seedAndOpenKey, shownText, test, treeRow } from './support';
-
-const textOf = (namespace, name) => Buffer.from(namespace.get(name).bytes).toString();
+import {
+  button,
+  expect,
+  field,
+  seedAndOpenKey,
+  shownText,
+  storedText,
+  test,
+  treeRow,
+} from './support';
 
 async function reviewValue(page, text) {
   await button(page, 'Edit').click();
@@ -27,7 +34,7 @@ test('a hanging write can be left, and its outcome is announced with Undo', asyn
   await expect(page.getByText('Saved k')).toBeVisible();
   await button(page, 'Undo').click();
   await button(page, 'Confirm: undo').click();
-  await expect.poll(() => textOf(namespace, 'k')).toBe('old');
+  await expect.poll(() => storedText(namespace, 'k')).toBe('old');
 });
 
 test('a write whose reply is lost with the network is settled once that is back', async ({
@@ -89,7 +96,7 @@ test('a rename that fails between its steps says so, and one Undo restores both 
   await button(page, 'Undo').click();
   await button(page, 'Confirm: undo').click();
   await expect(page.getByText(/^Undid the change/)).toBeVisible();
-  expect([textOf(namespace, 'k'), textOf(namespace, 'taken')]).toEqual(['fixed', 'theirs']);
+  expect([storedText(namespace, 'k'), storedText(namespace, 'taken')]).toEqual(['fixed', 'theirs']);
 });
 
 test('a review that starts from a pending write gives Cloudflare’s answer, and does not wait', async ({
@@ -104,7 +111,7 @@ test('a review that starts from a pending write gives Cloudflare’s answer, and
   await expect(page.getByText('It still answers “off”')).toBeVisible();
   await button(page, 'Confirm: undo').click();
   await expect(page.getByText('Undid the change to k')).toBeVisible();
-  expect(textOf(namespace, 'k')).toBe('off');
+  expect(storedText(namespace, 'k')).toBe('off');
 });
 
 test('a review goes on by itself once the network is back, and offers a lapsed sign-in', async ({

@@ -31,7 +31,8 @@ export function noteDraftsConfirmed(): void {
   for (const guard of guards) guard.noteConfirm();
 }
 
-export const askToDiscard = () => askToConfirm(DISCARD_DRAFT);
+/** For a draft's own Discard button. */
+export const askToDiscard = () => [...guards].at(-1)?.ask() ?? askToConfirm(DISCARD_DRAFT);
 
 /** For what closes every screen without asking them. */
 export function afterDiscardingDrafts(leave: () => void): void {
@@ -52,6 +53,7 @@ function useGuard(isActive: boolean, question: Question): Guard['ask'] {
   useEffect(() => {
     if (!isActive) return;
     const guard = { ask, noteConfirm: () => void (wasConfirmed.current = true) };
+    wasConfirmed.current = false;
     guards.add(guard);
     return () => void guards.delete(guard);
   }, [isActive, ask]);

@@ -27,6 +27,7 @@ import {
 import { proxy, ref, subscribe, useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { markUndone, recordActivity } from './activity';
+import { isAppCovered } from './app-lock';
 import { isPaid } from './paid-accounts';
 import { createReviewFile, type ReviewFile } from './review-file';
 import { currentApi } from './session';
@@ -177,8 +178,9 @@ export function createReview(
       subscribe(run.state, onChange),
       subscribeKey(run.state, 'status', () => {
         state.shared = false;
-        // A share sheet must not spring up over whatever else the user is doing.
-        if (isComplete(run) && state.presence === 'shown') handOver();
+        // A share sheet must not spring up over the lock, or over whatever else the user is doing.
+        const isWatched = state.presence === 'shown' && kv.status.foreground && !isAppCovered();
+        if (isComplete(run) && isWatched) handOver();
       }),
     ];
     latest = { work, unsubscribe: () => stops.forEach((stop) => stop()) };

@@ -4,6 +4,7 @@ import { markers } from '../platform/markers';
 import { credentialSecrets, preferenceSecrets } from '../platform/secrets';
 import { vaultDevice } from '../platform/vault-device';
 import { forgetAppLock, restoreAppLock } from './app-lock';
+import { restoreCutOffRun } from './cut-off-run';
 import { restoreLicence } from './licence';
 import { restoreRemembered } from './remembered';
 import { restoreSignIns } from './remembered-sign-ins';
@@ -12,6 +13,7 @@ const INSTALLED = 'installed';
 
 /** Reads what the device has stored. A part that cannot be read stays empty, and the rest usable. */
 export async function restoreFromDevice(): Promise<void> {
+  restoreCutOffRun();
   const cleared = Platform.OS === 'ios' ? forgetDeletedApp() : Promise.resolve();
   await Promise.allSettled([
     cleared.then(restoreRemembered).then(restoreSignIns),

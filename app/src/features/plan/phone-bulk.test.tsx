@@ -2,14 +2,22 @@ import { planDeleteKeys, planExport } from '@cloud-kv/core';
 import { createStandIn } from '@cloud-kv/stand-in';
 import { act, render, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import Share from 'react-native-share';
 import { useReview } from '.';
 import { App } from '../../app';
 import { platformFetch } from '../../platform/fetch';
+import { markers } from '../../platform/markers';
+import { preferenceSecrets } from '../../platform/secrets';
 import { currentSession, findNamespace } from '../../state/session';
 
 jest.mock('../../platform/fetch', () => ({ platformFetch: jest.fn() }));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: async () => 1,
+  authenticateAsync: async () => ({ success: true }),
+}));
 
 const patience = { timeout: 20_000 };
 const find = (name, role = 'button') => screen.findByRole(role, { name }, patience);
@@ -76,6 +84,7 @@ test('a run starts only once its backup has been saved', async () => {
   const store = await reviewWith(planDeleteKeys, 'CACHE');
   const sheet = systemSheet();
   sheet.cancel();
+  await press('Options');
   await press('Back up first', 'switch');
   await press('Confirm: delete 2 keys');
   await screen.findByText('The run starts once you have saved the backup.', {}, patience);
@@ -109,4 +118,48 @@ test('an export ends in the share sheet, and its file goes with the summary', as
   // Android's receiver may still be reading.
   if (Platform.OS === 'android') await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
   await waitFor(() => expect(new File(url).exists).toBe(false));
+});
+
+test.each(['locked', 'in the background'])(
+  'an export that ends while the app is %s waits for a tap',
+  async (away) => {
+    const listeners = new Set();
+    AppState.addEventListener.mockImplementation((_, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+    const appBecomes = (state) => act(async () => listeners.forEach((listener) => listener(state)));
+    if (away === 'locked') await preferenceSecrets.set('app-lock', 'on');
+    await reviewWith(planExport, away);
+    Share.open.mockClear();
+    const held = standIn.hold({ on: 'bulk-get' });
+    await press('Confirm: export 2 keys');
+    await act(() => held.reached);
+
+    await appBecomes(away === 'locked' ? 'inactive' : 'background');
+    held.release();
+    await screen.findByText('Done', { includeHiddenElements: true }, patience);
+    await appBecomes('active');
+    await find('Share file');
+    expect(Share.open).not.toHaveBeenCalled();
+    await preferenceSecrets.delete('app-lock');
+  },
+);
+
+test('a start after the app was killed during a run says so', async () => {
+  await reviewWith(planDeleteKeys, 'KILLED');
+  const held = standIn.hold({ on: 'write' });
+  await press('Confirm: delete 2 keys');
+  await act(() => held.reached);
+  expect(markers.has('run')).toBe(true);
+  held.release();
+  await screen.findByText('Done', {}, patience);
+  expect(markers.has('run')).toBe(false);
+
+  await screen.unmount();
+  markers.set('run');
+  await render(<App />);
+  await screen.findByText(/^The app was closed during a run/, {}, patience);
+  await press('Dismiss');
+  expect(markers.has('run')).toBe(false);
 });

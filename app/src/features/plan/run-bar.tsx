@@ -5,9 +5,11 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useSnapshot } from 'valtio';
 import { useCloseWarning } from '../../platform/close-warning';
 import { useKeepAwake } from '../../platform/keep-awake';
+import { dismissCutOffRun, useRunMarker, useWasRunCutOff } from '../../state/cut-off-run';
 import { useJobsAtWork, useTrackedJob } from '../../state/jobs';
 import { useReviews } from '../../state/open-reviews';
 import { isComplete, useReviewState, type Review, type Work } from '../../state/review';
+import { useIsDemo } from '../../state/session';
 import { Banner } from '../../ui';
 import { describeEnding, describeProgress, runDoing, runTitle } from './run-figures';
 import { showPlanReview } from './use-review';
@@ -16,7 +18,24 @@ import { useWait } from './waiting';
 /** Mounted once. It keeps the screen awake during any job, and leads back to a run that was left. */
 export function RunBar() {
   useKeepAwake(useJobsAtWork().length > 0);
-  return useReviews().map((review) => <ReviewLine key={review.id} review={review} />);
+  const reviews = useReviews();
+  return (
+    <>
+      {useWasRunCutOff() && (
+        <Banner
+          tone="warning"
+          icon={CircleAlert}
+          action={{ label: 'Dismiss', onPress: dismissCutOffRun }}
+        >
+          The app was closed during a run, which may be only partly done. Start it again to see what
+          is left.
+        </Banner>
+      )}
+      {reviews.map((review) => (
+        <ReviewLine key={review.id} review={review} />
+      ))}
+    </>
+  );
 }
 
 function ReviewLine({ review }: { review: Review }) {
@@ -38,6 +57,7 @@ function RunLine({ review, work, isBackup, isAwaited }: LineProps) {
   const isOpen = isAtWork(state) || state.progress.settling;
   const action = showing(review);
   useCloseWarning(isOpen);
+  useRunMarker(!useIsDemo() && isOpen && run.plan.kind !== 'export');
   useTrackedJob(run, {
     title: runDoing(run, isBackup),
     place: run.plan.namespace?.title,

@@ -1,5 +1,4 @@
 import type { Run } from '@cloud-kv/core';
-import Square from 'lucide-react-native/icons/square';
 import { useEffect, useState } from 'react';
 import { useSnapshot } from 'valtio';
 import type { Work } from '../../state/review';
@@ -79,7 +78,7 @@ export function RunProgressView({ review, work, isBackup, onClose }: RunProps) {
           <Inline>
             <Button
               label="Stop"
-              icon={Square}
+
               variant="destructive"
               busy={stopping}
               onPress={run.stop}
