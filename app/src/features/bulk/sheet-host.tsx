@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { proxy, ref, useSnapshot } from 'valtio';
-import { onSessionReset } from '../../state/session';
+import { onAccountsGone } from '../../state/session';
 import type { ExpirationInput } from '../expiration';
 
 const open = proxy<{ sheet: { element: ReactElement } | null }>({ sheet: null });
@@ -23,7 +23,7 @@ export function forgetDrafts(): void {
 export const showSheet = (element: ReactElement) => void (open.sheet = ref({ element }));
 export const closeSheet = () => void (open.sheet = null);
 
-onSessionReset(() => {
+onAccountsGone(() => {
   closeSheet();
   forgetDrafts();
 });

@@ -1,9 +1,17 @@
 // What stands in a review's way, with the way past it. Each goes by itself once it has passed.
 
-import { isKeyPlan, isKind, type KvError, type Plan } from '@cloud-kv/core';
+import { isKeyPlan, isKind, type KvError, type Need, type Plan } from '@cloud-kv/core';
 import { useReviewState, type Review } from '../../state/review';
 import { useAccount, useConnectionStatus } from '../../state/session';
 import { useAccessNotice } from '../sign-in';
+
+const NEEDS: Partial<Record<KvError['kind'], Need>> = {
+  'signed-out': 'read',
+  'wrong-address': 'read',
+  'no-access': 'read',
+  'no-write-access': 'write',
+  'no-namespace-access': 'manage',
+};
 
 /** The notice for a plan that its accounts' sign-ins cannot carry out, or `null`. */
 export function useAccessObstacle(plan: Plan) {
@@ -18,9 +26,11 @@ export function useAccessObstacle(plan: Plan) {
 export function useFailure(review: Review, error: KvError | null) {
   const { failedAccountId } = useReviewState(review);
   const id = failedAccountId ?? '';
-  const notice = useAccessNotice({ id, name: useAccount(id)?.name ?? 'this account' }, 'read');
+  const need = error && NEEDS[error.kind];
+  const account = { id, name: useAccount(id)?.name ?? 'this account' };
+  const notice = useAccessNotice(account, need ?? 'read');
   const { online } = useConnectionStatus();
-  const wantedAccess = isKind(error, 'signed-out', 'wrong-address') && failedAccountId !== null;
+  const wantedAccess = !!need && failedAccountId !== null;
   return {
     signIn: wantedAccess ? notice : null,
     hasPassed: isKind(error, 'offline') ? online : wantedAccess && !notice,

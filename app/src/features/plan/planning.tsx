@@ -1,5 +1,11 @@
-import { MANY_LIST_CALLS, PAGE_SIZE, type Job, type PlanningProgress } from '@cloud-kv/core';
-import { useEffect } from 'react';
+import {
+  isKind,
+  MANY_LIST_CALLS,
+  PAGE_SIZE,
+  type Job,
+  type PlanningProgress,
+} from '@cloud-kv/core';
+import { useEffect, useRef } from 'react';
 import { useSnapshot } from 'valtio';
 import { useTrackedJob } from '../../state/jobs';
 import { useReviewState, type Review } from '../../state/review';
@@ -38,14 +44,18 @@ export function Planning({ review, job, onClose }: Props) {
   const { signIn, hasPassed } = useFailure(review, error);
   const wait = useWait(job);
   useTrackedJob(job, { title: MAKING, describe, show: () => showPlanReview(review.id) });
-  // Planning only reads, so it can start again unasked.
-  useEffect(() => void (hasPassed && job.resume()), [hasPassed, job]);
+  // Planning only reads, so it starts again unasked when what stopped it is seen to go.
+  const wasBlocked = useRef(false);
+  useEffect(() => {
+    if (hasPassed && wasBlocked.current) job.resume();
+    wasBlocked.current = error !== null && !hasPassed;
+  }, [error, hasPassed, job]);
 
   function body() {
     if (error?.namespace) return <AskToList namespace={error.namespace} onAgree={job.resume} />;
     if (error) {
       // Our own refusals, and a file's faults, would only come out the same again.
-      const mayPass = error.kind !== 'invalid' && error.kind !== 'key-missing' && !signIn;
+      const mayPass = !isKind(error, 'invalid', 'key-missing', 'signed-out');
       return (
         <ErrorState
           title={mayHaveWritten ? 'Your earlier try may have been applied' : 'Nothing was changed'}
