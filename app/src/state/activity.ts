@@ -119,11 +119,14 @@ export function recordActivity(id: string, run: Run, keys: number): void {
   activity.entries = ref(bounded(others, entry));
 }
 
-export function markUndone(id: string): void {
-  findActivity(id)?.journal.clear();
+/** `undone` is the entry as it stood when its Undo was planned. The run may have gone on since. */
+export function markUndone(undone: ActivityEntry): void {
+  const entry = findActivity(undone.id);
+  if (!entry || entry.changes.length > undone.changes.length) return;
+  entry.journal.clear();
   activity.entries = ref(
-    activity.entries.map((entry) =>
-      entry.id === id ? { ...entry, changes: [], undone: true } : entry,
+    activity.entries.map((other) =>
+      other === entry ? { ...entry, changes: [], undone: true } : other,
     ),
   );
 }

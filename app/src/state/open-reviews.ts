@@ -16,8 +16,7 @@ const open = proxy({ reviews: ref<Review[]>([]) });
 // A review with no plan yet ends with its screen.
 onAccountsGone(({ accountIds }) => {
   for (const { id, state } of open.reviews) {
-    const { stage } = state;
-    const plan = stage.name === 'reviewing' ? stage.plan : 'work' in stage && stage.work.run.plan;
+    const plan = state.stage.name === 'reviewing' ? state.stage.plan : state.latest?.run.plan;
     if (plan && touches(plan, accountIds)) endReview(id);
   }
 });

@@ -26,7 +26,7 @@ import {
 } from '@cloud-kv/core';
 import { proxy, ref, subscribe, useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
-import { markUndone, recordActivity } from './activity';
+import { findActivity, markUndone, recordActivity, type ActivityEntry } from './activity';
 import { isAppCovered } from './app-lock';
 import { isPaid } from './paid-accounts';
 import { createReviewFile, type ReviewFile } from './review-file';
@@ -46,8 +46,8 @@ export type ReviewOptions = {
   subtitle?: string;
   /** For a copy or a sync: the keys that Verify compares. A selection has none. */
   scope?: NameScope;
-  /** The entry in Activity that this reverses. */
-  undoes?: string;
+  /** The entry in Activity that this reverses, as it stood. */
+  undoes?: ActivityEntry;
   /** Frees what the planner reads from, such as a picked file. */
   onRelease?: () => void;
 };
@@ -72,7 +72,7 @@ export type Work = {
   reader: Reader;
   forecasts: Record<Reader, Forecast> | null;
   /** The entry in Activity that is undone once this is complete. */
-  undoes?: string;
+  undoes?: ActivityEntry;
 };
 
 type Reviewing = { name: 'reviewing'; plan: Plan; preview: Preview | null };
@@ -86,6 +86,8 @@ export type Stage =
 
 export type ReviewState = {
   stage: Stage;
+  /** The latest run. It stays alive through a fresh plan, since a lost write may yet show. */
+  latest: Work | null;
   /** `awaited` was left with its outcome open. `aside` was left with work that Activity leads to. */
   presence: 'shown' | 'awaited' | 'aside';
   heldBack: readonly string[];
@@ -131,6 +133,7 @@ export function createReview(
   };
   const state = proxy<ReviewState>({
     stage: ref(startPlanning()),
+    latest: null,
     presence: 'shown',
     heldBack: ref([]),
     mayHaveWritten: false,
@@ -140,8 +143,7 @@ export function createReview(
     error: null,
     shared: false,
   });
-  /** The latest run. It stays alive through a fresh plan, since a lost write may yet show. */
-  let latest: { work: Work; unsubscribe(): void } | null = null;
+  let stopFollowing = () => {};
   let hasEnded = false;
 
   function enter(stage: Stage): void {
@@ -183,16 +185,17 @@ export function createReview(
         if (isComplete(run) && isWatched) handOver();
       }),
     ];
-    latest = { work, unsubscribe: () => stops.forEach((stop) => stop()) };
+    state.latest = ref(work);
+    stopFollowing = () => stops.forEach((stop) => stop());
     reportErrors(run);
     return work;
   }
 
   async function closeLatest(): Promise<void> {
-    if (!latest) return;
-    const { work, unsubscribe } = latest;
-    latest = null;
-    unsubscribe();
+    const work = state.latest;
+    if (!work) return;
+    state.latest = null;
+    stopFollowing();
     work.run.close();
     await work.run.rested();
     work.file?.discard();
@@ -200,7 +203,7 @@ export function createReview(
 
   function start(plan: Plan, given: RunOptions, known: Omit<Work, 'run' | 'file'>): void {
     const file = plan.kind === 'export' ? createReviewFile(plan.namespace, 'export') : null;
-    const journal = plan.bulk ? undefined : latest?.work.run.journal;
+    const journal = plan.bulk ? undefined : state.latest?.run.journal;
     const run = startRun(kv, plan, { ...given, journal, file: file?.writer });
     const work = follow({ ...known, run, file }, noteOutcome);
     enter({ name: 'running', work, wasBackedUp: state.stage.name === 'backing-up' });
@@ -208,8 +211,8 @@ export function createReview(
   }
 
   function noteOutcome(): void {
-    if (!latest) return;
-    const { run, keys, undoes } = latest.work;
+    if (!state.latest) return;
+    const { run, keys, undoes } = state.latest;
     const { counts, halfMoved, settling } = run.state.progress;
     state.mayHaveWritten ||= settling || counts.done + counts.unconfirmed + halfMoved > 0;
     recordActivity(id, run, keys);
@@ -217,7 +220,7 @@ export function createReview(
     if (run.plan.bulk || isAtWork(run.state)) return;
 
     if (isComplete(run)) {
-      latest.unsubscribe();
+      stopFollowing();
       events.onDone(run.plan);
     } else if (state.presence === 'shown') {
       planAgainIfHeldBack();
@@ -317,8 +320,8 @@ export function createReview(
      * Returns false if nothing is left to wait for or to come back to.
      */
     leave(): boolean {
-      if (!latest) return false;
-      const { run, file } = latest.work;
+      if (!state.latest) return false;
+      const { run, file } = state.latest;
       if (!run.plan.bulk) run.stop();
       const isOpen = isAtWork(run.state) || (!run.plan.bulk && run.state.progress.settling);
       state.presence = isOpen ? 'awaited' : 'aside';
@@ -329,11 +332,14 @@ export function createReview(
     /** Stops whatever is going on, and deletes the files. */
     async end(): Promise<void> {
       hasEnded = true;
-      const { stage } = state;
+      const { stage, latest } = state;
       if (stage.name === 'planning') stage.job.stop();
       if (stage.name === 'reviewing') stage.preview?.close();
       if (stage.name === 'backing-up') stage.reviewed.preview?.close();
       await closeLatest();
+      // A run that was cut short here must not stay in Activity as one that is going.
+      const entry = findActivity(id);
+      if (latest && entry && isAtWork(entry)) recordActivity(id, latest.run, latest.keys);
     },
   };
 }

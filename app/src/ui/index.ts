@@ -31,6 +31,7 @@ export { SafeFrame } from './layout/safe-frame';
 export { Screen } from './layout/screen';
 export { Section } from './layout/section';
 export { Inline, Stack } from './layout/stack';
+export { useIsShort } from './layout/use-is-cramped';
 export { WayBackContext } from './layout/way-back';
 export { askToConfirm, ConfirmationHost } from './overlays/confirmation';
 export { Cover, LockedContext } from './overlays/cover';

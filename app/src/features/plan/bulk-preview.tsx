@@ -9,7 +9,7 @@ import {
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState } from 'react';
 import { useResultGuard } from '../../navigation';
-import { Screen } from '../../ui';
+import { Screen, Stack } from '../../ui';
 import { GROUP_MARKS } from './marks';
 import { PlanPlace } from './plan-place';
 import { titleOf } from './plan-words';
@@ -85,8 +85,10 @@ export function BulkPreview({ review, preview, onClose }: PreviewProps & { onClo
             <PlanPlace plan={plan} />
             <Tallies tallies={tallies} chosen={filter} onChoose={setFilter} />
             <PreviewNotices preview={preview} />
-            <PreviewOptions review={review} preview={preview} />
-            <BranchTicks preview={preview} />
+            <Stack gap="none">
+              <PreviewOptions review={review} preview={preview} />
+              <BranchTicks preview={preview} />
+            </Stack>
           </>
         }
         renderForAll={(isListed) => <TickAll preview={preview} isListed={isListed} />}

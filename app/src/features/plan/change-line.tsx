@@ -5,6 +5,7 @@ import { describeExpiry } from './plan-words';
 
 /** About what each side has of a phone's row. */
 const ROOM = 18;
+const SHORT = { length: 13, width: 96 };
 
 type Change = { line?: ValueLine; before: KeySnapshot | null; after: KeySnapshot | null };
 
@@ -40,8 +41,8 @@ export function ChangeLine({ line }: { line: ValueLine }) {
     <Inline gap="none">
       <Side text={before} tone="danger" />
       {before !== undefined && after !== undefined && (
-        <Text variant="monoSmall" color="muted">
-          {' → '}
+        <Text variant="monoSmall" color="muted" style={styles.arrow}>
+          →
         </Text>
       )}
       <Side text={after} tone="success" />
@@ -53,15 +54,14 @@ function Side({ text, tone }: { text: string | null | undefined; tone: Tone | 'm
   if (text === undefined) return null;
   const words = wordsOf(text);
   return (
-    <Text
-      variant="monoSmall"
-      color={tone}
-      numberOfLines={1}
-      style={words.length > ROOM / 2 && styles.long}
-    >
+    <Text variant="monoSmall" color={tone} numberOfLines={1} style={shrinking(words.length)}>
       {words}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ long: { flexShrink: 1, minWidth: 64 } });
+/** A short side stays whole. Of two long ones the longer gives way first, down to that width. */
+const shrinking = (length: number) =>
+  length <= SHORT.length ? { flexShrink: 0 } : { flexShrink: length ** 2, minWidth: SHORT.width };
+
+const styles = StyleSheet.create({ arrow: { flexShrink: 0, marginHorizontal: 6 } });

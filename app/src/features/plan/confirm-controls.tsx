@@ -3,7 +3,17 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReviewState, type Review } from '../../state/review';
 import { useConnectionStatus } from '../../state/session';
-import { Button, Inline, Notice, shortened, Stack, Text, TextField, visibleText } from '../../ui';
+import {
+  Button,
+  Inline,
+  Notice,
+  shortened,
+  Stack,
+  Text,
+  TextField,
+  useIsShort,
+  visibleText,
+} from '../../ui';
 import { useAccessObstacle } from './obstacles';
 import { formatPrice } from './plan-words';
 
@@ -36,6 +46,8 @@ export function ConfirmControls(props: Props) {
   const { busy, error } = useReviewState(review);
   const { online } = useConnectionStatus();
   const obstacle = useAccessObstacle(plan);
+  // On a phone held sideways, a row of its own for Cancel would leave none for the keys.
+  const hasRoom = !useIsShort();
   const [typed, setTyped] = useState('');
   const mayConfirm = isReady && online && !obstacle && (title === null || typed === title);
 
@@ -82,7 +94,7 @@ export function ConfirmControls(props: Props) {
               </Stack>
             ))}
           </Inline>
-          {cancel}
+          {hasRoom && cancel}
         </>
       )}
     </>

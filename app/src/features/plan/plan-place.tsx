@@ -1,5 +1,5 @@
 import type { Namespace, Plan } from '@cloud-kv/core';
-import { Badge, Inline, shortened, Stack, StoredText, Text } from '../../ui';
+import { Badge, Inline, shortened, space, Stack, StoredText, Text } from '../../ui';
 
 /** Where a plan acts. Two accounts may each have a namespace of one title, so both are named. */
 export function PlanPlace({ plan: { account, namespace, source } }: { plan: Plan }) {
@@ -15,7 +15,7 @@ export function PlanPlace({ plan: { account, namespace, source } }: { plan: Plan
 
 function Place({ side, namespace }: { side?: string; namespace: Namespace }) {
   return (
-    <Inline wrap style={{ rowGap: 0 }}>
+    <Inline wrap gap="none" style={{ columnGap: space.sm }}>
       {side && <Muted minWidth={32}>{side}</Muted>}
       <StoredText text={shortened(namespace.title, 48)} wrap style={{ fontWeight: '700' }} />
       {namespace.jurisdiction && <Badge label={namespace.jurisdiction.toUpperCase()} />}

@@ -21,7 +21,7 @@ import {
 } from '../../ui';
 import { ConfirmControls, type Offer } from './confirm-controls';
 import { useFailure } from './obstacles';
-import { describeCost, describeTime, titleOf, wordsFor } from './plan-words';
+import { describeTime, titleOf, wordsFor } from './plan-words';
 import { ReviewFooter } from './review-footer';
 import {
   lookingReader,
@@ -62,7 +62,7 @@ function Question({ preview, onClose }: Props) {
   return (
     <>
       <Notice tone="accent" title={`Read ${formatQuantity(keys, 'value')} first?`}>
-        {`That shows what changes, and lets you undo it. With the run’s own checks it takes ${describeTime(forecast)} and ${describeCost(forecast)}.`}
+        {`That shows what changes, and lets you undo it. With the run’s own checks, it takes up to ${formatQuantity(forecast.reads, 'read')} and ${describeTime(forecast)}.`}
         {reader === 'exact' && ' The fast reader cannot be used here.'}
       </Notice>
       <Button label={WITHOUT_READING} onPress={preview.goOnWithoutReading} />
@@ -165,7 +165,10 @@ function Confirmation({ review, preview, onClose }: Props) {
       plan={plan}
       offers={offersFor(preview, tally, exactUndo)}
       title={typedConfirmation}
-      isRisky={tally.groups.delete.chosen > 0 || warnings.some(({ level }) => level === 'danger')}
+      isRisky={
+        tally.groups.delete.chosen + tally.drops.size > 0 ||
+        warnings.some(({ level }) => level === 'danger')
+      }
       isReady={preview.isReady() && tally.keys > 0 && !tally.problem}
       onCancel={onClose}
     />

@@ -1,4 +1,5 @@
 import { plannedResult, type KeyPlan } from '@cloud-kv/core';
+import { useSnapshot } from 'valtio';
 import { setPaid, useIsPaid } from '../../state/paid-accounts';
 import { formatQuantity, Notice, Segmented, Stack, Text } from '../../ui';
 import { InvalidRows } from './invalid-rows';
@@ -14,7 +15,8 @@ const WHAT_TO_WRITE = [
 /** What must be seen before Confirm, and so is never folded away. */
 export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
   const { plan } = preview;
-  const { tally, asking, reader, choices } = usePreviewState(preview);
+  const { tally, asking, reading, reader, choices } = usePreviewState(preview);
+  const { status } = useSnapshot(reading!.state);
   const isPaid = useIsPaid(plan.account.id);
   if (!tally) return null;
 
@@ -22,8 +24,11 @@ export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
     tally.drops,
     ([drop, count]) => `${formatQuantity(count, 'key')}: ${drop}`,
   );
-  const quotaWarning = tally.forecast('exact').quotaWarning ?? asking?.forecast.quotaWarning;
-  const mayHideChanges = reader === 'fast' && tally.groups.same.all > 0 && plan.kind !== 'rename';
+  // Until the reading is over, it is not known how many keys will be written.
+  const isRead = choices.withoutReading || (!asking && status === 'done');
+  const quotaWarning = (isRead ? tally.forecast('exact') : asking?.forecast)?.quotaWarning;
+  const mayHideChanges =
+    isRead && reader === 'fast' && tally.groups.same.all > 0 && plan.kind !== 'rename';
 
   return (
     <>

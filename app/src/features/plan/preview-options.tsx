@@ -132,12 +132,12 @@ function Switches({ review, preview, tally }: PreviewProps & { tally: PreviewTal
           onChange={(on) => review.choose({ exactBackup: on })}
         />
       )}
-      {isPaid && (
+      {!plan.namespace.instant && (
         <SwitchRow
           label="This account is paid"
-          description="The free plan’s daily limits are not warned of"
-          value
-          onChange={() => setPaid(plan.account.id, false)}
+          description="Turns off the warnings of the free plan’s daily limits"
+          value={isPaid}
+          onChange={(paid) => setPaid(plan.account.id, paid)}
         />
       )}
       {choices.withoutReading && (

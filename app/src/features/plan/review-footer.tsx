@@ -4,7 +4,7 @@ import { Stack, TapShield } from '../../ui';
 
 const DISCARD_REVIEW = {
   title: 'Discard this review?',
-  message: 'It is waiting for you to confirm it.',
+  message: 'You would have to start this change again.',
   confirmLabel: 'Discard',
   cancelLabel: 'Keep reviewing',
   destructive: true,

@@ -39,23 +39,19 @@ export function RunBar() {
 }
 
 function ReviewLine({ review }: { review: Review }) {
-  const { stage, presence } = useReviewState(review);
-  const isAwaited = presence === 'awaited';
-  if (!('work' in stage)) return isAwaited && <SingleLine review={review} isOpen />;
-  const isBackup = stage.name === 'backing-up';
-  return <RunLine {...{ review, isBackup, isAwaited }} work={stage.work} />;
+  const { stage, latest, presence } = useReviewState(review);
+  const [isBackup, isAwaited] = [stage.name === 'backing-up', presence === 'awaited'];
+  return latest && <RunLine {...{ review, isBackup, isAwaited }} work={latest} />;
 }
 
 type LineProps = { review: Review; work: Work; isBackup: boolean; isAwaited: boolean };
-
-const showing = ({ id }: Review) => ({ label: 'Show', onPress: () => showPlanReview(id) });
 
 function RunLine({ review, work, isBackup, isAwaited }: LineProps) {
   const { run, file } = work;
   const state = useSnapshot(run.state) as Run['state'];
   const wait = useWait(run);
   const isOpen = isAtWork(state) || state.progress.settling;
-  const action = showing(review);
+  const action = { label: 'Show', onPress: () => showPlanReview(review.id) };
   useCloseWarning(isOpen);
   useRunMarker(!useIsDemo() && isOpen && run.plan.kind !== 'export');
   useTrackedJob(run, {
@@ -65,7 +61,14 @@ function RunLine({ review, work, isBackup, isAwaited }: LineProps) {
     show: action.onPress,
   });
   if (!isAwaited) return null;
-  if (!run.plan.bulk) return <SingleLine review={review} isOpen={isOpen} />;
+  // A single change that succeeds ends in a toast instead.
+  if (!run.plan.bulk) {
+    return (
+      <Banner tone="warning" icon={CircleAlert} action={action}>
+        {isOpen ? 'Finding out whether your change was applied' : 'Your change needs another look'}
+      </Banner>
+    );
+  }
 
   const title = runTitle(run, isBackup);
   if (isAtWork(state)) {
@@ -87,15 +90,6 @@ function RunLine({ review, work, isBackup, isAwaited }: LineProps) {
       action={action}
     >
       {`${title}: ${complete && file ? 'the file is ready' : describeEnding(state)}`}
-    </Banner>
-  );
-}
-
-/** A single change that was left before its outcome. A success ends in a toast instead. */
-function SingleLine({ review, isOpen }: { review: Review; isOpen: boolean }) {
-  return (
-    <Banner tone="warning" icon={CircleAlert} action={showing(review)}>
-      {isOpen ? 'Finding out whether your change was applied' : 'Your change needs another look'}
     </Banner>
   );
 }

@@ -108,7 +108,7 @@ export function RunProgressView({ review, work, isBackup, onClose }: RunProps) {
       {wait && <WaitNotice wait={wait} />}
       {fallback && (
         <Notice tone="warning" title="Now reading exactly">
-          {`The fast reader cannot be used here. In all, the run now takes ${describeTime(fallback)} and ${describeCost(fallback)}.`}
+          {`The fast reader cannot be used here. In all, the run now takes ${describeTime(fallback)}: ${describeCost(fallback)}.`}
         </Notice>
       )}
       <Tallies tallies={outcomeTallies(progress.counts, ['held-back', 'unconfirmed'])} />

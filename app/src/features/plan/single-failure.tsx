@@ -8,8 +8,7 @@ import { ReviewFooter } from './review-footer';
 
 type Props = { review: Review; run: Run; onClose: () => void };
 
-const FINDING_OUT =
-  'The app reads it again to find out, and tells you on whichever screen is open.';
+const FINDING_OUT = 'The app is finding out, and will tell you on whichever screen is open.';
 
 function describeEffect(
   { counts, halfMoved, settling }: RunProgress,

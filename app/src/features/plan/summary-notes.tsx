@@ -47,7 +47,8 @@ export function SummaryNotes({ review, work, isBackup }: RunProps) {
       )}
       {counts['held-back'] > 0 && !isBackup && (
         <Notice tone="warning" action={again}>
-          {`${formatQuantity(counts['held-back'], 'key was', 'keys were')} not as you reviewed, or waited for one that was not. Each row says what was found.`}
+          A key is held back, untouched, if it is not as you reviewed it. Its row says what was
+          found.
         </Notice>
       )}
       {counts.unconfirmed > 0 && settling && (

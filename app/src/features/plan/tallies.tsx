@@ -27,7 +27,7 @@ export function Tallies<Id>({ tallies, chosen, onChoose }: Props<Id>) {
   const styles = useStyles();
   const { tones } = useTheme();
   return (
-    <Inline wrap style={styles.line}>
+    <Inline wrap gap="none" style={styles.line}>
       {tallies.map(({ id, count, label, icon, tone: fullTone }) => {
         const tone = count === 0 ? 'neutral' : fullTone;
         const name = `${label}: ${formatCount(count)}`;
@@ -71,13 +71,13 @@ export function Tallies<Id>({ tallies, chosen, onChoose }: Props<Id>) {
 }
 
 const useStyles = makeStyles(() => ({
-  line: { columnGap: 6, rowGap: 0 },
+  line: { columnGap: space.xs },
   target: { minHeight: touchTarget, justifyContent: 'center', borderRadius: radius.lg },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 6,
     paddingVertical: 5,
     borderRadius: radius.full,
     borderWidth: 2,

@@ -91,7 +91,7 @@ export function reviewUndo(id: string): void {
     {
       background: bulk,
       subtitle: bulk ? describeEntry(entry) : undefined,
-      undoes: id,
+      undoes: entry,
       onStart: () => supersede(id),
     },
   );

@@ -9,8 +9,11 @@ function onKeyboardChange(listener: () => void) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
+/** True on a phone held sideways. */
+export const useIsShort = () => useWindowDimensions().height < 480;
+
 /** True while the keyboard is open on a phone held sideways, where it leaves about three rows. */
 export function useIsCramped(): boolean {
-  const isShort = useWindowDimensions().height < 480;
+  const isShort = useIsShort();
   return useSyncExternalStore(onKeyboardChange, () => isShort && Keyboard.isVisible());
 }
