@@ -21,6 +21,8 @@ export type Routes = {
   KeyTree: { namespaceId: string; segments: string[] };
   Search: { namespaceId?: string; expiry?: ExpiryRange };
   Insights: { namespaceId: string };
+  /** Without a file, the rows are pasted. */
+  Import: { namespaceId: string; fileId?: string };
 
   KeyDetail: { namespaceId: string; name: string };
   KeyEditor: { namespaceId: string; name?: string; prefix?: string };

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityScreen } from '../features/activity';
 import { CompareScreen } from '../features/compare';
 import { KeyEditorScreen } from '../features/editor';
+import { ImportScreen } from '../features/import';
 import { InsightsScreen } from '../features/insights';
 import { KeyDetailScreen } from '../features/key-detail';
 import { NamespaceFormScreen } from '../features/namespaces';
@@ -51,6 +52,7 @@ export function RootNavigator() {
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} options={asSheet} />
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="ProUnlock" component={ProUnlockScreen} options={asSheet} />
             <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />

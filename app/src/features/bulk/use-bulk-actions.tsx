@@ -11,6 +11,7 @@ import {
   type Plan,
   type Selection,
 } from '@cloud-kv/core';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Download from 'lucide-react-native/icons/download';
 import FolderInput from 'lucide-react-native/icons/folder-input';
@@ -18,15 +19,16 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
+import { push } from '../../navigation';
 import { useIsPro } from '../../state/licence';
 import { useCanWrite, useSession } from '../../state/session';
 import type { MenuItem } from '../../ui';
+import { importFile } from '../import';
 import { describeScope, useReview } from '../plan';
 import { useProGate } from '../pro';
 import { ExpirySheet } from './expiry-sheet';
 import { NameSheet } from './name-sheet';
 import { PrefixSheet } from './prefix-sheet';
-import { reviewImport } from './review-import';
 import { forgetDrafts, showSheet } from './sheet-host';
 import { TargetSheet } from './target-sheet';
 
@@ -105,9 +107,16 @@ export function useBulkActions(namespace: Namespace) {
       canWrite &&
         named !== null && {
           label: 'Import',
-          description: 'From a bulk JSON file, under the names in it',
+          description: 'From JSON, CSV or a spreadsheet, under the names in it',
           icon: Upload,
-          onPress: () => void reviewImport(review, namespace),
+          onPress: () => void importFile(review, namespace),
+        },
+      canWrite &&
+        named !== null && {
+          label: 'Paste rows',
+          description: 'Copied from a spreadsheet',
+          icon: ClipboardPaste,
+          onPress: () => push('Import', { namespaceId: namespace.id }),
         },
       canWriteSomewhere && {
         label: 'Copy',

@@ -1,11 +1,23 @@
 import { describe, expect, it } from 'vitest';
-import { assignRole, outlineFile, readKeyNames } from '.';
+import { assignRole, needsChoices, outlineFile, readKeyNames } from '.';
 import { fileIn, pairsIn, read, record, refusalOf, rowsOf } from '../../test/support/files';
 import { sheetRows, workbook } from '../../test/support/workbook';
 
 const outline = (content, options?) => outlineFile(fileIn(content, options), async () => {});
 const rolesIn = ({ choices }) => choices.columns.map(({ name, role }) => `${name}: ${role}`);
 const seconds = (iso) => Date.parse(iso) / 1000;
+
+it.each([
+  ['[{"key":"a","value":"1","note":"x"}]', false],
+  ['{"a":"1"}', false],
+  ['key,value,\na,1,', false],
+  ['key,value,owner\na,1,web', true],
+  ['from,to\n/a,/b', true],
+  ['["a"]', true],
+  [Buffer.from('key,value\né,1', 'latin1'), true],
+])('whether %j leaves something to choose is %s', async (content, expected) => {
+  expect(await needsChoices(fileIn(content), async () => {})).toBe(expected);
+});
 
 describe('columns that the user maps', () => {
   const table = 'Short link;Target;Status;Campaign\n/a;https://x.example;301;Spring\n/b;/c;302;\n';
@@ -179,7 +191,7 @@ describe('an expiration in a cell', () => {
       message: expect.stringContaining('03/04/2027'),
     });
     const found = await outline(content);
-    expect(found.tryOut(found.choices).ambiguousDate).toBe('03/04/2027');
+    expect(found.tryOut(found.choices).dateQuestion).toContain('03/04/2027');
     for (const [dateOrder, day] of [
       ['day-first', '2027-04-03'],
       ['month-first', '2027-03-04'],
@@ -205,8 +217,8 @@ describe('an expiration in a cell', () => {
     expect([rows.length, rows.every(({ row }, at) => row === at + 2)]).toEqual([120_002, true]);
 
     const found = await outline(tableOf('03/04/2027', '31/01/2027'));
-    const { rows: sample, ambiguousDate } = found.tryOut(found.choices);
-    expect([sample[0].record.expiration, ambiguousDate]).toEqual([seconds('2027-04-03'), null]);
+    const { rows: sample, dateQuestion } = found.tryOut(found.choices);
+    expect([sample[0].record.expiration, dateQuestion]).toEqual([seconds('2027-04-03'), null]);
   });
 });
 

@@ -47,7 +47,8 @@ export function isKeyList(names: string[]): boolean {
   return key !== undefined && isKeyHeading(key) && others.length === 0;
 }
 
-const isField = (role: ColumnRole | null) => role === 'value-field' || role === 'metadata-field';
+export const isField = (role: ColumnRole | null) =>
+  role === 'value-field' || role === 'metadata-field';
 
 /** Only fields can give one part together. */
 const areRivals = (a: ColumnRole | null, b: ColumnRole | null) =>

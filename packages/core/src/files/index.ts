@@ -1,4 +1,4 @@
-export type { BulkFile } from './bulk-file';
+export type { BulkFile, BulkRow, Column, ColumnRole, FileChoices } from './bulk-file';
 export { BulkFileError } from './bulk-file-error';
 export {
   createBulkFileWriter,
@@ -6,8 +6,8 @@ export {
   type BulkFileWriter,
   type FileSink,
 } from './bulk-file-writer';
-export { assignRole } from './columns';
-export { outlineFile } from './outline-file';
+export { assignRole, isField } from './columns';
+export { needsChoices, outlineFile, type FileOutline } from './outline-file';
 export { pastedRows } from './pasted-rows';
 export { readBulkFile } from './read-bulk-file';
 export { readKeyNames } from './read-key-names';

@@ -1,9 +1,10 @@
 // What the user is shown while saying how a file is to be read.
 
 import { parseWithRawMetadata } from '../values/json/parse-with-raw-metadata';
-import type { BulkFile, BulkRow, FileChoices } from './bulk-file';
+import type { BulkFile, BulkRow, Column, FileChoices } from './bulk-file';
+import { BulkFileError } from './bulk-file-error';
 import { columnsProblem, guessColumns } from './columns';
-import { createDateReader, type DateReader } from './expiration-text';
+import { createDateReader, orderQuestion, type DateReader } from './expiration-text';
 import { judgeRecords, toCells } from './json/json-rows';
 import { itemTexts } from './json/parse-list';
 import { isObject } from './judge-row';
@@ -37,8 +38,8 @@ export type Trial = {
   rows: BulkRow[];
   /** Why these columns cannot be used. */
   problem: string | null;
-  /** A date that can be read in two ways. It is there only if no other row shows the order. */
-  ambiguousDate: string | null;
+  /** Asks for the order of day and month, where a date needs it and no other row shows it. */
+  dateQuestion: string | null;
 };
 
 /** Records leave out what they lack, so the first with an expiration may be the file's last. */
@@ -78,15 +79,15 @@ function sampleRows(source: Source, choices: FileChoices, dates: DateReader): Bu
 
 function tryOut(source: Source, choices: FileChoices): Trial {
   const problem = choices.columns ? columnsProblem(choices.columns) : null;
-  if (problem) return { rows: [], problem, ambiguousDate: null };
+  if (problem) return { rows: [], problem, dateQuestion: null };
   const dates = createDateReader(choices.dateOrder);
   const rows = sampleRows(source, choices, dates);
-  const settled = dates.settledOrder();
+  const [settled, ambiguous] = [dates.settledOrder(), dates.ambiguousDate()];
   return {
     rows:
       settled && !choices.dateOrder ? sampleRows(source, choices, createDateReader(settled)) : rows,
     problem,
-    ambiguousDate: settled ? null : dates.ambiguousDate(),
+    dateQuestion: settled || ambiguous === null ? null : orderQuestion(ambiguous),
   };
 }
 
@@ -120,16 +121,31 @@ async function* outline(file: BulkFile): Opening<FileOutline> {
   };
 }
 
-/** Throws a `BulkFileError`. `pause` is awaited between steps, and may throw to give up. */
-export async function outlineFile(
-  file: BulkFile,
-  pause: () => Promise<void>,
-): Promise<FileOutline> {
-  const steps = outline(file);
+/** Awaited between steps. It may throw, to give up. */
+type Pause = () => Promise<void>;
+
+async function finish<Result>(steps: Opening<Result>, pause: Pause): Promise<Result> {
   for (;;) {
     const step = await steps.next();
     if (step.done) return step.value;
     // Thrown from inside, a cancel closes the file on its way out.
     await pause().catch((cancel: unknown) => steps.throw(cancel));
+  }
+}
+
+/** Throws a `BulkFileError` where the file cannot be read even this far. */
+export const outlineFile = (file: BulkFile, pause: Pause) => finish(outline(file), pause);
+
+/** Whether the first rows leave the user something to choose, be it only a column's use. */
+export async function needsChoices(file: BulkFile, pause: Pause): Promise<boolean> {
+  try {
+    const source = await finish(openSource(file), pause);
+    if (source.doubt || source.hasOnlyNames || !source.isPlain) return true;
+    const isLeftOut = ({ role }: Column, at: number) =>
+      role === null && source.sample.some(({ cells }) => isFilled(cells[at]));
+    return source.format !== 'json' && source.columns.some(isLeftOut);
+  } catch (error) {
+    if (error instanceof BulkFileError && error.kind === 'encoding') return true;
+    throw error;
   }
 }
