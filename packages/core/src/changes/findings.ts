@@ -13,20 +13,24 @@ import {
   holdsAlready,
   readsSource,
   resultOf,
+  rewriteSkip,
   type KeyChange,
 } from './operation';
 import type { KeyPlace, KeyPlan, Operation } from './plan';
 import { createPlaceReader } from './read-places';
+import { rewriteAhead, rewriteOf, rewritten } from './rewrite';
 import { valueLine, type ValueLine } from './value-line';
 
 /** What reading one row has shown. No value outlives that moment. */
 export type Finding = {
   /** `unknown` could not be read, or has a write pending. The run looks at it again. */
-  verdict: 'changed' | 'same' | 'new' | 'gone' | 'held-back' | 'unknown';
+  verdict: 'changed' | 'same' | 'new' | 'skipped' | 'held-back' | 'unknown';
   expects?: Version | null;
   source?: Version | null;
   line?: ValueLine;
   reason?: string;
+  /** The value is JSON, and the row would leave something that is not. */
+  breaksJson?: boolean;
 };
 
 /** Later rows show no line until they are opened, which keeps a million of them in memory. */
@@ -36,8 +40,11 @@ type RowToRead = { row: number; operation: Operation; fromFile?: KeyWrite };
 type Found = { finding: Finding; change?: KeyChange };
 
 /** Whether the key itself has to be read to tell what the row will do. */
-export const targetNeedsReading = ({ action, value, expects, inDoubt }: Operation) =>
-  action !== 'export' && value?.from !== 'itself' && (expects !== null || !!inDoubt);
+export function targetNeedsReading(operation: Operation): boolean {
+  const { action, value, expects, inDoubt } = operation;
+  if (value?.from === 'itself') return rewriteOf(operation)?.part === 'value';
+  return action !== 'export' && (expects !== null || !!inDoubt);
+}
 
 /**
  * What the plan takes a key to hold. That is the app's own write while it is pending, which the
@@ -70,15 +77,18 @@ function judge(
     return { finding: { verdict: 'unknown' } };
 
   if (held === null && operation.value?.from === 'source')
-    return { finding: { verdict: 'gone', reason: GONE } };
+    return { finding: { verdict: 'skipped', reason: GONE } };
   const needsRecord =
     action === 'delete' || action === 'export' || operation.value?.from === 'itself';
   if (needsRecord && !found) {
-    return { finding: isPending ? { verdict: 'unknown' } : { verdict: 'gone', reason: GONE } };
+    return { finding: isPending ? { verdict: 'unknown' } : { verdict: 'skipped', reason: GONE } };
   }
 
   const after = action === 'export' ? null : resultOf(operation, { found, source: held, fromFile });
   const change = { namespace, name, before: found, after };
+  const skip = rewriteSkip(operation, found);
+  if (skip) return { finding: { verdict: 'skipped', reason: skip }, change };
+
   const line = valueLine(found, after);
   const isSame = action !== 'export' && holdsAlready(found, after);
   const holdBack = (reason: string): Found => ({
@@ -98,6 +108,8 @@ function judge(
     source: from && held !== undefined ? expecting(from.expects, held) : undefined,
     line,
   };
+  const rewrite = rewriteOf(operation);
+  if (rewrite && rewritten(rewrite, found!).breaksJson) finding.breaksJson = true;
   return { finding, change };
 }
 
@@ -119,6 +131,8 @@ export function createRowReader(kv: Kv, plan: KeyPlan, rows: readonly number[], 
       ...(readsSource(operation) ? [operation.source!] : []),
     ]);
     const [readings] = await Promise.all([places.read(wanted), fileRows.fill(items)]);
+
+    await rewriteAhead(kv, items, readings);
 
     const found = new Map<number, Found>();
     for (const item of items) {

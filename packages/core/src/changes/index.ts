@@ -14,6 +14,7 @@ export {
 } from './operation';
 export {
   isKeyPlan,
+  rewrites,
   type InvalidRow,
   type KeyPlan,
   type NamespacePlan,
@@ -22,9 +23,16 @@ export {
   type Plan,
   type PlanKind,
   type PlanningProgress,
+  type Rewrite,
 } from './plan';
 export type { Selection } from './planners/find-keys';
 export { planCopy, planRename } from './planners/plan-copy';
+export {
+  findNamedKeys,
+  mirrorProblem,
+  planDeleteNamed,
+  planMirror,
+} from './planners/plan-from-names';
 export { planImport } from './planners/plan-import';
 export { joinPlans, planDelete, planKeyCopy, planWrite, type KeyEdit } from './planners/plan-key';
 export {
@@ -32,9 +40,11 @@ export {
   planDeleteNamespace,
   planRenameNamespace,
 } from './planners/plan-namespace';
+export { editProblem, planRewrite } from './planners/plan-rewrite';
 export { planBackup, planDeleteKeys, planExpiration, planExport } from './planners/plan-selection';
 export { planAgain, planUndo, planUndoRun } from './planners/plan-undo';
-export { openPreview, type Preview, type PreviewRow, type PreviewTally } from './preview';
+export { openPreview, type Preview, type PreviewRow } from './preview';
+export type { PreviewTally } from './preview-tally';
 export { GROUPS, type Group } from './reviewed-rows';
 export { priceOf, tallyPlan, timeProblem } from './tally';
 export { narrowed, valueLine, type ValueLine } from './value-line';

@@ -3,8 +3,16 @@
 
 import type { Expiry } from '../model/expiry';
 import type { KeyRecord, KeyWrite } from '../model/key-record';
-import { matches, matchesMetadata, matchesValue, sizeOf, type Version } from '../model/version';
+import {
+  hasValue,
+  matches,
+  matchesMetadata,
+  matchesValue,
+  sizeOf,
+  type Version,
+} from '../model/version';
 import type { KeyPlace, Operation, Transform } from './plan';
+import { changesNothing, rewriteOf, rewritten } from './rewrite';
 import { excerptOf } from './value-line';
 
 /** What a key holds or will hold, but for its value. `size` is `null` where that was not read. */
@@ -49,8 +57,10 @@ export const isAtRisk = (operation: Operation) =>
   operation.action !== 'export' &&
   (operation.expects !== null || !!operation.anyVersion);
 
-function transformed<Held extends Version>(held: Held, { expiry }: Transform): Held & Expiry {
-  return { ...held, ...expiry };
+function transformed<Held extends Version>(held: Held, transform: Transform): Held {
+  if (transform.name === 'expiry') return { ...held, ...transform.expiry };
+  if (transform.part === 'value' && !hasValue(held)) return { ...held, size: undefined };
+  return { ...held, ...rewritten(transform, held).parts };
 }
 
 function withKept<Row extends Version & Expiry>(
@@ -85,6 +95,14 @@ export function resultOf(
     case 'file':
       return withKept(fromFile!, operation, found);
   }
+}
+
+/** Why a rewrite leaves a key alone that holds this, if it does. */
+export function rewriteSkip(operation: Operation, held: Version | null): string | null {
+  const rewrite = rewriteOf(operation);
+  if (!rewrite || !held || (rewrite.part === 'value' && !hasValue(held))) return null;
+  const result = rewritten(rewrite, held);
+  return changesNothing(result) ? (result.problem ?? SAME) : null;
 }
 
 /** Whether writing `result` would change nothing. A TTL always does, as it counts from the write. */

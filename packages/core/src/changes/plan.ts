@@ -4,9 +4,11 @@
 import type { BulkFile } from '../files/read-bulk-file';
 import type { Expiry } from '../model/expiry';
 import type { KeyRecord, KeyWrite } from '../model/key-record';
+import type { NameScope } from '../model/key-scope';
 import type { Account, Jurisdiction, Namespace } from '../model/namespace';
 import type { Version } from '../model/version';
 import type { Clash } from '../values/merge/clash';
+import type { TextTransform } from '../values/transforms/text-transform';
 
 /** A key, and what it held when it was reviewed. `null` is a name that was free. */
 export type KeyPlace = {
@@ -21,8 +23,10 @@ export type KeyPlace = {
   answered?: KeyRecord | null;
 };
 
+export type Rewrite = { name: 'rewrite'; part: 'value' | 'metadata'; edit: TextTransform };
+
 /** A named change to a key's own record. */
-export type Transform = { name: 'expiry'; expiry: Expiry };
+export type Transform = { name: 'expiry'; expiry: Expiry } | Rewrite;
 
 /** What is known of a row of the plan's file, whose value is read when its turn comes. */
 export type FileValue = Expiry & {
@@ -89,6 +93,8 @@ export type KeyPlanKind =
   | 'copy'
   | 'rename'
   | 'expiration'
+  | 'replace'
+  | 'set-field'
   | 'sync';
 
 export type KeyPlan = PlanBase & {
@@ -105,6 +111,8 @@ export type KeyPlan = PlanBase & {
   operation(row: number): Operation;
   file?: BulkFile;
   invalid: readonly InvalidRow[];
+  /** For an import: it also deletes the keys of this scope that its file does not name. */
+  mirrors?: NameScope;
   /** Set where the user may choose to skip keys that exist, to the choice that is made at first. */
   skipsExisting?: boolean;
   /** What the rows expect has been seen before, so the preview holds back a key that differs. */
@@ -128,6 +136,9 @@ export type Plan = KeyPlan | NamespacePlan;
 export type PlanKind = Plan['kind'];
 
 export const isKeyPlan = (plan: Plan): plan is KeyPlan => 'operation' in plan;
+
+/** It edits what keys hold. Every other byte must stay, so its run reads them exactly. */
+export const rewrites = ({ kind }: Plan) => kind === 'replace' || kind === 'set-field';
 
 export type PlanningProgress = {
   step: 'listing' | 'reading-file' | 'checking-target';

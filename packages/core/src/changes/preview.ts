@@ -3,32 +3,28 @@
 
 import { proxy, ref } from 'valtio/vanilla';
 import { isAtWork, startJob, type Job } from '../jobs/job';
+import { formatQuantity } from '../model/format-count';
 import { KvError, recoverWith, refuse } from '../model/kv-error';
-import { addCosts, forecast, readingCost, type Forecast } from '../store/forecast';
+import type { Forecast } from '../store/forecast';
 import { outwaitForgotten } from '../store/list-keys';
 import { readInBatches } from '../store/read-in-batches';
-import { readersFor, type Reader } from '../store/reader';
+import type { Reader } from '../store/reader';
 import type { Kv } from '../store/store';
-import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
 import { sleep } from '../time/wait';
 import type { RunOptions } from './executor/run';
-import { branchTotals, findRows, visitRows, type Pace } from './find-rows';
-import {
-  createRowReader,
-  MAX_ROWS_WITH_A_LINE,
-  targetNeedsReading,
-  type Finding,
-} from './findings';
+import { findRows } from './find-rows';
+import { createRowReader, MAX_ROWS_WITH_A_LINE, type Finding } from './findings';
 import { JOURNAL_WEIGHT_PER_KEY, MAX_JOURNAL_WEIGHT } from './journal';
-import { isCarriedOut, readsSource, type KeyChange } from './operation';
-import type { KeyPlan, Operation } from './plan';
+import type { KeyChange } from './operation';
+import { rewrites, type KeyPlan, type Operation } from './plan';
+import { danger } from './planners/define-plan';
 import { EVERY_KEY } from './planners/plan-selection';
-import { groupOf, GROUPS, LEFT_OUT, reviewed, type Choices, type Group } from './reviewed-rows';
-import { tallyPlan, type Tally } from './tally';
+import { tallyPreview, type PreviewTally } from './preview-tally';
+import { groupOf, reviewed, type Choices, type Group, type Reviewed } from './reviewed-rows';
+import { findRowsToRead } from './rows-to-read';
+import { createTickCounter, isOptional } from './ticks';
 import type { ValueLine } from './value-line';
 
-/** Reading goes ahead unasked below both. The second holds for an account not known to be paid. */
-const ASK_ABOVE = { seconds: 60, reads: 10_000 };
 /** Bulk reads are small and nothing waits on them, so more go at once than in a run. */
 const REQUESTS_AT_ONCE = 16;
 
@@ -42,17 +38,6 @@ export type PreviewRow = {
   line: ValueLine | undefined;
   /** Why it could not be read. */
   failure: string | undefined;
-};
-
-export type PreviewTally = Tally & {
-  /** Every row, and those that will be carried out, by group. */
-  groups: Record<Group, { all: number; chosen: number }>;
-  /** Rows that would meet a key that exists. */
-  existing: number;
-  /** Rows that lack only their tick. */
-  leftOut: number;
-  /** As it was counted. It is far cheaper than `row`, for going through a million. */
-  groupAt(row: number): Group;
 };
 
 export type PreviewState = {
@@ -70,21 +55,23 @@ export type PreviewState = {
   /** A reading that had to be asked about has begun. */
   isCostly: boolean;
   reading: Job<{ read: number; toRead: number }> | null;
-  /** The reader that rows have come through, if any have. */
+  /** The reader that rows have been compared through, if any have. */
   reader: Reader | null;
 };
 
 export type Preview = ReturnType<typeof openPreview>;
 
-const emptyGroups = () =>
-  Object.fromEntries(
-    GROUPS.map((group) => [group, { all: 0, chosen: 0 }]),
-  ) as PreviewTally['groups'];
+type Options = {
+  /** The user has marked the account as on a paid plan. */
+  isPaid?: boolean;
+  /** What a preview of the same first rows had come to, which this one goes on from. */
+  earlier?: Reviewed & Pick<PreviewState, 'reader'>;
+};
 
-/** `isPaid` says that the user has marked the account as on a paid plan. */
-export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
-  const findings = new Map<number, Finding>();
+export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: Options = {}) {
+  const findings = new Map([...(earlier?.findings ?? [])].filter(([row]) => row < plan.size));
   const leftOut = new Uint8Array(plan.size);
+  leftOut.set(earlier?.leftOut.subarray(0, plan.size) ?? []);
   const life = new AbortController();
   const state = proxy<PreviewState>({
     choices: {
@@ -92,6 +79,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
       writeSame: false,
       withoutReading: false,
       undo: plan.kind !== 'export' && plan.size * JOURNAL_WEIGHT_PER_KEY < MAX_JOURNAL_WEIGHT,
+      ...earlier?.choices,
     },
     tally: null,
     counting: true,
@@ -100,7 +88,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
     asking: null,
     isCostly: false,
     reading: null,
-    reader: null,
+    reader: earlier?.reader ?? null,
   });
   /** The reader that the user agreed to, where they were asked. */
   let agreed: Reader | undefined;
@@ -112,39 +100,16 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
 
   const current = () => reviewed(plan, { findings, leftOut, choices: { ...state.choices } });
   let operationAt = current();
-  const mayBeFast = () =>
-    [plan.namespace, plan.source].every((it) => !it || kv.store.habits.readsFast(it));
-
-  async function countOnce(): Promise<PreviewTally> {
-    const groups = emptyGroups();
-    const groupCodes = new Uint8Array(plan.size);
-    let [existing, unticked] = [0, 0];
-    const visit = (operation: Operation, row: number) => {
-      const group = groupOf(operation, findings.get(row));
-      const counts = groups[group];
-      groupCodes[row] = GROUPS.indexOf(group);
-      unticked += Number(operation.skip === LEFT_OUT);
-      counts.all++;
-      counts.chosen += Number(isCarriedOut(operation));
-      existing += Number(operation.value !== undefined && operation.expects !== null);
-    };
-    const counted = { ...plan, operation: operationAt };
-    const tally = await tallyPlan({ ...kv, signal: life.signal }, counted, {
-      undo: state.choices.undo,
-      visit,
-    });
-    return {
-      ...{ ...tally, groups, existing, leftOut: unticked },
-      readers: mayBeFast() ? tally.readers : ['exact'],
-      groupAt: (row) => GROUPS[groupCodes[row]!]!,
-    };
-  }
 
   async function countUntilCurrent(): Promise<void> {
     while (isStale && !life.signal.aborted) {
       isStale = false;
       const startedAt = kv.clock.now();
-      state.tally = ref(await countOnce());
+      const counted = { ...plan, operation: operationAt };
+      const { signal } = life;
+      state.tally = ref(
+        await tallyPreview({ ...kv, signal }, counted, findings, state.choices.undo),
+      );
       // While rows keep arriving, counting takes no more than a fifth of the time.
       const isReading = state.reading && isAtWork(state.reading.state);
       if (isStale && isReading)
@@ -165,42 +130,14 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
   }
 
   function keep(row: number, finding: Finding): void {
-    const wantsLine =
-      finding.line && (finding.verdict !== 'same' || plan.size <= MAX_ROWS_WITH_A_LINE);
-    findings.set(
-      row,
-      wantsLine && lines++ < MAX_ROWS_WITH_A_LINE ? finding : { ...finding, line: undefined },
-    );
+    if (finding.breaksJson && !findings.get(row)?.breaksJson) leftOut[row] = 1;
+    findings.set(row, finding);
   }
 
-  /** The rows to read. Where they are few, so are new keys whose value is not in hand. */
-  async function findUnread(through: Kv): Promise<{ rows: number[]; reads: number }> {
-    const breathe = createBreather(through.clock, through.signal);
-    const needed = { rows: [] as number[], reads: 0 };
-    const extra = { rows: [] as number[], reads: 0 };
-    for (let row = 0; row < plan.size; row++) {
-      if (row % ROWS_PER_BREATH === 0) await breathe();
-      if (findings.has(row)) continue;
-      const operation = plan.operation(row);
-      const { action, expects, inDoubt } = operation;
-      const isSkipped = state.choices.skipExisting && action === 'put' && expects && !inDoubt;
-      if (!isCarriedOut(operation) || isSkipped) continue;
-      const isNeeded = targetNeedsReading(operation);
-      const reads = Number(isNeeded || !!plan.wasCompared) + Number(readsSource(operation));
-      const list = isNeeded ? needed : extra;
-      const isWorthIt =
-        isNeeded || (action === 'put' && reads > 0 && readersFor(extra.reads).length === 1);
-      if (isWorthIt) [list.reads] = [list.reads + reads, list.rows.push(row)];
-    }
-    const reads = needed.reads + extra.reads;
-    if (readersFor(reads).length > 1) return needed;
-    return { rows: [...needed.rows, ...extra.rows].sort((a, b) => a - b), reads };
-  }
-
-  /** Each key is read for the preview, and again by the run that replaces it. */
-  function costOfReading(reads: number, reader: Reader): Forecast {
-    const once = readingCost(reads, reader);
-    return forecast(addCosts(once, once), plan.namespace);
+  function withLineIfRoom(finding: Finding): Finding {
+    const wantsLine = finding.verdict !== 'same' || plan.size <= MAX_ROWS_WITH_A_LINE;
+    const hasRoom = !finding.line || (wantsLine && lines++ < MAX_ROWS_WITH_A_LINE);
+    return hasRoom ? finding : { ...finding, line: undefined };
   }
 
   function startReading(): void {
@@ -211,16 +148,17 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
       requestsAtOnce: REQUESTS_AT_ONCE,
       progress: { read: 0, toRead: 0 },
       async work({ kv: paced }, { progress }) {
-        const { rows, reads } = await findUnread(paced);
-        const reader = mayBeFast() ? (agreed ?? readersFor(reads).at(-1)!) : 'exact';
+        const { rows, reader, forecast, isCostly } = await findRowsToRead(paced, plan, {
+          wasRead: (row) => findings.has(row),
+          skipExisting: state.choices.skipExisting,
+          isPaid,
+          chosen: agreed,
+        });
         offered = reader;
-        const cost = costOfReading(reads, reader);
-        const isFew = readersFor(reads).length === 1;
-        const isCostly = cost.seconds > ASK_ABOVE.seconds || (!isPaid && reads > ASK_ABOVE.reads);
-        if (isCostly && !isFew && agreed !== reader) {
-          return void (state.asking = ref({ keys: rows.length, reader, forecast: cost }));
+        if (isCostly && agreed !== reader) {
+          return void (state.asking = ref({ keys: rows.length, reader, forecast }));
         }
-        state.isCostly ||= isCostly && !isFew;
+        state.isCostly ||= isCostly;
         Object.assign(progress, { read: 0, toRead: rows.length });
         if (rows.length === 0) return;
         for (const namespace of [plan.namespace, plan.source]) {
@@ -250,8 +188,8 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
     await readInBatches(through, rows, { reader, readers }, async (batch) => {
       const found = await read(batch);
       if (through.signal?.aborted) return [];
-      for (const [row, { finding }] of found) keep(row, finding);
-      if (state.reader !== 'fast') state.reader = reader;
+      for (const [row, { finding }] of found) keep(row, withLineIfRoom(finding));
+      if (state.reader !== 'fast' && !rewrites(plan)) state.reader = reader;
       onRead(found.size);
       recount();
       return batch.filter((row) => !found.has(row));
@@ -265,14 +203,14 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
 
   /** What the plan warns of and has typed. With a row left out, it no longer takes every key. */
   function asks(): Pick<KeyPlan, 'typedConfirmation' | 'warnings'> {
-    const { all = 0, chosen = 0 } = state.tally?.groups.delete ?? {};
-    if (chosen === all)
-      return { typedConfirmation: plan.typedConfirmation, warnings: plan.warnings };
-    return { typedConfirmation: null, warnings: plan.warnings.filter((it) => it !== EVERY_KEY) };
+    const { delete: deletes, 'breaks-json': broken } = state.tally?.groups ?? {};
+    const takesAll = deletes?.chosen === deletes?.all;
+    const warnings = plan.warnings.filter((it) => takesAll || it !== EVERY_KEY);
+    if (broken?.chosen) {
+      warnings.push(danger(`${formatQuantity(broken.chosen, 'value')} will no longer be JSON.`));
+    }
+    return { typedConfirmation: takesAll ? plan.typedConfirmation : null, warnings };
   }
-
-  const isOptional = (operation: Operation) =>
-    isCarriedOut(operation) || operation.skip === LEFT_OUT;
 
   /** Gives rows their tick, or takes it away. */
   function include(rows: Iterable<number>, included: boolean): void {
@@ -291,6 +229,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
     isReady,
     asks,
     include,
+    ...createTickCounter(leftOut, (row) => operationAt(row)),
 
     row(row: number): PreviewRow {
       const [operation, finding] = [operationAt(row), findings.get(row)];
@@ -325,34 +264,6 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
       state.ticking--;
     },
 
-    /** Of the matching rows that have a tick to give or take. */
-    async countTicks(matches: (row: number) => boolean, pace: Pace) {
-      const ticks = { ticked: 0, leftOut: 0 };
-      await visitRows(plan.size, pace, (row) => {
-        if (matches(row) && isOptional(operationAt(row)))
-          ticks[leftOut[row] ? 'leftOut' : 'ticked']++;
-        return true;
-      });
-      return ticks;
-    },
-
-    /** The branches of such rows, with how many of each are left out. */
-    async branches(pace: Pace) {
-      const nameOf = (row: number) => {
-        const operation = operationAt(row);
-        return isOptional(operation) ? operation.name : null;
-      };
-      const totals = await branchTotals(plan.size, nameOf, pace);
-      const branches = totals.map((total) => ({ ...total, leftOut: 0 }));
-      await visitRows(plan.size, pace, (row) => {
-        const name = leftOut[row] ? nameOf(row) : null;
-        const branch = name && branches.find(({ prefix }) => name.startsWith(prefix ?? ''));
-        if (branch) branch.leftOut++;
-        return true;
-      });
-      return branches;
-    },
-
     /** Agrees to the reading that was asked about, or takes up one that was declined or stopped. */
     read(reader?: Reader): void {
       const isRedone = reader === 'exact' && state.reader === 'fast';
@@ -370,7 +281,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
     goOnWithoutReading(): void {
       state.reading?.stop();
       state.asking = null;
-      const readsAnyway = !!plan.wasCompared || plan.kind === 'rename';
+      const readsAnyway = !!plan.wasCompared || plan.kind === 'rename' || rewrites(plan);
       Object.assign(state.choices, {
         withoutReading: true,
         undo: state.choices.undo && readsAnyway,
@@ -383,7 +294,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
       const { read, close } = createRowReader(through, plan, [row], 'exact');
       const found = (await read([row], { always: true }).finally(close)).get(row);
       if (found && found.finding.verdict !== 'unknown' && plan.kind !== 'export') {
-        findings.set(row, found.finding);
+        keep(row, found.finding);
         state.edits++;
         recount();
       }
@@ -409,6 +320,13 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false } = {}) {
         choices,
       });
       return { plan: { ...plan, ...asks(), operation }, options: { undo: choices.undo } };
+    },
+
+    /** For the preview of a plan that begins with the same rows. */
+    soFar(): Options['earlier'] {
+      const { withoutReading, undo } = state.choices;
+      const choices = { ...state.choices, withoutReading: false, undo: undo || withoutReading };
+      return { findings, leftOut, choices, reader: state.reader };
     },
 
     close(): void {

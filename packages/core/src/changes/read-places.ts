@@ -7,10 +7,15 @@ import {
   type RecordReader,
 } from '../store/reader';
 import type { Kv } from '../store/store';
-import type { KeyPlace } from './plan';
+import { rewrites, type KeyPlace, type KeyPlan } from './plan';
 
 /** A screen may be showing one of so few keys. A larger reading would only cost it time. */
 const MAX_KEYS_PASSED_ON = 100;
+
+export const mayReadFast = ({ store }: Kv, { namespace, source }: KeyPlan) =>
+  [namespace, source].every((it) => !it || store.habits.readsFast(it));
+
+export const mayRunFast = (kv: Kv, plan: KeyPlan) => mayReadFast(kv, plan) && !rewrites(plan);
 
 export type PlaceReader = ReturnType<typeof createPlaceReader>;
 

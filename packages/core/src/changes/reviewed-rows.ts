@@ -3,6 +3,7 @@
 import type { Finding } from './findings';
 import { isCarriedOut, SAME, usesOwnRecord } from './operation';
 import type { KeyPlan, Operation } from './plan';
+import { rewriteOf } from './rewrite';
 
 export type Choices = {
   skipExisting: boolean;
@@ -12,31 +13,41 @@ export type Choices = {
   undo: boolean;
 };
 
-/** `overwrite` is a key that exists, or may, and whose value was not read. */
+/**
+ * `overwrite` is a key that exists, or may, and whose value was not read. `unread` is left alone,
+ * since only its value could say what is to change.
+ */
 export const GROUPS = [
+  'breaks-json',
   'changed',
   'overwrite',
   'new',
   'delete',
   'export',
-  'same',
   'held-back',
   'skipped',
+  'same',
+  'unread',
 ] as const;
 export type Group = (typeof GROUPS)[number];
 
 export const LEFT_OUT = 'Left out by you';
+const NOT_READ = 'Its value was not read';
 const EXISTS = 'Already exists';
 const ONLY_COPY = 'Kept, since its old name is not being restored';
 
-type Review = { findings: ReadonlyMap<number, Finding>; leftOut: Uint8Array; choices: Choices };
+export type Reviewed = {
+  findings: ReadonlyMap<number, Finding>;
+  leftOut: Uint8Array;
+  choices: Choices;
+};
 
 export function reviewed(
   plan: KeyPlan,
-  { findings, leftOut, choices }: Review,
+  { findings, leftOut, choices }: Reviewed,
 ): KeyPlan['operation'] {
   function withFinding(operation: Operation, { verdict, expects, source, reason }: Finding): void {
-    if (verdict === 'gone') operation.skip = reason;
+    if (verdict === 'skipped') operation.skip = reason;
     else if (verdict === 'held-back') operation.heldBack = reason;
     if (expects === undefined) return;
     Object.assign(operation, { expects, inDoubt: false });
@@ -58,6 +69,10 @@ export function reviewed(
     if (!isCarriedOut(operation)) return operation;
     const finding = findings.get(row);
     if (finding) withFinding(operation, finding);
+    if (rewriteOf(operation)?.part === 'value') {
+      if (!finding) operation.skip = NOT_READ;
+      else if (finding.verdict === 'unknown') operation.heldBack = finding.reason ?? NOT_READ;
+    }
     if (!isCarriedOut(operation)) return operation;
 
     const { action, needs, expects, inDoubt } = operation;
@@ -79,7 +94,9 @@ export function reviewed(
 export function groupOf(operation: Operation, finding: Finding | undefined): Group {
   const { action, value, skip, heldBack, expects, inDoubt } = operation;
   if (heldBack) return 'held-back';
-  if (skip && skip !== SAME && skip !== LEFT_OUT) return 'skipped';
+  if (skip === SAME) return 'same';
+  if (skip && skip !== LEFT_OUT) return skip === NOT_READ ? 'unread' : 'skipped';
+  if (finding?.breaksJson) return 'breaks-json';
   if (action === 'export' || action === 'delete') return action;
   const verdict = finding?.verdict;
   if (verdict === 'same' || verdict === 'changed' || verdict === 'new') return verdict;

@@ -13,6 +13,7 @@ import {
   SAME,
 } from '../operation';
 import type { KeyPlace, KeyPlan, Operation } from '../plan';
+import { rewriteOf } from '../rewrite';
 import type { Books, Step } from './books';
 
 /** KV has no conditional write, so these are how long another writer's change can go unseen. */
@@ -103,7 +104,7 @@ export function createDecider(plan: KeyPlan, books: Books) {
 
     const write = resultOf(operation, { found, source: held, fromFile });
     const expected = copy ?? operation.expects;
-    const isThere = found !== undefined && holdsAlready(found, write);
+    const isThere = found !== undefined && !rewriteOf(operation) && holdsAlready(found, write);
     if (found !== undefined && !operation.anyVersion && !matches(expected, found)) {
       if (!isThere) {
         return { kind: 'hold', reason: describeChange(expected, found, 'the review'), key: name };

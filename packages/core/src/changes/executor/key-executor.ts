@@ -4,6 +4,7 @@ import type { Reader } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import type { Journal } from '../journal';
 import type { KeyPlan } from '../plan';
+import { mayRunFast } from '../read-places';
 import { createBooks } from './books';
 import { changeKeys, WAITS_FOR_OTHERS } from './change-keys';
 import type { Ledger } from './ledger';
@@ -29,9 +30,7 @@ export function createKeyExecutor(
   const { file, journal, keepsUndo } = options;
   const books = createBooks(kv, plan, ledger, { journal, keepsUndo });
   const notes = { fastRows: new Uint8Array(plan.size), usedBulk: false, keepsMarks: false };
-  const readsFast = () =>
-    [plan.namespace, plan.source].every((it) => !it || kv.store.habits.readsFast(it));
-  const reader = (): Reader => (readsFast() ? options.reader : 'exact');
+  const reader = (): Reader => (mayRunFast(kv, plan) ? options.reader : 'exact');
 
   /** A file can be made again. Keys that were written can only be reviewed again. */
   async function distrustFastReads({ afterUse }: { afterUse?: boolean }): Promise<void> {

@@ -10,6 +10,7 @@ import { inBackground } from '../../time/at-once';
 import { lookFor, readsSource } from '../operation';
 import type { KeyPlace, KeyPlan } from '../plan';
 import { createPlaceReader } from '../read-places';
+import { rewriteAhead } from '../rewrite';
 import type { Books } from './books';
 import { createDecider, type Decision, type Item } from './decide';
 import { createFreeNames } from './free-names';
@@ -94,6 +95,7 @@ export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Optio
     const atTargets = await read([...targets, ...shouldBeFree.filter((place) => !free.has(place))]);
 
     const fromSources = await readingSources;
+    await rewriteAhead(kv, items, atTargets);
     const results = items.map((item) => {
       const { row, operation } = item;
       const freeAt = free.get(operation);

@@ -3,7 +3,7 @@ import { refuse } from '../../model/kv-error';
 import { instantKeyProblem, keyNameProblem } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import type { Kv } from '../../store/store';
-import { plannedResult } from '../operation';
+import { plannedResult, rewriteSkip } from '../operation';
 import type { KeyPlan, Operation, PlanWarning } from '../plan';
 
 type PlanParts = Pick<KeyPlan, 'kind' | 'namespace' | 'size' | 'operation'> & Partial<KeyPlan>;
@@ -19,6 +19,7 @@ function problemOf(operation: Operation, bulk: boolean, now: number): string | n
     keyNameProblem(name) ??
     (source ? keyNameProblem(source.name) : null) ??
     (after && namespace.instant ? instantKeyProblem(name, after.metadata) : null) ??
+    rewriteSkip(operation, operation.expects) ??
     (after && bulk ? expirySkip(after, now) : null)
   );
 }

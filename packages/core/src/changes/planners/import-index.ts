@@ -12,6 +12,11 @@ import { excerptOf } from '../value-line';
 /** The names stay in memory for the preview, which is what sets this limit. */
 const MAX_IMPORT_ROWS = 2_000_000;
 
+export const tooManyRows = (rows: number) =>
+  rows > MAX_IMPORT_ROWS
+    ? `The file has over ${formatCount(MAX_IMPORT_ROWS)} rows. Split it, and take each part in turn.`
+    : null;
+
 /** The numbers kept for each key, side by side: an object a key would triple the memory. */
 const [FILE_ROW, SIZE, EXPIRATION, TTL, KEEPS, FIELDS] = [0, 1, 2, 3, 4, 5];
 const WAYS_TO_KEEP = [
@@ -77,11 +82,7 @@ export async function scanImport(api: Api, file: BulkFile, onProgress: OnProgres
 
   for await (const batch of readBulkFile(file, report)) {
     fileRows += batch.length;
-    refuse(
-      fileRows > MAX_IMPORT_ROWS
-        ? `The file has over ${formatCount(MAX_IMPORT_ROWS)} rows. Split it, and import each part.`
-        : null,
-    );
+    refuse(tooManyRows(fileRows));
     for (const item of batch) {
       if ('problem' in item) {
         invalid.push(item);
