@@ -18,10 +18,14 @@ export async function bulkAction(page: Page, name: string) {
 }
 
 /** Picks a file with this content, as far as its preview. */
-export async function pickImport(page: Page, content: string | Buffer) {
+export async function pickImport(
+  page: Page,
+  content: string | Buffer,
+  { action = 'Import', name = 'keys.json' } = {},
+) {
   const chooser = page.waitForEvent('filechooser');
-  await bulkAction(page, 'Import');
-  const file = { name: 'keys.json', mimeType: 'application/json', buffer: Buffer.from(content) };
+  await bulkAction(page, action);
+  const file = { name, mimeType: 'application/json', buffer: Buffer.from(content) };
   await (await chooser).setFiles(file);
 }
 

@@ -21,8 +21,8 @@ export type Routes = {
   KeyTree: { namespaceId: string; segments: string[] };
   Search: { namespaceId?: string; expiry?: ExpiryRange };
   Insights: { namespaceId: string };
-  /** Without a file, the rows are pasted. */
-  Import: { namespaceId: string; fileId?: string };
+  /** Without a file, the rows are pasted. With `forNames`, only their key names count. */
+  Import: { namespaceId: string; scope: NameScope; fileId?: string; forNames?: boolean };
 
   KeyDetail: { namespaceId: string; name: string };
   KeyEditor: { namespaceId: string; name?: string; prefix?: string };

@@ -10,6 +10,7 @@ import {
   startJob,
   startRun,
   toKvError,
+  type ExportFormat,
   type Forecast,
   type Job,
   type KeyPlan,
@@ -44,8 +45,10 @@ export type ReviewOptions = {
   background?: boolean;
   /** Which keys a bulk plan is for, or which file, in words for its header. */
   subtitle?: string;
-  /** For a copy or a sync: the keys that Verify compares. A selection has none. */
+  /** The keys that Verify compares, or that an import may be made to match. A selection has none. */
   scope?: NameScope;
+  /** What an export writes, unless that is wrangler's JSON. */
+  format?: ExportFormat;
   /** The entry in Activity that this reverses, as it stood. */
   undoes?: ActivityEntry;
   /** Frees what the planner reads from, such as a picked file. */
@@ -154,16 +157,16 @@ export function createReview(
     subscribeKey(job.state, 'error', (error) => error && !hasEnded && events.onError(error));
   }
 
-  function startPlanning(): Stage {
+  function startPlanning(makePlan = planner, earlier?: ReturnType<Preview['soFar']>): Stage {
     const job = startJob<PlanningProgress | null>(kv, {
       long: options.background ?? false,
       progress: null,
       async work({ kv: paced }, planning) {
-        const plan = await planner(paced, (step) => (planning.progress = step), state.heldBack);
+        const plan = await makePlan(paced, (step) => (planning.progress = step), state.heldBack);
         if (paced.signal.aborted) return;
         const preview =
           isKeyPlan(plan) && plan.bulk
-            ? openPreview(kv, plan, { isPaid: isPaid(plan.account.id) })
+            ? openPreview(kv, plan, { isPaid: isPaid(plan.account.id), earlier })
             : null;
         enter({ name: 'reviewing', plan, preview });
       },
@@ -202,7 +205,7 @@ export function createReview(
   }
 
   function start(plan: Plan, given: RunOptions, known: Omit<Work, 'run' | 'file'>): void {
-    const file = plan.kind === 'export' ? createReviewFile(plan.namespace, 'export') : null;
+    const file = plan.kind === 'export' ? createReviewFile(plan.namespace, 'export', options.format) : null;
     const journal = plan.bulk ? undefined : state.latest?.run.journal;
     const run = startRun(kv, plan, { ...given, journal, file: file?.writer });
     const work = follow({ ...known, run, file }, noteOutcome);
@@ -302,6 +305,14 @@ export function createReview(
     confirm: (given: Parameters<typeof confirm>[0]) => void attempt(() => confirm(given)),
     choose: (changed: Partial<ReviewState['choices']>) =>
       void Object.assign(state.choices, changed),
+
+    /** Takes another plan in place of the one in preview. Rows that both begin with keep their ticks. */
+    planAnew(makePlan: Planner): void {
+      const { stage } = state;
+      if (stage.name !== 'reviewing' || state.busy) return;
+      stage.preview?.close();
+      enter(startPlanning(makePlan, stage.preview?.soFar()));
+    },
 
     /** Leaves a backup, for the plan that it was to precede. */
     backToPlan(): void {

@@ -4,6 +4,7 @@ import {
   findNamedKeys,
   mirrorProblem,
   openPreview,
+  planAgain,
   planDeleteNamed,
   planImport,
   planMirror,
@@ -84,10 +85,12 @@ describe('an import that also deletes', () => {
     app.standIn.intercept(({ call }) =>
       call === 'bulk-put' ? { kind: 'unsuccessful', keys: (name) => name === 'b' } : undefined,
     );
-    expect(summaryOf(await confirm(app, mirroring(app, 'key,value\nb,new\na,new\n')))).toMatchObject({
+    expect(
+      summaryOf(await confirm(app, mirroring(app, 'key,value\nb,new\na,new\n'))),
+    ).toMatchObject({
       failed: 1,
-'held-back': 1,
-});
+      'held-back': 1,
+    });
     expect(app.store.names()).toEqual(['a', 'extra']);
   });
 
@@ -100,6 +103,14 @@ describe('an import that also deletes', () => {
     const plan = await importing(app, [{ key: 'a', value: '1' }, ...rows], name);
     expect(mirrorProblem(plan)).toMatch(problem);
     await expect(planMirror(app.api, plan, EVERYTHING)).rejects.toThrow(problem);
+  });
+
+  test('refuses what is left of a run, which is not all that its file names', async () => {
+    const app = await signedInApp({ keys: keysOf('a', 'b') });
+    const preview = await previewOf(app, importing(app, 'key,value\na,new\nb,new\n'));
+    app.store.put('a', 'theirs');
+    const again = await app.settle(planAgain(app.api, await confirm(app, preview)));
+    await expect(planMirror(app.api, again, EVERYTHING)).rejects.toThrow('only a part of the file');
   });
 
   test('has the title typed before it takes every key', async () => {
@@ -121,26 +132,32 @@ describe('a file of names', () => {
   ])('deletes those of %j that exist', async (content) => {
     const app = await signedInApp({ keys: keysOf('a', 'b', 'c') });
     const { api, namespace } = app;
-    const preview = await previewOf(app, planDeleteNamed(api, { namespace, file: fileOf(content) }));
+    const preview = await previewOf(
+      app,
+      planDeleteNamed(api, { namespace, file: fileOf(content) }),
+    );
     expect(groupsOf(preview)).toEqual({ delete: 2, skipped: 1 });
     await confirm(app, preview);
     expect(app.store.names()).toEqual(['b']);
   });
 
-  test.each([true, false])('finds scattered names with few list calls (reads: %s)', async (reads) => {
-    const app = await signedInApp({ keys: numberedKeys(9000) });
-    const { api, namespace, settle, standIn } = app;
-    app.store.put('key:08999', 'x', { metadata: '{"v":1}', expiration: 2_000_000_000 });
-    const input = { namespace, file: fileOf(['key:00001', 'key:08999', 'key:08999x']) };
-    expect(await settle(findNamedKeys(api, input))).toEqual({
-      entries: [
-        { name: 'key:00001', metadata: null, expiration: null },
-        { name: 'key:08999', metadata: '{"v":1}', expiration: 2_000_000_000 },
-      ],
-      missing: 1,
-    });
-    await confirm(app, planDeleteNamed(api, input), { choices: { reads } });
-    expect(app.store.names()).toHaveLength(8998);
-    expect(standIn.requests('list-keys').length).toBeLessThan(6);
-  });
+  test.each([true, false])(
+    'finds scattered names with few list calls (reads: %s)',
+    async (reads) => {
+      const app = await signedInApp({ keys: numberedKeys(9000) });
+      const { api, namespace, settle, standIn } = app;
+      app.store.put('key:08999', 'x', { metadata: '{"v":1}', expiration: 2_000_000_000 });
+      const input = { namespace, file: fileOf(['key:00001', 'key:08999', 'key:08999x']) };
+      expect(await settle(findNamedKeys(api, input))).toEqual({
+        entries: [
+          { name: 'key:00001', metadata: null, expiration: null },
+          { name: 'key:08999', metadata: '{"v":1}', expiration: 2_000_000_000 },
+        ],
+        missing: 1,
+      });
+      await confirm(app, planDeleteNamed(api, input), { choices: { reads } });
+      expect(app.store.names()).toHaveLength(8998);
+      expect(standIn.requests('list-keys').length).toBeLessThan(6);
+    },
+  );
 });

@@ -12,12 +12,12 @@ const open = proxy<{ sheet: { element: ReactElement } | null }>({ sheet: null })
 export const drafts = {
   names: new Map<string, string>(),
   expirations: new Map<string, ExpirationInput>(),
+  forms: new Map<string, object>(),
 };
 
 /** For when their plan is confirmed. */
 export function forgetDrafts(): void {
-  drafts.names.clear();
-  drafts.expirations.clear();
+  for (const kept of Object.values(drafts)) kept.clear();
 }
 
 export const showSheet = (element: ReactElement) => void (open.sheet = ref({ element }));

@@ -5,30 +5,39 @@ import {
   planExpiration,
   planExport,
   planRename,
+  planRewrite,
   type KeyScope,
   type Kv,
   type Namespace,
   type Plan,
+  type Rewrite,
   type Selection,
 } from '@cloud-kv/core';
+import Braces from 'lucide-react-native/icons/braces';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Replace from 'lucide-react-native/icons/replace';
+import Sheet from 'lucide-react-native/icons/sheet';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { push } from '../../navigation';
 import { useIsPro } from '../../state/licence';
+import type { ReviewOptions } from '../../state/review';
 import { useCanWrite, useSession } from '../../state/session';
 import type { MenuItem } from '../../ui';
-import { importFile } from '../import';
-import { describeScope, useReview } from '../plan';
+import { deleteFromFile, importFile } from '../import';
+import { describeRewrite, describeScope, useReview } from '../plan';
 import { useProGate } from '../pro';
 import { ExpirySheet } from './expiry-sheet';
 import { NameSheet } from './name-sheet';
 import { PrefixSheet } from './prefix-sheet';
+import { ReplaceSheet, SetFieldSheet, type Searched } from './rewrite-sheets';
 import { forgetDrafts, showSheet } from './sheet-host';
 import { TargetSheet } from './target-sheet';
 
@@ -42,16 +51,27 @@ export function useBulkActions(namespace: Namespace) {
   const canWrite = useCanWrite(namespace);
   const canWriteSomewhere = useSession().accounts.some(({ access }) => access === 'write');
 
-  function start(scope: KeyScope, planner: ScopePlanner) {
+  function start(scope: KeyScope, planner: ScopePlanner, options?: ReviewOptions) {
     review((api, onProgress) => planner(api, { namespace, scope, onProgress }), {
       background: true,
       subtitle: describeScope(scope),
       scope: scope.kind === 'keys' ? undefined : scope,
       onStart: forgetDrafts,
+      ...options,
     });
   }
 
-  function itemsFor(scope: KeyScope): MenuItem[] {
+  const rewriting = (scope: KeyScope) => ({
+    subtitle: describeScope(scope),
+    onReview: (change: Omit<Rewrite, 'name'>) =>
+      start(scope, (api, keys) => planRewrite(api, { ...keys, ...change }), {
+        subtitle: `${describeRewrite(change)}, ${describeScope(scope).replace('For', 'for')}`,
+      }),
+  });
+  const askReplacement = (scope: KeyScope, searched?: Searched) =>
+    showSheet(<ReplaceSheet {...rewriting(scope)} searched={searched} />);
+
+  function itemsFor(scope: KeyScope, searched?: Searched): MenuItem[] {
     const named = scope.kind === 'keys' ? null : scope;
     const hasPrefix = named !== null && !isWholeNamespace(named);
     const asking = { namespace, subtitle: describeScope(scope) };
@@ -104,19 +124,29 @@ export function useBulkActions(namespace: Namespace) {
         icon: Download,
         onPress: () => start(scope, planExport),
       },
+      {
+        label: 'Export as CSV',
+        icon: Sheet,
+        onPress: () => start(scope, planExport, { format: 'csv' }),
+      },
+      {
+        label: 'Export as JSON Lines',
+        icon: FileText,
+        onPress: () => start(scope, planExport, { format: 'jsonl' }),
+      },
       canWrite &&
         named !== null && {
           label: 'Import',
-          description: 'From JSON, CSV or a spreadsheet, under the names in it',
+          description: 'From JSON, CSV or a spreadsheet',
           icon: Upload,
-          onPress: () => void importFile(review, namespace),
+          onPress: () => void importFile(review, { namespace, scope: named }),
         },
       canWrite &&
         named !== null && {
           label: 'Paste rows',
-          description: 'Copied from a spreadsheet',
+
           icon: ClipboardPaste,
-          onPress: () => push('Import', { namespaceId: namespace.id }),
+          onPress: () => push('Import', { namespaceId: namespace.id, scope: named }),
         },
       canWriteSomewhere && {
         label: 'Copy',
@@ -140,7 +170,24 @@ export function useBulkActions(namespace: Namespace) {
             planRename(api, { ...keys, prefix }),
           ),
         },
+      canWrite && {
+        label: 'Replace in values',
+        icon: Replace,
+        onPress: () => askReplacement(scope, searched),
+      },
+      canWrite && {
+        label: 'Set a field',
+        icon: Braces,
+        onPress: () => showSheet(<SetFieldSheet {...rewriting(scope)} />),
+      },
       canWrite && { label: 'Change expiration', icon: Timer, onPress: askExpiry },
+      canWrite &&
+        named !== null && {
+          label: 'Delete from a file',
+          icon: FileX,
+          destructive: true,
+          onPress: () => void deleteFromFile(review, { namespace, scope: named }),
+        },
       canWrite && {
         label: named ? 'Delete prefix' : 'Delete',
         icon: Trash,
@@ -153,5 +200,8 @@ export function useBulkActions(namespace: Namespace) {
     );
   }
 
-  return { itemsFor };
+  return {
+    itemsFor,
+    replaceIn: (scope: KeyScope, searched: Searched) => gate(() => askReplacement(scope, searched)),
+  };
 }

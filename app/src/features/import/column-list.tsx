@@ -65,7 +65,6 @@ export function ColumnList({ outline: { examples, format }, columns, onChange }:
           />
           {mayBeJson(role) && (
             <>
-              {' '}
               <SwitchRow
                 label={`Read ${excerpt(name)} as JSON`}
                 description={'301 and true, instead of "301" and "true"'}

@@ -18,7 +18,8 @@ import { useReview } from '../plan';
 import { ColumnList } from './column-list';
 import { FileOptions } from './file-options';
 import { endHandover, findHandover } from './held-files';
-import { chooseColumns, reviewImport } from './review-import';
+import { NameActions, NameChoices } from './names-step';
+import { chooseColumns, reviewFile } from './review-import';
 import { SampleKeys } from './sample-keys';
 import { useImportDraft, type ImportDraft } from './use-import-draft';
 
@@ -33,7 +34,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const namespace = useNamespace(namespaceId);
   useEffect(() => (fileId ? () => endHandover(fileId) : undefined), [fileId]);
 
-  if (namespace) return <Import namespace={namespace} fileId={fileId} routeKey={route.key} />;
+  if (namespace) return <Import namespace={namespace} route={route} />;
   return (
     <Screen title="Import">
       <ErrorState title="Nothing was changed" message="This namespace no longer exists." />
@@ -41,29 +42,33 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   );
 }
 
-type Props = { namespace: Namespace; fileId: string | undefined; routeKey: string };
+type Props = Pick<ScreenProps<'Import'>, 'route'> & { namespace: Namespace };
 
-function Import({ namespace, fileId, routeKey }: Props) {
+function Import({ namespace, route }: Props) {
+  const { fileId, scope } = route.params;
   const review = useReview();
   const [handover] = useState(() => (fileId ? findHandover(fileId) : undefined));
   const [text, setText] = useState('');
   const pasted = useMemo(() => (text.trim() ? pastedRows(text) : null), [text]);
   const draft = useImportDraft(handover?.hold.file ?? pasted, handover?.fault);
   const releaseDraft = useDraftGuard(draft.hasChanged || pasted !== null);
-  const { file } = draft;
+  const forNames = draft.isNames || !!route.params.forNames;
+  const file = forNames ? draft.namesFile : draft.file;
+
+  function leave() {
+    releaseDraft();
+    dropScreen(route.key);
+  }
 
   function openReview() {
     if (!file) return;
-    reviewImport(
+    reviewFile(
       review,
-      { namespace, file },
+      { namespace, scope, file, forNames },
       {
         onRelease: handover?.hold.another().release,
         onQuestion: draft.ask,
-        onStart() {
-          releaseDraft();
-          dropScreen(routeKey);
-        },
+        onStart: leave,
       },
     );
   }
@@ -71,9 +76,20 @@ function Import({ namespace, fileId, routeKey }: Props) {
   const into = shortened(visibleText(namespace.title), 32);
   return (
     <Screen
-      title={handover ? 'Columns' : 'Paste rows'}
-      subtitle={`Into ${into}${handover ? `, from ${visibleText(handover.hold.file.name)}` : ''}`}
-      footer={<Button label="Review" variant="primary" disabled={!file} onPress={openReview} />}
+      title={handover ? (forNames ? 'Key names' : 'Columns') : 'Paste rows'}
+      subtitle={`${forNames ? 'In' : 'Into'} ${into}${handover ? `, from ${visibleText(handover.hold.file.name)}` : ''}`}
+      footer={
+        forNames ? (
+          <NameActions
+            namespace={namespace}
+            draft={draft}
+            onDelete={openReview}
+            onSelected={leave}
+          />
+        ) : (
+          <Button label="Review" variant="primary" disabled={!file} onPress={openReview} />
+        )
+      }
     >
       {!handover && (
         <TextField
@@ -86,19 +102,21 @@ function Import({ namespace, fileId, routeKey }: Props) {
         />
       )}
       {handover || pasted ? (
-        <Choices draft={draft} isPasted={!handover} />
+        <Choices draft={draft} isPasted={!handover} forNames={!!route.params.forNames} />
       ) : (
         <Button
           label="Choose the columns of a file instead"
           variant="plain"
-          onPress={() => void chooseColumns(review, namespace)}
+          onPress={() => void chooseColumns(review, { namespace, scope })}
         />
       )}
     </Screen>
   );
 }
 
-function Choices({ draft, isPasted }: { draft: ImportDraft; isPasted: boolean }) {
+type ChoicesProps = { draft: ImportDraft; isPasted: boolean; forNames: boolean };
+
+function Choices({ draft, isPasted, forNames }: ChoicesProps) {
   const { outline, choices, trial, fault, isNames, dateQuestion, choose } = draft;
   if (!outline && draft.isReading) return <LoadingState label="Reading the file" />;
 
@@ -111,13 +129,23 @@ function Choices({ draft, isPasted }: { draft: ImportDraft; isPasted: boolean })
       (outline?.parts.length ?? 0) > 1 ||
       !!outline?.doubt);
   const { columns = [] } = choices;
+  const faultNotice = fault && <Notice tone="danger">{fault.message}</Notice>;
+  if (forNames) {
+    return (
+      <>
+        {faultNotice}
+        {outline && <NameChoices draft={draft} />}
+        {options}
+      </>
+    );
+  }
 
   return (
     <>
-      {fault && <Notice tone="danger">{fault.message}</Notice>}
+      {faultNotice}
       {isNames && (
-        <Notice tone="danger" title="This is a list of names">
-          A key list without values has nothing to import.
+        <Notice tone="warning" title="This is a list of names">
+          A key list without values has nothing to import. You can select or delete its keys.
         </Notice>
       )}
       {outline?.doubt && <Notice>{outline.doubt}</Notice>}
@@ -129,6 +157,7 @@ function Choices({ draft, isPasted }: { draft: ImportDraft; isPasted: boolean })
           onChange={(changed) => choose({ columns: changed })}
         />
       )}
+      {isNames && columns.length < 2 && <NameChoices draft={draft} />}
       {trial?.problem && <Notice tone="warning">{trial.problem}</Notice>}
       {(dateQuestion ?? choices.dateOrder) && (
         <FieldFrame

@@ -1,2 +1,2 @@
 export { ImportScreen } from './import-screen';
-export { importFile } from './review-import';
+export { deleteFromFile, importFile } from './review-import';

@@ -3,18 +3,23 @@ import {
   createBreather,
   KvError,
   needsChoices,
+  planDeleteNamed,
   planImport,
   systemClock,
   type BulkFile,
+  type NameScope,
   type Namespace,
 } from '@cloud-kv/core';
 import { push, replace } from '../../navigation';
 import { pickFile } from '../../platform/pick-file';
 import { visibleText } from '../../ui';
 import type { useReview } from '../plan';
-import { handOver, holdFile, type Handover } from './held-files';
+import { handOver, holdFile, type Handover, type Hold } from './held-files';
 
 type Review = ReturnType<typeof useReview>;
+
+/** Where a file's keys go, and the branch from which the user came. */
+type Place = { namespace: Namespace; scope: NameScope };
 
 type Events = {
   onStart?: () => void;
@@ -23,15 +28,17 @@ type Events = {
   onQuestion: (fault: BulkFileError) => void;
 };
 
-export function reviewImport(
+/** With `forNames`, the keys that the file names are to be deleted. */
+export function reviewFile(
   review: Review,
-  input: { namespace: Namespace; file: BulkFile },
+  { namespace, scope, file, forNames }: Place & { file: BulkFile; forNames?: boolean },
   { onQuestion, ...events }: Events,
 ): void {
+  const planner = forNames ? planDeleteNamed : planImport;
   let fault: BulkFileError | undefined;
   review(
     (api, onProgress) =>
-      planImport(api, { ...input, onProgress }).catch((error: unknown) => {
+      planner(api, { namespace, file, onProgress }).catch((error: unknown) => {
         if (!(error instanceof BulkFileError)) throw error;
         fault = error;
         throw new KvError('invalid', error.message);
@@ -39,7 +46,8 @@ export function reviewImport(
     {
       ...events,
       background: true,
-      subtitle: `From ${visibleText(input.file.name)}`,
+      scope,
+      subtitle: `${forNames ? 'Named in' : 'From'} ${visibleText(file.name)}`,
       onError() {
         if (!fault || fault.kind === 'unreadable') return false;
         onQuestion(fault);
@@ -60,27 +68,23 @@ async function pick(review: Review) {
   }
 }
 
-const columnsStep = ({ id }: Namespace, handover: Handover) => ({
-  namespaceId: id,
+type Purpose = Place & { forNames?: boolean };
+
+const columnsStep = ({ namespace, scope, forNames }: Purpose, handover: Handover) => ({
+  namespaceId: namespace.id,
+  scope,
+  forNames,
   fileId: handOver(handover),
 });
 
-/** Asks for a file, and goes straight to its preview unless there is something to choose. */
-export async function importFile(review: Review, namespace: Namespace): Promise<void> {
-  const hold = await pick(review);
-  if (!hold) return;
-  const { file } = hold;
-  // Whatever is wrong with the file, Plan Review will meet it again and say so.
-  if (await needsChoices(file, createBreather(systemClock)).catch(() => false)) {
-    return push('Import', columnsStep(namespace, { hold }));
-  }
-  reviewImport(
+function reviewHeld(review: Review, purpose: Purpose, hold: Hold): void {
+  reviewFile(
     review,
-    { namespace, file },
+    { ...purpose, file: hold.file },
     {
       onRelease: hold.release,
       onQuestion(fault) {
-        const params = columnsStep(namespace, { hold: hold.another(), fault });
+        const params = columnsStep(purpose, { hold: hold.another(), fault });
         // As Plan Review closes, it takes any screen above it along.
         queueMicrotask(() => push('Import', params));
       },
@@ -88,8 +92,24 @@ export async function importFile(review: Review, namespace: Namespace): Promise<
   );
 }
 
-/** Asks for a file, and opens it in place of the current screen even if it is plain. */
-export async function chooseColumns(review: Review, namespace: Namespace): Promise<void> {
+/** Asks for a file, and goes straight to its preview unless there is something to choose. */
+export async function importFile(review: Review, place: Place): Promise<void> {
   const hold = await pick(review);
-  if (hold) replace('Import', columnsStep(namespace, { hold }));
+  if (!hold) return;
+  // Whatever is wrong with the file, Plan Review will meet it again and say so.
+  const isUnclear = await needsChoices(hold.file, createBreather(systemClock)).catch(() => false);
+  if (isUnclear) push('Import', columnsStep(place, { hold }));
+  else reviewHeld(review, place, hold);
+}
+
+/** Asks for a file of names or of records, and previews the delete of those keys. */
+export async function deleteFromFile(review: Review, place: Place): Promise<void> {
+  const hold = await pick(review);
+  if (hold) reviewHeld(review, { ...place, forNames: true }, hold);
+}
+
+/** Asks for a file, and opens it in place of the current screen even if it is plain. */
+export async function chooseColumns(review: Review, place: Place): Promise<void> {
+  const hold = await pick(review);
+  if (hold) replace('Import', columnsStep(place, { hold }));
 }

@@ -94,6 +94,8 @@ export function useImportDraft(source: BulkFile | null, firstFault: BulkFileErro
     hasChanged: Object.keys(chosen).length > 0,
     /** The file with all that is to be said about it, once nothing is missing. */
     file: source && isReady ? { ...source, choices } : null,
+    /** The same, where only its key names are wanted. */
+    namesFile: source && outline && !fault && !isReading ? { ...source, choices } : null,
     ask: setQuestion,
     choose(change: FileChoices): void {
       const isAnotherText = 'encoding' in change || 'part' in change;

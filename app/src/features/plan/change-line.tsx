@@ -7,16 +7,22 @@ import { describeExpiry } from './plan-words';
 const ROOM = 18;
 const SHORT = { length: 13, width: 96 };
 
-type Change = { line?: ValueLine; before: KeySnapshot | null; after: KeySnapshot | null };
+type Change = {
+  line?: ValueLine;
+  before: KeySnapshot | null;
+  after: KeySnapshot | null;
+  /** The key is rewritten from itself, so without a line its value is known to stay. */
+  isInPlace?: boolean;
+};
 
 /** The first part of a key that changes: its value, its expiration or its metadata. */
-export function lineOf({ line, before, after }: Change): ValueLine | undefined {
+export function lineOf({ line, before, after, isInPlace }: Change): ValueLine | undefined {
   const keepsValue = !line || (line.before === line.after && line.before !== null);
   if (!before || !after || !keepsValue) return line;
   if (after.ttl !== undefined || before.expiration !== after.expiration) {
     return { before: describeExpiry(before), after: describeExpiry(after) };
   }
-  if (!line || before.metadata === after.metadata) return line;
+  if (!(line ?? isInPlace) || before.metadata === after.metadata) return line;
   return { before: before.metadata ?? 'no metadata', after: after.metadata ?? 'no metadata' };
 }
 

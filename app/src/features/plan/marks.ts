@@ -9,6 +9,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { Glyph, Tone } from '../../ui';
@@ -30,6 +31,7 @@ export const OUTCOMES: Record<Outcome, Mark> = {
 };
 
 export const GROUP_MARKS: Record<Group, Mark> = {
+  'breaks-json': { label: 'Breaks JSON', icon: TriangleAlert, tone: 'danger' },
   changed: replaces('Changed'),
   overwrite: replaces('Overwrite'),
   new: adds('New'),
@@ -38,6 +40,7 @@ export const GROUP_MARKS: Record<Group, Mark> = {
   same: { label: 'Same', icon: Equal, tone: 'neutral' },
   'held-back': OUTCOMES['held-back'],
   skipped: OUTCOMES.skipped,
+  unread: { label: 'Not read', icon: CircleDashed, tone: 'neutral' },
 };
 
 /** What a whole change mostly does. */

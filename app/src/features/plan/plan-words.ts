@@ -5,9 +5,17 @@ import {
   type KeyScope,
   type Plan,
   type PlanKind,
+  type Rewrite,
 } from '@cloud-kv/core';
 import { createsKey, type ActivityEntry } from '../../state/activity';
-import { formatCount, formatDateTime, formatDuration, formatQuantity, visibleText } from '../../ui';
+import {
+  formatCount,
+  formatDateTime,
+  formatDuration,
+  formatQuantity,
+  shortened,
+  visibleText,
+} from '../../ui';
 
 type Words = { act: string; doing: string; did: string };
 
@@ -29,6 +37,8 @@ const KINDS: Record<PlanKind, Words> = {
   copy: words('copy', 'Copying', 'Copied'),
   rename: words('rename', 'Renaming', 'Renamed'),
   expiration: words('update', 'Changing expiration', 'Changed the expiration of'),
+  replace: words('replace in', 'Replacing', 'Replaced text in'),
+  'set-field': words('update', 'Setting the field', 'Changed a field of'),
   sync: words('sync', 'Syncing', 'Synced'),
 };
 
@@ -44,10 +54,15 @@ export function wordsFor(change: Plan | ActivityEntry): Words {
   return KINDS[kind];
 }
 
+const TITLES: Partial<Record<PlanKind, string>> = {
+  expiration: 'Change expiration',
+  replace: 'Replace in values',
+  'set-field': 'Set a field',
+};
+
 /** The name of a bulk job. */
 export function titleOf(plan: Plan): string {
-  if (plan.kind === 'expiration') return 'Change expiration';
-  return wordsFor(plan).act.replace(/^./, (first) => first.toUpperCase());
+  return TITLES[plan.kind] ?? wordsFor(plan).act.replace(/^./, (first) => first.toUpperCase());
 }
 
 export function formatPrice(dollars: number): string {
@@ -57,6 +72,13 @@ export function formatPrice(dollars: number): string {
 }
 
 export const describeScope = (scope: KeyScope) => `For ${visibleText(scopeLabel(scope))}`;
+
+export function describeRewrite({ part, edit }: Omit<Rewrite, 'name'>): string {
+  const brief = (text: string) => shortened(visibleText(text), 32);
+  if (edit.kind === 'replace') return `“${brief(edit.find)}” → “${brief(edit.replaceWith)}”`;
+  const field = brief(edit.path) + (part === 'metadata' ? ' in metadata' : '');
+  return edit.kind === 'set-field' ? `${field} → ${brief(edit.json)}` : `Without ${field}`;
+}
 
 export function describeExpiry({ expiration, ttl }: Expiry): string {
   if (ttl !== undefined) return `${formatDuration(ttl * 1000)} after the write`;

@@ -1,6 +1,9 @@
 import {
   FAST_READER_LOSS,
+  readersFor,
+  rewrites,
   timeProblem,
+  type PlanKind,
   type Preview,
   type PreviewTally,
   type Reader,
@@ -35,6 +38,9 @@ import { useWait, WaitNotice } from './waiting';
 type Props = PreviewProps & { onClose: () => void };
 type Reading = NonNullable<Preview['state']['reading']>;
 
+const ALL_SAME: Partial<Record<PlanKind, string>> = {
+  replace: 'No value has anything to replace.',
+};
 const WITHOUT_READING = 'Go on without reading';
 
 /** The one thing that a preview needs next: leave to read, the end of its reading, or Confirm. */
@@ -59,13 +65,19 @@ function Question({ preview, onClose }: Props) {
   const { asking } = usePreviewState(preview);
   if (!asking) return null;
   const { keys, reader, forecast } = asking;
+  const isSearch = rewrites(preview.plan);
+  const why = isSearch
+    ? 'Only that finds the keys to change. It takes'
+    : 'That shows what changes, and lets you undo it. With the run’s own checks, it takes';
   return (
     <>
       <Notice tone="accent" title={`Read ${formatQuantity(keys, 'value')} first?`}>
-        {`That shows what changes, and lets you undo it. With the run’s own checks, it takes up to ${formatQuantity(forecast.reads, 'read')} and ${describeTime(forecast)}.`}
-        {reader === 'exact' && ' The fast reader cannot be used here.'}
+        {`${why} up to ${formatQuantity(forecast.reads, 'read')} and ${describeTime(forecast)}.`}
+        {reader === 'exact' &&
+          readersFor(keys).length > 1 &&
+          ' The fast reader cannot be used here.'}
       </Notice>
-      <Button label={WITHOUT_READING} onPress={preview.goOnWithoutReading} />
+      {!isSearch && <Button label={WITHOUT_READING} onPress={preview.goOnWithoutReading} />}
       <Inline>
         <Button label="Cancel" variant="plain" onPress={onClose} />
         <Button label="Read values" variant="primary" grow onPress={() => preview.read()} />
@@ -106,7 +118,11 @@ function ReadingProgress({ review, preview, job, onClose }: Props & { job: Readi
       </Stack>
       <Inline>
         <Button label="Cancel" variant="plain" onPress={onClose} />
-        <Button label={WITHOUT_READING} grow onPress={preview.goOnWithoutReading} />
+        <Button
+          label={rewrites(preview.plan) ? 'Go on with these' : WITHOUT_READING}
+          grow
+          onPress={preview.goOnWithoutReading}
+        />
       </Inline>
     </>
   );
@@ -132,13 +148,11 @@ function offersFor({ plan, state }: Preview, tally: PreviewTally, exactUndo: boo
   let note: string | undefined;
   if (keepsFast) note = `On Undo, ${FAST_READER_LOSS}. Options has Exact Undo.`;
   else if (isSlow) note = `Values are read exactly, which takes ${describeTime(offer.forecast)}.`;
-  return [
-    {
-      ...offer,
-      note,
-      label: `Confirm: ${wordsFor(plan).act} ${formatQuantity(tally.keys, 'key')}`,
-    },
-  ];
+  const what =
+    plan.mirrors && tally.deletes > 0
+      ? `import ${formatQuantity(tally.writes, 'key')}, delete ${formatCount(tally.deletes)}`
+      : `${wordsFor(plan).act} ${formatQuantity(tally.keys, 'key')}`;
+  return [{ ...offer, note, label: `Confirm: ${what}` }];
 }
 
 function Confirmation({ review, preview, onClose }: Props) {
@@ -152,7 +166,9 @@ function Confirmation({ review, preview, onClose }: Props) {
     return (
       <>
         <Notice title="Nothing to do">
-          {isAllSame ? 'Every key holds this already.' : 'This plan would touch no key.'}
+          {isAllSame
+            ? (ALL_SAME[plan.kind] ?? 'Every key holds this already.')
+            : 'This plan would touch no key.'}
         </Notice>
         <Button label="Close" onPress={onClose} />
       </>

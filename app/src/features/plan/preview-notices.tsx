@@ -1,7 +1,7 @@
-import { plannedResult, type KeyPlan } from '@cloud-kv/core';
+import { plannedResult, scopeLabel, type KeyPlan } from '@cloud-kv/core';
 import { useSnapshot } from 'valtio';
 import { setPaid, useIsPaid } from '../../state/paid-accounts';
-import { formatQuantity, Notice, Segmented, Stack, Text } from '../../ui';
+import { formatQuantity, Notice, Segmented, Stack, Text, visibleText } from '../../ui';
 import { InvalidRows } from './invalid-rows';
 import { PlanWarnings } from './plan-warnings';
 import { describeExpiry } from './plan-words';
@@ -34,6 +34,14 @@ export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
     <>
       {tally.problem && <Notice tone="danger">{tally.problem}</Notice>}
       {plan.kind === 'expiration' && tally.keys > 0 && <NewExpiry plan={plan} />}
+      {plan.mirrors && (
+        <Notice tone="warning">
+          {`This also deletes ${visibleText(scopeLabel(plan.mirrors.scope))} that the file does not name, once every write has succeeded.`}
+        </Notice>
+      )}
+      {tally.binary > 0 && (
+        <Notice>{`${formatQuantity(tally.binary, 'binary value is', 'binary values are')} skipped.`}</Notice>
+      )}
       <PlanWarnings
         drops={drops.length > 0 ? [drops.join('\n')] : []}
         warnings={preview.asks().warnings}

@@ -1,7 +1,11 @@
 import {
   FAST_READER_LOSS,
   forecastReading,
+  mirrorProblem,
+  planMirror,
   readersFor,
+  scopeLabel,
+  WHOLE_NAMESPACE,
   type Forecast,
   type PreviewTally,
   type Reader,
@@ -24,6 +28,7 @@ import {
   Text,
   Touchable,
   touchTarget,
+  visibleText,
 } from '../../ui';
 import { describeCost, describeTime } from './plan-words';
 import {
@@ -46,6 +51,7 @@ export function PreviewOptions({ review, preview }: PreviewProps) {
   const standing = [
     preview.plan.kind !== 'export' && `Undo ${choices.undo ? 'on' : 'off'}`,
     choices.skipExisting && 'skips what exists',
+    preview.plan.isWholeFile && `${preview.plan.mirrors ? 'deletes' : 'keeps'} other keys`,
     backup && tally.atRisk > 0 && 'backup first',
     !picksReader(tally) && tally.keys > 0 && describeTime(forecast),
   ]
@@ -100,6 +106,7 @@ function Switches({ review, preview, tally }: PreviewProps & { tally: PreviewTal
           onChange={(skipExisting) => preview.choose({ skipExisting })}
         />
       )}
+      {plan.isWholeFile && <MirrorSwitch review={review} preview={preview} />}
       {plan.kind !== 'export' && (
         <SwitchRow
           label="Keep for Undo"
@@ -154,6 +161,25 @@ function Switches({ review, preview, tally }: PreviewProps & { tally: PreviewTal
         />
       )}
     </>
+  );
+}
+
+function MirrorSwitch({ review, preview: { plan } }: PreviewProps) {
+  const { scope = WHOLE_NAMESPACE } = review.options;
+  const { imported } = plan.mirrors ?? {};
+  const problem = mirrorProblem(plan);
+  return (
+    <SwitchRow
+      label="Also delete keys that are not in the file"
+      description={problem ?? `Among ${visibleText(scopeLabel(scope))}`}
+      value={!!imported}
+      disabled={problem !== null}
+      onChange={() =>
+        review.planAnew((kv, onProgress) =>
+          imported ? Promise.resolve(imported) : planMirror(kv, plan, scope, onProgress),
+        )
+      }
+    />
   );
 }
 

@@ -39,12 +39,14 @@ function describeRow({ operation, group, line: valueLine, isOptional, failure }:
   if (group === 'skipped' || group === 'held-back') {
     return { line: undefined, detail: visibleText(heldBack ?? skip ?? ''), losses: '' };
   }
-  const line = group === 'same' ? valueLine : lineOf({ line: valueLine, before, after });
+  if (group === 'unread') return { line: undefined, detail: '', losses: '' };
+  const isInPlace = operation.value?.from === 'itself';
+  const line = group === 'same' ? valueLine : lineOf({ line: valueLine, before, after, isInPlace });
   const expiry = after?.ttl ?? after?.expiration ?? null;
   const detail = [
     after && source && source.name !== name && `from ${shortened(visibleText(source.name), 64)}`,
     action === 'move' && group === 'same' && 'only the old name is left to delete',
-    !line && typeof after?.size === 'number' && formatBytes(after.size),
+    !line && group !== 'same' && typeof after?.size === 'number' && formatBytes(after.size),
     after &&
       line === valueLine &&
       expiry !== null &&
@@ -53,6 +55,7 @@ function describeRow({ operation, group, line: valueLine, isOptional, failure }:
     failure && `Not read: ${failure}`,
   ];
   const losses = isOptional ? dropsOf(expects, after) : [];
+  if (group === 'breaks-json') losses.push('will no longer be JSON');
   return { line, detail: detail.filter(Boolean).join(' · '), losses: losses.join(', ') };
 }
 

@@ -70,7 +70,7 @@ export function SummaryNotes({ review, work, isBackup }: RunProps) {
       {undoGap && <Notice>{undoGap}.</Notice>}
       {file && !isBackup && !complete && (
         <Notice tone="warning">
-          The file is valid JSON, but holds only the keys that succeeded. Its name says so.
+          The file is valid, but holds only the keys that succeeded. Its name says so.
         </Notice>
       )}
       {file?.writer.hasScalarMetadata && (
@@ -80,7 +80,10 @@ export function SummaryNotes({ review, work, isBackup }: RunProps) {
         </Notice>
       )}
       {plan.invalid.length > 0 && (
-        <Notice>Not imported: {formatQuantity(plan.invalid.length, 'invalid row')}.</Notice>
+        <Notice>
+          Not {plan.kind === 'import' ? 'imported' : 'deleted'}:{' '}
+          {formatQuantity(plan.invalid.length, 'invalid row')}.
+        </Notice>
       )}
       {stage.name === 'running' && stage.wasBackedUp && (
         <Notice tone="success">The keys at risk were backed up first.</Notice>

@@ -2,7 +2,6 @@ import {
   containerAt,
   fieldInput,
   inputToken,
-  NOT_ONE_VALUE,
   plainName,
   readFlag,
   toKvError,
@@ -11,17 +10,13 @@ import {
   type FieldPlace,
 } from '@cloud-kv/core';
 import { useState } from 'react';
-import { Button, Inline, Notice, Segmented, Text, TextField } from '../../ui';
+import { Button, Inline, Notice, Text, TextField } from '../../ui';
 import { EditSheet, type EditSheetControls } from './edit-sheet';
 import { addLabel, FieldActions, holdsFields, type FieldAction } from './field-actions';
+import { ValueInput } from './value-input';
 
 /** A longer field is changed in the Key Editor. */
 const LONGEST_FIELD = 20_000;
-
-const INPUT_KINDS = [
-  { value: 'text', label: 'Text' },
-  { value: 'json', label: 'JSON' },
-] as const;
 
 const NAME_LABELS: Partial<Record<FieldEdit['kind'], string>> = {
   rename: 'New name',
@@ -64,33 +59,6 @@ function editOf({ kind, name, value }: Form): FieldEdit | null {
   const token = value && inputToken(value);
   if (token === null) return null;
   return kind === 'set' ? { kind, token } : { kind, name: name ?? '', token };
-}
-
-type ValueInputProps = { value: FieldInput; hint?: string; onChange: (value: FieldInput) => void };
-
-function ValueInput({ value, hint, onChange }: ValueInputProps) {
-  const [lines] = useState(value.input.length > 60 ? 5 : 2);
-  return (
-    <>
-      <TextField
-        label={value.as === 'text' ? 'Text' : 'JSON value'}
-        value={value.input}
-        onChangeText={(input) => onChange({ ...value, input })}
-        error={value.input !== '' && inputToken(value) === null ? NOT_ONE_VALUE : undefined}
-        hint={hint}
-        placeholder={value.as === 'json' ? '12, true, "text", {} or []' : undefined}
-        verbatim
-        multiline
-        lines={lines}
-      />
-      <Segmented
-        label="Store as"
-        options={INPUT_KINDS}
-        value={value.as}
-        onChange={(as) => onChange({ ...value, as })}
-      />
-    </>
-  );
 }
 
 /** Both throw if the edit cannot be made. */

@@ -111,8 +111,10 @@ export type KeyPlan = PlanBase & {
   operation(row: number): Operation;
   file?: BulkFile;
   invalid: readonly InvalidRow[];
-  /** For an import: it also deletes the keys of this scope that its file does not name. */
-  mirrors?: NameScope;
+  /** An import of all its file's rows, so that a key which it lacks is not in the file. */
+  isWholeFile?: boolean;
+  /** It is `imported`, and then the deletes of those keys of `scope` that the file does not name. */
+  mirrors?: { scope: NameScope; imported: KeyPlan };
   /** Set where the user may choose to skip keys that exist, to the choice that is made at first. */
   skipsExisting?: boolean;
   /** What the rows expect has been seen before, so the preview holds back a key that differs. */

@@ -225,6 +225,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: 
   return {
     plan,
     state,
+
     /** Whether Confirm may be offered. */
     isReady,
     asks,

@@ -4,6 +4,7 @@ export {
   createBulkFileWriter,
   EXPORT_FORMATS,
   type BulkFileWriter,
+  type ExportFormat,
   type FileSink,
 } from './bulk-file-writer';
 export { assignRole, isField } from './columns';

@@ -88,7 +88,8 @@ export async function findNamedKeys(kv: Kv, input: FileInput) {
 }
 
 /** Why an import's file cannot say which keys are to go, or `null`. */
-export function mirrorProblem({ file, invalid }: Pick<KeyPlan, 'file' | 'invalid'>): string | null {
+export function mirrorProblem({ file, invalid, isWholeFile }: KeyPlan): string | null {
+  if (!isWholeFile) return 'This is only a part of the file.';
   if (INCOMPLETE_EXPORT.test(file?.name ?? '')) {
     return 'This file is an incomplete export, so a key that it lacks may belong.';
   }
@@ -132,7 +133,7 @@ export async function planMirror(
   });
   return {
     ...imported,
-    mirrors: scope,
+    mirrors: { scope, imported },
     size: size + others.length,
     typedConfirmation: isEveryKey ? namespace.title : null,
     warnings: [

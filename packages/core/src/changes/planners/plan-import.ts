@@ -36,6 +36,7 @@ export async function planImport(kv: Kv, input: ImportInput): Promise<KeyPlan> {
     namespace,
     bulk: true,
     file,
+    isWholeFile: true,
     invalid,
     warnings: [...notes].map(note),
     skipsExisting: false,

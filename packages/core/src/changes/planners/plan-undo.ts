@@ -159,6 +159,8 @@ export async function planAgain(
     ...plan,
     ...listed(operations),
     invalid: [],
+    isWholeFile: false,
+    mirrors: undefined,
     warnings: [],
     wasCompared: false,
     skipsExisting: plan.kind === 'rename' ? true : plan.skipsExisting,
