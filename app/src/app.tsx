@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from './features/bulk';
-import { RunBar } from './features/plan';
+import { RunBar, StagedBar } from './features/plan';
 import { RememberingStatus } from './features/remembering';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
 import { RootNavigator } from './shell/root-navigator';
@@ -41,6 +41,7 @@ function Workspace() {
       <StatusBanners />
       <RememberingStatus />
       <RunBar />
+      <StagedBar />
       <RootNavigator />
       <SheetHost />
     </>

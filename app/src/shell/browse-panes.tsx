@@ -6,7 +6,14 @@ import { closeScreen, goBack } from '../navigation/navigate';
 import { browsingPart, paramsOf, type StackRoute } from '../navigation/stack';
 import { useBackRequests } from '../platform/back-requests';
 import { useFocusMemory } from '../platform/focus-memory';
-import { ErrorBoundary, hairline, makeStyles, useLayout, WayBackContext } from '../ui';
+import {
+  ErrorBoundary,
+  hairline,
+  makeStyles,
+  useIsSideways,
+  useLayout,
+  WayBackContext,
+} from '../ui';
 
 type Props = { routes: readonly (StackRoute & { key: string })[]; children: ReactNode };
 
@@ -27,7 +34,9 @@ export function BrowsePanes({ routes, children }: Props) {
     .map((route) => paramsOf('KeyDetail', route))
     .findLast((key) => key && key.namespaceId === branch?.namespaceId)?.name;
 
-  const wide = layout !== 'stack' && browsing.length > 0;
+  // On a phone's side a review needs the whole window: its diff, and its buttons beside that.
+  const needsWindow = useIsSideways() && routes.at(-1)?.name === 'PlanReview';
+  const wide = layout !== 'stack' && browsing.length > 0 && !needsWindow;
   const showsSidebar = wide && (layout === 'three-panes' || !branch);
   const canGoUp = !showsSidebar || branch?.segments.length !== 0;
 

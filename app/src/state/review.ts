@@ -5,6 +5,7 @@ import {
   isAtWork,
   isKeyPlan,
   openPreview,
+  planAfresh,
   planBackup,
   readersFor,
   startJob,
@@ -32,6 +33,7 @@ import { isAppCovered } from './app-lock';
 import { isPaid } from './paid-accounts';
 import { createReviewFile, type ReviewFile } from './review-file';
 import { currentApi } from './session';
+import { addStaged, canBeStaged, unstageDone } from './staged';
 
 /** `heldBack` is empty at first. It then says why each earlier Confirm was held back. */
 export type Planner = (
@@ -51,6 +53,8 @@ export type ReviewOptions = {
   format?: ExportFormat;
   /** The entry in Activity that this reverses, as it stood. */
   undoes?: ActivityEntry;
+  /** It is the review of all staged changes. */
+  isOfStaged?: boolean;
   /** Frees what the planner reads from, such as a picked file. */
   onRelease?: () => void;
 };
@@ -60,6 +64,8 @@ export type ReviewEvents = {
   onStart(): void;
   /** A plan that is shown whole has been carried out in full. */
   onDone(plan: Plan): void;
+  /** Such a plan now waits among the staged changes. */
+  onStaged(): void;
   /** The user left such a plan after Confirm, and in time: nothing had been sent. */
   onWithdrawn(): void;
   onError(error: KvError): void;
@@ -121,10 +127,11 @@ const byReader = (forecast: (reader: Reader) => Forecast) => ({
 
 export function createReview(
   id: string,
-  planner: Planner,
+  firstPlanner: Planner,
   options: ReviewOptions,
   events: ReviewEvents,
 ) {
+  let planner = firstPlanner;
   const session = currentApi();
   const kv: Kv = {
     ...session,
@@ -205,7 +212,8 @@ export function createReview(
   }
 
   function start(plan: Plan, given: RunOptions, known: Omit<Work, 'run' | 'file'>): void {
-    const file = plan.kind === 'export' ? createReviewFile(plan.namespace, 'export', options.format) : null;
+    const file =
+      plan.kind === 'export' ? createReviewFile(plan.namespace, 'export', options.format) : null;
     const journal = plan.bulk ? undefined : state.latest?.run.journal;
     const run = startRun(kv, plan, { ...given, journal, file: file?.writer });
     const work = follow({ ...known, run, file }, noteOutcome);
@@ -219,6 +227,7 @@ export function createReview(
     const { counts, halfMoved, settling } = run.state.progress;
     state.mayHaveWritten ||= settling || counts.done + counts.unconfirmed + halfMoved > 0;
     recordActivity(id, run, keys);
+    unstageDone(run);
     if (undoes && isComplete(run)) markUndone(undoes);
     if (run.plan.bulk || isAtWork(run.state)) return;
 
@@ -313,6 +322,24 @@ export function createReview(
       stage.preview?.close();
       enter(startPlanning(makePlan, stage.preview?.soFar()));
     },
+
+    /** Changes a plan that is shown whole, with nothing to read. */
+    revise: (change: (kv: Kv) => KeyPlan) =>
+      void attempt(() => {
+        if (state.stage.name !== 'reviewing') return;
+        const plan = change(kv);
+        // Should it be held back, the user's picks are not asked for again.
+        if (plan.conflict) planner = (through) => planAfresh(through, plan);
+        enter({ name: 'reviewing', plan, preview: null });
+      }),
+
+    stage: () =>
+      void attempt(() => {
+        if (state.stage.name !== 'reviewing' || !canBeStaged(state.stage.plan)) return;
+        addStaged(state.stage.plan);
+        hasEnded = true;
+        events.onStaged();
+      }),
 
     /** Leaves a backup, for the plan that it was to precede. */
     backToPlan(): void {

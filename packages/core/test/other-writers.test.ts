@@ -1,22 +1,18 @@
 // A namespace always has other writers: Workers, a colleague, and the app's own other runs.
 import { describe, expect, test } from 'vitest';
 import {
-  joinPlans,
   planAgain,
   planCopy,
-  planDelete,
   planDeleteKeys,
   planExpiration,
   planExport,
   planImport,
   planRename,
-  planUndo,
   startComparison,
   WHOLE_NAMESPACE,
 } from '../src';
 import { signedInApp } from './support/app';
 import {
-  basisOf,
   confirm,
   contentsOf,
   EVERYTHING,
@@ -361,62 +357,4 @@ test('a resend after a 502 reads the key again', async () => {
   app.clock.setTimer(500, () => app.store.put('k', 'theirs'));
   expect((await confirm(app, plan)).outcome(0)).toBe('held-back');
   expect(textOf(app.store, 'k')).toBe('theirs');
-});
-
-describe('an edit of a key that changed meanwhile', () => {
-  async function conflicting(theirs, merge) {
-    const app = await signedInApp({ keys: [['k', '{"a":false,"b":false}']] });
-    const basis = await basisOf(app, 'k');
-    app.store.put('k', theirs);
-    return {
-      app,
-      plan: await reviewEdit(app, 'k', { basis, text: '{"a":true,"b":false}', merge }),
-    };
-  }
-
-  test('says so, and can be applied to the new value', async () => {
-    expect((await conflicting('{"a":false,"b":true}')).plan).toMatchObject({
-      conflict: { isMerged: false, clashes: [] },
-      warnings: [{ level: 'danger', message: 'Someone changed this key after you opened it.' }],
-    });
-    const { app, plan } = await conflicting('{"a":false,"b":true}', {});
-    await confirm(app, plan);
-    expect(textOf(app.store, 'k')).toBe('{"a":true,"b":true}');
-  });
-
-  test('lets the user pick where both changed one field', async () => {
-    const { plan } = await conflicting('{"a":1,"b":true}', {});
-    const [{ id }] = plan.conflict.clashes;
-    const picked = await conflicting('{"a":1,"b":true}', { [id]: 'mine' });
-    await confirm(picked.app, picked.plan);
-    expect(textOf(picked.app.store, 'k')).toBe('{"a":true,"b":true}');
-  });
-});
-
-describe('staged changes', () => {
-  async function staged() {
-    const app = await signedInApp({ keys: [...'abc'].map((name) => [name, 'off']) });
-    const plans = [
-      await reviewEdit(app, 'a', { text: 'on' }),
-      await reviewEdit(app, 'b', { text: 'on' }),
-      await app.settle(planDelete(app.api, { namespace: app.namespace, name: 'c' })),
-    ];
-    return { app, plan: joinPlans(app.api, plans) };
-  }
-
-  test('are written in one request, and undone together', async () => {
-    const { app, plan } = await staged();
-    const before = app.store.snapshot();
-    const run = await confirm(app, plan);
-    expect(app.standIn.requests('write').map(({ keys }) => keys)).toEqual([['a', 'b'], ['c']]);
-    await confirm(app, planUndo(app.api, run.changes()));
-    expect(app.store.snapshot()).toEqual(before);
-  });
-
-  test('are all held back if one key has changed', async () => {
-    const { app, plan } = await staged();
-    app.store.put('c', 'theirs');
-    expect(summaryOf(await confirm(app, plan))).toEqual({ status: 'done', 'held-back': 3 });
-    expect(app.standIn.requests('write')).toEqual([]);
-  });
 });

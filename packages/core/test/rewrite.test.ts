@@ -137,7 +137,8 @@ describe('Replace in values', () => {
     const preview = await previewOf(app, replacing(app, 'example', 'www.example'));
     let wasSent = false;
     const mend = app.standIn.intercept(({ call }) => {
-      if (wasSent) return { kind: 'error', status: 401, code: 10000, message: 'Authentication error' };
+      if (wasSent)
+        return { kind: 'error', status: 401, code: 10000, message: 'Authentication error' };
       wasSent = call === 'bulk-put';
       return wasSent ? { kind: 'drop', applied: true } : undefined;
     });
@@ -170,7 +171,10 @@ describe('Set a field', () => {
 
     await confirm(app, rewriting(app, { kind: 'remove-field', path: 'flags' }));
     expect(textOf(app.store, 'a')).toBe('{\n  "n": 1.10\n}\n');
-    expect(app.store.get('b')).toMatchObject({ bytes: new Uint8Array([123, 125]), expiration: FAR });
+    expect(app.store.get('b')).toMatchObject({
+      bytes: new Uint8Array([123, 125]),
+      expiration: FAR,
+    });
   });
 
   test('previews metadata from the listing alone, and keeps values and expirations', async () => {

@@ -23,6 +23,7 @@ export function useKeyActions(
   function copy(to: { namespace: Namespace; name: string }, move = false) {
     review((api) => planKeyCopy(api, { from: { namespace, name }, to, move }), {
       onStart: forgetDrafts,
+      onStaged: forgetDrafts,
       onDone: () => move && onRenamed?.(to.name),
     });
   }

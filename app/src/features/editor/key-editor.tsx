@@ -49,12 +49,11 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
     const problem = textProblem(form);
     if (problem) return setError('parts', { message: problem });
     const edit = { namespace, ...toEdit(form, opened, file?.value.bytes) };
-    review((api) => planWrite(api, edit), {
-      onDone() {
-        releaseDraft();
-        onSaved();
-      },
-    });
+    function leave() {
+      releaseDraft();
+      onSaved();
+    }
+    review((api) => planWrite(api, edit), { onDone: leave, onStaged: leave });
   }
 
   return (

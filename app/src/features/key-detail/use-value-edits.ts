@@ -10,6 +10,7 @@ import {
   type JsonDraft,
   type KeyRecord,
   type Namespace,
+  type Picks,
 } from '@cloud-kv/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -59,9 +60,10 @@ export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
     setSheet(null);
   }
 
-  function reviewText({ basis }: Edits, text: string) {
-    const edit = { namespace, name: basis.name, basis, value: encodeUtf8(text) };
-    review((api) => planWrite(api, edit), { onDone: discard });
+  /** With `merge`, what someone has since done to the value's other fields stays. */
+  function reviewText({ basis }: Edits, text: string, merge?: Picks) {
+    const edit = { namespace, name: basis.name, basis, value: encodeUtf8(text), merge };
+    review((api) => planWrite(api, edit), { onDone: discard, onStaged: discard });
     setIsInReview(true);
   }
 
@@ -75,7 +77,7 @@ export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
   }
 
   const reviewField = (edits: Edits, place: FieldPlace, edit: FieldEdit) =>
-    reviewText(edits, withEdit(edits.draft, place, edit).draft.text);
+    reviewText(edits, withEdit(edits.draft, place, edit).draft.text, {});
 
   function open(field: OpenSheet['field']) {
     if (current && !hasTyped) setSheet({ ...current, field });
@@ -105,7 +107,7 @@ export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
     isUnsaved,
     /** The draft's edits, and the one in a sheet that is waiting. */
     count: (draft?.edits.length ?? 0) + Number(isSheetWaiting),
-    reviewDraft: () => void (kept && reviewText(kept, kept.draft.text)),
+    reviewDraft: () => void (kept && reviewText(kept, kept.draft.text, {})),
     undoLast,
     discard,
     sheet: sheet && {

@@ -8,7 +8,6 @@ import {
 import { StyleSheet } from 'react-native';
 import {
   Badge,
-  Divider,
   Fact,
   formatBytes,
   Inline,
@@ -35,8 +34,17 @@ function markFor({ before, after }: KeyChange): Mark {
   return before ? replaces('Overwrite') : adds('Write new');
 }
 
+type DetailsProps = {
+  change: KeyChange;
+  /** The name that it is copied from. */
+  from?: string;
+  /** Among many keys, what stays as it is goes unsaid. */
+  isBrief?: boolean;
+};
+type CardProps = Omit<DetailsProps, 'from'> & { operation: Operation };
+
 /** One key of a plan that is shown whole. A move has two. */
-export function ChangeCard({ operation, change }: { operation: Operation; change: KeyChange }) {
+export function ChangeCard({ operation, change, isBrief }: CardProps) {
   const { action, source, value } = operation;
   const endsMove = action === 'move' && change.after === null;
   const from = value && !endsMove ? source : undefined;
@@ -50,7 +58,7 @@ export function ChangeCard({ operation, change }: { operation: Operation; change
           Only once the write above is confirmed
         </Text>
       ) : (
-        <ChangeDetails change={change} from={from?.name} />
+        <ChangeDetails change={change} from={from?.name} isBrief={isBrief} />
       )}
       {from && action === 'put' && (
         <PendingAnswer
@@ -63,13 +71,13 @@ export function ChangeCard({ operation, change }: { operation: Operation; change
   );
 }
 
-/** What a key holds before and after, its value first. `from` is the name that it is copied from. */
-export function ChangeDetails({ change, from }: { change: KeyChange; from?: string }) {
+/** What a key holds before and after, its value first.  */
+export function ChangeDetails({ change, from, isBrief }: DetailsProps) {
   const [before = null, after = null] = [change.before, change.after].map(
     (it) => it && snapshotOf(it),
   );
-  const sides = { before, after };
-  const keptMetadata = before?.metadata === after?.metadata && after?.metadata;
+  const sides = { before, after, isBrief };
+  const keptMetadata = !isBrief && before?.metadata === after?.metadata && after?.metadata;
   return (
     <>
       <ValueDiff before={change.before} after={change.after} />
@@ -79,7 +87,7 @@ export function ChangeDetails({ change, from }: { change: KeyChange; from?: stri
             <StoredText text={from} wrap />
           </Fact>
         )}
-        <BeforeAfter label="Size" describe={sizeOf} {...sides} />
+        {!isBrief && <BeforeAfter label="Size" describe={sizeOf} {...sides} />}
         <BeforeAfter label="Expiration" describe={describeExpiry} {...sides} />
         {keptMetadata ? (
           <MetadataFact json={keptMetadata} />
@@ -108,13 +116,10 @@ export function NamespaceCard({ change }: Pick<NamespacePlan, 'change'>) {
 
 function Heading({ mark, name }: { mark: Mark; name: string }) {
   return (
-    <Stack>
-      <Divider />
-      <Inline wrap>
-        <Badge {...mark} />
-        <StoredText text={name} wrap style={styles.name} />
-      </Inline>
-    </Stack>
+    <Inline wrap>
+      <Badge {...mark} />
+      <StoredText text={name} wrap style={styles.name} />
+    </Inline>
   );
 }
 
@@ -125,12 +130,13 @@ type SidesProps = {
   stored?: boolean;
   before: KeySnapshot | null;
   after: KeySnapshot | null;
+  isBrief?: boolean;
 };
 
-function BeforeAfter({ label, describe, stored, before, after }: SidesProps) {
+function BeforeAfter({ label, describe, stored, before, after, isBrief }: SidesProps) {
   const was = before && describe(before);
   const will = after && describe(after);
-  if (was === null && will === null) return null;
+  if (was === will && (isBrief || was === null)) return null;
   const changes = was !== null && will !== null && was !== will;
   return (
     <Fact label={label}>

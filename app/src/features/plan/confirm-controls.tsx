@@ -11,7 +11,7 @@ import {
   Stack,
   Text,
   TextField,
-  useIsShort,
+  useIsSideways,
   visibleText,
 } from '../../ui';
 import { useAccessObstacle } from './obstacles';
@@ -47,7 +47,7 @@ export function ConfirmControls(props: Props) {
   const { online } = useConnectionStatus();
   const obstacle = useAccessObstacle(plan);
   // On a phone held sideways, a row of its own for Cancel would leave none for the keys.
-  const hasRoom = !useIsShort();
+  const hasRoom = !useIsSideways();
   const [typed, setTyped] = useState('');
   const mayConfirm = isReady && online && !obstacle && (title === null || typed === title);
 

@@ -3,4 +3,5 @@ export { markOf } from './marks';
 export { PlanReviewScreen } from './plan-review-screen';
 export { describeEntry, describeRewrite, describeScope, describeUndoGap } from './plan-words';
 export { RunBar } from './run-bar';
+export { StagedBar } from './staging';
 export { reviewUndo, showPlanReview, useReview } from './use-review';

@@ -5,7 +5,7 @@ import { useSnapshot } from 'valtio';
 import { closeScreen, useResultGuard, type ScreenProps } from '../../navigation';
 import { showReview, useReviews } from '../../state/open-reviews';
 import { useReviewState, type Review } from '../../state/review';
-import { EmptyState, Screen } from '../../ui';
+import { EmptyState, FooterBesideContext, Screen, useIsSideways } from '../../ui';
 import { BulkPreview } from './bulk-preview';
 import { Planning } from './planning';
 import type { RunProps } from './run-figures';
@@ -24,7 +24,15 @@ export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>) {
   const review = useReviews().find(({ id }) => id === planId);
   useEffect(() => showReview(planId), [planId]);
 
-  if (review) return <CurrentStage review={review} onClose={() => closeScreen(route.key)} />;
+  const isSideways = useIsSideways();
+
+  if (review) {
+    return (
+      <FooterBesideContext value={isSideways}>
+        <CurrentStage review={review} onClose={() => closeScreen(route.key)} />
+      </FooterBesideContext>
+    );
+  }
   return (
     <Screen title="Plan Review">
       <EmptyState icon={ClipboardX} title="This plan is no longer open" />

@@ -20,6 +20,8 @@ type Options = ReviewOptions & {
   onStart?: () => void;
   /** A single change was carried out, and Plan Review has just closed. */
   onDone?: (plan: Plan) => void;
+  /** It was staged instead, and Plan Review has just closed. */
+  onStaged?: () => void;
   /** Return true to show the error yourself: Plan Review then closes. */
   onError?: (error: KvError) => boolean;
 };
@@ -30,7 +32,10 @@ let last = { planId: '', at: 0 };
 
 const screenOf = (planId: string) => findScreen('PlanReview', { planId });
 
-function review(planner: Planner, { onStart, onDone, onError, ...options }: Options = {}): void {
+function review(
+  planner: Planner,
+  { onStart, onDone, onStaged, onError, ...options }: Options = {},
+): void {
   if (Date.now() - last.at < DOUBLE_TAP_MS && screenOf(last.planId)) return options.onRelease?.();
 
   function close(): boolean {
@@ -50,6 +55,10 @@ function review(planner: Planner, { onStart, onDone, onError, ...options }: Opti
       // If the user has gone elsewhere, the caller must not move them again.
       if (close()) onDone?.(plan);
       else endReview(id);
+    },
+    onStaged() {
+      close();
+      onStaged?.();
     },
     onWithdrawn() {
       showToast('Stopped before anything was sent');

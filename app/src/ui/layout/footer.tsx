@@ -5,18 +5,26 @@ import { hairline, readableWidth, space } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
 import { useFooterLayout } from './footer-heights';
 
-export function Footer({ children }: { children: ReactNode }) {
+export function Footer({ children, isBeside }: { children: ReactNode; isBeside?: boolean }) {
   const styles = useStyles();
   const inPane = useLayout() !== 'stack';
   return (
-    <View onLayout={useFooterLayout()} style={styles.footer}>
-      <View style={[styles.content, inPane && styles.level]}>{children}</View>
+    <View style={isBeside ? styles.beside : styles.below}>
+      <View onLayout={useFooterLayout()} style={[styles.content, inPane && styles.level]}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles((theme) => ({
-  footer: { borderTopWidth: hairline, borderColor: theme.border },
+  below: { borderTopWidth: hairline, borderColor: theme.border },
+  beside: {
+    width: '40%',
+    justifyContent: 'flex-end',
+    borderLeftWidth: hairline,
+    borderColor: theme.border,
+  },
   content: {
     width: '100%',
     maxWidth: readableWidth,

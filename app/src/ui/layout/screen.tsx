@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme/make-styles';
 import { hairline, space } from '../theme/tokens';
@@ -16,9 +16,13 @@ type Props = Partial<HeaderProps> & {
   children?: ReactNode;
 };
 
+/** Puts the footers of the screens inside it beside their bodies. */
+export const FooterBesideContext = createContext(false);
+
 export function Screen({ title, pinned, body = 'padded', footer, children, ...header }: Props) {
   const styles = useStyles();
   const cramped = useIsCramped();
+  const isBeside = useContext(FooterBesideContext);
   return (
     <View style={styles.screen}>
       {title !== undefined && (
@@ -30,14 +34,18 @@ export function Screen({ title, pinned, body = 'padded', footer, children, ...he
           {pinned && <View style={styles.pinned}>{pinned}</View>}
         </View>
       )}
-      <Body kind={body}>{children}</Body>
-      {footer && <Footer>{footer}</Footer>}
+      <View collapsable={false} style={[styles.rest, isBeside && styles.sideBySide]}>
+        <Body kind={body}>{children}</Body>
+        {footer && <Footer isBeside={isBeside}>{footer}</Footer>}
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.page },
+  rest: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
   top: { borderBottomWidth: hairline, borderColor: theme.border },
   // Folded rather than removed: a sheet that one of its actions opened may hold the keyboard.
   folded: { height: space.xs, overflow: 'hidden' },

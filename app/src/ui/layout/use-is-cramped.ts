@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
+import { useIsSideways } from '../theme/use-layout';
 
 function onKeyboardChange(listener: () => void) {
   const subscriptions = [
@@ -9,11 +10,8 @@ function onKeyboardChange(listener: () => void) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/** True on a phone held sideways. */
-export const useIsShort = () => useWindowDimensions().height < 480;
-
 /** True while the keyboard is open on a phone held sideways, where it leaves about three rows. */
 export function useIsCramped(): boolean {
-  const isShort = useIsShort();
+  const isShort = useIsSideways();
   return useSyncExternalStore(onKeyboardChange, () => isShort && Keyboard.isVisible());
 }

@@ -7,3 +7,9 @@ export function useLayout(): Layout {
   if (width >= 1100) return 'three-panes';
   return width >= 700 ? 'two-panes' : 'stack';
 }
+
+/** A phone on its side: there is width to spare, and little height. */
+export function useIsSideways(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height < 480 && width >= 560;
+}

@@ -34,7 +34,13 @@ export {
   planMirror,
 } from './planners/plan-from-names';
 export { planImport } from './planners/plan-import';
-export { joinPlans, planDelete, planKeyCopy, planWrite, type KeyEdit } from './planners/plan-key';
+export {
+  planDelete,
+  planKeyCopy,
+  planWrite,
+  settleConflict,
+  type KeyEdit,
+} from './planners/plan-key';
 export {
   planCreateNamespace,
   planDeleteNamespace,
@@ -42,6 +48,7 @@ export {
 } from './planners/plan-namespace';
 export { editProblem, planRewrite } from './planners/plan-rewrite';
 export { planBackup, planDeleteKeys, planExpiration, planExport } from './planners/plan-selection';
+export { changesIn, combineEdits, joinPlans, planAfresh, shareAKey } from './planners/plan-staged';
 export { planAgain, planUndo, planUndoRun } from './planners/plan-undo';
 export { openPreview, type Preview, type PreviewRow } from './preview';
 export type { PreviewTally } from './preview-tally';

@@ -8,6 +8,7 @@ import type { NameScope } from '../model/key-scope';
 import type { Account, Jurisdiction, Namespace } from '../model/namespace';
 import type { Version } from '../model/version';
 import type { Clash } from '../values/merge/clash';
+import type { Picks } from '../values/merge/merge-records';
 import type { TextTransform } from '../values/transforms/text-transform';
 
 /** A key, and what it held when it was reviewed. `null` is a name that was free. */
@@ -66,6 +67,19 @@ export type NamespaceOperation =
   /** It goes ahead only if the namespace holds no more than `atMostKeys`. */
   | { action: 'delete'; namespace: Namespace; atMostKeys: number | null };
 
+/** A key has changed from `base` while the user was making `mine` of it. */
+export type Conflict = {
+  base: KeyRecord;
+  mine: KeyWrite;
+  /** The parts that the user edited, over the key as it is now. */
+  overwrite: KeyWrite;
+  /** The other change was this app's too. */
+  isOwn: boolean;
+  /** With these, the plan merges the two changes. With `null`, it overwrites. */
+  picks: Picks | null;
+  clashes: readonly Clash[];
+};
+
 export type PlanWarning = { level: 'note' | 'danger'; message: string };
 
 /** A row of an import file that is left out. `row` counts from 1. */
@@ -121,8 +135,11 @@ export type KeyPlan = PlanBase & {
   wasCompared?: boolean;
   /** The time, by the server's clock, after which its writes would be refused. */
   finishBy?: number;
-  /** Someone changed the key during the edit. `isMerged` says that the plan builds on theirs. */
-  conflict?: { isMerged: boolean; clashes: readonly Clash[] };
+  conflict?: Conflict;
+  /** Why it cannot be confirmed as it stands. */
+  problem?: string;
+  /** For staged changes: the plans that were joined, one a row. */
+  parts?: readonly KeyPlan[];
 };
 
 export type NamespacePlan = PlanBase & {

@@ -37,6 +37,8 @@ export { jsonRows } from './json/json-rows';
 export { jsonSpans } from './json/json-spans';
 export { containerAt, findNodes, rootPlace, treeNodes, type TreeNode } from './json/json-tree';
 export { metadataProblem } from './json/metadata-problem';
+export type { Clash, Side } from './merge/clash';
+export type { Picks } from './merge/merge-records';
 export type { Lazy, Row, Span, SpanKind } from './row';
 export { findInParts, splitIntoParts, type PartPlace } from './text-parts';
 export { textRows } from './text-rows';

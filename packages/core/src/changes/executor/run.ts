@@ -87,6 +87,7 @@ function createRun(kv: Kv, plan: Plan, options: RunOptions): Run {
   const { reader = 'exact', journal = createJournal(), typed, file } = options;
   const isConfirmed = plan.typedConfirmation === null || typed === plan.typedConfirmation;
   refuse(isConfirmed ? null : "Type the namespace's title to confirm");
+  refuse((isKeyPlan(plan) && plan.problem) || null);
   let keepsUndo = options.undo ?? true;
   let isPublishing = false;
   let isClosed = false;

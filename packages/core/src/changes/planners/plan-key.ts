@@ -15,7 +15,7 @@ import { compactJson } from '../../values/json/compact-json';
 import { metadataProblem } from '../../values/json/metadata-problem';
 import { mergeRecords, type Picks } from '../../values/merge/merge-records';
 import { changesOf, holdsAlready } from '../operation';
-import type { KeyPlace, KeyPlan, Operation, PlanWarning } from '../plan';
+import type { Conflict, KeyPlace, KeyPlan, Operation, PlanWarning } from '../plan';
 import { danger, definePlan, listed, note } from './define-plan';
 
 export type KeyAddress = { namespace: Namespace; name: string };
@@ -38,6 +38,7 @@ export type KeyEdit = KeyAddress & {
 export type ReadPlace = KeyPlace & { expects: KeyRecord | null };
 
 const NAME_TAKEN = danger('A key with this name already exists, and will be overwritten.');
+const GONE_SINCE = danger('This key is gone since you opened it, and will be created.');
 /** Text that starts with a byte-order mark travels as base64, which then starts like this. */
 const MARKED_TEXT = '77u/';
 
@@ -71,8 +72,8 @@ export function planOfKeys(
 }
 
 export const putOf = (place: KeyPlace, record: KeyWrite): Operation => ({
-  action: 'put',
   ...place,
+  action: 'put',
   value: { from: 'hand', record },
 });
 
@@ -101,7 +102,7 @@ function edited({ name, value, expiry, metadata }: KeyEdit, kept: KeyRecord | nu
   };
 }
 
-function valueWarnings(before: KeyRecord | null, after: KeyWrite): PlanWarning[] {
+export function valueWarnings(before: KeyRecord | null, after: KeyWrite): PlanWarning[] {
   if (!before) return [];
   if (holdsAlready(before, after) && before.metadata === after.metadata) {
     return [note('Nothing differs from what is stored.')];
@@ -112,44 +113,54 @@ function valueWarnings(before: KeyRecord | null, after: KeyWrite): PlanWarning[]
   return breaksJson ? [danger('The value was valid JSON, and no longer is.')] : [];
 }
 
+function planOfConflict(kv: Kv, place: ReadPlace, given: Omit<Conflict, 'clashes'>): KeyPlan {
+  const { base, mine, overwrite, isOwn, picks } = given;
+  const theirs = place.expects!;
+  const { merged, clashes } = picks
+    ? mergeRecords({ base, mine, theirs }, picks)
+    : { merged: overwrite, clashes: [] };
+  const changed = `${isOwn ? 'This app' : 'Someone'} changed this key after you opened it.`;
+  const isOpen = clashes.some(({ id }) => !picks?.[id]);
+  return planOfKeys(kv, [putOf(place, merged)], {
+    kind: 'write-key',
+    conflict: { ...given, clashes },
+    problem: isOpen ? 'Choose yours or theirs where you both changed the key.' : undefined,
+    warnings: [
+      picks ? note(`${changed} Your change is applied to the new value.`) : danger(changed),
+      ...(isOpen ? [] : valueWarnings(theirs, merged)),
+    ],
+  });
+}
+
+/** The same conflict, merged with these picks, or with `null`, overwritten. It reads nothing. */
+export const settleConflict = (kv: Kv, plan: KeyPlan, picks: Picks | null) =>
+  planOfConflict(kv, plan.operation(0) as ReadPlace, { ...plan.conflict!, picks });
+
 /** Creates or edits one key. */
 export async function planWrite(kv: Kv, edit: KeyEdit): Promise<KeyPlan> {
-  const { namespace, name, basis, merge } = edit;
+  const { namespace, name, basis, merge = null } = edit;
   const place = edit.trustsBasis
     ? { namespace, name, expects: basis }
     : await readPlace(kv, edit, basis);
   const before = place.expects;
+  // For a large value, each of these steps is a pass over megabytes.
   const breathe = createBreather(kv.clock, kv.signal);
-  const warnings: PlanWarning[] = [];
-  let after = edited(edit, basis && (before ?? basis));
-  let conflict: KeyPlan['conflict'];
+  const after = edited(edit, basis && (before ?? basis));
+  await breathe();
 
   // After a lost reply the key holds this very edit, which is nobody else's change.
   const own = kv.store.pending.lastWrite(namespace.id, name);
   const isOwn = own !== undefined && matches(own.after, before);
-  if (basis && before && !matches(basis, before)) {
-    const { merged, clashes } = mergeRecords(
-      { base: basis, mine: edited(edit, basis), theirs: before },
-      merge,
-    );
-    const isMoot = holdsAlready(before, after);
-    if (merge) after = merged;
-    if (!isMoot) conflict = { isMerged: merge !== undefined, clashes };
-    const who = isOwn ? 'This app' : 'Someone';
-    const changed = `${who} changed this key after you opened it.`;
-    if (!isMoot)
-      warnings.push(
-        merge ? note(`${changed} Your change is applied to the new value.`) : danger(changed),
-      );
-  } else if (!basis && before && !(isOwn && holdsAlready(before, after))) warnings.push(NAME_TAKEN);
-  else if (basis && !before)
-    warnings.push(danger('This key is gone since you opened it, and will be created.'));
+  if (basis && before && !matches(basis, before) && !holdsAlready(before, after)) {
+    const mine = edited(edit, basis);
+    return planOfConflict(kv, place, { base: basis, mine, overwrite: after, isOwn, picks: merge });
+  }
 
-  // For a large value, each of these steps is a pass over megabytes.
+  const warnings = valueWarnings(before, after);
+  if (!basis && before && !(isOwn && holdsAlready(before, after))) warnings.unshift(NAME_TAKEN);
+  if (basis && !before) warnings.unshift(GONE_SINCE);
   await breathe();
-  warnings.push(...valueWarnings(before, after));
-  await breathe();
-  return planOfKeys(kv, [putOf(place, after)], { kind: 'write-key', warnings, conflict });
+  return planOfKeys(kv, [putOf(place, after)], { kind: 'write-key', warnings });
 }
 
 export async function planDelete(kv: Kv, address: KeyAddress): Promise<KeyPlan> {
@@ -179,24 +190,4 @@ export async function planKeyCopy(
     source: from.namespace,
     warnings: target.expects ? [NAME_TAKEN] : [],
   });
-}
-
-/**
- * Joins plans of single keys, so that one Confirm looks at all their keys and holds every change
- * back if any has changed. No two may touch one key.
- */
-export function joinPlans(kv: Kv, plans: readonly KeyPlan[]): KeyPlan {
-  const operations: Operation[] = [];
-  for (const plan of plans) {
-    const offset = operations.length;
-    for (let row = 0; row < plan.size; row++) {
-      const { needs, ...operation } = plan.operation(row);
-      operations.push({ ...operation, needs: typeof needs === 'number' ? needs + offset : needs });
-    }
-  }
-  const keys = operations.flatMap(changesOf).map(({ namespace, name }) => namespace.id + name);
-  refuse(new Set(keys).size < keys.length ? 'Two of these changes are to the same key.' : null);
-  const [first, ...rest] = operations;
-  if (!first) throw new KvError('invalid', 'No change is waiting.');
-  return planOfKeys(kv, [first, ...rest], { kind: 'staged' });
 }
