@@ -16,8 +16,11 @@ test('charts the largest branches and expiry, and each bar opens its keys', asyn
   await button(page, 'More').click();
   await button(page, 'Insights').click();
   await expect(button(page, 'user, 500+ keys, 50%')).toBeVisible();
+  await expect(page.getByText('Not every key is counted')).toBeVisible();
+  await expect(button(page, 'Never, 900+ keys')).toBeVisible();
   await button(page, 'Load All').click();
   await expect(button(page, 'user, 1,500 keys, 75%')).toBeVisible();
+  await expect(page.getByText('Not every key is counted')).toBeHidden();
   await expectAccessible(page);
 
   await button(page, 'Within an hour, 100 keys, 5%').click();

@@ -275,3 +275,57 @@ test('a long value under the editor draws no further rows, and keeps its place',
   await button(page, 'Close').click();
   await expect(shownText(page, 'line 110')).toBeInViewport();
 });
+
+async function saveValue(page, text) {
+  await button(page, 'Edit').click();
+  await field(page, 'Value').fill(text);
+  await button(page, 'Review').click();
+  await button(page, /^Confirm/).click();
+  await expect(button(page, 'Undo')).toBeVisible();
+}
+
+test('a write that Cloudflare does not show yet is marked, until it does', async ({
+  page,
+  standIn,
+}) => {
+  await seedAndOpenKey(page, standIn, ['flag', 'off']);
+  standIn.switches.readLagMs = 2500;
+  await saveValue(page, 'on');
+  const mark = shownText(page, 'Cloudflare does not show this yet');
+  await expect(mark).toBeVisible();
+  await expect(shownText(page, 'on')).toBeVisible();
+  await expect(mark).toBeHidden({ timeout: 15_000 });
+  await expect(shownText(page, 'on')).toBeVisible();
+});
+
+test('a rollback is shown, and a newly opened editor starts from what the key holds', async ({
+  page,
+  standIn,
+}) => {
+  const namespace = await seedAndOpenKey(page, standIn, ['flag', 'off']);
+  await saveValue(page, 'on');
+  // Cloudflare has shown the write once.
+  await button(page, 'Refresh value').click();
+  await expect(button(page, 'Refresh value')).toHaveAttribute('aria-busy', 'false');
+
+  namespace.put('flag', 'off');
+  await button(page, 'Refresh value').click();
+  await expect(shownText(page, 'off')).toBeVisible();
+  await expect(page.getByText('someone has rolled your change back')).toBeVisible();
+
+  namespace.put('flag', 'theirs');
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Value')).toHaveValue('theirs');
+});
+
+test('a key that an older namespace cannot address says why it cannot be changed', async ({
+  page,
+  standIn,
+}) => {
+  standIn.main.addNamespace('OLD', { keys: [['a b', 'the value']], supportsUrlEncoding: false });
+  await openTree(page, standIn.tokens.readWrite, 'OLD');
+  await button(page, 'a b').click();
+  await expect(shownText(page, 'the value')).toBeVisible();
+  await expect(shownText(page, 'This key cannot be changed here')).toBeVisible();
+  await expect(button(page, /^(Edit|Delete)$/)).toHaveCount(0);
+});

@@ -1,12 +1,16 @@
 import {
+  bulkAction,
   button,
   expect,
   expectAccessible,
+  expectHeading,
   field,
   namespaceRow,
   numberedKeys,
   openTree,
+  openTreeAsPro,
   shownText,
+  signIn,
   test,
   treeRow,
 } from './support';
@@ -264,4 +268,99 @@ test('coming back to a namespace later lists it again', async ({ page, standIn }
   await page.clock.fastForward(31_000);
   await namespaceRow(page, 'KEYS').click();
   await expect(treeRow(page, 'b')).toBeVisible();
+});
+
+test('the tree says how old it is, drops expired keys, and is refreshed in one tap', async ({
+  page,
+  standIn,
+}) => {
+  await page.clock.install();
+  const expiration = Math.floor(Date.now() / 1000) + 120;
+  const namespace = await open(page, standIn, [
+    ['a:kept', 'v'],
+    ['a:short', 'v', { expiration }],
+  ]);
+  await expect(button(page, 'a, 2 keys')).toBeVisible();
+  await expect(shownText(page, 'Listed just now')).toBeVisible();
+  await page.clock.fastForward(300_000);
+  await expect(shownText(page, 'Listed 5 min ago')).toBeVisible();
+  await expect(button(page, 'a, 1 key')).toBeVisible();
+
+  namespace.put('b', 'v');
+  await button(page, 'Refresh keys').click();
+  await expect(treeRow(page, 'b')).toBeVisible();
+  await expect(shownText(page, 'Listed just now')).toBeVisible();
+});
+
+test('a name that the listing lacks is read, and a stray space is shown', async ({
+  page,
+  standIn,
+}) => {
+  const namespace = await open(page, standIn, named('a'));
+  await expect(treeRow(page, 'a')).toBeVisible();
+  namespace.put('newer', 'v');
+  await filter(page).fill('newer ');
+  await expect(page.getByText('this looks for newer␣')).toBeVisible();
+  await button(page, 'Remove the space').click();
+  await expect(treeRow(page, 'newer')).toBeVisible();
+  expect(listedPrefixes(standIn)).toEqual(['']);
+});
+
+test('an instant namespace is listed only on a tap that names the price', async ({
+  page,
+  standIn,
+}) => {
+  await page.clock.install();
+  standIn.main.addNamespace('OTHER');
+  standIn.main.addNamespace('FLAGS', { keys: named('a:b:c'), mode: 'instant' });
+  await signIn(page, standIn.tokens.readWrite);
+  await button(page, 'Search all namespaces').click();
+  await expect(shownText(page, /^Not searched: FLAGS/)).toBeVisible();
+  await expect(shownText(page, 'Listed just now')).toBeVisible();
+  await button(page, 'Back').click();
+  standIn.clearLog();
+
+  await namespaceRow(page, 'FLAGS').click();
+  await expect(shownText(page, 'Listing these keys costs $0.10')).toBeVisible();
+  await expectAccessible(page);
+  expect(listedPrefixes(standIn)).toEqual([]);
+  await button(page, 'List keys for $0.10').dblclick();
+  await treeRow(page, 'a').click();
+  await treeRow(page, 'b').click();
+  await page.clock.fastForward(600_000);
+  await crumb(page, 'All keys').click();
+  await button(page, 'Back').click();
+  await namespaceRow(page, 'FLAGS').click();
+  await expect(shownText(page, 'Listed 10 min ago')).toBeVisible();
+  expect(listedPrefixes(standIn)).toEqual(['']);
+
+  await button(page, 'Refresh for $0.10').click();
+  await expect(shownText(page, 'Listed just now')).toBeVisible();
+  expect(listedPrefixes(standIn)).toEqual(['', '']);
+});
+
+test('after a large branch is deleted the tree goes on, and marks what is still listed', async ({
+  page,
+  standIn,
+  licenceServer: _,
+}) => {
+  const namespace = standIn.main.addNamespace('KEYS', {
+    keys: [...numberedKeys('a:', 1200), ...named('b')],
+  });
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'KEYS');
+  await treeRow(page, 'a').click();
+  await bulkAction(page, 'Delete prefix');
+  await button(page, /^Confirm/).click();
+  await expectHeading(page, 'Done');
+  await button(page, 'Close').last().click();
+  await expect(shownText(page, 'No keys in this branch')).toBeVisible();
+  await crumb(page, 'All keys').click();
+  await expect(treeRow(page, 'b')).toBeVisible();
+
+  namespace.put('a:100007', 'made again');
+  const held = standIn.hold({ on: 'get-value' });
+  await button(page, 'Refresh keys').click();
+  await button(page, 'a, 1 key, 1 just deleted, and still listed').click();
+  await expect(button(page, 'a:100007, Just deleted, and still listed')).toBeVisible();
+  held.release();
 });

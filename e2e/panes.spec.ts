@@ -124,3 +124,21 @@ test('a crash in one screen leaves the rest usable', async ({ page, standIn }) =
 
   await openProfile(page);
 });
+
+test('a hit of the Sidebar’s search opens beside its own namespace’s tree', async ({ page }) => {
+  await page.setViewportSize(desktop);
+  const tree = page.getByRole('navigation', { name: 'Keys' });
+  await treeRow(page, 'SESSIONS').click();
+  await button(page, 'Search all namespaces').click();
+  await field(page, 'Search for').fill('profile');
+  await treeRow(page, 'user:42:profile').click();
+  await expect(tree.getByRole('heading', { name: 'CONFIG' })).toBeVisible();
+  await expect(treeRow(tree, 'user:42:profile')).toHaveAttribute('aria-current', 'true');
+
+  await page.keyboard.press('Escape');
+  await expect(field(page, 'Search for')).toHaveValue('profile');
+  await treeRow(page.getByRole('main'), 'user:42:profile').click();
+  await button(tree, '+ Key').click();
+  await expect(field(page, 'Key name')).toHaveValue('user:42:');
+  await expect(tree.getByRole('heading', { name: 'CONFIG' })).toBeVisible();
+});

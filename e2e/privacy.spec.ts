@@ -105,7 +105,7 @@ async function runBulkJobs(page) {
   const { text } = await downloadAfter(page, /^Confirm/);
 
   await backTo(page, 'Bulk actions');
-  await pickImport(page, text);
+  await pickImport(page, text.replace('edited', 'imported'));
   await press(page, /^Confirm/);
   await expectHeading(page, 'Done');
 

@@ -16,9 +16,10 @@ const users = (count) =>
   numberedKeys('user:', count).map(([name], at) => [name, `{"email":"person${at}@example.com"}`]);
 
 async function openSearch(page, standIn, keys) {
-  standIn.main.addNamespace('USERS', { keys });
+  const namespace = standIn.main.addNamespace('USERS', { keys });
   await openTree(page, standIn.tokens.readWrite, 'USERS');
   await button(page, 'Search').click();
+  return namespace;
 }
 
 async function searchValuesFor(page, text) {
@@ -45,16 +46,19 @@ test('finds which of 10,000 keys holds an e-mail address', async ({ page, standI
 });
 
 test('a search of values shows hits as they come, stops and resumes', async ({ page, standIn }) => {
-  await openSearch(page, standIn, users(900));
+  await openSearch(page, standIn, users(3000));
+  await button(page, 'Load All').click();
   await searchValuesFor(page, 'person8');
-  const held = standIn.hold({ on: 'bulk-get', skip: 1 });
-  await button(page, 'Search 900 values').click();
+  const held = standIn.hold({ on: 'bulk-get', skip: 25 });
+  await button(page, 'Search 3,000 values').click();
   await expect(treeRow(page, 'user:100008')).toBeVisible();
+  await held.reached;
+  await expect(shownText(page, '111 matches in 2,000 of 3,000 values')).toBeVisible();
   await button(page, 'Stop').click();
   held.release();
-  await expect(shownText(page, '1 match in 10 of 900 values')).toBeVisible();
+  await expect(shownText(page, '111 matches in 2,000 of 3,000 values')).toBeVisible();
   await button(page, 'Resume').click();
-  await expect(shownText(page, '111 matches in 900 values')).toBeVisible();
+  await expect(shownText(page, '111 matches in 3,000 values')).toBeVisible();
 });
 
 test('binary values are searched, and a failed read is not called a miss', async ({
@@ -101,14 +105,14 @@ test('names are found by substring, glob and expression', async ({ page, standIn
 test('filters on metadata and expiration cost no request', async ({ page, standIn }) => {
   const expiration = Math.floor(Date.now() / 1000) + 600;
   await openSearch(page, standIn, [
-    ['both', 'v', { expiration, metadata: { plan: 'pro' } }],
+    ['both', 'v', { expiration, metadata: { plan: 'pro', seats: 0 } }],
     ['expiring', 'v', { expiration }],
-    ['pro', 'v', { metadata: { plan: 'pro' } }],
+    ['pro', 'v', { metadata: { plan: 'pro', seats: 0 } }],
   ]);
   await expect(shownText(page, 'All 3 loaded')).toBeVisible();
   standIn.clearLog();
   await button(page, 'Filters').click();
-  await page.getByRole('textbox', { name: 'Metadata contains' }).fill('"plan": "pro"');
+  await page.getByRole('textbox', { name: 'Metadata contains' }).fill('"plan": "pro", "seats": 0');
   await chip(page, 'Within an hour').click();
   await expectAccessible(page);
   await button(page, 'Apply').click();
@@ -161,7 +165,7 @@ test('bulk reads that prove inexact give way to exact ones, at a cost shown firs
   standIn.clearLog();
   await button(page, 'Search 21 values').click();
   await expect(shownText(page, '1 match in 21 values')).toBeVisible();
-  expect(standIn.requests('bulk-get')).toEqual([]);
+  expect(new Set(standIn.requests('get-value').flatMap(({ keys }) => keys)).size).toBe(21);
 });
 
 test('a search that finds nothing widens to every namespace, and narrows again', async ({
@@ -178,4 +182,80 @@ test('a search that finds nothing widens to every namespace, and narrows again',
   await page.getByRole('switch', { name: 'All namespaces' }).click();
   await button(page, 'Apply').click();
   await expect(shownText(page, '0 matches in 2 keys')).toBeVisible();
+});
+
+test('a key that is newer than the listing is found by its name, or by Refresh', async ({
+  page,
+  standIn,
+}) => {
+  const namespace = await openSearch(page, standIn, users(1500));
+  await button(page, 'Load All').click();
+  await expect(shownText(page, 'All 1,500 loaded')).toBeVisible();
+  namespace.put('zed@example.com', 'v');
+  namespace.put('zoe@example.com', 'v');
+  standIn.clearLog();
+
+  await field(page, 'Search for').fill('zed@example.com ');
+  await button(page, 'Remove the space').click();
+  await expect(treeRow(page, 'zed@example.com')).toBeVisible();
+  expect(standIn.requests('list-keys')).toEqual([]);
+
+  await field(page, 'Search for').fill('@example');
+  await button(page, 'Refresh results').click();
+  await expect(shownText(page, '2 matches in 1,502 keys')).toBeVisible();
+});
+
+test('a finished search of values outlasts stray taps, and follows a delete', async ({
+  page,
+  standIn,
+}) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await openSearch(page, standIn, users(200));
+  await searchValuesFor(page, 'person19');
+  await button(page, 'Search 200 values').click();
+  const result = shownText(page, '11 matches in 200 values');
+  await expect(result).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Values' }).click();
+  await button(page, 'Filters').click();
+  await button(page, 'Apply').click();
+  await treeRow(page, 'user').click();
+  await button(page, 'Keep it').click();
+  await expect(result).toBeVisible();
+  await field(page, 'Search for').fill('person1');
+  await button(page, 'Back to the results for person19').click();
+  await expect(result).toBeVisible();
+
+  await treeRow(page, 'user:100019').click();
+  await button(page, 'Delete').click();
+  await button(page, /^Confirm/).click();
+  await expect(shownText(page, '10 matches in 200 values')).toBeVisible();
+});
+
+test('an account that could not be loaded is named, and a lost network is recovered from', async ({
+  page,
+  standIn,
+}) => {
+  standIn.main.addNamespace('CONFIG', { keys: [['flags', 'v']] });
+  standIn.second.addNamespace('CONFIG', { keys: [['old-flags', 'v']] });
+  const heal = standIn.inject(
+    { kind: 'error', status: 400, code: 10012, message: 'Bad day' },
+    { on: ({ target }) => target.includes(`${standIn.second.id}/storage`), times: Infinity },
+  );
+  await signIn(page, standIn.tokens.bothAccounts);
+  await expect(treeRow(page, 'CONFIG')).toBeVisible();
+  const reconnect = standIn.inject({ kind: 'drop' }, { times: Infinity });
+  await button(page, 'Search all namespaces').click();
+  await field(page, 'Search for').fill('old');
+  await expect(page.getByText('Offline – showing last loaded data')).toBeVisible();
+
+  reconnect();
+  await expect(shownText(page, '0 matches in 1 key')).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByText('cannot be reached').filter({ visible: true })).toHaveCount(0);
+  await expect(shownText(page, 'Not loaded: Fernway Wholesale')).toBeVisible();
+  await expect(shownText(page, 'No matches so far')).toBeVisible();
+
+  heal();
+  await button(page, 'Try again').click();
+  await expect(treeRow(page, 'old-flags')).toBeVisible();
 });

@@ -6,6 +6,8 @@ import {
   expectHeading,
   field,
   namespaceRow,
+  numberedKeys,
+  shownText,
   signIn,
   test,
   treeRow,
@@ -111,4 +113,36 @@ test('exports all the hits of a search', async ({ page }) => {
     { key: 'b:old', value: 'value of b:old' },
     { key: 'old', value: 'value of old' },
   ]);
+});
+
+test('whole branches go in one run, loaded or not', async ({ page, standIn }) => {
+  const namespace = standIn.main.findNamespace('KEYS');
+  for (const key of [...numberedKeys('b:', 1100), ['b/late', 'v']]) namespace.put(...key);
+  await button(page, 'Refresh keys').click();
+  await expect(button(page, 'b, 998+ keys')).toBeVisible();
+  await treeRow(page, 'a').click({ delay: 700 });
+  await tick(page, 'b').click();
+  await expect(shownText(page, '2 whole branches selected')).toBeVisible();
+  await expect(shownText(page, 'Select all leaves out the rows that are not loaded')).toBeVisible();
+  await expectAccessible(page);
+  await treeRow(page, 'a').click();
+  await expect(tick(page, 'a:1')).toBeChecked();
+
+  await button(page, 'Actions').click();
+  await button(page, 'Delete').click();
+  await button(page, 'Confirm: delete 1,105 keys').click();
+  await expectHeading(page, 'Done');
+  expect(namespace.names()).toEqual(['old']);
+});
+
+test('narrowing a search drops the hidden hits from the selection', async ({ page }) => {
+  await button(page, 'Search').click();
+  await field(page, 'Search for').fill('old');
+  await treeRow(page, 'old').last().click({ delay: 700 });
+  await button(page, 'Select all').click();
+  await expect(shownText(page, '2 selected')).toBeVisible();
+  await field(page, 'Search for').fill(':old');
+  await expect(shownText(page, '1 selected')).toBeVisible();
+  await field(page, 'Search for').fill('old');
+  await expect(tick(page, 'old')).not.toBeChecked();
 });

@@ -9,6 +9,7 @@ export {
   openSidebar,
   push,
   replace,
+  returnTo,
   useOpenNamespaceId,
 } from './navigate';
 export type { Routes, ScreenProps, SignInPurpose } from './routes';

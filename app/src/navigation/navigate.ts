@@ -6,7 +6,7 @@ import {
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import type { Routes } from './routes';
-import { branchStack, browsingPart, isSameRoute, reusing, type StackRoute } from './stack';
+import { branchStack, isSameRoute, reusing, treePane, type StackRoute } from './stack';
 
 // These are plain functions because panes, menus and toasts have no screen of their own to ask.
 // Whatever would remove a screen with a draft is held up by that screen's `useDraftGuard`.
@@ -56,6 +56,13 @@ export function dropScreen(routeKey: string): void {
   show(currentStack().filter((route) => route.key !== routeKey));
 }
 
+/** Closes the screens above one, or does nothing if that has gone. */
+export function returnTo(routeKey: string): void {
+  const routes = currentStack();
+  const above = routes[routes.findIndex((route) => route.key === routeKey) + 1];
+  if (above?.key) closeScreen(above.key);
+}
+
 /** The key of the screen with this name and these parameters, if it is open. */
 export function findScreen(...[name, params]: Destination): string | undefined {
   return currentStack().find((route) => isSameRoute(route, { name, params }))?.key;
@@ -88,7 +95,9 @@ export function openBranch(namespaceId: string, segments: readonly string[]): vo
 /** Opens a screen in place of whatever is open above the tree, or beside it on a wide window. */
 export function openBesideTree(...[name, params]: Destination): void {
   Keyboard.dismiss();
-  show([...browsingPart(currentStack()), { name, params }]);
+  const tree = treePane(currentStack());
+  const below = tree ? branchStack(tree.namespaceId, tree.segments) : [{ name: 'Sidebar' }];
+  show([...below, { name, params }]);
 }
 
 export function openKey(namespaceId: string, name: string): void {

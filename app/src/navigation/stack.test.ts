@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { branchStack, browsingPart, reusing } from './stack';
+import { branchStack, browsingPart, reusing, treePane } from './stack';
 
 const mounted = (routes) => routes.map((route, index) => ({ ...route, key: `screen-${index}` }));
 
@@ -19,4 +19,23 @@ test('the panes follow the tree whatever is open above it', () => {
   const tree = branchStack('ns', ['']);
   expect(browsingPart([...tree, { name: 'KeyDetail' }, { name: 'KeyEditor' }])).toEqual(tree);
   expect(browsingPart([{ name: 'Welcome' }])).toEqual([]);
+});
+
+test("a key of another namespace is shown beside that namespace's tree", () => {
+  const search = [...branchStack('staging', ['a']), { name: 'Search' }];
+  const key = (namespaceId) => ({
+    name: 'KeyDetail',
+    params: { namespaceId, name: 'user/7:name' },
+  });
+  expect(treePane([...search, key('production'), { name: 'KeyEditor' }])).toEqual({
+    namespaceId: 'production',
+    segments: ['user', '7'],
+    selectedKey: 'user/7:name',
+    closes: key('production'),
+  });
+  expect(treePane([...search, key('staging')])).toMatchObject({
+    namespaceId: 'staging',
+    segments: ['a'],
+  });
+  expect(treePane([{ name: 'Sidebar' }, { name: 'Search' }])).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { splitKey } from '@cloud-kv/core';
 import type { Routes } from './routes';
 
 /** One entry of the stack. An entry that keeps its `key` keeps its screen mounted. */
@@ -5,7 +6,7 @@ export type StackRoute = { key?: string; name: string; params?: object };
 
 type Params<Name extends keyof Routes> = Routes[Name];
 
-export function paramsOf<Name extends keyof Routes>(name: Name, route: StackRoute | undefined) {
+function paramsOf<Name extends keyof Routes>(name: Name, route: StackRoute | undefined) {
   return route?.name === name ? (route.params as Params<Name>) : undefined;
 }
 
@@ -33,4 +34,25 @@ export function reusing(current: readonly StackRoute[], wanted: StackRoute[]): S
 export function browsingPart<Route extends StackRoute>(routes: readonly Route[]): Route[] {
   const end = routes.findIndex(({ name }) => name !== 'Sidebar' && name !== 'KeyTree');
   return routes.slice(0, end === -1 ? undefined : end);
+}
+
+/** The level that the tree shows beside the stack. `closes` is the screen that it goes with. */
+type TreePane<Route> = Routes['KeyTree'] & { closes: Route; selectedKey?: string };
+
+/**
+ * The open branch, unless the open key is of another namespace, as a hit of a search can be. The
+ * tree is then that key's own, since Edit and Delete must not stand beside a stranger's title.
+ */
+export function treePane<Route extends StackRoute>(
+  routes: readonly Route[],
+): TreePane<Route> | null {
+  const branchRoute = browsingPart(routes).at(-1);
+  const branch = paramsOf('KeyTree', branchRoute);
+  const keyRoute = routes.findLast(({ name }) => name === 'KeyDetail');
+  const key = paramsOf('KeyDetail', keyRoute);
+  if (keyRoute && key && key.namespaceId !== branch?.namespaceId) {
+    const segments = splitKey(key.name).slice(0, -1);
+    return { namespaceId: key.namespaceId, segments, closes: keyRoute, selectedKey: key.name };
+  }
+  return branchRoute && branch ? { ...branch, closes: branchRoute, selectedKey: key?.name } : null;
 }

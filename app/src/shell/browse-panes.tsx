@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyTree } from '../features/keys';
 import { Sidebar } from '../features/namespaces';
 import { closeScreen, goBack } from '../navigation/navigate';
-import { browsingPart, paramsOf, type StackRoute } from '../navigation/stack';
+import { browsingPart, treePane, type StackRoute } from '../navigation/stack';
 import { useBackRequests } from '../platform/back-requests';
 import { useFocusMemory } from '../platform/focus-memory';
 import { ErrorBoundary, hairline, makeStyles, useLayout, WayBackContext } from '../ui';
@@ -20,16 +20,10 @@ export function BrowsePanes({ routes, children }: Props) {
   useBackRequests(routes.length > 1, goBack);
   useFocusMemory(routes.at(-1)?.key);
 
-  const browsing = browsingPart(routes);
-  const branchRoute = browsing.at(-1);
-  const branch = paramsOf('KeyTree', branchRoute);
-  const selectedKey = routes
-    .map((route) => paramsOf('KeyDetail', route))
-    .findLast((key) => key && key.namespaceId === branch?.namespaceId)?.name;
-
-  const wide = layout !== 'stack' && browsing.length > 0;
-  const showsSidebar = wide && (layout === 'three-panes' || !branch);
-  const canGoUp = !showsSidebar || branch?.segments.length !== 0;
+  const tree = treePane(routes);
+  const wide = layout !== 'stack' && browsingPart(routes).length > 0;
+  const showsSidebar = wide && (layout === 'three-panes' || !tree);
+  const canGoUp = !showsSidebar || tree?.segments.length !== 0;
 
   return (
     <View style={styles.panes}>
@@ -40,21 +34,25 @@ export function BrowsePanes({ routes, children }: Props) {
           style={[styles.pane, styles.sidebar]}
         >
           <ErrorBoundary>
-            <Sidebar selectedNamespaceId={branch?.namespaceId} />
+            <Sidebar selectedNamespaceId={tree?.namespaceId} />
           </ErrorBoundary>
         </View>
       )}
-      {wide && branchRoute && branch && (
+      {wide && tree && (
         <View
           role="navigation"
           aria-label="Keys"
           style={[styles.pane, layout === 'two-panes' ? styles.halfTree : styles.tree]}
         >
           <WayBackContext
-            value={canGoUp ? { kind: 'back', onPress: () => closeScreen(branchRoute.key) } : null}
+            value={canGoUp ? { kind: 'back', onPress: () => closeScreen(tree.closes.key) } : null}
           >
-            <ErrorBoundary key={branchRoute.key}>
-              <KeyTree {...branch} selectedKey={selectedKey} />
+            <ErrorBoundary key={JSON.stringify([tree.namespaceId, tree.segments])}>
+              <KeyTree
+                namespaceId={tree.namespaceId}
+                segments={tree.segments}
+                selectedKey={tree.selectedKey}
+              />
             </ErrorBoundary>
           </WayBackContext>
         </View>

@@ -1,15 +1,16 @@
 import {
-  isAtWork,
   startLoadAll,
   type Job,
   type Listing,
-  type LoadAllProgress,
-  type NameScope,
   type Namespace,
+  type NameScope,
 } from '@cloud-kv/core';
-import { useEffect, useMemo } from 'react';
-import { proxy, ref, useSnapshot } from 'valtio';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { proxy, ref, subscribe, useSnapshot } from 'valtio';
+import { trackJob, type JobLabel } from './jobs';
 import { currentApi, onAccountsGone } from './session';
+
+const CATCH_UP_EVERY_MS = 15_000;
 
 /** One listing a namespace, shared by the tree, search and insights. Asking sends nothing. */
 export const listingOf = (namespace: Namespace): Listing => currentApi().store.listing(namespace);
@@ -23,13 +24,44 @@ function holdListings(namespaces: readonly Namespace[]): () => void {
   return () => releases.forEach((release) => release());
 }
 
-/** The store keeps these listings while the screen is open. `namespaces` must keep its identity. */
-export function useListings(namespaces: readonly Namespace[]): Listing[] {
-  useEffect(() => holdListings(namespaces), [namespaces]);
-  return useMemo(() => namespaces.map(listingOf), [namespaces]);
+/** Whatever else of a listing's state changes, its `keys` change with it. */
+function watch(listings: Listing[]) {
+  const readAll = () => listings.map(({ state }) => ({ ...state }));
+  let last = readAll();
+  return {
+    subscribe: (onChange: () => void) => {
+      const stops = listings.map(({ state }) => subscribe(state, onChange));
+      return () => stops.forEach((stop) => stop());
+    },
+    read: () =>
+      listings.every(({ state }, at) => state.keys === last[at]!.keys) ? last : (last = readAll()),
+  };
 }
 
-type Loading = { namespaces: readonly Namespace[]; job: Job<LoadAllProgress> };
+/**
+ * The state of each namespace's listing. While the screen is open the store keeps them, and their
+ * expired keys go. `namespaces` must keep its identity.
+ */
+export function useListings(namespaces: readonly Namespace[]): Listing['state'][] {
+  const listings = useMemo(() => namespaces.map(listingOf), [namespaces]);
+  useEffect(() => holdListings(namespaces), [namespaces]);
+  useEffect(() => {
+    const catchUp = () => listings.forEach((it) => it.catchUp(currentApi().serverNow()));
+    const timer = setInterval(catchUp, CATCH_UP_EVERY_MS);
+    catchUp();
+    return () => clearInterval(timer);
+  }, [listings]);
+  const watched = useMemo(() => watch(listings), [listings]);
+  return useSyncExternalStore(watched.subscribe, watched.read);
+}
+
+/** For a screen that may not list an instant namespace until this is true. */
+export const useMayList = () => {
+  const agreed = useSnapshot(currentApi().store.mayList);
+  return ({ id, instant }: Namespace) => !instant || agreed[id] === true;
+};
+
+type Loading = { namespaces: readonly Namespace[]; job: Job };
 
 /** Kept outside the screens, so that Load All goes on while the user browses. */
 const loadings = proxy({ atWork: ref<Loading[]>([]) });
@@ -40,21 +72,25 @@ onAccountsGone(({ namespaceIds }) => {
   }
 });
 
-/** Resolves with how it ended. */
-export async function loadAll(namespaces: readonly Namespace[], scope: NameScope) {
-  const loading = { namespaces, job: startLoadAll(currentApi(), namespaces, scope) };
+export function loadAll(
+  namespaces: readonly Namespace[],
+  scope: NameScope,
+  label: JobLabel<unknown>,
+) {
+  const job = startLoadAll(currentApi(), namespaces, scope);
   const release = holdListings(namespaces);
-  loadings.atWork = ref([...loadings.atWork, loading]);
-  await loading.job.rested();
-  loadings.atWork = ref(loadings.atWork.filter((other) => other !== loading));
-  release();
-  return loading.job.state;
+  const untrack = trackJob(job, () => label);
+  loadings.atWork = ref([...loadings.atWork, { namespaces, job }]);
+  void job.rested().then(() => {
+    loadings.atWork = ref(loadings.atWork.filter((loading) => loading.job !== job));
+    untrack();
+    release();
+  });
+  return job;
 }
 
 /** The Load All that is at work on one of these namespaces, whichever screen started it. */
 export function useLoadAllIn(namespaces: readonly Namespace[]): Job | undefined {
   const isOurs = ({ id }: Namespace) => namespaces.some((namespace) => namespace.id === id);
-  return useSnapshot(loadings).atWork.find(
-    (loading) => isAtWork(loading.job.state) && loading.namespaces.some(isOurs),
-  )?.job;
+  return useSnapshot(loadings).atWork.find((loading) => loading.namespaces.some(isOurs))?.job;
 }

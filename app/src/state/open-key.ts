@@ -1,9 +1,9 @@
-import type { Namespace } from '@cloud-kv/core';
+import type { LoadedKey, Namespace } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
 import { useSnapshot } from 'valtio';
 import { currentApi, useConnectionStatus, useOnAccessBack } from './session';
 
-export type { LoadedKey } from '@cloud-kv/core';
+export type { LoadedKey };
 
 /** One key with its value, which the store keeps true for as long as the screen is open. */
 export function useOpenKey(namespace: Namespace, name: string) {
@@ -14,7 +14,7 @@ export function useOpenKey(namespace: Namespace, name: string) {
   useEffect(hold, [hold]);
   const { online } = useConnectionStatus();
   useEffect(() => {
-    if (online && openKey.state.failure) void openKey.reload();
+    if (online && openKey.state.failure) void openKey.reload({ byItself: true });
   }, [online, openKey]);
   useOnAccessBack(namespace.account.id, () => openKey.state.failure && void openKey.reload());
 
@@ -29,3 +29,20 @@ export function useOpenKey(namespace: Namespace, name: string) {
 }
 
 export type OpenKey = ReturnType<typeof useOpenKey>;
+
+/**
+ * The key as a read made after the screen opened has found it, and not as a screen below had it.
+ * It then stays the same, whatever happens to the key.
+ */
+export function useKeyAsOpened(namespace: Namespace, name: string) {
+  const openKey = useOpenKey(namespace, name);
+  const [wasRead, setWasRead] = useState(false);
+  const [opened, setOpened] = useState<LoadedKey>();
+  const [reload] = useState(() => currentApi().store.openKey(namespace, name).reload);
+  useEffect(() => void reload().then(() => setWasRead(true)), [reload]);
+
+  const { shown, received, failure } = openKey;
+  const isCurrent = wasRead && received === null && !failure;
+  if (!opened && isCurrent && shown?.kind === 'found') setOpened(shown);
+  return { openKey, opened };
+}

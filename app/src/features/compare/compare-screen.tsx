@@ -1,14 +1,14 @@
-import type { NameScope } from '@cloud-kv/core';
+import { WHOLE_NAMESPACE } from '@cloud-kv/core';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation';
+import { useMayList } from '../../state/listings';
 import { useNamespace } from '../../state/session';
 import { EmptyState, Screen } from '../../ui';
+import { AskToList } from '../instant';
 import { NamespacePicker } from '../namespaces';
 import { describeScope } from '../plan';
 import { ComparisonView } from './comparison-view';
-
-const WHOLE_NAMESPACE: NameScope = { kind: 'prefix', prefix: '' };
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const { scope = WHOLE_NAMESPACE } = route.params;
@@ -17,8 +17,10 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const source = useNamespace(sourceId);
   const target = useNamespace(targetId);
   const header = { title: 'Compare', subtitle: describeScope(scope) };
+  const mayList = useMayList();
+  const unpaid = source && target && [source, target].find((side) => !mayList(side));
 
-  if (source && target && source.id !== target.id) {
+  if (source && target && source.id !== target.id && !unpaid) {
     const swap = () => {
       setSourceId(target.id);
       setTargetId(source.id);
@@ -48,11 +50,15 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
         excludeId={sourceId}
         onChange={({ id }) => setTargetId(id)}
       />
-      <EmptyState
-        icon={GitCompareArrows}
-        title="Choose two namespaces"
-        message="See which keys are missing, extra or different, across accounts too. Comparing changes nothing."
-      />
+      {unpaid ? (
+        <AskToList namespace={unpaid} />
+      ) : (
+        <EmptyState
+          icon={GitCompareArrows}
+          title="Choose two namespaces"
+          message="See which keys are missing, extra or different, across accounts too. Comparing changes nothing."
+        />
+      )}
     </Screen>
   );
 }

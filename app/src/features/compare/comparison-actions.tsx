@@ -1,34 +1,30 @@
-import type { Comparison, NameScope } from '@cloud-kv/core';
+import type { Comparison, NameScope, SyncTicks } from '@cloud-kv/core';
 import { useConnectionStatus } from '../../state/session';
 import { Button, formatDuration, Inline, Notice, Stack, Text } from '../../ui';
-import { SyncActions } from './sync-actions';
+import { Age } from '../keys';
+import { SyncButton } from './sync-button';
 import { useComparisonState } from './use-comparison';
 
-type Props = { comparison: Comparison; scope: NameScope; canSync: boolean; onRestart: () => void };
+type Props = {
+  comparison: Comparison;
+  scope: NameScope;
+  /** `null` where the target cannot be written to. */
+  ticks: SyncTicks | null;
+  onRestart: () => void;
+};
 
-export function ComparisonActions({ comparison, scope, canSync, onRestart }: Props) {
-  const { phase, readers, counts, outdated } = useComparisonState(comparison);
+export function ComparisonActions({ comparison, scope, ticks, onRestart }: Props) {
+  const { phase, readers, counts, startedAt } = useComparisonState(comparison);
   const { online } = useConnectionStatus();
 
   if (phase === 'listing' || phase === 'reading')
     return <Button label="Stop" onPress={comparison.stop} />;
 
-  const again = (
-    <Button
-      label="Compare again"
-      variant={outdated ? 'primary' : 'plain'}
-      compact={!outdated}
-      disabled={!online}
-      onPress={onRestart}
-    />
-  );
-  if (outdated) return again;
-
-  if (phase === 'choosing') {
-    const { quotaWarning } = comparison.forecast('exact');
-    return (
-      <>
-        {quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}
+  const { quotaWarning } = comparison.forecast('exact');
+  return (
+    <>
+      {phase === 'choosing' && quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}
+      {phase === 'choosing' && (
         <Inline style={{ alignItems: 'flex-start' }}>
           {readers.map((reader) => (
             <Stack key={reader} gap="xs" grow>
@@ -44,31 +40,34 @@ export function ComparisonActions({ comparison, scope, canSync, onRestart }: Pro
             </Stack>
           ))}
         </Inline>
-        {canSync && counts && counts.different + counts.onlyInSource > 0 && (
-          <SyncActions
-            comparison={comparison}
-            scope={scope}
-            counts={counts}
-            disabled={!online}
-            secondary
-          />
-        )}
-      </>
-    );
-  }
-
-  const next =
-    phase === 'stopped' ? (
-      <Button label="Resume" disabled={!online} onPress={comparison.resume} />
-    ) : (
-      again
-    );
-  return (
-    <>
-      {canSync && counts && (
-        <SyncActions comparison={comparison} scope={scope} counts={counts} disabled={!online} />
       )}
-      {next}
+      {phase === 'stopped' && (
+        <Button label="Resume" disabled={!online} onPress={comparison.resume} />
+      )}
+      {ticks && counts && (
+        <SyncButton
+          comparison={comparison}
+          scope={scope}
+          counts={counts}
+          ticks={ticks}
+          disabled={!online}
+          secondary={phase === 'choosing'}
+        />
+      )}
+      {counts && (
+        <Inline>
+          <Stack grow>
+            <Age verb="Compared" at={startedAt} />
+          </Stack>
+          <Button
+            label="Compare again"
+            variant="plain"
+            compact
+            disabled={!online}
+            onPress={onRestart}
+          />
+        </Inline>
+      )}
     </>
   );
 }

@@ -25,6 +25,7 @@ function describeCounts({ different, onlyInSource, onlyInTarget }: Record<Verdic
 export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
   const state = useComparisonState(comparison);
   const { phase, error, counts, listed, read, toRead, reader } = state;
+  const { fault } = state.state;
   const progress = `Read ${formatCount(read)} of ${formatQuantity(toRead, 'key')} on both sides`;
 
   if (phase === 'listing') {
@@ -45,13 +46,15 @@ export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
         <Text variant="caption" color="muted" tabular>
           {progress}
         </Text>
+        {fault && <Notice tone="warning">{fault.message}</Notice>}
       </Stack>
     );
   }
-  if (state.outdated) {
+  if (state.outdated && phase === 'done') {
     return (
       <Notice tone="warning" title="Out of date">
-        This app has changed some of these keys since they were compared.
+        This app has changed some of these keys since they were compared. The findings on the others
+        still stand.
       </Notice>
     );
   }

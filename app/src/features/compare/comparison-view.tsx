@@ -1,13 +1,13 @@
-import type { NamespacePair, NameScope } from '@cloud-kv/core';
+import { FIRST_TICKS, type Finding, type NamespacePair, type NameScope } from '@cloud-kv/core';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
-import { useDraftGuard } from '../../navigation';
-import { useKeepAwake } from '../../platform/keep-awake';
+import { useResultGuard } from '../../navigation';
 import { useCanWrite } from '../../state/session';
 import { askToConfirm, IconButton, Screen, Stack } from '../../ui';
 import { ComparisonActions } from './comparison-actions';
 import { ComparisonStatus } from './comparison-status';
 import { FindingsList } from './findings-list';
+import { InstantSide } from './instant-side';
 import { KeyDiffSheet } from './key-diff-sheet';
 import { PairRow } from './pair-row';
 import { useComparison, useComparisonState } from './use-comparison';
@@ -20,31 +20,39 @@ type Props = {
   onChange: () => void;
 };
 
-const LONG_READING_SECONDS = 60;
+/** Reading again takes a few seconds, and a tenth of the requests of five minutes. */
+const CHEAP_REQUESTS = 100;
 
 const END_COMPARISON = {
   title: 'End this comparison?',
   message: 'The keys read so far would have to be read again.',
-  confirmLabel: 'End it',
   cancelLabel: 'Keep comparing',
-  destructive: true,
 };
+
+const START_AGAIN = { ...END_COMPARISON, title: 'Compare again?', confirmLabel: 'Start again' };
 
 export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props) {
   const { comparison, restart } = useComparison(pair, scope);
-  const { phase, readers, reader, counts, listed, outdated } = useComparisonState(comparison);
+  const { phase, readers, reader, counts, outdated } = useComparisonState(comparison);
   const canSync = useCanWrite(pair.target);
-  const [openName, setOpenName] = useState<string | null>(null);
-  // A stray tap must neither end a costly reading nor lose what a long one has left to act on.
-  const isCostlyReading = phase === 'reading' && readers.length > 1;
-  const isLong = reader !== null && comparison.forecast(reader).seconds > LONG_READING_SECONDS;
-  const isSettled = outdated || counts?.same === listed;
-  const isWorthKeeping = isCostlyReading || (isLong && !isSettled);
-  async function endBy(leave: () => void) {
-    if (!isWorthKeeping || (await askToConfirm(END_COMPARISON))) leave();
+  const [ticks, setTicks] = useState(FIRST_TICKS);
+  const [opened, setOpened] = useState<Finding | null>(null);
+
+  // A stray tap must neither end a costly reading nor lose what one has left to act on.
+  const isCostly =
+    (phase === 'reading' && readers.length > 1) ||
+    (reader !== null && comparison.forecast(reader).requests > CHEAP_REQUESTS);
+  const differing = counts ? counts.different + counts.onlyInSource + counts.onlyInTarget : 0;
+  const isWorthKeeping = isCostly && (phase !== 'done' || differing > 0);
+  const endBy = useResultGuard(isWorthKeeping, END_COMPARISON);
+
+  /** It asks also where all was the same, unless the app's own writes have left nothing to keep. */
+  async function compareAgain() {
+    const asks = outdated ? isWorthKeeping : isCostly;
+    if (asks && !(await askToConfirm(START_AGAIN))) return;
+    setTicks(FIRST_TICKS);
+    restart();
   }
-  useDraftGuard(isWorthKeeping, END_COMPARISON);
-  useKeepAwake(phase === 'listing' || phase === 'reading');
 
   return (
     <Screen
@@ -54,32 +62,44 @@ export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props)
         <IconButton
           label="Swap source and target"
           icon={ArrowLeftRight}
-          onPress={() => void endBy(onSwap)}
+          onPress={() => endBy(onSwap)}
         />
       }
       footer={
         <ComparisonActions
           comparison={comparison}
           scope={scope}
-          canSync={canSync}
-          onRestart={restart}
+          ticks={canSync ? ticks : null}
+          onRestart={() => void compareAgain()}
         />
       }
     >
       <FindingsList
         comparison={comparison}
-        onOpen={setOpenName}
+        ticks={canSync ? ticks : null}
+        onTicks={setTicks}
+        onOpen={setOpened}
         header={
           <>
-            <PairRow pair={pair} onPress={() => void endBy(onChange)} />
+            <PairRow pair={pair} onPress={() => endBy(onChange)} />
             <Stack padded>
               <ComparisonStatus comparison={comparison} />
+              {[pair.source, pair.target].map(
+                (side) =>
+                  side.instant && (
+                    <InstantSide
+                      key={side.id}
+                      namespace={side}
+                      onListed={() => void compareAgain()}
+                    />
+                  ),
+              )}
             </Stack>
           </>
         }
       />
-      {openName !== null && (
-        <KeyDiffSheet pair={pair} name={openName} onClose={() => setOpenName(null)} />
+      {opened && (
+        <KeyDiffSheet comparison={comparison} finding={opened} onClose={() => setOpened(null)} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Equal from 'lucide-react-native/icons/equal';
 import EqualNot from 'lucide-react-native/icons/equal-not';
 import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { Glyph, Tone } from '../../ui';
 
@@ -12,6 +13,7 @@ export const VERDICTS: Record<Verdict, { title: string; icon: Glyph; tone: Tone 
   onlyInSource: { title: 'Only in source', icon: Plus, tone: 'success' },
   onlyInTarget: { title: 'Only in target', icon: Minus, tone: 'danger' },
   unknown: { title: 'Could not be compared', icon: CircleQuestionMark, tone: 'neutral' },
+  written: { title: 'Changed since by this app', icon: Pencil, tone: 'neutral' },
   same: { title: 'Same', icon: Equal, tone: 'neutral' },
 };
 
@@ -20,7 +22,7 @@ export type Shown = Record<Verdict, number>;
 
 export type FindingRow = { verdict: Verdict } & (
   | { kind: 'group'; count: number }
-  | { kind: 'key'; name: string; note?: string }
+  | { kind: 'key'; finding: Finding; note?: string }
   | { kind: 'more'; hidden: number }
 );
 
@@ -36,7 +38,7 @@ export function findingRows(comparison: Comparison, counts: Shown, shown: Shown)
     if (count === 0) return [];
     const rows: FindingRow[] = [{ kind: 'group', verdict, count }];
     for (const finding of comparison.findings(verdict, shown[verdict])) {
-      rows.push({ kind: 'key', verdict, name: finding.name, note: noteOn(finding) });
+      rows.push({ kind: 'key', verdict, finding, note: noteOn(finding) });
     }
     const hidden = count - shown[verdict];
     if (shown[verdict] > 0 && hidden > 0) rows.push({ kind: 'more', verdict, hidden });

@@ -1,6 +1,26 @@
-import type { Comparison, Verdict } from '@cloud-kv/core';
+import {
+  countTicked,
+  isSyncGroup,
+  isTicked,
+  tickGroup,
+  tickKey,
+  type Comparison,
+  type Finding,
+  type SyncTicks,
+  type Verdict,
+} from '@cloud-kv/core';
 import { useState, type ReactElement } from 'react';
-import { Badge, formatCount, Icon, List, Row, StoredText, Text, visibleText } from '../../ui';
+import {
+  Badge,
+  formatCount,
+  formatQuantity,
+  Icon,
+  List,
+  Row,
+  StoredText,
+  Text,
+  visibleText,
+} from '../../ui';
 import { findingRows, VERDICTS, type FindingRow, type Shown } from './finding-rows';
 import { useComparisonState } from './use-comparison';
 
@@ -13,15 +33,43 @@ const SHOWN_AT_FIRST: Shown = {
   onlyInSource: FIRST_ROWS,
   onlyInTarget: FIRST_ROWS,
   unknown: FIRST_ROWS,
+  written: FIRST_ROWS,
   same: 0,
 };
 
-type Props = { comparison: Comparison; header: ReactElement; onOpen: (name: string) => void };
+type Props = {
+  comparison: Comparison;
+  header: ReactElement;
+  /** `null` where the target cannot be written to. */
+  ticks: SyncTicks | null;
+  onTicks: (ticks: SyncTicks) => void;
+  onOpen: (finding: Finding) => void;
+};
 
-export function FindingsList({ comparison, header, onOpen }: Props) {
+export function FindingsList({ comparison, header, ticks, onTicks, onOpen }: Props) {
   const { counts } = useComparisonState(comparison);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const show = (verdict: Verdict, count: number) => setShown({ ...shown, [verdict]: count });
+
+  function groupTick(group: Verdict) {
+    if (!ticks || !counts || !isSyncGroup(group)) return undefined;
+    const [all, ticked] = [counts[group], countTicked(ticks, comparison, counts)[group]];
+    const deleteAll = `Delete ${formatQuantity(all, 'key')} that only the target has`;
+    return {
+      label: group === 'onlyInTarget' ? deleteAll : VERDICTS[group].title,
+      checked: ticked === all || (ticked > 0 && ('mixed' as const)),
+      onChange: (checked: boolean) => onTicks(tickGroup(ticks, comparison, group, checked)),
+    };
+  }
+
+  function keyTick(group: Verdict, name: string) {
+    if (!ticks || !isSyncGroup(group)) return undefined;
+    return {
+      label: visibleText(name),
+      checked: isTicked(ticks, comparison, name),
+      onChange: (checked: boolean) => onTicks(tickKey(ticks, group, name, checked)),
+    };
+  }
 
   function renderRow(row: FindingRow) {
     const { verdict } = row;
@@ -33,6 +81,8 @@ export function FindingsList({ comparison, header, onOpen }: Props) {
           <Row
             label={`${title}, ${formatCount(row.count)}`}
             title={<Text variant="heading">{title}</Text>}
+            subtitle={ticks && verdict === 'onlyInTarget' && 'A sync deletes those that you tick'}
+            tick={groupTick(verdict)}
             trailing={<Badge label={formatCount(row.count)} tone={tone} />}
             expanded={isOpen}
             onPress={() => show(verdict, isOpen ? 0 : FIRST_ROWS)}
@@ -41,11 +91,12 @@ export function FindingsList({ comparison, header, onOpen }: Props) {
       case 'key':
         return (
           <Row
-            label={`${visibleText(row.name)}, ${row.note ?? title}`}
+            label={`${visibleText(row.finding.name)}, ${row.note ?? title}`}
             leading={<Icon icon={icon} color={tone} size={16} />}
-            title={<StoredText text={row.name} />}
+            title={<StoredText text={row.finding.name} />}
             subtitle={row.note}
-            onPress={verdict === 'unknown' ? undefined : () => onOpen(row.name)}
+            tick={keyTick(verdict, row.finding.name)}
+            onPress={() => onOpen(row.finding)}
           />
         );
       case 'more':
@@ -64,7 +115,7 @@ export function FindingsList({ comparison, header, onOpen }: Props) {
       data={counts ? findingRows(comparison, counts, shown) : []}
       ListHeaderComponent={header}
       keyExtractor={(row) =>
-        row.kind === 'key' ? `key ${row.name}` : `${row.kind} ${row.verdict}`
+        row.kind === 'key' ? `key ${row.finding.name}` : `${row.kind} ${row.verdict}`
       }
       getItemType={(row) => row.kind}
       renderItem={({ item }) => renderRow(item)}

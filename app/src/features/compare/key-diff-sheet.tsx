@@ -1,48 +1,105 @@
-import type { Namespace, NamespacePair } from '@cloud-kv/core';
-import { useOpenKey, type OpenKey } from '../../state/open-key';
-import { Inline, Sheet, Stack, Text, visibleText } from '../../ui';
-import { UnloadedValue } from '../values';
+import {
+  isKind,
+  PREVIEW_LIMIT_BYTES,
+  toKvError,
+  withOptions,
+  type Comparison,
+  type Finding,
+  type KeyPair,
+  type KvError,
+  type Namespace,
+} from '@cloud-kv/core';
+import Download from 'lucide-react-native/icons/download';
+import { useEffect, useState } from 'react';
+import { currentApi } from '../../state/session';
+import {
+  EmptyState,
+  ErrorState,
+  formatBytes,
+  Inline,
+  LoadingState,
+  Sheet,
+  Stack,
+  Text,
+  visibleText,
+} from '../../ui';
+import { Age, RefreshButton } from '../keys';
 import { KeyDiff } from './key-diff';
 
-type Props = { pair: NamespacePair; name: string; onClose: () => void };
+type Props = { comparison: Comparison; finding: Finding; onClose: () => void };
+
+/** Without `maxBytes`, a value of any size is loaded. */
+type Request = { maxBytes?: number };
+type Answer = { to: Request; at: number; records?: KeyPair; error?: KvError };
+
+/** Reads through the comparison, so that a sync expects exactly what was shown here. */
+function useRecords(comparison: Comparison, finding: Finding) {
+  const [request, ask] = useState<Request>({ maxBytes: PREVIEW_LIMIT_BYTES });
+  const [answer, setAnswer] = useState<Answer>();
+
+  useEffect(() => {
+    const stop = new AbortController();
+    const kv = withOptions(currentApi(), { signal: stop.signal });
+    const asked = { to: request, at: kv.clock.now() };
+    void comparison.open(finding, kv, request.maxBytes).then(
+      (records) => setAnswer({ ...asked, records }),
+      (error: unknown) => stop.signal.aborted || setAnswer({ ...asked, error: toKvError(error) }),
+    );
+    return () => stop.abort();
+  }, [comparison, finding, request]);
+
+  return {
+    answer: answer?.to === request ? answer : undefined,
+    reload: () => ask({ ...request }),
+    loadWhole: () => ask({}),
+  };
+}
 
 /** One key, read afresh on both sides and drawn as the change that a sync would make. */
-export function KeyDiffSheet({ pair, name, onClose }: Props) {
-  const source = useOpenKey(pair.source, name);
-  const target = useOpenKey(pair.target, name);
-  const unloaded = [source, target].find(({ shown }) => !shown || shown.kind === 'large');
+export function KeyDiffSheet({ comparison, finding, onClose }: Props) {
+  const { answer, reload, loadWhole } = useRecords(comparison, finding);
+  const { records, error } = answer ?? {};
 
   return (
-    <Sheet visible title={name} storedTitle onClose={onClose}>
-      <Stack gap="xs">
-        <Side glyph="−" tone="danger" side="Target" namespace={pair.target} openKey={target} />
-        <Side glyph="+" tone="success" side="Source" namespace={pair.source} openKey={source} />
-      </Stack>
-      {unloaded ? (
-        <UnloadedValue openKey={unloaded} />
+    <Sheet visible title={finding.name} storedTitle onClose={onClose}>
+      <Inline>
+        <Stack grow gap="xs">
+          <Side side="Target" namespace={comparison.target} isMissing={records?.target === null} />
+          <Side side="Source" namespace={comparison.source} isMissing={records?.source === null} />
+          {answer?.records && <Age verb="Read" at={answer.at} />}
+        </Stack>
+        <RefreshButton label="Refresh both sides" busy={!answer} onPress={reload} />
+      </Inline>
+      {records ? (
+        <KeyDiff before={records.target} after={records.source} />
+      ) : isKind(error, 'too-large') ? (
+        <EmptyState
+          icon={Download}
+          title={`This value is over ${formatBytes(PREVIEW_LIMIT_BYTES)}`}
+          action={{ label: 'Load value', onPress: loadWhole }}
+        />
+      ) : error ? (
+        <ErrorState title="It could not be compared" message={error.message} onRetry={reload} />
       ) : (
-        <KeyDiff before={loaded(target)} after={loaded(source)} />
+        <LoadingState label="Loading the value" />
       )}
     </Sheet>
   );
 }
 
-const loaded = ({ shown }: OpenKey) => (shown?.kind === 'found' ? shown : null);
+const SIDES = {
+  Target: { glyph: '−', tone: 'danger' },
+  Source: { glyph: '+', tone: 'success' },
+} as const;
 
-type SideProps = {
-  glyph: string;
-  tone: 'danger' | 'success';
-  side: string;
-  namespace: Namespace;
-  openKey: OpenKey;
-};
+type SideProps = { side: keyof typeof SIDES; namespace: Namespace; isMissing: boolean };
 
-function Side({ glyph, tone, side, namespace, openKey }: SideProps) {
-  const absence = openKey.shown?.kind === 'missing' ? ' (no such key)' : '';
+function Side({ side, namespace, isMissing }: SideProps) {
+  const absence = isMissing ? ' (no such key)' : '';
   return (
     <Inline>
-      <Text variant="mono" color={tone}>
-        {glyph}
+      <Text variant="mono" color={SIDES[side].tone}>
+        {SIDES[side].glyph}
       </Text>
       <Stack grow>
         <Text

@@ -1,15 +1,15 @@
+import type { KeyRecord } from '@cloud-kv/core';
 import { useMemo, type ReactNode } from 'react';
-import type { LoadedKey } from '../../state/open-key';
 import { formatDateTime, Stack, Text } from '../../ui';
 import { ValueDiff } from '../values';
 
 /** `null` is a key that does not exist. */
-type Props = { before: LoadedKey | null; after: LoadedKey | null };
+type Props = { before: KeyRecord | null; after: KeyRecord | null };
 
 /** To the second, since that can be the whole difference. */
-function expirationText(key: LoadedKey | null): string | null {
+function expirationText(key: KeyRecord | null): string | null {
   if (!key) return null;
-  const { expiration } = key.record;
+  const { expiration } = key;
   return expiration === null ? 'Never' : `${formatDateTime(expiration * 1000)} (${expiration})`;
 }
 
@@ -17,13 +17,10 @@ export function KeyDiff({ before, after }: Props) {
   return (
     <>
       <Part title="Value">
-        <ValueDiff before={before?.record ?? null} after={after?.record ?? null} />
+        <ValueDiff before={before} after={after} />
       </Part>
       <Part title="Metadata">
-        <FieldDiff
-          before={before?.record.metadata ?? null}
-          after={after?.record.metadata ?? null}
-        />
+        <FieldDiff before={before?.metadata ?? null} after={after?.metadata ?? null} />
       </Part>
       <Part title="Expiration">
         <FieldDiff before={expirationText(before)} after={expirationText(after)} />

@@ -1,7 +1,7 @@
 import type { Namespace } from '@cloud-kv/core';
 import { useState } from 'react';
 import { closeScreen, type ScreenProps } from '../../navigation';
-import { useOpenKey, type LoadedKey } from '../../state/open-key';
+import { useKeyAsOpened } from '../../state/open-key';
 import { findNamespace } from '../../state/session';
 import { Screen } from '../../ui';
 import { NamespaceGone } from '../keys';
@@ -17,11 +17,8 @@ function ExistingKeyEditor({
   name: string;
   onSaved: () => void;
 }) {
-  const openKey = useOpenKey(editor.namespace, name);
+  const { openKey, opened } = useKeyAsOpened(editor.namespace, name);
   const accessNotice = useAccessNotice(editor.namespace.account, 'read');
-  // A draft stays on the key that it began with, whatever happens to that key meanwhile.
-  const [opened, setOpened] = useState<LoadedKey>();
-  if (!opened && openKey.shown?.kind === 'found') setOpened(openKey.shown);
 
   if (opened) return <KeyEditor {...editor} opened={opened} />;
   return (

@@ -21,10 +21,18 @@ type Props = {
   atLeast?: boolean;
   /** The count that fills the width. */
   longest: number;
-  total: number;
+  /** Given where the bar says its share. */
+  total?: number;
   tone?: Tone;
   onPress: () => void;
 };
+
+/** Rounding never makes a share look like none or all. */
+function describeShare(count: number, total: number): string {
+  const percent = Math.round((100 * count) / total);
+  if (percent === 0 && count > 0) return '<1%';
+  return percent === 100 && count < total ? '>99%' : `${percent}%`;
+}
 
 export function ChartBar({
   name,
@@ -39,12 +47,13 @@ export function ChartBar({
   const styles = useStyles();
   const { ink } = useTheme().tones[tone];
   const amount = formatCount(count) + (atLeast ? '+' : '');
-  const percent = Math.round((100 * count) / total);
-  const share = percent === 0 && count > 0 ? '<1%' : `${percent}%`;
+  const share = total === undefined ? null : describeShare(count, total);
 
   return (
     <Row
-      label={`${name}, ${amount} ${amount === '1' ? 'key' : 'keys'}, ${share}`}
+      label={[name, `${amount} ${amount === '1' ? 'key' : 'keys'}`, share]
+        .filter(Boolean)
+        .join(', ')}
       title={
         <Stack gap="xs">
           <Inline>
@@ -52,9 +61,11 @@ export function ChartBar({
             <Text variant="label" tabular>
               {amount}
             </Text>
-            <Text variant="caption" color="muted" tabular style={styles.share}>
-              {share}
-            </Text>
+            {share && (
+              <Text variant="caption" color="muted" tabular style={styles.share}>
+                {share}
+              </Text>
+            )}
           </Inline>
           <View style={styles.track}>
             {count > 0 && (

@@ -6,10 +6,11 @@ import {
   type NamespaceInsights,
   type NameScope,
 } from '@cloud-kv/core';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import { useEffect, useState } from 'react';
 import type { ScreenProps } from '../../navigation';
 import { currentApi, useNamespace } from '../../state/session';
-import { LoadingState, Screen } from '../../ui';
+import { EmptyState, LoadingState, Screen } from '../../ui';
 import { LoadControls, NamespaceGone, namespaceLabel, NoKeys, useScopeKeys } from '../keys';
 import { Charts } from './charts';
 
@@ -22,7 +23,7 @@ export function InsightsScreen({ route }: ScreenProps<'Insights'>) {
 
 function Insights({ namespace }: { namespace: Namespace }) {
   const loaded = useScopeKeys(namespace, ALL_KEYS);
-  const insights = useInsights(loaded.keys);
+  const counted = useInsights(loaded.keys);
 
   return (
     <Screen
@@ -32,9 +33,19 @@ function Insights({ namespace }: { namespace: Namespace }) {
       footer={<LoadControls loaded={loaded} />}
     >
       {loaded.count === 0 ? (
-        <NoKeys namespaceId={namespace.id} scope={ALL_KEYS} loaded={loaded} />
-      ) : insights?.keys ? (
-        <Charts namespaceId={namespace.id} insights={insights} />
+        <NoKeys loaded={loaded} />
+      ) : counted?.insights.keys ? (
+        <Charts
+          namespaceId={namespace.id}
+          insights={counted.insights}
+          isPartial={!counted.keys.isComplete(ALL_KEYS)}
+        />
+      ) : counted?.keys === loaded.keys ? (
+        <EmptyState
+          icon={ChartBar}
+          title="No keys to count"
+          message="The loaded keys have just been deleted, or have expired."
+        />
       ) : (
         <LoadingState label="Counting keys" />
       )}
@@ -43,7 +54,7 @@ function Insights({ namespace }: { namespace: Namespace }) {
 }
 
 /** One count at a time: keys that arrive meanwhile are counted next, so Load All piles up no work. */
-function useInsights(keys: LoadedKeys): NamespaceInsights | undefined {
+function useInsights(keys: LoadedKeys) {
   const [counting, setCounting] = useState(keys);
   const [counted, setCounted] = useState<{ keys: LoadedKeys; insights: NamespaceInsights }>();
   if (counted?.keys === counting && counting !== keys) setCounting(keys);
@@ -54,5 +65,5 @@ function useInsights(keys: LoadedKeys): NamespaceInsights | undefined {
     );
   }, [counting]);
 
-  return counted?.insights;
+  return counted;
 }

@@ -12,14 +12,14 @@ export const refreshLabel = ({ instant }: Namespace) =>
 type Props = {
   namespace: Namespace;
   /** Starts, or starts again, the work that needs the listing. */
-  onAgree: () => void;
+  onAgree?: () => void;
 };
 
 /** Stands in for whatever needs the keys of an instant namespace, until the user agrees to pay. */
 export function AskToList({ namespace, onAgree }: Props) {
   function agree() {
     currentApi().store.mayList[namespace.id] = true;
-    onAgree();
+    onAgree?.();
   }
 
   return (

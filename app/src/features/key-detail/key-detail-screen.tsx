@@ -1,4 +1,4 @@
-import { planDelete, type Namespace } from '@cloud-kv/core';
+import { fitsInPath, planDelete, type Namespace } from '@cloud-kv/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState } from 'react';
@@ -7,13 +7,14 @@ import { loadedEntry } from '../../state/listings';
 import { useOpenKey } from '../../state/open-key';
 import { useCanWrite, useConnectionStatus, useNamespace } from '../../state/session';
 import { Button, Inline, Notice, Screen } from '../../ui';
-import { NamespaceGone, namespaceLabel } from '../keys';
+import { NamespaceGone, namespaceLabel, RefreshButton } from '../keys';
 import { useReview } from '../plan';
 import { useAccessNotice } from '../sign-in';
 import { UnloadedValue } from '../values';
 import { DraftBar } from './draft-bar';
 import { KeyFacts } from './key-facts';
 import { KeyMenu } from './key-menu';
+import { CheckedFact, DoubtNotice, UnchangeableNotice } from './key-notices';
 import { KeyPreview, ValueSheet } from './key-preview';
 import { useValueEdits } from './use-value-edits';
 
@@ -29,7 +30,7 @@ function KeyDetail({
   onDraft: (namespace: Namespace | undefined) => void;
 }) {
   const openKey = useOpenKey(namespace, name);
-  const { shown, failure, reload } = openKey;
+  const { shown, shownAt, received, failure, reload } = openKey;
   const review = useReview();
   const canWrite = useCanWrite(namespace);
   const readNotice = useAccessNotice(namespace.account, 'read');
@@ -50,6 +51,8 @@ function KeyDetail({
         disabled={!online}
         onPress={() => push('KeyEditor', { namespaceId: namespace.id, prefix: name })}
       />
+    ) : !fitsInPath(namespace, name) ? (
+      <UnchangeableNotice />
     ) : (
       <Inline>
         <Button
@@ -74,6 +77,7 @@ function KeyDetail({
 
   // Until the key is read, its listing already knows the expiration and the metadata.
   const entry = shown ? shown.kind === 'large' && shown.entry : loadedEntry(namespace, name);
+  const checked = shownAt !== null && <CheckedFact at={shownAt} />;
 
   return (
     <Screen
@@ -82,6 +86,12 @@ function KeyDetail({
       subtitle={namespaceLabel(namespace)}
       actions={
         <>
+          <RefreshButton
+            label="Refresh value"
+            busy={shown !== null && received !== null}
+            disabled={!online}
+            onPress={reload}
+          />
           <KeyMenu namespace={namespace} name={name} openKey={openKey} onFailure={setMenuFailure} />
           <ValueSheet edits={edits} />
         </>
@@ -105,13 +115,17 @@ function KeyDetail({
                 </Notice>
               )}
               {menuFailure && <Notice tone="danger">{menuFailure}</Notice>}
-              <KeyFacts entry={shown.record} value={shown.value} />
+              <DoubtNotice openKey={openKey} />
+              <KeyFacts entry={shown.record} value={shown.value}>
+                {checked}
+              </KeyFacts>
             </>
           }
         />
       ) : (
         <>
-          {entry && <KeyFacts entry={entry} />}
+          <DoubtNotice openKey={openKey} />
+          {entry ? <KeyFacts entry={entry}>{checked}</KeyFacts> : checked}
           <UnloadedValue openKey={openKey} />
         </>
       )}

@@ -1,4 +1,5 @@
 import type { InspectedValue, KeyEntry } from '@cloud-kv/core';
+import type { ReactNode } from 'react';
 import {
   Badge,
   Fact,
@@ -41,7 +42,13 @@ function sizeInWords(size: number): string {
   return rounded === exact ? exact : `${rounded} (${exact})`;
 }
 
-export function KeyFacts({ entry, value }: { entry: KeyEntry; value?: InspectedValue }) {
+type Props = {
+  entry: KeyEntry;
+  value?: InspectedValue;
+  /** Further facts. */ children?: ReactNode;
+};
+
+export function KeyFacts({ entry, value, children }: Props) {
   const { name, metadata } = entry;
   return (
     <Stack gap="sm">
@@ -66,6 +73,7 @@ export function KeyFacts({ entry, value }: { entry: KeyEntry; value?: InspectedV
         <Expiration at={entry.expiration * 1000} />
       )}
       {metadata === null ? <Fact label="Metadata">None</Fact> : <MetadataFact json={metadata} />}
+      {children}
     </Stack>
   );
 }

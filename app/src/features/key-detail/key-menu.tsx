@@ -1,4 +1,10 @@
-import { encodeBase64, toKvError, type InspectedValue, type Namespace } from '@cloud-kv/core';
+import {
+  encodeBase64,
+  fitsInPath,
+  toKvError,
+  type InspectedValue,
+  type Namespace,
+} from '@cloud-kv/core';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
@@ -50,7 +56,7 @@ export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure
           },
         ]
       : []),
-    ...(shown?.kind === 'missing' ? [] : keyActions.items),
+    ...(shown?.kind === 'missing' || !fitsInPath(namespace, name) ? [] : keyActions.items),
     { label: 'Reload', icon: RefreshCw, onPress: reload },
   ];
 

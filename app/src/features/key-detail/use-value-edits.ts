@@ -1,5 +1,6 @@
 import {
   encodeUtf8,
+  fitsInPath,
   inspectValue,
   planWrite,
   startDraft,
@@ -29,7 +30,7 @@ type OpenSheet = Edits & { field: { place: FieldPlace; opensOn?: 'add' } | null 
 /** The edits that are made on a value where it is shown, from the first tap to their review. */
 export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
   const review = useReview();
-  const canWrite = useCanWrite(namespace);
+  const canWrite = useCanWrite(namespace) && (!loaded || fitsInPath(namespace, loaded.record.name));
   const offline = !useConnectionStatus().online;
   const isOnTop = useIsFocused();
   const [kept, setKept] = useState<Edits | null>(null);

@@ -8,6 +8,10 @@ import { Excerpt } from './excerpt';
 
 const SOON_MS = 3_600_000;
 
+export const NOT_SHOWN_YET = 'Cloudflare does not show this yet';
+
+const MARKS = { written: NOT_SHOWN_YET, deleted: 'Just deleted, and still listed' };
+
 type Props = {
   namespaceId: string;
   entry: SearchHit;
@@ -30,7 +34,8 @@ type Props = {
 /** Memoised, so that a page arriving or a tick elsewhere draws no row again. */
 export const KeyRow = memo(function KeyRow(props: Props) {
   const { namespaceId, entry, dimmed, wrap, sought, now, selection, onOpen, ...state } = props;
-  const { name, expiration, excerpt } = entry;
+  const { name, expiration, excerpt, pending } = entry;
+  const mark = pending && MARKS[pending];
   const expiry = expiration === null ? null : describeExpiry(expiration * 1000, now);
   const emptySegment = dimmed === name.length ? segmentLabel('') : null;
   const selecting = state.checked !== undefined;
@@ -40,7 +45,9 @@ export const KeyRow = memo(function KeyRow(props: Props) {
   return (
     <Row
       {...state}
-      label={[visibleText(name), emptySegment, expiry?.spoken, excerpt].filter(Boolean).join(', ')}
+      label={[visibleText(name), emptySegment, mark, expiry?.spoken, excerpt]
+        .filter(Boolean)
+        .join(', ')}
       icon={selecting ? undefined : KeyRound}
       title={
         emptySegment ? (
@@ -54,7 +61,15 @@ export const KeyRow = memo(function KeyRow(props: Props) {
           storedName
         )
       }
-      subtitle={excerpt && <Excerpt text={excerpt} sought={sought} />}
+      subtitle={
+        mark ? (
+          <Text variant="caption" color="warning">
+            {mark}
+          </Text>
+        ) : (
+          excerpt && <Excerpt text={excerpt} sought={sought} />
+        )
+      }
       trailing={expiry && <Badge icon={Timer} label={expiry.label} tone={expiry.tone} />}
       onPress={selecting ? toggle : () => onOpen(namespaceId, name)}
       onLongPress={toggle}

@@ -1,11 +1,10 @@
 import { scopePath, type NameScope, type Namespace } from '@cloud-kv/core';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import { openBesideTree, openKey } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
 import { listingOf } from '../../state/listings';
-import { useCanWrite, useNamespace, useOnAccessBack } from '../../state/session';
+import { useCanWrite, useNamespace } from '../../state/session';
 import { clearTreeFilter, setTreeFilter, useTreeFilter } from '../../state/tree-filter';
 import { Badge, Button, Screen, SearchField, visibleText } from '../../ui';
 import { useAccessNotice } from '../sign-in';
@@ -15,9 +14,11 @@ import { NamespaceGone } from './namespace-gone';
 import { NoKeys } from './no-keys';
 import { SelectionBar } from './selection-bar';
 import { showBranch } from './show-branch';
+import { StraySpace } from './stray-space';
 import { TreeActions } from './tree-actions';
 import { TreeList } from './tree-list';
-import { useScopeKeys } from './use-scope-keys';
+import { askFor, useAskForName } from './use-ask-for-name';
+import { useScopeKeys } from './use-loading';
 
 type Level = {
   segments: string[];
@@ -33,26 +34,37 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
   const namespaceId = namespace.id;
   const place = { namespaceId, segments };
   const filter = useTreeFilter(place);
-  const scope = useMemo<NameScope>(
-    () => (filter === '' ? { kind: 'branch', segments } : { kind: 'prefix', prefix: filter }),
-    [filter, segments],
-  );
-  const listing = listingOf(namespace);
+  const scope: NameScope =
+    filter === '' ? { kind: 'branch', segments } : { kind: 'prefix', prefix: filter };
   const loaded = useScopeKeys(namespace, scope);
+  useAskForName(loaded, loaded.count === 0 && loaded.complete ? filter : null);
   const canWrite = useCanWrite(namespace);
   const accessNotice = useAccessNotice(namespace.account, 'read');
-  useOnAccessBack(namespace.account.id, () => loaded.error && loaded.loadNext());
-  const { selected } = useSnapshot(treeSelection.state);
-  const checked = selected?.namespaceId === namespaceId ? selected.keys : undefined;
+  const { selected: anywhere } = useSnapshot(treeSelection.state);
+  const selected = anywhere?.namespaceId === namespaceId ? anywhere : undefined;
   const path = scopePath(scope);
   const branchPrefix = loaded.keys.prefixOf(segments);
   const insideBranch = branchPrefix + filter;
 
   async function openExactKey() {
     if (filter === '') return;
+    // Reading a key costs next to nothing, so its name is enough where listing is billed.
+    if (loaded.unpaid.length > 0) return openKey(namespaceId, filter);
+    const listing = listingOf(namespace);
+    const isFound = () => listing.state.keys.find(filter) !== null;
     // A failure shows where the rows would be, since the same request is made for them.
-    if (!loaded.keys.find(filter)) await listing.open(scope).catch(() => {});
-    if (listing.state.keys.find(filter)) openKey(namespaceId, filter);
+    if (!isFound()) await listing.open(scope).catch(() => {});
+    await askFor([namespace], filter);
+    if (isFound()) openKey(namespaceId, filter);
+  }
+
+  function selectAll() {
+    const rows = [...loaded.keys.rows(scope)];
+    treeSelection.add(
+      namespaceId,
+      rows.flatMap((row) => (row.kind === 'leaf' ? row.entry : [])),
+      rows.flatMap((row) => (row.kind === 'branch' ? [[...path, row.segment]] : [])),
+    );
   }
 
   return (
@@ -83,11 +95,12 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
       }
       body="fill"
       footer={
-        checked ? (
+        selected ? (
           <SelectionBar
             namespace={namespace}
-            keys={checked}
-            onSelectAll={() => treeSelection.add(namespaceId, loaded.keys.entries(scope))}
+            selected={selected}
+            leftOut={!loaded.complete && 'the rows that are not loaded'}
+            onSelectAll={selectAll}
             onDone={treeSelection.end}
           />
         ) : (
@@ -111,10 +124,11 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
         )
       }
     >
+      {loaded.count === 0 && (
+        <StraySpace text={filter} onChange={(text) => setTreeFilter(place, text)} />
+      )}
       {loaded.count === 0 ? (
         <NoKeys
-          namespaceId={namespaceId}
-          scope={scope}
           loaded={loaded}
           canWrite={canWrite}
           otherPrefix={
@@ -127,13 +141,7 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
           }
         />
       ) : (
-        <TreeList
-          namespaceId={namespaceId}
-          scope={scope}
-          loaded={loaded}
-          selectedKey={selectedKey}
-          checked={checked}
-        />
+        <TreeList loaded={loaded} selectedKey={selectedKey} selected={selected} />
       )}
     </Screen>
   );

@@ -1,17 +1,32 @@
 import type { ReactNode } from 'react';
 import { Button, formatCount, Inline, Notice, Spinner, Stack, Text } from '../../ui';
+import { refreshLabel } from '../instant';
+import { Age, RefreshButton } from './age';
 import { ListingWarnings } from './listing-warnings';
-import type { ScopeKeys } from './use-scope-keys';
+import type { Loading, ScopeKeys } from './use-loading';
 
 type Props = { loaded: ScopeKeys; /** Placed beside the count. */ children?: ReactNode };
 
-/** How much is loaded, and the ways to load more. */
+type RefreshProps = { loading: Loading; label: string; onPress?: () => void };
+
+/** Lists again in one tap. Where that costs money, the button is its price. */
+export function RefreshListing({ loading, label, onPress }: RefreshProps) {
+  const { namespaces, listedAt, busy, online, loadingAll } = loading;
+  if (listedAt === null || loadingAll) return null;
+  const button = { busy, disabled: !online, onPress: onPress ?? (() => void loading.refresh()) };
+  const [only] = namespaces.length === 1 ? namespaces : [];
+  if (!only?.instant) return <RefreshButton label={label} {...button} />;
+  return <Button label={refreshLabel(only)} variant="plain" compact {...button} />;
+}
+
+/** How much is loaded, how old it is, and the ways to load more. */
 export function LoadControls({ loaded, children }: Props) {
-  const { count, complete, busy, error, online, loadingAll } = loaded;
+  const { count, complete, busy, error, online, loadingAll, listedAt } = loaded;
   const listed = count > 0 || complete;
   const hasMore = listed && !complete;
   // With nothing listed the error fills the screen, and being offline has its own banner.
-  const failure = listed && error?.kind !== 'offline' ? error : undefined;
+  const failure =
+    (listed || loaded.unpaid.length > 0) && error?.kind !== 'offline' ? error : undefined;
 
   return (
     <>
@@ -19,11 +34,13 @@ export function LoadControls({ loaded, children }: Props) {
       {hasMore && <ListingWarnings loaded={count} listCalls={loaded.listCalls} />}
       <Inline>
         {loadingAll && <Spinner />}
-        <Stack grow>
+        <Stack grow gap="none">
           <Text role="status" aria-busy={loadingAll} variant="caption" color="muted" tabular>
             {listed && `${formatCount(count)} loaded${complete ? '' : ', more available'}`}
           </Text>
+          {listedAt !== null && <Age verb="Listed" at={listedAt} />}
         </Stack>
+        <RefreshListing loading={loaded} label="Refresh keys" />
         {children}
       </Inline>
       {loadingAll ? (

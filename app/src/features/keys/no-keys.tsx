@@ -1,13 +1,12 @@
-import { keyNameProblem, type NameScope } from '@cloud-kv/core';
+import { keyNameProblem } from '@cloud-kv/core';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { openKey } from '../../navigation';
 import { EmptyState, ErrorState, LoadingState, type Action } from '../../ui';
-import type { ScopeKeys } from './use-scope-keys';
+import { AskToList, refreshLabel } from '../instant';
+import type { ScopeKeys } from './use-loading';
 
 type Props = {
-  namespaceId: string;
-  scope: NameScope;
   loaded: ScopeKeys;
   canWrite?: boolean;
   /** A prefix that the user may have meant. */
@@ -15,7 +14,12 @@ type Props = {
 };
 
 /** A scope is called empty only once its listing has ended. */
-export function NoKeys({ namespaceId, scope, loaded, canWrite, otherPrefix }: Props) {
+export function NoKeys({ loaded, canWrite, otherPrefix }: Props) {
+  const { namespace, scope } = loaded;
+  if (loaded.unpaid.length > 0 && !loaded.busy) {
+    return <AskToList namespace={namespace} onAgree={loaded.loadNext} />;
+  }
+
   if (!loaded.complete) {
     return loaded.error ? (
       <ErrorState
@@ -31,7 +35,7 @@ export function NoKeys({ namespaceId, scope, loaded, canWrite, otherPrefix }: Pr
   if (scope.kind === 'prefix') {
     const openIt = {
       label: 'Open as a key name',
-      onPress: () => openKey(namespaceId, scope.prefix),
+      onPress: () => openKey(namespace.id, scope.prefix),
     };
     return (
       <EmptyState
@@ -48,7 +52,7 @@ export function NoKeys({ namespaceId, scope, loaded, canWrite, otherPrefix }: Pr
       icon={FolderOpen}
       title={scope.segments.length === 0 ? 'No keys in this namespace' : 'No keys in this branch'}
       message={canWrite ? 'Add one below.' : undefined}
-      action={{ label: 'Refresh', onPress: () => void loaded.refresh() }}
+      action={{ label: refreshLabel(namespace), onPress: () => void loaded.refresh() }}
     />
   );
 }

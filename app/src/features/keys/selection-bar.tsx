@@ -1,30 +1,42 @@
-import type { KeyEntry, Namespace } from '@cloud-kv/core';
+import { scopeLabel, type Namespace } from '@cloud-kv/core';
 import { useMemo, useState } from 'react';
+import { toScope, type Selected } from '../../state/key-selection';
 import { useConnectionStatus } from '../../state/session';
 import { Button, formatCount, formatQuantity, Inline, Menu, Stack, Text } from '../../ui';
 import { useBulkActions } from '../bulk';
 
 type Props = {
   namespace: Namespace;
-  keys: ReadonlyMap<string, KeyEntry>;
+  selected: Selected;
+  /** What "Select all" cannot take, if anything. */
+  leftOut?: string | false;
   onSelectAll: () => void;
   onDone: () => void;
 };
 
+function describe({ keys, branches }: Selected): string {
+  if (branches.size === 0) return `${formatCount(keys.size)} selected`;
+  const andKeys = keys.size > 0 ? ` and ${formatQuantity(keys.size, 'key')}` : '';
+  return `${formatQuantity(branches.size, 'whole branch', 'whole branches')}${andKeys} selected`;
+}
+
 /** Stands in for a screen's footer while many keys are being selected. */
-export function SelectionBar({ namespace, keys, onSelectAll, onDone }: Props) {
+export function SelectionBar({ namespace, selected, leftOut, onSelectAll, onDone }: Props) {
   const bulk = useBulkActions(namespace);
   const { online } = useConnectionStatus();
   const [choosing, setChoosing] = useState(false);
-  const entries = useMemo(() => [...keys.values()], [keys]);
+  const scope = useMemo(() => toScope(selected), [selected]);
 
   return (
     <>
       <Inline>
-        <Stack grow>
+        <Stack grow gap="none">
           <Text role="status" variant="label" tabular>
-            {formatCount(keys.size)} selected
+            {describe(selected)}
           </Text>
+          {leftOut && (
+            <Text variant="caption" color="warning">{`Select all leaves out ${leftOut}`}</Text>
+          )}
         </Stack>
         <Button label="Select all" variant="plain" compact onPress={onSelectAll} />
       </Inline>
@@ -35,14 +47,14 @@ export function SelectionBar({ namespace, keys, onSelectAll, onDone }: Props) {
           variant="primary"
           compact
           grow
-          disabled={keys.size === 0 || !online}
+          disabled={selected.keys.size + selected.branches.size === 0 || !online}
           onPress={() => setChoosing(true)}
         />
       </Inline>
       <Menu
-        title={formatQuantity(keys.size, 'selected key')}
+        title={scopeLabel(scope)}
         subtitle={namespace.title}
-        items={bulk.itemsFor({ kind: 'keys', entries })}
+        items={bulk.itemsFor(scope)}
         visible={choosing}
         onClose={() => setChoosing(false)}
       />

@@ -7,9 +7,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import { openBesideTree } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
-import { formatTime, IconButton, MenuButton, visibleText, type MenuItem } from '../../ui';
+import { IconButton, MenuButton, visibleText, type MenuItem } from '../../ui';
 import { useBulkActions } from '../bulk';
-import type { ScopeKeys } from './use-scope-keys';
+import { refreshLabel } from '../instant';
+import type { ScopeKeys } from './use-loading';
 
 type Props = { namespace: Namespace; scope: NameScope; loaded: ScopeKeys };
 
@@ -20,7 +21,7 @@ export function TreeActions({ namespace, scope, loaded }: Props) {
   const more: MenuItem[] = [
     {
       label: 'Select keys',
-      description: 'Then delete, export, copy or change their expiration',
+      description: 'Or whole branches, to delete, export, copy or expire them',
       icon: ListChecks,
       disabled: loaded.count === 0,
       onPress: () => treeSelection.add(namespaceId),
@@ -39,9 +40,9 @@ export function TreeActions({ namespace, scope, loaded }: Props) {
       onPress: () => openBesideTree('Compare', { namespaceId, scope }),
     },
     {
-      label: 'Refresh',
-      description: loaded.listedAt ? `Listed at ${formatTime(loaded.listedAt)}` : undefined,
+      label: refreshLabel(namespace),
       icon: RefreshCw,
+      disabled: loaded.unpaid.length > 0,
       onPress: () => void loaded.refresh(),
     },
   ];

@@ -15,3 +15,6 @@ export const NO_FILTERS: Filters = { prefix: '', metadata: '', expiry: null };
 
 export const countFilters = ({ prefix, metadata, expiry }: Filters) =>
   [prefix, metadata, expiry].filter(Boolean).length;
+
+export const isSameSearch = (a: Criteria, b: Criteria) =>
+  (Object.keys(a) as (keyof Criteria)[]).every((part) => a[part] === b[part]);

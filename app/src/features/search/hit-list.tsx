@@ -1,4 +1,4 @@
-import type { Namespace, SearchHit } from '@cloud-kv/core';
+import type { KeyGroup, Namespace, SearchHit } from '@cloud-kv/core';
 import { useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 import { push } from '../../navigation';
@@ -6,7 +6,6 @@ import { searchSelection } from '../../state/key-selection';
 import { formatCount, List, Section } from '../../ui';
 import { KeyRow, namespaceLabel, useRowLimit, useServerNow } from '../keys';
 import type { Criteria } from './criteria';
-import type { KeyGroup } from './run-search';
 
 type HitRow = { namespace: Namespace } & ({ hit: SearchHit } | { count: number });
 

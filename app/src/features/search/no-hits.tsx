@@ -1,13 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { EmptyState, LoadingState } from '../../ui';
-import type { Progress } from './run-search';
-import type { SearchSources } from './use-search-sources';
+import type { Progress } from './progress';
 
-type Props = { progress?: Progress; loaded: SearchSources; onWiden?: () => void };
+type Props = { progress?: Progress; opening: boolean; isWhole: boolean; onWiden?: () => void };
 
 /** It says "No matches" only when every key was searched. */
-export function NoHits({ progress, loaded, onWiden }: Props) {
+export function NoHits({ progress, opening, isWhole, onWiden }: Props) {
   if (!progress) {
     return (
       <EmptyState
@@ -17,11 +16,9 @@ export function NoHits({ progress, loaded, onWiden }: Props) {
       />
     );
   }
-  if (progress.running || loaded.opening) return <LoadingState label="Searching" />;
+  if (progress.running || opening) return <LoadingState label="Searching" />;
 
-  const { searched, unread } = progress.results;
-  const whole = loaded.incomplete === 0 && searched - unread === progress.total;
-  return whole ? (
+  return isWhole ? (
     <EmptyState
       icon={SearchX}
       title="No matches"

@@ -39,3 +39,19 @@ test('a bar of the insights opens the keys that it counts', async () => {
   await press(/^Within an hour, 1 key/);
   expect(await find(/^expires-soon, expires in/)).toBeOnTheScreen();
 });
+
+test('a long press selects a whole branch, which can still be opened', async () => {
+  await userEvent.longPress(await find(/^user, \d+ keys/));
+  expect(screen.getByText('1 whole branch selected')).toBeOnTheScreen();
+  expect(await find(/^user, \d+ keys/, 'checkbox')).toBeChecked();
+  await press(/^user, \d+ keys/);
+  expect(await find(/^42, \d+ keys/, 'checkbox')).toBeDisabled();
+});
+
+test('the results say how old they are, and one tap renews them', async () => {
+  await press('Search');
+  await act(() => jest.advanceTimersByTimeAsync(125_000));
+  expect(screen.getByText('Listed 2 min ago')).toBeOnTheScreen();
+  await press('Refresh results');
+  expect(await screen.findByText('Listed just now', {}, patience)).toBeOnTheScreen();
+});

@@ -21,9 +21,10 @@ type Props = {
   /** The search began in a namespace, to which it can be kept. */
   hasHome: boolean;
   onChange: (change: Partial<Criteria>) => void;
+  onSubmit: () => void;
 };
 
-export function SearchControls({ criteria, hasHome, onChange }: Props) {
+export function SearchControls({ criteria, hasHome, onChange, onSubmit }: Props) {
   const { text, target, syntax, ignoreCase } = criteria;
   const [filtering, setFiltering] = useState(false);
 
@@ -43,6 +44,7 @@ export function SearchControls({ criteria, hasHome, onChange }: Props) {
         autoFocus={countFilters(criteria) === 0}
         value={text}
         onChangeText={(typed) => onChange({ text: typed })}
+        onSubmit={onSubmit}
       />
       <Segmented
         label="Search in"

@@ -1,54 +1,77 @@
+import type { KeyGroup } from '@cloud-kv/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useEffect, useMemo, useState } from 'react';
-import { useSnapshot } from 'valtio';
+import { useState } from 'react';
 import type { ScreenProps } from '../../navigation';
 import { searchSelection } from '../../state/key-selection';
-import { useNamespace, useSession } from '../../state/session';
-import { ErrorState, IconButton, Screen } from '../../ui';
-import { namespaceLabel, SelectionBar } from '../keys';
-import { countFilters, NO_FILTERS, type Criteria } from './criteria';
+import { useNamespace } from '../../state/session';
+import { ErrorState, IconButton, Screen, shortened, visibleText } from '../../ui';
+import { AskToList } from '../instant';
+import { askFor, namespaceLabel, StraySpace, useAskForName } from '../keys';
+import { countFilters, isSameSearch, NO_FILTERS, type Criteria } from './criteria';
 import { HitList } from './hit-list';
 import { NoHits } from './no-hits';
-import { countKeys } from './run-search';
+import { countKeys } from './progress';
 import { SearchControls } from './search-controls';
 import { SearchCoverage } from './search-coverage';
 import { useNameSearch } from './use-name-search';
 import { useSearchSources } from './use-search-sources';
+import { useSelectionBar } from './use-selection-bar';
 import { useValueSearch } from './use-value-search';
 import { ValueCost } from './value-cost';
 import { ValueSearchButtons } from './value-search-buttons';
 
+const NONE: readonly KeyGroup[] = [];
+
 export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
   const home = useNamespace(params.namespaceId);
-  const { accounts } = useSession();
   const [criteria, setCriteria] = useState<Criteria>({
     ...NO_FILTERS,
-    expiry: params.expiry,
+    expiry: params.expiry ?? null,
     text: '',
     target: 'names',
     syntax: 'substring',
     ignoreCase: false,
     everywhere: !home,
   });
-  const { everywhere, target } = criteria;
-  const change = (changed: Partial<Criteria>) => setCriteria({ ...criteria, ...changed });
+  const { everywhere, target, text } = criteria;
+  function change(changed: Partial<Criteria>) {
+    const next = { ...criteria, ...changed };
+    if (!isSameSearch(criteria, next)) setCriteria(next);
+  }
 
-  const namespaces = useMemo(
-    () =>
-      everywhere ? accounts.flatMap((account) => account.namespaces ?? []) : home ? [home] : [],
-    [everywhere, accounts, home],
-  );
-  const loaded = useSearchSources(namespaces, criteria.prefix);
+  const loaded = useSearchSources(home, criteria);
   const names = useNameSearch(loaded.sources, criteria);
-  const values = useValueSearch(names.results.found, criteria);
-  const asked = criteria.text !== '' || countFilters(criteria) > 0;
+  const values = useValueSearch(names.found, criteria);
+  const asked = text !== '' || countFilters(criteria) > 0;
   const progress = target === 'values' ? values.run : asked && !names.problem ? names : undefined;
-  const found = progress?.results.found.filter(({ keys }) => keys.length > 0) ?? [];
-  const candidates = countKeys(names.results.found);
+  const found = progress?.found ?? NONE;
+  const candidates = countKeys(names.found);
+  const isWhole =
+    loaded.isWhole && !!progress && progress.searched - progress.unread === progress.total;
+  const [toPayFor] = loaded.namespaces.length === 1 && !loaded.busy ? loaded.unpaid : [];
 
-  const { selected } = useSnapshot(searchSelection.state);
-  const selectedIn = useNamespace(selected?.namespaceId);
-  useEffect(() => searchSelection.end, []);
+  const mayBeName = target === 'names' && criteria.syntax === 'substring';
+  useAskForName(loaded, mayBeName && found.length === 0 ? text : null);
+  const selectionBar = useSelectionBar({
+    found,
+    isWhole,
+    isSettling: progress === names && names.running,
+  });
+
+  /** Values are read again only once their cost has been shown. */
+  function refresh() {
+    if (values.run) values.putAside();
+    void loaded.refresh();
+  }
+
+  const { setAside } = values;
+  const backToResults = setAside && {
+    label: `Back to the results for ${shortened(visibleText(setAside.text), 24)}`,
+    onPress() {
+      setCriteria(setAside);
+      values.putAside(false);
+    },
+  };
 
   return (
     <Screen
@@ -58,38 +81,33 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
         <IconButton
           label="Select results"
           icon={ListChecks}
-          disabled={found.length === 0 || selected !== null}
+          disabled={found.length === 0 || selectionBar !== null}
           onPress={() => searchSelection.add(found[0]!.namespace.id)}
         />
       }
-      pinned={<SearchControls criteria={criteria} hasHome={Boolean(home)} onChange={change} />}
+      pinned={
+        <SearchControls
+          criteria={criteria}
+          hasHome={Boolean(home)}
+          onChange={change}
+          onSubmit={() => void (mayBeName && askFor(loaded.namespaces, text))}
+        />
+      }
       body="fill"
       footer={
-        selected && selectedIn ? (
-          <SelectionBar
-            namespace={selectedIn}
-            keys={selected.keys}
-            onSelectAll={() =>
-              searchSelection.add(
-                selectedIn.id,
-                found.find(({ namespace }) => namespace.id === selectedIn.id)?.keys,
-              )
-            }
-            onDone={searchSelection.end}
-          />
-        ) : (
+        selectionBar ?? (
           <>
-            <SearchCoverage
-              loaded={loaded}
-              progress={progress}
-              noun={target === 'names' ? 'key' : 'value'}
-            />
+            <SearchCoverage loaded={loaded} progress={progress} onRefresh={refresh} />
             {target === 'values' && (
               <ValueSearchButtons
                 search={values}
                 count={candidates}
                 ready={
-                  criteria.text !== '' && candidates > 0 && !names.running && !loaded.loadingAll
+                  text !== '' &&
+                  candidates > 0 &&
+                  !names.running &&
+                  !loaded.opening &&
+                  !loaded.loadingAll
                 }
                 online={loaded.online}
               />
@@ -98,16 +116,27 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
         )
       }
     >
-      {names.problem ? (
+      {found.length === 0 && (
+        <StraySpace text={text} onChange={(trimmed) => change({ text: trimmed })} />
+      )}
+      {toPayFor ? (
+        <AskToList namespace={toPayFor} onAgree={loaded.loadNext} />
+      ) : names.problem ? (
         <ErrorState title="Check the pattern" message={names.problem} />
       ) : target === 'values' && !progress ? (
-        <ValueCost count={candidates} reader={values.reader} incomplete={loaded.incomplete > 0} />
+        <ValueCost
+          count={candidates}
+          reader={values.reader}
+          incomplete={loaded.incomplete > 0}
+          back={backToResults}
+        />
       ) : found.length > 0 ? (
         <HitList found={found} criteria={criteria} />
       ) : (
         <NoHits
           progress={progress}
-          loaded={loaded}
+          opening={loaded.opening}
+          isWhole={isWhole}
           onWiden={everywhere ? undefined : () => change({ everywhere: true })}
         />
       )}

@@ -1,38 +1,62 @@
-import { compileKeyQuery, searchKeys, systemClock } from '@cloud-kv/core';
+import {
+  compileKeyQuery,
+  createBreather,
+  searchKeys,
+  systemClock,
+  type KeyGroup,
+  type KeyMatcher,
+} from '@cloud-kv/core';
 import { useEffect, useMemo, useState } from 'react';
 import { currentApi } from '../../state/session';
 import type { Criteria } from './criteria';
-import { countKeys, NO_RESULTS, runSearch, type KeyGroup } from './run-search';
+import { countKeys, type Progress } from './progress';
+
+type Results = Pick<Progress, 'found' | 'searched'>;
+
+const NO_RESULTS: Results = { found: [], searched: 0 };
+
+/** Searches one namespace after another, and gives the results so far after each slice. */
+async function* searchAll(sources: readonly KeyGroup[], matcher: KeyMatcher) {
+  const breathe = createBreather(systemClock);
+  let { found, searched } = NO_RESULTS;
+  for (const { namespace, keys } of sources) {
+    const earlier = found;
+    let hits: KeyGroup['keys'] = [];
+    for await (const step of searchKeys(keys, matcher, systemClock)) {
+      if (step.hits.length > 0)
+        found = [...earlier, { namespace, keys: (hits = hits.concat(step.hits)) }];
+      yield { found, searched: (searched += step.searched) };
+    }
+    await breathe();
+  }
+}
 
 /** Matches names and filters against the loaded keys. For a search of values, the filters alone. */
 export function useNameSearch(sources: readonly KeyGroup[], criteria: Criteria) {
   const { syntax, ignoreCase, metadata, expiry } = criteria;
   const pattern = criteria.target === 'names' ? criteria.text : '';
-  const matcher = useMemo(
-    () =>
-      compileKeyQuery({ pattern, syntax, ignoreCase, metadata, expiry }, currentApi().serverNow()),
-    [pattern, syntax, ignoreCase, metadata, expiry],
-  );
+  const search = useMemo(() => {
+    const query = { pattern, syntax, ignoreCase, metadata, expiry };
+    return { sources, matcher: compileKeyQuery(query, currentApi().serverNow()) };
+  }, [sources, pattern, syntax, ignoreCase, metadata, expiry]);
   const [latest, setLatest] = useState({ search: {}, results: NO_RESULTS });
-  const search = useMemo(() => ({ sources, matcher }), [sources, matcher]);
 
   useEffect(() => {
-    const { sources, matcher } = search;
-    if ('problem' in matcher) return;
-    const stop = new AbortController();
-    void runSearch({
-      sources,
-      steps: ({ keys }) => searchKeys(keys, matcher, systemClock),
-      signal: stop.signal,
-      onResults: (results) => setLatest({ search, results }),
-    });
-    return () => stop.abort();
+    let isWanted = true;
+    async function run(matcher: KeyMatcher) {
+      for await (const results of searchAll(search.sources, matcher)) {
+        if (!isWanted) return;
+        setLatest({ search, results });
+      }
+    }
+    if (!('problem' in search.matcher)) void run(search.matcher);
+    return () => void (isWanted = false);
   }, [search]);
 
   const total = countKeys(sources);
-  const problem = 'problem' in matcher ? matcher.problem : null;
+  const problem = 'problem' in search.matcher ? search.matcher.problem : null;
   // The last results stay until the first new ones are in, so that the list does not flicker.
   const results = total === 0 || problem ? NO_RESULTS : latest.results;
   const done = total === 0 || (latest.search === search && results.searched === total);
-  return { results, total, problem, running: !done && !problem };
+  return { ...results, unread: 0, total, problem, running: !done && !problem };
 }

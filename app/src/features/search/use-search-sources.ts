@@ -1,82 +1,50 @@
-import { toKvError, type Listing, type Namespace } from '@cloud-kv/core';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { subscribe } from 'valtio';
-import { listingOf, loadAll, useListings, useLoadAllIn } from '../../state/listings';
-import { useConnectionStatus } from '../../state/session';
-
-/** Each costs a list call, so further namespaces wait for Load All. */
-const NAMESPACES_OPENED_UNASKED = 20;
+import type { Namespace, NameScope } from '@cloud-kv/core';
+import { useMemo } from 'react';
+import { useSession } from '../../state/session';
+import { useLoading } from '../keys';
+import type { Criteria } from './criteria';
 
 export type SearchSources = ReturnType<typeof useSearchSources>;
 
-/** The loaded keys of some namespaces, and the way to load the rest. */
-export function useSearchSources(namespaces: readonly Namespace[], prefix: string) {
-  const scope = useMemo(() => ({ kind: 'prefix', prefix }) as const, [prefix]);
-  const listings = useListings(namespaces);
-  const watched = useMemo(() => watchKeys(listings), [listings]);
-  const loaded = useSyncExternalStore(watched.subscribe, watched.read);
-  const { online } = useConnectionStatus();
-  const [failure, setFailure] = useState<string | null>(null);
-  const [opened, setOpened] = useState<{ namespaces: unknown; prefix: string }>();
-  const loading = useLoadAllIn(namespaces);
-
-  const fail = useCallback((namespace: Namespace, error: unknown) => {
-    setFailure(`${namespace.title}: ${toKvError(error).message}`);
-  }, []);
-
-  useEffect(() => {
-    const opening = namespaces.slice(0, NAMESPACES_OPENED_UNASKED).map((namespace) =>
-      listingOf(namespace)
-        .open(scope)
-        .catch((error: unknown) => fail(namespace, error)),
-    );
-    let current = true;
-    void Promise.all(opening).then(
-      () => current && setOpened({ namespaces, prefix: scope.prefix }),
-    );
-    return () => {
-      current = false;
-    };
-  }, [namespaces, scope, fail]);
-
-  async function loadRest() {
-    setFailure(null);
-    const { error, progress } = await loadAll(namespaces, scope);
-    for (const { namespace, error } of progress.failures) fail(namespace, error);
-    if (error) setFailure(error.message);
-  }
+/** The loaded keys that a search covers, what it cannot cover, and the way to load the rest. */
+export function useSearchSources(home: Namespace | undefined, { everywhere, prefix }: Criteria) {
+  const { accounts, identities } = useSession();
+  const wanted = everywhere ? accounts.flatMap((it) => it.namespaces ?? []) : home ? [home] : [];
+  const wantedScope: NameScope =
+    prefix === '' ? { kind: 'branch', segments: [] } : { kind: 'prefix', prefix };
+  const loading = useLoading(wanted, wantedScope);
+  const { namespaces, scope, listings, unpaid } = loading;
 
   const sources = useMemo(
-    () => loaded.map((keys, at) => ({ namespace: namespaces[at]!, keys: keys.entries(scope) })),
-    [loaded, namespaces, scope],
+    () =>
+      listings.map(({ keys }, at) => ({ namespace: namespaces[at]!, keys: keys.entries(scope) })),
+    [listings, namespaces, scope],
   );
+  const incomplete = listings.filter(({ keys }) => !keys.isComplete(scope)).length - unpaid.length;
+
+  /** The accounts whose namespaces are not all known, and sign-ins that have named no account. */
+  const unloaded = everywhere
+    ? [
+        ...accounts
+          .filter(({ namespaces, problem }) => !namespaces || problem)
+          .map(({ name, problem, obstacles }) => ({
+            name,
+            problem: obstacles.read?.message ?? problem,
+          })),
+        ...identities
+          .filter(({ accountNames, problem }) => accountNames.length === 0 && problem)
+          .map(({ problem }) => ({ name: "one sign-in's accounts", problem })),
+      ]
+    : [];
 
   return {
+    ...loading,
     sources,
-    /** How many of the namespaces have keys that are not loaded. */
-    incomplete: loaded.filter((keys) => !keys.isComplete(scope)).length,
-    opening: opened?.namespaces !== namespaces || opened.prefix !== prefix,
-    listCalls: watched.listCalls(),
-    online,
-    failure,
-    loadingAll: loading !== undefined,
-    loadAll: () => void loadRest(),
-    stopLoadAll: () => loading?.stop(),
-  };
-}
-
-function watchKeys(listings: Listing[]) {
-  let last = listings.map(({ state }) => state.keys);
-  return {
-    subscribe: (onChange: () => void) => {
-      const stops = listings.map(({ state }) => subscribe(state, onChange));
-      return () => stops.forEach((stop) => stop());
-    },
-    read: () => {
-      const changed = listings.some(({ state }, at) => state.keys !== last[at]);
-      if (changed) last = listings.map(({ state }) => state.keys);
-      return last;
-    },
-    listCalls: () => listings.reduce((calls, { state }) => calls + state.listCalls, 0),
+    /** How many of the namespaces have keys that Load All would bring. */
+    incomplete: Math.max(0, incomplete),
+    unloaded,
+    /** Every key that the search is of is loaded. */
+    isWhole: incomplete <= 0 && unpaid.length + unloaded.length === 0,
+    opening: loading.starting || loading.busy,
   };
 }

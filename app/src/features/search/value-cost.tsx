@@ -1,15 +1,31 @@
 import { forecastReading, type Reader } from '@cloud-kv/core';
 import { ScrollView } from 'react-native';
-import { Fact, formatCount, formatDuration, Notice, Stack, Text } from '../../ui';
+import {
+  Button,
+  Fact,
+  formatCount,
+  formatDuration,
+  Notice,
+  Stack,
+  Text,
+  type Action,
+} from '../../ui';
 
-type Props = { count: number; reader: Reader; incomplete: boolean };
+type Props = {
+  count: number;
+  reader: Reader;
+  incomplete: boolean;
+  /** Leads back to the results of the last search. */
+  back?: Action;
+};
 
 /** What a search inside values will cost, shown before anything is read. */
-export function ValueCost({ count, reader, incomplete }: Props) {
+export function ValueCost({ count, reader, incomplete, back }: Props) {
   const { reads, requests, seconds, quotaWarning } = forecastReading(count, reader);
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
       <Stack padded>
+        {back && <Button {...back} compact />}
         <Text role="heading" aria-level={2} variant="heading">
           Every value has to be read
         </Text>
@@ -20,7 +36,7 @@ export function ValueCost({ count, reader, incomplete }: Props) {
         </Stack>
         {reader === 'exact' && (
           <Notice tone="warning">
-            Bulk reads gave a wrong value, so each key is read by itself.
+            Bulk reads gave a wrong value or were refused, so each key is read by itself.
           </Notice>
         )}
         {quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}

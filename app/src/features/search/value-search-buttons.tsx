@@ -14,7 +14,8 @@ export function ValueSearchButtons({ search, count, ready, online }: Props) {
   if (run.running) {
     return (
       <>
-        <ProgressBar label="Values searched" value={run.results.searched / run.planned} />
+        {run.error && <Notice tone="warning">{run.error.message}</Notice>}
+        <ProgressBar label="Values searched" value={run.searched / run.planned} />
         <Button label="Stop" compact onPress={search.stop} />
       </>
     );
@@ -22,12 +23,14 @@ export function ValueSearchButtons({ search, count, ready, online }: Props) {
 
   return (
     <>
-      {run.error && <Notice tone="danger">{run.error.message}</Notice>}
-      {run.results.searched < run.planned ? (
+      {run.error && run.error.kind !== 'offline' && (
+        <Notice tone="danger">{run.error.message}</Notice>
+      )}
+      {run.searched < run.planned ? (
         <Button label="Resume" compact disabled={!online} onPress={search.resume} />
       ) : (
-        (count > run.planned || run.results.unread > 0) && (
-          <Button label="Search again" compact onPress={search.reset} />
+        (run.total > run.planned || run.unread > 0) && (
+          <Button label="Search again" compact onPress={() => search.putAside()} />
         )
       )}
     </>

@@ -2,3 +2,4 @@ export { withOptions, type Api } from './api';
 export { createConnection } from './connection';
 export { MANAGE_GRANTS_URL, MANAGE_TOKENS_URL, tokenFormUrl } from './dashboard-links';
 export { oauthScopes, type AuthorisationCode } from './oauth';
+export { fitsInPath } from './paths';

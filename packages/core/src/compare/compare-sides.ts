@@ -70,7 +70,7 @@ function recordOrReason(reading: Reading): KeyRecord | null | string {
 export type KeyPair = { source: KeyRecord | null; target: KeyRecord | null };
 
 /** Files one key under its verdict. It returns the two records, or why they say nothing. */
-function judge(
+export function judge(
   findings: Findings,
   known: Finding,
   sourceRead: Reading,

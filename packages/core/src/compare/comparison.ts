@@ -4,9 +4,9 @@ import { inScope, type NameScope } from '../model/key-scope';
 import { isKind, KvError, refuse } from '../model/kv-error';
 import { forecastReading } from '../store/forecast';
 import { readInBatches } from '../store/read-in-batches';
-import { readersFor, type Reader } from '../store/reader';
+import { readersFor, readKey, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
-import { compareListings, compareRecords, type KeyPair } from './compare-sides';
+import { compareListings, compareRecords, judge, type KeyPair } from './compare-sides';
 import {
   createFindings,
   VERDICTS,
@@ -29,7 +29,7 @@ export type ComparisonProgress = {
   reader: Reader | null;
   /** When the listing began. */
   startedAt: number;
-  /** The app has since written to keys that were compared. */
+  /** The app has since written to keys of the scope. The findings on the others still hold. */
   outdated: boolean;
 };
 
@@ -57,6 +57,8 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
   let findings = createFindings();
   let toRead: Finding[] = [];
   const wasRead = new Set<Finding>();
+  /** Names whose diff the user has read. A later reading must not replace what a sync expects. */
+  const opened = new Set<string>();
 
   const job = startJob<ComparisonProgress>(kv, {
     long: true,
@@ -83,10 +85,11 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
       const left = toRead.filter((key) => !wasRead.has(key));
       try {
         await readInBatches(paced, left, { reader, readers: places.readers }, async (batch) => {
-          const compared = await compareRecords(places, pair, batch, findings);
-          for (const key of compared.keys()) wasRead.add(key);
+          const due = batch.filter(({ name }) => !opened.has(name));
+          const compared = await compareRecords(places, pair, due, findings);
+          for (const key of batch) if (compared.has(key) || opened.has(key.name)) wasRead.add(key);
           publish();
-          return batch.filter((key) => !compared.has(key));
+          return batch.filter((key) => !wasRead.has(key));
         });
       } catch (error) {
         if (isKind(error, 'inexact')) distrustFastReads();
@@ -101,7 +104,7 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
   }
 
   function distrustFastReads(): void {
-    for (const { name } of wasRead) findings.remove(name);
+    for (const { name } of wasRead) if (!opened.has(name)) findings.remove(name);
     wasRead.clear();
     Object.assign(progress, { readers: ['exact'], reader: null });
     publish();
@@ -109,7 +112,13 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
 
   const stopWatching = kv.store.onWrites((namespaceId, writes) => {
     if (namespaceId !== pair.source.id && namespaceId !== pair.target.id) return;
-    progress.outdated ||= writes.some(({ name }) => inScope(scope, name));
+    const inside = writes.filter(({ name }) => inScope(scope, name));
+    if (inside.length === 0) return;
+    progress.outdated = true;
+    for (const { name } of inside) {
+      if (findings.verdictOf(name)) findings.set('written', { name, source: {}, target: {} });
+    }
+    if (progress.counts) publish();
   });
 
   return {
@@ -117,6 +126,7 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
     ...pair,
     /** The first `limit` keys of a group. `progress.counts` says when they have changed. */
     findings: (verdict: Verdict, limit?: number) => findings.list(verdict, limit),
+    verdictOf: (name: string) => findings.verdictOf(name),
     forecast: (reader: Reader) => forecastReading(2 * toRead.length, reader),
 
     read(reader: Reader): void {
@@ -124,16 +134,26 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
       job.resume();
     },
 
-    /** Reads one key exactly on both sides, for its diff. A sync then expects what that showed. */
-    async open(finding: Finding, through: Kv = kv): Promise<KeyPair> {
-      const places = createPlaceReader(through, { reader: 'exact', purpose: 'show' });
-      const result = (await compareRecords(places, pair, [finding], findings)).get(finding);
+    /**
+     * Reads one key exactly on both sides, for its diff. A sync then expects what that showed.
+     * It is `too-large` past `maxBytes`; that, or a failed read, leaves the finding as it was.
+     */
+    async open(finding: Finding, through: Kv = kv, maxBytes?: number): Promise<KeyPair> {
+      const { name } = finding;
+      const read = (side: keyof NamespacePair) =>
+        readKey(through, pair[side], { name, hint: finding[side] }, { purpose: 'show', maxBytes });
+      const [source, target] = await Promise.all([read('source'), read('target')]);
+      if (source.kind === 'large' || target.kind === 'large') throw new KvError('too-large');
+      // What was never shown must not be what a sync expects.
+      if (through.signal?.aborted) throw new KvError('cancelled');
+      const result = judge(findings, finding, source, target);
       publish();
-      if (typeof result !== 'object') throw new KvError('invalid', result);
+      if (typeof result === 'string') throw new KvError('invalid', result);
+      opened.add(name);
       return result;
     },
 
-    /** Keys that are unknown or not yet read are left alone, as are those that `isChosen` refuses. */
+    /** Keys that are unknown, written or not yet read are left alone, as are those that `isChosen` refuses. */
     planSync(
       through: Kv,
       { deleteExtras, isChosen }: { deleteExtras: boolean; isChosen?: (name: string) => boolean },

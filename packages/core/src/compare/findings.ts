@@ -16,8 +16,18 @@ export type Finding = {
   reason?: string;
 };
 
-/** `unknown` is neither the same nor different, as far as anyone can tell. */
-export const VERDICTS = ['different', 'onlyInSource', 'onlyInTarget', 'unknown', 'same'] as const;
+/**
+ * `unknown` is neither the same nor different, as far as anyone can tell. `written` is a key that
+ * the app has changed since it was compared.
+ */
+export const VERDICTS = [
+  'different',
+  'onlyInSource',
+  'onlyInTarget',
+  'unknown',
+  'written',
+  'same',
+] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 export const NOT_SHOWN_YET = 'Cloudflare does not show this app’s last write to it yet';
@@ -44,6 +54,7 @@ export function createFindings() {
 
   return {
     remove,
+    verdictOf: (name: string) => VERDICTS.find((verdict) => groups[verdict].has(name)),
 
     /** A key that keeps its verdict keeps its place. */
     set(verdict: Verdict, finding: Finding): void {

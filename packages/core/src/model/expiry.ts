@@ -9,6 +9,10 @@ export function expiryProblem({ expiration, ttl }: Expiry, now: number): string 
   return expiration === null ? null : expirationProblem(expiration, now);
 }
 
+/** A listing may be older than a key's end. `now` is the server's time in milliseconds. */
+export const hasExpired = (expiration: number | null, now: number) =>
+  expiration !== null && expiration * 1000 <= now;
+
 /** Twice Cloudflare's minimum, since one key that is too close fails its whole chunk. */
 export const BULK_MARGIN_SECONDS = 120;
 

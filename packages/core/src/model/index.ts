@@ -7,13 +7,16 @@ export {
   utf8Length,
 } from './bytes';
 export { compareKeys } from './compare-keys';
-export { expiryProblem, type Expiry } from './expiry';
+export { expiryProblem, hasExpired, type Expiry } from './expiry';
 export type { KeyEntry } from './key-entry';
 export type { KeyRecord } from './key-record';
 export {
+  branchId,
+  isBelow,
   isWholeNamespace,
   scopeLabel,
   segmentLabel,
+  splitKey,
   WHOLE_NAMESPACE,
   type KeyScope,
   type NameScope,

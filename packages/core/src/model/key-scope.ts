@@ -4,7 +4,10 @@ import type { KeyEntry } from './key-entry';
 /** Keys described by their names. The branch with no segments is the whole namespace. */
 export type NameScope = { kind: 'prefix'; prefix: string } | { kind: 'branch'; segments: string[] };
 
-export type KeyScope = NameScope | { kind: 'keys'; entries: KeyEntry[] };
+/** Rows that the user ticked. Each of the `branches` stands for all its keys, loaded or not. */
+export type PickedScope = { kind: 'keys'; entries: KeyEntry[]; branches?: string[][] };
+
+export type KeyScope = NameScope | PickedScope;
 
 export const WHOLE_NAMESPACE: NameScope = { kind: 'prefix', prefix: '' };
 
@@ -38,15 +41,33 @@ export function scopeLabel(scope: KeyScope): string {
         ? 'all keys'
         : `keys under ${scope.segments.map(segmentLabel).join(' › ')}`;
     case 'keys':
-      return formatQuantity(scope.entries.length, 'selected key');
+      return pickedLabel(scope);
   }
+}
+
+function pickedLabel({ entries, branches = [] }: PickedScope): string {
+  if (branches.length === 0) return formatQuantity(entries.length, 'selected key');
+  const andKeys = entries.length > 0 ? ` and ${formatQuantity(entries.length, 'key')}` : '';
+  return formatQuantity(branches.length, 'selected branch', 'selected branches') + andKeys;
+}
+
+/** The same for every name of a branch. No segment holds a colon, so no two branches share it. */
+export const branchId = (segments: readonly string[]) => segments.join(':');
+
+/** Whether the key or branch with these segments is below one of the branches with these IDs. */
+export function isBelow(ids: Pick<ReadonlySet<string>, 'has'>, segments: readonly string[]) {
+  for (let depth = 1; depth < segments.length; depth++) {
+    if (ids.has(branchId(segments.slice(0, depth)))) return true;
+  }
+  return false;
 }
 
 /** Whether a name is among a scope's keys. */
 export function chooserOf(scope: KeyScope): (name: string) => boolean {
   if (scope.kind !== 'keys') return (name) => inScope(scope, name);
   const names = new Set(scope.entries.map(({ name }) => name));
-  return (name) => names.has(name);
+  const ids = new Set(scope.branches?.map(branchId));
+  return (name) => names.has(name) || (ids.size > 0 && isBelow(ids, splitKey(name)));
 }
 
 /**

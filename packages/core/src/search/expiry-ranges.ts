@@ -5,10 +5,6 @@ const DAY = 24 * HOUR;
 export const EXPIRY_RANGES = ['hour', 'day', 'week', 'later', 'never'] as const;
 export type ExpiryRange = (typeof EXPIRY_RANGES)[number];
 
-/** A listing may be older than a key's end. `now` is the server's time in milliseconds. */
-export const hasExpired = (expiration: number | null, now: number) =>
-  expiration !== null && expiration * 1000 <= now;
-
 /** `now` is the server's time in milliseconds. */
 export function expiryRange(expiration: number | null, now: number): ExpiryRange {
   if (expiration === null) return 'never';

@@ -1,5 +1,5 @@
 export { EXPIRY_RANGES, type ExpiryRange } from './expiry-ranges';
-export { compileKeyQuery, type KeyQuery, type NameSyntax } from './key-query';
+export { compileKeyQuery, type KeyMatcher, type KeyQuery, type NameSyntax } from './key-query';
 export { namespaceInsights, type NamespaceInsights } from './namespace-insights';
-export { searchKeys, type SearchHit, type SearchStep } from './search-keys';
+export { searchKeys, type SearchHit } from './search-keys';
 export { startValueSearch, type KeyGroup, type ValueSearch } from './search-values';

@@ -77,9 +77,10 @@ describe('searching names', () => {
 
 describe('filtering', () => {
   const entries = [
-    entry('soon', { expiration: NOW + 3600, metadata: '{"plan":"pro"}' }),
+    entry('soon', { expiration: NOW + 3600, metadata: '{"plan":"pro","seats":0}' }),
     entry('today', { expiration: NOW + 3601, metadata: '{"plan":"free"}' }),
     entry('kept'),
+    entry('expired', { expiration: NOW, metadata: '{"plan":"pro","seats":0}' }),
   ];
 
   it.each([
@@ -88,6 +89,9 @@ describe('filtering', () => {
     [{ expiry: 'some' }, ['soon', 'today']],
     [{ expiry: 'never' }, ['kept']],
     [{ metadata: '"plan": "pro"' }, ['soon']],
+    [{ metadata: '"plan": "pro", "seats": 0' }, ['soon']],
+    [{ metadata: 'plan": "pro", "seats": 0' }, ['soon']],
+    [{ metadata: '"plan": "pro", "seats": 1' }, []],
     [{ metadata: 'plan', pattern: 'day' }, ['today']],
   ])('%j', async (query, expected) => {
     expect(await search(entries, query)).toEqual(expected);

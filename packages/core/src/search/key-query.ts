@@ -1,9 +1,10 @@
 import { RE2JS } from 're2js';
 import { containsText, type TextMatcher } from '../model/contains-text';
+import { hasExpired } from '../model/expiry';
 import type { KeyEntry } from '../model/key-entry';
 import { compactJson } from '../values/json/compact-json';
 import { compileLinear, patternLengthProblem } from '../values/linear-pattern';
-import { expiryRange, hasExpired, type ExpiryRange } from './expiry-ranges';
+import { expiryRange, type ExpiryRange } from './expiry-ranges';
 
 export type NameSyntax = 'substring' | 'glob' | 'regex';
 

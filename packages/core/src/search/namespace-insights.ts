@@ -1,8 +1,9 @@
+import { hasExpired } from '../model/expiry';
 import type { KeyEntry } from '../model/key-entry';
 import type { LoadedKeys } from '../store/loaded-keys';
 import type { Clock } from '../time/clock';
 import { createBreather } from '../time/slicing';
-import { EXPIRY_RANGES, expiryRange, hasExpired, type ExpiryRange } from './expiry-ranges';
+import { EXPIRY_RANGES, expiryRange, type ExpiryRange } from './expiry-ranges';
 
 export type BranchSize = { segment: string; count: number; complete: boolean };
 

@@ -6,6 +6,7 @@ import { caselessLiteral } from '../model/contains-text';
 import { toEntry, type KeyRecord } from '../model/key-record';
 import type { Namespace } from '../model/namespace';
 import type { StoredValue } from '../model/stored-value';
+import type { OwnWrite } from '../store/pending-writes';
 import { readInBatches } from '../store/read-in-batches';
 import { bestKnown, createReader, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
@@ -29,7 +30,7 @@ export type ValueSearch = ReturnType<typeof startValueSearch>;
 const CHARS_BEFORE = 10;
 const EXCERPT_LENGTH = 90;
 
-/** Reads each value and looks for plain text in it. The hits follow the app's own later writes. */
+/** Reads each value and looks for plain text in it. The hits follow later writes and reads. */
 export function startValueSearch(kv: Kv, sources: readonly KeyGroup[], query: ValueQuery) {
   const excerptOf = createExcerpter(query);
   const groups = sources.map((source) => ({
@@ -85,18 +86,28 @@ export function startValueSearch(kv: Kv, sources: readonly KeyGroup[], query: Va
     },
   });
 
-  const stopFollowing = kv.store.onWrites((namespaceId, writes) => {
+  function follow(namespaceId: string, keys: readonly OwnWrite[]): void {
     const group = groups.find(({ namespace }) => namespace.id === namespaceId);
-    const known = group ? writes.filter(({ name }) => group.searched.has(name)) : [];
+    const known = group ? keys.filter(({ name }) => group.searched.has(name)) : [];
     if (known.filter(({ name, after }) => match(group!, name, after)).length > 0) publishHits();
-  });
+  }
+  const unfollow = [
+    kv.store.onWrites(follow),
+    kv.store.onReads((namespaceId, name, after) => follow(namespaceId, [{ name, after }])),
+  ];
 
   return {
     ...job,
+    /** How many of these keys it has not searched: not yet, or because they came later. */
+    countUnsearched: (listed: readonly KeyGroup[]) =>
+      listed.reduce((count, { namespace, keys }) => {
+        const group = groups.find((it) => it.namespace.id === namespace.id);
+        return count + keys.filter(({ name }) => !group?.searched.has(name)).length;
+      }, 0),
     /** Ends it for good. */
     close(): void {
       job.stop();
-      stopFollowing();
+      for (const stop of unfollow) stop();
     },
   };
 }

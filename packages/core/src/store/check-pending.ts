@@ -1,14 +1,14 @@
 import { isKind } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import { sleep } from '../time/wait';
-import { MAX_BULK_READ } from './bulk-texts';
+import { createBulkTexts, MAX_BULK_READ, type TextSlot } from './bulk-texts';
 import type { OwnWrite } from './pending-writes';
 import { createReader, type Answer } from './reader';
 import type { Kv } from './store';
 
 const LONGEST_PAUSE_MS = 10_000;
 const MAX_FAILURES = 10;
-const MAX_CHECKED_BYTES = 1024 * 1024;
+export const MAX_CHECKED_BYTES = 1024 * 1024;
 
 /** The checks under way, by the store and the keys that they are for. */
 const underWay = new WeakMap<object, Set<string>>();
@@ -67,4 +67,17 @@ export async function checkPending(kv: Kv, namespace: Namespace, names: string[]
   } finally {
     checks.delete(id);
   }
+}
+
+/** By name, whether there is such a key. It reads in bulk, and leaves out what that cannot tell. */
+export async function checkExistence(kv: Kv, namespace: Namespace, names: string[]) {
+  const slots = names.map((name): TextSlot => ({ name }));
+  let received = 0;
+  await createBulkTexts(kv, namespace).fill(
+    slots,
+    (bytes) => (received += bytes) < 8 * MAX_CHECKED_BYTES,
+  );
+  return new Map(
+    slots.flatMap(({ name, text }) => (text === undefined ? [] : [[name, text !== null]])),
+  );
 }

@@ -1,3 +1,4 @@
+export { askForName } from './ask-for-name';
 export { DOLLARS_EACH, forecastReading, type Forecast } from './forecast';
 export { scopePath, type TreeRow } from './key-tree';
 export { listKeys } from './list-keys';

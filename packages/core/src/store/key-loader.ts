@@ -1,4 +1,5 @@
 import { compareKeys } from '../model/compare-keys';
+import { hasExpired } from '../model/expiry';
 import type { KeyEntry, ListPage } from '../model/key-entry';
 import { toEntry } from '../model/key-record';
 import type { NameScope } from '../model/key-scope';
@@ -29,9 +30,23 @@ function besideOwnWrite(listed: KeyEntry, own: ReturnType<UnlistedWrites['get']>
 /** Fills an index a page at a time, and marks the keys on which the app knows better, or might. */
 export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   const index = createKeyIndex();
+  /** Every name whose entry is pending, and those of them that nobody has been told of. */
   const marked = new Set<string>();
+  const newlyMarked = new Set<string>();
+  /** No loaded key expires before this. */
+  let firstExpiration = Infinity;
   const walks: Pager[] = [];
   const inFlight = new Map<Pager, Promise<void>>();
+
+  /** Takes changes sorted by name. */
+  function change(changes: readonly EntryChange[]): void {
+    for (const { name, entry } of changes) {
+      if (entry?.pending) marked.add(name);
+      else if (marked.size > 0) marked.delete(name);
+      if (entry?.expiration) firstExpiration = Math.min(firstExpiration, entry.expiration);
+    }
+    index.apply(changes);
+  }
 
   function pagerFor({ prefix }: Gap): Pager {
     if (countKeys(index, { kind: 'prefix', prefix }) > MAX_KEYS_TO_LIST_AGAIN) {
@@ -53,12 +68,11 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
       const listed = await pager.next(listPage, limit);
       const ownSince = unlistedWrites();
       const changes = listed.map((entry) => ({ name: entry.name, entry }));
-      for (const change of own.isEmpty && ownSince.isEmpty ? [] : changes) {
-        const { name, entry } = change;
-        change.entry = besideOwnWrite(entry, ownSince.get(name) ?? own.get(name));
-        if (change.entry.pending) marked.add(name);
+      for (const key of own.isEmpty && ownSince.isEmpty ? [] : changes) {
+        key.entry = besideOwnWrite(key.entry, ownSince.get(key.name) ?? own.get(key.name));
+        if (key.entry.pending) newlyMarked.add(key.name);
       }
-      index.apply(changes);
+      change(changes);
     } finally {
       inFlight.delete(pager);
     }
@@ -93,7 +107,7 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   }
 
   const apply = (changes: EntryChange[]) =>
-    index.apply(changes.sort((a, b) => compareKeys(a.name, b.name)));
+    change(changes.sort((a, b) => compareKeys(a.name, b.name)));
 
   /** Adds the keys that the app has just written, and that no page has brought. */
   function addUnlisted(): void {
@@ -102,7 +116,7 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
     const missing = (names.length > MAX_UNLISTED_SHOWN ? [] : names).flatMap((name) => {
       const write = own.get(name);
       if (!write?.after || write.lost || index.find(name)) return [];
-      marked.add(name);
+      newlyMarked.add(name);
       return { name, entry: { ...toEntry(write.after), pending: 'written' as const } };
     });
     apply(missing);
@@ -117,14 +131,34 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
     hasListed: () => walks.some(({ done, last }) => done || last !== null),
     /** The names that were marked since the last call, and still are. */
     takeMarked(): string[] {
-      const names = [...marked].filter((name) => index.find(name)?.pending);
-      marked.clear();
+      const names = [...newlyMarked].filter((name) => marked.has(name));
+      newlyMarked.clear();
       return names;
     },
+    /** The entries that are still marked although their write's minute is over. */
+    overdue(): KeyEntry[] {
+      const own = unlistedWrites();
+      return [...marked].flatMap((name) => (own.get(name) ? [] : (index.find(name) ?? [])));
+    },
+    /** Returns whether any had. `now` is the server's time in milliseconds. */
+    dropExpired(now: number): boolean {
+      if (!hasExpired(firstExpiration, now)) return false;
+      const gone: EntryChange[] = [];
+      firstExpiration = Infinity;
+      for (const { name, expiration } of index.entries()) {
+        if (hasExpired(expiration, now)) gone.push({ name, entry: null });
+        else if (expiration) firstExpiration = Math.min(firstExpiration, expiration);
+      }
+      change(gone);
+      return gone.length > 0;
+    },
     snapshot: () =>
-      loadedKeys({
-        index: createKeyIndex(index.entries().slice()),
-        walks: walks.map(({ prefix, last, done }) => ({ prefix, last, done })),
-      }),
+      loadedKeys(
+        {
+          index: createKeyIndex(index.entries().slice()),
+          walks: walks.map(({ prefix, last, done }) => ({ prefix, last, done })),
+        },
+        marked.size > 0,
+      ),
   };
 }

@@ -4,7 +4,7 @@
 import { compareKeys } from '../model/compare-keys';
 import type { KeyEntry, ListPage } from '../model/key-entry';
 import { toEntry, type KeyRecord } from '../model/key-record';
-import { inScope, type KeyScope } from '../model/key-scope';
+import { inScope, type NameScope } from '../model/key-scope';
 import { PROBE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { matches } from '../model/version';
@@ -43,7 +43,7 @@ export function outwaitForgotten(kv: Kv, namespace: Namespace, except?: Writer):
 export async function* listKeyPages(
   kv: Kv,
   namespace: Namespace,
-  scope: KeyScope,
+  scope: NameScope,
 ): AsyncGenerator<ListedKey[], void> {
   await outwaitForgotten(kv, namespace);
   const listPage = kv.store.listPage(kv, namespace);
@@ -51,7 +51,7 @@ export async function* listKeyPages(
     kv.store.bookmarks(namespace).follow(prefix, listPage);
   const pages = listScope(listPage, scope, follow);
   const unlisted = kv.store.pending.unlistedIn(namespace.id, kv.clock.now());
-  if (unlisted.isEmpty || scope.kind === 'keys') return yield* pages;
+  if (unlisted.isEmpty) return yield* pages;
 
   const written = [...unlisted.names()]
     .flatMap((name) => (inScope(scope, name) && unlisted.get(name)) || [])
@@ -81,7 +81,7 @@ export async function* listKeyPages(
 export async function listKeys(
   kv: Kv,
   namespace: Namespace,
-  scope: KeyScope,
+  scope: NameScope,
   onProgress?: (listed: number) => void,
 ): Promise<ListedKey[]> {
   const entries: ListedKey[] = [];

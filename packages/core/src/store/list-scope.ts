@@ -1,6 +1,5 @@
-import { compareKeys } from '../model/compare-keys';
 import type { KeyEntry, ListPage } from '../model/key-entry';
-import { SEPARATORS, type KeyScope } from '../model/key-scope';
+import { SEPARATORS, type NameScope } from '../model/key-scope';
 import { PROBE_SIZE } from '../model/limits';
 import { createPager } from './pager';
 
@@ -10,15 +9,11 @@ type Walk = (prefix: string) => ListPage;
 /** Every key of a scope, in Cloudflare's order, a page at a time. No page is empty. */
 export async function* listScope(
   listPage: ListPage,
-  scope: KeyScope,
+  scope: NameScope,
   walk: Walk = () => listPage,
 ): AsyncGenerator<KeyEntry[], void> {
   if (scope.kind === 'prefix') yield* listPrefix(walk(scope.prefix), scope.prefix);
-  else if (scope.kind === 'branch') yield* listBranch(listPage, walk, '', scope.segments);
-  else if (scope.entries.length > 0) {
-    const unique = new Map(scope.entries.map((entry) => [entry.name, entry]));
-    yield [...unique.values()].sort((a, b) => compareKeys(a.name, b.name));
-  }
+  else yield* listBranch(listPage, walk, '', scope.segments);
 }
 
 async function* listPrefix(listPage: ListPage, prefix: string): AsyncGenerator<KeyEntry[], void> {

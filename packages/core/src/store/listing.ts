@@ -1,10 +1,13 @@
 import { proxy, ref } from 'valtio/vanilla';
-import type { ListPage } from '../model/key-entry';
+import type { KeyEntry, ListPage } from '../model/key-entry';
+import { toEntry } from '../model/key-record';
 import { WHOLE_NAMESPACE, type NameScope } from '../model/key-scope';
+import { isKind } from '../model/kv-error';
 import { PAGE_SIZE } from '../model/limits';
 import type { Clock } from '../time/clock';
 import type { EntryChange } from './key-index';
 import { createKeyLoader } from './key-loader';
+import type { LoadedKeys } from './loaded-keys';
 import type { UnlistedWrites } from './pending-writes';
 
 /** Load All warns once it holds more keys than this. */
@@ -15,12 +18,16 @@ export const MANY_LIST_CALLS = 50;
 const PUBLISH_EVERY_MS = 250;
 /** A run that adds more keys than this has the listing start over, rather than fill the memory. */
 const MAX_KEYS_FROM_WRITES = 100_000;
+/** Each is a read that nobody asked for. Further names stay marked until the next Refresh. */
+const MAX_DELETED_CHECKED = 1000;
 
 type ListingSources = {
   listPage: ListPage;
   unlistedWrites: () => UnlistedWrites;
-  /** Called after each load, with the keys that it marked as pending. */
-  onLoaded: (marked: string[]) => void;
+  /** Reads marked keys until they are no longer pending, if one bulk read can take them all. */
+  check: (marked: string[]) => void;
+  /** Reads whether there are such keys. A name may be left out. */
+  exist: (names: string[]) => Promise<Map<string, boolean>>;
   /** Each list call costs money, and one brings every key. */
   listsOnce: boolean;
   clock: Clock;
@@ -35,6 +42,8 @@ export function createListing(sources: ListingSources) {
   let cancelPublish: (() => void) | null = null;
   let listCalls = 0;
   let keysFromWrites = 0;
+  let checked = new Set<string>();
+  let refreshing: Promise<void> | null = null;
 
   const state = proxy({
     keys: ref(loader.snapshot()),
@@ -45,7 +54,6 @@ export function createListing(sources: ListingSources) {
     listedAt: null as number | null,
   });
 
-  const toList = (scope: NameScope) => (listsOnce ? WHOLE_NAMESPACE : scope);
   const counted =
     (listPage = sources.listPage): ListPage =>
     (query) => {
@@ -62,28 +70,68 @@ export function createListing(sources: ListingSources) {
 
   const publishSoon = () => (cancelPublish ??= clock.setTimer(PUBLISH_EVERY_MS, publish));
 
-  async function load(pages: () => Promise<void>): Promise<void> {
-    const [loading, askedAt] = [loader, clock.now()];
-    try {
-      await pages();
-    } finally {
-      if (loading === loader && state.listedAt === null && loader.hasListed()) {
-        state.listedAt = askedAt;
-        loader.addUnlisted();
-      }
-      publish();
-      sources.onLoaded(loader.takeMarked());
+  /** Shows what the loader has gained from requests that began at `askedAt`. */
+  function showLoaded(askedAt: number): void {
+    if (state.listedAt === null && loader.hasListed()) {
+      state.listedAt = askedAt;
+      loader.addUnlisted();
     }
+    publish();
+    sources.check(loader.takeMarked());
+  }
+
+  async function load(pages: () => Promise<void>): Promise<void> {
+    const askedAt = clock.now();
+    await pages().finally(() => showLoaded(askedAt));
   }
 
   function restart(next = createKeyLoader(unlistedWrites)): void {
     loader = next;
     keysFromWrites = 0;
+    checked = new Set();
     state.restarts++;
     state.listedAt = null;
+    publish();
   }
 
-  const loadNext = (scope: NameScope) => load(() => loader.loadNext(toList(scope), counted()));
+  async function nextPage(into: typeof loader, scope: NameScope): Promise<void> {
+    if (!listsOnce) return into.loadNext(scope, counted());
+    while (await into.loadPage(WHOLE_NAMESPACE, counted()));
+  }
+
+  async function refresh(scope: NameScope, keepsDepth: boolean): Promise<void> {
+    const [fresh, askedAt] = [createKeyLoader(unlistedWrites), clock.now()];
+    // A scope that was whole gets one more page, in case it has grown.
+    const wanted = keepsDepth ? state.keys.count(scope) + Number(state.keys.isComplete(scope)) : 0;
+    const isShort = (keys: LoadedKeys) => !keys.isComplete(scope) && keys.count(scope) < wanted;
+    do await nextPage(fresh, scope);
+    while (isShort(fresh.snapshot()));
+    restart(fresh);
+    showLoaded(askedAt);
+  }
+
+  /** Whether a deleted name was listed late or is a new key, only a read can tell. */
+  async function settleDeleted(entries: KeyEntry[]): Promise<void> {
+    const due = entries
+      .filter(({ name }) => !checked.has(name))
+      .slice(0, MAX_DELETED_CHECKED - checked.size);
+    if (due.length === 0) return;
+    for (const { name } of due) checked.add(name);
+    try {
+      const exists = await sources.exist(due.map(({ name }) => name));
+      const known = due.filter(
+        (entry) => exists.has(entry.name) && state.keys.find(entry.name) === entry,
+      );
+      loader.apply(
+        known.map((it) => ({ name: it.name, entry: exists.get(it.name) ? toEntry(it) : null })),
+      );
+      publish();
+    } catch (error) {
+      if (isKind(error, 'offline')) for (const { name } of due) checked.delete(name);
+    }
+  }
+
+  const loadNext = (scope: NameScope) => load(() => nextPage(loader, scope));
 
   return {
     state,
@@ -93,30 +141,39 @@ export function createListing(sources: ListingSources) {
 
     /** Makes sure that a scope has a first page to show. It costs nothing when one is loaded. */
     async open(scope: NameScope): Promise<void> {
-      if (!state.keys.isComplete(scope) && state.keys.count(scope) < PAGE_SIZE) {
-        await loadNext(scope);
-      }
+      const hasPage = !listsOnce && state.keys.count(scope) >= PAGE_SIZE;
+      if (!hasPage && !state.keys.isComplete(scope)) await loadNext(scope);
     },
 
     /** Loads a scope to its end through a job's own calls, which Stop cancels. */
-    loadAll: (scope: NameScope, listPage: ListPage) =>
-      load(async () => {
-        while (await loader.loadPage(toList(scope), counted(listPage))) publishSoon();
-      }),
-
-    /** Starts again from the first page of a scope. The old keys stay until that has arrived. */
-    async refresh(scope: NameScope): Promise<void> {
-      const [fresh, askedAt] = [createKeyLoader(unlistedWrites), clock.now()];
-      await fresh.loadNext(toList(scope), counted());
-      restart(fresh);
-      await load(() => Promise.resolve());
-      state.listedAt = askedAt;
+    async loadAll(scope: NameScope, listPage: ListPage): Promise<void> {
+      const askedAt = clock.now();
+      await load(async () => {
+        while (await loader.loadPage(listsOnce ? WHOLE_NAMESPACE : scope, counted(listPage))) {
+          if (state.listedAt === null) showLoaded(askedAt);
+          else publishSoon();
+        }
+      });
     },
 
+    /**
+     * Lists a scope again: its first page, or with `keepsDepth` as much as was loaded. The old keys
+     * stay until that has arrived, and a second call meanwhile lists nothing more.
+     */
+    refresh: (scope: NameScope, { keepsDepth = false } = {}) =>
+      (refreshing ??= refresh(scope, keepsDepth).finally(() => (refreshing = null))),
+
     /** Drops every key, to free their memory. */
-    clear(): void {
-      restart();
-      publish();
+    clear: () => restart(),
+
+    /** Lets time pass, without listing: expired keys go, and so do marks whose minute is over. */
+    catchUp(serverNow: number): void {
+      const hadExpired = loader.dropExpired(serverNow);
+      const overdue = loader.overdue();
+      const written = overdue.filter(({ pending }) => pending === 'written');
+      loader.apply(written.map((entry) => ({ name: entry.name, entry: toEntry(entry) })));
+      if (hadExpired || written.length > 0) publish();
+      void settleDeleted(overdue.filter(({ pending }) => pending === 'deleted'));
     },
 
     /** Shows what a confirmed write or a read has said of some keys since they were listed. */
@@ -125,7 +182,7 @@ export function createListing(sources: ListingSources) {
       const before = loader.size();
       loader.apply(changes);
       keysFromWrites += loader.size() - before;
-      if (keysFromWrites > MAX_KEYS_FROM_WRITES && !listsOnce) restart();
+      if (keysFromWrites > MAX_KEYS_FROM_WRITES && !listsOnce) return restart();
       // A bulk run confirms chunk after chunk; an edit must show before its screen has closed.
       if (changes.length > 1) publishSoon();
       else publish();

@@ -1,7 +1,7 @@
 import type { KeyEntry } from '../model/key-entry';
 import type { NameScope } from '../model/key-scope';
 import { firstGap, type Coverage } from './first-gap';
-import { createKeyIndex } from './key-index';
+import { createKeyIndex, type KeyIndex } from './key-index';
 import { branchPrefix, countKeys, scopeEntries, treeRows, type TreeRow } from './key-tree';
 
 /** The keys of a namespace as they stood at one moment. Later pages never change it. */
@@ -9,6 +9,8 @@ export type LoadedKeys = {
   all: readonly KeyEntry[];
   find(name: string): KeyEntry | null;
   count(scope: NameScope): number;
+  /** How many of them the app has just deleted, although Cloudflare still lists them. */
+  countDeleted(scope: NameScope): number;
   entries(scope: NameScope): KeyEntry[];
   /** Whether every key of a scope, or of one `child` branch of it, is loaded. */
   isComplete(scope: NameScope, child?: string): boolean;
@@ -19,17 +21,24 @@ export type LoadedKeys = {
   only(entries: KeyEntry[]): LoadedKeys;
 };
 
-export function loadedKeys(coverage: Coverage): LoadedKeys {
+/** `hasMarks` says whether any entry is pending, which spares looking through them all. */
+export function loadedKeys(coverage: Coverage, hasMarks: boolean): LoadedKeys {
   const { index } = coverage;
+  let deleted: KeyIndex | undefined;
   return {
     all: index.entries(),
     find: (name) => index.find(name),
     count: (scope) => countKeys(index, scope),
+    countDeleted(scope) {
+      if (!hasMarks) return 0;
+      deleted ??= createKeyIndex(index.entries().filter(({ pending }) => pending === 'deleted'));
+      return countKeys(deleted, scope);
+    },
     entries: (scope) => scopeEntries(index, scope),
     isComplete: (scope, child) => firstGap(coverage, scope, child) === null,
     prefixOf: (segments) => branchPrefix(index, segments),
     rows: (scope) => treeRows(index, scope),
-    only: (entries) => loadedKeys({ ...coverage, index: createKeyIndex(entries) }),
+    only: (entries) => loadedKeys({ ...coverage, index: createKeyIndex(entries) }, hasMarks),
   };
 }
 

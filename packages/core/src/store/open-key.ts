@@ -1,5 +1,6 @@
 import { proxy, ref } from 'valtio/vanilla';
 import { withOptions } from '../cloudflare/api';
+import { fitsInPath } from '../cloudflare/paths';
 import type { KeyRecord } from '../model/key-record';
 import { toKvError, type KvError } from '../model/kv-error';
 import { MAX_VALUE_BYTES } from '../model/limits';
@@ -20,7 +21,7 @@ export type ShownKey = LoadedKey | Extract<Reading, { kind: 'large' }> | { kind:
 /** Why what is shown may not be what the key holds. `like-replaced` is lag, or a rollback. */
 export type Doubt = Pending['why'] | 'like-replaced';
 
-export const doubtOf = ({ pending, likeReplaced }: Answer): Doubt | null =>
+const doubtOf = ({ pending, likeReplaced }: Answer): Doubt | null =>
   pending?.why ?? (likeReplaced ? 'like-replaced' : null);
 
 export type OpenKeyState = {
@@ -45,6 +46,7 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
     failure: null,
   });
   let loading = new AbortController();
+  let held = new AbortController();
   let maxBytes = PREVIEW_LIMIT_BYTES;
 
   const shownRecord = () => (state.shown?.kind === 'found' ? state.shown.record : undefined);
@@ -110,7 +112,7 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
     /** Takes in what any read has found. */
     learn(answer: Answer): void {
       const record = bestKnown(answer);
-      const isExact = !record?.fast || !namespace.decodesPaths;
+      const isExact = !record?.fast || !fitsInPath(namespace, name);
       if (isExact) show(record, answer.at, doubtOf(answer));
       else if (!matches(shownRecord() ?? null, record)) void load('check');
     },
@@ -119,14 +121,16 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
     noteWrite(after: KeyRecord | null, { lost }: { lost: boolean }): void {
       if (lost) return void (state.doubt = 'unconfirmed');
       stop();
-      const at = kv.clock.now();
+      const [at, { signal }] = [kv.clock.now(), held];
       // In a task of its own: inspecting a large value would hold up the run that wrote it.
-      kv.clock.setTimer(0, () => show(after, at, null));
+      kv.clock.setTimer(0, () => signal.aborted || show(after, at, null));
     },
 
     /** Lets go of the value. */
     close(): void {
       stop();
+      held.abort();
+      held = new AbortController();
       maxBytes = PREVIEW_LIMIT_BYTES;
       Object.assign(state, { shown: null, shownAt: null, doubt: null });
     },

@@ -2,12 +2,12 @@ import { proxy } from 'valtio/vanilla';
 import { withOptions, type Api } from '../cloudflare/api';
 import { keyPages } from '../cloudflare/reads';
 import type { KeyEntry, ListPage } from '../model/key-entry';
-import { toEntry } from '../model/key-record';
+import { toEntry, type KeyRecord } from '../model/key-record';
 import { WHOLE_NAMESPACE } from '../model/key-scope';
 import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import { createBookmarks, type Bookmarks } from './bookmarks';
-import { checkPending, isWorthChecking } from './check-pending';
+import { checkExistence, checkPending, isWorthChecking } from './check-pending';
 import { createListing, type Listing } from './listing';
 import { createOpenKey, type OpenKey } from './open-key';
 import { createPendingWrites, type OwnWrite, type Writer } from './pending-writes';
@@ -46,6 +46,9 @@ export type WriteNews = {
 
 export type WriteListener = (namespaceId: string, writes: readonly OwnWrite[]) => void;
 
+/** `null` is a key that a read did not find. */
+export type ReadListener = (namespaceId: string, name: string, record: KeyRecord | null) => void;
+
 export type Store = {
   pending: ReturnType<typeof createPendingWrites>;
   habits: ReturnType<typeof createServerHabits>;
@@ -71,6 +74,8 @@ export type Store = {
   noteWrites(namespace: Namespace, writer: Writer, writes: OwnWrite[], news: WriteNews): void;
   /** Tells of each write that Cloudflare confirms, until the returned function is called. */
   onWrites(listener: WriteListener): () => void;
+  /** Tells of each key that `learn` is given, until the returned function is called. */
+  onReads(listener: ReadListener): () => void;
   /** Drops all that is known of the namespaces that `isGone` picks. */
   forget(isGone: (namespace: Namespace) => boolean): void;
 };
@@ -93,6 +98,7 @@ export function withStore(api: Api): Kv {
   const habits = createServerHabits();
   const mayList = proxy<Record<string, boolean>>({});
   const listeners = new Set<WriteListener>();
+  const readListeners = new Set<ReadListener>();
   /** The most recently used comes last. */
   const namespaces = new Map<string, Known>();
 
@@ -127,7 +133,13 @@ export function withStore(api: Api): Kv {
       listing: createListing({
         listPage: freshPage(api, namespace),
         unlistedWrites: () => pending.unlistedIn(namespace.id, api.clock.now()),
-        onLoaded: (marked) => check(known, marked),
+        check: (marked) => check(known, marked),
+        exist: (names) =>
+          checkExistence(
+            withOptions(kv, { signal: known.life.signal, background: true }),
+            namespace,
+            names,
+          ),
         listsOnce: namespace.instant,
         clock: api.clock,
       }),
@@ -198,6 +210,7 @@ export function withStore(api: Api): Kv {
       const { keys } = known.listing.state;
       const changes = [...answers].flatMap(([name, answer]) => {
         heldKey(known, name)?.learn(answer);
+        for (const listener of readListeners) listener(namespace.id, name, bestKnown(answer));
         const [listed, entry] = [keys.find(name), entryAfter(answer)];
         const belongs = listed !== null || keys.isComplete({ kind: 'prefix', prefix: name });
         return belongs && !isSameEntry(listed, entry) ? { name, entry } : [];
@@ -230,6 +243,11 @@ export function withStore(api: Api): Kv {
     onWrites(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
+    },
+
+    onReads(listener) {
+      readListeners.add(listener);
+      return () => void readListeners.delete(listener);
     },
 
     forget(isGone) {

@@ -1,11 +1,13 @@
 // How planners learn which keys there are. Each only lists, and spends few of the day's list calls.
 
 import { compareKeys } from '../../model/compare-keys';
-import { WHOLE_NAMESPACE, type KeyScope } from '../../model/key-scope';
 import { PAGE_SIZE } from '../../model/limits';
+import { toEntry } from '../../model/key-record';
+import { chooserOf, WHOLE_NAMESPACE, type KeyScope } from '../../model/key-scope';
 import type { Namespace } from '../../model/namespace';
 import { MIN_KEYS_PER_LIST } from '../../store/fetch-parts';
 import { READS_PER_LIST } from '../../store/forecast';
+import { listBranches } from '../../store/list-branches';
 import { listKeyPages, listKeys, type ListedKey } from '../../store/list-keys';
 import { readersFor } from '../../store/reader';
 import type { Kv } from '../../store/store';
@@ -92,12 +94,16 @@ export function rowsByNameOf(keys: readonly { name: string }[]): Map<string, num
 export async function listSelection(kv: Kv, selection: Selection): Promise<ListedKey[]> {
   const { namespace, scope, onProgress } = selection;
   const report = (count: number) => onProgress?.({ step: 'listing', count });
-  const entries = await listKeys(kv, namespace, scope, report);
-  if (scope.kind !== 'keys') return entries;
-  const { existing } = await findExisting(kv, namespace, rowsByNameOf(entries), ({ count }) =>
-    report(count),
-  );
-  return entries.map((entry, row) => existing.get(row) ?? entry);
+  if (scope.kind !== 'keys') return listKeys(kv, namespace, scope, report);
+
+  const { branches = [] } = scope;
+  const isInBranch = chooserOf({ kind: 'keys', entries: [], branches });
+  const picked = scope.entries.filter(({ name }) => !isInBranch(name));
+  const rowsByName = rowsByNameOf(picked);
+  const { existing } = await findExisting(kv, namespace, rowsByName, ({ count }) => report(count));
+  const keys = await listBranches(kv, namespace, branches, report);
+  for (const row of rowsByName.values()) keys.push(existing.get(row) ?? toEntry(picked[row]!));
+  return keys.sort((a, b) => compareKeys(a.name, b.name));
 }
 
 /** A namespace's keys from its first, up to one that is not chosen. */

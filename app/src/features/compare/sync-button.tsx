@@ -1,0 +1,55 @@
+import {
+  countTicked,
+  isTicked,
+  type Comparison,
+  type NameScope,
+  type SyncTicks,
+  type Verdict,
+} from '@cloud-kv/core';
+import { Button, formatQuantity, Text } from '../../ui';
+import { describeScope, useReview } from '../plan';
+import { useProGate } from '../pro';
+
+type Props = {
+  comparison: Comparison;
+  scope: NameScope;
+  counts: Record<Verdict, number>;
+  ticks: SyncTicks;
+  disabled: boolean;
+  /** Before any value is read, reading is the main action. */
+  secondary: boolean;
+};
+
+/** Leads to the review of the ticked findings. */
+export function SyncButton({ comparison, scope, counts, ticks, disabled, secondary }: Props) {
+  const review = useReview();
+  // A comparison can take an hour, and must still be here after a purchase.
+  const gate = useProGate({ keepPlace: true });
+  if (counts.different + counts.onlyInSource + counts.onlyInTarget === 0) return null;
+
+  const { different, onlyInSource, onlyInTarget: deletes } = countTicked(ticks, comparison, counts);
+  const changes = different + onlyInSource + deletes;
+  const isChosen = (name: string) => isTicked(ticks, comparison, name);
+  const sync = () =>
+    review((api) => comparison.planSync(api, { deleteExtras: true, isChosen }), {
+      background: true,
+      subtitle: describeScope(scope),
+      scope,
+    });
+
+  return (
+    <>
+      {deletes > 0 && (
+        <Text variant="caption" color="danger">
+          {`This deletes ${formatQuantity(deletes, 'key')} from the target.`}
+        </Text>
+      )}
+      <Button
+        label={`Sync ${formatQuantity(changes, 'key')} to target`}
+        variant={secondary ? 'secondary' : 'primary'}
+        disabled={disabled || changes === 0}
+        onPress={() => gate(sync)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,177 @@
+import { PAGE_SIZE, toKvError, type KvError, type Namespace, type NameScope } from '@cloud-kv/core';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { openBesideTree, openNamespace } from '../../navigation';
+import { listingOf, loadAll, useListings, useLoadAllIn } from '../../state/listings';
+import { currentApi, useConnectionStatus, useOnAccessBack } from '../../state/session';
+import { formatQuantity } from '../../ui';
+
+/** A pause in typing. Each list call counts against the account's daily quota. */
+const TYPING_PAUSE_MS = 250;
+/** A run that is still deleting would empty the next page as well. */
+const QUIET_MS = 1000;
+const STALE_AFTER_MS = 30_000;
+/** Each costs a list call, so further namespaces wait for Load All. */
+const NAMESPACES_OPENED_UNASKED = 20;
+/** A refresh lists up to this many loaded keys again. More start again from one page. */
+const MAX_KEYS_LISTED_AGAIN = 20 * PAGE_SIZE;
+
+/** `namespace` is left out where the failure concerns them all. */
+export type LoadFailure = { namespace?: Namespace; error: KvError };
+
+export type Loading = ReturnType<typeof useLoading>;
+
+/** The session makes new objects at each refresh, which must not start the loading again. */
+function useSteady<Value>(value: Value): Value {
+  const [steady, setSteady] = useState(value);
+  if (steady === value || JSON.stringify(steady) === JSON.stringify(value)) return steady;
+  setSteady(value);
+  return value;
+}
+
+async function inEach(namespaces: readonly Namespace[], work: (it: Namespace) => Promise<void>) {
+  const failures: LoadFailure[] = [];
+  const note = (namespace: Namespace) => (error: unknown) =>
+    failures.push({ namespace, error: toKvError(error) });
+  await Promise.all(namespaces.map((namespace) => work(namespace).catch(note(namespace))));
+  return failures;
+}
+
+/** Coming back to a namespace lists it again, unless that would throw away more than a page. */
+function isStale(namespace: Namespace, scope: NameScope): boolean {
+  const { keys, listedAt } = listingOf(namespace).state;
+  const isRoot = scope.kind === 'branch' && scope.segments.length === 0;
+  const age = listedAt === null ? 0 : currentApi().clock.now() - listedAt;
+  return isRoot && keys.all.length <= PAGE_SIZE && age > STALE_AFTER_MS;
+}
+
+function loadAllLabel(namespaces: readonly Namespace[], scope: NameScope) {
+  const [only] = namespaces.length === 1 ? namespaces : [];
+  const count = () =>
+    namespaces.reduce((sum, it) => sum + listingOf(it).state.keys.count(scope), 0);
+  return {
+    title: 'Loading keys',
+    place: only?.title,
+    describe: () => formatQuantity(count(), 'key'),
+    show: () => (only ? openNamespace(only.id) : openBesideTree('Search', {})),
+  };
+}
+
+/**
+ * What is loaded of a scope in some namespaces, and the ways to load more. An instant namespace is
+ * listed only on a tap that names the price, so never among several.
+ */
+export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope) {
+  const [namespaces, scope] = [useSteady(wanted), useSteady(wantedScope)];
+  const listings = useListings(namespaces);
+  const loadingAll = useLoadAllIn(namespaces);
+  const { online } = useConnectionStatus();
+  const subject = useMemo(() => ({ namespaces, scope }), [namespaces, scope]);
+  const [last, setLast] = useState<{ subject: object; busy: boolean; failures: LoadFailure[] }>();
+  const attempt = last?.subject === subject ? last : undefined;
+  const stopWideLoad = useRef<() => void>(null);
+
+  const isOne = namespaces.length === 1;
+  const free = namespaces.filter(({ instant }) => !instant);
+  const onTap = isOne ? namespaces : free;
+
+  const track = useCallback(
+    async (work: Promise<LoadFailure[]>) => {
+      const started = { subject, busy: true, failures: [] };
+      setLast(started);
+      const failures = await work;
+      setLast((latest) => (latest === started ? { subject, busy: false, failures } : latest));
+      return failures;
+    },
+    [subject],
+  );
+
+  function open(): void {
+    const opening = inEach(free.slice(0, NAMESPACES_OPENED_UNASKED), (namespace) => {
+      const listsAgain = isOne && !loadingAll && isStale(namespace, scope);
+      return listingOf(namespace)[listsAgain ? 'refresh' : 'open'](scope);
+    });
+    void track(opening);
+  }
+  const openLater = useEffectEvent(open);
+  useOnAccessBack(namespaces[0]?.account.id ?? '', () => attempt?.failures.length && open());
+
+  const restarts = listings.reduce((sum, listing) => sum + listing.restarts, 0);
+  useEffect(() => {
+    const timer = setTimeout(openLater, subject.scope.kind === 'prefix' ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [subject, restarts, online]);
+
+  // Every loaded key may have been deleted or have expired, with more of them yet to be listed.
+  const isAtRest = attempt?.busy === false && attempt.failures.length === 0 && !loadingAll;
+  const [only] = isOne && isAtRest && free.length > 0 ? listings : [];
+  const emptied = only?.keys.count(scope) === 0 && !only.keys.isComplete(scope) ? only : null;
+  useEffect(() => {
+    const timer = emptied ? setTimeout(openLater, QUIET_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [emptied]);
+
+  // One namespace goes on loading while it is browsed. Every account's must not, out of sight.
+  useEffect(() => () => stopWideLoad.current?.(), [subject]);
+
+  async function loadRest(): Promise<void> {
+    const job = loadAll(onTap, scope, loadAllLabel(onTap, scope));
+    if (!isOne) stopWideLoad.current = () => job.stop();
+    setLast({ subject, busy: false, failures: [] });
+    await job.rested();
+    const { error, progress } = job.state;
+    setLast({ subject, busy: false, failures: error ? [{ error }] : progress.failures });
+  }
+
+  /** Resolves to whether it has listed them all. */
+  async function refresh(): Promise<boolean> {
+    const size = listings.reduce((sum, { keys }) => sum + keys.count(scope), 0);
+    const options = { keepsDepth: size <= MAX_KEYS_LISTED_AGAIN };
+    const due = onTap.filter(
+      (it, at) => at < NAMESPACES_OPENED_UNASKED || listingOf(it).hasListed(),
+    );
+    const failures = await track(inEach(due, (it) => listingOf(it).refresh(scope, options)));
+    return failures.length === 0;
+  }
+
+  const ages = listings.flatMap(({ listedAt }, at) =>
+    listedAt !== null && onTap.includes(namespaces[at]!) ? listedAt : [],
+  );
+  return {
+    namespaces,
+    scope,
+    listings,
+    /** The instant namespaces that nobody has paid to list yet. */
+    unpaid: namespaces.filter(({ instant }, at) => instant && listings[at]!.listedAt === null),
+    /** When the oldest of the keys that a refresh renews were listed. */
+    listedAt: ages.length > 0 ? Math.min(...ages) : null,
+    listCalls: listings.reduce((sum, listing) => sum + listing.listCalls, 0),
+    /** The first pages are yet to be asked for. */
+    starting: !attempt,
+    busy: attempt?.busy ?? false,
+    failures: attempt?.failures ?? [],
+    online,
+    loadingAll: loadingAll !== undefined,
+    /** Asks again for the first pages that are missing. */
+    open,
+    loadNext: () => void track(inEach(onTap, (namespace) => listingOf(namespace).loadNext(scope))),
+    loadAll: () => void loadRest(),
+    stopLoadAll: () => loadingAll?.stop(),
+    refresh,
+  };
+}
+
+export type ScopeKeys = ReturnType<typeof useScopeKeys>;
+
+/** `useLoading` for one namespace, with its keys at hand. */
+export function useScopeKeys(namespace: Namespace, wanted: NameScope) {
+  const loading = useLoading([namespace], wanted);
+  const { keys } = loading.listings[0]!;
+  return {
+    ...loading,
+    namespace,
+    keys,
+    count: keys.count(wanted),
+    complete: keys.isComplete(wanted),
+    error: loading.failures[0]?.error,
+  };
+}
