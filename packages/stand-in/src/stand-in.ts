@@ -8,6 +8,7 @@ import { createOAuthServer } from './oauth/oauth-server';
 import { createRateLimit } from './rate-limit';
 import { matches, type LoggedRequest, type Matcher } from './request-log';
 import { route, type Route } from './route';
+import type { Namespace } from './store/namespace';
 import { addStandardTokens } from './store/standard-tokens';
 import { createWorld } from './store/world';
 import { DEFAULT_SWITCHES, type Switches } from './switches';
@@ -23,6 +24,9 @@ export type StandInOptions = {
   /** Off for a server that lives long. */
   keepLog?: boolean;
 };
+
+/** Told of each change that a request makes: to the key of that name, or to the namespace itself. */
+type Watcher = (request: LoggedRequest, namespace: Namespace, name?: string) => void;
 
 const CORS_HEADERS = {
   'access-control-allow-origin': '*',
@@ -45,6 +49,7 @@ export function createStandIn(options: StandInOptions = {}) {
   const { faultFor, ...faults } = createFaults();
   const carry = createNetwork(clock, latency);
   const log: LoggedRequest[] = [];
+  const watchers: Watcher[] = [];
 
   async function serve(request: Request, to: Route, logged: LoggedRequest, fault?: Fault) {
     if (request.method === 'OPTIONS' && switches.cors) return textReply(200, 'text/plain', '');
@@ -56,9 +61,12 @@ export function createStandIn(options: StandInOptions = {}) {
       ? admit(to)
       : { admitted: true, headers: {} };
     const noteKeys = (names: string[]) => void (logged.keys = names);
+    const noteChange = (namespace: Namespace, name?: string) =>
+      watchers.forEach((watcher) => watcher(logged, namespace, name));
     const reply = await orFailure(() => {
       if (!admitted) throw throttled();
-      return serveApi({ ...world, request, query: query(), fault, noteKeys }, to, logged.isProbe);
+      const call = { ...world, request, query: query(), fault, noteKeys, noteChange };
+      return serveApi(call, to, logged.isProbe);
     });
     return withHeaders(reply, headers);
   }
@@ -112,6 +120,7 @@ export function createStandIn(options: StandInOptions = {}) {
 
     requests: (matcher: Matcher = () => true) => log.filter((request) => matches(request, matcher)),
     clearLog: () => void log.splice(0),
+    watch: (watcher: Watcher) => void watchers.push(watcher),
   };
 }
 

@@ -74,3 +74,23 @@ test('over HTTP the switches and faults reach a real client', async () => {
     await expect(get().then((response) => response.text())).rejects.toThrow();
   }
 });
+
+test('a watcher hears of each change that a request makes, and of no other', async () => {
+  const { standIn, namespace, call } = setUp();
+  const heard = [];
+  standIn.watch((request, { title }, name) => heard.push([request.call, title, name]));
+  standIn.inject({ kind: 'unsuccessful', keys: (name) => name === 'b' });
+  namespace.put('seeded', 'v');
+  await call(
+    'PUT',
+    'bulk',
+    [...'ab'].map((key) => ({ key, value: '' })),
+  );
+  await call('DELETE', 'values/a');
+  await call('PUT', '', { title: 'RENAMED' });
+  expect(heard).toEqual([
+    ['bulk-put', 'TEST', 'a'],
+    ['delete-value', 'TEST', 'a'],
+    ['rename-namespace', 'RENAMED', undefined],
+  ]);
+});

@@ -2,7 +2,7 @@ import type { StoredKey } from '../store/key-store';
 import type { Operation } from '../store/usage';
 import { fromBase64 } from '../wire/bytes';
 import { rawMetadata } from '../wire/raw-metadata';
-import { bill, fieldsOf, jsonBody, lagOf, type NamespaceCall } from './call';
+import { bill, fieldsOf, jsonBody, writeKey, type NamespaceCall } from './call';
 import { ApiError, emptySuccess, invalid, malformed, quotaSpent, success } from './envelope';
 import { admitChanges } from './instant';
 import { checkExpiration, checkMetadata, checkName, checkValue } from './limits';
@@ -71,12 +71,11 @@ function apply(call: NamespaceCall, operation: Operation, changes: Map<string, S
   bill(call, operation, allowed);
 
   const unsuccessful: string[] = [];
-  const lag = lagOf(call);
   let position = 0;
   for (const [name, key] of changes) {
     const fails = position++ >= allowed || (fault?.kind === 'unsuccessful' && fault.keys(name));
     if (fails) unsuccessful.push(name);
-    else namespace.store.write(name, key, lag);
+    else writeKey(call, name, key);
   }
 
   const result = {

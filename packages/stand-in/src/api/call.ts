@@ -1,5 +1,6 @@
 import type { Account } from '../store/account';
 import type { Credential } from '../store/credential';
+import type { StoredKey } from '../store/key-store';
 import type { Namespace } from '../store/namespace';
 import type { Operation } from '../store/usage';
 import type { World } from '../store/world';
@@ -16,6 +17,8 @@ export type Call = World & {
   fault: Fault | undefined;
   /** Tells the log and the latency model which keys the body named. */
   noteKeys(names: string[]): void;
+  /** Tells the watchers that this key has changed or, with no name, the namespace itself. */
+  noteChange(namespace: Namespace, name?: string): void;
 };
 export type UserCall = Call & { credential: Credential };
 export type AccountCall = UserCall & { account: Account };
@@ -59,5 +62,9 @@ export function charge(call: NamespaceCall, operation: Operation, count = 1) {
   bill(call, operation, count);
 }
 
-/** How long readers may go on seeing what a write replaces. */
-export const lagOf = ({ switches }: Call) => Math.max(switches.listLagMs, switches.readLagMs);
+/** Readers may go on seeing what it replaces for as long as they lag. `null` deletes the key. */
+export function writeKey(call: NamespaceCall, name: string, key: StoredKey | null) {
+  const { namespace, switches } = call;
+  namespace.store.write(name, key, Math.max(switches.listLagMs, switches.readLagMs));
+  call.noteChange(namespace, name);
+}

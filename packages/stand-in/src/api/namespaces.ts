@@ -25,6 +25,7 @@ export function createNamespace(call: AccountCall) {
   }
   const namespace = account.addNamespace(title, { jurisdiction });
   namespace.visibleFrom = clock.now() + switches.newNamespaceLagMs;
+  call.noteChange(namespace);
   return success(describe(namespace));
 }
 
@@ -33,10 +34,12 @@ export const getNamespace = ({ namespace }: NamespaceCall) => success(describe(n
 export function renameNamespace(call: NamespaceCall) {
   const { title } = fieldsOf(jsonBody(call).json);
   if (title !== call.namespace.title) call.namespace.title = checkTitle(call, title);
+  call.noteChange(call.namespace);
   return getNamespace(call);
 }
 
-export function deleteNamespace({ account, namespace, switches }: NamespaceCall) {
+export function deleteNamespace(call: NamespaceCall) {
+  const { account, namespace, switches } = call;
   const scripts = [...account.workers].flatMap(([name, bindings]) =>
     Object.values(bindings).some(({ id }) => id === namespace.id) ? name : [],
   );
@@ -45,6 +48,7 @@ export function deleteNamespace({ account, namespace, switches }: NamespaceCall)
     throw new ApiError(400, 10052, message);
   }
   account.namespaces.delete(namespace.id);
+  call.noteChange(namespace);
   return emptySuccess(switches);
 }
 

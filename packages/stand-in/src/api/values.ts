@@ -2,7 +2,7 @@ import { decode, toBytes } from '../wire/bytes';
 import { textReply, type Reply, type Request } from '../wire/messages';
 import { parseMultipart } from '../wire/multipart';
 import { compact } from '../wire/raw-metadata';
-import { charge, lagOf, type KeyCall } from './call';
+import { charge, writeKey, type KeyCall } from './call';
 import { ApiError, emptySuccess, failure, malformed, rawSuccess } from './envelope';
 import { admitChanges } from './instant';
 import { checkExpiration, checkMetadata, checkValue } from './limits';
@@ -23,7 +23,7 @@ export function getMetadata(call: KeyCall) {
 }
 
 export function putValue(call: KeyCall) {
-  const { namespace, name, query, clock, switches } = call;
+  const { name, query, clock, switches } = call;
   const seconds = (parameter: string) =>
     query.has(parameter) ? Number(query.get(parameter)) : undefined;
   const { value, metadata } = readUpload(call.request);
@@ -34,14 +34,14 @@ export function putValue(call: KeyCall) {
   };
   admitChanges(call, new Map([[name, key]]));
   charge(call, 'writes');
-  namespace.store.write(name, key, lagOf(call));
+  writeKey(call, name, key);
   return emptySuccess(switches);
 }
 
 export function deleteValue(call: KeyCall) {
   admitChanges(call, new Map([[call.name, null]]));
   charge(call, 'deletes');
-  call.namespace.store.write(call.name, null, lagOf(call));
+  writeKey(call, call.name, null);
   return emptySuccess(call.switches);
 }
 
