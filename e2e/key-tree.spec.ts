@@ -364,3 +364,20 @@ test('after a large branch is deleted the tree goes on, and marks what is still 
   await expect(button(page, 'a:100007, Just deleted, and still listed')).toBeVisible();
   held.release();
 });
+
+test('keys that keep expiring do not have the tree list for ever', async ({ page, standIn }) => {
+  await page.clock.install();
+  const soon = Math.floor(Date.now() / 1000) + 120;
+  await open(
+    page,
+    standIn,
+    numberedKeys('k', 1500).map((key) => [...key, { expiration: soon }]),
+  );
+  await expect(treeRow(page, 'k100000')).toBeVisible();
+  // The stand-in goes on listing them, and each reply sets the app's idea of its clock back.
+  await expect(async () => {
+    await page.clock.fastForward(300_000);
+    await expect(shownText(page, 'The loaded keys are gone')).toBeVisible({ timeout: 2500 });
+  }).toPass();
+  expect(listedPrefixes(standIn)).toHaveLength(4);
+});

@@ -20,6 +20,17 @@ export function NoKeys({ loaded, canWrite, otherPrefix }: Props) {
     return <AskToList namespace={namespace} onAgree={loaded.loadNext} />;
   }
 
+  if (loaded.isEmptied) {
+    return (
+      <EmptyState
+        icon={FolderOpen}
+        title="The loaded keys are gone"
+        message="They were deleted or have expired. There may be more."
+        action={{ label: 'Load next 1,000', onPress: loaded.loadNext }}
+      />
+    );
+  }
+
   if (!loaded.complete) {
     return loaded.error ? (
       <ErrorState

@@ -9,6 +9,8 @@ import { formatQuantity } from '../../ui';
 const TYPING_PAUSE_MS = 250;
 /** A run that is still deleting would empty the next page as well. */
 const QUIET_MS = 1000;
+/** Keys that live for a minute would have an open screen list for ever. */
+const MAX_REFILLS = 3;
 const STALE_AFTER_MS = 30_000;
 /** Each costs a list call, so further namespaces wait for Load All. */
 const NAMESPACES_OPENED_UNASKED = 20;
@@ -105,10 +107,16 @@ export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope)
   const isAtRest = attempt?.busy === false && attempt.failures.length === 0 && !loadingAll;
   const [only] = isOne && isAtRest && free.length > 0 ? listings : [];
   const emptied = only?.keys.count(scope) === 0 && !only.keys.isComplete(scope) ? only : null;
+  const [refills, setRefills] = useState(0);
+  const isRefilling = emptied !== null && refills < MAX_REFILLS;
   useEffect(() => {
-    const timer = emptied ? setTimeout(openLater, QUIET_MS) : undefined;
+    if (!isRefilling) return;
+    const timer = setTimeout(() => {
+      setRefills((count) => count + 1);
+      openLater();
+    }, QUIET_MS);
     return () => clearTimeout(timer);
-  }, [emptied]);
+  }, [emptied, isRefilling]);
 
   // One namespace goes on loading while it is browsed. Every account's must not, out of sight.
   useEffect(() => () => stopWideLoad.current?.(), [subject]);
@@ -147,6 +155,8 @@ export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope)
     listCalls: listings.reduce((sum, listing) => sum + listing.listCalls, 0),
     /** The first pages are yet to be asked for. */
     starting: !attempt,
+    /** Nothing is left of what was loaded, and the next page waits for a tap. */
+    isEmptied: emptied !== null && !isRefilling,
     busy: attempt?.busy ?? false,
     failures: attempt?.failures ?? [],
     online,
