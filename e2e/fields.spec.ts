@@ -159,11 +159,11 @@ test.describe('an edit that is not saved', () => {
     namespace.put('b', '{"n":1}');
     await field(page, 'Filter by prefix').fill('b');
     await flag(page, 'on').click();
-    await button(page, 'Open as a key name').click();
+    await button(page, 'b').click();
     await button(page, 'Keep editing').click();
     await expect(changedLines(page)).toHaveText([/true/, /false/]);
 
-    await button(page, 'Open as a key name').click();
+    await button(page, 'b').click();
     await button(page, 'Discard').click();
     await expect(button(page, 'n: 1')).toBeVisible();
   });
