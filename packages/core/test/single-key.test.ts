@@ -188,6 +188,7 @@ describe('while Cloudflare lags', () => {
     await settle(listing.open(WHOLE_NAMESPACE));
     await app.clock.advance(1000);
     expect(listing.state.keys.all.map(({ name, pending }) => [name, pending])).toEqual([
+      ['gone', 'deleted'],
       ['k', undefined],
       ['new', 'written'],
     ]);

@@ -11,6 +11,7 @@ import {
   describeSourceChange,
   GONE,
   holdsAlready,
+  needsItsKey,
   readsSource,
   resultOf,
   type KeyChange,
@@ -71,9 +72,7 @@ function judge(
 
   if (held === null && operation.value?.from === 'source')
     return { finding: { verdict: 'gone', reason: GONE } };
-  const needsRecord =
-    action === 'delete' || action === 'export' || operation.value?.from === 'itself';
-  if (needsRecord && !found) {
+  if (needsItsKey(operation) && !found) {
     return { finding: isPending ? { verdict: 'unknown' } : { verdict: 'gone', reason: GONE } };
   }
 
@@ -85,7 +84,14 @@ function judge(
     finding: { verdict: 'held-back', reason, line },
     change,
   });
-  if (plan.wasCompared && from && held !== undefined && !matches(from.expects, held)) {
+  // A source that gives no value is a condition, which no fresh review may lift.
+  const isCondition = operation.value?.from !== 'source';
+  if (
+    (plan.wasCompared || isCondition) &&
+    from &&
+    held !== undefined &&
+    !matches(from.expects, held)
+  ) {
     return holdBack(describeSourceChange(from.expects, held, since));
   }
   if (plan.wasCompared && target && !isSame && !matches(operation.expects, found)) {
@@ -95,7 +101,7 @@ function judge(
   const finding: Finding = {
     verdict: !found ? 'new' : isSame && !isPending ? 'same' : 'changed',
     expects: expecting(operation.expects, found),
-    source: from && held !== undefined ? expecting(from.expects, held) : undefined,
+    source: from && !isCondition && held !== undefined ? expecting(from.expects, held) : undefined,
     line,
   };
   return { finding, change };

@@ -26,6 +26,10 @@ export const SAME = 'Holds this already';
 export const usesOwnRecord = ({ action, value }: Operation) =>
   action === 'export' || value?.from === 'itself' || (value?.from === 'file' && !!value.keeps);
 
+/** Whether there is nothing to do without the key itself. */
+export const needsItsKey = ({ action, value }: Pick<Operation, 'action' | 'value'>) =>
+  action === 'delete' || action === 'export' || value?.from === 'itself';
+
 export const readsSource = ({ source, value }: Operation) =>
   !!source && (value?.from === 'source' || !source.anyVersion);
 

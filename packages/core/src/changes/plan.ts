@@ -15,7 +15,7 @@ export type KeyPlace = {
   expects: Version | null;
   /** Whatever it holds will do, and `expects` is only what was last seen of it. */
   anyVersion?: boolean;
-  /** The listing could not say whether the key exists. A preview reads it. */
+  /** Cloudflare could not say whether the key exists. A preview reads it. */
   inDoubt?: boolean;
   /** Where `expects` is a pending write of the app's own: what Cloudflare answered instead. */
   answered?: KeyRecord | null;

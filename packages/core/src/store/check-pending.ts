@@ -8,6 +8,8 @@ import type { Kv } from './store';
 
 const LONGEST_PAUSE_MS = 10_000;
 const MAX_FAILURES = 10;
+/** Without bulk reads, checking more keys than this would use up the calls kept for taps. */
+const MAX_READ_SINGLY = 2;
 export const MAX_CHECKED_BYTES = 1024 * 1024;
 
 /** The checks under way, by the store and the keys that they are for. */
@@ -25,7 +27,8 @@ export const pauseBefore = (round: number, now: number, until: number) =>
 export async function checkPending(kv: Kv, namespace: Namespace, names: string[]): Promise<void> {
   const checks = underWay.get(kv.store) ?? new Set<string>();
   const id = JSON.stringify([namespace.id, names]);
-  if (names.length === 0 || names.length > MAX_BULK_READ || checks.has(id)) return;
+  const most = kv.store.habits.readsFast(namespace) ? MAX_BULK_READ : MAX_READ_SINGLY;
+  if (names.length === 0 || names.length > most || checks.has(id)) return;
   underWay.set(kv.store, checks.add(id));
 
   const options = { reader: 'fast', purpose: 'check', maxBytes: MAX_CHECKED_BYTES } as const;

@@ -186,9 +186,10 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
   /** No header means no expiration, unless a listing said otherwise of this key or of another. */
   async function addExpirations(keys: Parts[]): Promise<void> {
     const bare = keys.filter(({ download }) => download?.expiration === null);
-    const isSuspect = ({ hint }: Parts) => !!hint?.expiration;
+    const isSuspect = ({ name, hint }: Parts) =>
+      !!(hint?.expiration ?? kv.store.loadedEntry(namespace, name)?.expiration);
     if (bare.length === 0 || namespace.instant) return;
-    if (purpose === 'write' || (mayList && bare.some(isSuspect))) {
+    if (purpose === 'write' || bare.some(isSuspect)) {
       await habits.learnAboutHeader(kv, keys);
     }
     const { expirationHeader: isSent } = habits;

@@ -4,15 +4,9 @@
 import type { BulkText, Download } from '../cloudflare/reads';
 import type { KeyRecord } from '../model/key-record';
 import { toStoredValue } from '../model/stored-value';
-import {
-  matches,
-  matchesExpiration,
-  matchesMetadata,
-  matchesValue,
-  wasRead,
-  type Version,
-} from '../model/version';
+import { matches, matchesMetadata, matchesValue, wasRead, type Version } from '../model/version';
 import type { Parts } from './fetch-parts';
+import type { ExpirationSource } from './weigh-answer';
 
 export type Joined = {
   record: KeyRecord;
@@ -22,7 +16,7 @@ export type Joined = {
    * - `unlisted`: only a listing can give the expiration, and it does not show this version.
    */
   fit: 'whole' | 'changed' | 'unlisted';
-  expirationListed: boolean;
+  expirationFrom: ExpirationSource;
 };
 
 export const entryPart = ({ expiration, metadata, sent }: Version): Version => ({
@@ -46,11 +40,11 @@ export function joinText(
     expiration: isComplete ? expiration : (entry?.expiration ?? null),
     fast: true,
   };
-  if (isComplete) return { record, fit: 'whole', expirationListed: false };
+  if (isComplete) return { record, fit: 'whole', expirationFrom: 'value' };
   const isListed = entry && matchesMetadata(entry, record);
   const isSteady = hint && matches(entryPart(hint), record);
   const fit = isListed ? (isSteady ? 'whole' : 'changed') : 'unlisted';
-  return { record, fit, expirationListed: true };
+  return { record, fit, expirationFrom: listsAfresh && isListed ? 'listing' : 'hint' };
 }
 
 /**
@@ -71,13 +65,13 @@ export function joinDownload(
     metadata,
     expiration: lacksHeader ? ((entry ?? hint)?.expiration ?? null) : expiration,
   };
-  if (lacksHeader && !entry) return { record, fit: 'unlisted', expirationListed: true };
 
   const isTied = agrees
     ? !hint || matches(entryPart(hint), record)
     : hint?.metadata !== undefined &&
-      matchesMetadata(hint, record) &&
-      (!lacksHeader || matchesExpiration(hint, record)) &&
+      matches(entryPart(hint), record) &&
       (!hintMayLead || (wasRead(hint) && matchesValue(hint, record)));
-  return { record, fit: isTied ? 'whole' : 'changed', expirationListed: lacksHeader };
+  const listedFrom = entry ? 'listing' : 'hint';
+  const fit = !isTied ? 'changed' : lacksHeader && !entry ? 'unlisted' : 'whole';
+  return { record, fit, expirationFrom: lacksHeader ? listedFrom : 'value' };
 }

@@ -2,8 +2,10 @@
 // what is kept here only says whether an answer may be such a late one.
 
 import type { KeyRecord } from '../model/key-record';
-import { matches, type Version } from '../model/version';
 import type { Clock } from '../time/clock';
+import { TRUE_ANSWER, weighAnswer, type Asked, type Verdict } from './weigh-answer';
+
+export type { Pending } from './weigh-answer';
 
 export const PENDING_MS = 60_000;
 /** A listing that was late for one minute may be relied on for another. */
@@ -17,22 +19,6 @@ export type Writer = object;
 
 /** `null` is no such key. `replaced` is left out where the key was not read first. */
 export type OwnWrite = { name: string; after: KeyRecord | null; replaced?: KeyRecord | null };
-
-/** Why an answer may not be what the key holds, and until when at the latest. */
-export type Pending = {
-  /**
-   * - `lagging`: the answer is what the app's write replaced.
-   * - `unsure`: it is not the app's write, and what that replaced was never read.
-   * - `unconfirmed`: the write's reply was lost, and the answer is not that write.
-   */
-  why: 'lagging' | 'unsure' | 'unconfirmed';
-  /** The last write that Cloudflare confirmed, or the answer if that is all there is. */
-  written: KeyRecord | null;
-  until: number;
-};
-
-/** `likeReplaced`: the answer equals what the app replaced a moment ago. It is lag or a rollback. */
-export type Verdict = { pending: Pending | null; likeReplaced: boolean };
 
 type Batch = { writes: readonly OwnWrite[]; lost: boolean; until: number; weight: number };
 type Remembered = { write: OwnWrite; batch: Batch; order: number };
@@ -50,16 +36,14 @@ type Log = {
 const weigh = ({ after, replaced }: OwnWrite) =>
   WEIGHT_PER_KEY + (after?.value.length ?? 0) + (replaced?.value.length ?? 0);
 
-const TRUE_ANSWER: Verdict = { pending: null, likeReplaced: false };
-
 export type PendingWrites = ReturnType<typeof createPendingWrites>;
 
 export type UnlistedWrites = ReturnType<PendingWrites['unlistedIn']>;
 
-export function createPendingWrites(clock: Clock) {
+export function createPendingWrites(clock: Clock, serverNow: () => number) {
   const namespaces = new Map<string, Map<Writer, Log>>();
-  /** The writes that a read has shown. */
-  const shown = new WeakSet<OwnWrite>();
+  /** When a read first showed each write. */
+  const shown = new WeakMap<OwnWrite, number>();
   const reads = new Set<{ askedAt: number }>();
   let written = 0;
   let weight = 0;
@@ -134,43 +118,15 @@ export function createPendingWrites(clock: Clock) {
   }
 
   function judge(history: Remembered[], answer: KeyRecord | null, asked: Asked): Verdict {
-    const latest = history.at(-1);
-    if (!latest) return TRUE_ANSWER;
-    const { after, replaced } = latest.write;
-    const { until, lost } = latest.batch;
-    const open = history.filter(({ write, batch }) => asked.at < batch.until && !shown.has(write));
-    // A listing lags by itself, so the expiration that it gave tells no version from another.
-    const seen: Version | null =
-      answer && asked.expirationListed ? { ...answer, expiration: undefined } : answer;
-    const earlier = open.flatMap(({ write }) =>
-      write === latest.write ? [write.replaced] : [write.replaced, write.after],
-    );
-    const wasHeld = (version: Version | null) =>
-      earlier.some((state) => state !== undefined && matches(state, version));
-    const isEarlier = wasHeld(seen);
-
-    // After an undo, the first value may be showing still, with the second yet to come.
-    if (matches(after, answer) && !(lost && wasHeld(answer))) {
-      if (!isEarlier) for (const { write } of history) shown.add(write);
-      return TRUE_ANSWER;
-    }
-    const listingLags = asked.at < until && matches(after, seen) && !matches(after, answer);
-    if (!listingLags && open.at(-1) !== latest) {
-      const didWrite = !lost || shown.has(latest.write);
-      const likeReplaced = didWrite && replaced !== undefined && matches(replaced, answer);
-      return { pending: null, likeReplaced };
-    }
-
-    const pending = (why: Pending['why'], written: KeyRecord | null) => ({
-      pending: { why, written, until },
-      likeReplaced: false,
-    });
-    if (lost) {
-      const confirmed = isEarlier ? open.findLast(({ batch }) => !batch.lost) : undefined;
-      return pending('unconfirmed', confirmed ? confirmed.write.after : answer);
-    }
-    if (isEarlier || listingLags) return pending('lagging', after);
-    return earlier.includes(undefined) ? pending('unsure', after) : TRUE_ANSWER;
+    if (history.length === 0) return TRUE_ANSWER;
+    const writes = history.map(({ write, batch: { lost, until } }) => ({
+      ...{ after: write.after, replaced: write.replaced },
+      ...{ lost, until, shownAt: shown.get(write) },
+    }));
+    const { isShown, ...verdict } = weighAnswer(writes, answer, asked, serverNow());
+    for (const { write } of isShown ? history : [])
+      shown.set(write, shown.get(write) ?? clock.now());
+    return verdict;
   }
 
   return {
@@ -232,11 +188,15 @@ export function createPendingWrites(clock: Clock) {
     lastWrite: (namespaceId: string, name: string): OwnWrite | undefined =>
       historyIn(logsOf(namespaceId), name).at(-1)?.write,
 
+    /** Whether the app has written the key since a `moment`. */
+    wroteSince: (namespaceId: string, name: string, moment: number) =>
+      (historyIn(logsOf(namespaceId), name).at(-1)?.order ?? 0) > moment,
+
     /** Until when writes that are no longer remembered may be pending. */
     forgottenUntil: (namespaceId: string, except?: Writer) =>
       Math.max(...logsOf(namespaceId, except).map((log) => log.forgottenUntil)),
 
-    /** For `disturbed`: a point in the order of the app's writes. */
+    /** A point in the order of the app's writes. */
     moment: () => written,
 
     /**
@@ -268,6 +228,3 @@ export function createPendingWrites(clock: Clock) {
     },
   };
 }
-
-/** When an answer was asked for, and whether its expiration was taken from a listing. */
-type Asked = { at: number; expirationListed: boolean };

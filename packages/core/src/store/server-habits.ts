@@ -8,8 +8,6 @@ import type { Namespace } from '../model/namespace';
 const SAMPLES_KEPT = 3;
 const SAMPLE_LIFE_MS = 600_000;
 
-export type ServerHabits = ReturnType<typeof createServerHabits>;
-
 /** What the server has been seen to do, where Cloudflare's documents and its simulator differ. */
 export function createServerHabits() {
   /** Listed keys that expire. Reading one shows whether values come with their expiration. */

@@ -8,10 +8,11 @@ import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import { createBookmarks, type Bookmarks } from './bookmarks';
 import { checkExistence, checkPending, isWorthChecking } from './check-pending';
+import { entryAfter, isSameEntry } from './entry-after';
 import { createListing, type Listing } from './listing';
 import { createOpenKey, type OpenKey } from './open-key';
 import { createPendingWrites, type OwnWrite, type Writer } from './pending-writes';
-import { bestKnown, type Answer } from './reader';
+import type { Answer } from './reader';
 import { createServerHabits } from './server-habits';
 
 /** Cloudflare, with what this session knows of it. */
@@ -80,21 +81,9 @@ export type Store = {
   forget(isGone: (namespace: Namespace) => boolean): void;
 };
 
-/** What a listing should say of a key that has just been read. */
-function entryAfter(answer: Answer): KeyEntry | null {
-  const { pending } = answer;
-  const record = bestKnown(answer) ?? (pending?.why === 'unsure' ? pending.written : null);
-  if (!record) return null;
-  if (!pending || pending.why === 'unconfirmed') return toEntry(record);
-  return { ...toEntry(record), pending: pending.written ? 'written' : 'deleted' };
-}
-
-const isSameEntry = (a: KeyEntry | null, b: KeyEntry | null) =>
-  a?.expiration === b?.expiration && a?.metadata === b?.metadata && a?.pending === b?.pending;
-
 /** The session's one store. It alone knows about lag, age and eviction. */
 export function withStore(api: Api): Kv {
-  const pending = createPendingWrites(api.clock);
+  const pending = createPendingWrites(api.clock, api.serverNow);
   const habits = createServerHabits();
   const mayList = proxy<Record<string, boolean>>({});
   const listeners = new Set<WriteListener>();
@@ -207,11 +196,14 @@ export function withStore(api: Api): Kv {
 
     learn(namespace, answers) {
       const known = knownOf(namespace);
-      const { keys } = known.listing.state;
+      const { keys, listedAt } = known.listing.state;
       const changes = [...answers].flatMap(([name, answer]) => {
+        if (pending.wroteSince(namespace.id, name, answer.moment ?? Infinity)) return [];
         heldKey(known, name)?.learn(answer);
         for (const listener of readListeners) listener(namespace.id, name, bestKnown(answer));
-        const [listed, entry] = [keys.find(name), entryAfter(answer)];
+        if (answer.at < (listedAt ?? -Infinity)) return [];
+        const listed = keys.find(name);
+        const entry = entryAfter(answer, listed, pending.lastWrite(namespace.id, name));
         const belongs = listed !== null || keys.isComplete({ kind: 'prefix', prefix: name });
         return belongs && !isSameEntry(listed, entry) ? { name, entry } : [];
       });

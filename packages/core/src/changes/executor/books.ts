@@ -33,7 +33,7 @@ export type Sent = Step & { after: KeyRecord | null };
 /** Steps whose replies were lost, and the row's outcome if none of them proves to have landed. */
 type Doubt = { steps: Sent[]; until: number; otherwise: [Outcome, string | null] };
 
-export const HALF_MOVED = 'Copied, but still under its old name too';
+const HALF_MOVED = 'Copied, but still under its old name too';
 
 export type Books = ReturnType<typeof createBooks>;
 
@@ -70,12 +70,21 @@ export function createBooks(
   const toReplacement = ({ namespace, name, replaced, after, movedFrom }: Sent): Replacement[] =>
     replaced === undefined ? [] : [{ namespace, name, before: replaced, after, movedFrom }];
 
+  /** A step that was sent again may have found its own first try, which replaced what Undo needs. */
+  function asFirstSent(step: Sent): Sent {
+    const { row, name, replaced } = step;
+    const isFound = (lost: Sent) =>
+      lost.name === name && replaced !== undefined && matches(lost.after, replaced);
+    const first = doubts.get(row)?.steps.find(isFound);
+    return first ? { ...step, replaced: first.replaced } : step;
+  }
+
   /** Cloudflare confirmed these steps, or a read has shown them. */
   function confirm(steps: Sent[], until: number): void {
     for (const step of steps) {
       const { row, after, movedFrom } = step;
       const isRepeat = !plan.bulk || (movedFrom !== undefined && copies.has(row));
-      for (const change of keepsUndo() ? toReplacement(step) : []) {
+      for (const change of keepsUndo() ? toReplacement(asFirstSent(step)) : []) {
         journal.keep(change, { whole: !plan.bulk, isRepeat });
       }
       doubts.delete(row);
@@ -140,7 +149,7 @@ export function createBooks(
     /** What the lost steps would have replaced. */
     maybeReplaced: () =>
       [...doubts].flatMap(([row, { steps }]) =>
-        ledger.outcome(row) === 'unconfirmed' ? steps.flatMap(toReplacement) : [],
+        ledger.outcome(row) === 'unconfirmed' ? steps.map(asFirstSent).flatMap(toReplacement) : [],
       ),
   };
 }

@@ -60,14 +60,19 @@ export async function changeKeys(turn: Turn, work: KeyWork): Promise<void> {
   if (dependent.length === 0) return;
 
   // A put that the user saw held back in the preview is not one that the deletes count on.
-  const putsSucceeded = !books.ledger
+  const putsLeft = books.ledger
     .rowsWith('not-attempted', 'unconfirmed', 'failed', 'held-back')
-    .map((row) => plan.operation(row))
-    .some(({ action, heldBack }) => action === 'put' && !heldBack);
+    .filter((row) => {
+      const { action, heldBack } = plan.operation(row);
+      return action === 'put' && !heldBack;
+    });
+  const putsAreOpen = putsLeft.every(books.isOpen);
   const mayGo = (row: number) => {
-    const { needs } = plan.operation(row);
-    if (needs === 'puts' ? putsSucceeded : books.succeeded(needs!)) return true;
-    books.settle(row, 'held-back', WAITS_FOR_OTHERS);
+    const needs = plan.operation(row).needs!;
+    if (needs === 'puts' ? putsLeft.length === 0 : books.succeeded(needs)) return true;
+    // While what it waits for may yet succeed, the row stays open for Resume.
+    const mayYetGo = needs === 'puts' ? putsAreOpen : books.isOpen(needs);
+    if (!mayYetGo) books.settle(row, 'held-back', WAITS_FOR_OTHERS);
     return false;
   };
   await changeInRounds(turn, work, dependent.filter(mayGo));

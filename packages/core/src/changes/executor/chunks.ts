@@ -6,7 +6,7 @@ import type { Reader } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
 import { lookFor, placeToRead } from '../operation';
-import type { KeyPlan, Operation } from '../plan';
+import type { KeyPlace, KeyPlan, Operation } from '../plan';
 import type { Item } from './decide';
 import { MAX_CHUNK_BYTES } from './send';
 
@@ -19,40 +19,48 @@ function knownBytes({ value, expects, source }: Operation): number {
   return (version && (version.size ?? version.value?.length)) ?? 0;
 }
 
-/** Rows that a chunk takes together if it can, and whether their records are read. */
-type Stretch = { rows: number[]; reads: boolean };
+/** Rows that a chunk takes together if it can. The first `taken` of them have been dealt out. */
+type Stretch = { rows: number[]; taken: number; areRead: boolean };
 
-export type Chunks = Awaited<ReturnType<typeof cutIntoChunks>>;
+type Options = { reader: Reader; keepsUndo: boolean };
 
 /**
- * Deals `rows` out in chunks. The fast reader lists each chunk's keys for their expirations, so
- * for it the rows go page by page, whatever order their file has.
+ * The fast reader lists each chunk's keys for their expirations, so for it each page of the listing
+ * is a stretch, whatever order the rows' file has. Rows that need no read come last.
  */
-export async function cutIntoChunks(
-  kv: Kv,
-  plan: KeyPlan,
-  rows: readonly number[],
-  { reader, keepsUndo }: { reader: Reader; keepsUndo: boolean },
-) {
+async function toStretches(kv: Kv, plan: KeyPlan, rows: readonly number[], options: Options) {
+  const { reader, keepsUndo } = options;
   const breathe = createBreather(kv.clock, kv.signal);
   const byPage = new Map<Bookmark | undefined, Stretch>();
-  const unread: Stretch = { rows: [], reads: false };
+  const unread: Stretch = { rows: [], taken: 0, areRead: false };
   let freeNames = 0;
+
+  function stretchOf({ namespace, name }: KeyPlace): Stretch {
+    const page = reader === 'fast' ? kv.store.bookmarks(namespace).find(name) : undefined;
+    if (!byPage.has(page)) byPage.set(page, { rows: [], taken: 0, areRead: true });
+    return byPage.get(page)!;
+  }
+
   for (const [at, row] of rows.entries()) {
     if (at % ROWS_PER_BREATH === 0) await breathe();
     const operation = plan.operation(row);
     const place = placeToRead(operation, keepsUndo);
+    (place ? stretchOf(place) : unread).rows.push(row);
     if (lookFor(operation, keepsUndo) === 'free') freeNames++;
-    const mark =
-      place && reader === 'fast' ? kv.store.bookmarks(place.namespace).find(place.name) : undefined;
-    if (!place) unread.rows.push(row);
-    else if (!byPage.get(mark)?.rows.push(row)) byPage.set(mark, { rows: [row], reads: true });
   }
-
   const stretches = [...byPage.values(), unread].filter((stretch) => stretch.rows.length > 0);
-  const ordered = stretches.flatMap((stretch) => stretch.rows);
+  return { stretches, freeNames };
+}
+
+/** Deals `rows` out in chunks, and again those that are sent back. */
+export async function cutIntoChunks(
+  kv: Kv,
+  plan: KeyPlan,
+  rows: readonly number[],
+  options: Options,
+) {
+  const { stretches, freeNames } = await toStretches(kv, plan, rows, options);
   const sentBack: Item[][] = [];
-  let taken = 0;
 
   const toItem = (row: number): Item => ({
     row,
@@ -61,42 +69,50 @@ export async function cutIntoChunks(
     refusals: 0,
   });
 
+  const takeAll = () => [
+    ...sentBack.splice(0).flat(),
+    ...stretches.splice(0).flatMap((stretch) => stretch.rows.map(toItem)),
+  ];
+
+  /** A further stretch joins the chunk only if it is of the same kind, and fits in whole. */
+  function takeFromStretches(most: number): Item[] {
+    const { areRead } = stretches[0]!;
+    const size = Math.min(most, areRead ? BATCH_KEYS[options.reader] : MAX_CHUNK_KEYS);
+    const chunk: Item[] = [];
+    let bytes = 0;
+    while (chunk.length < size) {
+      const stretch = stretches[0]!;
+      const item = toItem(stretch.rows[stretch.taken]!);
+      bytes += knownBytes(item.operation);
+      if (bytes > MAX_CHUNK_BYTES && chunk.length > 0) break;
+      chunk.push(item);
+      if (++stretch.taken < stretch.rows.length) continue;
+      stretches.shift();
+      const [next] = stretches;
+      if (next?.areRead !== areRead || chunk.length + next.rows.length > size) break;
+    }
+    return chunk;
+  }
+
   return {
-    ordered,
+    /** The rows in the order in which they will be dealt out. */
+    ordered: stretches.flatMap((stretch) => stretch.rows),
+    /** How many of them are names that should be free. */
     freeNames,
     isEmpty: () => sentBack.length + stretches.length === 0,
     /** These are dealt out next, and never joined to others. */
     sendBack: (...groups: Item[][]) =>
       void sentBack.unshift(...groups.filter(({ length }) => length > 0)),
 
-    /** No more than `most` rows, and fewer where they are read singly or are known to be large. */
+    /**
+     * No more than `most` rows, and fewer where they are read singly or are known to be large.
+     * A plan that is shown whole is one chunk.
+     */
     next(most: number): Item[] {
+      if (!plan.bulk) return takeAll();
       const [again] = sentBack;
-      if (!plan.bulk)
-        return [
-          ...sentBack.splice(0).flat(),
-          ...stretches.splice(0).flatMap((it) => it.rows.map(toItem)),
-        ];
-      if (again) return again.length <= most ? sentBack.shift()! : again.splice(0, most);
-
-      const chunk: Item[] = [];
-      const { reads } = stretches[0]!;
-      const size = Math.min(most, reads ? BATCH_KEYS[reader] : MAX_CHUNK_KEYS);
-      let bytes = 0;
-      for (let stretch = stretches[0]; stretch?.reads === reads; stretch = stretches[0]) {
-        if (chunk.length > 0 && chunk.length + stretch.rows.length > size) break;
-        while (taken < stretch.rows.length) {
-          if (chunk.length === size) return chunk;
-          const item = toItem(stretch.rows[taken]!);
-          if ((bytes += knownBytes(item.operation)) > MAX_CHUNK_BYTES && chunk.length > 0)
-            return chunk;
-          chunk.push(item);
-          taken++;
-        }
-        stretches.shift();
-        taken = 0;
-      }
-      return chunk;
+      if (!again) return takeFromStretches(most);
+      return again.length <= most ? sentBack.shift()! : again.splice(0, most);
     },
   };
 }

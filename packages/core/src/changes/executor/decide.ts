@@ -3,17 +3,19 @@
 
 import type { KeyRecord, KeyWrite } from '../../model/key-record';
 import { matches, matchesMetadata, matchesValue } from '../../model/version';
+import type { Pending } from '../../store/pending-writes';
 import type { Answer } from '../../store/reader';
 import {
   describeChange,
   describeSourceChange,
   GONE,
   holdsAlready,
+  needsItsKey,
   resultOf,
   SAME,
 } from '../operation';
 import type { KeyPlace, KeyPlan, Operation } from '../plan';
-import type { Books, Step } from './books';
+import type { Books, Sent, Step } from './books';
 
 /** KV has no conditional write, so these are how long another writer's change can go unseen. */
 export const FRESH_MS = { record: 10_000, free: 60_000 };
@@ -40,99 +42,136 @@ export type Decision =
 
 type Look = { target?: Answer; source?: Answer };
 
+/** What the key and its source are taken to hold. A key that was not looked at is left out. */
+type Held = { target?: KeyRecord | null; source?: KeyRecord | null };
+
+/** Only time will tell what the key holds. */
+const NOT_YET = Symbol('not yet');
+
+const hold = (key: string, reason: string): Decision => ({ kind: 'hold', reason, key });
+
+/** The time by which a write must leave, if it rests on this look. */
+function lookEnds({ target, source }: Look, held: Held): number {
+  const targetMs = held.target ? FRESH_MS.record : FRESH_MS.free;
+  return Math.min((target?.at ?? Infinity) + targetMs, (source?.at ?? Infinity) + FRESH_MS.free);
+}
+
+/** A move's steps: its put, unless the copy is there already, and then the delete of its source. */
+function stepsOfMove(
+  put: Step | null,
+  row: number,
+  from: KeyPlace,
+  look: Look,
+  held: Held,
+): Step[] {
+  const { namespace, name } = from;
+  const copySeenUntil = put ? Infinity : look.target!.at + FRESH_MS.free;
+  const sendBy = Math.min(look.source!.at + FRESH_MS.record, copySeenUntil);
+  const removal: Step = { row, namespace, name, write: null, replaced: held.source, sendBy };
+  return put ? [{ ...put, movedFrom: name }, removal] : [removal];
+}
+
 export function createDecider(plan: KeyPlan, books: Books) {
   // Someone on call never waits for Cloudflare to show their own write. A run or a file does.
   const startsFromPending = !plan.bulk || plan.kind === 'undo';
-  const gone = (key: string): Decision =>
-    plan.bulk ? { kind: 'skip', reason: GONE } : { kind: 'hold', reason: GONE, key };
+  /** A run goes on without the key. Whoever is changing just that one must hear of it. */
+  const leaveAlone = (key: string, reason: string): Decision =>
+    plan.bulk ? { kind: 'skip', reason } : hold(key, reason);
 
-  /** The record that the key is taken to hold, or `undefined` if only time will tell. */
-  function recordAt(row: number, place: KeyPlace, { record, pending }: Answer) {
-    if (!pending) return record;
-    const lost = books.doubts.get(row)?.steps.filter(({ name }) => name === place.name) ?? [];
-    if (pending.why === 'unconfirmed' && lost.length > 0) {
-      // A bulk read may show the write's value before a listing shows its expiration.
-      const mayBeOwn = ({ after }: (typeof lost)[number]) =>
-        record?.fast && after && matchesValue(after, record) && matchesMetadata(after, record);
-      return lost.some(mayBeOwn) && !matches(place.expects, record) ? undefined : pending.written;
-    }
-    if (!startsFromPending || (plan.bulk && pending.why === 'unconfirmed')) return undefined;
-    if (pending.why !== 'unsure') return pending.written;
-    if (place.answered !== undefined && matches(place.answered, record)) return pending.written;
-    return plan.bulk ? undefined : record;
+  /** The row's own lost write goes again at once, if the key is still as that write found it. */
+  function besideLostWrite(
+    place: KeyPlace,
+    lost: Sent[],
+    record: KeyRecord | null,
+    pending: Pending,
+  ) {
+    // A bulk read may show the write's value before a listing shows its expiration.
+    const mayBeIt = ({ after }: Sent) =>
+      record?.fast && after && matchesValue(after, record) && matchesMetadata(after, record);
+    return lost.some(mayBeIt) && !matches(place.expects, record) ? NOT_YET : pending.written;
   }
 
-  return function decide({ row, operation, fromFile }: Item, look: Look): Decision {
-    const { action, namespace, name, source: from } = operation;
-    const { target, source } = look;
+  /** The app replaced the key unread, so the answer may be older than that write, or newer. */
+  function besideUnreadWrite(place: KeyPlace, record: KeyRecord | null, { written }: Pending) {
+    if (place.answered !== undefined && matches(place.answered, record)) return written;
+    if (plan.bulk) return NOT_YET;
+    // A review that knew nothing of the write must not pass for lag's sake.
+    return matches(place.expects, record) && !place.inDoubt ? written : record;
+  }
 
+  function heldAt(row: number, place: KeyPlace, { record, pending }: Answer) {
+    if (!pending) return record;
+    const isLost = pending.why === 'unconfirmed';
+    const ownLost = books.doubts.get(row)?.steps.filter(({ name }) => name === place.name) ?? [];
+    if (isLost && ownLost.length > 0) return besideLostWrite(place, ownLost, record, pending);
+    if (!startsFromPending || (plan.bulk && isLost)) return NOT_YET;
+    return pending.why === 'unsure' ? besideUnreadWrite(place, record, pending) : pending.written;
+  }
+
+  /** Confirms the row's lost step, if the look shows that it has landed. */
+  function confirmLanded({ row, operation }: Item, { target, source }: Look): Sent | undefined {
+    const movedFrom = operation.action === 'move' ? operation.source : undefined;
     const landed =
-      (target && books.landed(row, name, target)) ??
-      (source && from && action === 'move' ? books.landed(row, from.name, source) : undefined);
-    if (landed) {
-      books.confirm([landed], books.doubts.get(row)!.until);
-      if (landed.movedFrom === undefined) return { kind: 'done' };
-    }
+      (target && books.landed(row, operation.name, target)) ??
+      (source && movedFrom && books.landed(row, movedFrom.name, source));
+    if (landed) books.confirm([landed], books.doubts.get(row)!.until);
+    return landed;
+  }
 
-    const found =
-      target && (landed?.name === name ? target.record : recordAt(row, operation, target));
-    const held = source && from && recordAt(row, from, source);
-    if ((target && found === undefined) || (source && held === undefined)) {
-      return {
-        kind: 'later',
-        until: Math.max(target?.pending?.until ?? 0, source?.pending?.until ?? 0),
-      };
+  /** What becomes of the row instead, if its source is not as it was reviewed. */
+  function objectToSource({ row, operation }: Item, { source: held }: Held): Decision | undefined {
+    const { source, value } = operation;
+    if (!source || held === undefined) return undefined;
+    if (!held && value?.from === 'source') {
+      return books.copies.has(row) ? { kind: 'done' } : leaveAlone(source.name, GONE);
     }
+    if (source.anyVersion || matches(source.expects, held)) return undefined;
+    return hold(source.name, describeSourceChange(source.expects, held, 'the review'));
+  }
 
-    const copy = books.copies.get(row);
-    if (from && held !== undefined) {
-      if (!held && operation.value?.from === 'source')
-        return copy ? { kind: 'done' } : gone(from.name);
-      if (!from.anyVersion && !matches(from.expects, held)) {
-        const reason = describeSourceChange(from.expects, held, 'the review');
-        return { kind: 'hold', reason, key: from.name };
-      }
+  function compare(item: Item, look: Look, held: Held): Decision {
+    const { row, operation, fromFile } = item;
+    const { action, namespace, name } = operation;
+    const found = held.target;
+    // A write that seems needless still goes while another is pending, and settles the matter.
+    const isPending = !!look.target?.pending;
+    if (found === null && needsItsKey(operation) && !(action === 'delete' && isPending)) {
+      return leaveAlone(name, GONE);
     }
-
-    const needsKey =
-      action === 'delete' || action === 'export' || operation.value?.from === 'itself';
-    // Sending it anyway settles what a pending write leaves open.
-    const isOpen = !!target?.pending;
-    if (needsKey && found === null && !(action === 'delete' && isOpen)) return gone(name);
     if (action === 'export') return { kind: 'export', record: found! };
 
-    const write = resultOf(operation, { found, source: held, fromFile });
-    const expected = copy ?? operation.expects;
+    const write = resultOf(operation, { found, source: held.source, fromFile });
+    const expected = books.copies.get(row) ?? operation.expects;
     const isThere = found !== undefined && holdsAlready(found, write);
     if (found !== undefined && !operation.anyVersion && !matches(expected, found)) {
-      if (!isThere) {
-        return { kind: 'hold', reason: describeChange(expected, found, 'the review'), key: name };
-      }
-      if (!isOpen && action !== 'move') {
-        return plan.bulk
-          ? { kind: 'skip', reason: SAME }
-          : { kind: 'hold', reason: SAME, key: name };
-      }
+      if (!isThere) return hold(name, describeChange(expected, found, 'the review'));
+      if (!isPending && action !== 'move') return leaveAlone(name, SAME);
     }
 
-    const sendBy = Math.min(
-      target ? target.at + (found ? FRESH_MS.record : FRESH_MS.free) : Infinity,
-      source ? source.at + FRESH_MS.free : Infinity,
-    );
-    const step: Step = { row, namespace, name, write, replaced: found, sendBy };
+    const step: Step = {
+      row,
+      namespace,
+      name,
+      write,
+      replaced: found,
+      sendBy: lookEnds(look, held),
+    };
     if (action !== 'move') return { kind: 'write', steps: [step] };
+    const put = isThere && !isPending ? null : step;
+    return { kind: 'write', steps: stepsOfMove(put, row, operation.source!, look, held) };
+  }
 
-    const hasCopy = isThere && !isOpen;
-    const removal: Step = {
-      ...{ row, namespace: from!.namespace, name: from!.name, write: null, replaced: held },
-      sendBy: Math.min(
-        source!.at + FRESH_MS.record,
-        hasCopy ? target!.at + FRESH_MS.free : Infinity,
-      ),
-    };
-    return {
-      kind: 'write',
-      steps: hasCopy ? [removal] : [{ ...step, movedFrom: from!.name }, removal],
-    };
+  return function decide(item: Item, look: Look): Decision {
+    const { row, operation } = item;
+    const landed = confirmLanded(item, look);
+    if (landed && landed.movedFrom === undefined) return { kind: 'done' };
+
+    const target = look.target && heldAt(row, operation, look.target);
+    const source = look.source && heldAt(row, operation.source!, look.source);
+    if (target === NOT_YET || source === NOT_YET) {
+      const until = Math.max(look.target?.pending?.until ?? 0, look.source?.pending?.until ?? 0);
+      return { kind: 'later', until };
+    }
+    return objectToSource(item, { source }) ?? compare(item, look, { target, source });
   };
 }

@@ -13,7 +13,7 @@ import { createPlaceReader } from '../read-places';
 import type { Books } from './books';
 import { createDecider, type Decision, type Item } from './decide';
 import { createFreeNames } from './free-names';
-import type { LookStamp } from './send';
+import type { LookStamp } from './post';
 
 /** A key that could not be read is `failed`, and one that was left unread is looked at `again`. */
 export type Looked = Decision | { kind: 'failed'; error: KvError } | { kind: 'again' };

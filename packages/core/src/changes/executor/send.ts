@@ -1,48 +1,36 @@
-import type { WriteOptions } from '../../cloudflare/request';
-import { putValue, writeKeys } from '../../cloudflare/writes';
+// Sends steps in requests that Cloudflare will take, and enters in the books what each reply says.
+
 import { utf8Length } from '../../model/bytes';
 import { BULK_MARGIN_SECONDS, expiryProblem, expirySkip } from '../../model/expiry';
-import { asWritten } from '../../model/key-record';
-import { isKind, isPassingFault, KvError, toKvError, type BulkReport } from '../../model/kv-error';
+import { isKind, isPassingFault, KvError, type BulkReport } from '../../model/kv-error';
 import { MAX_VALUE_BYTES, MIN_TTL_SECONDS } from '../../model/limits';
 import { recordJson } from '../../model/record-json';
-import { PENDING_MS } from '../../store/pending-writes';
 import type { Kv } from '../../store/store';
-import { sleep } from '../../time/wait';
 import type { KeyPlan } from '../plan';
 import type { Books, Sent, Step } from './books';
+import { createPoster, type Hindrance, type LookStamp, type Posted, type Ready } from './post';
 
 export const MAX_CHUNK_BYTES = 5 * 1024 * 1024;
 /** Cloudflare takes 100 MB. A plan that is shown whole goes in one request if it can. */
 const MAX_REQUEST_BYTES = 90_000_000;
-/** A write that waits longer than this for its turn has met a pause, and no look outlasts one. */
-const LONGEST_QUEUE_MS = 5000;
-/** A request that was given up on may still be on its way for so long. */
-const IN_TRANSIT_MS = 15_000;
-/** An instant namespace takes one write a second. */
-const INSTANT_PAUSE_MS = 1100;
 /** With this many in a row the cause is not in the records, and halving would spend the budget. */
 const MAX_LONE_REFUSALS = 50;
 export const NOT_WRITTEN = 'Cloudflare could not write this key';
 const TOO_LATE = 'The new expiration is now under 2 minutes away. Choose a later time, or a TTL.';
 
 /**
- * Why steps were not written, and must be looked at again.
- * - `too-old`: their look went out of date while they waited. `throttled`: behind a 429.
- * - `disturbed`: another run of the app's own has touched one of them since.
+ * Steps that were not confirmed, and must be looked at again. Beside what kept them from leaving:
  * - `fault`: the reply was lost. `unclear`: it did not account for every key.
  * - `left-out`: Cloudflare took the others, and not these.
  */
 export type Setback = {
-  why: 'too-old' | 'throttled' | 'disturbed' | 'fault' | 'unclear' | 'left-out';
+  why: Hindrance | 'fault' | 'unclear' | 'left-out';
   steps: Step[];
   error: KvError;
 };
 
-/** The state of the app's other runs and of the network when a look began. */
-export type LookStamp = { moment: number; isCurrent: () => boolean };
-
-type Ready = Step & { json: string };
+/** Cloudflare would not take the request, and wrote nothing. */
+type Refusal = { why: 'refused'; error: KvError };
 
 /** The steps that a reply confirms and those that it does not, or `null` if it does not add up. */
 function sortOut(steps: Sent[], { unsuccessful, successful }: BulkReport, refused: boolean) {
@@ -61,21 +49,23 @@ function inRequests(steps: Step[], maxBytes: number): Ready[][] {
   for (const step of steps) {
     const json = step.write ? recordJson(step.write) : JSON.stringify(step.name);
     const size = utf8Length(json);
-    if ((bytes += size) > maxBytes) [bytes] = [size, requests.push([])];
+    bytes += size;
+    if (bytes > maxBytes) {
+      requests.push([]);
+      bytes = size;
+    }
     requests.at(-1)!.push({ ...step, json });
   }
   return requests;
 }
 
-/** Sends steps, and records what became of each. `abandon` gives up on replies. */
+/** Returns the function that sends all puts or all deletes of one namespace. */
 export function createSender(kv: Kv, plan: KeyPlan, books: Books, abandon: AbortSignal) {
-  const { clock } = kv;
-  const { pending } = kv.store;
+  const post = createPoster(kv, { writer: books.writer, waitsForLost: plan.bulk, abandon });
   let loneRefusals = 0;
-  let instantFreeAt = -Infinity;
 
   /** Judged just before each send, by the server's clock. A lone key's user must hear of it. */
-  function leaveOutExpiring(steps: Ready[]): { timely: Ready[]; until: number } {
+  function leaveOutExpiring(steps: Ready[]): { timely: Ready[]; deadline: number } {
     const now = kv.serverNow();
     if (now > (plan.finishBy ?? Infinity)) throw new KvError('invalid', TOO_LATE);
     let soonest = Infinity;
@@ -87,131 +77,60 @@ export function createSender(kv: Kv, plan: KeyPlan, books: Books, abandon: Abort
       return !reason;
     });
     const margin = plan.bulk ? BULK_MARGIN_SECONDS : MIN_TTL_SECONDS;
-    return { timely, until: clock.now() + (soonest - margin) * 1000 - now };
+    return { timely, deadline: kv.clock.now() + (soonest - margin) * 1000 - now };
   }
 
-  type Call = (options: WriteOptions) => Promise<BulkReport>;
+  /** Enters what became of one request. It throws what must stop the run. */
+  function enter(posted: Posted): Setback | Refusal | null {
+    const { hindrance, isLost, report, sent, pendingUntil } = posted;
+    const error = posted.error ?? new KvError('rejected', NOT_WRITTEN);
+    if (hindrance) return { why: hindrance, steps: sent, error };
 
-  /** Makes one request. It returns the refusal, if there was one and nothing was written. */
-  async function post(
-    steps: Ready[],
-    look: LookStamp,
-    until: number,
-    call: Call,
-    setbacks: Setback[],
-  ) {
-    const { namespace } = steps[0]!;
-    if (namespace.instant && clock.now() < instantFreeAt) {
-      await sleep(clock, instantFreeAt - clock.now(), kv.signal);
-    }
-    const lookEnds = steps.reduce((soonest, { sendBy }) => Math.min(soonest, sendBy), Infinity);
-    const sendBy = Math.min(
-      until,
-      lookEnds,
-      lookEnds < Infinity ? clock.now() + LONGEST_QUEUE_MS : Infinity,
-    );
-    const since = { moment: look.moment, orLost: plan.bulk };
-    let held: Setback['why'] | undefined;
-    let land = () => {};
-    let sentAt = 0;
-    let [wasRefused, isLost] = [false, false];
-
-    const options: WriteOptions = {
-      abandon,
-      onLeave() {
-        const isOld = clock.now() > sendBy || (lookEnds < Infinity && !look.isCurrent());
-        if (isOld) held = wasRefused ? 'throttled' : 'too-old';
-        else if (pending.disturbed(namespace.id, books.writer, steps, since)) held = 'disturbed';
-        if (held) throw new KvError(held === 'throttled' ? held : 'look-too-old');
-        land = pending.leave(namespace.id, books.writer, steps);
-        sentAt = kv.serverNow();
-      },
-      onFailure(lost) {
-        [wasRefused, isLost] = [!lost, lost];
-        if (!lost) land();
-      },
-    };
-    let report: BulkReport | undefined;
-    let error: KvError | null = null;
-    try {
-      report = await call(options);
-    } catch (thrown) {
-      error = toKvError(thrown);
-      report = error.report;
-    }
-    land();
-    instantFreeAt = clock.now() + INSTANT_PAUSE_MS;
-    const now = kv.serverNow();
-    const sent = () =>
-      steps.map(({ json: _, ...step }) => ({
-        ...step,
-        after: step.write && asWritten(step.write, sentAt, now),
-      }));
-    const setBack = (why: Setback['why'], which: Step[] = steps) =>
-      void setbacks.push({
-        why,
-        steps: which,
-        error: error ?? new KvError('rejected', NOT_WRITTEN),
-      });
-
-    if (held) return setBack(held);
-    if (isLost) {
-      const mayArriveLate =
-        isKind(error, 'no-reply', 'offline', 'cancelled') && now - sentAt >= 1000;
-      books.doubt(sent(), clock.now() + PENDING_MS + (mayArriveLate ? IN_TRANSIT_MS : 0));
-      if (isPassingFault(error) || (plan.bulk && isKind(error, 'offline'))) return setBack('fault');
-      throw error!;
-    }
-    const sorted = report && sortOut(sent(), report, error !== null);
+    const sorted = report && sortOut(sent, report, posted.error !== null);
     if (sorted) {
       if (sorted.taken.length > 0) loneRefusals = 0;
-      books.confirm(sorted.taken, clock.now() + PENDING_MS);
-      if (error?.kind === 'quota') throw error;
-      return sorted.left.length > 0 ? setBack('left-out', sorted.left) : undefined;
+      books.confirm(sorted.taken, pendingUntil);
+      if (error.kind === 'quota') throw error;
+      return sorted.left.length > 0 ? { why: 'left-out', steps: sorted.left, error } : null;
     }
-    if (report && report.successful !== 0) {
-      books.doubt(sent(), clock.now() + PENDING_MS);
-      return setBack('unclear');
-    }
-    // A token could not be renewed, so the request never left.
-    if (isPassingFault(error) || (plan.bulk && isKind(error, 'offline'))) return setBack('fault');
-    if (error && !isKind(error, 'rejected', 'too-large')) throw error;
-    return error ?? new KvError('rejected', NOT_WRITTEN);
+    const isUnclear = report && report.successful !== 0;
+    if (isLost || isUnclear) books.doubt(sent, pendingUntil);
+    if (isUnclear) return { why: 'unclear', steps: sent, error };
+    // Also where nothing was lost: a token could not be renewed, so the request never left.
+    const mayPass = isPassingFault(error) || (plan.bulk && error.kind === 'offline');
+    if (mayPass) return { why: 'fault', steps: sent, error };
+    if (isLost || !isKind(error, 'rejected', 'too-large')) throw error;
+    return { why: 'refused', error };
+  }
+
+  /** A plan that is shown whole is refused whole, unless only its size is in the way. */
+  const mayHalve = (steps: Ready[], refusal: KvError) =>
+    steps.length > 1 &&
+    (plan.bulk ||
+      refusal.kind === 'too-large' ||
+      steps.some(({ json }) => json.length > MAX_VALUE_BYTES));
+
+  async function sendEach(requests: Ready[][], look: LookStamp): Promise<Setback[]> {
+    const setbacks: Setback[] = [];
+    for (const request of requests) setbacks.push(...(await sendRequest(request, look)));
+    return setbacks;
   }
 
   /** One bad record fails a whole request, so a refused one is halved until it stands alone. */
-  async function sendRequest(given: Ready[], look: LookStamp, setbacks: Setback[]): Promise<void> {
-    const { timely: steps, until } = leaveOutExpiring(given);
-    const [first] = steps;
-    if (!first) return;
-    const { namespace, write } = first;
-    const items = steps.map(({ json }) => json);
-    const inBulk: Call = (options) =>
-      writeKeys(kv, namespace, write ? 'put' : 'delete', items, options);
-    const needsOwnCall = steps.length === 1 && write && write.value.length > MAX_VALUE_BYTES;
-    const call: Call = needsOwnCall ? (options) => putValue(kv, namespace, write, options) : inBulk;
-    const refusal = await post(steps, look, until, call, setbacks);
-    if (!refusal) return;
+  async function sendRequest(given: Ready[], look: LookStamp): Promise<Setback[]> {
+    const { timely: steps, deadline } = leaveOutExpiring(given);
+    const trouble = steps.length > 0 ? await post(steps, look, deadline, enter) : null;
+    if (trouble?.why !== 'refused') return trouble ? [trouble] : [];
 
-    const isHeldWhole =
-      !plan.bulk &&
-      !isKind(refusal, 'too-large') &&
-      steps.every(({ json }) => json.length <= MAX_VALUE_BYTES);
-    if (steps.length > 1 && !isHeldWhole) {
+    if (mayHalve(steps, trouble.error)) {
       const half = Math.ceil(steps.length / 2);
-      await sendRequest(steps.slice(0, half), look, setbacks);
-      return sendRequest(steps.slice(half), look, setbacks);
+      return sendEach([steps.slice(0, half), steps.slice(half)], look);
     }
-    for (const { row } of steps) books.settle(row, 'failed', refusal.message);
-    if (++loneRefusals === MAX_LONE_REFUSALS) throw refusal;
+    for (const { row } of steps) books.settle(row, 'failed', trouble.error.message);
+    if (++loneRefusals === MAX_LONE_REFUSALS) throw trouble.error;
+    return [];
   }
 
-  /** Takes all puts or all deletes of one namespace. */
-  return async function send(steps: Step[], look: LookStamp): Promise<Setback[]> {
-    const setbacks: Setback[] = [];
-    for (const request of inRequests(steps, plan.bulk ? MAX_CHUNK_BYTES : MAX_REQUEST_BYTES)) {
-      await sendRequest(request, look, setbacks);
-    }
-    return setbacks;
-  };
+  return (steps: Step[], look: LookStamp): Promise<Setback[]> =>
+    sendEach(inRequests(steps, plan.bulk ? MAX_CHUNK_BYTES : MAX_REQUEST_BYTES), look);
 }

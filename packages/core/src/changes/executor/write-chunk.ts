@@ -7,7 +7,8 @@ import { byNamespace } from '../read-places';
 import type { Books, Step } from './books';
 import { MAX_CHUNK_KEYS } from './chunks';
 import { FRESH_MS, type Item } from './decide';
-import { createSender, NOT_WRITTEN, type LookStamp, type Setback } from './send';
+import type { LookStamp } from './post';
+import { createSender, NOT_WRITTEN, type Setback } from './send';
 
 const FAULT_PAUSES_MS = [1000, 2000, 4000, 8000];
 /** Someone is watching a spinner, so a single change gives up sooner than a run does. */
@@ -90,8 +91,15 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: 
       for (const group of byNamespace(some)) setbacks.push(...(await send(group, look)));
     }
 
+    const mayGo = ({ row }: Step) => {
+      const { needs } = itemsByRow.get(row)!.operation;
+      return typeof needs !== 'number' || books.succeeded(needs);
+    };
     const puts = steps.filter((step) => step.write);
-    await sendAll(puts);
+    // Cloudflare may take part of a request, so a put cannot travel with the one that it waits for.
+    const waiting = puts.filter((step) => !mayGo(step));
+    await sendAll(puts.filter(mayGo));
+    await sendAll(waiting.filter(mayGo));
     const setBack = new Set(setbacks.flatMap((setback) => setback.steps.map(({ row }) => row)));
     const isConfirmed = (row: number) =>
       !setBack.has(row) &&
@@ -99,10 +107,9 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: 
         (books.copies.has(row) && books.isOpen(row) && !books.doubts.has(row)));
     const unconfirmed = new Set(puts.flatMap(({ row }) => (isConfirmed(row) ? [] : row)));
     // A delete goes only once what it waits for is confirmed: its move's put, or another row.
-    const mayDelete = ({ row, write }: Step) => {
-      const { needs } = itemsByRow.get(row)!.operation;
-      const waits = plan.bulk ? unconfirmed.has(row) : unconfirmed.size > 0;
-      return !write && !waits && (typeof needs !== 'number' || books.succeeded(needs));
+    const mayDelete = (step: Step) => {
+      const waits = plan.bulk ? unconfirmed.has(step.row) : unconfirmed.size > 0;
+      return !step.write && !waits && mayGo(step);
     };
     await sendAll(steps.filter(mayDelete));
 

@@ -51,7 +51,7 @@ export async function readPlace(
   const { record, pending } = await readWholeKey(kv, namespace, { name, hint }, 'write');
   // What the app deleted unread may have been written again, and is then the key to work on.
   if (!pending || (pending.why === 'unsure' && !pending.written))
-    return { namespace, name, expects: record };
+    return { namespace, name, expects: record, inDoubt: pending !== null };
   const { written } = pending;
   return { namespace, name, expects: written, answered: written === record ? undefined : record };
 }

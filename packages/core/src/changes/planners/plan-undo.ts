@@ -136,6 +136,12 @@ export async function planAgain(
     hasSources ? findExisting(kv, plan.source ?? plan.namespace, rowsByNameOf(sourceNames)) : null,
   ]);
 
+  /** A source that is gone keeps its last version, so that a new key of its name is not taken for it. */
+  function listedSource(row: number, { name, expects }: KeyPlace) {
+    const place = sources!.placeAt(row, name);
+    return place.expects ?? (place.inDoubt ? {} : expects);
+  }
+
   const operations = left.map(
     ({ action, name, value, source, needs, anyVersion, expects }, row): Operation => {
       const place = targets.placeAt(row, name);
@@ -150,7 +156,7 @@ export async function planAgain(
         source: isStranded
           ? { ...plan.operation(needs), expects: {}, anyVersion: false }
           : source && value?.from === 'source'
-            ? { ...source, expects: sources?.existing.get(row) ?? {} }
+            ? { ...source, expects: listedSource(row, source) }
             : source,
       };
     },

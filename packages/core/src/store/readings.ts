@@ -1,0 +1,153 @@
+// What the parts of one try amount to: Cloudflare's answer, a failure, or another try.
+
+import { fitsInPath, NO_PATH } from '../cloudflare/paths';
+import type { KeyEntry } from '../model/key-entry';
+import { toEntry, type KeyRecord } from '../model/key-record';
+import { KvError } from '../model/kv-error';
+import type { Namespace } from '../model/namespace';
+import { matches, type Version } from '../model/version';
+import { looksIntact } from './bulk-texts';
+import type { FetchOptions, Parts } from './fetch-parts';
+import { entryPart, joinDownload, joinText, type Joined } from './join-parts';
+import type { Pending, Verdict } from './weigh-answer';
+import type { Kv } from './store';
+
+/** `record` is Cloudflare's answer, and `null` no such key. No part of it arrived before `at`. */
+export type Answer = Verdict & {
+  kind: 'read';
+  record: KeyRecord | null;
+  at: number;
+  /** No reply gave the expiration, so it is the one last seen. Nothing is written from that. */
+  assumesExpiration?: boolean;
+  /** How far the app's writes had come when it was weighed against them. */
+  moment?: number;
+};
+
+export type Reading =
+  | Answer
+  /** Past `maxBytes`. `size` is what the server declared, if it did. */
+  | { kind: 'large'; entry: KeyEntry; size: number | null }
+  | { kind: 'failed'; error: KvError };
+
+/** The key must be read again. `hint` is what this try has shown of it. */
+export type Again = { kind: 'again'; hint?: Version; exactly: boolean };
+
+/** `undefined` is a key that was left unread. */
+export type Conclusion = Reading | Again | undefined;
+
+/** No key has it, so a record with it is never taken for the app's own write. */
+const UNKNOWN_EXPIRATION = -1;
+
+const NOT_LISTED_YET =
+  'Cloudflare does not list this version of the key yet. Try again in a minute.';
+
+const AGAIN_EXACTLY: Again = { kind: 'again', exactly: true };
+
+export const failed = (...error: ConstructorParameters<typeof KvError>): Reading => ({
+  kind: 'failed',
+  error: new KvError(...error),
+});
+
+const fromTextAndHint = (parts: Parts) =>
+  parts.text ? joinText(parts, parts.text, { isComplete: false, listsAfresh: false }) : null;
+
+/** A text that was not used, since its download differed, does not make the record older. */
+const arrivalOf = ({ textAt = Infinity, downloadAt = Infinity, agrees }: Parts) =>
+  agrees || downloadAt === Infinity ? Math.min(textAt, downloadAt) : downloadAt;
+
+/** Whether a change would start from the app's own write, and not from the answer. */
+const startsFromOwnWrite = (pending: Pending | null) =>
+  pending !== null &&
+  (pending.written ? pending.written.expiration !== UNKNOWN_EXPIRATION : pending.why !== 'unsure');
+
+/** The keys whose bulk read is from before a write of the app's that Cloudflare has confirmed. */
+export function findLate(kv: Kv, namespace: Namespace, keys: Parts[], askedAt: number): Parts[] {
+  const { pending } = kv.store;
+  const ownWrites = pending.unlistedIn(namespace.id, askedAt);
+  if (ownWrites.isEmpty) return [];
+  const judge = pending.judgeIn(namespace.id);
+  return keys.filter((parts) => {
+    const { name, text } = parts;
+    const isUsable = text === null || (text !== undefined && looksIntact(text.text));
+    const own = isUsable ? ownWrites.get(name) : undefined;
+    if (!own || own.lost) return false;
+    const record = fromTextAndHint(parts)?.record ?? null;
+    if (matches(own.after, record && { ...record, expiration: undefined })) return false;
+    return judge(name, record, { at: askedAt, expirationFrom: 'hint' }).pending !== null;
+  });
+}
+
+type Try = Pick<FetchOptions, 'purpose'> & { askedAt: number; isRepeat: boolean };
+
+/** Returns the function that concludes each key of one try. */
+export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt, isRepeat }: Try) {
+  const { habits, pending } = kv.store;
+  const judge = pending.judgeIn(namespace.id);
+  const ownWrites = pending.unlistedIn(namespace.id, askedAt);
+  const forWrite = purpose === 'write';
+
+  function answer(parts: Parts, joined: Joined | null): Answer {
+    const { record = null, fit, expirationFrom = 'value' } = joined ?? {};
+    const isUnknown = record && forWrite && fit === 'unlisted';
+    const judged = isUnknown ? { ...record, expiration: UNKNOWN_EXPIRATION } : record;
+    return {
+      kind: 'read',
+      record,
+      at: arrivalOf(parts),
+      assumesExpiration: expirationFrom === 'hint',
+      moment: pending.moment(),
+      ...judge(parts.name, judged, { at: askedAt, expirationFrom }),
+    };
+  }
+
+  /** Parts that may be of different versions will do only where nothing is going to rest on them. */
+  function ifWhole(parts: Parts, joined: Joined): Conclusion {
+    const { record, fit } = joined;
+    const exactly = !!parts.download;
+    if (fit === 'changed') return { kind: 'again', hint: entryPart(record), exactly };
+    const reading = answer(parts, joined);
+    if (fit === 'whole' || !forWrite || startsFromOwnWrite(reading.pending)) return reading;
+    return exactly ? failed('changing', NOT_LISTED_YET) : AGAIN_EXACTLY;
+  }
+
+  const againExactly = ({ hint }: Parts): Again => ({ ...AGAIN_EXACTLY, hint: hint ?? undefined });
+
+  function fromDownload(parts: Parts, download: NonNullable<Parts['download']>): Conclusion {
+    const isPendingOrChanging = parts.text !== undefined || ownWrites.get(parts.name) !== undefined;
+    const joined = joinDownload(parts, download, { hintMayLead: !isRepeat && isPendingOrChanging });
+    if (!joined) return againExactly(parts);
+    if (!download.bytes)
+      return { kind: 'large', entry: toEntry(joined.record), size: download.size };
+    if (parts.lacksHeader && parts.listed?.expiration) habits.expirationHeader ??= false;
+    return ifWhole(parts, joined);
+  }
+
+  /** Such a name can be read only in bulk, which is not exact. */
+  function withoutPath(parts: Parts): Conclusion {
+    const { text, asked } = parts;
+    if (text === null) return answer(parts, null);
+    if (!text || forWrite || !looksIntact(text.text)) {
+      return asked ? failed('invalid', NO_PATH) : undefined;
+    }
+    const isComplete = habits.expirationInBulk;
+    return answer(parts, joinText(parts, text, { isComplete, listsAfresh: false }));
+  }
+
+  return function conclude(parts: Parts): Conclusion {
+    const { name, hint, text, download, error, textServes } = parts;
+    if (error) return { kind: 'failed', error };
+    if (download === null) return answer(parts, null);
+    if (download) return fromDownload(parts, download);
+    if (parts.isLate) {
+      const late = answer(parts, fromTextAndHint(parts));
+      return late.pending ? late : againExactly(parts);
+    }
+    if (text && textServes) {
+      const isComplete = habits.expirationInBulk;
+      return ifWhole(parts, joinText(parts, text, { isComplete, listsAfresh: forWrite }));
+    }
+    if (!fitsInPath(namespace, name)) return withoutPath(parts);
+    if (text === null && hint === null) return answer(parts, null);
+    return textServes === undefined ? undefined : againExactly(parts);
+  };
+}

@@ -1,0 +1,315 @@
+// Faults that the simulation has found, each cut down to the few steps that it needs.
+
+import { describe, expect, test } from 'vitest';
+import {
+  planAgain,
+  planCopy,
+  planDelete,
+  planDeleteKeys,
+  planExpiration,
+  planImport,
+  planKeyCopy,
+  planRename,
+  planUndo,
+  planUndoRun,
+  startComparison,
+} from '../src';
+import { signedInApp } from './support/app';
+import {
+  basisOf,
+  confirm,
+  contentsOf,
+  EVERYTHING,
+  fileOf,
+  numberedKeys,
+  previewOf,
+  resume,
+  review,
+  reviewEdit,
+  start,
+  summaryOf,
+  under,
+} from './support/runs';
+
+const IN_2030 = 1_900_000_000;
+const LAG = { listLagMs: 60_000, readLagMs: 60_000 };
+/** From this key the app learns whether values come with their `expiration` header. */
+const LASTING = ['#lasting', 'v', { expiration: IN_2030 }];
+
+const loseReply = ({ standIn }, applied, when = {}) =>
+  standIn.inject({ kind: 'html', status: 502, applied }, { on: 'bulk-put', ...when });
+
+async function openTree({ api, namespace, settle }) {
+  const listing = api.store.listing(namespace);
+  await settle(listing.open(EVERYTHING));
+  return (name) => listing.state.keys.find(name);
+}
+
+async function openKey({ api, namespace, clock }, name) {
+  api.store.holdKey(namespace, name);
+  await clock.advance(1000);
+  return api.store.openKey(namespace, name);
+}
+
+/** Someone else's write, which readers are as slow to show as the app's. */
+const writeLate = ({ store }, name, value, { expiration = null, metadata = null } = {}) =>
+  store.store.write(name, { value, expiration, metadata }, 60_000);
+
+describe('Undo', () => {
+  test('of a rename onto a key keeps the copy until the old name has it', async () => {
+    const app = await signedInApp({ keys: Object.entries({ new: 'theirs', old: 'mine' }) });
+    const [from, to] = ['old', 'new'].map((name) => ({ namespace: app.namespace, name }));
+    const run = await confirm(app, planKeyCopy(app.api, { from, to, move: true }));
+    app.standIn.inject({ kind: 'unsuccessful', keys: (name) => name === 'old' }, { times: 99 });
+    await confirm(app, planUndo(app.api, run.changes()));
+    expect(contentsOf(app.store)).toEqual([['new', 'mine']]);
+  });
+
+  test('has the original after two lost replies, of which the second landed', async () => {
+    const app = await signedInApp({ keys: [['k', 'original']] });
+    loseReply(app, false);
+    loseReply(app, true, { skip: 1 });
+    const run = await confirm(app, reviewEdit(app, 'k', { text: 'mine' }));
+    await confirm(app, planUndo(app.api, run.changes()));
+    expect(contentsOf(app.store)).toEqual([['k', 'original']]);
+  });
+
+  test('is not held back by a TTL that was sent twice', async () => {
+    const app = await signedInApp({
+      keys: [['k', 'v']],
+      switches: { readLagMs: 3000, listLagMs: 3000 },
+    });
+    loseReply(app, true);
+    app.standIn.inject({ kind: 'delay', ms: 1000 }, { on: 'bulk-put', skip: 1 });
+    const edit = reviewEdit(app, 'k', { expiry: { expiration: null, ttl: 5000 } });
+    const run = await confirm(app, edit);
+    await app.clock.advance(1000);
+    const undo = await review(app, planUndo(app.api, run.changes()));
+    await app.clock.advance(5000);
+    expect(summaryOf(await confirm(app, undo))).toEqual({ status: 'done', done: 1 });
+  });
+
+  test('of a bulk rename removes the copies once the reply that they wait for is settled', async () => {
+    const app = await signedInApp({ keys: [['a:1', 'v']] });
+    const { api, namespace, standIn } = app;
+    const run = await confirm(
+      app,
+      planRename(api, { namespace, scope: under('a:'), prefix: 'b:' }),
+    );
+    const mend = loseReply(app, false, { times: Infinity });
+    const undo = await confirm(app, planUndoRun(api, run.changes()));
+    mend();
+    await resume(app, undo);
+    expect([contentsOf(app.store), standIn.requests('bulk-delete').length]).toEqual([
+      [['a:1', 'v']],
+      2,
+    ]);
+  });
+
+  test('holds back a key whose new expiration only a listing shows', async () => {
+    const app = await signedInApp({ keys: [LASTING], switches: { expirationHeader: false } });
+    const { api, namespace, store } = app;
+    await openTree(app);
+    const file = fileOf([{ key: 'k', value: 'v' }]);
+    const run = await confirm(app, planImport(api, { namespace, file }));
+    const undo = await review(app, planUndoRun(api, run.changes()));
+    store.put('k', 'v', { expiration: IN_2030 });
+    const undoing = start(app, undo);
+    await app.settle(undoing.rested());
+    expect(summaryOf(undoing)).toEqual({ status: 'done', 'held-back': 1 });
+  });
+});
+
+describe('Review again', () => {
+  test('does not delete an extra that the source has gained', async () => {
+    const app = await signedInApp({ otherKeys: [['extra', 'v']] });
+    const { api, namespace, other, settle } = app;
+    const comparison = startComparison(api, { source: namespace, target: other }, EVERYTHING);
+    await settle(comparison.rested());
+    app.store.put('extra', 'v');
+    const run = await confirm(app, comparison.planSync(api, { deleteExtras: true }));
+    await confirm(app, planAgain(api, run));
+    expect(app.otherStore.names()).toEqual(['extra']);
+  });
+
+  test('does not move a new key that has the name of a source that was gone', async () => {
+    const app = await signedInApp({ keys: [['a:1', 'v']] });
+    const { api, namespace, store } = app;
+    const rename = planRename(api, { namespace, scope: under('a:'), prefix: 'b:' });
+    const run = start(app, await review(app, rename));
+    run.stop();
+    store.delete('a:1');
+    const again = await review(app, planAgain(api, run));
+    store.put('a:1', 'new', { metadata: '1' });
+    await app.settle(start(app, again).rested());
+    expect(store.names()).toEqual(['a:1']);
+  });
+});
+
+describe('a write', () => {
+  test('does not bring back a key that another run has deleted unread since the review', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: LAG });
+    const { api, namespace } = app;
+    const edit = await reviewEdit(app, 'k', { text: 'mine' });
+    const deleting = planDeleteKeys(api, { namespace, scope: EVERYTHING });
+    await confirm(app, deleting, { choices: { reads: false } });
+    expect(summaryOf(await confirm(app, edit))).toEqual({ status: 'done', 'held-back': 1 });
+  });
+
+  test('of many keys is sent again only after a look at their expirations', async () => {
+    const app = await signedInApp({ keys: numberedKeys(30) });
+    const { api, namespace, store, standIn } = app;
+    const expiry = { expiration: IN_2030 };
+    const file = fileOf(store.names().map((key) => ({ key, value: 'mine' })));
+    standIn.intercept(({ call }) => {
+      if (call === 'bulk-put') store.put('key:00007', 'value 7', expiry);
+    });
+    loseReply(app, false);
+    const run = await confirm(app, planImport(api, { namespace, file }), { reader: 'fast' });
+    expect([run.outcome(7), store.get('key:00007').expiration]).toEqual(['held-back', IN_2030]);
+  });
+
+  test('with a TTL is known again when it arrives long after Stop', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']] });
+    const { api, namespace, clock } = app;
+    const expiry = { expiration: null, ttl: 5000 };
+    const preview = await review(
+      app,
+      planExpiration(api, { namespace, scope: EVERYTHING, expiry }),
+    );
+    app.standIn.inject({ kind: 'delay', ms: 19_000 }, { on: 'bulk-put' });
+    const run = start(app, preview);
+    await clock.advance(500);
+    run.stop();
+    await app.settle(run.certain());
+    expect(summaryOf(run)).toEqual({ status: 'done', done: 1 });
+  });
+});
+
+describe('on a server that sends no expiration header', () => {
+  const without = (switches) => ({ expirationHeader: false, ...switches });
+
+  test('a lost write goes again while the listing still lags behind the one before', async () => {
+    const keys = [LASTING, ['k', 'v', { expiration: IN_2030 }]];
+    const app = await signedInApp({ keys, switches: without({ listLagMs: 60_000 }) });
+    await openTree(app);
+    await confirm(app, reviewEdit(app, 'k', { text: 'first', expiry: { expiration: null } }));
+    const second = await reviewEdit(app, 'k', { text: 'second' });
+    loseReply(app, false);
+    await confirm(app, second);
+    expect(contentsOf(app.store)[1]).toEqual(['k', 'second']);
+  });
+
+  test('no edit starts from an expiration that is not known', async () => {
+    const app = await signedInApp({ keys: [LASTING, ['k', 'v']], switches: without(LAG) });
+    await openTree(app);
+    app.standIn.switches.readLagMs = 0;
+    const edit = await reviewEdit(app, 'k', { text: 'mine' });
+    loseReply(app, false, { times: 3 });
+    await confirm(app, edit);
+    writeLate(app, 'k', 'theirs', { expiration: IN_2030, metadata: '1' });
+    await expect(reviewEdit(app, 'k', { text: 'mine' })).rejects.toMatchObject({
+      kind: 'changing',
+    });
+  });
+
+  test('a value is not shown with the metadata of the version after it', async () => {
+    const switches = without({ listLagMs: 60_000, bulkGet: 'absent' });
+    const app = await signedInApp({
+      keys: [LASTING, ['k', 'old', { expiration: IN_2030 }]],
+      switches,
+    });
+    await openTree(app);
+    const once = app.standIn.intercept(({ call }) => {
+      if (call !== 'get-metadata') return;
+      writeLate(app, 'k', 'new', { metadata: '1' });
+      once();
+    });
+    expect(await basisOf(app, 'k')).toMatchObject({ value: 'new', metadata: '1' });
+  });
+
+  test('Reload of a key keeps the expiration that a newer listing gives', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: without({}) });
+    const key = await openKey(app, 'k');
+    app.store.put('k', 'v', { expiration: IN_2030 });
+    const listed = await openTree(app);
+    await app.settle(key.reload());
+    expect([key.state.shown.record.expiration, listed('k').expiration]).toEqual([IN_2030, IN_2030]);
+  });
+});
+
+describe('a screen', () => {
+  test('does not go back to what a slow read found before the app’s write', async () => {
+    const app = await signedInApp({ keys: [['k', 'v', { metadata: '1' }]] });
+    const listed = await openTree(app);
+    const edit = await reviewEdit(app, 'k', { metadata: '2' });
+    const slow = app.standIn.hold({ on: 'bulk-get', times: 1 });
+    const reading = app.api.store.openKey(app.namespace, 'k').reload();
+    await confirm(app, edit);
+    await app.clock.advance(1000);
+    slow.release();
+    await app.settle(reading);
+    expect(listed('k').metadata).toBe('2');
+  });
+
+  test('does not lose a key whose expiration was put off just in time', async () => {
+    const app = await signedInApp({ switches: LAG });
+    app.store.put('k', 'v', { expiration: app.inSeconds(20) });
+    const key = await openKey(app, 'k');
+    await confirm(app, reviewEdit(app, 'k', { expiry: { expiration: IN_2030 } }));
+    await app.clock.advance(40_000);
+    expect(key.state).toMatchObject({ shown: { kind: 'found' }, doubt: 'lagging' });
+  });
+
+  test('does not take a lost change of expiration for made, on no reply’s word', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']] });
+    const key = await openKey(app, 'k');
+    const edit = await reviewEdit(app, 'k', { expiry: { expiration: IN_2030 } });
+    loseReply(app, false);
+    const doubts = new Set();
+    const run = start(app, edit);
+    await app.clock.advance(500);
+    run.stop();
+    for (let waited = 0; waited < 30_000; waited += 100) {
+      doubts.add(key.state.doubt);
+      await app.clock.advance(100);
+    }
+    expect([run.outcome(0), [...doubts]]).toEqual(['unconfirmed', ['unconfirmed']]);
+  });
+
+  test('keeps a name that was deleted and put back, and marks it meanwhile', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: { readLagMs: 3000 } });
+    const { api, namespace, store } = app;
+    await confirm(app, planDelete(api, { namespace, name: 'k' }));
+    store.put('k', 'v');
+    const listed = await openTree(app);
+    await app.clock.advance(5000);
+    expect(listed('k').pending).toBe('deleted');
+    await app.clock.advance(70_000);
+    expect(listed('k')).toEqual({ name: 'k', expiration: null, metadata: null });
+  });
+
+  test('takes no expiration from a fast reading that assumed it', async () => {
+    const app = await signedInApp({ keys: numberedKeys(2), otherKeys: numberedKeys(2) });
+    const { api, namespace, other, store, settle } = app;
+    const plan = await settle(planCopy(api, { namespace, scope: EVERYTHING, target: other }));
+    store.put('key:00001', 'value 1', { expiration: IN_2030 });
+    const listed = await openTree(app);
+    const preview = await previewOf(app, plan, { reads: false });
+    preview.read('fast');
+    await settle(preview.rested());
+    expect(listed('key:00001').expiration).toBe(IN_2030);
+  });
+
+  test('does not spend the budget on checks where there are no bulk reads', async () => {
+    const app = await signedInApp({
+      keys: numberedKeys(90),
+      switches: { ...LAG, bulkGet: 'absent' },
+    });
+    await confirm(app, planDeleteKeys(app.api, { namespace: app.namespace, scope: EVERYTHING }));
+    app.standIn.clearLog();
+    await openTree(app);
+    await app.clock.advance(60_000);
+    expect(app.standIn.requests().length).toBeLessThan(10);
+  });
+});
