@@ -26,7 +26,7 @@ const {
   .catch((error) => refuse(error.message));
 
 if (seed !== undefined) {
-  await simulate(seed, console.log);
+  await simulate(seed, { trace: console.log });
   console.log(`Seed ${seed} kept every promise.`);
 } else {
   let failed = 0;

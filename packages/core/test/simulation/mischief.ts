@@ -2,28 +2,8 @@ const MAX_FAULTS = 60;
 /** Writes are few, and are where the promises can break. */
 const WRITE_FAULT_RATE = 0.6;
 export const LONGEST_DELAY_MS = 20_000;
-
-export function randomSwitches(random) {
-  const lag = () => random.pick([0, 0, 3000, 60_000]);
-  return {
-    refusalStatus: random.pick([401, 403]),
-    bulkGet: random.pick(['served', 'served', 'served', 'served', 'refused', 'absent']),
-    bulkGetText: random.pick(['drops-bom', 'drops-bom', 'keeps-bom', 'latin-1']),
-    bulkGetExpiration: random.chance(),
-    contentLength: random.chance(),
-    missingKey: random.pick(['envelope', 'bare']),
-    unsuccessfulKeysIn: random.pick(['success', 'error']),
-    emptyResult: random.pick(['null', 'object']),
-    bulkCounts: random.chance(),
-    quotaCrossing: random.pick(['refused', 'partial']),
-    burstLimit: true,
-    listLagMs: lag(),
-    readLagMs: lag(),
-    newNamespaceLagMs: random.pick([0, 2000]),
-    accessTokenSeconds: random.pick([90, 3600]),
-    rotateRefreshTokens: random.chance(),
-  };
-}
+/** By then a request that was struck has timed out. */
+const AFTERMATH_MS = 16_000;
 
 /** Each either returns a fault for the request at hand, or changes the world around it. */
 const MISCHIEFS = {
@@ -60,65 +40,76 @@ const MISCHIEFS = {
       applied: random.chance(),
     },
 
-  stubbornKeys({ random, standIn }) {
+  stubbornKeys({ random, standIn, toMend }) {
     const digit = String(random.between(0, 3));
-    standIn.inject(
-      { kind: 'unsuccessful', keys: (name) => name.includes(digit) },
-      { times: Infinity },
-    );
+    const fault = { kind: 'unsuccessful', keys: (name) => name.includes(digit) };
+    toMend.push(standIn.inject(fault, { times: Infinity }));
   },
-  outage({ random, standIn, clock }) {
+  outage({ random, standIn, clock, toMend }) {
     const mend = standIn.inject({ kind: 'drop', applied: random.chance(0.2) }, { times: Infinity });
-    clock.setTimer(random.between(1000, 200_000), mend);
+    toMend.push(mend, clock.setTimer(random.between(1000, 200_000), mend));
   },
-  background({ random, connection, clock }) {
+  background({ random, connection, clock, toMend }) {
     connection.status.foreground = false;
-    clock.setTimer(random.between(1000, 200_000), () => (connection.status.foreground = true));
+    const mend = () => (connection.status.foreground = true);
+    toMend.push(mend, clock.setTimer(random.between(1000, 200_000), mend));
   },
-  quota({ random, standIn }) {
+  quota({ random, standIn, toMend }) {
     const account = random.pick([standIn.main, standIn.second]);
+    const operation = random.pick(['reads', 'writes', 'deletes', 'lists']);
     account.plan = 'free';
-    account.quotaLeft()[random.pick(['reads', 'writes', 'deletes', 'lists'])] = random.between(
-      0,
-      8,
-    );
+    account.quotaLeft()[operation] = random.between(0, 8);
+    toMend.push(() => (account.plan = 'paid'));
   },
   tokenExpires: ({ standIn }) => standIn.oauth.expireAccessTokens(),
   accessEnds({ random, standIn }, { headers }) {
     const credential = standIn.credentials.get(headers.authorization?.slice('Bearer '.length));
     if (!credential || random.chance(0.7)) return;
+
     if (random.chance()) return void credential.rights.set(standIn.main, 'read');
     credential.status = 'revoked';
     standIn.oauth.withdraw();
   },
 };
 
-/** Lets a few kinds of mischief loose on the requests. `end` puts everything right again. */
-export function startMischief(world, rate) {
-  const { random, standIn, session, settle } = world;
-  const chosen = Object.entries(MISCHIEFS).filter(() => random.chance(0.3));
-  let left = chosen.length > 0 ? MAX_FAULTS : 0;
+export const MISCHIEF_NAMES = Object.keys(MISCHIEFS);
+
+/** Lets these kinds of mischief loose on the requests. `rate` is how often one strikes a read. */
+export function startMischief(world, names, rate) {
+  const { random, standIn, connection, session } = world;
+  const toMend = [];
+  let left = names.length > 0 ? MAX_FAULTS : 0;
+  let leftWhenMended = left;
+  let calms = 0;
+  let mending = Promise.resolve();
 
   standIn.intercept((request) => {
     const isWrite = request.method !== 'GET' && request.call !== 'bulk-get';
-    if (left === 0 || !random.chance(isWrite ? WRITE_FAULT_RATE : rate)) return undefined;
+    if (left === 0 || calms > 0 || !random.chance(isWrite ? WRITE_FAULT_RATE : rate)) return;
     left--;
-    const [name, strike] = random.pick(chosen);
-    const fault = strike(world, request) || undefined;
+    const name = random.pick(names);
+    const fault = MISCHIEFS[name]({ ...world, toMend }, request) || undefined;
     world.note(`${name} strikes ${request.call}`, fault);
     return fault;
   });
 
+  async function mendAll() {
+    if (leftWhenMended === left) return;
+    leftWhenMended = left;
+    for (const mend of toMend.splice(0)) mend();
+    await world.sleep(AFTERMATH_MS);
+    await connection.checkNetwork();
+    // Even the lost reply of a token's renewal can end a sign-in.
+    const token = standIn.addToken([standIn.main, standIn.second].map((it) => [it, 'write']));
+    await session.signInWithToken({ token, replaces: session.state.identities[0].id });
+  }
+
   return {
-    async end() {
-      left = 0;
-      standIn.clearFaults();
-      await world.clock.advance(310_000);
-      standIn.main.plan = standIn.second.plan = 'paid';
-      for (const { id } of session.state.identities) await settle(session.signOut(id));
-      await world.signIn(
-        standIn.addToken([standIn.main, standIn.second].map((it) => [it, 'write'])),
-      );
+    /** Puts everything right, and keeps it so while `work` goes on. */
+    async calmly(work) {
+      if (calms++ === 0) mending = mendAll();
+      await mending;
+      return work().finally(() => calms--);
     },
   };
 }
