@@ -200,6 +200,17 @@ describe('on a server that sends no expiration header', () => {
     expect(contentsOf(app.store)[1]).toEqual(['k', 'second']);
   });
 
+  test('a lost write is not held back by its own expiration, where the listing runs ahead', async () => {
+    const app = await signedInApp({
+      keys: [LASTING, ['k', 'v']],
+      switches: without({ readLagMs: 3000 }),
+    });
+    await openTree(app);
+    const edit = await reviewEdit(app, 'k', { text: 'mine', expiry: { expiration: IN_2030 } });
+    loseReply(app, true);
+    expect(summaryOf(await confirm(app, edit))).toEqual({ status: 'done', done: 1 });
+  });
+
   test('no edit starts from an expiration that is not known', async () => {
     const app = await signedInApp({ keys: [LASTING, ['k', 'v']], switches: without(LAG) });
     await openTree(app);
@@ -287,6 +298,37 @@ describe('a screen', () => {
     expect(listed('k').pending).toBe('deleted');
     await app.clock.advance(70_000);
     expect(listed('k')).toEqual({ name: 'k', expiration: null, metadata: null });
+  });
+
+  test('keeps a name that a lost undo has put back', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: { readLagMs: 3000 } });
+    const { api, namespace, clock } = app;
+    const run = await confirm(app, planDelete(api, { namespace, name: 'k' }));
+    const undo = await review(app, planUndo(api, run.changes()));
+    loseReply(app, true);
+    const undoing = start(app, undo);
+    await clock.advance(500);
+    undoing.stop();
+    const listed = await openTree(app);
+    await clock.advance(20_000);
+    expect(listed('k')).not.toBeNull();
+  });
+
+  test('dates a lost write by the read that showed it', async () => {
+    const app = await signedInApp({ keys: numberedKeys(2) });
+    const { api, namespace, clock, standIn } = app;
+    const key = await openKey(app, 'key:00000');
+    const preview = await review(app, planDeleteKeys(api, { namespace, scope: EVERYTHING }));
+    loseReply(app, true, { on: 'bulk-delete' });
+    const run = start(app, preview);
+    await clock.advance(500);
+    const slow = standIn.hold({ on: ({ target }) => target.endsWith('00001') });
+    await clock.advance(10_000);
+    slow.release();
+    await app.settle(run.rested());
+    await clock.advance(0);
+    expect(key.state.shown.kind).toBe('missing');
+    expect(clock.now() - key.state.shownAt).toBeGreaterThan(5000);
   });
 
   test('takes no expiration from a fast reading that assumed it', async () => {

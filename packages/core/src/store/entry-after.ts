@@ -15,7 +15,7 @@ export function entryAfter(
 ): KeyEntry | null {
   const { pending, assumesExpiration } = answer;
   const record = bestKnown(answer) ?? (pending?.why === 'unsure' ? pending.written : null);
-  if (pending && pending.why !== 'unconfirmed') {
+  if (pending && pending.written !== answer.record) {
     // A name that Cloudflare still lists and answers for may have been put back, so it stays.
     const entry = record ?? listed;
     return entry && { ...toEntry(entry), pending: pending.written ? 'written' : 'deleted' };

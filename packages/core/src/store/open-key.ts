@@ -10,7 +10,7 @@ import { matches } from '../model/version';
 import { inspectValue, type InspectedValue } from '../values/detect-type';
 import type { Pending } from './pending-writes';
 import { bestKnown, readKey, type Answer, type Reading } from './reader';
-import type { Kv } from './store';
+import type { Kv, WriteNews } from './store';
 
 /** A larger value is fetched only when the user asks for it. */
 export const PREVIEW_LIMIT_BYTES = 5 * 1024 * 1024;
@@ -118,10 +118,10 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
     },
 
     /** Takes in a write of the app's own, which Cloudflare confirmed or left unanswered. */
-    noteWrite(after: KeyRecord | null, { lost }: { lost: boolean }): void {
+    noteWrite(after: KeyRecord | null, { lost, seenAt }: WriteNews): void {
       if (lost) return void (state.doubt = 'unconfirmed');
       stop();
-      const [at, { signal }] = [kv.clock.now(), held];
+      const [at, { signal }] = [seenAt ?? kv.clock.now(), held];
       // In a task of its own: inspecting a large value would hold up the run that wrote it.
       kv.clock.setTimer(0, () => signal.aborted || show(after, at, null));
     },

@@ -43,6 +43,8 @@ export type WriteNews = {
   until: number;
   /** Read them back at once, also where no screen shows them. */
   check: boolean;
+  /** Set where it was a read that showed them, which may have been some time ago. */
+  seenAt?: number;
 };
 
 export type WriteListener = (namespaceId: string, writes: readonly OwnWrite[]) => void;
@@ -224,7 +226,8 @@ export function withStore(api: Api): Kv {
         if (wantsCheck) check(known, [write.name]);
       }
       if (news.lost) return;
-      if (known.listing.hasListed()) {
+      const isOlder = (news.seenAt ?? Infinity) < (known.listing.state.listedAt ?? -Infinity);
+      if (known.listing.hasListed() && !isOlder) {
         known.listing.apply(
           writes.map(({ name, after }) => ({ name, entry: after && toEntry(after) })),
         );

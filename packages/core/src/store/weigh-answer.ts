@@ -93,7 +93,11 @@ export function weighAnswer(
   if (lost) {
     const confirmed = recent.findLast((write) => !write.lost);
     const lags = confirmed && ((isEarlier && open.includes(confirmed)) || listingLags(confirmed));
-    return pending('unconfirmed', lags ? confirmed.after : answer);
+    if (lags) return pending('unconfirmed', confirmed.after);
+    // A listing can also run ahead, and lend the lost write's expiration to the value before it.
+    const listingLeads =
+      isListed && after && replaced && matches(replaced, seen) && matchesExpiration(after, answer);
+    return pending('unconfirmed', listingLeads ? replaced : answer);
   }
   if (listingLags(latest) && expirationFrom === 'listing') {
     // An expiration that the app never saw on this key may be someone else's change.

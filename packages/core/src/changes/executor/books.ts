@@ -5,7 +5,7 @@ import type { KeyRecord, KeyWrite } from '../../model/key-record';
 import type { Namespace } from '../../model/namespace';
 import { matches } from '../../model/version';
 import type { Answer } from '../../store/reader';
-import type { Kv } from '../../store/store';
+import type { Kv, WriteNews } from '../../store/store';
 import { MAX_JOURNAL_WEIGHT, type Journal, type Replacement } from '../journal';
 import { SAME } from '../operation';
 import type { KeyPlan } from '../plan';
@@ -60,7 +60,7 @@ export function createBooks(
     set(row, doubt ? 'unconfirmed' : outcome, reason);
   }
 
-  function tellStore(steps: Sent[], news: { lost: boolean; until: number }): void {
+  function tellStore(steps: Sent[], news: Omit<WriteNews, 'check'>): void {
     for (const group of byNamespace(steps)) {
       const writes = group.map(({ name, after, replaced }) => ({ name, after, replaced }));
       kv.store.noteWrites(group[0]!.namespace, writer, writes, { ...news, check: !plan.bulk });
@@ -79,8 +79,8 @@ export function createBooks(
     return first ? { ...step, replaced: first.replaced } : step;
   }
 
-  /** Cloudflare confirmed these steps, or a read has shown them. */
-  function confirm(steps: Sent[], until: number): void {
+  /** Cloudflare confirmed these steps, or a read has shown them, at `seenAt`. */
+  function confirm(steps: Sent[], until: number, seenAt?: number): void {
     for (const step of steps) {
       const { row, after, movedFrom } = step;
       const isRepeat = !plan.bulk || (movedFrom !== undefined && copies.has(row));
@@ -92,7 +92,7 @@ export function createBooks(
       else copies.delete(row);
       set(row, movedFrom === undefined ? 'done' : 'not-attempted', null);
     }
-    tellStore(steps, { lost: false, until });
+    tellStore(steps, { lost: false, until, seenAt });
   }
 
   return {
@@ -133,10 +133,14 @@ export function createBooks(
       if (doubts.get(row)?.steps.some(({ name }) => name === key)) set(row, 'held-back', reason);
     },
 
-    /** The lost step, if any, that `answer` shows to have landed. */
-    landed(row: number, name: string, { record, pending }: Answer): Sent | undefined {
-      const steps = pending ? [] : (doubts.get(row)?.steps ?? []);
-      return steps.findLast((step) => step.name === name && matches(step.after, record));
+    /** Confirms the lost step, if any, that the answer for `name` shows to have landed. */
+    confirmLanded(row: number, name: string, { record, pending, at }: Answer): Sent | undefined {
+      const doubt = pending ? undefined : doubts.get(row);
+      const landed = doubt?.steps.findLast(
+        (step) => step.name === name && matches(step.after, record),
+      );
+      if (landed) confirm([landed], doubt!.until, at);
+      return landed;
     },
 
     /** Its minute is over, and Cloudflare never showed the write. */

@@ -111,11 +111,10 @@ export function createDecider(plan: KeyPlan, books: Books) {
   /** Confirms the row's lost step, if the look shows that it has landed. */
   function confirmLanded({ row, operation }: Item, { target, source }: Look): Sent | undefined {
     const movedFrom = operation.action === 'move' ? operation.source : undefined;
-    const landed =
-      (target && books.landed(row, operation.name, target)) ??
-      (source && movedFrom && books.landed(row, movedFrom.name, source));
-    if (landed) books.confirm([landed], books.doubts.get(row)!.until);
-    return landed;
+    return (
+      (target && books.confirmLanded(row, operation.name, target)) ??
+      (source && movedFrom && books.confirmLanded(row, movedFrom.name, source))
+    );
   }
 
   /** What becomes of the row instead, if its source is not as it was reviewed. */

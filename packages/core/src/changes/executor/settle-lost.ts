@@ -28,9 +28,7 @@ export async function readLostKeys(kv: Kv, books: Books): Promise<void> {
       const { row, name, replaced, until } = place;
       const answer = readings.get(place);
       if (answer?.kind !== 'read' || kv.signal?.aborted) continue;
-      const landed = books.landed(row, name, answer);
-      if (landed) books.confirm([landed], until);
-      if (landed || askedAt < until) continue;
+      if (books.confirmLanded(row, name, answer) || askedAt < until) continue;
       if (replaced !== undefined && !matches(replaced, answer.record)) {
         books.settle(row, 'held-back', describeChange(replaced, answer.record, 'the review'));
       }

@@ -25,7 +25,7 @@ export function same(a, b, { isFast = false } = {}) {
   return a.value === b.value || (!!isFast && withoutMark(a.value) === withoutMark(b.value));
 }
 
-export function createSight({ standIn, clock }) {
+export function createSight({ standIn, clock, changes }) {
   const { readLagMs, listLagMs, expirationHeader } = standIn.switches;
   const lagMs = Math.max(readLagMs, listLagMs);
   const journeyMs = standIn.latency.perRequestMs;
@@ -90,6 +90,17 @@ export function createSight({ standIn, clock }) {
     });
   }
 
+  /** A lost write counts as made once its key is seen to hold it, whoever put that there. */
+  const takenForOwn = (key, since) =>
+    changes.flatMap(({ requests, run, rowOf, confirmedAt }) => {
+      const row = rowOf?.get(key);
+      const isLost = requests.some((it) => !it.isAnswered && since <= pendingUntil(it));
+      const isUnwritten = () => !key.versions.some(({ by }) => requests.includes(by));
+      const isTaken =
+        row && isLost && (run.outcome(row.index) === 'done' || row.effect.moves) && isUnwritten();
+      return isTaken ? visible(key, confirmedAt) : [];
+    });
+
   return {
     lagMs,
     journeyMs,
@@ -114,7 +125,8 @@ export function createSight({ standIn, clock }) {
     pending: (key, since) =>
       key.versions
         .filter(({ by }) => by?.change && since <= pendingUntil(by))
-        .map(({ state }) => state),
+        .map(({ state }) => state)
+        .concat(takenForOwn(key, since)),
   };
 }
 

@@ -161,7 +161,8 @@ export function judgeReviews(world, { visible, pending, hasVaried, asLastSeen },
     review(change) {
       const { rows, effects, plan } = change;
       const asked = new Map(effects.map((effect) => [effect.key, effect]));
-      for (const row of rows) {
+      change.rowOf = new Map();
+      for (const [index, row] of rows.entries()) {
         const { key, source } = row;
         const effect = (row.effect = asked.get(key));
         insist(effect && effect.source === source, 'A plan holds only what was asked', change, key);
@@ -169,6 +170,9 @@ export function judgeReviews(world, { visible, pending, hasVaried, asLastSeen },
         if (plan.bulk) judgePreviewRow(change, row);
         else judgeShownWhole(change, row);
         if (!row.isChosen) continue;
+        row.index = index;
+        change.rowOf.set(key, row);
+        if (effect.moves) change.rowOf.set(source, row);
         row.accepts = judgeClaim(change, key, row.before, row.answered);
         if (source)
           row.acceptsSource = judgeClaim(change, source, row.ofSource, row.sourceAnswered);

@@ -191,12 +191,7 @@ export function judgeWrites(world, { visible, pending, journeyMs }, insist) {
       if (request.isSomeoneElse) return;
       const { change } = request;
       insist(change, 'Nothing is written but by a run', null, key);
-      change.byKey ??= new Map(
-        change.rows
-          .filter(({ isChosen }) => isChosen)
-          .flatMap((row) => [[row.key, row], ...(row.effect.moves ? [[row.source, row]] : [])]),
-      );
-      const row = change.byKey.get(key);
+      const row = change.rowOf.get(key);
       insist(row && !row.effect.exports, 'No key outside the plan changes', change, key);
       if (row.key === key) judgeTarget(request, row, state);
       else judgeMovedSource(request, row, state);
