@@ -12,7 +12,7 @@ import { entryAfter, isSameEntry } from './entry-after';
 import { createListing, type Listing } from './listing';
 import { createOpenKey, type OpenKey } from './open-key';
 import { createPendingWrites, type OwnWrite, type Writer } from './pending-writes';
-import type { Answer } from './reader';
+import { bestKnown, type Answer } from './reader';
 import { createServerHabits } from './server-habits';
 
 /** Cloudflare, with what this session knows of it. */

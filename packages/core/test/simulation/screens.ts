@@ -1,4 +1,5 @@
 import { subscribe } from 'valtio/vanilla';
+import { askForName } from '../../src';
 import { under } from '../support/runs';
 
 const EVERYTHING = under('');
@@ -34,6 +35,7 @@ export async function openScreens(world) {
   return {
     /** The user looks at what is there, and may ask for it afresh. */
     glance() {
+      listing.catchUp(api.serverNow());
       judgeTree();
       for (const { name, open, judgeKey } of keys) {
         judgeKey();
@@ -42,6 +44,8 @@ export async function openScreens(world) {
         void open.reload({ byItself: random.chance(0.3) });
       }
       if (hasTree && random.chance(0.25)) refreshTree().catch(() => {});
+      if (hasTree && random.chance(0.2))
+        askForName(api, namespace, random.pick(world.favourites)).catch(() => {});
     },
 
     /** Nothing is pending any more, so one tap must give the very truth. */

@@ -219,9 +219,14 @@ const BULK_WISHES = {
     return {
       plan: (kv) => comparison.planSync(kv, { deleteExtras, isChosen }),
       wasFast: progress.reader === 'fast',
-      ...fixed(
-        ...found.filter(({ key, to }) => isChosen(key.name) && (deleteExtras || to !== null)),
-      ),
+      effects: () =>
+        found
+          .filter(({ key, to }) => isChosen(key.name) && (deleteExtras || to !== null))
+          // The comparison gives up on a key that the app has written since.
+          .map((effect) => ({
+            ...effect,
+            isOptional: comparison.verdictOf(effect.key.name) === 'written',
+          })),
     };
   },
 };

@@ -188,7 +188,14 @@ export function judgeReviews(world, { visible, pending, hasVaried, asLastSeen },
     comparison(comparison, since) {
       const isFast = comparison.state.progress.reader === 'fast';
       const verdicts = new Map();
-      for (const verdict of ['same', 'different', 'onlyInSource', 'onlyInTarget', 'unknown']) {
+      for (const verdict of [
+        'same',
+        'different',
+        'onlyInSource',
+        'onlyInTarget',
+        'unknown',
+        'written',
+      ]) {
         for (const { name } of comparison.findings(verdict)) verdicts.set(name, verdict);
       }
       const names = [store, otherStore].flatMap(history.keysIn).map(({ name }) => name);
@@ -205,6 +212,7 @@ export function judgeReviews(world, { visible, pending, hasVaried, asLastSeen },
           onlyInTarget: () => somePair((a, b) => !a && b),
           absent: () => somePair((a, b) => !a && !b),
           unknown: () => true,
+          written: () => true,
         }[verdict]();
         insist(isTrue, `A comparison's "${verdict}" is true`, null, key, world.describe(source));
         if (!['different', 'onlyInSource', 'onlyInTarget'].includes(verdict)) return [];
