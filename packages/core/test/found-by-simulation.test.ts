@@ -21,6 +21,7 @@ import {
   contentsOf,
   EVERYTHING,
   fileOf,
+  groupsOf,
   numberedKeys,
   previewOf,
   resume,
@@ -104,6 +105,17 @@ describe('Undo', () => {
       [['a:1', 'v']],
       2,
     ]);
+  });
+
+  test('says already in a fast preview that a key has a new expiration', async () => {
+    const app = await signedInApp();
+    const { api, namespace, store } = app;
+    const file = fileOf(numberedKeys(600).map(([key, value]) => ({ key, value })));
+    const run = await confirm(app, planImport(api, { namespace, file }));
+    await app.clock.advance(61_000);
+    store.put('key:00007', 'value 7', { expiration: IN_2030 });
+    const preview = await review(app, planUndoRun(api, run.changes()));
+    expect(groupsOf(preview)).toEqual({ delete: 599, 'held-back': 1 });
   });
 
   test('holds back a key whose new expiration only a listing shows', async () => {
@@ -211,6 +223,15 @@ describe('on a server that sends no expiration header', () => {
     expect(summaryOf(await confirm(app, edit))).toEqual({ status: 'done', done: 1 });
   });
 
+  test('a lost write is not held back by its own value, where the listing lags', async () => {
+    const keys = [LASTING, ['k', 'v', { expiration: IN_2030 }]];
+    const app = await signedInApp({ keys, switches: without({ listLagMs: 20_000 }) });
+    await openTree(app);
+    const edit = await reviewEdit(app, 'k', { text: 'mine', expiry: { expiration: null } });
+    loseReply(app, true);
+    expect(summaryOf(await confirm(app, edit))).toEqual({ status: 'done', done: 1 });
+  });
+
   test('no edit starts from an expiration that is not known', async () => {
     const app = await signedInApp({ keys: [LASTING, ['k', 'v']], switches: without(LAG) });
     await openTree(app);
@@ -298,6 +319,20 @@ describe('a screen', () => {
     expect(listed('k').pending).toBe('deleted');
     await app.clock.advance(70_000);
     expect(listed('k')).toEqual({ name: 'k', expiration: null, metadata: null });
+  });
+
+  test('does not pass the app’s expiration off as listed once its minute is over', async () => {
+    const app = await signedInApp({ keys: numberedKeys(2) });
+    const { api, namespace, store, clock } = app;
+    const expiry = { expiration: IN_2030 };
+    await confirm(app, planExpiration(api, { namespace, scope: EVERYTHING, expiry }));
+    store.put('key:00001', 'value 1');
+    store.put('key:00000', 'value 0');
+    const listed = await openTree(app);
+    await clock.advance(70_000);
+    api.store.listing(namespace).catchUp(api.serverNow());
+    await clock.advance(1000);
+    expect(listed('key:00001')).not.toEqual({ name: 'key:00001', ...expiry, metadata: null });
   });
 
   test('keeps a name that a lost undo has put back', async () => {

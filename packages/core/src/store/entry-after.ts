@@ -23,6 +23,9 @@ export function entryAfter(
   if (!record || !assumesExpiration) return record && toEntry(record);
 
   // Such a reading can bear an entry out, but not on a point where only its expiration is in doubt.
-  const isInDoubt = own?.replaced && own.after && matchesMetadata(own.after, own.replaced);
+  const isInDoubt =
+    !own ||
+    own.replaced === undefined ||
+    (own.replaced && own.after && matchesMetadata(own.after, own.replaced));
   return listed && matches(listed, record) && !isInDoubt ? toEntry(listed) : listed;
 }

@@ -5,6 +5,7 @@ import { WHOLE_NAMESPACE, type NameScope } from '../model/key-scope';
 import { isKind } from '../model/kv-error';
 import { PAGE_SIZE } from '../model/limits';
 import type { Clock } from '../time/clock';
+import { MAX_BULK_READ } from './bulk-texts';
 import type { EntryChange } from './key-index';
 import { createKeyLoader } from './key-loader';
 import type { LoadedKeys } from './loaded-keys';
@@ -19,7 +20,7 @@ const PUBLISH_EVERY_MS = 250;
 /** A run that adds more keys than this has the listing start over, rather than fill the memory. */
 const MAX_KEYS_FROM_WRITES = 100_000;
 /** Each is a read that nobody asked for. Further names stay marked until the next Refresh. */
-const MAX_DELETED_CHECKED = 1000;
+const MAX_OVERDUE_CHECKED = 1000;
 
 type ListingSources = {
   listPage: ListPage;
@@ -114,7 +115,7 @@ export function createListing(sources: ListingSources) {
   async function settleDeleted(entries: KeyEntry[]): Promise<void> {
     const due = entries
       .filter(({ name }) => !checked.has(name))
-      .slice(0, MAX_DELETED_CHECKED - checked.size);
+      .slice(0, MAX_OVERDUE_CHECKED - checked.size);
     if (due.length === 0) return;
     for (const { name } of due) checked.add(name);
     try {
@@ -129,6 +130,15 @@ export function createListing(sources: ListingSources) {
     } catch (error) {
       if (isKind(error, 'offline')) for (const { name } of due) checked.delete(name);
     }
+  }
+
+  /** The listing may have shown a rollback, so time alone takes no mark away. */
+  function checkWritten(entries: KeyEntry[]): void {
+    const due = entries
+      .filter(({ name }) => !checked.has(name))
+      .slice(0, Math.min(MAX_BULK_READ, MAX_OVERDUE_CHECKED - checked.size));
+    for (const { name } of due) checked.add(name);
+    if (due.length > 0) sources.check(due.map(({ name }) => name));
   }
 
   const loadNext = (scope: NameScope) => load(() => nextPage(loader, scope));
@@ -166,13 +176,11 @@ export function createListing(sources: ListingSources) {
     /** Drops every key, to free their memory. */
     clear: () => restart(),
 
-    /** Lets time pass, without listing: expired keys go, and so do marks whose minute is over. */
+    /** Lets time pass, without listing: expired keys go, and marks whose minute is over are read. */
     catchUp(serverNow: number): void {
-      const hadExpired = loader.dropExpired(serverNow);
+      if (loader.dropExpired(serverNow)) publish();
       const overdue = loader.overdue();
-      const written = overdue.filter(({ pending }) => pending === 'written');
-      loader.apply(written.map((entry) => ({ name: entry.name, entry: toEntry(entry) })));
-      if (hadExpired || written.length > 0) publish();
+      checkWritten(overdue.filter(({ pending }) => pending === 'written'));
       void settleDeleted(overdue.filter(({ pending }) => pending === 'deleted'));
     },
 

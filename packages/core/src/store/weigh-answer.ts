@@ -95,8 +95,8 @@ export function weighAnswer(
     const lags = confirmed && ((isEarlier && open.includes(confirmed)) || listingLags(confirmed));
     if (lags) return pending('unconfirmed', confirmed.after);
     // A listing can also run ahead, and lend the lost write's expiration to the value before it.
-    const listingLeads =
-      isListed && after && replaced && matches(replaced, seen) && matchesExpiration(after, answer);
+    const isOldValue = replaced && matches(replaced, seen) && !matches(replaced, answer);
+    const listingLeads = isOldValue && after && matchesExpiration(after, answer!);
     return pending('unconfirmed', listingLeads ? replaced : answer);
   }
   if (listingLags(latest) && expirationFrom === 'listing') {

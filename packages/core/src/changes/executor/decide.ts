@@ -85,9 +85,9 @@ export function createDecider(plan: KeyPlan, books: Books) {
     record: KeyRecord | null,
     pending: Pending,
   ) {
-    // A bulk read may show the write's value before a listing shows its expiration.
+    // A read may show the write's value before a listing shows its expiration.
     const mayBeIt = ({ after }: Sent) =>
-      record?.fast && after && matchesValue(after, record) && matchesMetadata(after, record);
+      record && after && matchesValue(after, record) && matchesMetadata(after, record);
     return lost.some(mayBeIt) && !matches(place.expects, record) ? NOT_YET : pending.written;
   }
 

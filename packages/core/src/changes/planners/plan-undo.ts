@@ -3,7 +3,7 @@
 import { expiryProblem } from '../../model/expiry';
 import { KvError, refuse } from '../../model/kv-error';
 import type { Namespace } from '../../model/namespace';
-import { matches } from '../../model/version';
+import { matches, matchesExpiration, matchesMetadata } from '../../model/version';
 import { FAST_READER_LOSS } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import type { Run } from '../executor/run';
@@ -15,6 +15,8 @@ import { planOfKeys, putOf, readPlace } from './plan-key';
 
 const CHANGED_SINCE = danger('This key has changed since. Undo will discard that change too.');
 const KEPT_FAST = note(`These values were kept by the fast reader, so ${FAST_READER_LOSS}.`);
+
+const NEW_EXPIRATION = 'Its expiration has changed since the run';
 
 const idOf = (namespace: Namespace, name: string) => namespace.id + name;
 
@@ -98,6 +100,17 @@ export async function planUndoRun(
   const isInDoubt = Uint8Array.from(changes, ({ name }, row) =>
     Number(existing.has(row) || !!placeAt(row, name).inDoubt),
   );
+  // A fast preview reads no expirations, so a change of just that is told from the listing.
+  const hasNewExpiration = Uint8Array.from(changes, ({ after }, row) => {
+    const key = existing.get(row);
+    return Number(
+      !!after &&
+        !!key &&
+        !key.inDoubt &&
+        matchesMetadata(after, key) &&
+        !matchesExpiration(after, key),
+    );
+  });
   const rowOf = rowFinder(changes);
   return definePlan(kv, {
     kind: 'undo',
@@ -114,7 +127,8 @@ export async function planUndoRun(
         expects: entry.after,
         inDoubt: isInDoubt[row] === 1,
       };
-      return reversalOf(entry, place, rowOf);
+      const heldBack = hasNewExpiration[row] ? NEW_EXPIRATION : undefined;
+      return { ...reversalOf(entry, place, rowOf), heldBack };
     },
   });
 }
