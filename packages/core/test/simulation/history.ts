@@ -5,7 +5,7 @@
 
 import { bytesOf, stateIn, statesIn, TTL } from './data';
 
-export const SOMEONE_ELSE = { isSomeoneElse: true };
+export const SOMEONE_ELSE = { change: undefined };
 
 /** The account's namespaces are judged like keys, each holding its title. */
 export const TITLES = { title: 'titles' };

@@ -43,7 +43,7 @@ const BUGS = [
     bug: 'trusting a damaged bulk value',
     plant: inBulkTexts((entry) => (entry.value = entry.value.replace(/^\ufffdPNG\ufffd/, 'PNG'))),
     setting: { kinds: ['export'], size: 60 },
-    caught: 'What is written is a record as it was reviewed',
+    caught: 'What is written is a whole record, as reviewed',
   },
   {
     bug: 'skipping the stale check',
@@ -99,7 +99,7 @@ const BUGS = [
       eagerness: 0.3,
       switches: { readLagMs: 3000, listLagMs: 0 },
     },
-    caught: /A review shows what the key held|An open key shows|Reload shows/,
+    caught: /A review shows what the key held|An open key shows|A mark goes/,
   },
   {
     bug: 'showing a late answer as the truth',
@@ -122,7 +122,7 @@ const BUGS = [
     bug: 'putting a record together from two versions',
     plant: inBulkTexts((entry) => (entry.metadata = null)),
     setting: { kinds: ['export'] },
-    caught: 'What is written is a record as it was reviewed',
+    caught: 'What is written is a whole record, as reviewed',
   },
   {
     bug: 'a sync that deletes without its copies',

@@ -49,7 +49,8 @@ export async function openScreens(world) {
     },
 
     /** Nothing is pending any more, so one tap must give the very truth. */
-    async reloadAll() {
+    async reloadAll({ hadFaults }) {
+      for (const { judgeKey } of keys) judgeKey({ mayBeMarked: hadFaults });
       await refreshTree();
       await Promise.all(keys.map(({ open }) => open.reload()));
       judge.listing(store, listing.state, { isSettled: true });

@@ -60,7 +60,7 @@ async function tellStory(world, setting) {
     await Promise.all(runs.map(({ run }) => run.certain()));
     await world.sleep(ALL_SETTLED_MS);
     runs.forEach(judge.settled);
-    await screens.reloadAll();
+    await screens.reloadAll({ hadFaults: setting.mischiefs.length > 0 });
     judge.requests();
   });
 }

@@ -20,10 +20,13 @@ async function prepare(world, wish) {
     change.askedAt = clock.now();
     return wish.plan(change.kv);
   }
-  const planned = await plan()
-    .catch((error) => (judge.refusal(change, error), mischief.calmly(plan)))
-    .catch((error) => judge.refusal(change, error, { isCalm: true }));
-  if (!planned) return;
+  const refused = (isCalm) => (error) => {
+    note(`${change.label} is refused`, error.message);
+    judge.refusal(change, error, isCalm);
+  };
+  const planned =
+    (await plan().catch(refused(false))) ?? (await mischief.calmly(plan).catch(refused(true)));
+  if (!planned) return void (wish.undoes && judge.restored(change));
 
   Object.assign(change, await review(world, change.kv, planned));
   change.effects = wish.effects();
@@ -37,6 +40,16 @@ async function prepare(world, wish) {
   return change;
 }
 
+/** The change's file, with each record judged as it goes in. */
+function judged({ judge }, change) {
+  const { writer } = change.file;
+  function append(records) {
+    for (const record of records) judge.exported(change, record);
+    return writer.append(records);
+  }
+  return { ...writer, append };
+}
+
 /** `earlier` is a try at the same wish, whose journal this one carries on. */
 function confirm(world, change, earlier) {
   const { random, clock, plant } = world;
@@ -48,7 +61,7 @@ function confirm(world, change, earlier) {
   world.note(`${change.label} is confirmed`, { reader });
   change.run = startRun(kv, plant.plan?.(plan) ?? plan, {
     ...{ ...options, reader, typed: plan.typedConfirmation, journal: earlier?.run.journal },
-    file: change.file && world.judge.watchFile(change),
+    file: change.file && judged(world, change),
   });
 }
 
@@ -115,8 +128,7 @@ async function followThrough(world, wish, options) {
   const [change] = tries;
   if (!change) return;
   const { plan, run } = change;
-  const isUnfinished =
-    run.state.progress.counts.done + run.state.progress.counts.skipped < plan.size;
+  const isUnfinished = run.rowsWith('done', 'skipped').length < plan.size;
 
   if (isUnfinished && random.chance(0.4)) {
     await world.pause();

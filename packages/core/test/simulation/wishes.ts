@@ -6,7 +6,8 @@
 //   { key, exports }             it goes into the file
 //   { key, restores }            it ends in one of these states
 // The plan may lack an effect whose `subject` does not exist, and may skip one that `mayStay`.
-// `demands` and `demandsOfSource` say what was seen of a key before the review began.
+// `demands` and `demandsOfSource` say what was seen of a key and its `twin` before the review began,
+// and a wish's `shownAt` that its review rests on a screen of that time.
 
 import * as core from '../../src';
 import { fileOf, under } from '../support/runs';
@@ -35,11 +36,15 @@ const chooseExpiry = ({ random, inSeconds }) =>
 const fixed = (...effects) => ({ effects: () => effects });
 
 /** What an editor opens on: the key as a screen shows it. */
-async function openEditor({ api, namespace }, name) {
+async function openEditor({ api, namespace, deviceAheadMs }, name) {
   const release = api.store.holdKey(namespace, name);
   const { state, reload } = api.store.openKey(namespace, name);
   if (!state.shown) await reload();
-  const editor = { basis: state.shown?.record ?? null, isSure: state.shown && !state.doubt };
+  const editor = {
+    basis: state.shown?.record ?? null,
+    doubt: state.doubt,
+    shownAt: state.shownAt - deviceAheadMs,
+  };
   release();
   return editor;
 }
@@ -47,7 +52,7 @@ async function openEditor({ api, namespace }, name) {
 const SINGLE_KEY_WISHES = {
   async edit(world, name = world.random.chance(0.85) ? chooseName(world) : 'a:new') {
     const { random, history, namespace, store } = world;
-    const { basis, isSure } = await openEditor(world, name);
+    const { basis, doubt, shownAt } = await openEditor(world, name);
     const { value, metadata } = randomState(random, 0);
     const typed = {
       ...((!basis || random.chance(0.7)) && { value }),
@@ -56,7 +61,7 @@ const SINGLE_KEY_WISHES = {
     const expiry = random.chance(0.3) ? chooseExpiry(world) : undefined;
     const edit = { namespace, name, basis, expiry, metadata: typed.metadata };
     // A flip of a flag that is on screen goes to its review with no further read.
-    const trustsBasis = !!basis && isSure && random.chance(0.15);
+    const trustsBasis = !!basis && !doubt && random.chance(0.15);
     const set = { ...typed, ...(expiry && { ttl: undefined, ...expiry }) };
     return {
       plan: (kv) =>
@@ -65,7 +70,7 @@ const SINGLE_KEY_WISHES = {
           trustsBasis,
           value: 'value' in typed ? bytesOf(typed) : undefined,
         }),
-      isReviewedFromScreen: trustsBasis,
+      shownAt: trustsBasis ? shownAt - world.standIn.latency.perRequestMs : undefined,
       ...fixed({ key: history.key(store, name), set, basis: stateOf(basis) }),
     };
   },
@@ -102,7 +107,7 @@ const SINGLE_KEY_WISHES = {
     }
     return {
       plan: async (kv) => core.joinPlans(kv, await Promise.all(parts.map(({ plan }) => plan(kv)))),
-      isReviewedFromScreen: parts.some((part) => part.isReviewedFromScreen),
+      shownAt: parts.flatMap(({ shownAt }) => shownAt ?? []).sort()[0],
       effects: () => parts.flatMap((part) => part.effects()),
     };
   },
@@ -117,8 +122,7 @@ function inScope(world, effectOn, [scope, pattern] = world.random.pick(SCOPES)) 
   const isChosen = ({ name }) => (isPicked ? picked.has(name) : pattern.test(name));
   return {
     selection: { namespace, scope: isPicked ? { kind: 'keys', entries } : scope },
-    // The rows that are picked are as old as the listing on screen.
-    isReviewedFromScreen: isPicked,
+
     effects: () =>
       history
         .keysIn(store)
@@ -201,7 +205,7 @@ const BULK_WISHES = {
     const since = clock.now();
     const comparison = core.startComparison(api, { source: namespace, target: other }, under(''));
     const { progress } = comparison.state;
-    if (random.chance(0.4)) progress.readers = ['exact', 'fast'];
+
     async function compare() {
       await comparison.rested();
       if (progress.counts) comparison.read(random.pick(progress.readers));
@@ -210,7 +214,16 @@ const BULK_WISHES = {
     }
     await compare();
     while (core.comparisonPhase(comparison.state) !== 'done') await mischief.calmly(compare);
-    const found = judge.comparison(comparison, since);
+    const diffs = new Map();
+    for (const finding of comparison.findings('different', random.between(0, 2))) {
+      await comparison.open(finding).then(
+        (diff) => diffs.set(finding.name, diff),
+        () => {},
+      );
+    }
+    const found = judge
+      .comparison(comparison, since, diffs)
+      .map((it) => ({ ...it, comparedAt: since }));
 
     await world.pause();
     const deleteExtras = random.chance(0.7);
@@ -295,6 +308,6 @@ export function undoOf({ judge }, tries) {
     undoes: tries,
     plan: (kv) => (plan.bulk ? core.planUndoRun : core.planUndo)(kv, run.changes()),
     wasFast: tries.some(({ isFast }) => isFast),
-    effects: () => judge.reversalOf(tries),
+    effects: () => judge.effectsOfUndoing(tries),
   };
 }

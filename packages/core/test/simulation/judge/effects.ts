@@ -1,5 +1,7 @@
-import { sameExpiration } from './allowances';
+// What an effect of a wish comes to, given what its keys hold.
+
 import { TTL, withoutMark } from '../data';
+import { same, sameExpiration } from './allowances';
 
 /** A bulk run leaves out what expires this soon, and the clock is known to a few seconds. */
 const EXPIRY_MARGIN_SECONDS = 125;
@@ -12,7 +14,6 @@ export function resultsOf(effect, own, theirs = []) {
   if (restores) return restores;
   if (set) {
     const kept = basis === null ? [BLANK] : own.map((state) => state ?? basis);
-
     return kept.flatMap((state) => (state ? { ...state, ...set } : []));
   }
   if (to === undefined) return theirs.filter(Boolean);
@@ -37,3 +38,18 @@ export function isResult(state, result, { mayLoseMark = false, isExact = false }
 
 export const isExpiring = ({ inSeconds }, state) =>
   (state?.expiration ?? Infinity) < inSeconds(EXPIRY_MARGIN_SECONDS);
+
+export const areAlike = ([first, ...others]) => others.every((state) => same(state, first));
+
+/** The key without which a row has nothing to do, if there is one. */
+export const subjectOf = ({ key, source, effect }) => source ?? (effect.to ? null : key);
+
+/** The keys that a row changes. */
+export const keysOf = ({ key, source, effect }) => (effect.moves ? [key, source] : [key]);
+
+export const writesOf = (change, key) => key.versions.filter(({ by }) => by?.change === change);
+
+export const hasLostReply = ({ requests }) => requests.some(({ isAnswered }) => !isAnswered);
+
+/** Whether a preview could not say what the key holds, or even that it exists. */
+export const isUncertain = (claim) => !!claim && (claim.inDoubt || claim.metadata === undefined);

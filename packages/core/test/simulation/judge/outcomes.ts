@@ -2,65 +2,61 @@
 
 import { fromBulkFile } from '../data';
 import { SOMEONE_ELSE } from '../history';
-import { same } from './allowances';
-import { isExpiring, isResult, resultsOf } from './effects';
-import { isUncertain } from './reviews';
-import { writesOf } from './writes';
+import { LOOK_MS, same } from './allowances';
+import {
+  areAlike,
+  hasLostReply,
+  isExpiring,
+  isResult,
+  isUncertain,
+  keysOf,
+  resultsOf,
+  subjectOf,
+  writesOf,
+} from './effects';
 
-const keysOf = ({ key, source, effect }) => (effect.moves ? [key, source] : [key]);
-const hasLostReply = ({ requests }) => requests.some(({ isAnswered }) => !isAnswered);
+const chosenRows = ({ rows }) => rows.filter(({ isChosen }) => isChosen);
 
-export function judgeOutcomes(world, { visible, pending, hasVaried, wasRaced, lagMs }, insist) {
-  const { clock, history, spareStore } = world;
+export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insist) {
+  const { history, spareStore } = world;
   const sinceConfirm = (change, key) => visible(key, change.confirmedAt, change);
+  const withPending = (change, key) => [
+    ...sinceConfirm(change, key),
+    ...pending(key, change.confirmedAt),
+  ];
 
-  function resultsFor(change, row) {
-    if (!change.plan.bulk) return [row.after];
-    const [own, theirs] = [row.key, row.source].map((key) => key && sinceConfirm(change, key));
-    return resultsOf(row.effect, own, theirs);
+  function resultsFor(change, { key, source, effect, after }) {
+    if (!change.plan.bulk) return [after];
+    return resultsOf(effect, sinceConfirm(change, key), source && sinceConfirm(change, source));
   }
 
   function hasHeldResult(change, row) {
     const results = resultsFor(change, row);
     const isIt = (state) => results.some((it) => isResult(state, it) || same(state, it, change));
-    return [...sinceConfirm(change, row.key), ...pending(row.key, change.confirmedAt)].some(isIt);
+    return withPending(change, row.key).some(isIt);
   }
 
-  /** A lost write counts as done where its key was seen to hold it, whoever put it there. */
   function isDone(change, row) {
     const { key, source, effect } = row;
+    const mayBeThere = hasLostReply(change) || effect.moves;
     const isWritten =
-      writesOf(change, key).length > 0 ||
-      ((hasLostReply(change) || effect.moves) && hasHeldResult(change, row));
+      writesOf(change, key).length > 0 || (mayBeThere && hasHeldResult(change, row));
     const isRemoved = () =>
       writesOf(change, source).length > 0 || sinceConfirm(change, source).includes(null);
     return isWritten && (!effect.moves || isRemoved());
   }
 
-  /**
-   * Nobody can tell that a lost write landed once it has been replaced or has expired, nor yet
-   * while a write that raced it is showing.
-   */
-  function isHidden(change, { versions }, version) {
-    const index = versions.indexOf(version);
-    const hasExpired = (version.state?.expiration ?? Infinity) * 1000 <= clock.now();
-    const isReplaced = versions.slice(index + 1).some(({ by }) => by.change !== change);
-    const isOvershadowed = change.run.state.progress.settling && wasRaced(versions, index);
-    return !version.by.isAnswered && (isReplaced || hasExpired || isOvershadowed);
-  }
-
+  /** A move that is half done says so. */
   function isUntouched(change, row, reason) {
-    const isHalfMoved = row.effect.moves && reason?.startsWith('Copied');
-    return (isHalfMoved ? [row.source] : keysOf(row)).every((key) =>
-      writesOf(change, key).every((version) => isHidden(change, key, version)),
-    );
+    const keys = row.effect.moves && reason?.startsWith('Copied') ? [row.source] : keysOf(row);
+    return keys.every((key) => writesOf(change, key).every((version) => isHidden(key, version)));
   }
 
   function judgeFile(change) {
     const names = fromBulkFile(change.file.text()).map(([name]) => name);
     const done = change.run.rowsWith('done').map((row) => change.rows[row].key.name);
     const holdsThem = JSON.stringify(names.sort()) === JSON.stringify(done.sort());
-    insist(holdsThem, 'An export holds each done key once, and no other', change);
+    insist(holdsThem, 'An export holds each done key once, and no other', { change });
   }
 
   function summary(change) {
@@ -69,162 +65,138 @@ export function judgeOutcomes(world, { visible, pending, hasVaried, wasRaced, la
     const isCounted = Object.entries(counts).every(
       ([it, count]) => run.rowsWith(it).length === count,
     );
-    insist(isCounted, 'A summary counts its rows', change, null, counts);
-    if (lostMark && !wish.isUndo) {
-      insist(mayHaveLostMarks, 'A lost byte-order mark is owned up to', change, lostMark);
-    }
+    insist(isCounted, 'A summary counts its rows', { change, counts });
+    // An undo says so in its preview.
+    const isOwnedUp = !lostMark || mayHaveLostMarks || wish.isUndo;
+    insist(isOwnedUp, 'A byte-order mark is not lost unannounced', { change, key: lostMark });
     if (change.file) return judgeFile(change);
-    for (const [at, row] of rows.entries()) {
-      const [outcome, reason] = [run.outcome(at), run.reason(at)];
+
+    for (const row of rows) {
+      const [outcome, reason] = [run.outcome(row.index), run.reason(row.index)];
       const isTrue =
         outcome === 'done'
           ? row.isChosen && isDone(change, row)
           : outcome === 'unconfirmed' || !row.isChosen || isUntouched(change, row, reason);
-      insist(isTrue, `"${outcome}" is true`, change, row.key, {
-        reason,
-        ...(row.source && world.describe(row.source)),
-      });
+      insist(isTrue, `"${outcome}" is true`, { change, key: row.key, reason });
     }
   }
 
-  /** Whether anything but this change has touched the key, or it expires, since `since`. */
-  function isDisturbed(key, since, ...changes) {
-    const isRecent = ({ at, by }) =>
-      by === SOMEONE_ELSE || !by?.isAnswered ? at >= since - lagMs - 60_000 : by.endedAt >= since;
+  /** Whether the key expires, or anything but these changes has written it in a way that can matter. */
+  function isDisturbed(key, since, changes) {
+    const matters = ({ at, by }) =>
+      by === SOMEONE_ELSE || !by?.isAnswered
+        ? at >= since - lagMs - LOOK_MS.free
+        : by.endedAt >= since;
+    const states = [...visible(key, since), ...key.versions.slice(-2).map(({ state }) => state)];
     return (
-      key.versions.some((version) => !changes.includes(version.by?.change) && isRecent(version)) ||
-      [...visible(key, since), ...key.versions.slice(-2).map(({ state }) => state)].some((state) =>
-        isExpiring(world, state),
-      )
+      key.versions.some((version) => !changes.includes(version.by?.change) && matters(version)) ||
+      states.some((state) => isExpiring(world, state))
     );
   }
 
   function hasReasonToStay(change, row) {
-    const { key, source, effect } = row;
-    const since = change.wish.isReviewedFromScreen ? -Infinity : change.askedAt;
-    const subject = source ?? (effect.to ? null : key);
+    const { key, source, effect, before, keyCount } = row;
+    const { twin, movedFrom, demands, comparedAt, moves } = effect;
+    const since = change.wish.shownAt ?? change.askedAt;
+    const hasVaried = (keys, from) => !keys.every((it) => areAlike(visible(it, from)));
+    const subject = subjectOf(row);
     return (
-      [key, source, effect.twin, effect.movedFrom].some(
-        (it) => it && isDisturbed(it, since, change),
-      ) ||
+      [key, source, twin, movedFrom].some((it) => it && isDisturbed(it, since, [change])) ||
       (subject && sinceConfirm(change, subject).includes(null)) ||
-      isUncertain(row.before) ||
-      (effect.demands && !sinceConfirm(change, key).every(effect.demands)) ||
-      (effect.twin && [key, effect.twin].some((it) => hasVaried(it, effect.comparedAt))) ||
-      (row.keyCount !== undefined &&
-        history.keysIn(spareStore).some((it) => hasVaried(it, since))) ||
+      (demands && !sinceConfirm(change, key).every(demands)) ||
+      (twin && hasVaried([key, twin], comparedAt)) ||
+      (keyCount !== undefined && hasVaried(history.keysIn(spareStore), since)) ||
+      (!change.plan.bulk ? !sinceConfirm(change, key).every(row.accepts) : isUncertain(before)) ||
       resultsFor(change, row).some((state) => isExpiring(world, state)) ||
-      (!effect.moves && hasHeldResult(change, row))
+      (!moves && hasHeldResult(change, row))
     );
   }
 
   /** With no other writer, a run and its undo leave each key as it was. */
-  function judgeRestored(undo) {
-    const { undoes: tries } = undo.wish;
+  function restored(undo) {
+    const tries = undo.wish.undoes;
     const involved = [...tries, undo];
-    const since = tries[0].askedAt;
-    const rows = tries.flatMap((change) => change.rows.filter(({ isChosen }) => isChosen));
     const leftOut = new Set(undo.rows?.flatMap(({ key, isLeftOut }) => (isLeftOut ? key : [])));
-    const isAlone = (key) => !leftOut.has(key) && !isDisturbed(key, since, ...involved);
-    if (!tries[0].plan.bulk && !rows.flatMap(keysOf).every(isAlone)) return;
+    const isAlone = (key) => !leftOut.has(key) && !isDisturbed(key, tries[0].askedAt, involved);
+    const rows = tries.flatMap(chosenRows).map(keysOf);
+    const together = tries[0].plan.bulk ? rows : [rows.flat()];
 
-    for (const keys of rows.map(keysOf).filter((them) => them.every(isAlone))) {
-      for (const key of keys) {
-        const first = key.versions.findIndex(({ by }) => involved.includes(by?.change));
-        const last = key.versions.at(-1);
-        // A write that was given up on can arrive after the undo that was meant to follow it.
-        const cameLate =
-          last.by?.change !== undo && undo.requests.some(({ sentAt }) => sentAt < last.at);
-        if (first < 0 || cameLate || isExpiring(world, key.versions[first - 1].state)) continue;
-        const isRestored = isResult(last.state, key.versions[first - 1].state, {
-          mayLoseMark: undo.isFast,
-        });
-        insist(
-          isRestored,
-          'After a run and its undo, the store is as it was',
-          undo,
-          key,
-          undo.refusal?.message,
-        );
-      }
+    for (const key of together.filter((keys) => keys.every(isAlone)).flat()) {
+      const first = key.versions.findIndex(({ by }) => involved.includes(by?.change));
+      const [before, last] = [key.versions[first - 1]?.state, key.versions.at(-1)];
+      // A write that was given up on can arrive after the undo that was meant to follow it.
+      const cameLate = last.by?.change !== undo && undo.requests.some((it) => it.sentAt < last.at);
+      if (first < 0 || cameLate || isExpiring(world, before)) continue;
+      const isRestored = isResult(last.state, before, { mayLoseMark: undo.isFast });
+      insist(isRestored, 'After a run and its undo, the store is as it was', { change: undo, key });
     }
+  }
+
+  /** The effect of undoing what one row did to one of its keys, or may have. */
+  function reversalOf(change, row, key, earlier) {
+    const isTarget = key === row.key;
+    const written = writesOf(change, key).map(({ state }) => state);
+    const mayHaveWritten = (state) =>
+      (isTarget ? resultsFor(change, row) : [null]).some((it) =>
+        isResult(state, it, { mayLoseMark: true }),
+      );
+    const isAsLeft = (state) =>
+      written.some((it) => same(it, state, change)) ||
+      (hasLostReply(change) && mayHaveWritten(state));
+    return {
+      ...{ key, isOptional: true, demands: change.plan.bulk ? isAsLeft : undefined },
+      restores: [
+        ...(earlier?.restores ?? []),
+        ...((isTarget ? row.replaced : row.sourceReplaced) ?? []),
+        // A lost write may not have landed, and its undo then puts back what is there.
+        ...(hasLostReply(change) ? withPending(change, key) : []),
+      ],
+      ...(row.effect.moves && isTarget && { movedFrom: row.source, copies: written }),
+    };
   }
 
   return {
     summary,
+    restored,
 
     /** The user has resumed it until the faults were gone. */
     finished(change) {
-      const { run, rows, plan } = change;
-      const { status, error } = run.state;
-      const isExcused = (row) => row.isChosen && hasReasonToStay(change, row);
-      const mayStop = !plan.bulk && rows.some(isExcused);
-      insist(!run.canResume() || mayStop, 'Without faults, Resume finishes', change, null, {
-        status,
-        error: error?.kind,
-      });
-      const isLeft = (row, at) => row.isChosen && run.outcome(at) !== 'done';
-      const waitsForOthers = ({ effect }) =>
-        !plan.bulk || (effect.twin && !effect.source) || effect.movedFrom;
-      const someIsExcused = rows.some((row, at) => isLeft(row, at) && isExcused(row));
-      for (const [at, row] of rows.entries()) {
-        if (!isLeft(row, at) || isExcused(row) || (waitsForOthers(row) && someIsExcused)) continue;
-        insist(false, 'A run does all that it can', change, row.key, [
-          run.outcome(at),
-          run.reason(at),
-        ]);
+      const { run, plan } = change;
+      const left = chosenRows(change).filter(({ index }) => run.outcome(index) !== 'done');
+      const unexcused = left.filter((row) => !hasReasonToStay(change, row));
+      const waitsForOthers = ({ effect, source }) =>
+        !plan.bulk || (effect.twin && !source) || effect.movedFrom;
+      for (const row of unexcused) {
+        const facts = {
+          change,
+          key: row.key,
+          outcome: run.outcome(row.index),
+          reason: run.reason(row.index),
+        };
+        insist(
+          waitsForOthers(row) && unexcused.length < left.length,
+          'A run does all that it can',
+          facts,
+        );
       }
-      if (change.wish.undoes) judgeRestored(change);
+      const isOver = !run.canResume() || !plan.bulk;
+      insist(isOver, 'Without faults, Resume finishes', { change, error: run.state.error?.kind });
+      if (change.wish.undoes) restored(change);
     },
 
     /** Long after the run, with the faults gone. */
     settled(change) {
       summary(change);
       const [row] = change.run.rowsWith('unconfirmed');
-      insist(
-        row === undefined,
-        'A lost reply is settled',
-        change,
-        change.rows[row]?.key,
-        change.run.reason(row),
-      );
+      insist(row === undefined, 'A lost reply is settled', { change, key: change.rows[row]?.key });
     },
 
-    refusedUndo: judgeRestored,
-
     /** The effects of undoing these tries at one change. */
-    reversalOf(tries) {
+    effectsOfUndoing(tries) {
       const effects = new Map();
       for (const change of tries) {
-        for (const row of change.rows.filter(({ isChosen }) => isChosen)) {
-          for (const key of keysOf(row)) {
-            const replaced = key === row.key ? row.replaced : row.sourceReplaced;
-            // A lost write may not have landed, and its undo then puts back what is there.
-            const lookedAt = hasLostReply(change)
-              ? [...sinceConfirm(change, key), ...pending(key, change.confirmedAt)]
-              : [];
-            const left = writesOf(change, key).map(({ state }) => state);
-            const restores = [
-              ...(effects.get(key)?.restores ?? []),
-              ...(replaced ?? []),
-              ...lookedAt,
-            ];
-            const mayHaveLeft = (state) =>
-              writesOf(change, key).some((it) => same(it.state, state, change)) ||
-              (hasLostReply(change) &&
-                (key === row.key ? resultsFor(change, row) : [null]).some((it) =>
-                  isResult(state, it, { mayLoseMark: true }),
-                ));
-            effects.set(key, {
-              ...{
-                key,
-                restores,
-                isOptional: true,
-                demands: change.plan.bulk ? mayHaveLeft : undefined,
-              },
-              ...(row.effect.moves && key === row.key && { movedFrom: row.source, copies: left }),
-            });
-          }
+        for (const [key, row] of change.rowOf) {
+          effects.set(key, reversalOf(change, row, key, effects.get(key)));
         }
       }
       return [...effects.values()];

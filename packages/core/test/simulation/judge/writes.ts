@@ -4,72 +4,61 @@ import { subscribe } from 'valtio/vanilla';
 import { stateOf } from '../data';
 import { TITLES } from '../history';
 import { LOOK_MS, same } from './allowances';
-import { isResult, resultsOf } from './effects';
+import { isResult, resultsOf, writesOf } from './effects';
 
-const ONLY_READ = { isReplaced: false };
+const OVERWRITTEN = 'No key is overwritten that has visibly changed';
 
-export const writesOf = (change, key) => key.versions.filter(({ by }) => by?.change === change);
+const isGivenUpBefore = (a, b) => !a.isAnswered && a.endedAt <= b.sentAt;
 
-export function judgeWrites(world, { visible, pending, journeyMs }, insist) {
-  const { clock, connection, history, spareStore } = world;
-  const { status } = connection;
+export function judgeWrites(world, { visible, pending, looksLikeLag, journeyMs }, insist) {
+  const { clock, connection, history, spareStore, describe } = world;
   let pausedAt = -Infinity;
   let isPaused = false;
 
   function notePause() {
-    const wasPaused = isPaused;
-    isPaused = !status.online || !status.foreground;
-    if (isPaused && !wasPaused) pausedAt = clock.now();
+    const { online, foreground } = connection.status;
+    if (!isPaused && !(online && foreground)) pausedAt = clock.now();
+    isPaused = !(online && foreground);
   }
-  subscribe(status, notePause, true);
+  subscribe(connection.status, notePause, true);
 
-  /** What a look that is fresh enough for `request` could have found. */
-  function look(request, key, windowMs, { isReplaced = true } = {}) {
+  /**
+   * What a look that is fresh enough for `request` could have found. Of a key that it `replaces`,
+   * the app's runs tell each other at once; only a single change does not wait for a lost write.
+   */
+  function look(request, key, { windowMs, replaces = false, answered = undefined }) {
     const { change, sentAt, noLookBefore } = request;
-    const isLostBefore = (a, b) => !a.isAnswered && a.endedAt <= b.sentAt;
-    // The app's runs know of each other at once. Only a single change does not wait for a lost one.
     const knows = (other) =>
-      !isLostBefore(request, other) &&
-      (!isLostBefore(other, request) || (change.plan.bulk && other.change !== change));
+      !isGivenUpBefore(request, other) &&
+      (!isGivenUpBefore(other, request) || (change.plan.bulk && other.change !== change));
     const since = Math.max(sentAt - windowMs, noLookBefore) - journeyMs;
-    const found = visible(key, since, { isFast: change.isFast, ...(isReplaced && { knows }) });
-    const startsFromPending = !change.plan.bulk || change.wish.isUndo;
-    return { found, own: startsFromPending ? pending(key, since) : [] };
+    const found = visible(key, since, { isFast: change.isFast, ...(replaces && { knows }) });
+
+    // A single change or an undo may start from a pending write. Other runs never rest on one.
+    const isExplained = (state) => looksLikeLag(key, state) || same(state, answered);
+    const startsFromPending = (!change.plan.bulk || change.wish.isUndo) && found.some(isExplained);
+    return startsFromPending ? [...found, ...pending(key, since)] : found;
   }
 
-  /** The states in which the look could have found the row's key, and the user agreed to. */
-  function agreedAt(request, row, { windowMs = 0, isHarmless = (_state) => false } = {}) {
+  /** The states in which the look could have found the row's key, and that may be replaced. */
+  function agreedTargets(request, row, after, windowMs = LOOK_MS) {
     const { change } = request;
-    const { key, accepts, effect, isByName } = row;
-    const { demands = () => true } = effect;
-    const mine = writesOf(change, key).map(({ state }) => state);
-    const isAgreed = (state) =>
-      isByName ||
-      (accepts(state) && demands(state)) ||
-      isHarmless(state) ||
-      mine.some((it) => same(it, state, change));
-    const [free, record] = [LOOK_MS.free, LOOK_MS.record].map((ms) =>
-      look(request, key, windowMs || ms),
+    const { key, answered, accepts, effect, isByName } = row;
+    const [record, free] = [windowMs.record, windowMs.free].map((ms) =>
+      look(request, key, { windowMs: ms, replaces: true, answered }),
     );
-    const found = [...record.found, ...free.found.filter((state) => !state)];
-    // A change may start from a pending write while Cloudflare answers with what that replaced.
-    const looksLikeLag = found.some((state) => wasReplacedByApp(key, state));
-    return [...found, ...(looksLikeLag ? record.own : [])].filter(isAgreed);
+    const harmless = [after, ...writesOf(change, key).map(({ state }) => state)];
+    return [...record, ...free.filter((state) => !state)].filter(
+      (state) =>
+        isByName ||
+        (accepts(state) && (effect.demands?.(state) ?? true)) ||
+        harmless.some((it) => same(it, state, change) || isResult(state, it)),
+    );
   }
 
-  const wasReplacedByApp = ({ versions }, state) =>
-    versions.some(
-      (it, index) => same(it.state, state) && versions.slice(index + 1).some(({ by }) => by.change),
-    );
-
-  function agreedSources(request, { source, acceptsSource, effect }, windowMs) {
-    const { demandsOfSource = () => true } = effect;
-    const { found, own } = look(request, source, windowMs, {
-      isReplaced: windowMs === LOOK_MS.record,
-    });
-    const looksLikeLag = found.some((state) => wasReplacedByApp(source, state));
-    return [...found, ...(looksLikeLag ? own : [])].filter(
-      (state) => state && acceptsSource(state) && demandsOfSource(state),
+  function agreedSources(request, { source, sourceAnswered, acceptsSource, effect }, options) {
+    return look(request, source, { ...options, answered: sourceAnswered }).filter(
+      (state) => state && acceptsSource(state) && (effect.demandsOfSource?.(state) ?? true),
     );
   }
 
@@ -78,7 +67,9 @@ export function judgeWrites(world, { visible, pending, journeyMs }, insist) {
     if (results.some((result) => isResult(state, result, { isExact }))) return;
     const mayLoseMark = change.isFast;
     const isTrue = results.some((result) => isResult(state, result, { isExact, mayLoseMark }));
-    insist(isTrue, 'What is written is a record as it was reviewed', change, key, {
+    insist(isTrue, 'What is written is a whole record, as reviewed', {
+      change,
+      key,
       state,
       results,
     });
@@ -87,129 +78,104 @@ export function judgeWrites(world, { visible, pending, journeyMs }, insist) {
 
   function judgeTarget(request, row, state) {
     const { change } = request;
-    const { key, source, effect } = row;
-    const isHarmless = (found) => same(found, state, change);
-    const found = agreedAt(request, row, { isHarmless });
-    insist(found.length > 0, 'No key is overwritten that has visibly changed', change, key, {
-      state,
-    });
+    const { key, source, effect, after, keyCount } = row;
+    const found = agreedTargets(request, row, state);
+    insist(found.length > 0, OVERWRITTEN, { change, key, state });
     row.replaced = [...(row.replaced ?? []), ...found];
 
-    const usesSource = source && (change.plan.bulk || effect.moves);
-    const sources = usesSource ? agreedSources(request, row, LOOK_MS.free) : [];
-    if (usesSource) {
-      insist(sources.length > 0, 'No source is copied that has visibly changed', change, source, {
-        state,
-      });
-    }
-    judgeBytes(
+    // The copy of a single key has its value in hand.
+    const readsSource = source && (change.plan.bulk || effect.moves);
+    const sources = readsSource ? agreedSources(request, row, { windowMs: LOOK_MS.free }) : [];
+    const isAgreed = !readsSource || sources.length > 0;
+    insist(isAgreed, 'No source is copied that has visibly changed', {
       change,
-      key,
+      key: source,
       state,
-      change.plan.bulk ? resultsOf(effect, found, sources) : [row.after],
-    );
+    });
+    judgeBytes(change, key, state, change.plan.bulk ? resultsOf(effect, found, sources) : [after]);
+
     if (effect.twin && !source) judgeExtra(request, row);
     if (effect.movedFrom) judgeMoveBack(request, row);
-    if (row.keyCount !== undefined) judgeCount(request, row);
+    if (keyCount !== undefined) judgeCount(request, row);
   }
 
   function judgeMovedSource(request, row, state) {
     const { change } = request;
-    const { key, source } = row;
-    const sources = agreedSources(request, row, LOOK_MS.record);
-    const isGone = look(request, source, LOOK_MS.record).found.includes(null);
-    insist(
-      !state && (sources.length > 0 || isGone),
-      'No key is overwritten that has visibly changed',
-      change,
-      source,
-    );
-    const { found, own } = look(request, key, LOOK_MS.free, ONLY_READ);
-    const isCopied = [...found, ...own].some((copy) =>
-      sources.some((it) => same(it, copy, change)),
-    );
-    insist(isCopied || isGone, 'A rename loses no key', change, key, world.describe(source));
+    const { key, source, answered } = row;
+    const fresh = { windowMs: LOOK_MS.record, replaces: true };
+    const sources = agreedSources(request, row, fresh);
+    const isGone = look(request, source, fresh).includes(null);
+    insist(!state && (sources.length > 0 || isGone), OVERWRITTEN, { change, key: source });
     row.sourceReplaced = [...(row.sourceReplaced ?? []), ...sources];
+
+    const copies = look(request, key, { windowMs: LOOK_MS.free, answered });
+    const isCopied = copies.some((copy) => sources.some((it) => same(it, copy, change)));
+    insist(isCopied || isGone, 'A rename loses no key', { change, key, source: describe(source) });
   }
 
-  function judgeExtra(request, { key, effect }) {
+  function judgeExtra(request, { key, effect: { twin } }) {
     const { change } = request;
-    const isExtra = look(request, effect.twin, LOOK_MS.free, ONLY_READ).found.includes(null);
-    insist(isExtra, 'A sync deletes no key that its source has', change, effect.twin);
-    const isCopied = (row, at) =>
-      !row.isChosen || !row.source || ['done', 'skipped'].includes(change.run.outcome(at));
-    insist(
-      change.rows.every(isCopied),
-      'A sync deletes only once its copies are made',
+    const isExtra = look(request, twin, { windowMs: LOOK_MS.free }).includes(null);
+    insist(isExtra, 'A sync deletes no key that its source has', { change, key: twin });
+    const copies = change.rows.filter(({ isChosen, source }) => isChosen && source);
+    const areMade = copies.every(({ index }) =>
+      ['done', 'skipped'].includes(change.run.outcome(index)),
+    );
+    insist(areMade, 'A sync deletes only once its copies are made', { change, key });
+  }
+
+  /** The undo of a rename gives up the new name only once the old one has held something. */
+  function judgeMoveBack({ change }, { key, effect: { movedFrom, copies } }) {
+    const holdsCopy = copies.some((copy) => same(copy, key.versions.at(-1).state));
+    const isSafe = !holdsCopy || visible(movedFrom, change.askedAt).some(Boolean);
+    insist(isSafe, 'An undo never deletes the only copy', {
       change,
       key,
-    );
+      old: describe(movedFrom),
+    });
   }
 
-  /** The undo of a rename gives up the new name only once the old one holds something. */
-  function judgeMoveBack(request, { key, effect: { movedFrom, copies } }) {
-    const { askedAt } = request.change;
-    const holdsCopy = copies.some((copy) => same(copy, key.versions.at(-1).state));
-    const isSafe = !holdsCopy || visible(movedFrom, askedAt).some(Boolean);
-    insist(
-      isSafe,
-      'An undo never deletes the only copy',
-      request.change,
-      key,
-      world.describe(movedFrom),
-    );
+  function judgeCount(request, { keyCount }) {
+    const exists = (key) => look(request, key, { windowMs: LOOK_MS.record }).every(Boolean);
+    const count = history.keysIn(spareStore).filter(exists).length;
+    insist(count <= keyCount, 'A namespace that has grown is not deleted', {
+      change: request.change,
+    });
   }
 
-  function judgeCount(request, { key, keyCount }) {
-    const holds = (it) => look(request, it, LOOK_MS.record).found.every(Boolean);
-    const count = history.keysIn(spareStore).filter(holds).length;
-    insist(count <= keyCount, 'A namespace that has grown is not deleted', request.change, key);
-  }
-
-  /** Its first write leaves only if all its keys are as they were reviewed. */
+  /** Changes that were shown together begin only if each key is as it was reviewed. */
   function judgeWhole(request) {
     const { change } = request;
     if (change.rows.some(({ key }) => writesOf(change, key).length > 0)) return;
     for (const row of change.rows) {
-      const isHarmless = (state) => isResult(state, row.after);
-      const isAgreed = agreedAt(request, row, { windowMs: Infinity, isHarmless }).length > 0;
-      insist(isAgreed, 'Changes that are shown together are held back together', change, row.key);
+      const found = agreedTargets(request, row, row.after, { record: Infinity, free: Infinity });
+      insist(found.length > 0, 'Staged changes are held back together', { change, key: row.key });
     }
   }
 
   return {
     onSend(request) {
       const { change } = request;
-      insist(change.run, 'Nothing is written before Confirm', change);
-      insist(change.run?.state.status === 'running', 'Nothing is written after Stop', change);
+      insist(change.run, 'Nothing is written before Confirm', { change });
+      insist(change.run.state.status === 'running', 'Nothing is written after Stop', { change });
       const isOfKeys = change.rows[0].key.store !== TITLES;
       request.noLookBefore = Math.max(change.resumedAt, isOfKeys ? pausedAt : -Infinity);
       change.requests.push(request);
     },
 
     onWrite(key, { state, by: request }) {
-      if (request.isSomeoneElse) return;
       const { change } = request;
-      insist(change, 'Nothing is written but by a run', null, key);
-      const row = change.rowOf.get(key);
-      insist(row && !row.effect.exports, 'No key outside the plan changes', change, key);
-      if (row.key === key) judgeTarget(request, row, state);
-      else judgeMovedSource(request, row, state);
+      const row = change?.rowOf.get(key);
+      insist(row && !row.effect.exports, 'No key outside the plan changes', { change, key });
+      (row.key === key ? judgeTarget : judgeMovedSource)(request, row, state);
       if (!change.plan.bulk) judgeWhole(request);
     },
 
-    /** The change's file, with each record judged as it goes in. */
-    watchFile(change) {
-      const { writer } = change.file;
-      function append(records) {
-        for (const record of records) {
-          const key = history.key(change.rows[0].key.store, record.name);
-          const held = visible(key, change.resumedAt, change).filter(Boolean);
-          judgeBytes(change, key, stateOf(record), held);
-        }
-        return writer.append(records);
-      }
-      return { ...writer, append };
+    /** No part of a record is from before Confirm or Resume. */
+    onExport(change, record) {
+      const key = history.key(change.rows[0].key.store, record.name);
+      const held = visible(key, change.resumedAt, change).filter(Boolean);
+      judgeBytes(change, key, stateOf(record), held);
     },
   };
 }
