@@ -19,6 +19,7 @@ const CORE_LAYERS = [
   'changes',
   'search',
   'compare',
+  'usage',
   'session',
   'licence',
 ];

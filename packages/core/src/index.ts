@@ -9,5 +9,6 @@ export * from './search';
 export * from './session';
 export * from './store';
 export * from './time';
+export * from './usage';
 export * from './values';
 export * from './vault';

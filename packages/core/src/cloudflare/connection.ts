@@ -3,9 +3,10 @@ import { encodeUtf8 } from '../model/bytes';
 import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
 import { steadyClock, type Clock } from '../time/clock';
 import { sleep, throwIfCancelled } from '../time/wait';
+import { openExtraReply } from './extras';
 import { createHttp, type Fetch, type HttpReply, type HttpRequest } from './http';
 import { createPacer, DEFAULT_BUDGET, type RateWindow } from './pacer';
-import { USER_VERIFY_PATH } from './paths';
+import { GRAPHQL_PATH, USER_VERIFY_PATH } from './paths';
 import { createReachability } from './reachability';
 import { openReply, type Reply } from './reply';
 import type { ApiRequest } from './request';
@@ -77,7 +78,7 @@ export function createConnection(options: ConnectionOptions) {
   }
 
   async function sendOnce(request: ApiRequest, token: () => Promise<string>): Promise<Reply> {
-    const { method, path, signal, write, maxBytes, onProgress } = request;
+    const { method, path, signal, write, extra, maxBytes, onProgress } = request;
     const release = await pacer.acquire(request.background ? 'background' : 'tap', signal);
     let reply: HttpReply | undefined;
     let sentAt: number | undefined;
@@ -97,15 +98,17 @@ export function createConnection(options: ConnectionOptions) {
         signal: write ? write.abandon : signal,
         maxBytes,
         onProgress,
+        maybeSlow: !!extra,
       });
       learnServerTime(reply, sentAt);
-      return openReply(reply, request.raw ?? false);
+      return extra ? openExtraReply(reply, path) : openReply(reply, request.raw ?? false);
     } catch (error) {
       const lost = isPassingFault(error) || isKind(error, 'offline', 'cancelled');
       if (sentAt !== undefined && !toKvError(error).report) write?.onFailure(lost);
       throw error;
     } finally {
-      release(reply?.headers);
+      // GraphQL has a rate limit of its own, which says nothing of KV's calls.
+      release(path === GRAPHQL_PATH ? undefined : reply?.headers);
     }
   }
 
@@ -120,7 +123,8 @@ export function createConnection(options: ConnectionOptions) {
       } catch (thrown) {
         const error = toKvError(thrown);
         const delay = retryDelay(error);
-        if (error.kind === 'throttled') pacer.holdAll(delay ?? error.retryAfterMs ?? 0);
+        if (error.kind === 'throttled' && !request.extra)
+          pacer.holdAll(delay ?? error.retryAfterMs ?? 0);
         leave?.(error);
         if (delay === null) throw error;
         if (error.kind !== 'throttled') await sleep(clock, delay, request.signal);

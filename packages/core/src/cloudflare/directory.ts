@@ -58,7 +58,7 @@ function idOf(item: unknown): string {
   return id;
 }
 
-async function readAllPages<Item extends { id: string }>(
+export async function readAllPages<Item extends { id: string }>(
   send: Send,
   path: string,
   perPage: number,

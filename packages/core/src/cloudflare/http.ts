@@ -30,6 +30,8 @@ export type HttpRequest = DownloadOptions & {
   headers: Record<string, string>;
   body?: Uint8Array<ArrayBuffer>;
   signal?: AbortSignal;
+  /** Its silence is no sign that the network is lost. */
+  maybeSlow?: boolean;
 };
 
 /** `bytes` is `null` where the body passed `maxBytes`. */
@@ -56,7 +58,7 @@ export function createHttp(fetch: Fetch, clock: Clock, onStall: () => void) {
     const controller = new AbortController();
     const abort = () => controller.abort();
     const stall = () => {
-      onStall();
+      if (!request.maybeSlow) onStall();
       abort();
     };
     signal?.addEventListener('abort', abort);

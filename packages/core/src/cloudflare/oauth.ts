@@ -1,14 +1,18 @@
 import { encodeUtf8 } from '../model/bytes';
 import { KvError } from '../model/kv-error';
 import type { Connection } from './connection';
+import { EXTRAS, type Extra } from './extras';
 import { formEncode } from './paths';
 import { field, parseJsonBody } from './reply';
 
 export const WRITE_SCOPE = 'workers-kv-storage.write';
 const READ_SCOPES = ['account-settings.read', 'workers-kv-storage.read', 'offline_access'];
 
-export const oauthScopes = (write: boolean) =>
-  write ? [...READ_SCOPES, WRITE_SCOPE] : READ_SCOPES;
+export const oauthScopes = (write: boolean, extras: readonly Extra[] = []) => [
+  ...READ_SCOPES,
+  ...(write ? [WRITE_SCOPE] : []),
+  ...extras.map((extra) => EXTRAS[extra].scope),
+];
 
 export type AuthorisationCode = { code: string; codeVerifier: string; redirectUri: string };
 

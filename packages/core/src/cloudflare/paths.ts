@@ -3,6 +3,7 @@ import { keyNameProblem } from '../model/limits';
 import { isCloudflareId, type Namespace } from '../model/namespace';
 
 export const USER_VERIFY_PATH = '/user/tokens/verify';
+export const GRAPHQL_PATH = '/graphql';
 
 function checkedId(id: string): string {
   if (!isCloudflareId(id)) throw new KvError('invalid', 'An ID is 32 hexadecimal characters');
@@ -17,6 +18,18 @@ export const namespacesPath = (accountId: string) =>
 
 export const namespacePath = ({ account, id }: Pick<Namespace, 'account' | 'id'>) =>
   `${namespacesPath(account.id)}/${checkedId(id)}`;
+
+export const workersPath = (accountId: string) =>
+  `/accounts/${checkedId(accountId)}/workers/scripts`;
+
+export function workerSettingsPath(accountId: string, worker: string): string {
+  // URL parsers would collapse such a name, and so ask for something else.
+  if (/^\.{0,2}$/.test(worker)) throw new KvError('bad-reply');
+  return `${workersPath(accountId)}/${encodeURIComponent(worker)}/settings`;
+}
+
+export const pagesProjectsPath = (accountId: string) =>
+  `/accounts/${checkedId(accountId)}/pages/projects`;
 
 /** Characters that a path carries as they are. */
 const NEEDS_NO_ESCAPE = /^[\w.~!$&'()*+,;=:@-]+$/;

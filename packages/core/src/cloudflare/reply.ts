@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { decodeUtf8 } from '../model/bytes';
 import { KvError, withDetail, type BulkReport, type KvErrorKind } from '../model/kv-error';
 import { EXPIRATION_TOO_SOON } from '../model/limits';
@@ -23,7 +24,7 @@ const KIND_BY_CODE = new Map<unknown, KvErrorKind>([
 ]);
 const TTL_TOO_SHORT = 10034;
 const QUOTED_KINDS: KvErrorKind[] = ['namespace-in-use', 'too-large', 'rejected'];
-const MAX_QUOTE_LENGTH = 300;
+export const MAX_QUOTE_LENGTH = 300;
 // These refusals share their code with a dead token's, and only their words tell them apart.
 const WRONG_ADDRESS = /from location\b:? ?([\da-f.:]{3,45})?/i;
 const FORBIDDEN = /^Unauthorized to access/i;
@@ -40,6 +41,12 @@ export function parseJsonBody({ bytes }: HttpReply): unknown {
   } catch {
     return undefined;
   }
+}
+
+export function parseResult<Result>(schema: z.ZodType<Result>, result: unknown): Result {
+  const parsed = schema.safeParse(result);
+  if (!parsed.success) throw new KvError('bad-reply');
+  return parsed.data;
 }
 
 export function bulkReport(result: unknown): BulkReport {

@@ -1,4 +1,5 @@
 import type { KvError } from '../model/kv-error';
+import type { Extra } from './extras';
 import type { DownloadOptions } from './http';
 
 /**
@@ -41,4 +42,6 @@ export type ApiRequest = CallOptions &
     once?: boolean;
     /** A refusal concerns this call alone, and says nothing of the account's access. */
     optional?: boolean;
+    /** The permission beyond KV that it needs. Its refusal, throttling or silence affects no other call. */
+    extra?: Extra;
   };

@@ -17,6 +17,7 @@ export function createRetryPolicy(request: ApiRequest): (error: KvError) => numb
     if (error.report || (request.write && error.kind !== 'throttled')) return null;
     if (error.kind === 'offline') return request.limit ? 0 : null;
     if (error.kind === 'throttled') {
+      if (request.extra) return null;
       if (error.retryAfterMs === undefined) return BACKOFF_MS[backoffs++] ?? null;
       return announcedWaits++ < MAX_ANNOUNCED_WAITS ? error.retryAfterMs : null;
     }

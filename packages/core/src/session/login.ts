@@ -120,6 +120,8 @@ export function createLogin(
 
   return {
     send,
+    /** Draws no conclusion from a refusal. */
+    sendUnchecked,
     credential: () => credential,
     isAlive: () => alive,
     /** Cloudflare's refusal of this device's IP address, until a call gets past it. */

@@ -1,3 +1,4 @@
+import { extrasIn, type Extra } from '../cloudflare/extras';
 import type { KvErrorKind } from '../model/kv-error';
 import type { Account, Namespace } from '../model/namespace';
 import { isWriteAssumed, type Identity, type Need } from './identity';
@@ -31,6 +32,8 @@ export type IdentityOverview = {
   access: Access;
   /** It could write nowhere, and so its replacement should not unless the user says so. */
   readOnly: boolean;
+  /** The permissions beyond KV that a grant has. A token does not say. */
+  extras: Extra[];
   problem: string | null;
 };
 
@@ -73,7 +76,7 @@ export function describeAccounts(identities: readonly Identity[]): AccountOvervi
 
 export function describeIdentity(identity: Identity): IdentityOverview {
   const { login, error } = identity;
-  const { id, kind, canWrite } = login.credential();
+  const { id, kind, canWrite, scopes } = login.credential();
   const reaches = [...identity.reaches.values()];
   const checked = reaches.filter(({ writeChecked }) => writeChecked);
   return {
@@ -85,6 +88,7 @@ export function describeIdentity(identity: Identity): IdentityOverview {
       ? bestAccess(reaches.map((reach) => ({ identity, reach })))
       : 'signed-out',
     readOnly: !canWrite || (checked.length > 0 && !reaches.some(({ may }) => may.write)),
+    extras: extrasIn(scopes),
     problem: (login.wrongAddress() ?? error)?.message ?? null,
   };
 }

@@ -5,6 +5,7 @@ import type { Reply } from '../cloudflare/reply';
 import type { ApiRequest } from '../cloudflare/request';
 import { isKind, KvError } from '../model/kv-error';
 import { sleep } from '../time/wait';
+import { createExtraRoutes } from './extra-routes';
 import { byTitle, checkWriteAccess, loadReach, type Identity, type Need } from './identity';
 import { refusalOf, routesTo, type Route } from './routes';
 
@@ -29,6 +30,7 @@ export function createRoutedApi(
   onChange: () => void,
 ): Api {
   const { clock, status, serverNow } = connection;
+  const sendExtra = createExtraRoutes(identities);
   const createdAt = new Map<string, number>();
   const isSettling = (path: string) =>
     [...createdAt].some(([id, at]) => path.includes(id) && clock.now() - at < SETTLING_MS);
@@ -88,6 +90,7 @@ export function createRoutedApi(
     waitForRoom: connection.waitForRoom,
 
     async send(accountId, request) {
+      if (request.extra) return sendExtra(accountId, request.extra, request);
       const need = needOf(request);
       const tried = new Set<Identity>();
       for (;;) {

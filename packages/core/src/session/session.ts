@@ -5,6 +5,7 @@ import { KvError } from '../model/kv-error';
 import type { Account } from '../model/namespace';
 import { withStore } from '../store/store';
 import { throwIfCancelled } from '../time/wait';
+import { createUsage } from '../usage/usage';
 import { checkToken, type NeedsAccountId, type PastedToken } from './check-token';
 import { createCredentialStore, type Credential, type Secrets } from './credential-store';
 import { createDepartures, reachesAccount } from './departures';
@@ -120,6 +121,7 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
     identities = [...identities, added];
     await Promise.all(superseded.map(forget));
     publish();
+    usage.retryRefused();
   }
 
   async function reload(identity: Identity): Promise<void> {
@@ -141,10 +143,13 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
   departures.subscribe(({ accountIds }) =>
     api.store.forget(({ account }) => accountIds.has(account.id)),
   );
+  const usage = createUsage(api);
+  departures.subscribe(({ accountIds }) => usage.forget(accountIds));
 
   return {
     state,
     api,
+    usage,
     refresh,
     /** For when the device's network has changed: asks at once about whatever is in doubt. */
     recheck: rechecks.startOver,

@@ -31,7 +31,7 @@ export const DOLLARS_EACH = {
   classic: { reads: 0.5e-6, writes: 5e-6, deletes: 5e-6, lists: 5e-6 },
   instant: { reads: 0.2e-6, writes: 0.1, deletes: 0.1, lists: 0.1 },
 };
-const OPERATIONS = ['reads', 'writes', 'deletes', 'lists'] as const;
+export const OPERATIONS = ['reads', 'writes', 'deletes', 'lists'] as const;
 const NO_COST: Cost = { reads: 0, writes: 0, deletes: 0, lists: 0, requests: 0 };
 const SECONDS_PER_REQUEST = 0.04;
 const SECONDS_PER_KEY = 0.0001;
