@@ -9,6 +9,8 @@ import {
   startRun,
   systemClock,
 } from '../../src';
+import { queryAccount, queryNamespace } from '../../src/cloudflare/analytics';
+import { listWorkers, pagesBindings, workerBindings } from '../../src/cloudflare/deployments';
 import { memorySecrets } from '../support/app';
 import { EVERYTHING } from '../support/runs';
 import { bareClient, isLive, openTarget } from './target';
@@ -174,6 +176,103 @@ describe('refusals', () => {
     );
     findings.set('bulk/get by a read-only token', (await bulkGet(['text'], as)).verdict);
     expect([401, 403]).toContain(write.status);
+  });
+});
+
+test('a binary value of 25 MiB is taken whole in a bulk write, or refused', async () => {
+  const value = Buffer.alloc(25 * 1024 * 1024, 0xff);
+  const reply = await call('PUT', `${scratch}/bulk`, [
+    { key: 'large', value: value.toString('base64'), base64: true },
+  ]);
+  const isTaken = reply.json?.success === true && !reply.json.result?.unsuccessful_keys?.length;
+  findings.set('A bulk write takes a binary value of 25 MiB', `${isTaken} (${reply.verdict})`);
+
+  const read = () => call('GET', `${scratch}/values/large`);
+  if (isTaken) await vi.waitUntil(async () => (await read()).bytes.equals(value), PATIENCE);
+  expect((await read()).status).toBe(isTaken ? 200 : 404);
+});
+
+// These read the whole account, with the app's own calls. Each is skipped without its permission.
+describe('beyond KV', () => {
+  const DAY_MS = 86_400_000;
+  const WORKERS_TO_READ = 10;
+  const last = Math.floor(Date.now() / DAY_MS) * DAY_MS;
+  const period = { first: last - 30 * DAY_MS, recent: last - 6 * DAY_MS, last };
+  let connection;
+  const as = (token) => (request) => connection.send(request, async () => token);
+  const orSkip = (skip, permission) => (error) => {
+    skip(isLive && error.kind === 'refused', `the token lacks ${permission}`);
+    throw error;
+  };
+  const expectIds = (ids) => expect(ids.filter((id) => !/^[0-9a-f]{32}$/.test(id))).toEqual([]);
+
+  beforeAll(() => {
+    connection = createConnection({ fetch, clock: systemClock, apiBaseUrl: target.apiBaseUrl });
+    return connection.close;
+  });
+
+  test('Workers are listed, and their settings name namespaces by ID', async ({ skip }) => {
+    const send = as(target.token);
+    const workers = await listWorkers(send, target.accountId).catch(
+      orSkip(skip, 'Workers Scripts Read'),
+    );
+    const some = workers.slice(0, WORKERS_TO_READ);
+    const bindings = (
+      await Promise.all(some.map((name) => workerBindings(send, target.accountId, name)))
+    ).flat();
+    findings.set(`KV bindings in ${some.length} of ${workers.length} Workers`, bindings.length);
+    expectIds(bindings.map(({ namespaceId }) => namespaceId));
+  });
+
+  test('Pages projects name namespaces by ID', async ({ skip }) => {
+    const bindings = await pagesBindings(as(target.token), target.accountId).catch(
+      orSkip(skip, 'Pages Read'),
+    );
+    findings.set('KV bindings in Pages projects', bindings.length);
+    expectIds(bindings.map(({ namespaceId }) => namespaceId));
+  });
+
+  test('analytics answer both queries, and find a namespace by the ID that they gave', async ({
+    skip,
+  }) => {
+    const send = as(target.token);
+    const { totals, sizes } = await queryAccount(send, target.accountId, period).catch(
+      orSkip(skip, 'Account Analytics Read'),
+    );
+    const scratchId = scratch.slice(-32);
+    const actions = new Set(totals.map(({ dimensions }) => dimensions.actionType));
+    findings.set('Analytics name these operations', [...actions].join());
+    findings.set(
+      'The latest size is of',
+      sizes[0] && new Date(sizes[0].dimensions.date).toISOString(),
+    );
+    findings.set(
+      'Analytics already show this run',
+      totals.some(({ dimensions }) => dimensions.namespaceId === scratchId),
+    );
+
+    const busiest = totals[0]?.dimensions.namespaceId;
+    const { daily } = await queryNamespace(send, target.accountId, busiest ?? scratchId, period);
+    expect(daily.length).toBeGreaterThanOrEqual(busiest ? 1 : 0);
+  });
+
+  test('a token for KV alone is refused in a way that the app knows', async ({ skip }) => {
+    skip(!target.readOnlyToken, 'CLOUDFLARE_READ_ONLY_TOKEN is not set');
+    const send = as(target.readOnlyToken);
+    const outcomes = await Promise.all(
+      [
+        listWorkers(send, target.accountId),
+        pagesBindings(send, target.accountId),
+        queryAccount(send, target.accountId, period),
+      ].map((answer) =>
+        answer.then(
+          () => 'served',
+          ({ kind }) => kind,
+        ),
+      ),
+    );
+    findings.set('Workers, Pages and analytics for the read-only token', outcomes.join());
+    expect(outcomes.filter((it) => it !== 'refused' && !(isLive && it === 'served'))).toEqual([]);
   });
 });
 

@@ -16,7 +16,10 @@ export async function openTarget() {
     };
   }
   const standIn = createStandIn({ switches: { listLagMs: 300 } });
-  const { readWrite: token, readOnly: readOnlyToken } = standIn.tokens;
+  const { withExtras: token, readOnly: readOnlyToken } = standIn.tokens;
+  const live = standIn.main.addNamespace('LIVE', { boundTo: 'storefront' });
+  standIn.main.pagesProjects.set('site', { production: { KV: live } });
+  standIn.main.usage.record(live, { reads: 12, size: { keys: 1, bytes: 9 } }, 1);
   return { ...(await serve(standIn)), accountId: standIn.main.id, token, readOnlyToken };
 }
 
