@@ -65,6 +65,19 @@ test('with the toggle off, write access is never asked for', async ({ page }) =>
   await expect(connectionMode(page)).toHaveText('Read-only');
 });
 
+test('optional permissions are asked for only once they are turned on', async ({ page }) => {
+  const extrasAskedFor = (consent) =>
+    new URL(consent.url()).searchParams.get('scope').match(/\S*(scripts|page|analytics)\S*/g);
+  const first = await openConsent(page);
+  expect(extrasAskedFor(first)).toBeNull();
+  await answer(first, 'Deny');
+  await expect.poll(() => first.isClosed()).toBe(true);
+
+  await page.getByRole('button', { name: /^Optional permissions/ }).click();
+  await page.getByRole('switch', { name: 'See what binds a namespace' }).click();
+  expect(extrasAskedFor(await openConsent(page))).toEqual(['workers-scripts.read', 'page.read']);
+});
+
 test('consent refused, or its window closed, leaves Welcome ready for another try', async ({
   page,
   standIn,

@@ -200,7 +200,11 @@ test('the token form asks for no more than the chosen access', async ({ page, co
     await page.getByRole('button', { name: 'Create a token at Cloudflare' }).click();
     const groups = new URL((await requested).url()).searchParams.get('permissionGroupKeys');
     expect(groups).toContain(`{"key":"workers_kv_storage","type":"${type}"}`);
+    expect(groups?.includes('account_analytics')).toBe(type === 'read');
     await page.getByRole('switch', { name: 'Connect read-only' }).click();
+    if (type === 'read') break;
+    await page.getByRole('button', { name: /^Optional permissions/ }).click();
+    await page.getByRole('switch', { name: 'See size, traffic and cost' }).click();
   }
 });
 

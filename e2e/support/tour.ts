@@ -79,6 +79,8 @@ export async function tour(page: Page, visit: (screen: string) => Promise<void>)
   await at('partly-loaded', 'Load All');
   await choose('More', 'Insights');
   await at('insights', /^Largest branches/);
+  await page.getByRole('tab', { name: 'Usage' }).click();
+  await at('overview', /^Checked \d+ Workers/);
   await back();
   await press('Search');
   await field(page, 'Search for').fill('ab');

@@ -12,7 +12,7 @@ export {
   returnTo,
   useOpenNamespaceId,
 } from './navigate';
-export type { Routes, ScreenProps, SignInPurpose } from './routes';
+export type { Ranking, Routes, ScreenProps, SignInPurpose } from './routes';
 export {
   afterDiscardingDrafts,
   askToDiscard,

@@ -1,4 +1,4 @@
-import type { Account, ExpiryRange, NameScope } from '@cloud-kv/core';
+import type { Account, ExpiryRange, Extra, NameScope } from '@cloud-kv/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type SignInPurpose = {
@@ -6,12 +6,17 @@ export type SignInPurpose = {
   replaces?: string;
   /** The account in which work waits for it. */
   mustReach?: Account;
+  /** The permissions beyond KV that it starts with. */
+  wants?: readonly Extra[];
 };
+
+export type Ranking =
+  'cost' | 'bytes' | 'keys' | 'reads' | 'writes' | 'deletes' | 'lists' | 'bindings';
 
 /** Every screen and its parameters. These are ids and names only; the data lives in `state/`. */
 export type Routes = {
   Welcome: undefined;
-  TokenEntry: SignInPurpose & { readOnly: boolean };
+  TokenEntry: SignInPurpose & { readOnly: boolean; extras?: readonly Extra[] };
   AddSignIn: SignInPurpose | undefined;
 
   Sidebar: undefined;
@@ -20,7 +25,8 @@ export type Routes = {
 
   KeyTree: { namespaceId: string; segments: string[] };
   Search: { namespaceId?: string; expiry?: ExpiryRange };
-  Insights: { namespaceId: string };
+  Overview: { namespaceId: string; tab?: 'usage' | 'insights' };
+  AccountOverview: { accountId: string; rankedBy?: Ranking };
 
   KeyDetail: { namespaceId: string; name: string };
   KeyEditor: { namespaceId: string; name?: string; prefix?: string };

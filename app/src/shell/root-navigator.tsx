@@ -3,9 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityScreen } from '../features/activity';
 import { CompareScreen } from '../features/compare';
 import { KeyEditorScreen } from '../features/editor';
-import { InsightsScreen } from '../features/insights';
 import { KeyDetailScreen } from '../features/key-detail';
 import { NamespaceFormScreen } from '../features/namespaces';
+import { AccountOverviewScreen, OverviewScreen } from '../features/overview';
 import { PlanReviewScreen } from '../features/plan';
 import { ProUnlockScreen } from '../features/pro';
 import { SearchScreen } from '../features/search';
@@ -50,7 +50,8 @@ export function RootNavigator() {
             <Stack.Screen name="PlanReview" component={PlanReviewScreen} />
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
-            <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="Overview" component={OverviewScreen} />
+            <Stack.Screen name="AccountOverview" component={AccountOverviewScreen} />
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="ProUnlock" component={ProUnlockScreen} options={asSheet} />
             <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />

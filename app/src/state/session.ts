@@ -101,6 +101,7 @@ function useCloud() {
   return useSnapshot(current).cloud;
 }
 
+export const useCurrentSession = (): Session => useCloud().session;
 export const useSession = () => useSnapshot(useCloud().session.state);
 export const useConnectionStatus = () => useSnapshot(useCloud().connection.status);
 export const useIsDemo = () => useCloud() !== real;

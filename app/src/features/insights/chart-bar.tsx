@@ -17,6 +17,8 @@ type Props = {
   /** How the name is drawn, where that is not as plain words. */
   title?: ReactNode;
   count: number;
+  /** The count in words, where it is not of keys. */
+  words?: string;
   /** More keys may be in it than are loaded. */
   atLeast?: boolean;
   /** The count that fills the width. */
@@ -24,7 +26,7 @@ type Props = {
   /** Given where the bar says its share. */
   total?: number;
   tone?: Tone;
-  onPress: () => void;
+  onPress?: () => void;
 };
 
 /** Rounding never makes a share look like none or all. */
@@ -38,6 +40,7 @@ export function ChartBar({
   name,
   title,
   count,
+  words,
   atLeast,
   longest,
   total,
@@ -46,12 +49,12 @@ export function ChartBar({
 }: Props) {
   const styles = useStyles();
   const { ink } = useTheme().tones[tone];
-  const amount = formatCount(count) + (atLeast ? '+' : '');
+  const amount = words ?? formatCount(count) + (atLeast ? '+' : '');
   const share = total === undefined ? null : describeShare(count, total);
 
   return (
     <Row
-      label={[name, `${amount} ${amount === '1' ? 'key' : 'keys'}`, share]
+      label={[name, words ?? `${amount} ${amount === '1' ? 'key' : 'keys'}`, share]
         .filter(Boolean)
         .join(', ')}
       title={
@@ -76,7 +79,7 @@ export function ChartBar({
           </View>
         </Stack>
       }
-      chevron
+      chevron={!!onPress}
       onPress={onPress}
     />
   );

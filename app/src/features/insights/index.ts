@@ -1,1 +1,2 @@
-export { InsightsScreen } from './insights-screen';
+export { ChartBar } from './chart-bar';
+export { Insights } from './insights-screen';

@@ -7,31 +7,23 @@ import {
   type NameScope,
 } from '@cloud-kv/core';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import { useEffect, useState } from 'react';
-import type { ScreenProps } from '../../navigation';
-import { currentApi, useNamespace } from '../../state/session';
+import { useEffect, useState, type ComponentProps } from 'react';
+import { currentApi } from '../../state/session';
 import { EmptyState, LoadingState, Screen } from '../../ui';
-import { LoadControls, NamespaceGone, namespaceLabel, NoKeys, useScopeKeys } from '../keys';
+import { LoadControls, NoKeys, useScopeKeys } from '../keys';
 import { Charts } from './charts';
 
 const ALL_KEYS: NameScope = { kind: 'branch', segments: [] };
 
-export function InsightsScreen({ route }: ScreenProps<'Insights'>) {
-  const namespace = useNamespace(route.params.namespaceId);
-  return namespace ? <Insights namespace={namespace} /> : <NamespaceGone />;
-}
+type Props = { namespace: Namespace; frame: ComponentProps<typeof Screen> };
 
-function Insights({ namespace }: { namespace: Namespace }) {
+/** A tab of Overview, drawn from the keys that are loaded. */
+export function Insights({ namespace, frame }: Props) {
   const loaded = useScopeKeys(namespace, ALL_KEYS);
   const counted = useInsights(loaded.keys);
 
   return (
-    <Screen
-      title="Insights"
-      subtitle={namespaceLabel(namespace)}
-      body="rows"
-      footer={<LoadControls loaded={loaded} />}
-    >
+    <Screen {...frame} body="rows" footer={<LoadControls loaded={loaded} />}>
       {loaded.count === 0 ? (
         <NoKeys loaded={loaded} />
       ) : counted?.insights.keys ? (

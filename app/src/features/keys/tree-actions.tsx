@@ -1,5 +1,6 @@
 import { scopeLabel, type NameScope, type Namespace } from '@cloud-kv/core';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Gauge from 'lucide-react-native/icons/gauge';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -27,10 +28,16 @@ export function TreeActions({ namespace, scope, loaded }: Props) {
       onPress: () => treeSelection.add(namespaceId),
     },
     {
+      label: 'Overview',
+      description: 'What binds it, and its size, traffic and cost',
+      icon: Gauge,
+      onPress: () => openBesideTree('Overview', { namespaceId }),
+    },
+    {
       label: 'Insights',
       description: 'The largest branches, and when keys expire',
       icon: ChartBar,
-      onPress: () => openBesideTree('Insights', { namespaceId }),
+      onPress: () => openBesideTree('Overview', { namespaceId, tab: 'insights' }),
     },
     {
       label: 'Compare',

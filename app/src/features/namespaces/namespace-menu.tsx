@@ -1,5 +1,6 @@
 import { HAS_GROWN, planDeleteNamespace, type Namespace } from '@cloud-kv/core';
 import Copy from 'lucide-react-native/icons/copy';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { openBesideTree, openSidebar } from '../../navigation';
@@ -21,6 +22,12 @@ export function NamespaceMenu({ namespace, selected, ...menu }: Props) {
   const { online } = useConnectionStatus();
   const review = useReview();
 
+  const overview: MenuItem = {
+    label: 'Overview',
+    description: 'What binds it, and its size, traffic and cost',
+    icon: Gauge,
+    onPress: () => openBesideTree('Overview', { namespaceId: id }),
+  };
   const copyId: MenuItem = {
     label: 'Copy ID',
     description: id,
@@ -54,7 +61,7 @@ export function NamespaceMenu({ namespace, selected, ...menu }: Props) {
     },
   ];
   const mayManage = useAccount(account.id)?.obstacles.manage === null;
-  const items = mayManage ? [copyId, ...changes] : [copyId];
+  const items = [overview, copyId, ...(mayManage ? changes : [])];
 
   return <Menu {...menu} title={title} storedTitle subtitle={account.name} items={items} />;
 }

@@ -1,6 +1,6 @@
 export { ChangeLine, describeLine, lineOf } from './change-line';
 export { markOf } from './marks';
 export { PlanReviewScreen } from './plan-review-screen';
-export { describeEntry, describeScope, describeUndoGap } from './plan-words';
+export { describeEntry, describeScope, describeUndoGap, formatPrice } from './plan-words';
 export { RunBar } from './run-bar';
 export { reviewUndo, showPlanReview, useReview } from './use-review';

@@ -21,6 +21,7 @@ export const PRIVACY_POLICY: { heading: string; paragraphs: string[] }[] = [
     heading: 'What Cloudflare receives',
     paragraphs: [
       'The app sends your credential to Cloudflare with each read and each change that you confirm, and to sign in, stay signed in and sign out. When the network changes or fails, it checks that Cloudflare can be reached, without a credential. Cloudflare sees your IP address, and its own privacy policy covers what it receives.',
+      "Overview, and the reviews that show a cost or what binds a namespace, ask Cloudflare for your account's KV statistics and for the settings of its Workers and Pages projects. Cloudflare answers only if you have granted those optional permissions. The app keeps the statistics and the KV bindings in memory until you sign out, drops the rest of each reply, and never asks for source code.",
       'A phone or tablet talks to Cloudflare directly, and a browser through a server on your own computer that stores none of it. The demo sends nothing to Cloudflare.',
     ],
   },

@@ -7,6 +7,7 @@ import { config } from '../../platform/config';
 import { askForConsent } from '../../platform/oauth';
 import { currentSession, useSession } from '../../state/session';
 import { Button, Notice, Stack, SwitchRow } from '../../ui';
+import { ExtraSwitches } from './extra-switches';
 import { useAttempt } from './use-attempt';
 
 type Props = { purpose?: SignInPurpose; onSignedIn?: () => void };
@@ -16,18 +17,19 @@ export function SignInOptions({ purpose, onSignedIn }: Props) {
   const { oauth, whyNoOauth } = config;
   const replaced = useSession().identities.find(({ id }) => id === purpose?.replaces);
   const [write, setWrite] = useState(!replaced?.readOnly);
+  const [extras, setExtras] = useState(purpose?.wants ?? replaced?.extras ?? []);
   const [explained, setExplained] = useState(false);
   const consent = useAttempt();
   const exchange = useAttempt();
   const failure = consent.failure ?? exchange.failure;
-  const enterToken = () => push('TokenEntry', { ...purpose, readOnly: !write });
+  const enterToken = () => push('TokenEntry', { ...purpose, readOnly: !write, extras });
 
   function authorise() {
     if (!oauth) return setExplained(true);
     consent.attempt(async () => {
       // Taken now, so that a late answer can never land in a demo that was opened meanwhile.
       const session = currentSession();
-      const code = await askForConsent(oauth, oauthScopes(write));
+      const code = await askForConsent(oauth, oauthScopes(write, extras));
       if (!code) return;
       exchange.attempt((signal) =>
         session.signInWithCode({ ...code, ...purpose, signal }).then(onSignedIn),
@@ -45,6 +47,7 @@ export function SignInOptions({ purpose, onSignedIn }: Props) {
         value={write}
         onChange={setWrite}
       />
+      <ExtraSwitches value={extras} onChange={setExtras} />
       {failure && <Notice tone="danger">{failure}</Notice>}
       {explained && (
         <Notice tone="warning" action={{ label: 'Use a token instead', onPress: enterToken }}>

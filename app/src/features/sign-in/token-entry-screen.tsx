@@ -7,6 +7,7 @@ import { isTokenKept, keepNewestToken } from '../../state/remembered-sign-ins';
 import { currentSession } from '../../state/session';
 import { Button, FormField, Notice, Screen, Section, SwitchRow } from '../../ui';
 import { DashboardLink } from './dashboard-link';
+import { ExtraSwitches, namesOfExtras } from './extra-switches';
 import { leaveSignIn } from './sign-in-flow';
 import { useCancellation } from './use-attempt';
 
@@ -21,16 +22,21 @@ const NOT_RECOGNISED = 'Cloudflare does not recognize this token. Check that you
 type AccountQuestion = 'none' | 'offered' | 'asked';
 
 export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
-  const { readOnly: startsReadOnly, ...purpose } = route.params;
+  const { readOnly: startsReadOnly, extras: startsWith = [], ...purpose } = route.params;
   const { control, handleSubmit, setError, formState } = useForm<Values>({
     defaultValues: { token: '', accountId: '', readOnly: startsReadOnly },
   });
   const { field: readOnly } = useController({ control, name: 'readOnly' });
   const [question, setQuestion] = useState<AccountQuestion>('none');
+  const [extras, setExtras] = useState(startsWith);
   const { nextSignal } = useCancellation();
   const [remember, setRemember] = useState(false);
   const { replaces } = purpose;
   useEffect(() => void (replaces && isTokenKept(replaces).then(setRemember)), [replaces]);
+  const filledIn = [
+    `Workers KV Storage ${readOnly.value ? 'Read' : 'Edit'}`,
+    ...namesOfExtras(extras),
+  ];
 
   const connect = handleSubmit(async (values) => {
     const session = currentSession();
@@ -109,9 +115,10 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
       <Section title="No token yet?">
         <DashboardLink
           title="Create a token at Cloudflare"
-          subtitle={`The form comes filled in: Workers KV Storage ${readOnly.value ? 'Read' : 'Edit'} and Account Settings Read`}
-          url={tokenFormUrl({ write: !readOnly.value })}
+          subtitle={`The form comes filled in: ${filledIn.join(', ')} and Account Settings Read`}
+          url={tokenFormUrl({ write: !readOnly.value, extras })}
         />
+        <ExtraSwitches value={extras} onChange={setExtras} />
       </Section>
     </Screen>
   );

@@ -20,7 +20,7 @@ import { SignInOptions } from './sign-in-options';
 import { useAttempt } from './use-attempt';
 
 /** In a shorter window the picture would push the buttons out of sight. */
-const HEIGHT_FOR_PICTURE = 760;
+const HEIGHT_FOR_PICTURE = 800;
 
 export function WelcomeScreen() {
   const styles = useStyles();

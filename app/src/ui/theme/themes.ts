@@ -32,6 +32,14 @@ export const lightTheme = {
     literal: '#7B32B8',
     punctuation: '#556270',
   },
+  /** Bars and lines: 3:1 against the page. */
+  chart: {
+    reads: '#2F7DE8',
+    writes: '#C77A00',
+    deletes: '#DE4A55',
+    lists: '#9457D6',
+    stored: '#12908A',
+  },
 };
 
 export type Theme = typeof lightTheme;
@@ -64,6 +72,13 @@ export const darkTheme: Theme = {
     number: '#F5B074',
     literal: '#D3A6FF',
     punctuation: '#9AA8B7',
+  },
+  chart: {
+    reads: '#5AA2FA',
+    writes: '#E8B04A',
+    deletes: '#F57A83',
+    lists: '#BC8CF5',
+    stored: '#43C6BC',
   },
 };
 

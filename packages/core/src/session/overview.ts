@@ -33,7 +33,7 @@ export type IdentityOverview = {
   /** It could write nowhere, and so its replacement should not unless the user says so. */
   readOnly: boolean;
   /** The permissions beyond KV that a grant has. A token does not say. */
-  extras: Extra[];
+  extras: readonly Extra[];
   problem: string | null;
 };
 

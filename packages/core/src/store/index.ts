@@ -1,5 +1,5 @@
 export { askForName } from './ask-for-name';
-export { DOLLARS_EACH, forecastReading, type Forecast } from './forecast';
+export { DOLLARS_EACH, forecastReading, OPERATIONS, type Forecast } from './forecast';
 export { scopePath, type TreeRow } from './key-tree';
 export { listKeys } from './list-keys';
 export { listScope } from './list-scope';

@@ -2,7 +2,14 @@
 
 import type { Namespace } from '../model/namespace';
 import { DOLLARS_EACH, FREE_PER_DAY, OPERATIONS, type Operations } from '../store/forecast';
-import { NO_TOTALS, startOfDay, sumOperations, type AccountFigures, type Totals } from './figures';
+import {
+  NO_TOTALS,
+  startOfDay,
+  sumOperations,
+  type AccountFigures,
+  type Size,
+  type Totals,
+} from './figures';
 
 const BILLED = [...OPERATIONS, 'bytes'] as const;
 type Amounts = Record<(typeof BILLED)[number], number>;
@@ -47,18 +54,29 @@ export function monthlyCost(totals: Totals, { instant }: Pick<Namespace, 'instan
 export type NamespaceUsage = { namespace: Namespace | null; totals: Totals; cost: MonthlyCost };
 
 export function usageByNamespace(
-  figures: AccountFigures,
+  figures: AccountFigures | undefined,
   namespaces: readonly Namespace[],
 ): NamespaceUsage[] {
-  const unclaimed = new Map(figures.namespaces);
+  const unclaimed = new Map(figures?.namespaces);
   const usage = namespaces.map((namespace): NamespaceUsage => {
-    const totals = figures.namespaces.get(namespace.id) ?? NO_TOTALS;
+    const totals = unclaimed.get(namespace.id) ?? NO_TOTALS;
     unclaimed.delete(namespace.id);
     return { namespace, totals, cost: monthlyCost(totals, namespace) };
   });
   const totals = { ...sumOperations([...unclaimed.values()]), size: null };
   const cost = monthlyCost(totals, { instant: false });
   return cost.dollars > 0 ? [...usage, { namespace: null, totals, cost }] : usage;
+}
+
+/** Its day is that of the oldest part. */
+export function totalSize(usage: readonly NamespaceUsage[]): Size | null {
+  const sizes = usage.flatMap(({ totals }) => totals.size ?? []);
+  if (sizes.length === 0) return null;
+  return {
+    keys: sum(sizes.map(({ keys }) => keys)),
+    bytes: sum(sizes.map(({ bytes }) => bytes)),
+    day: Math.min(...sizes.map(({ day }) => day)),
+  };
 }
 
 /** An account's month at list prices, and what the paid plan would bill of that. */

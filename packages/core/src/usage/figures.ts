@@ -12,7 +12,7 @@ import type { Namespace } from '../model/namespace';
 import { OPERATIONS, type Operations } from '../store/forecast';
 
 export const HISTORY_DAYS = 31;
-export const DAY_MS = 86_400_000;
+const DAY_MS = 86_400_000;
 /** A size older than this is not taken for today's. */
 const RECENT_DAYS = 7;
 
@@ -25,7 +25,7 @@ export type Totals = Operations & { size: Size | null };
 
 /** `days` has every day of the period, oldest first. The last is not over. */
 export type AccountFigures = {
-  days: UsageDay[];
+  days: readonly UsageDay[];
   /** By ID. It includes deleted namespaces, and lacks those of which nothing is known. */
   namespaces: ReadonlyMap<string, Totals>;
 };

@@ -3,6 +3,7 @@ export {
   accountCost,
   monthlyCost,
   quotaLeft,
+  totalSize,
   usageByNamespace,
   type CostLine,
   type MonthlyCost,

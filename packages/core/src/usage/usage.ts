@@ -73,7 +73,8 @@ export function createUsage(kv: Kv) {
 
     async function load({ again }: Asking): Promise<void> {
       const { loading, error } = answers[id] ?? {};
-      const stands = kv.clock.now() - settledAt < FIGURES_FRESH_MS && !mayPass(error);
+      // Every preview asks, and most sign-ins will always be refused.
+      const stands = error ? !mayPass(error) : kv.clock.now() - settledAt < FIGURES_FRESH_MS;
       if (loading || (stands && !again)) return;
       update({ loading: true });
       try {

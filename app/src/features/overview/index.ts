@@ -1,0 +1,2 @@
+export { AccountOverviewScreen } from './account-overview-screen';
+export { OverviewScreen } from './overview-screen';

@@ -1,0 +1,3 @@
+export { BindingsSection, BindingsStatus } from './bindings-section';
+export { QuotaFact, QuotaNotice } from './quota';
+export { useAccountFigures, useNamespaceFigures } from './use-usage';
