@@ -1,6 +1,6 @@
 import { plannedResult, type KeyPlan } from '@cloud-kv/core';
-import { setPaid, useIsPaid } from '../../state/paid-accounts';
 import { formatQuantity, Notice, Segmented, Stack, Text } from '../../ui';
+import { QuotaNotice } from '../usage';
 import { InvalidRows } from './invalid-rows';
 import { PlanWarnings } from './plan-warnings';
 import { describeExpiry } from './plan-words';
@@ -15,14 +15,13 @@ const WHAT_TO_WRITE = [
 export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
   const { plan } = preview;
   const { tally, asking, reader, choices } = usePreviewState(preview);
-  const isPaid = useIsPaid(plan.account.id);
   if (!tally) return null;
 
   const drops = Array.from(
     tally.drops,
     ([drop, count]) => `${formatQuantity(count, 'key')}: ${drop}`,
   );
-  const quotaWarning = tally.forecast('exact').quotaWarning ?? asking?.forecast.quotaWarning;
+  const forecast = asking?.forecast ?? tally.forecast('exact');
   const mayHideChanges = reader === 'fast' && tally.groups.same.all > 0 && plan.kind !== 'rename';
 
   return (
@@ -33,14 +32,7 @@ export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
         drops={drops.length > 0 ? [drops.join('\n')] : []}
         warnings={preview.asks().warnings}
       />
-      {quotaWarning && !isPaid && (
-        <Notice
-          tone="warning"
-          action={{ label: 'This account is paid', onPress: () => setPaid(plan.account.id, true) }}
-        >
-          {quotaWarning}
-        </Notice>
-      )}
+      <QuotaNotice namespace={plan.namespace} forecast={forecast} />
       {plan.invalid.length > 0 && <InvalidRows rows={plan.invalid} />}
       {mayHideChanges && (
         <Stack gap="xs">

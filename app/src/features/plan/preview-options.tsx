@@ -25,7 +25,8 @@ import {
   Touchable,
   touchTarget,
 } from '../../ui';
-import { describeCost, describeTime } from './plan-words';
+import { QuotaFact } from '../usage';
+import { describeCost, describeTime, formatPrice } from './plan-words';
 import {
   lookingReader,
   picksReader,
@@ -75,6 +76,7 @@ export function PreviewOptions({ review, preview }: PreviewProps) {
             <Switches review={review} preview={preview} tally={tally} />
           </Stack>
           <ForecastFact tally={tally} forecast={forecast} />
+          <QuotaFact namespace={preview.plan.namespace} forecast={forecast} />
         </>
       )}
     </Stack>
@@ -159,7 +161,7 @@ function Switches({ review, preview, tally }: PreviewProps & { tally: PreviewTal
 
 function ForecastFact({ tally, forecast }: { tally: PreviewTally; forecast: Forecast }) {
   const effortOf = (cost: Forecast) =>
-    `${describeCost(cost)}\n${formatQuantity(cost.requests, 'request')}, ${describeTime(cost)}`;
+    `${describeCost(cost)}\n${formatQuantity(cost.requests, 'request')}, ${describeTime(cost)}\n${formatPrice(cost.dollars)} at list prices`;
   if (!picksReader(tally)) return <Fact label="Forecast">{effortOf(forecast)}</Fact>;
   return (
     <Stack gap="xs">

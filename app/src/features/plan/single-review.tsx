@@ -13,6 +13,7 @@ import { useMemo } from 'react';
 import { proxy, useSnapshot } from 'valtio';
 import { isComplete, useReviewState, type Review } from '../../state/review';
 import { Notice, Screen } from '../../ui';
+import { BindingsSection } from '../usage';
 import { ChangeCard, NamespaceCard } from './change-card';
 import { ConfirmControls } from './confirm-controls';
 import { PlanPlace } from './plan-place';
@@ -74,6 +75,9 @@ export function SingleReview({ review, plan, run, onClose }: Props) {
       <FreshPlanNotice review={review} plan={plan} />
       <PlanPlace plan={plan} />
       <PlanWarnings drops={drops} warnings={plan.warnings} />
+      {plan.kind === 'delete-namespace' && plan.namespace && (
+        <BindingsSection namespace={plan.namespace} />
+      )}
       {!isKeyPlan(plan) && <NamespaceCard change={plan.change} />}
       {steps.map((step, at) => (
         <ChangeCard key={at} {...step} />
