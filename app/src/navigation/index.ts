@@ -9,9 +9,10 @@ export {
   openSidebar,
   push,
   replace,
+  returnTo,
   useOpenNamespaceId,
 } from './navigate';
-export type { Routes, ScreenProps, SignInPurpose } from './routes';
+export type { Ranking, Routes, ScreenProps, SignInPurpose } from './routes';
 export {
   afterDiscardingDrafts,
   askToDiscard,

@@ -4,9 +4,9 @@ import { ActivityScreen } from '../features/activity';
 import { CompareScreen } from '../features/compare';
 import { KeyEditorScreen } from '../features/editor';
 import { ImportScreen } from '../features/import';
-import { InsightsScreen } from '../features/insights';
 import { KeyDetailScreen } from '../features/key-detail';
 import { NamespaceFormScreen } from '../features/namespaces';
+import { AccountOverviewScreen, OverviewScreen } from '../features/overview';
 import { PlanReviewScreen } from '../features/plan';
 import { ProUnlockScreen } from '../features/pro';
 import { SearchScreen } from '../features/search';
@@ -51,7 +51,8 @@ export function RootNavigator() {
             <Stack.Screen name="PlanReview" component={PlanReviewScreen} />
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
-            <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="Overview" component={OverviewScreen} />
+            <Stack.Screen name="AccountOverview" component={AccountOverviewScreen} />
             <Stack.Screen name="Import" component={ImportScreen} options={asSheet} />
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="ProUnlock" component={ProUnlockScreen} options={asSheet} />

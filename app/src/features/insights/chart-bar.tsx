@@ -17,19 +17,30 @@ type Props = {
   /** How the name is drawn, where that is not as plain words. */
   title?: ReactNode;
   count: number;
+  /** The count in words, where it is not of keys. */
+  words?: string;
   /** More keys may be in it than are loaded. */
   atLeast?: boolean;
   /** The count that fills the width. */
   longest: number;
-  total: number;
+  /** Given where the bar says its share. */
+  total?: number;
   tone?: Tone;
-  onPress: () => void;
+  onPress?: () => void;
 };
+
+/** Rounding never makes a share look like none or all. */
+function describeShare(count: number, total: number): string {
+  const percent = Math.round((100 * count) / total);
+  if (percent === 0 && count > 0) return '<1%';
+  return percent === 100 && count < total ? '>99%' : `${percent}%`;
+}
 
 export function ChartBar({
   name,
   title,
   count,
+  words,
   atLeast,
   longest,
   total,
@@ -38,13 +49,14 @@ export function ChartBar({
 }: Props) {
   const styles = useStyles();
   const { ink } = useTheme().tones[tone];
-  const amount = formatCount(count) + (atLeast ? '+' : '');
-  const percent = Math.round((100 * count) / total);
-  const share = percent === 0 && count > 0 ? '<1%' : `${percent}%`;
+  const amount = words ?? formatCount(count) + (atLeast ? '+' : '');
+  const share = total === undefined ? null : describeShare(count, total);
 
   return (
     <Row
-      label={`${name}, ${amount} ${amount === '1' ? 'key' : 'keys'}, ${share}`}
+      label={[name, words ?? `${amount} ${amount === '1' ? 'key' : 'keys'}`, share]
+        .filter(Boolean)
+        .join(', ')}
       title={
         <Stack gap="xs">
           <Inline>
@@ -52,9 +64,11 @@ export function ChartBar({
             <Text variant="label" tabular>
               {amount}
             </Text>
-            <Text variant="caption" color="muted" tabular style={styles.share}>
-              {share}
-            </Text>
+            {share && (
+              <Text variant="caption" color="muted" tabular style={styles.share}>
+                {share}
+              </Text>
+            )}
           </Inline>
           <View style={styles.track}>
             {count > 0 && (
@@ -65,7 +79,7 @@ export function ChartBar({
           </View>
         </Stack>
       }
-      chevron
+      chevron={!!onPress}
       onPress={onPress}
     />
   );

@@ -6,35 +6,38 @@ import {
   type NamespaceInsights,
   type NameScope,
 } from '@cloud-kv/core';
-import { useEffect, useState } from 'react';
-import type { ScreenProps } from '../../navigation';
-import { currentApi, useNamespace } from '../../state/session';
-import { LoadingState, Screen } from '../../ui';
-import { LoadControls, NamespaceGone, namespaceLabel, NoKeys, useScopeKeys } from '../keys';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import { useEffect, useState, type ComponentProps } from 'react';
+import { currentApi } from '../../state/session';
+import { EmptyState, LoadingState, Screen } from '../../ui';
+import { LoadControls, NoKeys, useScopeKeys } from '../keys';
 import { Charts } from './charts';
 
 const ALL_KEYS: NameScope = { kind: 'branch', segments: [] };
 
-export function InsightsScreen({ route }: ScreenProps<'Insights'>) {
-  const namespace = useNamespace(route.params.namespaceId);
-  return namespace ? <Insights namespace={namespace} /> : <NamespaceGone />;
-}
+type Props = { namespace: Namespace; frame: ComponentProps<typeof Screen> };
 
-function Insights({ namespace }: { namespace: Namespace }) {
+/** A tab of Overview, drawn from the keys that are loaded. */
+export function Insights({ namespace, frame }: Props) {
   const loaded = useScopeKeys(namespace, ALL_KEYS);
-  const insights = useInsights(loaded.keys);
+  const counted = useInsights(loaded.keys);
 
   return (
-    <Screen
-      title="Insights"
-      subtitle={namespaceLabel(namespace)}
-      body="rows"
-      footer={<LoadControls loaded={loaded} />}
-    >
+    <Screen {...frame} body="rows" footer={<LoadControls loaded={loaded} />}>
       {loaded.count === 0 ? (
-        <NoKeys namespaceId={namespace.id} scope={ALL_KEYS} loaded={loaded} />
-      ) : insights?.keys ? (
-        <Charts namespaceId={namespace.id} insights={insights} />
+        <NoKeys loaded={loaded} />
+      ) : counted?.insights.keys ? (
+        <Charts
+          namespaceId={namespace.id}
+          insights={counted.insights}
+          isPartial={!counted.keys.isComplete(ALL_KEYS)}
+        />
+      ) : counted?.keys === loaded.keys ? (
+        <EmptyState
+          icon={ChartBar}
+          title="No keys to count"
+          message="The loaded keys have just been deleted, or have expired."
+        />
       ) : (
         <LoadingState label="Counting keys" />
       )}
@@ -43,7 +46,7 @@ function Insights({ namespace }: { namespace: Namespace }) {
 }
 
 /** One count at a time: keys that arrive meanwhile are counted next, so Load All piles up no work. */
-function useInsights(keys: LoadedKeys): NamespaceInsights | undefined {
+function useInsights(keys: LoadedKeys) {
   const [counting, setCounting] = useState(keys);
   const [counted, setCounted] = useState<{ keys: LoadedKeys; insights: NamespaceInsights }>();
   if (counted?.keys === counting && counting !== keys) setCounting(keys);
@@ -54,5 +57,5 @@ function useInsights(keys: LoadedKeys): NamespaceInsights | undefined {
     );
   }, [counting]);
 
-  return counted?.insights;
+  return counted;
 }

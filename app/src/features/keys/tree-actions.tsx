@@ -1,5 +1,6 @@
 import { scopeLabel, type NameScope, type Namespace } from '@cloud-kv/core';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Gauge from 'lucide-react-native/icons/gauge';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -7,9 +8,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import { openBesideTree } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
-import { formatTime, IconButton, MenuButton, visibleText, type MenuItem } from '../../ui';
+import { IconButton, MenuButton, visibleText, type MenuItem } from '../../ui';
 import { useBulkActions } from '../bulk';
-import type { ScopeKeys } from './use-scope-keys';
+import { refreshLabel } from '../instant';
+import type { ScopeKeys } from './use-loading';
 
 type Props = { namespace: Namespace; scope: NameScope; loaded: ScopeKeys };
 
@@ -20,16 +22,22 @@ export function TreeActions({ namespace, scope, loaded }: Props) {
   const more: MenuItem[] = [
     {
       label: 'Select keys',
-      description: 'Then delete, export, copy or change their expiration',
+      description: 'Or whole branches, to delete, export, copy or expire them',
       icon: ListChecks,
       disabled: loaded.count === 0,
       onPress: () => treeSelection.add(namespaceId),
     },
     {
+      label: 'Overview',
+      description: 'What binds it, and its size, traffic and cost',
+      icon: Gauge,
+      onPress: () => openBesideTree('Overview', { namespaceId }),
+    },
+    {
       label: 'Insights',
       description: 'The largest branches, and when keys expire',
       icon: ChartBar,
-      onPress: () => openBesideTree('Insights', { namespaceId }),
+      onPress: () => openBesideTree('Overview', { namespaceId, tab: 'insights' }),
     },
     {
       label: 'Compare',
@@ -39,9 +47,9 @@ export function TreeActions({ namespace, scope, loaded }: Props) {
       onPress: () => openBesideTree('Compare', { namespaceId, scope }),
     },
     {
-      label: 'Refresh',
-      description: loaded.listedAt ? `Listed at ${formatTime(loaded.listedAt)}` : undefined,
+      label: refreshLabel(namespace),
       icon: RefreshCw,
+      disabled: loaded.unpaid.length > 0,
       onPress: () => void loaded.refresh(),
     },
   ];

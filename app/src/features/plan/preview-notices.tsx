@@ -1,7 +1,7 @@
 import { plannedResult, scopeLabel, type KeyPlan } from '@cloud-kv/core';
 import { useSnapshot } from 'valtio';
-import { setPaid, useIsPaid } from '../../state/paid-accounts';
 import { formatQuantity, Notice, Segmented, Stack, Text, visibleText } from '../../ui';
+import { QuotaNotice } from '../usage';
 import { InvalidRows } from './invalid-rows';
 import { PlanWarnings } from './plan-warnings';
 import { describeExpiry } from './plan-words';
@@ -17,7 +17,6 @@ export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
   const { plan } = preview;
   const { tally, asking, reading, reader, choices } = usePreviewState(preview);
   const { status } = useSnapshot(reading!.state);
-  const isPaid = useIsPaid(plan.account.id);
   if (!tally) return null;
 
   const drops = Array.from(
@@ -26,7 +25,7 @@ export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
   );
   // Until the reading is over, it is not known how many keys will be written.
   const isRead = choices.withoutReading || (!asking && status === 'done');
-  const quotaWarning = (isRead ? tally.forecast('exact') : asking?.forecast)?.quotaWarning;
+  const forecast = isRead ? tally.forecast('exact') : asking?.forecast;
   const mayHideChanges =
     isRead && reader === 'fast' && tally.groups.same.all > 0 && plan.kind !== 'rename';
 
@@ -46,14 +45,7 @@ export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
         drops={drops.length > 0 ? [drops.join('\n')] : []}
         warnings={preview.asks().warnings}
       />
-      {quotaWarning && !isPaid && (
-        <Notice
-          tone="warning"
-          action={{ label: 'This account is paid', onPress: () => setPaid(plan.account.id, true) }}
-        >
-          {quotaWarning}
-        </Notice>
-      )}
+      {forecast && <QuotaNotice namespace={plan.namespace} forecast={forecast} />}
       {plan.invalid.length > 0 && <InvalidRows rows={plan.invalid} />}
       {mayHideChanges && (
         <Stack gap="xs">

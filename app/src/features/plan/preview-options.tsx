@@ -30,7 +30,8 @@ import {
   touchTarget,
   visibleText,
 } from '../../ui';
-import { describeCost, describeTime } from './plan-words';
+import { QuotaFact } from '../usage';
+import { describeCost, describeTime, formatPrice } from './plan-words';
 import {
   lookingReader,
   picksReader,
@@ -81,6 +82,7 @@ export function PreviewOptions({ review, preview }: PreviewProps) {
             <Switches review={review} preview={preview} tally={tally} />
           </Stack>
           <ForecastFact tally={tally} forecast={forecast} />
+          <QuotaFact namespace={preview.plan.namespace} forecast={forecast} />
         </>
       )}
     </Stack>
@@ -185,7 +187,7 @@ function MirrorSwitch({ review, preview: { plan } }: PreviewProps) {
 
 function ForecastFact({ tally, forecast }: { tally: PreviewTally; forecast: Forecast }) {
   const effortOf = (cost: Forecast) =>
-    `${describeCost(cost)}\n${formatQuantity(cost.requests, 'request')}, ${describeTime(cost)}`;
+    `${describeCost(cost)}\n${formatQuantity(cost.requests, 'request')}, ${describeTime(cost)}\n${formatPrice(cost.dollars)} at list prices`;
   if (!picksReader(tally)) return <Fact label="Forecast">{effortOf(forecast)}</Fact>;
   return (
     <Stack gap="xs">

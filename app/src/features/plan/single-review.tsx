@@ -26,6 +26,7 @@ import {
   TapShield,
   Text,
 } from '../../ui';
+import { BindingsSection } from '../usage';
 import { ChangeCard, NamespaceCard } from './change-card';
 import { ConfirmControls } from './confirm-controls';
 import { Clashes, TheirChange } from './conflict';
@@ -125,6 +126,9 @@ export function SingleReview({ review, plan, run, onClose }: Props) {
         <>
           <PlanPlace plan={plan} />
           <PlanWarnings drops={[]} warnings={plan.warnings} />
+          {plan.kind === 'delete-namespace' && plan.namespace && (
+            <BindingsSection namespace={plan.namespace} />
+          )}
           <NamespaceCard change={plan.change} />
         </>
       )}

@@ -1,14 +1,16 @@
 import { isKind } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import { sleep } from '../time/wait';
-import { MAX_BULK_READ } from './bulk-texts';
+import { createBulkTexts, MAX_BULK_READ, type TextSlot } from './bulk-texts';
 import type { OwnWrite } from './pending-writes';
 import { createReader, type Answer } from './reader';
 import type { Kv } from './store';
 
 const LONGEST_PAUSE_MS = 10_000;
 const MAX_FAILURES = 10;
-const MAX_CHECKED_BYTES = 1024 * 1024;
+/** Without bulk reads, checking more keys than this would use up the calls kept for taps. */
+const MAX_READ_SINGLY = 2;
+export const MAX_CHECKED_BYTES = 1024 * 1024;
 
 /** The checks under way, by the store and the keys that they are for. */
 const underWay = new WeakMap<object, Set<string>>();
@@ -25,7 +27,8 @@ export const pauseBefore = (round: number, now: number, until: number) =>
 export async function checkPending(kv: Kv, namespace: Namespace, names: string[]): Promise<void> {
   const checks = underWay.get(kv.store) ?? new Set<string>();
   const id = JSON.stringify([namespace.id, names]);
-  if (names.length === 0 || names.length > MAX_BULK_READ || checks.has(id)) return;
+  const most = kv.store.habits.readsFast(namespace) ? MAX_BULK_READ : MAX_READ_SINGLY;
+  if (names.length === 0 || names.length > most || checks.has(id)) return;
   underWay.set(kv.store, checks.add(id));
 
   const options = { reader: 'fast', purpose: 'check', maxBytes: MAX_CHECKED_BYTES } as const;
@@ -67,4 +70,17 @@ export async function checkPending(kv: Kv, namespace: Namespace, names: string[]
   } finally {
     checks.delete(id);
   }
+}
+
+/** By name, whether there is such a key. It reads in bulk, and leaves out what that cannot tell. */
+export async function checkExistence(kv: Kv, namespace: Namespace, names: string[]) {
+  const slots = names.map((name): TextSlot => ({ name }));
+  let received = 0;
+  await createBulkTexts(kv, namespace).fill(
+    slots,
+    (bytes) => (received += bytes) < 8 * MAX_CHECKED_BYTES,
+  );
+  return new Map(
+    slots.flatMap(({ name, text }) => (text === undefined ? [] : [[name, text !== null]])),
+  );
 }

@@ -2,12 +2,13 @@ import { proxy } from 'valtio/vanilla';
 import { withOptions, type Api } from '../cloudflare/api';
 import { keyPages } from '../cloudflare/reads';
 import type { KeyEntry, ListPage } from '../model/key-entry';
-import { toEntry } from '../model/key-record';
+import { toEntry, type KeyRecord } from '../model/key-record';
 import { WHOLE_NAMESPACE } from '../model/key-scope';
 import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import { createBookmarks, type Bookmarks } from './bookmarks';
-import { checkPending, isWorthChecking } from './check-pending';
+import { checkExistence, checkPending, isWorthChecking } from './check-pending';
+import { entryAfter, isSameEntry } from './entry-after';
 import { createListing, type Listing } from './listing';
 import { createOpenKey, type OpenKey } from './open-key';
 import { createPendingWrites, type OwnWrite, type Writer } from './pending-writes';
@@ -42,9 +43,14 @@ export type WriteNews = {
   until: number;
   /** Read them back at once, also where no screen shows them. */
   check: boolean;
+  /** Set where it was a read that showed them, which may have been some time ago. */
+  seenAt?: number;
 };
 
 export type WriteListener = (namespaceId: string, writes: readonly OwnWrite[]) => void;
+
+/** `null` is a key that a read did not find. */
+export type ReadListener = (namespaceId: string, name: string, record: KeyRecord | null) => void;
 
 export type Store = {
   pending: ReturnType<typeof createPendingWrites>;
@@ -71,28 +77,19 @@ export type Store = {
   noteWrites(namespace: Namespace, writer: Writer, writes: OwnWrite[], news: WriteNews): void;
   /** Tells of each write that Cloudflare confirms, until the returned function is called. */
   onWrites(listener: WriteListener): () => void;
+  /** Tells of each key that `learn` is given, until the returned function is called. */
+  onReads(listener: ReadListener): () => void;
   /** Drops all that is known of the namespaces that `isGone` picks. */
   forget(isGone: (namespace: Namespace) => boolean): void;
 };
 
-/** What a listing should say of a key that has just been read. */
-function entryAfter(answer: Answer): KeyEntry | null {
-  const { pending } = answer;
-  const record = bestKnown(answer) ?? (pending?.why === 'unsure' ? pending.written : null);
-  if (!record) return null;
-  if (!pending || pending.why === 'unconfirmed') return toEntry(record);
-  return { ...toEntry(record), pending: pending.written ? 'written' : 'deleted' };
-}
-
-const isSameEntry = (a: KeyEntry | null, b: KeyEntry | null) =>
-  a?.expiration === b?.expiration && a?.metadata === b?.metadata && a?.pending === b?.pending;
-
 /** The session's one store. It alone knows about lag, age and eviction. */
 export function withStore(api: Api): Kv {
-  const pending = createPendingWrites(api.clock);
+  const pending = createPendingWrites(api.clock, api.serverNow);
   const habits = createServerHabits();
   const mayList = proxy<Record<string, boolean>>({});
   const listeners = new Set<WriteListener>();
+  const readListeners = new Set<ReadListener>();
   /** The most recently used comes last. */
   const namespaces = new Map<string, Known>();
 
@@ -127,7 +124,13 @@ export function withStore(api: Api): Kv {
       listing: createListing({
         listPage: freshPage(api, namespace),
         unlistedWrites: () => pending.unlistedIn(namespace.id, api.clock.now()),
-        onLoaded: (marked) => check(known, marked),
+        check: (marked) => check(known, marked),
+        exist: (names) =>
+          checkExistence(
+            withOptions(kv, { signal: known.life.signal, background: true }),
+            namespace,
+            names,
+          ),
         listsOnce: namespace.instant,
         clock: api.clock,
       }),
@@ -195,10 +198,14 @@ export function withStore(api: Api): Kv {
 
     learn(namespace, answers) {
       const known = knownOf(namespace);
-      const { keys } = known.listing.state;
+      const { keys, listedAt } = known.listing.state;
       const changes = [...answers].flatMap(([name, answer]) => {
+        if (pending.wroteSince(namespace.id, name, answer.moment ?? Infinity)) return [];
         heldKey(known, name)?.learn(answer);
-        const [listed, entry] = [keys.find(name), entryAfter(answer)];
+        for (const listener of readListeners) listener(namespace.id, name, bestKnown(answer));
+        if (answer.at < (listedAt ?? -Infinity)) return [];
+        const listed = keys.find(name);
+        const entry = entryAfter(answer, listed, pending.lastWrite(namespace.id, name));
         const belongs = listed !== null || keys.isComplete({ kind: 'prefix', prefix: name });
         return belongs && !isSameEntry(listed, entry) ? { name, entry } : [];
       });
@@ -219,7 +226,8 @@ export function withStore(api: Api): Kv {
         if (wantsCheck) check(known, [write.name]);
       }
       if (news.lost) return;
-      if (known.listing.hasListed()) {
+      const isOlder = (news.seenAt ?? Infinity) < (known.listing.state.listedAt ?? -Infinity);
+      if (known.listing.hasListed() && !isOlder) {
         known.listing.apply(
           writes.map(({ name, after }) => ({ name, entry: after && toEntry(after) })),
         );
@@ -230,6 +238,11 @@ export function withStore(api: Api): Kv {
     onWrites(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
+    },
+
+    onReads(listener) {
+      readListeners.add(listener);
+      return () => void readListeners.delete(listener);
     },
 
     forget(isGone) {
