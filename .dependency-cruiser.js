@@ -67,7 +67,16 @@ export default {
     rule(
       'app-uses-the-public-core',
       { path: '^app/' },
-      { path: '^packages/core/', pathNot: '^packages/core/src/index\\.ts$' },
+      { path: '^packages/core/', pathNot: '^packages/core/src/(index|for-editor-page)\\.ts$' },
+    ),
+    // On a phone the page is a bundle of its own, which must know of no credential and no network.
+    rule(
+      'the-editor-page-stands-alone',
+      { path: '^app/src/platform/code-editor/page/' },
+      {
+        path: '^(app|packages)/',
+        pathNot: ['/code-editor/page/', '/for-editor-page\\.ts$', '/ui/theme/themes\\.ts$'],
+      },
     ),
     rule(
       'ui-knows-nothing-of-kv',

@@ -5,7 +5,8 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/*.ts', 'app/jest/**'];
 const ON_THE_PHONE = ['app/src/**', 'packages/{core,stand-in}/src/**'];
-const ON_NODE = ['packages/stand-in/src/node/**', '**/*.web.{ts,tsx}', ...TESTS];
+const IN_A_BROWSER = ['**/*.web.{ts,tsx}', 'app/src/platform/code-editor/page/**'];
+const ON_NODE = ['packages/stand-in/src/node/**', ...TESTS];
 
 const NOT_IN_HERMES = 'Hermes, the engine on a phone, does not have this.';
 
@@ -86,7 +87,7 @@ export default defineConfig(
   },
   {
     files: ON_THE_PHONE,
-    ignores: ON_NODE,
+    ignores: [...ON_NODE, ...IN_A_BROWSER],
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', ...hermesGlobals],
@@ -116,5 +117,8 @@ export default defineConfig(
     files: ['e2e/**'],
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
-  { files: ['app/jest/**', 'app/**/*.test.tsx'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['app/jest/**', 'app/test/bridge/**', 'app/**/*.test.tsx'],
+    languageOptions: { globals: globals.jest },
+  },
 );

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import {
   button,
   changedLines,
@@ -109,6 +110,13 @@ test.describe('only what was changed', () => {
     expect(namespace.get('notes').expiration).toBe(expiration);
   });
 
+  test('a new key is stored even with an empty value', async ({ page, standIn }) => {
+    const namespace = await startNewKey(page, standIn);
+    await field(page, 'Key name').fill('empty');
+    await reviewAndConfirm(page);
+    expect(namespace.get('empty').bytes).toHaveLength(0);
+  });
+
   test('a new key stores its three bytes, and no metadata unless given', async ({
     page,
     standIn,
@@ -130,37 +138,133 @@ test.describe('only what was changed', () => {
     expect(namespace.get('lines').metadata).toBe('{"v":1}');
     expect(storedText(namespace, 'lines')).toBe('a\nb');
   });
+});
 
-  test('Format and Minify move only whitespace', async ({ page, standIn }) => {
+test.describe('the code editor', () => {
+  async function find(page, words) {
+    await button(page, 'Find').click();
+    await field(page, 'Find in value').fill(words);
+  }
+
+  test('shows JSON indented, and stores it on one line with one token changed', async ({
+    page,
+    standIn,
+  }) => {
+    const stored = '{"a":1,"b":{"c":[1.10,12345678901234567890]},"a":"\\u00e9"}';
+    const namespace = await edit(page, standIn, ['a', stored]);
+    await shownText(page, '"c": [').last().click();
+    await page.keyboard.press('End');
+    await expect(page.locator('.partner')).toHaveText(['[', ']']);
+    await page.keyboard.press('Enter');
+    await page.keyboard.type('7');
+    await expect(shownText(page, /Line 5: a comma is missing/)).toBeVisible();
+    await expect(page.locator('.fault')).toHaveText('7');
+    await button(page, ',').click();
+    await expect(shownText(page, /valid JSON/)).toHaveCount(0);
+    await button(page, 'Cursor left').click();
+    await page.keyboard.type('0');
+
+    await page.locator('.fold:visible').nth(1).click();
+    await expect(field(page, 'Value')).toHaveText('{ "a": 1, "b": {…}, "a": "\\u00e9"}');
+    await reviewAndConfirm(page);
+    expect(storedText(namespace, 'a')).toBe(stored.replace('[', '[70,'));
+  });
+
+  test('Format and Minify move only whitespace, and so does the plain field', async ({
+    page,
+    standIn,
+  }) => {
     const stored = '{"b":1.0,"b":12345678901234567890}';
     await edit(page, standIn, ['a', stored]);
     await button(page, 'Format').click();
-    await expect(field(page, 'Value')).toHaveValue(
-      '{\n  "b": 1.0,\n  "b": 12345678901234567890\n}',
-    );
+    await expect(page.getByRole('checkbox', { name: 'Save on one line' })).not.toBeChecked();
     await button(page, 'Review').click();
     await expect(shownText(page, 'Whitespace between tokens changes')).toBeVisible();
     await button(page, 'Cancel').click();
+
+    await button(page, 'Use the plain field').click();
+    await expect(field(page, 'Value')).toHaveValue(
+      '{\n  "b": 1.0,\n  "b": 12345678901234567890\n}',
+    );
     await button(page, 'Minify').click();
     await expect(field(page, 'Value')).toHaveValue(stored);
   });
 
-  test('a large value is edited a part at a time', async ({ page, standIn }) => {
+  test('finds, replaces and undoes across the whole of a large value', async ({
+    page,
+    standIn,
+  }) => {
     const stored = JSON.stringify(
       Array.from({ length: 60_000 }, (_, id) => ({ id, name: `user ${id}` })),
     );
     const namespace = await edit(page, standIn, ['users', stored]);
-    await field(page, 'Find in value').fill('user 45678');
-    await field(page, 'Find in value').press('Enter');
-    await expect(field(page, 'Value')).toHaveValue(/^.{40}user 45678/);
-    const part = await field(page, 'Value').inputValue();
-    await field(page, 'Value').fill(part.replace('user 45678', 'admin 45678'));
+    await find(page, 'user 4567');
+    await expect(shownText(page, '1 of 11')).toBeVisible();
+    await button(page, 'Previous match').click();
+    await expect(page.locator('.cm-line:has(.cm-searchMatch-selected)')).toHaveText(/45679/);
+    await expect(page.locator('.cm-searchMatch-selected')).toBeInViewport();
+    await field(page, 'Replace with').fill('$& (admin)');
+    await button(page, 'Replace all').click();
+
+    // Escape closes Find, and not the editor too.
+    await page.keyboard.press('Escape');
+    await page.keyboard.press('ControlOrMeta+Home');
+    await page.keyboard.type('!');
+    await button(page, 'Undo typing').click();
+    await reviewAndConfirm(page);
+    const expected = stored.replaceAll('user 4567', () => '$& (admin)');
+    expect(storedText(namespace, 'users') === expected).toBe(true);
+  });
+
+  test('takes over from the plain field when a long text is pasted', async ({ page, standIn }) => {
+    const namespace = await edit(page, standIn, ['a', 'one\r\ntwo']);
+    await field(page, 'Value').fill(`${'x'.repeat(21_000)}\n`);
+    await expect(button(page, 'Find')).toBeVisible();
+    await expect(button(page, 'Use the plain field')).toHaveCount(0);
+    await reviewAndConfirm(page);
+    expect(storedText(namespace, 'a')).toBe(`${'x'.repeat(21_000)}\r\n`);
+  });
+
+  test('that cannot be loaded says so, and loads at the next try', async ({ page, standIn }) => {
+    await page.route('**/editor-page-*.js', (route) => route.abort(), { times: 1 });
+    await edit(page, standIn, ['a', '{"a":1}']);
+    await button(page, 'Try again').click();
+    await expect(field(page, 'Value')).toContainText('"a": 1');
+  });
+});
+
+test.describe('an encoded value', () => {
+  test('in gzip is edited as JSON, reviewed decoded and stored as gzip', async ({
+    page,
+    standIn,
+  }) => {
+    const namespace = await edit(page, standIn, ['a', gzipSync('{"on":true}')]);
+    await expect(field(page, 'Value')).toContainText('"on": true');
+    await field(page, 'Value').fill('{\n  "on": false\n}');
     await button(page, 'Review').click();
-    await expect(changedLines(page)).toHaveText([/"user 45678"/, /"admin 45678"/]);
+    await expect(shownText(page, /^Stored compressed as gzip/)).toBeVisible();
+    await expect(changedLines(page)).toHaveText([/"on": true/, /"on": false/]);
+    await expectAccessible(page);
+    await button(page, 'Show what is stored').click();
+    await expect(changedLines(page).first()).toHaveText(/00[0-9a-f]{2} {2}[0-9a-f]{2} /);
     await confirm(page);
-    expect(storedText(namespace, 'users') === stored.replace('user 45678', 'admin 45678')).toBe(
-      true,
-    );
+    expect(gunzipSync(namespace.get('a').bytes).toString()).toBe('{"on":false}');
+  });
+
+  test('in base64 opens as stored, and is edited decoded by choice', async ({ page, standIn }) => {
+    const namespace = await edit(page, standIn, ['a', btoa('closed today')]);
+    await expect(field(page, 'Value')).toHaveValue(btoa('closed today'));
+    await choose(page, 'Decoded base64');
+    await expect(field(page, 'Value')).toHaveValue('closed today');
+    await field(page, 'Value').fill('open today');
+    await reviewAndConfirm(page);
+    expect(storedText(namespace, 'a')).toBe(btoa('open today'));
+  });
+
+  test('that is damaged says so, and is kept as it is', async ({ page, standIn }) => {
+    await edit(page, standIn, ['a', gzipSync('{"on":true}').with(-6, 0)]);
+    await expect(shownText(page, /^This gzip value is damaged/)).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Keep existing binary' })).toBeChecked();
   });
 });
 

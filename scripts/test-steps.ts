@@ -3,9 +3,11 @@ import { execa } from 'execa';
 import which from 'which';
 import { buildWeb } from './build-web';
 import { ensureBrowser } from './ensure-browser';
+import { findBrowser } from './find-browser';
 import { CACHE_DIR, SERVER_DIR } from './paths';
 import { run, runInApp } from './run';
 
+const BUNDLES = join(CACHE_DIR, 'bundles');
 const TYPESCRIPT_PROJECTS = ['.', 'app', 'packages/core', 'packages/stand-in'];
 
 /** What `npm test` runs, quickest first. */
@@ -19,6 +21,7 @@ export const STEPS = new Map<string, () => Promise<unknown>>([
   ['go', testServer],
   ['components', () => runInApp`jest`],
   ['bundles', bundleForPhones],
+  ['bridge', testBridge],
   ['browser', testInBrowser],
 ]);
 
@@ -33,11 +36,20 @@ async function testServer() {
   await inServer`go test -race ./...`;
 }
 
+let bundled: Promise<unknown> | undefined;
+
 function bundleForPhones() {
   // Hermes ships no compiler for Linux on Arm.
   const options = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  const output = join(CACHE_DIR, 'bundles');
-  return runInApp`expo export --platform ios --platform android --output-dir ${output} ${options}`;
+  return (bundled ??= runInApp`expo export --platform ios --platform android --output-dir ${BUNDLES} ${options}`);
+}
+
+/** The app under the phones' presets, with the editor's page from their bundles in a browser. */
+async function testBridge() {
+  await ensureBrowser();
+  await bundleForPhones();
+  const env = { BUNDLES, CHROME_PATH: findBrowser() };
+  await runInApp({ env })`jest --config test/bridge/jest.config.js`;
 }
 
 async function testInBrowser() {

@@ -43,3 +43,11 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+
+// test/bridge gives the web view a real page.
+jest.mock('@expo/dom-webview', () => ({
+  WebView({ ref }) {
+    ref.current = { injectJavaScript() {} };
+    return null;
+  },
+}));

@@ -24,6 +24,9 @@ async function openDemoKey(name) {
 
 async function typeValue(text) {
   await press('Edit');
+  // The code editor needs a page, which test/bridge gives it. The choice lasts until the app closes.
+  const toggle = await find(/^Use the (plain field|code editor)$/);
+  if (toggle.props.accessibilityLabel === 'Use the plain field') await userEvent.press(toggle);
   await fireEvent.changeText(await screen.findByLabelText('Value', {}, patience), text);
 }
 

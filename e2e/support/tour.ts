@@ -52,8 +52,13 @@ export async function tour(page: Page, visit: (screen: string) => Promise<void>)
   await page.getByRole('tab', { name: 'Tree' }).click();
   await at('json-tree', /^(Fold|Unfold) all$/);
   await press('Edit');
-  const value = field(page, 'Value');
-  await value.fill((await value.inputValue()).replace('false', 'true'));
+  await press('Find');
+  await field(page, 'Find in value').fill('false');
+  await field(page, 'Replace with').fill('true');
+  await press('Replace');
+  await at('find', 'Replace all');
+  await press('Close find');
+  await at('editor-keys', 'Cursor left');
   await field(page, 'Metadata').clear();
   await at('key-editor', 'Review');
   await back();

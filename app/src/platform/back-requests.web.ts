@@ -18,9 +18,14 @@ export function useBackRequests(canGoBack: boolean, goBack: () => void): void {
       if (!dialogIsOpen()) goBack();
     }
 
+    // An Escape that something in the page has used, as to close Find, is no request to go back.
+    let press: KeyboardEvent | undefined;
+    const onKeyDown = (event: KeyboardEvent) => (press = event);
+
     // Dialogs close as Escape is released, so this listens then too, and ahead of them.
     function onKeyUp(event: KeyboardEvent) {
       if (event.key !== 'Escape' || event.isComposing || dialogIsOpen()) return;
+      if (press?.defaultPrevented) return;
       // Going back may open a question, which this same key would otherwise close.
       event.stopPropagation();
       goBack();
@@ -28,9 +33,11 @@ export function useBackRequests(canGoBack: boolean, goBack: () => void): void {
 
     addSpareEntry();
     window.addEventListener('popstate', onBack);
+    window.addEventListener('keydown', onKeyDown, true);
     window.addEventListener('keyup', onKeyUp, true);
     return () => {
       window.removeEventListener('popstate', onBack);
+      window.removeEventListener('keydown', onKeyDown, true);
       window.removeEventListener('keyup', onKeyUp, true);
     };
   }, [canGoBack, goBack]);

@@ -1,19 +1,23 @@
 import { planWrite, type Namespace } from '@cloud-kv/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import Code from 'lucide-react-native/icons/code';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
 import { currentApi, useConnectionStatus } from '../../state/session';
-import { Button, Notice, Screen } from '../../ui';
+import { Button, IconButton, Notice, Screen } from '../../ui';
 import { ExpirationField } from '../expiration';
 import { namespaceLabel } from '../keys';
 import { useReview } from '../plan';
 import { useAccessNotice } from '../sign-in';
-import { formFor, keyFormSchema, textProblem, toEdit, type KeyForm } from './key-form';
+import { Fields, ScrollingForm, useFormScroll } from './form-scroll';
+import { formFor, keyFormSchema, toEdit, type KeyForm } from './key-form';
 import { MetadataField } from './metadata-field';
 import { NameField } from './name-field';
-import type { ValueFile } from './read-value-file';
+import { useTextForm } from './text-form';
+import { useValueEdit } from './use-value-edit';
 import { ValueField } from './value-field';
 
 const serverNow = () => currentApi().serverNow();
@@ -29,13 +33,16 @@ type Props = {
 
 export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   const [defaultValues] = useState(() => formFor(opened, prefix, serverNow()));
-  const { control, formState, handleSubmit, setError, trigger } = useForm({
+  const { control, formState, handleSubmit, trigger } = useForm({
     defaultValues,
     resolver,
     mode: 'onChange',
   });
-  const [file, setFile] = useState<ValueFile>();
-  const releaseDraft = useDraftGuard(formState.isDirty);
+  const value = useValueEdit(opened?.value);
+  const textForm = useTextForm(value.edit);
+  const scroll = useFormScroll();
+  const [valueProblem, setValueProblem] = useState<string | null>(null);
+  const releaseDraft = useDraftGuard(formState.isDirty || value.isDirty);
   const review = useReview();
   const accessNotice = useAccessNotice(namespace.account, 'write');
   const { online } = useConnectionStatus();
@@ -45,10 +52,11 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   // That field may be below the fold, with nothing in sight to say why Review is disabled.
   const expiresTooSoon = formState.errors.expiration && !formState.dirtyFields.expiration;
 
-  function reviewEdit(form: KeyForm) {
-    const problem = textProblem(form);
-    if (problem) return setError('parts', { message: problem });
-    const edit = { namespace, ...toEdit(form, opened, file?.value.bytes) };
+  async function reviewEdit(form: KeyForm) {
+    const saved = await value.save();
+    setValueProblem('problem' in saved ? saved.problem : null);
+    if ('problem' in saved) return;
+    const edit = { namespace, ...toEdit(form, opened, saved.bytes) };
     review((api) => planWrite(api, edit), {
       onDone() {
         releaseDraft();
@@ -57,32 +65,62 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
     });
   }
 
+  const reviewButton = (
+    <Button
+      label="Review"
+      variant="primary"
+      compact={scroll.isHeld}
+      busy={formState.isSubmitting}
+      disabled={!formState.isValid || !value.isReady || !online}
+      onPress={() => void handleSubmit(reviewEdit)()}
+    />
+  );
+  // Above the keyboard there is room for the text and its keys, but not for a footer too.
+  const hasNoFooter = scroll.isHeld && !accessNotice && !valueProblem && !expiresTooSoon;
+  const isBare = opened !== null && textForm.isCode;
+
   return (
     <Screen
       title={opened ? 'Edit key' : 'New key'}
       subtitle={namespaceLabel(namespace)}
+      body="fill"
+      actions={
+        hasNoFooter
+          ? reviewButton
+          : value.fitsField && (
+              <IconButton
+                label={textForm.isCode ? 'Use the plain field' : 'Use the code editor'}
+                icon={textForm.isCode ? TextCursorInput : Code}
+                onPress={textForm.toggle}
+              />
+            )
+      }
       footer={
-        accessNotice ?? (
-          <>
-            {expiresTooSoon && (
-              <Notice tone="warning">
-                This key is about to expire. To save it, change its expiration.
-              </Notice>
-            )}
-            <Button
-              label="Review"
-              variant="primary"
-              disabled={!formState.isValid || !online}
-              onPress={() => void handleSubmit(reviewEdit)()}
-            />
-          </>
-        )
+        hasNoFooter
+          ? null
+          : (accessNotice ?? (
+              <>
+                {expiresTooSoon && (
+                  <Notice tone="warning">
+                    This key is about to expire. To save it, change its expiration.
+                  </Notice>
+                )}
+                {valueProblem && <Notice tone="danger">{valueProblem}</Notice>}
+                {reviewButton}
+              </>
+            ))
       }
     >
-      <NameField control={control} fixed={opened !== null} />
-      <ValueField control={control} stored={opened?.value} file={file} onFile={setFile} />
-      <ExpirationField control={control} name="expiration" />
-      <MetadataField control={control} />
+      <ScrollingForm scroll={scroll}>
+        <Fields wide={isBare}>
+          <NameField control={control} fixed={opened !== null} bare={isBare} />
+        </Fields>
+        <ValueField value={value} form={textForm} scroll={scroll} />
+        <Fields>
+          <ExpirationField control={control} name="expiration" />
+          <MetadataField control={control} />
+        </Fields>
+      </ScrollingForm>
     </Screen>
   );
 }

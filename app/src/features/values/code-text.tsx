@@ -1,4 +1,4 @@
-import type { Span as CodeSpan, SpanKind } from '@cloud-kv/core';
+import { RIGHT_TO_LEFT, type Span as CodeSpan, type SpanKind } from '@cloud-kv/core';
 import type { ComponentProps } from 'react';
 import type { TextStyle } from 'react-native';
 import { makeStyles, Span, Text } from '../../ui';
@@ -9,7 +9,6 @@ type Props = ComponentProps<typeof Text> & {
   mark?: TextStyle;
 };
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** Two right-to-left tokens would trade places around it, so that a name looks like its value. */

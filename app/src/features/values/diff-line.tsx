@@ -33,7 +33,7 @@ export const DiffLine = memo(function DiffLine({ row, onUnfold }: Props) {
   if (row.kind === 'skip') {
     return (
       <Text variant="caption" color="muted" style={styles.skip}>
-        {formatQuantity(row.characters, 'unchanged character')}
+        {formatQuantity(row.count, `unchanged ${row.unit}`)}
       </Text>
     );
   }

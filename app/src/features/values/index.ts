@@ -5,6 +5,7 @@ export { FoldedFact } from './folded-fact';
 export { MetadataFact } from './metadata-fact';
 export { TextSheet } from './text-sheet';
 export { TYPE_NAMES } from './type-names';
+export { useFinished } from './use-finished';
 export { useJsonTree } from './use-json-tree';
 export { ValueDiff } from './value-diff';
 export type { ValueEditing } from './value-editing';

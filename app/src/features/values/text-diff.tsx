@@ -19,10 +19,11 @@ import { useLazyRows } from './use-lazy-rows';
 const ROWS_PER_PAGE = 60;
 const NONE: ReadonlySet<number> = new Set();
 
+/** The rows that differ: lines of text, or of a hex dump. */
 export function TextDiff({
   difference,
 }: {
-  difference: Extract<ValueDifference, { kind: 'text' }>;
+  difference: Exclude<ValueDifference, { kind: 'same' }>;
 }) {
   const styles = useStyles();
   const [options, setOptions] = useState({ asStored: false, unfolded: NONE });
@@ -34,9 +35,11 @@ export function TextDiff({
   );
 
   const respaced = rows.some((row) => row.kind === 'respaced');
-  const notes = respaced
-    ? [...difference.notes, 'Whitespace between tokens changes']
-    : difference.notes;
+  const isJson = difference.kind === 'text' && difference.isJson;
+  const notes = [
+    ...(difference.kind === 'text' ? difference.notes : []),
+    ...(respaced ? ['Whitespace between tokens changes'] : []),
+  ];
 
   return (
     <Stack gap="sm">
@@ -53,9 +56,9 @@ export function TextDiff({
         </View>
       )}
       {done && rows.length === 0 && <Text color="muted">The value is empty</Text>}
-      {(!done || difference.isJson) && (
+      {(!done || isJson) && (
         <Inline wrap style={styles.controls}>
-          {difference.isJson && (
+          {isJson && (
             <Chip
               label="As stored"
               selected={options.asStored}

@@ -21,16 +21,18 @@ export function FieldFrame({
   counter,
   accessory,
   children,
-}: FieldFrameProps & { children: ReactNode }) {
+}: Omit<FieldFrameProps, 'label'> & { label: string | null; children: ReactNode }) {
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <View style={styles.heading}>
-        <Text variant="label" aria-hidden>
-          {label}
-        </Text>
-        {accessory && <View style={styles.accessory}>{accessory}</View>}
-      </View>
+      {label !== null && (
+        <View style={styles.heading}>
+          <Text variant="label" aria-hidden>
+            {label}
+          </Text>
+          {accessory && <View style={styles.accessory}>{accessory}</View>}
+        </View>
+      )}
       {children}
       {Boolean(error || hint || counter) && (
         <View style={styles.notes}>

@@ -11,6 +11,8 @@ export type TextFieldProps = FieldFrameProps &
     /** For text that will be stored: monospace, and nothing corrected. */
     verbatim?: boolean;
     secure?: boolean;
+    /** Read-only text that explains itself: no label in sight, and no box. */
+    bare?: boolean;
     /** How many lines a multiline field shows before it scrolls. */
     lines?: number;
     ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -24,6 +26,7 @@ export function TextField({
   accessory,
   verbatim,
   secure,
+  bare,
   lines = 5,
   onFocus,
   onBlur,
@@ -36,7 +39,13 @@ export function TextField({
   const invalid = Boolean(error || counter?.over);
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} counter={counter} accessory={accessory}>
+    <FieldFrame
+      label={bare ? null : label}
+      error={error}
+      hint={hint}
+      counter={counter}
+      accessory={accessory}
+    >
       <TextInput
         {...((verbatim || secure) && verbatimInput({ multiline: input.multiline, secure }))}
         {...input}
@@ -62,6 +71,7 @@ export function TextField({
             textAlignVertical: 'top',
           },
           locked && styles.locked,
+          bare && styles.bare,
           focused && styles.focused,
           invalid && styles.invalid,
         ]}
@@ -81,6 +91,13 @@ const useStyles = makeStyles((theme) => ({
     borderColor: theme.control,
   },
   locked: { backgroundColor: theme.raised, borderColor: theme.border },
+  bare: {
+    minHeight: 44,
+    padding: 0,
+    borderWidth: 0,
+    backgroundColor: theme.page,
+    fontWeight: '700',
+  },
   focused: {
     outlineStyle: 'solid',
     outlineWidth: 2,

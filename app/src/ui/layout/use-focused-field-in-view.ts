@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type RefObject } from 'react';
 import { Platform, TextInput, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 import { space } from '../theme/tokens';
 
@@ -9,10 +9,12 @@ const margin = space.xxl;
  * Props for a scroll view that the keyboard shrinks. Android and browsers bring the focused field
  * back into view by themselves; iOS does not do so for a multiline one.
  */
-export function useFocusedFieldInView() {
+export function useFocusedFieldInView(): ScrollViewProps & {
+  ref: RefObject<ScrollViewInstance | null>;
+} {
   const ref = useRef<ScrollViewInstance>(null);
   const offset = useRef(0);
-  if (Platform.OS !== 'ios') return {};
+  if (Platform.OS !== 'ios') return { ref };
 
   const handlers: ScrollViewProps = {
     onScroll({ nativeEvent }) {

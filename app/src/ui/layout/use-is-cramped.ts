@@ -9,6 +9,9 @@ function onKeyboardChange(listener: () => void) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
+export const useIsKeyboardOpen = () =>
+  useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+
 /** True while the keyboard is open on a phone held sideways, where it leaves about three rows. */
 export function useIsCramped(): boolean {
   const isShort = useWindowDimensions().height < 480;

@@ -1,5 +1,5 @@
 import { BYTE_ORDER_MARK, withoutByteOrderMark } from '../model/stored-value';
-import { matchItems } from './diff/match-items';
+import { matchLines } from './diff/match-lines';
 import { lineEndsOf } from './text-lines';
 
 const LINE_END = /\r\n?|\n/g;
@@ -8,15 +8,21 @@ const UNIFORM_ENDS = { LF: '\n', CRLF: '\r\n', CR: '\r' };
 /** The text as an input can hold it: no byte-order mark to delete unseen, and only LF. */
 export const toEditable = (stored: string) => withoutByteOrderMark(stored).replace(/\r\n?/g, '\n');
 
+const linesOf = (whole: string) =>
+  whole
+    .split('\n')
+    .map((text) => ({ text }))
+    .values();
+
 /** Each line keeps its own end. A new line takes the end of the one that it replaces or follows. */
 function restoreMixedEnds(stored: string, edited: string): string {
   const ends = stored.match(LINE_END) ?? [];
-  const stretches = matchItems(toEditable(stored).split('\n'), edited.split('\n'), String);
+  const stretches = matchLines(linesOf(toEditable(stored)), linesOf(edited));
   const pieces: string[] = [];
   let oldAt = 0;
   let end = ends[0] ?? '\n';
   for (const { before, after } of stretches) {
-    after.forEach((line, i) => {
+    after.forEach(({ text: line }, i) => {
       const follows = pieces.at(-1);
       end = (i < before.length && ends[oldAt + i]) || end;
       // A CR and then an LF would be read back as one line end.

@@ -1,4 +1,4 @@
-export { decodersFor, decodeValue, type Decoded } from './decoders/decode-value';
+export { decodersFor, decodeValue, editableEncoding, type Decoded } from './decoders/decode-value';
 export type { Decoder } from './decoders/decoder';
 export {
   imageType,
@@ -9,7 +9,14 @@ export {
   type ValueType,
 } from './detect-type';
 export type { DiffRow } from './diff/diff-rows';
-export { diffValues, type ValueDifference } from './diff/diff-values';
+export { diffValues, type DecodedDifference, type ValueDifference } from './diff/diff-values';
+export {
+  openForEditing,
+  saveEdited,
+  startsAsContainer,
+  type EditableValue,
+} from './editing/editable-value';
+export { createTextDraft, type TextDraft } from './editing/text-draft';
 export { fromEditable, toEditable } from './editable-text';
 export { readFlag, type Flag } from './flag';
 export { hexRows } from './hex-rows';
@@ -23,7 +30,7 @@ export {
   type FieldEdit,
   type FieldInput,
 } from './json/edit-field';
-export { formatJson } from './json/format-json';
+export { formatJson, minifyJson } from './json/format-json';
 export {
   markOf,
   startDraft,
@@ -33,11 +40,12 @@ export {
   type JsonDraft,
 } from './json/json-draft';
 export { isInside, type FieldPlace } from './json/json-field';
+export { describeJsonProblem, findJsonProblem } from './json/json-problem';
 export { jsonRows } from './json/json-rows';
 export { jsonSpans } from './json/json-spans';
 export { containerAt, findNodes, rootPlace, treeNodes, type TreeNode } from './json/json-tree';
 export { metadataProblem } from './json/metadata-problem';
-export type { Lazy, Row, Span, SpanKind } from './row';
-export { findInParts, splitIntoParts, type PartPlace } from './text-parts';
+export { RIGHT_TO_LEFT } from './reveal-span';
+export { atOnce, type Lazy, type Row, type Span, type SpanKind } from './row';
 export { textRows } from './text-rows';
 export { hasUnixTimes, withDates } from './unix-times';

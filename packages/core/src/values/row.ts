@@ -21,3 +21,8 @@ export type Row = { depth: number; spans: Span[]; continued: boolean };
  * to show yet, so that the reader can hand the thread back to the screen.
  */
 export type Lazy<Item, Result = void> = Generator<Item | null, Result, void>;
+
+/** Runs lazy work to its end without a pause. */
+export function atOnce<Result>(steps: Lazy<never, Result>): Result {
+  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
+}

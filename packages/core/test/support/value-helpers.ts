@@ -33,3 +33,11 @@ export const jsonText = fc.letrec((tie) => ({
     ),
   ),
 })).value;
+
+/** `jsonText`, more often than not with one character put in, taken out or replaced. */
+export const damagedJson = fc
+  .tuple(jsonText, fc.nat(), fc.nat(1), fc.constantFrom('', '', ...'{}[]",:\\ 1a\n\x01\x03\ufeff'))
+  .map(([text, pick, cut, put]) => {
+    const at = pick % text.length;
+    return text.slice(0, at) + put + text.slice(at + cut);
+  });

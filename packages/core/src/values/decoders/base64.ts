@@ -1,4 +1,4 @@
-import { concatBytes, decodeAnyBase64 } from '../../model/bytes';
+import { concatBytes, decodeAnyBase64, encodeBase64, encodeUtf8 } from '../../model/bytes';
 import { checkDecodedSize, readsAsText, succeeds, type Decoder } from './decoder';
 
 const SAMPLE_CHARS = 1_024;
@@ -11,6 +11,24 @@ const VARIETY = [/[g-z]/, /[G-Z]/, /[\d+/=]/];
 const LEAST_BINARY_CHARS = 16;
 
 const payloadOf = (text: string) => text.replace(DATA_URL_START, '').replace(/\s/g, '');
+
+/** Standard base64 in the style of `like`: its data URL, alphabet, padding, lines and last line end. */
+function restyle(standard: string, like: string): string {
+  const start = DATA_URL_START.exec(like)?.[0] ?? '';
+  const body = like.slice(start.length).trimEnd();
+  const payload = payloadOf(body);
+  const lacksPadding = payload.length % 4 !== 0;
+  // Where the text does not show one of the two, they go together as they do in base64url.
+  const isUrlSafe = /[-_]/.test(payload) || (lacksPadding && !/[+/]/.test(payload));
+  const isPadded = payload.endsWith('=') || !(lacksPadding || isUrlSafe);
+
+  let text = isPadded ? standard : standard.replaceAll('=', '');
+  if (isUrlSafe) text = text.replaceAll('+', '-').replaceAll('/', '_');
+  const lineEnd = /\r?\n/.exec(body);
+  if (lineEnd?.index)
+    text = text.replace(new RegExp(`.{${lineEnd.index}}(?=.)`, 'g'), `$&${lineEnd[0]}`);
+  return start + text + like.slice(start.length + body.length);
+}
 
 export const base64: Decoder = {
   label: 'base64',
@@ -34,5 +52,10 @@ export const base64: Decoder = {
       yield null;
     }
     return concatBytes(pieces);
+  },
+  *encode(content, like) {
+    const standard = encodeBase64(content);
+    yield null;
+    return encodeUtf8(restyle(standard, like.text ?? ''));
   },
 };

@@ -6,10 +6,15 @@ import { TooLargeError, type Decoder } from './decoder';
 import { jwt, jwtExpiry } from './jwt';
 import { messagePack } from './message-pack';
 
+/** One encoding, and the value that it was taken off. */
+export type Wrapping = { decoder: Decoder; encoded: InspectedValue };
+
 export type Decoded =
   | {
       value: InspectedValue;
       /** The encodings that were taken off, outermost first. */
+      wrappings: Wrapping[];
+      /** Their labels. */
       layers: string[];
       /** Set for a JWT, whose signature is never checked. `expiry` is in Unix seconds. */
       token: { expiry: number | null } | null;
@@ -23,11 +28,15 @@ const MOST_LAYERS = 3;
 export const decodersFor = (value: InspectedValue) =>
   DECODERS.filter((decoder) => decoder.fits(value));
 
+/** The encoding of this value that an edit can be stored in again, if it has one. */
+export const editableEncoding = (value: InspectedValue): Decoder | undefined =>
+  decodersFor(value).find((decoder) => decoder.encode);
+
 /** Decodes a value for viewing, and goes on while the result is binary that another decoder fits. */
 export function* decodeValue(
   encoded: InspectedValue,
   decoder: Decoder,
-  outer: string[] = [],
+  outer: Wrapping[] = [],
 ): Lazy<never, Decoded> {
   let value: InspectedValue;
   try {
@@ -40,9 +49,15 @@ export function* decodeValue(
           : `This value is damaged, or is not ${decoder.label}`,
     };
   }
-  const layers = [...outer, decoder.label];
+  const wrappings = [...outer, { decoder, encoded }];
+  const layers = wrappings.map((wrapping) => wrapping.decoder.label);
   const [inner] = value.type === 'binary' && layers.length < MOST_LAYERS ? decodersFor(value) : [];
-  if (inner) return yield* decodeValue(value, inner, layers);
+  if (inner) return yield* decodeValue(value, inner, wrappings);
   const isToken = decoder === jwt && value.type === 'json';
-  return { value, layers, token: isToken ? { expiry: jwtExpiry(value.text ?? '') } : null };
+  return {
+    value,
+    wrappings,
+    layers,
+    token: isToken ? { expiry: jwtExpiry(value.text ?? '') } : null,
+  };
 }

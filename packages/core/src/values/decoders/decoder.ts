@@ -2,7 +2,7 @@ import type { InspectedValue } from '../detect-type';
 import type { Lazy } from '../row';
 
 /** The most that a decoder will produce. A few kilobytes of gzip can hold gigabytes. */
-const MAX_DECODED_BYTES = 5 * 1024 * 1024;
+export const MAX_DECODED_BYTES = 5 * 1024 * 1024;
 
 export type Decoder = {
   label: string;
@@ -10,6 +10,10 @@ export type Decoder = {
   fits(value: InspectedValue): boolean;
   /** Throws on damaged input, and a `TooLargeError` past the cap. */
   decode(value: InspectedValue): Lazy<never, Uint8Array>;
+  /** Encodes new content in the same variant as `like`. A view that loses something has none. */
+  encode?(content: Uint8Array, like: InspectedValue): Lazy<never, Uint8Array>;
+  /** Whether `content` is all that `encoded` holds, where `decode` does not make sure of that. */
+  holdsOnly?(encoded: Uint8Array, content: Uint8Array): Lazy<never, boolean>;
 };
 
 export class TooLargeError extends Error {}

@@ -16,7 +16,7 @@ export type DiffRow =
   /** Unchanged lines, which its `id` can unfold. `path` is where the next change lies. */
   | { kind: 'fold'; id: number; lines: number; path: string | null }
   /** An unchanged stretch too long to count its lines. */
-  | { kind: 'skip'; characters: number }
+  | { kind: 'skip'; count: number; unit: 'character' | 'byte' }
   /** Comes once, where whitespace first differs that the layout does not show. */
   | { kind: 'respaced' };
 
@@ -87,7 +87,7 @@ export function* diffRows(
   }
 
   for (const excerpt of excerpts(before, after, layout)) {
-    if (excerpt.skipped > 0) yield { kind: 'skip', characters: excerpt.skipped };
+    if (excerpt.skipped > 0) yield { kind: 'skip', count: excerpt.skipped, unit: 'character' };
     // Paths are known only to a walk that began at the start of the value.
     const hasPaths = excerpt.skipped === 0;
     let unchanged: DiffLine[] = [];

@@ -1,3 +1,4 @@
+import { deflateSync, gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { compactJson } from '..';
@@ -182,7 +183,7 @@ test('the changed ranges turn one text into the other, however it repeats', () =
   );
 });
 
-test('binary values are only described, and equal values are the same', () => {
+test('binary values are described, and equal values are the same', () => {
   const bytes = Uint8Array.of(0xff, 1, 2, 3, 4, 5);
   expect(diffBytes(bytes.subarray(0, 5), bytes.slice(0, 5)).kind).toBe('same');
   expect(diffBytes(bytes, bytes.with(5, 9)).kind).toBe('binary');
@@ -192,4 +193,50 @@ test('binary values are only described, and equal values are the same', () => {
     after: { type: 'json' },
   });
   expect(diff('a', 'a').kind).toBe('same');
+});
+
+test('other binary shows the rows of hex that differ, and only those', () => {
+  const bytes = Uint8Array.from({ length: 200_003 }, (_, at) => 0xff - (at % 4));
+  const rows = (after) => drain(diffBytes(bytes, after).rows()).items;
+  expect(rows(bytes.with(100_001, 0x41)).map((row) => row.count ?? describeRow(row))).toEqual([
+    100_000,
+    '-186a0  ff «fe» fd fc ff fe fd fc  ........',
+    '+186a0  ff «41» fd fc ff fe fd fc  .A......',
+    99_995,
+  ]);
+  expect(rows(bytes.subarray(0, -4)).map(describeRow)).toEqual([
+    'skip',
+    '-30d38  ff fe fd fc ff fe fd «fc»  ........',
+    '+30d38  ff fe fd fc ff fe fd     .......',
+    '-30d40  «ff» «fe» «fd»                 ...',
+  ]);
+});
+
+describe('encoded values', () => {
+  const decoded = (...sides) => drain(diffBytes(...sides).decoded()).result;
+
+  test('are compared decoded', () => {
+    const { layers, difference } = decoded(gzipSync('{"price":10}'), gzipSync('{"price":12}'));
+    expect(layers).toEqual({ before: ['gzip'], after: ['gzip'] });
+    expect(drain(difference.rows()).items.map(describeRow)).toEqual([
+      ' {',
+      '-"price": «10»',
+      '+"price": «12»',
+      ' }',
+    ]);
+  });
+
+  test('tell a change of encoding from a change of content', () => {
+    expect(decoded(deflateSync('{"a":1}'), encodeUtf8('{"a":1}'))).toEqual({
+      layers: { before: ['deflate'], after: [] },
+      breaksJson: false,
+      difference: { kind: 'same' },
+    });
+    expect(decoded(gzipSync('{"a":1}'), gzipSync('{"a":1')).breaksJson).toBe(true);
+  });
+
+  test('stand as they are if damaged, or if base64 only by their alphabet', () => {
+    expect(decoded(gzipSync('one').subarray(0, 14), null)).toBeNull();
+    expect(decoded(encodeUtf8('kR9v/2Zq+Xw8Lm3TgH7pYb1N'), null)).toBeNull();
+  });
 });

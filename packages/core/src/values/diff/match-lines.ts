@@ -1,9 +1,8 @@
-import type { DiffLine } from './layouts';
 import { matchItems, type Stretch } from './match-items';
 
 const BLOCK_LINES = 1_000;
 
-function fill(block: DiffLine[], lines: Iterator<DiffLine, void>) {
+function fill<Line>(block: Line[], lines: Iterator<Line, void>) {
   while (block.length < BLOCK_LINES) {
     const next = lines.next();
     if (next.done) return;
@@ -12,12 +11,12 @@ function fill(block: DiffLine[], lines: Iterator<DiffLine, void>) {
 }
 
 /** Lines up two texts a block at a time, so that no step takes long however much has changed. */
-export function* matchLines(
-  oldLines: Iterator<DiffLine, void>,
-  newLines: Iterator<DiffLine, void>,
-): Generator<Stretch<DiffLine>, void, void> {
-  let before: DiffLine[] = [];
-  let after: DiffLine[] = [];
+export function* matchLines<Line extends { text: string }>(
+  oldLines: Iterator<Line, void>,
+  newLines: Iterator<Line, void>,
+): Generator<Stretch<Line>, void, void> {
+  let before: Line[] = [];
+  let after: Line[] = [];
   for (;;) {
     fill(before, oldLines);
     fill(after, newLines);

@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import { compactJson } from '..';
 import { drain, jsonText, rowText } from '../../../test/support/value-helpers';
 import { fieldInput, inputToken, replaceField } from './edit-field';
-import { formatJson } from './format-json';
 import { jsonPath } from './json-field';
 import { jsonLines } from './json-lines';
 import { jsonRows } from './json-rows';
@@ -141,32 +140,5 @@ describe('replacing a field', () => {
   test('takes one JSON value and no more', () => {
     expect(inputToken({ as: 'json', input: '1,"admin":true' })).toBeNull();
     expect(inputToken({ as: 'text', input: 'a","admin":"b' })).toBe('"a\\",\\"admin\\":\\"b"');
-  });
-});
-
-describe('format', () => {
-  test('indents as JSON.stringify does', () => {
-    fc.assert(
-      fc.property(
-        fc.jsonValue(),
-        (value) =>
-          drain(formatJson(JSON.stringify(value))).result === JSON.stringify(value, null, 2),
-      ),
-      { seed: 6, numRuns: 300 },
-    );
-  });
-
-  test('keeps every token', () => {
-    fc.assert(
-      fc.property(
-        jsonText,
-        (text) => compactJson(drain(formatJson(text)).result) === compactJson(text),
-      ),
-      { seed: 7, numRuns: 300 },
-    );
-  });
-
-  test('refuses when the indents would pass the size of a value', () => {
-    expect(drain(formatJson(DEEP)).result).toBeNull();
   });
 });

@@ -8,6 +8,7 @@ export const MAX_JSON_DEPTH = 1000;
 
 const SPACE = /[ \t\r\n\ufeff]*/y;
 const BARE_WORD = /[^ \t\r\n",:[\]{}]+/y;
+const UP_TO_QUOTE_OR_COMMA = /[^",]*/y;
 // These repeat a bounded number of times, as each repeat takes room on the engine's stack.
 const UP_TO_BRACKET = /(?:[^"[\]{}]+|"[^"\\]*"){0,256}/y;
 const STRING_BODY = /(?:[^"\\]+|\\[^]){0,1024}/y;
@@ -44,6 +45,17 @@ function closingQuote(text: string, from: number): number {
 }
 
 const stringEnd = (text: string, from: number) => closingQuote(text, from) + 1 || text.length;
+
+/** Where the string ends that opens at `start`, with pauses for one that is all escapes. */
+export function* longStringEnd(text: string, start: number): Lazy<never, number> {
+  for (let at = start + 1; ;) {
+    const next = matchEnd(STRING_BODY, text, at);
+    if (text[next] === '"') return next + 1;
+    if (next === at) return text.length;
+    at = next;
+    yield null;
+  }
+}
 
 export const tokenEnd = (text: string, at: number) =>
   text[at] === '"' ? stringEnd(text, at + 1) : Math.max(at + 1, matchEnd(BARE_WORD, text, at));
@@ -97,27 +109,30 @@ export function valueEnd(text: string, start: number): number {
 }
 
 /**
- * Needs no scan from the start: a quote followed by what cannot follow a string must open one,
- * and such a quote is seldom more than a few back.
+ * `offset`, or the opening quote of the string that it is inside of. `floor` is a place outside any
+ * string, but the scan seldom gets back to it: a quote followed by what cannot follow a string must
+ * open one.
  */
-function isInsideString(text: string, offset: number): boolean {
+export function outsideStrings(text: string, offset: number, floor = 0): number {
+  let nearest: number | undefined;
   let inside = false;
-  for (let quote = offset; quote > 0;) {
+  for (let quote = offset; quote > floor;) {
     quote = text.lastIndexOf('"', quote - 1);
-    if (quote < 0 || isEscaped(text, quote)) continue;
+    if (quote < floor || isEscaped(text, quote)) continue;
+    nearest ??= quote;
     inside = !inside;
     if (!FOLLOWS_A_STRING.includes(text.charAt(quote + 1))) break;
   }
-  return inside;
+  return inside ? nearest! : offset;
 }
+
+/** The next quote or comma from `at` on, or the text's end. */
+export const nextQuoteOrComma = (text: string, at: number) =>
+  Math.min(matchEnd(UP_TO_QUOTE_OR_COMMA, text, at), text.length);
 
 /** The place just after the first comma between tokens from `offset` on, or the text's end. */
 export function afterNextComma(text: string, offset: number): number {
-  const quoteOrComma = /[",]/g;
-  quoteOrComma.lastIndex = isInsideString(text, offset) ? stringEnd(text, offset) : offset;
-  for (let match; (match = quoteOrComma.exec(text));) {
-    if (match[0] === ',') return match.index + 1;
-    quoteOrComma.lastIndex = stringEnd(text, match.index + 1);
-  }
-  return text.length;
+  let at = nextQuoteOrComma(text, outsideStrings(text, offset));
+  while (text[at] === '"') at = nextQuoteOrComma(text, stringEnd(text, at + 1));
+  return Math.min(at + 1, text.length);
 }
