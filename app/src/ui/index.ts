@@ -31,7 +31,8 @@ export { SafeFrame } from './layout/safe-frame';
 export { FooterBesideContext, Screen } from './layout/screen';
 export { Section } from './layout/section';
 export { Inline, Stack } from './layout/stack';
-
+export { useFocusedFieldInView } from './layout/use-focused-field-in-view';
+export { useIsKeyboardOpen } from './layout/use-is-cramped';
 export { WayBackContext } from './layout/way-back';
 export { askToConfirm, ConfirmationHost } from './overlays/confirmation';
 export { Cover, LockedContext } from './overlays/cover';
@@ -46,6 +47,6 @@ export { visibleText } from './text/visible-text';
 export { makeStyles } from './theme/make-styles';
 export { ThemeProvider } from './theme/theme-provider';
 export type { Tone } from './theme/themes';
-export { hairline, radius, space, touchTarget, typography } from './theme/tokens';
+export { hairline, radius, readableWidth, space, touchTarget, typography } from './theme/tokens';
 export { useIsSideways, useLayout } from './theme/use-layout';
 export { useTheme } from './theme/use-theme';

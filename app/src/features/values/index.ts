@@ -6,6 +6,7 @@ export { MetadataFact } from './metadata-fact';
 export { TextSheet } from './text-sheet';
 export { TYPE_NAMES } from './type-names';
 export { UnloadedValue } from './unloaded-value';
+export { useFinished } from './use-finished';
 export { useJsonTree } from './use-json-tree';
 export { ValueDiff } from './value-diff';
 export type { ValueEditing } from './value-editing';
