@@ -105,6 +105,8 @@ export function resultOf(
 export function rewriteSkip(operation: Operation, held: Version | null): string | null {
   const rewrite = rewriteOf(operation);
   if (!rewrite || !held || (rewrite.part === 'value' && !hasValue(held))) return null;
+  const { only } = operation.value as { only?: Version };
+  if (only && !matches(only, held)) return 'It has changed, perhaps by the unconfirmed write';
   const result = rewritten(rewrite, held);
   return changesNothing(result) ? (result.problem ?? SAME) : null;
 }

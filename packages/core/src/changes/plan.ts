@@ -44,7 +44,8 @@ export type FileValue = Expiry & {
 export type ValueSource =
   | { from: 'hand'; record: KeyWrite }
   | { from: 'source' }
-  | { from: 'itself'; transform: Transform }
+  /** With `only`, any other version is left alone: it may be this transform's own result. */
+  | { from: 'itself'; transform: Transform; only?: Version }
   | FileValue;
 
 export type Operation = KeyPlace & {

@@ -11,7 +11,7 @@ import type { Kv } from '../store/store';
 import { createBreather } from '../time/slicing';
 import { isJson } from '../values/detect-type';
 import { compactJson } from '../values/json/compact-json';
-import type { Lazy } from '../values/row';
+import { atOnce, type Lazy } from '../values/row';
 import { compileTransform, type Transformer } from '../values/transforms/text-transform';
 import type { KeyPlace, Operation, Rewrite } from './plan';
 
@@ -71,12 +71,7 @@ function stepsOf(rewrite: Rewrite, held: Version) {
   return rewriters.get(rewrite)!(held);
 }
 
-export function rewritten(rewrite: Rewrite, held: Version): Rewritten {
-  const steps = stepsOf(rewrite, held);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
+export const rewritten = (rewrite: Rewrite, held: Version) => atOnce(stepsOf(rewrite, held));
 
 export const changesNothing = ({ parts }: Rewritten) => Object.keys(parts).length === 0;
 

@@ -8,6 +8,7 @@ import { FAST_READER_LOSS } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import type { Run } from '../executor/run';
 import type { JournalEntry } from '../journal';
+import { needsItsKey } from '../operation';
 import type { KeyPlace, KeyPlan, OnProgress, Operation } from '../plan';
 import { danger, definePlan, listed, note } from './define-plan';
 import { findExisting, rowsByNameOf } from './find-keys';
@@ -161,9 +162,11 @@ export async function planAgain(
       const place = targets.placeAt(row, name);
       const needed = typeof needs === 'number' ? newRows.get(needs) : needs;
       const isStranded = typeof needs === 'number' && needed === undefined;
-      const needsRecord = action === 'delete' || action === 'export' || value?.from === 'itself';
+      const needsRecord = needsItsKey({ action, value });
+      const mayBeDone = value?.from === 'itself' && run.outcome(rows[row]!) === 'unconfirmed';
       return {
-        ...{ action, value, ...place, needs: needed },
+        ...{ action, ...place, needs: needed },
+        value: mayBeDone ? { ...value, only: expects ?? undefined } : value,
         // A key that must exist and is not listed is read, to tell.
         expects: place.expects ?? (needsRecord ? (expects ?? {}) : null),
         anyVersion: action === 'export' && anyVersion,
