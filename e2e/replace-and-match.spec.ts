@@ -76,6 +76,24 @@ test('a host is replaced in values, but not where that breaks JSON or in binary'
   expect(namespace.get('logo').metadata).toBe('{"v":2}');
 });
 
+test('what a search of values finds can be replaced from there', async ({ page, standIn }) => {
+  const namespace = standIn.main.addNamespace('CONFIG', {
+    keys: ['old.example', 'other'].map((value, at) => [`k${at}`, value]),
+  });
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
+  await button(page, 'Search').click();
+  await page.getByRole('radio', { name: 'Values' }).click();
+  await field(page, 'Search for').fill('old');
+  await button(page, 'Search 2 values').click();
+  await button(page, 'Replace in values').click();
+  await expect(field(page, 'Find')).toHaveValue('old');
+  await field(page, 'Replace with').fill('new');
+  await button(page, 'Review').click();
+  await button(page, 'Confirm: replace in 1 key').click();
+  await expectHeading(page, 'Done');
+  expect(storedText(namespace, 'k0')).toBe('new.example');
+});
+
 test('a branch is restored from its CSV export, which an incomplete one cannot do', async ({
   page,
   standIn,
@@ -110,6 +128,36 @@ test('a branch is restored from its CSV export, which an incomplete one cannot d
   await button(page, 'Confirm: import 1 key, delete 1').click();
   await expectHeading(page, 'Done');
   expect(namespace.snapshot()).toEqual(before);
+});
+
+test('a namespace is compared with a spreadsheet, and synced from it', async ({
+  page,
+  standIn,
+}) => {
+  const namespace = standIn.main.addNamespace('LINKS', {
+    keys: [
+      ['/a', 'https://example.com/old', { metadata: '{"v":1}' }],
+      ['/b', 'https://example.com/b'],
+    ],
+  });
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'LINKS');
+  await button(page, 'More').click();
+  await button(page, 'Compare').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Compare with a file').click();
+  const rows = 'Short link;Target\n/a;https://example.com/new\n/b;https://example.com/b\n';
+  await (
+    await chooser
+  ).setFiles({ name: 'links.csv', mimeType: 'text/csv', buffer: Buffer.from(rows) });
+  await button(page, 'Compare').click();
+  await expect(page.getByText('1 key differs')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Sync 1 key to target').click();
+  await button(page, 'Confirm: sync 1 key').click();
+  await expectHeading(page, 'Done');
+  expect(storedText(namespace, '/a')).toBe('https://example.com/new');
+  expect(namespace.get('/a').metadata).toBe('{"v":1}');
 });
 
 test('a list of names selects or deletes its keys, and writes nothing by itself', async ({

@@ -27,8 +27,8 @@ export type Routes = {
   Search: { namespaceId?: string; expiry?: ExpiryRange };
   Overview: { namespaceId: string; tab?: 'usage' | 'insights' };
   AccountOverview: { accountId: string; rankedBy?: Ranking };
-  /** Without a file, the rows are pasted. With `forNames`, only their key names count. */
-  Import: { namespaceId: string; scope: NameScope; fileId?: string; forNames?: boolean };
+  /** Without a file, the rows are pasted. With `use`, they are not for importing. */
+  Import: { namespaceId: string; scope: NameScope; fileId?: string; use?: 'delete' | 'compare' };
 
   KeyDetail: { namespaceId: string; name: string };
   KeyEditor: { namespaceId: string; name?: string; prefix?: string };
@@ -38,7 +38,8 @@ export type Routes = {
 
   /** It ends at the Sidebar, unless the screen below holds work that would be lost. */
   ProUnlock: { keepPlace: boolean } | undefined;
-  Compare: { namespaceId: string; targetId?: string; scope?: NameScope };
+  /** With `fileId`, that file is the source and the namespace is the target. */
+  Compare: { namespaceId: string; targetId?: string; fileId?: string; scope?: NameScope };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -12,7 +12,7 @@ async function signedInWith(...kinds) {
   for (const kind of kinds) await app.signIn(standIn.tokens[kind]);
   standIn.clearLog();
   const path = namespacePath(app.namespaceOf(store));
-  const write = { onUnconfirmed() {} };
+  const write = { onLeave() {}, onFailure() {} };
   /** Resolves to `ok`, or to the kind of the failure. */
   const ask = (request) =>
     app.settle(app.api.send(standIn.main.id, request)).then(

@@ -71,7 +71,7 @@ export function useBulkActions(namespace: Namespace) {
   const askReplacement = (scope: KeyScope, searched?: Searched) =>
     showSheet(<ReplaceSheet {...rewriting(scope)} searched={searched} />);
 
-  function itemsFor(scope: KeyScope, searched?: Searched): MenuItem[] {
+  function itemsFor(scope: KeyScope): MenuItem[] {
     const named = scope.kind === 'keys' ? null : scope;
     const hasPrefix = named !== null && !isWholeNamespace(named);
     const asking = { namespace, subtitle: describeScope(scope) };
@@ -173,7 +173,7 @@ export function useBulkActions(namespace: Namespace) {
       canWrite && {
         label: 'Replace in values',
         icon: Replace,
-        onPress: () => askReplacement(scope, searched),
+        onPress: () => askReplacement(scope),
       },
       canWrite && {
         label: 'Set a field',

@@ -1,24 +1,41 @@
 import { WHOLE_NAMESPACE } from '@cloud-kv/core';
+import FileText from 'lucide-react-native/icons/file-text';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { useState } from 'react';
-import type { ScreenProps } from '../../navigation';
+import { replace, type ScreenProps } from '../../navigation';
 import { useMayList } from '../../state/listings';
 import { useNamespace } from '../../state/session';
-import { EmptyState, Screen } from '../../ui';
+import { Button, EmptyState, Screen } from '../../ui';
+import { compareFile, useHandover } from '../import';
 import { AskToList } from '../instant';
 import { NamespacePicker } from '../namespaces';
-import { describeScope } from '../plan';
+import { describeScope, useReview } from '../plan';
 import { ComparisonView } from './comparison-view';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>) {
-  const { scope = WHOLE_NAMESPACE } = route.params;
-  const [sourceId, setSourceId] = useState(route.params.namespaceId);
+  const { namespaceId, fileId, scope = WHOLE_NAMESPACE } = route.params;
+  const review = useReview();
+  const hold = useHandover(fileId)?.hold;
+  const [sourceId, setSourceId] = useState(namespaceId);
   const [targetId, setTargetId] = useState(route.params.targetId);
   const source = useNamespace(sourceId);
   const target = useNamespace(targetId);
   const header = { title: 'Compare', subtitle: describeScope(scope) };
   const mayList = useMayList();
-  const unpaid = source && target && [source, target].find((side) => !mayList(side));
+  const unpaid =
+    source && (hold ?? target) && [source, target].find((side) => side && !mayList(side));
+
+  if (source && hold && !unpaid) {
+    return (
+      <ComparisonView
+        pair={{ source: hold.file, target: source }}
+        hold={hold}
+        scope={scope}
+        header={header}
+        onChange={() => replace('Compare', { namespaceId, scope })}
+      />
+    );
+  }
 
   if (source && target && source.id !== target.id && !unpaid) {
     const swap = () => {
@@ -50,6 +67,13 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
         excludeId={sourceId}
         onChange={({ id }) => setTargetId(id)}
       />
+      {source && !target && (
+        <Button
+          label="Compare with a file"
+          icon={FileText}
+          onPress={() => void compareFile(review, { namespace: source, scope })}
+        />
+      )}
       {unpaid ? (
         <AskToList namespace={unpaid} />
       ) : (

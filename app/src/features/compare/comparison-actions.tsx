@@ -1,6 +1,7 @@
 import type { Comparison, NameScope, SyncTicks } from '@cloud-kv/core';
 import { useConnectionStatus } from '../../state/session';
 import { Button, formatDuration, Inline, Notice, Stack, Text } from '../../ui';
+import type { Hold } from '../import';
 import { Age } from '../keys';
 import { SyncButton } from './sync-button';
 import { useComparisonState } from './use-comparison';
@@ -8,12 +9,13 @@ import { useComparisonState } from './use-comparison';
 type Props = {
   comparison: Comparison;
   scope: NameScope;
+  hold?: Hold;
   /** `null` where the target cannot be written to. */
   ticks: SyncTicks | null;
   onRestart: () => void;
 };
 
-export function ComparisonActions({ comparison, scope, ticks, onRestart }: Props) {
+export function ComparisonActions({ comparison, scope, hold, ticks, onRestart }: Props) {
   const { phase, readers, counts, startedAt } = useComparisonState(comparison);
   const { online } = useConnectionStatus();
 
@@ -48,6 +50,7 @@ export function ComparisonActions({ comparison, scope, ticks, onRestart }: Props
         <SyncButton
           comparison={comparison}
           scope={scope}
+          hold={hold}
           counts={counts}
           ticks={ticks}
           disabled={!online}

@@ -1,4 +1,4 @@
-import { isIdentical, type Comparison, type Verdict } from '@cloud-kv/core';
+import { isFile, isIdentical, type Comparison, type Verdict } from '@cloud-kv/core';
 import {
   formatCount,
   formatQuantity,
@@ -35,7 +35,7 @@ export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
         <Text
           color="muted"
           tabular
-        >{`Listing both namespaces: ${formatQuantity(listed, 'key')}`}</Text>
+        >{`Listing both ${isFile(comparison.source) ? 'sides' : 'namespaces'}: ${formatQuantity(listed, 'key')}`}</Text>
       </Inline>
     );
   }

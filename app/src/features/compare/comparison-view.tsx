@@ -1,9 +1,10 @@
-import { FIRST_TICKS, type Finding, type NamespacePair, type NameScope } from '@cloud-kv/core';
+import { FIRST_TICKS, isFile, type Finding, type NameScope, type Sides } from '@cloud-kv/core';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
 import { useResultGuard } from '../../navigation';
 import { useCanWrite } from '../../state/session';
 import { askToConfirm, IconButton, Screen, Stack } from '../../ui';
+import type { Hold } from '../import';
 import { ComparisonActions } from './comparison-actions';
 import { ComparisonStatus } from './comparison-status';
 import { FindingsList } from './findings-list';
@@ -13,10 +14,13 @@ import { PairRow } from './pair-row';
 import { useComparison, useComparisonState } from './use-comparison';
 
 type Props = {
-  pair: NamespacePair;
+  pair: Sides;
   scope: NameScope;
   header: { title: string; subtitle: string };
-  onSwap: () => void;
+  /** Where the source is a file, which a sync needs for longer than this screen may last. */
+  hold?: Hold;
+  /** A file cannot be the target. */
+  onSwap?: () => void;
   onChange: () => void;
 };
 
@@ -31,7 +35,7 @@ const END_COMPARISON = {
 
 const START_AGAIN = { ...END_COMPARISON, title: 'Compare again?', confirmLabel: 'Start again' };
 
-export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props) {
+export function ComparisonView({ pair, scope, header, hold, onSwap, onChange }: Props) {
   const { comparison, restart } = useComparison(pair, scope);
   const { phase, readers, reader, counts, outdated } = useComparisonState(comparison);
   const canSync = useCanWrite(pair.target);
@@ -59,16 +63,19 @@ export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props)
       {...header}
       body="fill"
       actions={
-        <IconButton
-          label="Swap source and target"
-          icon={ArrowLeftRight}
-          onPress={() => endBy(onSwap)}
-        />
+        onSwap && (
+          <IconButton
+            label="Swap source and target"
+            icon={ArrowLeftRight}
+            onPress={() => endBy(onSwap)}
+          />
+        )
       }
       footer={
         <ComparisonActions
           comparison={comparison}
           scope={scope}
+          hold={hold}
           ticks={canSync ? ticks : null}
           onRestart={() => void compareAgain()}
         />
@@ -86,6 +93,7 @@ export function ComparisonView({ pair, scope, header, onSwap, onChange }: Props)
               <ComparisonStatus comparison={comparison} />
               {[pair.source, pair.target].map(
                 (side) =>
+                  !isFile(side) &&
                   side.instant && (
                     <InstantSide
                       key={side.id}

@@ -7,7 +7,7 @@ import {
   type Finding,
   type KeyPair,
   type KvError,
-  type Namespace,
+  type Sides,
 } from '@cloud-kv/core';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState } from 'react';
@@ -21,10 +21,10 @@ import {
   Sheet,
   Stack,
   Text,
-  visibleText,
 } from '../../ui';
 import { Age, RefreshButton } from '../keys';
 import { KeyDiff } from './key-diff';
+import { sideInWords } from './pair-row';
 
 type Props = { comparison: Comparison; finding: Finding; onClose: () => void };
 
@@ -64,8 +64,8 @@ export function KeyDiffSheet({ comparison, finding, onClose }: Props) {
     <Sheet visible title={finding.name} storedTitle onClose={onClose}>
       <Inline>
         <Stack grow gap="xs">
-          <Side side="Target" namespace={comparison.target} isMissing={records?.target === null} />
-          <Side side="Source" namespace={comparison.source} isMissing={records?.source === null} />
+          <Side side="Target" held={comparison.target} isMissing={records?.target === null} />
+          <Side side="Source" held={comparison.source} isMissing={records?.source === null} />
           {answer?.records && <Age verb="Read" at={answer.at} />}
         </Stack>
         <RefreshButton label="Refresh both sides" busy={!answer} onPress={reload} />
@@ -92,9 +92,9 @@ const SIDES = {
   Source: { glyph: '+', tone: 'success' },
 } as const;
 
-type SideProps = { side: keyof typeof SIDES; namespace: Namespace; isMissing: boolean };
+type SideProps = { side: keyof typeof SIDES; held: Sides['source']; isMissing: boolean };
 
-function Side({ side, namespace, isMissing }: SideProps) {
+function Side({ side, held, isMissing }: SideProps) {
   const absence = isMissing ? ' (no such key)' : '';
   return (
     <Inline>
@@ -102,10 +102,7 @@ function Side({ side, namespace, isMissing }: SideProps) {
         {SIDES[side].glyph}
       </Text>
       <Stack grow>
-        <Text
-          variant="caption"
-          color="muted"
-        >{`${side}: ${visibleText(namespace.title)} in ${namespace.account.name}${absence}`}</Text>
+        <Text variant="caption" color="muted">{`${side}: ${sideInWords(held)}${absence}`}</Text>
       </Stack>
     </Inline>
   );

@@ -7,12 +7,14 @@ import {
   type Verdict,
 } from '@cloud-kv/core';
 import { Button, formatQuantity, Text } from '../../ui';
+import type { Hold } from '../import';
 import { describeScope, useReview } from '../plan';
 import { useProGate } from '../pro';
 
 type Props = {
   comparison: Comparison;
   scope: NameScope;
+  hold?: Hold;
   counts: Record<Verdict, number>;
   ticks: SyncTicks;
   disabled: boolean;
@@ -21,7 +23,8 @@ type Props = {
 };
 
 /** Leads to the review of the ticked findings. */
-export function SyncButton({ comparison, scope, counts, ticks, disabled, secondary }: Props) {
+export function SyncButton(props: Props) {
+  const { comparison, scope, hold, counts, ticks, disabled, secondary } = props;
   const review = useReview();
   // A comparison can take an hour, and must still be here after a purchase.
   const gate = useProGate({ keepPlace: true });
@@ -35,6 +38,7 @@ export function SyncButton({ comparison, scope, counts, ticks, disabled, seconda
       background: true,
       subtitle: describeScope(scope),
       scope,
+      onRelease: hold?.another().release,
     });
 
   return (

@@ -2,8 +2,8 @@ import {
   comparisonPhase,
   startComparison,
   type Comparison,
-  type NamespacePair,
   type NameScope,
+  type Sides,
 } from '@cloud-kv/core';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
@@ -14,7 +14,7 @@ import { currentApi } from '../../state/session';
 import { formatCount, formatQuantity } from '../../ui';
 
 /** Starts comparing as it mounts, and stops as it unmounts. Only `restart` takes up new arguments. */
-export function useComparison(pair: NamespacePair, scope: NameScope) {
+export function useComparison(pair: Sides, scope: NameScope) {
   const start = () => startComparison(currentApi(), pair, scope);
   const [comparison, setComparison] = useState<Comparison>(start);
   const { key: routeKey } = useRoute();

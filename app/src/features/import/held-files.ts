@@ -1,6 +1,7 @@
 // A picked file serves the Columns step and each review that is made from it, whichever ends last.
 
 import type { BulkFile, BulkFileError } from '@cloud-kv/core';
+import { useEffect, useState } from 'react';
 import { newId } from '../../platform/new-id';
 import type { PickedFile } from '../../platform/pick-file';
 
@@ -31,9 +32,15 @@ export function handOver(handover: Handover): string {
   return id;
 }
 
-export const findHandover = (id: string) => handovers.get(id);
-
-export function endHandover(id: string): void {
-  handovers.get(id)?.hold.release();
-  handovers.delete(id);
+/** What was handed to a screen. Its hold is released as that screen closes. */
+export function useHandover(id = ''): Handover | undefined {
+  const [handover] = useState(() => handovers.get(id));
+  useEffect(
+    () => () => {
+      handovers.delete(id);
+      handover?.hold.release();
+    },
+    [id, handover],
+  );
+  return handover;
 }

@@ -1,5 +1,5 @@
 import { pastedRows, type Namespace } from '@cloud-kv/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { dropScreen, useDraftGuard, type ScreenProps } from '../../navigation';
 import { useNamespace } from '../../state/session';
 import {
@@ -17,9 +17,9 @@ import {
 import { useReview } from '../plan';
 import { ColumnList } from './column-list';
 import { FileOptions } from './file-options';
-import { endHandover, findHandover } from './held-files';
+import { useHandover, type Handover } from './held-files';
 import { NameActions, NameChoices } from './names-step';
-import { chooseColumns, reviewFile } from './review-import';
+import { chooseColumns, compareHeld, reviewFile } from './review-import';
 import { SampleKeys } from './sample-keys';
 import { useImportDraft, type ImportDraft } from './use-import-draft';
 
@@ -32,9 +32,9 @@ const DATE_ORDERS = [
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { namespaceId, fileId } = route.params;
   const namespace = useNamespace(namespaceId);
-  useEffect(() => (fileId ? () => endHandover(fileId) : undefined), [fileId]);
+  const handover = useHandover(fileId);
 
-  if (namespace) return <Import namespace={namespace} route={route} />;
+  if (namespace) return <Import namespace={namespace} route={route} handover={handover} />;
   return (
     <Screen title="Import">
       <ErrorState title="Nothing was changed" message="This namespace no longer exists." />
@@ -42,17 +42,20 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   );
 }
 
-type Props = Pick<ScreenProps<'Import'>, 'route'> & { namespace: Namespace };
+type Props = Pick<ScreenProps<'Import'>, 'route'> & {
+  namespace: Namespace;
+  handover: Handover | undefined;
+};
 
-function Import({ namespace, route }: Props) {
-  const { fileId, scope } = route.params;
+function Import({ namespace, route, handover }: Props) {
+  const { scope, use } = route.params;
   const review = useReview();
-  const [handover] = useState(() => (fileId ? findHandover(fileId) : undefined));
+
   const [text, setText] = useState('');
   const pasted = useMemo(() => (text.trim() ? pastedRows(text) : null), [text]);
   const draft = useImportDraft(handover?.hold.file ?? pasted, handover?.fault);
   const releaseDraft = useDraftGuard(draft.hasChanged || pasted !== null);
-  const forNames = draft.isNames || !!route.params.forNames;
+  const forNames = draft.isNames || use === 'delete';
   const file = forNames ? draft.namesFile : draft.file;
 
   function leave() {
@@ -73,11 +76,21 @@ function Import({ namespace, route }: Props) {
     );
   }
 
+  function compare() {
+    if (!file || !handover) return;
+    releaseDraft();
+    compareHeld({ namespace, scope }, { ...handover.hold.another(), file });
+  }
+
+  const main =
+    use === 'compare'
+      ? { label: 'Compare', onPress: compare }
+      : { label: 'Review', onPress: openReview };
   const into = shortened(visibleText(namespace.title), 32);
   return (
     <Screen
       title={handover ? (forNames ? 'Key names' : 'Columns') : 'Paste rows'}
-      subtitle={`${forNames ? 'In' : 'Into'} ${into}${handover ? `, from ${visibleText(handover.hold.file.name)}` : ''}`}
+      subtitle={`${forNames || use ? 'For' : 'Into'} ${into}${handover ? `, from ${visibleText(handover.hold.file.name)}` : ''}`}
       footer={
         forNames ? (
           <NameActions
@@ -87,7 +100,7 @@ function Import({ namespace, route }: Props) {
             onSelected={leave}
           />
         ) : (
-          <Button label="Review" variant="primary" disabled={!file} onPress={openReview} />
+          <Button {...main} variant="primary" disabled={!file} />
         )
       }
     >
@@ -102,7 +115,7 @@ function Import({ namespace, route }: Props) {
         />
       )}
       {handover || pasted ? (
-        <Choices draft={draft} isPasted={!handover} forNames={!!route.params.forNames} />
+        <Choices draft={draft} isPasted={!handover} forNames={use === 'delete'} />
       ) : (
         <Button
           label="Choose the columns of a file instead"

@@ -1,2 +1,3 @@
+export { useHandover, type Hold } from './held-files';
 export { ImportScreen } from './import-screen';
-export { deleteFromFile, importFile } from './review-import';
+export { compareFile, deleteFromFile, importFile } from './review-import';

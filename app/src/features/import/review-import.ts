@@ -10,7 +10,7 @@ import {
   type NameScope,
   type Namespace,
 } from '@cloud-kv/core';
-import { push, replace } from '../../navigation';
+import { push, replace, type Routes } from '../../navigation';
 import { pickFile } from '../../platform/pick-file';
 import { visibleText } from '../../ui';
 import type { useReview } from '../plan';
@@ -68,19 +68,19 @@ async function pick(review: Review) {
   }
 }
 
-type Purpose = Place & { forNames?: boolean };
+type Purpose = Place & Pick<Routes['Import'], 'use'>;
 
-const columnsStep = ({ namespace, scope, forNames }: Purpose, handover: Handover) => ({
+const columnsStep = ({ namespace, scope, use }: Purpose, handover: Handover) => ({
   namespaceId: namespace.id,
   scope,
-  forNames,
+  use,
   fileId: handOver(handover),
 });
 
 function reviewHeld(review: Review, purpose: Purpose, hold: Hold): void {
   reviewFile(
     review,
-    { ...purpose, file: hold.file },
+    { ...purpose, file: hold.file, forNames: purpose.use === 'delete' },
     {
       onRelease: hold.release,
       onQuestion(fault) {
@@ -92,20 +92,34 @@ function reviewHeld(review: Review, purpose: Purpose, hold: Hold): void {
   );
 }
 
+/** Whatever is wrong with the file, the next step will meet it again and say so. */
+const isUnclear = ({ file }: Hold) =>
+  needsChoices(file, createBreather(systemClock)).catch(() => false);
+
+/** Opens the comparison in place of the current screen. */
+export const compareHeld = ({ namespace, scope }: Place, hold: Hold) =>
+  replace('Compare', { namespaceId: namespace.id, scope, fileId: handOver({ hold }) });
+
+/** Asks for a file, and compares the namespace with it. */
+export async function compareFile(review: Review, place: Place): Promise<void> {
+  const hold = await pick(review);
+  if (!hold) return;
+  if (await isUnclear(hold)) replace('Import', columnsStep({ ...place, use: 'compare' }, { hold }));
+  else compareHeld(place, hold);
+}
+
 /** Asks for a file, and goes straight to its preview unless there is something to choose. */
 export async function importFile(review: Review, place: Place): Promise<void> {
   const hold = await pick(review);
   if (!hold) return;
-  // Whatever is wrong with the file, Plan Review will meet it again and say so.
-  const isUnclear = await needsChoices(hold.file, createBreather(systemClock)).catch(() => false);
-  if (isUnclear) push('Import', columnsStep(place, { hold }));
+  if (await isUnclear(hold)) push('Import', columnsStep(place, { hold }));
   else reviewHeld(review, place, hold);
 }
 
 /** Asks for a file of names or of records, and previews the delete of those keys. */
 export async function deleteFromFile(review: Review, place: Place): Promise<void> {
   const hold = await pick(review);
-  if (hold) reviewHeld(review, { ...place, forNames: true }, hold);
+  if (hold) reviewHeld(review, { ...place, use: 'delete' }, hold);
 }
 
 /** Asks for a file, and opens it in place of the current screen even if it is plain. */

@@ -11,6 +11,7 @@ import { countFilters, isSameSearch, NO_FILTERS, type Criteria } from './criteri
 import { HitList } from './hit-list';
 import { NoHits } from './no-hits';
 import { countKeys } from './progress';
+import { ReplaceHits } from './replace-hits';
 import { SearchControls } from './search-controls';
 import { SearchCoverage } from './search-coverage';
 import { useNameSearch } from './use-name-search';
@@ -98,6 +99,9 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
         selectionBar ?? (
           <>
             <SearchCoverage loaded={loaded} progress={progress} onRefresh={refresh} />
+            {target === 'values' && found.length > 0 && !values.run?.running && (
+              <ReplaceHits found={found} criteria={criteria} online={loaded.online} />
+            )}
             {target === 'values' && (
               <ValueSearchButtons
                 search={values}

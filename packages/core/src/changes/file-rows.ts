@@ -25,7 +25,11 @@ const isAsPlanned = (record: KeyWrite, name: string, value: FileValue) =>
  * Gives the records of a plan's file, for rows that are asked for in the order of `ordered`.
  * In the file's own order that takes one pass and holds nothing.
  */
-export function createFileRows(kv: Kv, plan: KeyPlan, ordered: readonly number[]) {
+export function createFileRows(
+  kv: Kv,
+  plan: Pick<KeyPlan, 'file' | 'operation'>,
+  ordered: readonly number[],
+) {
   const breathe = createBreather(kv.clock, kv.signal);
   const inTurn = oneAtATime();
   /** The plan's rows that a pass looks out for, by their row in the file. */

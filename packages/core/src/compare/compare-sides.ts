@@ -1,45 +1,59 @@
-import type { KeyPlace } from '../changes/plan';
+// How one key is judged: first by the two listings, and then by what is read of it.
+
+import type { KeyPlace, KeyPlan } from '../changes/plan';
 import type { PlaceReader } from '../changes/read-places';
 import type { KeyRecord } from '../model/key-record';
 import type { NameScope } from '../model/key-scope';
-import { matchesValue, toVersion } from '../model/version';
+import { KvError } from '../model/kv-error';
+import type { Namespace } from '../model/namespace';
+import { hasValue, matchesValue, toVersion, type Version } from '../model/version';
 import { MAX_BULK_READ } from '../store/bulk-texts';
-import { listKeyPages } from '../store/list-keys';
-import type { Reading } from '../store/reader';
+import { readKey, type Reading } from '../store/reader';
 import type { Kv } from '../store/store';
-import { createBreather } from '../time/slicing';
 import {
   createFindings,
   differingAspects,
   NOT_SHOWN_YET,
   type Finding,
   type Findings,
-  type NamespacePair,
 } from './findings';
-import { joinByName } from './join-by-name';
+
+/** What one side holds. `null` is no such key, and a string says why that is not known. */
+type Seen<Held = KeyRecord> = Held | null | string;
+
+export type KeyPair = { source: KeyRecord | null; target: KeyRecord | null };
+
+/** What a namespace is compared with: another namespace, or a file. */
+export type Source = {
+  /** How many reads it takes to compare a key that both sides hold. */
+  readsPerKey: number;
+  compareListings(
+    kv: Kv,
+    scope: NameScope,
+    onProgress: (listed: number) => void,
+  ): Promise<{ findings: Findings; toRead: Finding[] }>;
+  /** In the order of `keys`. Where values are large, some are left unread. */
+  read(places: PlaceReader, keys: readonly Finding[]): Promise<(Seen<Version> | undefined)[]>;
+  /** One key, exactly. `target` is the reading of the other side, which is under way. */
+  open(kv: Kv, key: Finding, reading: { target: Promise<Seen>; maxBytes?: number }): Promise<Seen>;
+  planSync(kv: Kv, chosen: readonly Finding[]): Promise<KeyPlan>;
+};
+
+type Listed = (Version & { inDoubt?: true }) | null;
 
 /**
  * Settles the keys that one side lacks. The rest are `toRead`, also where their listings differ
  * already: a sync must know which values it was shown.
  */
-export async function compareListings(
-  kv: Kv,
-  pair: NamespacePair,
-  scope: NameScope,
-  onProgress: (listed: number) => void,
-) {
-  const breathe = createBreather(kv.clock, kv.signal);
+export function createListingSorter() {
   const findings = createFindings();
   const toRead: Finding[] = [];
   const inDoubt: Finding[] = [];
-  const sides = [
-    listKeyPages(kv, pair.source, scope),
-    listKeyPages(kv, pair.target, scope),
-  ] as const;
-  let listed = 0;
 
-  for await (const keys of joinByName(...sides, ({ name }) => name)) {
-    for (const { name, source = null, target = null } of keys) {
+  return {
+    findings,
+
+    add(name: string, source: Listed, target: Listed): void {
       const finding: Finding = { name, source, target };
       // The app's memory of a copy is no proof of that copy, so nothing of it is passed on.
       if (source?.inDoubt ?? target?.inDoubt) inDoubt.push({ name, source: {}, target: {} });
@@ -49,46 +63,64 @@ export async function compareListings(
         if (aspects.length > 0) findings.set('different', { ...finding, aspects });
         toRead.push(finding);
       }
-    }
-    onProgress((listed += keys.length));
-    await breathe();
-  }
+    },
 
-  // Each takes a single read on both sides.
-  if (inDoubt.length <= MAX_BULK_READ) toRead.push(...inDoubt);
-  else
-    for (const finding of inDoubt) findings.set('unknown', { ...finding, reason: NOT_SHOWN_YET });
-  return { findings, toRead };
+    finish() {
+      // Each takes a single read on both sides.
+      if (inDoubt.length <= MAX_BULK_READ) toRead.push(...inDoubt);
+      else for (const it of inDoubt) findings.set('unknown', { ...it, reason: NOT_SHOWN_YET });
+      return { findings, toRead };
+    },
+  };
 }
 
-function recordOrReason(reading: Reading): KeyRecord | null | string {
+function recordOrReason(reading: Reading): Seen {
   if (reading.kind !== 'read')
     return reading.kind === 'failed' ? reading.error.message : 'Too large';
   return reading.pending ? NOT_SHOWN_YET : reading.record;
 }
 
-export type KeyPair = { source: KeyRecord | null; target: KeyRecord | null };
+/** In the order of `keys`. Where values are large, some are left unread. */
+export async function readSide(
+  places: PlaceReader,
+  namespace: Namespace,
+  side: keyof KeyPair,
+  keys: readonly Finding[],
+): Promise<(Seen | undefined)[]> {
+  const wanted = keys.map((key): KeyPlace => ({ namespace, name: key.name, expects: key[side] }));
+  const readings = await places.read(wanted);
+  return wanted.map((place) => readings.get(place)).map((it) => it && recordOrReason(it));
+}
 
-/** Files one key under its verdict. It returns the two records, or why they say nothing. */
+export async function openSide(
+  kv: Kv,
+  namespace: Namespace,
+  name: string,
+  hint: Version | null,
+  maxBytes: number | undefined,
+): Promise<Seen> {
+  const reading = await readKey(kv, namespace, { name, hint }, { purpose: 'show', maxBytes });
+  if (reading.kind === 'large') throw new KvError('too-large');
+  return recordOrReason(reading);
+}
+
+const withoutValue = (held: Version | null) => (held && hasValue(held) ? toVersion(held) : held);
+
+/** Files one key under its verdict. It returns why the two sides say nothing, if they do not. */
 export function judge(
   findings: Findings,
   known: Finding,
-  sourceRead: Reading,
-  targetRead: Reading,
-): KeyPair | string {
+  source: Seen<Version>,
+  target: Seen,
+): string | null {
   const { name } = known;
-  const [source, target] = [recordOrReason(sourceRead), recordOrReason(targetRead)];
   if (typeof source === 'string' || typeof target === 'string') {
     const reason = typeof source === 'string' ? source : (target as string);
     findings.set('unknown', { ...known, reason });
     return reason;
   }
 
-  const seen = () => ({
-    name,
-    source: source && toVersion(source),
-    target: target && toVersion(target),
-  });
+  const seen = () => ({ name, source: withoutValue(source), target: withoutValue(target) });
   if (source && target) {
     const aspects = differingAspects(source, target);
     if (!matchesValue(source, target)) aspects.unshift('value');
@@ -96,25 +128,5 @@ export function judge(
     else findings.set('different', { ...seen(), aspects });
   } else if (source ?? target) findings.set(source ? 'onlyInSource' : 'onlyInTarget', seen());
   else findings.remove(name);
-  return { source, target };
-}
-
-/** Reads keys on both sides and files each. Where values are large, some are left out of the result. */
-export async function compareRecords(
-  places: PlaceReader,
-  pair: NamespacePair,
-  keys: readonly Finding[],
-  findings: Findings,
-) {
-  const sides = keys.map(({ name, source, target }): [KeyPlace, KeyPlace] => [
-    { namespace: pair.source, name, expects: source },
-    { namespace: pair.target, name, expects: target },
-  ]);
-  const readings = await places.read(sides.flat());
-  const compared = new Map<Finding, KeyPair | string>();
-  for (const [at, known] of keys.entries()) {
-    const [source, target] = sides[at]!.map((place) => readings.get(place));
-    if (source && target) compared.set(known, judge(findings, known, source, target));
-  }
-  return compared;
+  return null;
 }

@@ -4,17 +4,19 @@ import { inScope, type NameScope } from '../model/key-scope';
 import { isKind, KvError, refuse } from '../model/kv-error';
 import { forecastReading } from '../store/forecast';
 import { readInBatches } from '../store/read-in-batches';
-import { readersFor, readKey, type Reader } from '../store/reader';
+import { readersFor, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
-import { compareListings, compareRecords, judge, type KeyPair } from './compare-sides';
+import { judge, openSide, readSide, type KeyPair } from './compare-sides';
+import { fileSource } from './file-source';
 import {
   createFindings,
+  isFile,
   VERDICTS,
   type Finding,
-  type NamespacePair,
+  type Sides,
   type Verdict,
 } from './findings';
-import { planSync } from './plan-sync';
+import { namespaceSource } from './namespace-source';
 
 export type ComparisonProgress = {
   /** Names seen so far. */
@@ -51,9 +53,12 @@ export const isIdentical = (state: State) => {
 
 export type Comparison = ReturnType<typeof startComparison>;
 
-/** Compares a scope of two namespaces. It only reads. */
-export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
-  refuse(pair.source.id === pair.target.id ? 'Choose two different namespaces.' : null);
+/** Compares a scope of a namespace with another namespace, or with a file. It only reads. */
+export function startComparison(kv: Kv, sides: Sides, scope: NameScope) {
+  const { source: origin, target } = sides;
+  const sourceId = isFile(origin) ? null : origin.id;
+  refuse(sourceId === target.id ? 'Choose two different namespaces.' : null);
+  const source = isFile(origin) ? fileSource(origin, target) : namespaceSource(origin, target);
   let findings = createFindings();
   let toRead: Finding[] = [];
   const wasRead = new Set<Finding>();
@@ -68,14 +73,13 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
     },
     async work({ kv: paced }, { progress }) {
       if (!progress.counts) {
-        ({ findings, toRead } = await compareListings(
+        ({ findings, toRead } = await source.compareListings(
           paced,
-          pair,
           scope,
           (count) => (progress.listed = count),
         ));
         progress.toRead = toRead.length;
-        progress.readers = readersFor(2 * toRead.length);
+        progress.readers = readersFor(source.readsPerKey * toRead.length);
         if (progress.readers.length === 1) progress.reader = 'exact';
         publish();
       }
@@ -86,8 +90,16 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
       try {
         await readInBatches(paced, left, { reader, readers: places.readers }, async (batch) => {
           const due = batch.filter(({ name }) => !opened.has(name));
-          const compared = await compareRecords(places, pair, due, findings);
-          for (const key of batch) if (compared.has(key) || opened.has(key.name)) wasRead.add(key);
+          const [sources, targets] = await Promise.all([
+            source.read(places, due),
+            readSide(places, target, 'target', due),
+          ]);
+          for (const [at, key] of due.entries()) {
+            if (sources[at] === undefined || targets[at] === undefined) continue;
+            if (!opened.has(key.name)) judge(findings, key, sources[at], targets[at]);
+            wasRead.add(key);
+          }
+          for (const key of batch) if (opened.has(key.name)) wasRead.add(key);
           publish();
           return batch.filter((key) => !wasRead.has(key));
         });
@@ -111,7 +123,7 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
   }
 
   const stopWatching = kv.store.onWrites((namespaceId, writes) => {
-    if (namespaceId !== pair.source.id && namespaceId !== pair.target.id) return;
+    if (namespaceId !== sourceId && namespaceId !== target.id) return;
     const inside = writes.filter(({ name }) => inScope(scope, name));
     if (inside.length === 0) return;
     progress.outdated = true;
@@ -123,11 +135,11 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
 
   return {
     ...job,
-    ...pair,
+    ...sides,
     /** The first `limit` keys of a group. `progress.counts` says when they have changed. */
     findings: (verdict: Verdict, limit?: number) => findings.list(verdict, limit),
     verdictOf: (name: string) => findings.verdictOf(name),
-    forecast: (reader: Reader) => forecastReading(2 * toRead.length, reader),
+    forecast: (reader: Reader) => forecastReading(source.readsPerKey * toRead.length, reader),
 
     read(reader: Reader): void {
       progress.reader ??= reader;
@@ -140,21 +152,22 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
      */
     async open(finding: Finding, through: Kv = kv, maxBytes?: number): Promise<KeyPair> {
       const { name } = finding;
-      const read = (side: keyof NamespacePair) =>
-        readKey(through, pair[side], { name, hint: finding[side] }, { purpose: 'show', maxBytes });
-      const [source, target] = await Promise.all([read('source'), read('target')]);
-      if (source.kind === 'large' || target.kind === 'large') throw new KvError('too-large');
+      const reading = openSide(through, target, name, finding.target, maxBytes);
+      const [inSource, inTarget] = await Promise.all([
+        source.open(through, finding, { target: reading, maxBytes }),
+        reading,
+      ]);
       // What was never shown must not be what a sync expects.
       if (through.signal?.aborted) throw new KvError('cancelled');
-      const result = judge(findings, finding, source, target);
+      const problem = judge(findings, finding, inSource, inTarget);
       publish();
-      if (typeof result === 'string') throw new KvError('invalid', result);
+      refuse(problem);
       opened.add(name);
-      return result;
+      return { source: inSource, target: inTarget } as KeyPair;
     },
 
     /** Keys that are unknown, written or not yet read are left alone, as are those that `isChosen` refuses. */
-    planSync(
+    async planSync(
       through: Kv,
       { deleteExtras, isChosen }: { deleteExtras: boolean; isChosen?: (name: string) => boolean },
     ) {
@@ -166,7 +179,7 @@ export function startComparison(kv: Kv, pair: NamespacePair, scope: NameScope) {
       const chosen = verdicts
         .flatMap((verdict) => findings.list(verdict))
         .filter(({ name }) => isChosen?.(name) ?? true);
-      return planSync(through, pair, chosen);
+      return source.planSync(through, chosen);
     },
 
     /** Ends it for good. */

@@ -1,7 +1,10 @@
+import type { BulkFile } from '../files/bulk-file';
 import type { Namespace } from '../model/namespace';
 import { matchesExpiration, matchesMetadata, type Version } from '../model/version';
 
-export type NamespacePair = { source: Namespace; target: Namespace };
+export type Sides = { source: Namespace | BulkFile; target: Namespace };
+
+export const isFile = (side: Sides['source']): side is BulkFile => 'read' in side;
 
 export type Aspect = 'value' | 'metadata' | 'expiration';
 

@@ -1,6 +1,6 @@
 export type { KeyPair } from './compare-sides';
 export { comparisonPhase, isIdentical, startComparison, type Comparison } from './comparison';
-export { VERDICTS, type Finding, type NamespacePair, type Verdict } from './findings';
+export { isFile, VERDICTS, type Finding, type Sides, type Verdict } from './findings';
 export {
   countTicked,
   FIRST_TICKS,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sameJson, sameJsonOrRounded } from './same-json';
+import { isJsonAsSent, sameJson } from './same-json';
 
 test.each([
   ['{"b":1,"a":{"d":1,"c":2}}', '{"a":{"c":2,"d":1},"b":1}', true, true],
@@ -12,5 +12,5 @@ test.each([
   ['{"__proto__":1}', '{}', false, false],
   ['0', null, false, false],
 ])('%s beside %s', (a, b, same, sameOnceRounded) => {
-  expect([sameJson(a, b), sameJsonOrRounded(b, a)]).toEqual([same, sameOnceRounded]);
+  expect([sameJson(a, b), isJsonAsSent(a, b)]).toEqual([same, sameOnceRounded]);
 });

@@ -70,8 +70,10 @@ function createImportIndex() {
   };
 }
 
+type Watchers = { onProgress?: OnProgress; onRow?: (row: number, record: KeyWrite) => void };
+
 /** The first pass over an import file. */
-export async function scanImport(api: Api, file: BulkFile, onProgress: OnProgress | undefined) {
+export async function scanImport(api: Api, file: BulkFile, { onProgress, onRow }: Watchers) {
   const index = createImportIndex();
   const rowsByName = new Map<string, number>();
   const invalid: InvalidRow[] = [];
@@ -91,6 +93,7 @@ export async function scanImport(api: Api, file: BulkFile, onProgress: OnProgres
       const row = rowsByName.get(item.record.name) ?? rowsByName.size;
       rowsByName.set(item.record.name, row);
       index.set(row, item);
+      onRow?.(row, item.record);
       const { note } = item as GoodRow;
       if (note) notes.add(note);
     }

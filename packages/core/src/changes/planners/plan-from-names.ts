@@ -88,7 +88,10 @@ export async function findNamedKeys(kv: Kv, input: FileInput) {
 }
 
 /** Why an import's file cannot say which keys are to go, or `null`. */
-export function mirrorProblem({ file, invalid, isWholeFile }: KeyPlan): string | null {
+export function mirrorProblem(
+  plan: Pick<KeyPlan, 'file' | 'invalid' | 'isWholeFile'>,
+): string | null {
+  const { file, invalid, isWholeFile } = plan;
   if (!isWholeFile) return 'This is only a part of the file.';
   if (INCOMPLETE_EXPORT.test(file?.name ?? '')) {
     return 'This file is an incomplete export, so a key that it lacks may belong.';

@@ -11,7 +11,7 @@ type ImportInput = { namespace: Namespace; file: BulkFile; onProgress?: OnProgre
 
 /** Apart from `planImport`, so that the map of names is freed before the run. */
 async function scan(kv: Kv, { namespace, file, onProgress }: ImportInput) {
-  const { rowsByName, ...scanned } = await scanImport(kv, file, onProgress);
+  const { rowsByName, ...scanned } = await scanImport(kv, file, { onProgress });
   // The last row of a key says what is meant, so an earlier one must not stand in for it.
   const spoilt = new Map<number, string>();
   for (const { row: fileRow, name } of scanned.invalid) {
