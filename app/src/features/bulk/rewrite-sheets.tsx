@@ -99,12 +99,14 @@ export function ReplaceSheet({ searched, ...props }: Props & { searched?: Search
   );
 }
 
+type FieldForm = { part: Change['part']; path: string; value: FieldInput; removes: boolean };
+
 export function SetFieldSheet(props: Props) {
   const title = 'Set a field';
-  const [{ part, path, value, removes }, change] = useKeptForm(title, {
-    part: 'value' as Change['part'],
+  const [{ part, path, value, removes }, change] = useKeptForm<FieldForm>(title, {
+    part: 'value',
     path: '',
-    value: { as: 'json', input: '' } as FieldInput,
+    value: { as: 'json', input: '' },
     removes: false,
   });
   const edit: Change['edit'] = removes

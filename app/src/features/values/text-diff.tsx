@@ -35,7 +35,9 @@ export function TextDiff({
   );
 
   const respaced = rows.some((row) => row.kind === 'respaced');
-  const isJson = difference.kind === 'text' && difference.isJson;
+  // A lone number or flag looks the same however it is laid out.
+  const hasLayout = rows.length > 2 || respaced || options.asStored;
+  const isJson = difference.kind === 'text' && difference.isJson && hasLayout;
   const notes = [
     ...(difference.kind === 'text' ? difference.notes : []),
     ...(respaced ? ['Whitespace between tokens changes'] : []),

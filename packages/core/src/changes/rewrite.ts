@@ -21,7 +21,6 @@ export const BINARY = 'Not text';
 export type Rewritten = { parts: Partial<KeyRecord>; problem?: string; breaksJson?: boolean };
 
 /** Protobuf and its kin can be valid UTF-8, and their lengths would no longer fit the text. */
-// eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER = /[\0-\x08\x0e-\x1a\x1c-\x1f]/;
 const STEPS_PER_BREATH = 8;
 

@@ -83,8 +83,7 @@ export function diffValues(before: Side, after: Side): ValueDifference {
   }
   if (before && after && oldText === newText) return { kind: 'same' };
 
-  const hasFields = [oldText, newText].some((text) => /^\s*[[{]/.test(text));
-  const isJson = hasFields && [before, after].every((side) => !side || side.type === 'json');
+  const isJson = [before, after].every((side) => !side || side.type === 'json');
   return {
     kind: 'text',
     notes: before && after ? notesOn(oldText, newText) : [],
