@@ -16,6 +16,9 @@ import {
 
 /** Deeper than this, a phone would have no room left for the rest of a wrapped line. */
 const DEEPEST_HANG = 16;
+const HANGS = Array.from({ length: DEEPEST_HANG + 1 }, (_, width) =>
+  Decoration.line({ attributes: { style: `--hang:${width}ch` } }),
+);
 
 /** Stored text only ever becomes text nodes. */
 export function element(className: string, text: string): HTMLElement {
@@ -35,8 +38,7 @@ const hangingIndent = EditorView.decorations.of((view) => {
     const indent = indentOf(view.state.doc.lineAt(from).text);
     // A negative text indent would move the tab stops.
     if (indent === '' || indent.includes('\t')) continue;
-    const style = `--hang:${Math.min(indent.length + 2, DEEPEST_HANG)}ch`;
-    lines.add(from, from, Decoration.line({ attributes: { style } }));
+    lines.add(from, from, HANGS[indent.length + 2] ?? HANGS[DEEPEST_HANG]!);
   }
   return lines.finish();
 });

@@ -126,8 +126,8 @@ function colour(view: EditorView): DecorationSet {
 const colours = ViewPlugin.define(
   (view) => ({
     marks: colour(view),
-    update() {
-      this.marks = colour(view);
+    update({ transactions, viewportChanged }) {
+      if (transactions.length > 0 || viewportChanged) this.marks = colour(view);
     },
   }),
   {
