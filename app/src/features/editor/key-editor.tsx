@@ -1,5 +1,6 @@
 import { planWrite, type Namespace } from '@cloud-kv/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import Code from 'lucide-react-native/icons/code';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useEffect, useState } from 'react';
@@ -43,6 +44,7 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   const scroll = useFormScroll();
   const [valueProblem, setValueProblem] = useState<string | null>(null);
   const releaseDraft = useDraftGuard(formState.isDirty || value.isDirty);
+  const navigation = useNavigation();
   const review = useReview();
   const accessNotice = useAccessNotice(namespace.account, 'write');
   const { online } = useConnectionStatus();
@@ -55,7 +57,8 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   async function reviewEdit(form: KeyForm) {
     const saved = await value.save();
     setValueProblem('problem' in saved ? saved.problem : null);
-    if ('problem' in saved) return;
+    // A large value takes a while to encode, and the user may have left meanwhile.
+    if ('problem' in saved || !navigation.isFocused()) return;
     const edit = { namespace, ...toEdit(form, opened, saved.bytes) };
     review((api) => planWrite(api, edit), {
       onDone() {
