@@ -149,6 +149,7 @@ test('on its side, a phone shows the diff at once, and a tap on another key asks
   await expect(button(page, 'Confirm: delete key')).toBeInViewport({ ratio: 1 });
   await expect(shownText(page, 'the value')).toBeInViewport({ ratio: 1 });
 
+  await page.setViewportSize({ width: 844, height: 800 });
   await treeRow(page, 'k2').click();
   await button(page, 'Keep reviewing').click();
   await treeRow(page, 'k2').click();

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import {
   combineEdits,
@@ -10,6 +11,17 @@ import {
 } from '../src';
 import { signedInApp } from './support/app';
 import { basisOf, confirm, contentsOf, reviewEdit, start, summaryOf, textOf } from './support/runs';
+
+test.each([
+  ['{"a":1}', '{"a":1', 'The value was valid JSON, and no longer is.'],
+  [gzipSync('{"a":1}'), gzipSync('{"a":1'), 'Decoded, the value was valid JSON, and no longer is.'],
+  [gzipSync('{"a":1}'), gzipSync('{"a":2}'), undefined],
+  [Buffer.from('\x89PNG', 'latin1'), '', 'The value will be emptied.'],
+])('a risky edit is marked as one: %#', async (stored, edited, message) => {
+  const app = await signedInApp({ keys: [['k', stored]] });
+  const { warnings } = await reviewEdit(app, 'k', { value: Buffer.from(edited) });
+  expect(warnings).toEqual(message ? [{ level: 'danger', message }] : []);
+});
 
 describe('an edit of a key that changed meanwhile', () => {
   async function conflicting(theirs, options = {}) {

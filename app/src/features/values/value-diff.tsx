@@ -82,7 +82,7 @@ function describe(layers: string[]): string {
 }
 
 function DecodedDiff({ stored, decoded }: { stored: ValueDifference; decoded: DecodedDifference }) {
-  const { layers, breaksJson, difference } = decoded;
+  const { layers, difference } = decoded;
   const [was, will] = [layers.before, layers.after].map((side) => side && describe(side));
   const isSame = difference.kind === 'same';
   const [showsStored, setShowsStored] = useState(false);
@@ -103,9 +103,7 @@ function DecodedDiff({ stored, decoded }: { stored: ValueDifference; decoded: De
         {isSame && ' Decoded, the two are the same.'}
         {isDecoded && ' Shown decoded.'}
       </Notice>
-      {breaksJson && (
-        <Notice tone="danger">Decoded, the value was valid JSON, and no longer is.</Notice>
-      )}
+
       <Difference key={String(isDecoded)} difference={isDecoded ? difference : stored} />
     </Stack>
   );

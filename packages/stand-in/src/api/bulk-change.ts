@@ -63,7 +63,7 @@ function valueOf({ switches }: NamespaceCall, value: unknown, base64: unknown = 
 
 /** Runs only once every record has passed, so one bad record changes nothing. */
 function apply(call: NamespaceCall, operation: Operation, changes: Map<string, StoredKey | null>) {
-  const { account, namespace, switches, fault } = call;
+  const { account, switches, fault } = call;
   admitChanges(call, changes);
   const inPart = switches.quotaCrossing === 'partial';
   const allowed = account.spend(operation, changes.size, { inPart });

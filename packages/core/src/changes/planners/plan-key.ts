@@ -10,7 +10,9 @@ import { matches, type Version } from '../../model/version';
 import { readWholeKey } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import { createBreather } from '../../time/slicing';
-import { detectType, isJson } from '../../values/detect-type';
+import { editableEncoding } from '../../values/decoders/decode-value';
+import { detectType, inspectValue, isJson } from '../../values/detect-type';
+import { diffValues } from '../../values/diff/diff-values';
 import { compactJson } from '../../values/json/compact-json';
 import { metadataProblem } from '../../values/json/metadata-problem';
 import { mergeRecords, type Picks } from '../../values/merge/merge-records';
@@ -38,6 +40,7 @@ export type KeyEdit = KeyAddress & {
 export type ReadPlace = KeyPlace & { expects: KeyRecord | null };
 
 const NAME_TAKEN = danger('A key with this name already exists, and will be overwritten.');
+const BREAKS_INSIDE = danger('Decoded, the value was valid JSON, and no longer is.');
 const GONE_SINCE = danger('This key is gone since you opened it, and will be created.');
 /** Text that starts with a byte-order mark travels as base64, which then starts like this. */
 const MARKED_TEXT = '77u/';
@@ -113,6 +116,19 @@ export function valueWarnings(before: KeyRecord | null, after: KeyWrite): PlanWa
   return breaksJson ? [danger('The value was valid JSON, and no longer is.')] : [];
 }
 
+/** Compression and base64 hide from `valueWarnings` that the JSON inside them breaks. */
+async function breaksEncodedJson(before: KeyRecord, after: KeyWrite, breathe: () => Promise<void>) {
+  if (before.value === after.value || after.value === '') return false;
+  const old = inspectValue(valueBytes(before));
+  if (!editableEncoding(old)) return false;
+  const difference = diffValues(old, inspectValue(valueBytes(after)));
+  if (difference.kind === 'same') return false;
+  for (const steps = difference.decoded(); ; await breathe()) {
+    const step = steps.next();
+    if (step.done) return !!step.value?.breaksJson;
+  }
+}
+
 function planOfConflict(kv: Kv, place: ReadPlace, given: Omit<Conflict, 'clashes'>): KeyPlan {
   const { base, mine, overwrite, isOwn, picks } = given;
   const theirs = place.expects!;
@@ -160,6 +176,7 @@ export async function planWrite(kv: Kv, edit: KeyEdit): Promise<KeyPlan> {
   if (!basis && before && !(isOwn && holdsAlready(before, after))) warnings.unshift(NAME_TAKEN);
   if (basis && !before) warnings.unshift(GONE_SINCE);
   await breathe();
+  if (before && (await breaksEncodedJson(before, after, breathe))) warnings.push(BREAKS_INSIDE);
   return planOfKeys(kv, [putOf(place, after)], { kind: 'write-key', warnings });
 }
 
