@@ -329,6 +329,16 @@ describe('permissions', () => {
     },
   );
 
+  test('a new sign-in takes up the account that was needed last', async () => {
+    const app = await start({ token: 'bothAccounts' });
+    await app.check();
+    await app.settle(app.usage.checkBindings(app.standIn.second.id).rested());
+    await app.check();
+    await app.signIn(app.standIn.tokens.withExtras);
+    await app.clock.advance(5000);
+    expect(app.boundBy(app.config)).toContain('worker api SETTINGS');
+  });
+
   test('a grant is not sent where it lacks the scope', async () => {
     const app = await start({ token: null });
     await app.signInWithOAuth({ extras: ['pages'] });

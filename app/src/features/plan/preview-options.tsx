@@ -81,8 +81,10 @@ export function PreviewOptions({ review, preview }: PreviewProps) {
           <Stack gap="none" style={styles.fullWidth}>
             <Switches review={review} preview={preview} tally={tally} />
           </Stack>
-          <ForecastFact tally={tally} forecast={forecast} />
-          <QuotaFact namespace={preview.plan.namespace} forecast={forecast} />
+          <Stack gap="sm">
+            <ForecastFact tally={tally} forecast={forecast} />
+            <QuotaFact namespace={preview.plan.namespace} forecast={forecast} />
+          </Stack>
         </>
       )}
     </Stack>

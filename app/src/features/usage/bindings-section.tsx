@@ -134,14 +134,29 @@ function Status({ account, isEmpty, check, checkAgain }: CheckProps) {
     );
   }
 
+  const read = [
+    !gaps.workers && formatQuantity(workers ?? 0, 'Worker'),
+    !gaps.pages && 'Pages',
+  ].filter(Boolean);
+  const checkedAt = `Checked ${read.join(' and ')} at ${formatTime(startedAt)}.`;
   if (gaps.workers || gaps.pages) {
-    return <Gaps account={account} progress={progress} checkAgain={checkAgain} />;
+    return (
+      <Stack padded gap="sm">
+        {read.length > 0 && (
+          <Text variant="caption" color="muted">
+            {checkedAt}
+          </Text>
+        )}
+        <Gaps account={account} progress={progress} checkAgain={checkAgain} />
+      </Stack>
+    );
   }
+  const words = isEmpty ? `${NOT_PROOF} ${checkedAt}` : checkedAt;
   return (
     <Row
-      label={`${isEmpty ? `None found. ${NOT_PROOF} ` : ''}${describeWhole(workers ?? 0, startedAt)}`}
+      label={isEmpty ? `None found. ${words}` : words}
       title={isEmpty && <Text>None found</Text>}
-      subtitle={`${isEmpty ? `${NOT_PROOF} ` : ''}${describeWhole(workers ?? 0, startedAt)}`}
+      subtitle={words}
       undivided
       action={
         <IconButton label="Check bindings again" icon={RefreshCw} size={18} onPress={checkAgain} />
@@ -149,9 +164,6 @@ function Status({ account, isEmpty, check, checkAgain }: CheckProps) {
     />
   );
 }
-
-const describeWhole = (workers: number, time: number) =>
-  `Checked ${formatQuantity(workers, 'Worker')} and Pages at ${formatTime(time)}.`;
 
 type GapsProps = { account: Account; progress: CheckProgress; checkAgain: () => void };
 
@@ -170,7 +182,7 @@ function Gaps({ account, progress: { workers, checked, gaps }, checkAgain }: Gap
     `Could not check ${some.map((part) => unread[part]).join(' or ')}`;
 
   return (
-    <Stack padded gap="sm">
+    <>
       {missing.length > 0 && (
         <ExtrasNotice
           account={account}
@@ -188,6 +200,6 @@ function Gaps({ account, progress: { workers, checked, gaps }, checkAgain }: Gap
           {[...new Set(failed.map((part) => gaps[part]?.message))].join(' ')}
         </Notice>
       )}
-    </Stack>
+    </>
   );
 }

@@ -54,6 +54,7 @@ export function createUsage(kv: Kv) {
   const queries = new Map<string, Query>();
   // Queries that hang take up one connection between them.
   const inTurn = oneAtATime();
+  let neededAccountId = '';
 
   function queryFor<Figures>(
     answers: Record<string, Fetched<Figures>>,
@@ -102,7 +103,8 @@ export function createUsage(kv: Kv) {
 
   /** One account is checked at a time: the one that is needed now. */
   function checkBindings(accountId: string, { again }: Asking = {}): BindingsCheck {
-    for (const [id, other] of Object.entries(state.checks)) if (id !== accountId) other.stop();
+    if (accountId !== neededAccountId) state.checks[neededAccountId]?.stop();
+    neededAccountId = accountId;
     const check = (state.checks[accountId] ??= ref(
       startBindingsCheck(kv, accountId, state.bindings),
     ));
@@ -136,10 +138,8 @@ export function createUsage(kv: Kv) {
     /** For after a sign-in, which may bring what was missing. */
     retryRefused(): void {
       for (const query of queries.values()) query.retryRefused();
-      for (const [accountId, check] of Object.entries(state.checks)) {
-        const wasRefused = Object.values(check.state.progress.gaps).some(isRefusal);
-        if (wasRefused) checkBindings(accountId, { again: true });
-      }
+      const gaps = Object.values(state.checks[neededAccountId]?.state.progress.gaps ?? {});
+      if (gaps.some(isRefusal)) checkBindings(neededAccountId, { again: true });
     },
 
     forget(accountIds: ReadonlySet<string>): void {
