@@ -284,6 +284,15 @@ describe('an instant namespace', () => {
     expect(app.api.store.listing(app.namespace).state.keys.count(WHOLE_NAMESPACE)).toBe(890);
   });
 
+  test('does not lend its prices to the namespace that is copied into it', async () => {
+    const app = await instant([]);
+    for (const [name, value] of numberedKeys(900)) app.otherStore.put(name, value);
+    app.api.store.mayList[app.namespace.id] = true;
+    const copying = { namespace: app.other, scope: EVERYTHING, target: app.namespace };
+    const preview = await previewOf(app, planCopy(app.api, copying));
+    expect(preview.state.tally.forecast('fast').dollars).toBeCloseTo(90);
+  });
+
   test('has a price on an edit, which lists nothing, and takes no metadata', async () => {
     const app = await instant();
     const plan = await reviewEdit(app, 'key:00000', { text: 'mine' });

@@ -149,13 +149,13 @@ export async function tallyPlan(
     problem: instantProblem(kv, plan, added),
     forecast(reader) {
       const writing = { writes, deletes, requests: requestsToWrite(reader) };
-      const cost = addCosts(
-        targets.toRead(reader),
-        sources.toRead(reader),
-        free.toFindFree(),
-        writing,
-      );
-      return forecast(cost, plan.namespace);
+      const atTarget = addCosts(targets.toRead(reader), free.toFindFree(), writing);
+      const atSource = sources.toRead(reader);
+      // Only one of the two may be an instant namespace.
+      const dollars =
+        forecast(atTarget, plan.namespace).dollars +
+        forecast(atSource, plan.source ?? plan.namespace).dollars;
+      return { ...forecast(addCosts(atTarget, atSource), plan.namespace), dollars };
     },
   };
 }
