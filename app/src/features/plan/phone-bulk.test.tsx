@@ -105,21 +105,6 @@ test('a run starts only once its backup has been saved', async () => {
   ]);
 });
 
-test('an export ends in the share sheet, and its file goes with the summary', async () => {
-  await reviewWith(planExport, 'CONFIG');
-  Share.open.mockResolvedValueOnce({ success: true });
-  await press('Confirm: export 2 keys');
-  await find('Share again');
-  const { url } = Share.open.mock.lastCall[0];
-  expect(new File(url).name).toMatch(/^CONFIG-[\d-]+\.json$/);
-
-  jest.useFakeTimers();
-  await press('Close');
-  // Android's receiver may still be reading.
-  if (Platform.OS === 'android') await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
-  await waitFor(() => expect(new File(url).exists).toBe(false));
-});
-
 test.each(['locked', 'in the background'])(
   'an export that ends while the app is %s waits for a tap',
   async (away) => {
@@ -162,4 +147,20 @@ test('a start after the app was killed during a run says so', async () => {
   await screen.findByText(/^The app was closed during a run/, {}, patience);
   await press('Dismiss');
   expect(markers.has('run')).toBe(false);
+});
+
+// It comes last: no app renders after one whose timers were faked while it was mounted.
+test('an export ends in the share sheet, and its file goes with the summary', async () => {
+  await reviewWith(planExport, 'CONFIG');
+  Share.open.mockResolvedValueOnce({ success: true });
+  await press('Confirm: export 2 keys');
+  await find('Share again');
+  const { url } = Share.open.mock.lastCall[0];
+  expect(new File(url).name).toMatch(/^CONFIG-[\d-]+\.json$/);
+
+  jest.useFakeTimers();
+  await press('Close');
+  // Android's receiver may still be reading.
+  if (Platform.OS === 'android') await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
+  await waitFor(() => expect(new File(url).exists).toBe(false));
 });
