@@ -66,6 +66,17 @@ describe('Undo', () => {
     expect(contentsOf(app.store)).toEqual([['new', 'mine']]);
   });
 
+  test('of a rename is held back whole also after a refusal', async () => {
+    const app = await signedInApp({ keys: [['old', 'v']] });
+    const [from, to] = ['old', 'new'].map((name) => ({ namespace: app.namespace, name }));
+    const run = await confirm(app, planKeyCopy(app.api, { from, to, move: true }));
+    app.standIn.inject({ kind: 'error', status: 400, code: 1, message: 'No' }, { on: 'bulk-put' });
+    const undo = await confirm(app, planUndo(app.api, run.changes()));
+    app.store.put('new', 'theirs');
+    await resume(app, undo);
+    expect(summaryOf(undo)).toEqual({ status: 'done', 'held-back': 2 });
+  });
+
   test('has the original after two lost replies, of which the second landed', async () => {
     const app = await signedInApp({ keys: [['k', 'original']] });
     loseReply(app, false);
@@ -74,6 +85,20 @@ describe('Undo', () => {
     await confirm(app, planUndo(app.api, run.changes()));
     expect(contentsOf(app.store)).toEqual([['k', 'original']]);
   });
+
+  test.each(['k', 'new'])(
+    'takes back a lost write of "%s" that shows only after the review',
+    async (name) => {
+      const app = await signedInApp({ keys: [['k', 'v']], switches: LAG });
+      const edit = await reviewEdit(app, name, { text: 'mine' });
+      loseReply(app, true, { times: 3 });
+      const run = await confirm(app, edit);
+      const undo = await review(app, planUndo(app.api, run.changes()));
+      await app.clock.advance(70_000);
+      await confirm(app, undo);
+      expect(contentsOf(app.store)).toEqual([['k', 'v']]);
+    },
+  );
 
   test('is not held back by a TTL that was sent twice', async () => {
     const app = await signedInApp({
@@ -168,6 +193,14 @@ describe('a write', () => {
     expect(summaryOf(await confirm(app, edit))).toEqual({ status: 'done', 'held-back': 1 });
   });
 
+  test('over a key that the app has just deleted unread says so in its review', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: LAG });
+    const deleting = planDeleteKeys(app.api, { namespace: app.namespace, scope: EVERYTHING });
+    await confirm(app, deleting, { choices: { reads: false } });
+    const { warnings } = await reviewEdit(app, 'k', { text: 'mine' });
+    expect(warnings).toMatchObject([{ message: expect.stringContaining('just deleted') }]);
+  });
+
   test('of many keys is sent again only after a look at their expirations', async () => {
     const app = await signedInApp({ keys: numberedKeys(30) });
     const { api, namespace, store, standIn } = app;
@@ -179,6 +212,30 @@ describe('a write', () => {
     loseReply(app, false);
     const run = await confirm(app, planImport(api, { namespace, file }), { reader: 'fast' });
     expect([run.outcome(7), store.get('key:00007').expiration]).toEqual(['held-back', IN_2030]);
+  });
+
+  test('that deleted a moved key is not forgotten when its copy is sent again', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: { readLagMs: 30_000 } });
+    const [from, to] = ['k', 'new'].map((name) => ({ namespace: app.namespace, name }));
+    loseReply(app, true, { on: 'bulk-delete' });
+    loseReply(app, false, { skip: 1, times: 9 });
+    const run = await confirm(app, planKeyCopy(app.api, { from, to, move: true }));
+    await app.settle(run.certain());
+    expect([summaryOf(run), app.store.names()]).toEqual([{ status: 'done', done: 1 }, ['new']]);
+  });
+
+  test('of a copy stays unconfirmed when it is the source that has changed', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: { readLagMs: 3000 } });
+    const { api, namespace, other, store } = app;
+    const preview = await review(
+      app,
+      planCopy(api, { namespace, scope: EVERYTHING, target: other }),
+    );
+    app.standIn.intercept(({ call }) => void (call === 'bulk-put' && store.put('k', 'changed')));
+    loseReply(app, true);
+    const run = start(app, preview);
+    await app.settle(run.rested());
+    expect(run.outcome(0)).toBe('unconfirmed');
   });
 
   test('with a TTL is known again when it arrives long after Stop', async () => {
@@ -243,6 +300,16 @@ describe('on a server that sends no expiration header', () => {
     await expect(reviewEdit(app, 'k', { text: 'mine' })).rejects.toMatchObject({
       kind: 'changing',
     });
+  });
+
+  test('a preview calls no key the same whose expiration it could not learn', async () => {
+    const keys = [LASTING, ['k', 'old', { expiration: IN_2030, metadata: '1' }]];
+    const app = await signedInApp({ keys, switches: without({ listLagMs: 60_000 }) });
+    await openTree(app);
+    writeLate(app, 'k', 'new');
+    const file = fileOf([{ key: 'k', value: 'new', expiration: IN_2030 }]);
+    const preview = await review(app, planImport(app.api, { namespace: app.namespace, file }));
+    expect(groupsOf(preview)).toEqual({ changed: 1 });
   });
 
   test('a value is not shown with the metadata of the version after it', async () => {
@@ -333,6 +400,26 @@ describe('a screen', () => {
     api.store.listing(namespace).catchUp(api.serverNow());
     await clock.advance(1000);
     expect(listed('key:00001')).not.toEqual({ name: 'key:00001', ...expiry, metadata: null });
+  });
+
+  test('lists a new key of the app’s although the reply to its next edit is lost', async () => {
+    const app = await signedInApp({ switches: LAG });
+    await confirm(app, reviewEdit(app, 'k', { text: 'first' }));
+    const second = await reviewEdit(app, 'k', { text: 'second' });
+    loseReply(app, false, { times: 3 });
+    await confirm(app, second);
+    expect((await openTree(app))('k')).toMatchObject({ pending: 'written' });
+  });
+
+  test('does not take late metadata for the app’s own, rounded', async () => {
+    const app = await signedInApp({
+      keys: [['k', 'v', { metadata: '9007199254740992' }]],
+      switches: LAG,
+    });
+    const key = await openKey(app, 'k');
+    await confirm(app, reviewEdit(app, 'k', { metadata: '9007199254740993' }));
+    await app.clock.advance(5000);
+    expect(key.state.shown.record.metadata).toBe('9007199254740993');
   });
 
   test('keeps a name that a lost undo has put back', async () => {

@@ -108,8 +108,10 @@ function judge(
     return holdBack(describeChange(operation.expects, found, since));
   }
 
+  // A single read that had to assume the expiration was of a version that no listing shows yet.
+  const isSure = !isPending && !(target?.assumesExpiration && !found?.fast);
   const finding: Finding = {
-    verdict: !found ? 'new' : isSame && !isPending ? 'same' : 'changed',
+    verdict: !found ? 'new' : isSame && isSure ? 'same' : 'changed',
     expects: expecting(operation.expects, found),
     source: from && !isCondition && held !== undefined ? expecting(from.expects, held) : undefined,
     line,

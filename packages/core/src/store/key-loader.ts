@@ -11,7 +11,7 @@ import { createKeyIndex, type EntryChange } from './key-index';
 import { countKeys } from './key-tree';
 import { loadedKeys } from './loaded-keys';
 import { createPager, type Pager } from './pager';
-import type { UnlistedWrites } from './pending-writes';
+import type { OwnWrite, UnlistedWrites } from './pending-writes';
 
 /** A cursor cannot skip, so a branch's own walk reads again what is loaded. This much may be. */
 const MAX_KEYS_TO_LIST_AGAIN = 5 * PAGE_SIZE;
@@ -20,8 +20,8 @@ const MAX_KEYS_TO_LIST_AGAIN = 5 * PAGE_SIZE;
 const MAX_UNLISTED_SHOWN = PAGE_SIZE;
 
 /** A listing has no values, so it cannot tell its own lag from someone else's write. */
-function besideOwnWrite(listed: KeyEntry, own: ReturnType<UnlistedWrites['get']>): KeyEntry {
-  if (!own || own.lost || matches(own.after, listed)) return listed;
+function besideOwnWrite(listed: KeyEntry, own: OwnWrite | undefined): KeyEntry {
+  if (!own || matches(own.after, listed)) return listed;
   if (!own.after) return { ...listed, pending: 'deleted' };
   const isReplaced = own.replaced !== undefined && matches(own.replaced, listed);
   return { ...(isReplaced ? toEntry(own.after) : listed), pending: 'written' };
@@ -69,7 +69,10 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
       const ownSince = unlistedWrites();
       const changes = listed.map((entry) => ({ name: entry.name, entry }));
       for (const key of own.isEmpty && ownSince.isEmpty ? [] : changes) {
-        key.entry = besideOwnWrite(key.entry, ownSince.get(key.name) ?? own.get(key.name));
+        key.entry = besideOwnWrite(
+          key.entry,
+          ownSince.confirmed(key.name) ?? own.confirmed(key.name),
+        );
         if (key.entry.pending) newlyMarked.add(key.name);
       }
       change(changes);
@@ -114,8 +117,8 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
     const own = unlistedWrites();
     const names = [...own.names()];
     const missing = (names.length > MAX_UNLISTED_SHOWN ? [] : names).flatMap((name) => {
-      const write = own.get(name);
-      if (!write?.after || write.lost || index.find(name)) return [];
+      const write = own.confirmed(name);
+      if (!write?.after || index.find(name)) return [];
       newlyMarked.add(name);
       return { name, entry: { ...toEntry(write.after), pending: 'written' as const } };
     });

@@ -181,6 +181,9 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
       return {
         isEmpty: logs.length === 0,
         get,
+        /** As `get`, passing over the writes whose replies were lost. */
+        confirmed: (name: string) =>
+          historyIn(logs, name).findLast(({ batch }) => !batch.lost && at < batch.until)?.write,
         names: () => new Set(logs.flatMap((log) => [...byName(log).keys()])),
       };
     },

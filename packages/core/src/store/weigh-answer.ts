@@ -76,10 +76,11 @@ export function weighAnswer(
   });
 
   if (matches(after, answer)) {
-    // Where the earlier state fits as well, a lost write may not have landed, and one with a TTL
-    // may yet show another expiration. After an undo, its predecessor may be still to come.
-    const isInDoubt =
-      (lost || !!after?.sent?.slack) && wasHeld(expirationFrom === 'hint' ? seen : answer);
+    // Where an earlier state fits as well, a lost write may not have landed, and one that fits only
+    // roughly may be yet to show. After an undo, its predecessor may be still to come.
+    const fitsRoughly =
+      after && (!!after.sent?.slack || !matches({ ...after, sent: undefined }, answer));
+    const isInDoubt = (lost || fitsRoughly) && wasHeld(expirationFrom === 'hint' ? seen : answer);
     if (!isInDoubt) return { ...TRUE_ANSWER, isShown: !isEarlier };
   }
 

@@ -8,7 +8,7 @@ import type { Answer } from '../../store/reader';
 import type { Kv, WriteNews } from '../../store/store';
 import { MAX_JOURNAL_WEIGHT, type Journal, type Replacement } from '../journal';
 import { SAME } from '../operation';
-import type { KeyPlan } from '../plan';
+import type { KeyPlace, KeyPlan } from '../plan';
 import { byNamespace } from '../read-places';
 import type { Ledger, Outcome } from './ledger';
 
@@ -70,6 +70,19 @@ export function createBooks(
   const toReplacement = ({ namespace, name, replaced, after, movedFrom }: Sent): Replacement[] =>
     replaced === undefined ? [] : [{ namespace, name, before: replaced, after, movedFrom }];
 
+  /** A row's lost steps on one key. Its source may have the same name, in another namespace. */
+  const lostAt = (row: number, { namespace, name }: KeyPlace) =>
+    doubts
+      .get(row)
+      ?.steps.filter((step) => step.name === name && step.namespace.id === namespace.id) ?? [];
+
+  /** Forgets a row's lost steps on one key. Returns whether none is left on any. */
+  function endDoubt(row: number, name: string): boolean {
+    const doubt = doubts.get(row);
+    if (doubt) doubt.steps = doubt.steps.filter((step) => step.name !== name);
+    return !doubt || (doubt.steps.length === 0 && doubts.delete(row));
+  }
+
   /** A step that was sent again may have found its own first try, which replaced what Undo needs. */
   function asFirstSent(step: Sent): Sent {
     const { row, name, replaced } = step;
@@ -87,10 +100,15 @@ export function createBooks(
       for (const change of keepsUndo() ? toReplacement(asFirstSent(step)) : []) {
         journal.keep(change, { whole: !plan.bulk, isRepeat });
       }
-      doubts.delete(row);
-      if (movedFrom !== undefined && after) copies.set(row, after);
-      else copies.delete(row);
-      set(row, movedFrom === undefined ? 'done' : 'not-attempted', null);
+      if (movedFrom !== undefined && after) {
+        copies.set(row, after);
+        // The delete of its source may have been sent before, and be in doubt still.
+        set(row, endDoubt(row, step.name) ? 'not-attempted' : 'unconfirmed', null);
+      } else {
+        doubts.delete(row);
+        copies.delete(row);
+        set(row, 'done', null);
+      }
     }
     tellStore(steps, { lost: false, until, seenAt });
   }
@@ -102,6 +120,7 @@ export function createBooks(
     copies,
     confirm,
     settle,
+    lostAt,
     /** Whether Resume would take the row up. */
     isOpen: (row: number) =>
       ledger.outcome(row) === 'not-attempted' ||
@@ -125,29 +144,33 @@ export function createBooks(
       tellStore(steps, { lost: true, until });
     },
 
-    /** `key` is the name that was not as expected. */
-    holdBack(row: number, key: string, reason: string): void {
+    /** `key` is the one that was not as expected. */
+    holdBack(row: number, key: KeyPlace, reason: string): void {
       settle(row, 'held-back', reason);
       // Where a lost write's key holds someone else's record, that is what the user must hear.
       // Should the write show after all, it still counts.
-      if (doubts.get(row)?.steps.some(({ name }) => name === key)) set(row, 'held-back', reason);
+      if (lostAt(row, key).length > 0) set(row, 'held-back', reason);
     },
 
     /** Confirms the lost step, if any, that the answer for `name` shows to have landed. */
-    confirmLanded(row: number, name: string, { record, pending, at }: Answer): Sent | undefined {
+    confirmLanded(row: number, name: string, answer: Answer): Sent | undefined {
+      const { record, pending, at, assumesExpiration } = answer;
       const doubt = pending ? undefined : doubts.get(row);
       const landed = doubt?.steps.findLast(
         (step) => step.name === name && matches(step.after, record),
       );
-      if (landed) confirm([landed], doubt!.until, at);
+      if (!landed) return undefined;
+      // What a TTL came to is known now.
+      const expiration = assumesExpiration ? landed.after?.expiration : record?.expiration;
+      const after = landed.after && { ...landed.after, expiration: expiration ?? null };
+      confirm([{ ...landed, after }], doubt!.until, at);
       return landed;
     },
 
-    /** Its minute is over, and Cloudflare never showed the write. */
-    dismiss(row: number): void {
+    /** Its minute is over, and Cloudflare never showed the write of that key. */
+    dismiss(row: number, name: string): void {
       const otherwise = doubts.get(row)?.otherwise;
-      doubts.delete(row);
-      if (otherwise) set(row, ...otherwise);
+      if (otherwise && endDoubt(row, name)) set(row, ...otherwise);
     },
 
     /** What the lost steps would have replaced. */

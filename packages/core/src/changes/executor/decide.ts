@@ -36,8 +36,8 @@ export type Decision =
   | { kind: 'export'; record: KeyRecord }
   | { kind: 'done' }
   | { kind: 'skip'; reason: string }
-  /** `key` is the name that was not as expected. */
-  | { kind: 'hold'; reason: string; key: string }
+  /** `key` is the one that was not as expected. */
+  | { kind: 'hold'; reason: string; key: KeyPlace }
   /** Cloudflare may not show a write of the app's before `until`. */
   | { kind: 'later'; until: number };
 
@@ -49,7 +49,7 @@ type Held = { target?: KeyRecord | null; source?: KeyRecord | null };
 /** Only time will tell what the key holds. */
 const NOT_YET = Symbol('not yet');
 
-const hold = (key: string, reason: string): Decision => ({ kind: 'hold', reason, key });
+const hold = (key: KeyPlace, reason: string): Decision => ({ kind: 'hold', reason, key });
 
 /** The time by which a write must leave, if it rests on this look. */
 function lookEnds({ target, source }: Look, held: Held): number {
@@ -76,7 +76,7 @@ export function createDecider(plan: KeyPlan, books: Books) {
   // Someone on call never waits for Cloudflare to show their own write. A run or a file does.
   const startsFromPending = !plan.bulk || plan.kind === 'undo';
   /** A run goes on without the key. Whoever is changing just that one must hear of it. */
-  const leaveAlone = (key: string, reason: string): Decision =>
+  const leaveAlone = (key: KeyPlace, reason: string): Decision =>
     plan.bulk ? { kind: 'skip', reason } : hold(key, reason);
 
   /** The row's own lost write goes again at once, if the key is still as that write found it. */
@@ -103,19 +103,17 @@ export function createDecider(plan: KeyPlan, books: Books) {
   function heldAt(row: number, place: KeyPlace, { record, pending }: Answer) {
     if (!pending) return record;
     const isLost = pending.why === 'unconfirmed';
-    const ownLost = books.doubts.get(row)?.steps.filter(({ name }) => name === place.name) ?? [];
+    const ownLost = books.lostAt(row, place);
     if (isLost && ownLost.length > 0) return besideLostWrite(place, ownLost, record, pending);
     if (!startsFromPending || (plan.bulk && isLost)) return NOT_YET;
     return pending.why === 'unsure' ? besideUnreadWrite(place, record, pending) : pending.written;
   }
 
-  /** Confirms the row's lost step, if the look shows that it has landed. */
+  /** Confirms the row's lost steps that the look shows to have landed, and returns the last. */
   function confirmLanded({ row, operation }: Item, { target, source }: Look): Sent | undefined {
     const movedFrom = operation.action === 'move' ? operation.source : undefined;
-    return (
-      (target && books.confirmLanded(row, operation.name, target)) ??
-      (source && movedFrom && books.confirmLanded(row, movedFrom.name, source))
-    );
+    const own = target && books.confirmLanded(row, operation.name, target);
+    return (source && movedFrom && books.confirmLanded(row, movedFrom.name, source)) ?? own;
   }
 
   /** What becomes of the row instead, if its source is not as it was reviewed. */
@@ -123,10 +121,10 @@ export function createDecider(plan: KeyPlan, books: Books) {
     const { source, value } = operation;
     if (!source || held === undefined) return undefined;
     if (!held && value?.from === 'source') {
-      return books.copies.has(row) ? { kind: 'done' } : leaveAlone(source.name, GONE);
+      return books.copies.has(row) ? { kind: 'done' } : leaveAlone(source, GONE);
     }
     if (source.anyVersion || matches(source.expects, held)) return undefined;
-    return hold(source.name, describeSourceChange(source.expects, held, 'the review'));
+    return hold(source, describeSourceChange(source.expects, held, 'the review'));
   }
 
   function compare(item: Item, look: Look, held: Held): Decision {
@@ -136,7 +134,7 @@ export function createDecider(plan: KeyPlan, books: Books) {
     // A write that seems needless still goes while another is pending, and settles the matter.
     const isPending = !!look.target?.pending;
     if (found === null && needsItsKey(operation) && !(action === 'delete' && isPending)) {
-      return leaveAlone(name, GONE);
+      return leaveAlone(operation, GONE);
     }
     if (action === 'export') return { kind: 'export', record: found! };
 
@@ -144,8 +142,8 @@ export function createDecider(plan: KeyPlan, books: Books) {
     const expected = books.copies.get(row) ?? operation.expects;
     const isThere = found !== undefined && !rewriteOf(operation) && holdsAlready(found, write);
     if (found !== undefined && !operation.anyVersion && !matches(expected, found)) {
-      if (!isThere) return hold(name, describeChange(expected, found, 'the review'));
-      if (!isPending && action !== 'move') return leaveAlone(name, SAME);
+      if (!isThere) return hold(operation, describeChange(expected, found, 'the review'));
+      if (!isPending && action !== 'move') return leaveAlone(operation, SAME);
     }
 
     const step: Step = {

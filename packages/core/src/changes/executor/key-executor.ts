@@ -42,8 +42,17 @@ export function createKeyExecutor(
     notes.usedBulk &&= !file;
   }
 
+  function reopenFailed(): void {
+    const waited = ledger
+      .rowsWith('held-back')
+      .filter((row) => ledger.reason(row) === WAITS_FOR_OTHERS);
+    for (const row of [...ledger.rowsWith('failed'), ...waited]) books.settle(row, 'not-attempted');
+  }
+
   return {
     async carryOut(turn, abandon) {
+      // A plan that is held back whole is also taken up whole.
+      if (!plan.bulk) reopenFailed();
       refuse(plan.kind === 'export' && !file ? 'An export needs a file' : null);
       const carryOut = () =>
         changeKeys(turn, { plan, books, reader: reader(), file, abandon, notes });
@@ -68,13 +77,7 @@ export function createKeyExecutor(
 
     openRows: () =>
       ledger.counts['not-attempted'] + [...books.doubts.keys()].filter(books.isOpen).length,
-    reopenFailed() {
-      const waited = ledger
-        .rowsWith('held-back')
-        .filter((row) => ledger.reason(row) === WAITS_FOR_OTHERS);
-      for (const row of [...ledger.rowsWith('failed'), ...waited])
-        books.settle(row, 'not-attempted');
-    },
+    reopenFailed,
 
     describe: () => ({
       halfMoved: books.copies.size,

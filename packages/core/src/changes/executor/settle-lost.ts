@@ -16,9 +16,17 @@ export const hasManyDoubts = ({ doubts }: Books) => doubts.size > MAX_BULK_READ;
 export async function readLostKeys(kv: Kv, books: Books): Promise<void> {
   const reader = hasManyDoubts(books) ? 'fast' : 'exact';
   const places = createPlaceReader(kv, { reader, purpose: reader === 'fast' ? 'write' : 'show' });
-  const lost = [...books.doubts].map(([row, { steps, until }]) => {
-    const { namespace, name, after, replaced } = steps.at(-1)!;
-    return { namespace, name, expects: after, row, replaced, until };
+  const lost = [...books.doubts].flatMap(([row, { steps, until }]) => {
+    // A move can be in doubt about both its keys.
+    const lastOfEach = new Map(steps.map((step) => [step.name, step])).values();
+    return [...lastOfEach].map(({ namespace, name, after, replaced }) => ({
+      namespace,
+      name,
+      expects: after,
+      row,
+      replaced,
+      until,
+    }));
   });
 
   await readInBatches(kv, lost, { reader, readers: places.readers }, async (batch) => {
@@ -27,12 +35,12 @@ export async function readLostKeys(kv: Kv, books: Books): Promise<void> {
     for (const place of batch) {
       const { row, name, replaced, until } = place;
       const answer = readings.get(place);
-      if (answer?.kind !== 'read' || kv.signal?.aborted) continue;
+      if (answer?.kind !== 'read' || kv.signal?.aborted || !books.doubts.has(row)) continue;
       if (books.confirmLanded(row, name, answer) || askedAt < until) continue;
       if (replaced !== undefined && !matches(replaced, answer.record)) {
         books.settle(row, 'held-back', describeChange(replaced, answer.record, 'the review'));
       }
-      books.dismiss(row);
+      books.dismiss(row, name);
     }
     return batch.filter((place) => !readings.has(place));
   });

@@ -96,15 +96,13 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: 
       return typeof needs !== 'number' || books.succeeded(needs);
     };
     const puts = steps.filter((step) => step.write);
+    const earlierCopies = new Map(puts.map(({ row }) => [row, books.copies.get(row)]));
     // Cloudflare may take part of a request, so a put cannot travel with the one that it waits for.
     const waiting = puts.filter((step) => !mayGo(step));
     await sendAll(puts.filter(mayGo));
     await sendAll(waiting.filter(mayGo));
-    const setBack = new Set(setbacks.flatMap((setback) => setback.steps.map(({ row }) => row)));
     const isConfirmed = (row: number) =>
-      !setBack.has(row) &&
-      (books.succeeded(row) ||
-        (books.copies.has(row) && books.isOpen(row) && !books.doubts.has(row)));
+      books.succeeded(row) || books.copies.get(row) !== earlierCopies.get(row);
     const unconfirmed = new Set(puts.flatMap(({ row }) => (isConfirmed(row) ? [] : row)));
     // A delete goes only once what it waits for is confirmed: its move's put, or another row.
     const mayDelete = (step: Step) => {

@@ -42,6 +42,9 @@ export type ReadPlace = KeyPlace & { expects: KeyRecord | null };
 const NAME_TAKEN = danger('A key with this name already exists, and will be overwritten.');
 const BREAKS_INSIDE = danger('Decoded, the value was valid JSON, and no longer is.');
 const GONE_SINCE = danger('This key is gone since you opened it, and will be created.');
+const JUST_DELETED = danger(
+  'This app has just deleted the key. Either Cloudflare lags, or someone has made it again.',
+);
 /** Text that starts with a byte-order mark travels as base64, which then starts like this. */
 const MARKED_TEXT = '77u/';
 
@@ -71,7 +74,14 @@ export function planOfKeys(
     refuse(after.metadata && metadataSizeProblem(after.metadata));
     refuse(expiryProblem(after, kv.serverNow()));
   }
-  return definePlan(kv, { namespace: operations[0].namespace, ...listed(operations), ...parts });
+  const isInDoubt = operations.some(({ inDoubt, source }) => inDoubt === true || source?.inDoubt);
+  const warnings = [...(parts.warnings ?? []), ...(isInDoubt ? [JUST_DELETED] : [])];
+  return definePlan(kv, {
+    namespace: operations[0].namespace,
+    ...listed(operations),
+    ...parts,
+    warnings,
+  });
 }
 
 export const putOf = (place: KeyPlace, record: KeyWrite): Operation => ({

@@ -12,7 +12,7 @@ import { needsItsKey } from '../operation';
 import type { KeyPlace, KeyPlan, OnProgress, Operation } from '../plan';
 import { danger, definePlan, listed, note } from './define-plan';
 import { findExisting, rowsByNameOf } from './find-keys';
-import { planOfKeys, putOf, readPlace } from './plan-key';
+import { planOfKeys, putOf, readPlace, type ReadPlace } from './plan-key';
 
 const CHANGED_SINCE = danger('This key has changed since. Undo will discard that change too.');
 const KEPT_FAST = note(`These values were kept by the fast reader, so ${FAST_READER_LOSS}.`);
@@ -46,6 +46,21 @@ function rowFinder(entries: readonly JournalEntry[]) {
   return (id: string) => rows.get(id);
 }
 
+/** A write whose reply was lost may yet show, so its undo starts from it as from any pending write. */
+async function readAfter(kv: Kv, entry: JournalEntry): Promise<ReadPlace> {
+  const askedAt = kv.clock.now();
+  const place = await readPlace(kv, entry, entry.after);
+  const own = kv.store.pending.unlistedIn(entry.namespace.id, askedAt).get(entry.name);
+  const mayYetShow =
+    own?.lost && matches(entry.after, own.after) && matches(entry.before, place.expects);
+  if (!mayYetShow || matches(own.after, place.expects)) return place;
+  return {
+    ...place,
+    expects: own.after,
+    answered: place.answered === undefined ? place.expects : place.answered,
+  };
+}
+
 /** Undoes a change that was shown whole. It starts from what the keys hold now, and says if that differs. */
 export async function planUndo(kv: Kv, changes: readonly JournalEntry[]): Promise<KeyPlan> {
   for (const { before } of changes) {
@@ -56,9 +71,7 @@ export async function planUndo(kv: Kv, changes: readonly JournalEntry[]): Promis
     );
   }
   const read = await Promise.all(
-    [...changes]
-      .reverse()
-      .map(async (entry) => ({ entry, place: await readPlace(kv, entry, entry.after) })),
+    [...changes].reverse().map(async (entry) => ({ entry, place: await readAfter(kv, entry) })),
   );
   const left = read.filter(({ entry, place }) => entry.before ?? place.expects);
   const rowOf = rowFinder(left.map(({ entry }) => entry));
