@@ -1,6 +1,6 @@
 // Every planned key gets one true outcome, a run does all that it can, and its undo puts all back.
 
-import { fromBulkFile } from '../data';
+import { fromBulkFile, isFromTtl } from '../data';
 import { SOMEONE_ELSE } from '../history';
 import { LOOK_MS, same } from './allowances';
 import {
@@ -138,7 +138,7 @@ export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insi
     const written = writesOf(change, key).map(({ state }) => state);
     const mayHaveWritten = (state) =>
       (isTarget ? resultsFor(change, row) : [null]).some((it) =>
-        isResult(state, it, { mayLoseMark: true }),
+        isResult(state && { ...state, isByTtl: isFromTtl(state) }, it, { mayLoseMark: true }),
       );
     const isAsLeft = (state) =>
       written.some((it) => same(it, state, change)) ||
@@ -151,6 +151,7 @@ export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insi
         // A lost write may not have landed, and its undo then puts back what is there.
         ...(hasLostReply(change) ? withPending(change, key) : []),
       ],
+      ...(hasLostReply(change) && { mayHaveWritten }),
       ...(row.effect.moves && isTarget && { movedFrom: row.source, copies: written }),
     };
   }

@@ -59,6 +59,9 @@ export function judgeReviews(world, { visible, answerable, pending, asLastSeen }
     const reviewed = states
       .map((state) => (mayBeStale ? asLastSeen(key, state, claim) : state))
       .filter((state) => fits(claim, state, isFast));
+    // An undo starts from a write that may yet show.
+    const undone = answered !== undefined && change.effects.find((effect) => effect.key === key);
+    if (undone && undone.mayHaveWritten?.(claim)) reviewed.push(claim);
     insist(reviewed.length > 0, 'A review shows what the key held', { change, key, claim });
     if (answered !== undefined) {
       const late = answerable(key, startOf(change)).map((it) => asLastSeen(key, it, answered));

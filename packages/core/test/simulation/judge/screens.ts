@@ -7,6 +7,16 @@ import { same, sameEntry } from './allowances';
 /** A listing takes a bulk run's writes in four times a second. */
 const REDRAW_MS = 250;
 
+/** After writing more keys than this within so long, the tree shows a late listing as it comes. */
+const MAX_UNLISTED_SHOWN = 1000;
+const REMEMBERED_MS = 75_000;
+
+/** Once a name that the app deleted is known to be in use again, its late entry is shown as it is. */
+const isMadeAgain = ({ versions }) => {
+  const own = versions.findLastIndex(({ by }) => by?.change);
+  return versions[own]?.state === null && versions.slice(own).some(({ state }) => state);
+};
+
 export function judgeScreens(world, sight, insist) {
   const { clock, history, deviceAheadMs } = world;
   const { visible, answerable, pending, journeyMs, asLastSeen } = sight;
@@ -42,6 +52,10 @@ export function judgeScreens(world, sight, insist) {
       const listed = new Map<string, any>(keys.all.map((entry) => [entry.name, entry]));
       for (const name of listed.keys()) history.key(store, name);
       const isComplete = keys.isComplete({ kind: 'prefix', prefix: '' });
+      const since = askedAt(listedAt);
+      const isFlooded = () =>
+        history.keysIn(store).filter((it) => pending(it, since - REMEMBERED_MS).length > 0).length >
+        MAX_UNLISTED_SHOWN;
 
       for (const key of history.keysIn(store)) {
         const entry = listed.get(key.name) ?? null;
@@ -51,10 +65,16 @@ export function judgeScreens(world, sight, insist) {
         } else if (entry || isComplete) {
           // An entry can come from a read of the key, which may have had no header.
           const mayLackExpiration = !isSettled && entry?.expiration === null;
-          const isTrue = visible(key, askedAt(listedAt), { knows, isFast: !isSettled }).some(
-            (state) => sameEntry(mayLackExpiration ? asLastSeen(key, state, entry) : state, entry),
+          const isTrue = visible(key, since, { knows, isFast: !isSettled }).some((state) =>
+            sameEntry(mayLackExpiration ? asLastSeen(key, state, entry) : state, entry),
           );
-          insist(isTrue, 'A listing shows what Cloudflare answered', { key, entry });
+          const isListedLate = () =>
+            (entry ? isMadeAgain(key) : isFlooded()) &&
+            answerable(key, since).some((state) => sameEntry(state, entry));
+          insist(isTrue || isListedLate(), 'A listing shows what Cloudflare answered', {
+            key,
+            entry,
+          });
         }
       }
     },
