@@ -411,6 +411,19 @@ describe('a screen', () => {
     expect((await openTree(app))('k')).toMatchObject({ pending: 'written' });
   });
 
+  test('does not show a key as missing that the app has deleted unread and made again', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: { readLagMs: 3000 } });
+    const { api, namespace, standIn, clock } = app;
+    const key = await openKey(app, 'k');
+    const deleting = planDeleteKeys(api, { namespace, scope: EVERYTHING });
+    await confirm(app, deleting, { choices: { reads: false } });
+    const edit = await reviewEdit(app, 'k', { text: 'mine' });
+    standIn.inject({ kind: 'delay', ms: 8000 }, { on: 'bulk-put' });
+    await confirm(app, edit);
+    await clock.advance(1000);
+    expect(key.state).toMatchObject({ shown: { record: { value: 'mine' } }, doubt: 'lagging' });
+  });
+
   test('does not take late metadata for the app’s own, rounded', async () => {
     const app = await signedInApp({
       keys: [['k', 'v', { metadata: '9007199254740992' }]],

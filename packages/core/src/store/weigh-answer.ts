@@ -58,7 +58,12 @@ export function weighAnswer(
   const { after, replaced, lost, until } = latest;
   const recent = history.filter((write) => at < write.until);
   const open = recent.filter(({ shownAt = Infinity }) => at < shownAt);
-  const earlier = statesBefore(open, latest);
+  // The look before the latest write may have missed one that has shown since.
+  const lastShown = recent.findLast((write) => write !== latest && !open.includes(write));
+  const earlier = [
+    ...statesBefore(open, latest),
+    ...(lastShown && open.length > 0 ? [lastShown.after] : []),
+  ];
 
   /** A late answer has no such key where what was replaced has expired since. */
   const wasHeld = (version: Version | null) =>
