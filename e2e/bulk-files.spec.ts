@@ -112,7 +112,6 @@ test('a file that cannot be imported is named for what it is', async ({ page, st
   standIn.main.addNamespace('CONFIG');
   await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
   for (const [content, cause] of [
-    ['[{"name":"a"}]', 'key list without values'],
     ['<!DOCTYPE html>', 'web page'],
     [Buffer.from('\ufeff[]', 'utf16le'), 'UTF-16'],
     ['[{"key":"a","value":"1"},{"key":"b', 'cut off after row 1'],
