@@ -17,6 +17,7 @@ const CORE_LAYERS = [
   'store',
   'jobs',
   'changes',
+  'history',
   'search',
   'compare',
   'usage',

@@ -2,6 +2,7 @@ export * from './changes';
 export * from './cloudflare';
 export * from './compare';
 export * from './files';
+export * from './history';
 export * from './jobs';
 export * from './licence';
 export * from './model';

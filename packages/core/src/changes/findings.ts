@@ -15,9 +15,10 @@ import {
   readsSource,
   resultOf,
   rewriteSkip,
+  SAME,
   type KeyChange,
 } from './operation';
-import type { KeyPlace, KeyPlan, Operation } from './plan';
+import type { KeyPlace, KeyPlan, Operation, PlanKind } from './plan';
 import { createPlaceReader } from './read-places';
 import { rewriteAhead, rewriteOf, rewritten } from './rewrite';
 import { valueLine, type ValueLine } from './value-line';
@@ -37,12 +38,16 @@ export type Finding = {
 /** Later rows show no line until they are opened, which keeps a million of them in memory. */
 export const MAX_ROWS_WITH_A_LINE = 20_000;
 
+/** When the keys of a plan that `wasCompared` were seen. */
+const LAST_SEEN: Partial<Record<PlanKind, string>> = { undo: 'the run', sync: 'the comparison' };
+
 type RowToRead = { row: number; operation: Operation; fromFile?: KeyWrite };
 type Found = { finding: Finding; change?: KeyChange };
 
 /** Whether the key itself has to be read to tell what the row will do. */
 export function targetNeedsReading(operation: Operation): boolean {
   const { action, value, expects, inDoubt } = operation;
+  if (operation.isDoneIf !== undefined) return true;
   if (value?.from === 'itself') return rewriteOf(operation)?.part === 'value';
   return action !== 'export' && (expects !== null || !!inDoubt);
 }
@@ -72,11 +77,14 @@ function judge(
   const { action, namespace, name, source: from } = operation;
   const found = target ? heldAt(target, action !== 'put' && action !== 'move') : null;
   const held = source && heldAt(source, true);
-  const since = plan.kind === 'undo' ? 'the run' : 'the comparison';
+  const since = LAST_SEEN[plan.kind] ?? 'the review';
   const isPending = !!target?.pending;
   if (plan.wasCompared && target?.pending?.why === 'unconfirmed')
     return { finding: { verdict: 'unknown' } };
 
+  const { isDoneIf } = operation;
+  if (isDoneIf !== undefined && matches(isDoneIf, found) && !(action === 'move' && held))
+    return { finding: { verdict: 'skipped', reason: SAME } };
   if (held === null && operation.value?.from === 'source')
     return { finding: { verdict: 'skipped', reason: GONE } };
   if (needsItsKey(operation) && !found) {

@@ -17,25 +17,37 @@ export type JournalEntry = {
 
 export type Replacement = Omit<JournalEntry, 'after' | 'line'> & { after: KeyRecord | null };
 
+type How = {
+  /** The written value is kept too. */
+  whole: boolean;
+  /** The key may be here already. */
+  isRepeat: boolean;
+  /** A version of the written value, which spares working out its digest again. */
+  like?: Version | null;
+};
+
 /** What one run keeps for Undo: about 80 MB, which is 120,000 values of 500 bytes. */
 export const MAX_JOURNAL_WEIGHT = 80 * 1024 * 1024;
 export const JOURNAL_WEIGHT_PER_KEY = 180;
 const ENTRIES_WITH_A_LINE = 20;
 
-export type Journal = ReturnType<typeof createJournal>;
+export type Journal = ReturnType<typeof createJournal> & {
+  /** A journal that outlasts the app is told of writes first, and they wait for what it returns. */
+  keepAhead?(changes: Replacement[]): Promise<void>;
+};
 
 /** What the executor replaced. Undo is a planner over it. */
 export function createJournal() {
   const entries: JournalEntry[] = [];
   let weight = 0;
 
-  function toEntry(change: Replacement, whole: boolean): JournalEntry {
+  function toEntry(change: Replacement, whole: boolean, like?: Version | null): JournalEntry {
     const { namespace, name, before, after, movedFrom } = change;
     const entry: JournalEntry = {
       namespace,
       name,
       before,
-      after: after && !whole ? toVersion(after) : after,
+      after: after && !whole ? toVersion(after, like) : after,
     };
     if (movedFrom !== undefined) entry.movedFrom = movedFrom;
     if (entries.length < ENTRIES_WITH_A_LINE) entry.line = valueLine(before, after);
@@ -46,9 +58,8 @@ export function createJournal() {
     /** Roughly the bytes that it holds. */
     weight: () => weight,
 
-    /** With `whole`, the written value is kept too. `isRepeat` says that the key may be here already. */
-    keep(change: Replacement, { whole, isRepeat }: { whole: boolean; isRepeat: boolean }): void {
-      const entry = toEntry(change, whole);
+    keep(change: Replacement, { whole, isRepeat, like }: How): void {
+      const entry = toEntry(change, whole, like);
       const { namespace, name, before, after } = change;
       weight +=
         JOURNAL_WEIGHT_PER_KEY +
@@ -72,6 +83,12 @@ export function createJournal() {
       const inDoubt = new Map(maybe.map((change) => [id(change), change]));
       for (const entry of entries) inDoubt.delete(id(entry));
       return [...entries, ...[...inDoubt.values()].map((change) => toEntry(change, whole))];
+    },
+
+    /** Drops one key's entry, if there is one. */
+    forget(namespace: Namespace, name: string): void {
+      const at = entries.findIndex((old) => old.name === name && old.namespace.id === namespace.id);
+      if (at >= 0) entries.splice(at, 1);
     },
 
     clear(): void {

@@ -20,6 +20,8 @@ export type KeyPlace = {
   anyVersion?: boolean;
   /** Cloudflare could not say whether the key exists. A preview reads it. */
   inDoubt?: boolean;
+  /** What a listing shows of it now, where `expects` is older. It spares the key a read of its own. */
+  listed?: Version | null;
   /** Where `expects` is a pending write of the app's own: what Cloudflare answered instead. */
   answered?: KeyRecord | null;
 };
@@ -56,6 +58,8 @@ export type Operation = KeyPlace & {
   source?: KeyPlace;
   /** What must succeed first: one row, or every put of the plan. */
   needs?: number | 'puts';
+  /** What a run that was cut off was writing here. A preview that finds it leaves the key alone. */
+  isDoneIf?: Version | null;
   /** Why it is left alone on purpose. */
   skip?: string | null;
   /** Why it was held back already in the preview. */

@@ -32,7 +32,10 @@ export function createPlaceReader(kv: Kv, options: ReadOptions) {
   async function readIn(places: KeyPlace[], readings: Map<KeyPlace, Reading>): Promise<void> {
     const { namespace } = places[0]!;
     const results = await readerOf(namespace).read(
-      places.map(({ name, expects }) => ({ name, hint: expects })),
+      places.map(({ name, expects, listed }) => ({
+        name,
+        hint: listed === undefined ? expects : listed,
+      })),
     );
     const answers = new Map<string, Answer>();
     for (const [at, reading] of results.entries()) {

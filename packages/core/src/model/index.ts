@@ -31,4 +31,4 @@ export {
 } from './limits';
 export { JURISDICTIONS, namespaceTitleProblem, type Account, type Namespace } from './namespace';
 export { BYTE_ORDER_MARK, toStoredValue, valueBytes, type StoredValue } from './stored-value';
-export { wasRead, type Version } from './version';
+export { matches, wasRead, type Version } from './version';

@@ -35,10 +35,11 @@ export function digestOf(value: StoredValue): number {
   return (high >>> 0) * 2 ** 21 + (Math.imul(low ^ (low >>> 16), 0xc2b2ae3d) >>> 11);
 }
 
-/** The record in a few bytes, for knowing it again. */
-export function toVersion(record: KeyRecord): Version {
+/** The record in a few bytes, for knowing it again. `like` is a version with the same value. */
+export function toVersion(record: KeyRecord, like?: Version | null): Version {
   const { expiration, metadata, fast, sent } = record;
-  return { digest: digestOf(record), size: valueSize(record), expiration, metadata, fast, sent };
+  const { digest = digestOf(record), size = valueSize(record) } = like ?? {};
+  return { digest, size, expiration, metadata, fast, sent };
 }
 
 export const matchesMetadata = ({ metadata, sent }: Version, found: Version) =>

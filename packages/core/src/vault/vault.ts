@@ -35,7 +35,7 @@ export type VaultDevice = {
 /**
  * - `newer` and `unreadable`: the whole store is left as it is, and is not used.
  * - `damaged`: some pieces are, and the rest works.
- * - `not-saved`, `not-erased`: the device refused, or took too long.
+ * - `not-saved`, `not-erased`: the device refused.
  */
 export type VaultProblem = 'newer' | 'unreadable' | 'damaged' | 'not-saved' | 'not-erased';
 
@@ -56,6 +56,8 @@ async function unseal(cipher: Cipher | null, name: string, bytes: Bytes): Promis
   if (!cipher || bytes[0] !== FORMAT) throw new Error('Not a piece of this store');
   return decodeUtf8(await cipher.open(bytes.slice(1), labelOf(name)))!;
 }
+
+export type Vault = ReturnType<typeof createVault>;
 
 /** Steps take effect in the order of their calls. None rejects: a failure shows in `state`. */
 export function createVault(device: VaultDevice) {

@@ -1,9 +1,10 @@
 // What a run of keys knows of itself, from its first write to the settling of its last lost reply:
 // each row's outcome, the writes in doubt, the moves that are half done, and the journal.
 
-import type { KeyRecord, KeyWrite } from '../../model/key-record';
+import { asWritten, type KeyRecord, type KeyWrite } from '../../model/key-record';
 import type { Namespace } from '../../model/namespace';
 import { matches } from '../../model/version';
+import { PENDING_MS } from '../../store/pending-writes';
 import type { Answer } from '../../store/reader';
 import type { Kv, WriteNews } from '../../store/store';
 import { MAX_JOURNAL_WEIGHT, type Journal, type Replacement } from '../journal';
@@ -129,6 +130,19 @@ export function createBooks(
     succeeded: (row: number) => ledger.outcome(row) === 'done' || ledger.reason(row) === SAME,
     keepsUndo,
     isJournalFull: () => plan.bulk && keepsUndo() && journal.weight() > MAX_JOURNAL_WEIGHT,
+
+    /** These steps are about to leave. A TTL among them will count from some time before then. */
+    keepAhead(steps: Step[]): Promise<void> | undefined {
+      if (!journal.keepAhead || !keepsUndo()) return undefined;
+      const now = kv.serverNow();
+      const changes = steps.flatMap((step) =>
+        toReplacement({
+          ...step,
+          after: step.write && asWritten(step.write, now, now + PENDING_MS),
+        }),
+      );
+      return journal.keepAhead(changes);
+    },
 
     /** These steps left, and no usable reply came. */
     doubt(steps: Sent[], until: number): void {

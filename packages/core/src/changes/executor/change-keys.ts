@@ -123,6 +123,7 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
     }
     chunks.sendBack(items.filter((_, at) => results[at]!.kind === 'again'));
     notes.keepsMarks ||= looker.readers().some(({ keepsMarks }) => keepsMarks());
+    await books.keepAhead(chunk.steps);
     return chunk;
   }
 

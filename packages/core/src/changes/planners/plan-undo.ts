@@ -3,7 +3,7 @@
 import { expiryProblem } from '../../model/expiry';
 import { KvError, refuse } from '../../model/kv-error';
 import type { Namespace } from '../../model/namespace';
-import { matches, matchesExpiration, matchesMetadata } from '../../model/version';
+import { matches, type Version } from '../../model/version';
 import { FAST_READER_LOSS } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import type { Run } from '../executor/run';
@@ -16,8 +16,6 @@ import { planOfKeys, putOf, readPlace, type ReadPlace } from './plan-key';
 
 const CHANGED_SINCE = danger('This key has changed since. Undo will discard that change too.');
 const KEPT_FAST = note(`These values were kept by the fast reader, so ${FAST_READER_LOSS}.`);
-
-const NEW_EXPIRATION = 'Its expiration has changed since the run';
 
 const idOf = (namespace: Namespace, name: string) => namespace.id + name;
 
@@ -114,16 +112,12 @@ export async function planUndoRun(
   const isInDoubt = Uint8Array.from(changes, ({ name }, row) =>
     Number(existing.has(row) || !!placeAt(row, name).inDoubt),
   );
-  // A fast preview reads no expirations, so a change of just that is told from the listing.
-  const hasNewExpiration = Uint8Array.from(changes, ({ after }, row) => {
-    const key = existing.get(row);
-    return Number(
-      !!after &&
-        !!key &&
-        !key.inDoubt &&
-        matchesMetadata(after, key) &&
-        !matchesExpiration(after, key),
-    );
+  // A fast preview takes each expiration from what it is told, so it must hear where that is wrong.
+  const surprises = new Map<number, Version | null>();
+  changes.forEach(({ after }, row) => {
+    const now = existing.get(row) ?? null;
+    const isKnown = now ? !now.inDoubt : !isInDoubt[row];
+    if (isKnown && !matches(after, now)) surprises.set(row, now);
   });
   const rowOf = rowFinder(changes);
   return definePlan(kv, {
@@ -140,9 +134,9 @@ export async function planUndoRun(
         name: entry.name,
         expects: entry.after,
         inDoubt: isInDoubt[row] === 1,
+        listed: surprises.get(row),
       };
-      const heldBack = hasNewExpiration[row] ? NEW_EXPIRATION : undefined;
-      return { ...reversalOf(entry, place, rowOf), heldBack };
+      return reversalOf(entry, place, rowOf);
     },
   });
 }
