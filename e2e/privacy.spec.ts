@@ -12,11 +12,14 @@ import {
   expect,
   expectHeading,
   field,
+  flipSetting,
   namespaceRow,
   pickImport,
   shownText,
   signIn,
+  signInToStay,
   signOut,
+  storedPieces,
   treeRow,
   unlockPro,
 } from './support';
@@ -157,6 +160,8 @@ test('a token and a value reach only Cloudflare, and leave no trace', async ({
   }
   expect(seen.requests.filter(({ body }) => holds(body, TOKEN))).toEqual([]);
 
+  expect(await page.evaluate(() => indexedDB.databases())).toEqual([]);
+
   // Still signed in, as after a crash.
   await context.close();
   for (const marker of [TOKEN, VALUE, KEY])
@@ -165,6 +170,49 @@ test('a token and a value reach only Cloudflare, and leave no trace', async ({
   const [{ value: licence }] = stored.origins[0].localStorage;
   expect(atob(licence.split('.')[1])).toContain(licenceCode);
   expect(await filesHolding(profileDir, licence.split('.')[0])).not.toEqual([]);
+});
+
+test('what is remembered is never in plain text, and is gone once it is unwanted', async ({
+  page,
+  context,
+  profileDir,
+  standIn,
+  store,
+  licenceServer: _,
+}) => {
+  const kinds = async () => {
+    const names = Object.keys(await storedPieces(page));
+    return [...new Set(names.map((name) => name.replace(/^(?!state)(\w+)\..*/, '$1')))];
+  };
+  async function changeAValue() {
+    await namespaceRow(page, 'CONFIG').click();
+    await editThroughAFailure(page, standIn);
+    await expect.poll(kinds).toContain('history');
+  }
+
+  await signInToStay(page, TOKEN);
+  await unlockPro(page);
+  await flipSetting(page, 'Keep history');
+  await changeAValue();
+  await runBulkJobs(page);
+  const { key, ...pieces } = await storedPieces(page);
+  expect(key).toBe('not extractable');
+  const markers = [TOKEN, VALUE, KEY, store.id, standIn.main.id];
+  for (const marker of markers) expect(JSON.stringify(pieces)).not.toContain(marker);
+
+  await backTo(page, 'Settings');
+  await signOut(page);
+  await expect.poll(kinds).toEqual(['key', 'state.keep-history', 'vault']);
+
+  await signInToStay(page, TOKEN);
+  store.put(KEY, VALUE);
+  await changeAValue();
+  await backTo(page, 'Settings');
+  await flipSetting(page, 'Remember on this device', 'Erase');
+  await expect.poll(kinds).toEqual([]);
+
+  await context.close();
+  for (const marker of markers) expect(await filesHolding(profileDir, marker)).toEqual([]);
 });
 
 test("OAuth's tokens are not stored, logged or put in an address", async ({

@@ -1,6 +1,7 @@
 import {
   button,
   expect,
+  flipSetting,
   namespaceRow,
   signIn,
   signInToStay,
@@ -10,7 +11,6 @@ import {
 } from './support';
 
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-const switchNamed = (page, name) => page.getByRole('switch', { name });
 
 async function openSettingsKey(page) {
   await namespaceRow(page, 'CONFIG').click();
@@ -23,10 +23,7 @@ test.beforeEach(({ standIn }) => {
 
 test('the switch in Settings keeps choices, and no sign-in', async ({ page, standIn }) => {
   await signIn(page, standIn.tokens.readWrite);
-  await button(page, 'Settings').click();
-  await switchNamed(page, 'Remember on this device').click();
-  await expect(switchNamed(page, 'Remember on this device')).toBeChecked();
-  await page.keyboard.press('Escape');
+  await flipSetting(page, 'Remember on this device');
   await openSettingsKey(page);
   await tab(page, 'Hex').click();
   await expect(tab(page, 'Hex')).toHaveAttribute('aria-selected', 'true');

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from './features/bulk';
+import { CutOffBanner } from './features/history';
 import { RunBar, StagedBar } from './features/plan';
 import { RememberingStatus } from './features/remembering';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
@@ -40,6 +41,7 @@ function Workspace() {
     <>
       <StatusBanners />
       <RememberingStatus />
+      <CutOffBanner />
       <RunBar />
       <StagedBar />
       <RootNavigator />

@@ -3,13 +3,13 @@ import { inspect } from 'node:util';
 import { createStandIn } from '@cloud-kv/stand-in';
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import { getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { fetch } from 'expo/fetch';
 import { Dimensions, Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 import signedByGo from '../../server/token/testdata/licence.json';
 import { App } from './app';
-import { navigationRef } from './navigation/navigate';
+import { navigationRef, openKey, push } from './navigation/navigate';
 import { config } from './platform/config';
 import { currentSession } from './state/session';
 
@@ -105,6 +105,57 @@ test('a token and a value reach only Cloudflare, and only the token is stored', 
   for (const [, , options] of setItemAsync.mock.calls) {
     expect(options).toEqual({ keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY });
   }
+});
+
+test('what is remembered is never in plain text, and is gone once it is unwanted', async () => {
+  const stored = () => filesIn(new Directory(Paths.document, 'remembered'));
+  const kinds = () =>
+    [...new Set(stored().map(({ name }) => name.replace(/^(?!state)(\w+)\..*/, '$1')))].sort();
+  const inSettings = () => act(async () => push('Settings'));
+  const flip = async (name) =>
+    userEvent.press(await screen.findByRole('switch', { name }, patience));
+  const signOut = () =>
+    act(() => currentSession().signOut(currentSession().state.identities[0].id));
+
+  async function changeAValue(value) {
+    await act(async () => openKey(store.id, KEY));
+    await press('Edit');
+    await type('Value', value);
+    await press('Review');
+    await press(/^Confirm/);
+    await waitFor(
+      () => expect(new TextDecoder().decode(store.get(KEY).bytes)).toBe(value),
+      patience,
+    );
+    expect(kinds()).toContain('history');
+  }
+
+  await render(<App />);
+  await signIn();
+  await inSettings();
+  await flip('Remember on this device');
+  await waitFor(() => expect(screen.getByRole('switch', { name: 'Keep history' })).toBeEnabled());
+  await flip('Keep history');
+  await changeAValue(`${VALUE} edited`);
+  const onDisk = stored().map(
+    (file) => file.name + Buffer.from(file.bytesSync()).toString('latin1'),
+  );
+  expect(onDisk.join()).not.toMatch(new RegExp(`Marked|${store.id}|${standIn.main.id}`));
+  expect(callsOf(setItemAsync).match(/Marked[A-Z][a-z]+/g)).toEqual(['MarkedToken']);
+  expect(setItemAsync).toHaveBeenCalledWith('preference.vault-key', expect.any(String), {
+    keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  });
+
+  await signOut();
+  await waitFor(() => expect(kinds()).toEqual(['state.keep-history', 'vault']));
+
+  await signIn();
+  await changeAValue(`${VALUE} again`);
+  await inSettings();
+  await flip('Remember on this device');
+  await press('Erase');
+  await waitFor(() => expect(kinds()).toEqual([]));
+  expect(await getItemAsync('preference.vault-key')).toBeNull();
 });
 
 test('a link that the app is not waiting for opens, sends and stores nothing', async () => {

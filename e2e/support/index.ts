@@ -2,7 +2,8 @@ export { expect } from '@playwright/test';
 export { expectAccessible } from './expect-accessible';
 export { test } from './fixtures';
 export { connectionMode, namespaceRow } from './sidebar';
-export { addToken, pasteToken, signIn, signInToStay, signOut } from './sign-in';
+export { addToken, pasteToken, signIn, signOut } from './sign-in';
+export { flipSetting, signInToStay, storedPieces } from './remembering';
 export { completePurchase, openCheckout, openProUnlock, unlockPro } from './unlock-pro';
 export { numberedKeys, openTree, treeRow } from './key-tree';
 export {

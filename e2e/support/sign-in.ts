@@ -27,25 +27,3 @@ export async function signOut(page: Page, identity = '') {
   await page.getByRole('button', { name: new RegExp(`^Sign out: .*${identity}`) }).click();
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
 }
-
-/** As `signIn`, with "Remember on this device". It waits until the token has been stored. */
-export async function signInToStay(page: Page, token: string) {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'Paste API token' }).click();
-  await page.getByLabel('API token', { exact: true }).fill(token);
-  await page.getByRole('switch', { name: 'Remember on this device' }).click();
-  await page.getByRole('button', { name: 'Connect', exact: true }).click();
-  await expect.poll(() => storedPieces(page)).toContainEqual(expect.stringMatching(/^token\./));
-}
-
-/** The names of all that the browser holds in IndexedDB. */
-async function storedPieces(page: Page): Promise<string[]> {
-  return page.evaluate(async () => {
-    const result = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    if ((await indexedDB.databases()).length === 0) return [];
-    const database = await result(indexedDB.open('remembered'));
-    const keys = await result(database.transaction('pieces').objectStore('pieces').getAllKeys());
-    return keys as string[];
-  });
-}

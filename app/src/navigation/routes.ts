@@ -31,6 +31,7 @@ export type Routes = {
   Import: { namespaceId: string; scope: NameScope; fileId?: string; use?: 'delete' | 'compare' };
 
   KeyDetail: { namespaceId: string; name: string };
+  KeyHistory: { namespaceId: string; name: string };
   KeyEditor: { namespaceId: string; name?: string; prefix?: string };
 
   PlanReview: { planId: string };

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityScreen } from '../features/activity';
 import { CompareScreen } from '../features/compare';
 import { KeyEditorScreen } from '../features/editor';
+import { KeyHistoryScreen } from '../features/history';
 import { ImportScreen } from '../features/import';
 import { KeyDetailScreen } from '../features/key-detail';
 import { NamespaceFormScreen } from '../features/namespaces';
@@ -57,6 +58,7 @@ export function RootNavigator() {
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="ProUnlock" component={ProUnlockScreen} options={asSheet} />
             <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />
+            <Stack.Screen name="KeyHistory" component={KeyHistoryScreen} />
             <Stack.Screen name="KeyEditor" component={KeyEditorScreen} options={asSheet} />
           </Stack.Group>
         ) : (

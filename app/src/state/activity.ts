@@ -7,6 +7,7 @@ import {
   type Journal,
   type JournalEntry,
   type KeySnapshot,
+  type Namespace,
   type OutcomeCounts,
   type Plan,
   type Run,
@@ -25,11 +26,8 @@ export type ChangeSample = {
   after: KeySnapshot | null;
 };
 
-/** What is kept of a run. It holds no plan, which may list a million keys. */
-export type ActivityEntry = Pick<Plan, 'kind' | 'account' | 'source' | 'namespace' | 'bulk'> & {
-  /** The id of its review. */
-  id: string;
-  at: number;
+/** What Activity says of a run. "Keep history" stores it as it is, so it is a stored format. */
+export type RunSummary = Pick<Plan, 'kind' | 'account' | 'source' | 'namespace' | 'bulk'> & {
   /** The key or title, where there is just one. */
   subject: string | null;
   createsKey: boolean;
@@ -38,11 +36,20 @@ export type ActivityEntry = Pick<Plan, 'kind' | 'account' | 'source' | 'namespac
   status: JobStatus;
   counts: OutcomeCounts;
   samples: readonly ChangeSample[];
-  journal: Journal;
+  /** Why Undo lacks some or all of what the run changed. */
+  gap: 'undo-off' | 'dropped' | 'erased' | null;
+};
+
+/** What is kept of a run. It holds no plan, which may list a million keys. */
+export type ActivityEntry = RunSummary & {
+  /** The id of its review. */
+  id: string;
+  at: number;
+  journal: Journal | null;
   /** What Undo would reverse. Empty while the run is at work, once undone, and once dropped. */
   changes: readonly JournalEntry[];
-  /** Why `changes` lacks some or all of what the run changed. */
-  gap: 'undo-off' | 'dropped' | null;
+  /** Set where the entry comes from the device, which then holds its changes and its journal. */
+  kept?: { changes: number; isCutOff: boolean };
   undone: boolean;
 };
 
@@ -55,6 +62,11 @@ const activity = proxy({ entries: ref<ActivityEntry[]>([]) });
 onAccountsGone(({ accountIds }) => {
   activity.entries = ref(activity.entries.filter((entry) => !touches(entry, accountIds)));
 });
+
+export const activityEntries = (): readonly ActivityEntry[] => activity.entries;
+
+/** How many changes an Undo would reverse. */
+export const undoCount = ({ kept, changes }: ActivityEntry) => kept?.changes ?? changes.length;
 
 export const findActivity = (id: string) => activity.entries.find((entry) => entry.id === id);
 
@@ -84,33 +96,43 @@ function samplesOf(plan: Plan, changes: readonly JournalEntry[]): ChangeSample[]
 
 /** The oldest journals give way, but never `current`'s. */
 function bounded(entries: ActivityEntry[], current: ActivityEntry): ActivityEntry[] {
-  let weight = current.journal.weight();
+  const weightOf = ({ journal }: ActivityEntry) => journal?.weight() ?? 0;
+  let weight = weightOf(current);
   return entries.slice(0, MAX_ENTRIES).map((entry) => {
-    if (entry === current || entry.journal.weight() === 0) return entry;
-    if ((weight += entry.journal.weight()) <= MAX_WEIGHT) return entry;
-    entry.journal.clear();
+    if (entry === current || weightOf(entry) === 0) return entry;
+    if ((weight += weightOf(entry)) <= MAX_WEIGHT) return entry;
+    entry.journal?.clear();
     return { ...entry, changes: [], gap: 'dropped' };
   });
 }
 
-/** Notes how a review's run stands now. A single change that came to nothing leaves no entry. */
-export function recordActivity(id: string, run: Run, keys: number): void {
-  const { plan, journal, state } = run;
+const changesAtRest = (run: Run) => (isAtWork(run.state) ? [] : run.changes());
+
+export function summarize(run: Run, keys: number, changes = changesAtRest(run)): RunSummary {
+  const { plan, state } = run;
   const { kind, account, source, namespace, bulk } = plan;
-  const { status } = state;
   const { counts, keepsUndo } = state.progress;
-  const earlier = findActivity(id);
-  const stands = earlier?.status === status;
-  const changes = isAtWork(state) ? [] : run.changes();
-  const entry: ActivityEntry = {
-    ...{ id, kind, account, source, namespace, bulk, keys, status, journal, changes },
-    at: stands ? earlier.at : Date.now(),
+  return {
+    ...{ kind, account, source, namespace, bulk, keys, status: state.status },
     subject: subjectOf(plan),
     createsKey: createsKey(plan),
     counts: { ...counts },
     samples: samplesOf(plan, changes),
-    gap: earlier?.gap ?? (keepsUndo || kind === 'export' ? null : 'undo-off'),
-    undone: false,
+    gap: keepsUndo || kind === 'export' ? null : 'undo-off',
+  };
+}
+
+/** Notes how a review's run stands now. A single change that came to nothing leaves no entry. */
+export function recordActivity(id: string, run: Run, keys: number): void {
+  const changes = changesAtRest(run);
+  const summary = summarize(run, keys, changes);
+  const { status, counts, bulk } = summary;
+  const earlier = findActivity(id);
+  const stands = earlier?.status === status;
+  const entry: ActivityEntry = {
+    ...{ ...summary, id, journal: run.journal, changes, undone: false },
+    at: stands ? earlier.at : Date.now(),
+    gap: earlier?.gap ?? summary.gap,
   };
 
   const others = activity.entries.filter((other) => other !== earlier);
@@ -123,12 +145,35 @@ export function recordActivity(id: string, run: Run, keys: number): void {
 export function markUndone(undone: ActivityEntry): void {
   const entry = findActivity(undone.id);
   if (!entry || entry.changes.length > undone.changes.length) return;
-  entry.journal.clear();
+  entry.journal?.clear();
   activity.entries = ref(
     activity.entries.map((other) =>
       other === entry ? { ...entry, changes: [], undone: true } : other,
     ),
   );
+}
+
+/** The summary of a run whose values for this key have been erased. */
+export const withoutKey = <Summary extends RunSummary>(
+  summary: Summary,
+  name: string,
+): Summary => ({
+  ...summary,
+  samples: summary.samples.filter((sample) => sample.name !== name && sample.oldName !== name),
+  gap: 'erased',
+});
+
+/** Drops whatever values Activity holds of one key. */
+export function forgetKey(namespace: Namespace, name: string): void {
+  const isIts = (it: JournalEntry) => it.name === name && it.namespace.id === namespace.id;
+  const redacted = activity.entries.map((entry) => {
+    entry.journal?.forget(namespace, name);
+    const isShown =
+      entry.namespace?.id === namespace.id && entry.samples.some((it) => it.name === name);
+    if (!isShown && !entry.changes.some(isIts)) return entry;
+    return { ...withoutKey(entry, name), changes: entry.changes.filter((it) => !isIts(it)) };
+  });
+  activity.entries = ref(redacted);
 }
 
 /** Newest first. */

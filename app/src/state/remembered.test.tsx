@@ -27,6 +27,8 @@ async function start({ online = true, pin = z.string() } = {}) {
   app = {
     ...jest.requireActual('./session'),
     ...jest.requireActual('./vault'),
+    ...jest.requireActual('./history'),
+    core: jest.requireActual('@cloud-kv/core'),
     pins: rememberedByAccount('pins', z.array(pin)),
     view: remembered('view', z.object({ tab: z.string() }), { tab: 'JSON' }),
   };
@@ -38,6 +40,14 @@ async function settle() {
     await jest.advanceTimersByTimeAsync(0);
     await app.vault.names();
   }
+}
+
+/** Moves the clock on while the work waits for it. */
+async function inTime(work) {
+  let isOver = false;
+  const result = work.finally(() => (isOver = true));
+  for (let step = 0; step < 200 && !isOver; step++) await jest.advanceTimersByTimeAsync(50);
+  return result;
 }
 
 async function signIn(account) {
@@ -126,10 +136,46 @@ test('the next start finishes a sign-out that a kill cut short', async () => {
   expect(pinPieces()).toHaveLength(1);
 });
 
+test('history outlasts a restart, and needs its own consent each time', async () => {
+  const store = standIn.main.addNamespace('CONFIG', {
+    keys: [
+      ['a', '1'],
+      ['b', '2'],
+      ['c', '3'],
+    ],
+  });
+  const historyPieces = () => pieces().filter((name) => name.startsWith('history'));
+  async function carryOut(id, planner) {
+    await inTime(app.realSession.refresh());
+    const plan = await inTime(planner(app.currentApi(), app.findNamespace(store.id)));
+    const run = app.startKeptRun(app.currentApi(), plan, {}, { id, keys: 1 });
+    await inTime(run.rested());
+    await settle();
+  }
+  const remove = (name) =>
+    carryOut(name, (kv, namespace) => app.core.planDelete(kv, { namespace, name }));
+
+  await turnOn();
+  await remove('a');
+  expect(historyPieces()).toEqual([]);
+  await app.setKeepingHistory(true);
+  await remove('b');
+
+  await start();
+  await settle();
+  await carryOut('undo', (kv) => app.history.planUndo(kv, 'b', { bulk: false }));
+  expect(store.names()).toEqual(['b', 'c']);
+
+  await app.setRemembering(false);
+  await turnOn();
+  await remove('c');
+  expect([store.names(), historyPieces()]).toEqual([['b'], []]);
+});
+
 test('the demo reaches no disk, and leaves no choice behind', async () => {
   await turnOn();
   const before = folder.list().map((file) => [file.name, file.base64Sync()]);
-  await Promise.all([app.enterDemo(), jest.advanceTimersByTimeAsync(10_000)]);
+  await inTime(app.enterDemo());
   const [{ id }] = app.currentSession().state.accounts;
   app.pins[id] = ['made-up'];
   app.view.tab = 'Hex';

@@ -28,8 +28,9 @@ import {
 } from '@cloud-kv/core';
 import { proxy, ref, subscribe, useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
-import { findActivity, markUndone, recordActivity, type ActivityEntry } from './activity';
+import { findActivity, recordActivity, type ActivityEntry } from './activity';
 import { isAppCovered } from './app-lock';
+import { noteUndone, startKeptRun } from './history';
 import { isPaid } from './paid-accounts';
 import { createReviewFile, type ReviewFile } from './review-file';
 import { currentApi } from './session';
@@ -215,7 +216,7 @@ export function createReview(
     const file =
       plan.kind === 'export' ? createReviewFile(plan.namespace, 'export', options.format) : null;
     const journal = plan.bulk ? undefined : state.latest?.run.journal;
-    const run = startRun(kv, plan, { ...given, journal, file: file?.writer });
+    const run = startKeptRun(kv, plan, { ...given, journal, file: file?.writer }, { id, ...known });
     const work = follow({ ...known, run, file }, noteOutcome);
     enter({ name: 'running', work, wasBackedUp: state.stage.name === 'backing-up' });
     events.onStart();
@@ -228,7 +229,7 @@ export function createReview(
     state.mayHaveWritten ||= settling || counts.done + counts.unconfirmed + halfMoved > 0;
     recordActivity(id, run, keys);
     unstageDone(run);
-    if (undoes && isComplete(run)) markUndone(undoes);
+    if (undoes && isComplete(run)) noteUndone(undoes);
     if (run.plan.bulk || isAtWork(run.state)) return;
 
     if (isComplete(run)) {

@@ -5,6 +5,7 @@ import { credentialSecrets, preferenceSecrets } from '../platform/secrets';
 import { vaultDevice } from '../platform/vault-device';
 import { forgetAppLock, restoreAppLock } from './app-lock';
 import { restoreCutOffRun } from './cut-off-run';
+import { restoreHistory } from './history';
 import { restoreLicence } from './licence';
 import { restoreRemembered } from './remembered';
 import { restoreSignIns } from './remembered-sign-ins';
@@ -16,7 +17,7 @@ export async function restoreFromDevice(): Promise<void> {
   restoreCutOffRun();
   const cleared = Platform.OS === 'ios' ? forgetDeletedApp() : Promise.resolve();
   await Promise.allSettled([
-    cleared.then(restoreRemembered).then(restoreSignIns),
+    cleared.then(restoreRemembered).then(restoreSignIns).then(restoreHistory),
     cleared.then(restoreAppLock, restoreAppLock),
     restoreLicence(),
   ]);

@@ -20,7 +20,13 @@ export { FormField } from './fields/form-field';
 export { SearchField } from './fields/search-field';
 export { TextField } from './fields/text-field';
 export { formatBytes, formatCount, formatQuantity } from './format/numbers';
-export { formatDateTime, formatDuration, formatRelative, formatTime } from './format/time';
+export {
+  formatDateTime,
+  formatDuration,
+  formatMoment,
+  formatRelative,
+  formatTime,
+} from './format/time';
 export { useNow } from './format/use-now';
 export { Divider } from './layout/divider';
 export { Fact } from './layout/fact';

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useSnapshot } from 'valtio';
-import type { ActivityEntry, ChangeSample } from '../../state/activity';
+import { undoCount, type ActivityEntry, type ChangeSample } from '../../state/activity';
 import type { TrackedJob } from '../../state/jobs';
 import { useReviews } from '../../state/open-reviews';
 import { useAccess, useConnectionStatus } from '../../state/session';
@@ -8,7 +8,7 @@ import {
   Badge,
   Button,
   formatCount,
-  formatTime,
+  formatMoment,
   Icon,
   Row,
   shortened,
@@ -17,6 +17,7 @@ import {
   Text,
   visibleText,
 } from '../../ui';
+import { FinishButton } from '../history';
 import {
   ChangeLine,
   describeEntry,
@@ -32,7 +33,8 @@ const shortTitle = (title: string | undefined) => title && shortened(visibleText
 const joined = (parts: (string | false | null | undefined)[], by: string) =>
   parts.filter(Boolean).join(by);
 
-function describeShortfall({ counts }: ActivityEntry): string {
+function describeShortfall({ counts, kept }: ActivityEntry): string {
+  if (kept?.isCutOff) return 'Cut off when the app closed';
   const { failed, unconfirmed, 'held-back': heldBack, 'not-attempted': notProcessed } = counts;
   return Object.entries({
     failed,
@@ -55,7 +57,7 @@ function showSample(sample: ChangeSample, { subject }: ActivityEntry) {
 export function ActivityRow({ entry }: { entry: ActivityEntry }) {
   const { id, subject, namespace, account } = entry;
   const { online } = useConnectionStatus();
-  const canUndo = useAccess(account.id) === 'write' && entry.changes.length > 0;
+  const canUndo = useAccess(account.id) === 'write' && undoCount(entry) > 0;
   const canReopen = useReviews().some((review) => review.id === id);
 
   const { icon, tone } = markOf(entry);
@@ -63,7 +65,7 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
   const what = subject === null ? words : `${words} ${visibleText(subject)}`;
   const samples = entry.samples.map((sample) => showSample(sample, entry));
   const caveats = joined([describeShortfall(entry), describeUndoGap(entry)], '. ');
-  const place = joined([formatTime(entry.at), shortTitle(namespace?.title), account.name], ' · ');
+  const place = joined([formatMoment(entry.at), shortTitle(namespace?.title), account.name], ' · ');
   const told = samples.map(({ name, line }) =>
     joined([name && visibleText(name), line && describeLine(line)], ': '),
   );
@@ -94,16 +96,19 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
       chevron={canReopen}
       onPress={canReopen ? () => showPlanReview(id) : undefined}
       action={
-        canUndo && (
-          <Button
-            label="Undo"
-            accessibilityLabel={`Undo: ${what}`}
-            variant="plain"
-            compact
-            disabled={!online}
-            onPress={() => reviewUndo(id)}
-          />
-        )
+        <>
+          {!canReopen && <FinishButton entry={entry} />}
+          {canUndo && (
+            <Button
+              label="Undo"
+              accessibilityLabel={`Undo: ${what}`}
+              variant="plain"
+              compact
+              disabled={!online}
+              onPress={() => reviewUndo(id)}
+            />
+          )}
+        </>
       }
     />
   );

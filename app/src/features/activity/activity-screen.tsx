@@ -1,15 +1,18 @@
-import { isAtWork } from '@cloud-kv/core';
+import { HISTORY_LIMITS, isAtWork } from '@cloud-kv/core';
 import History from 'lucide-react-native/icons/history';
-import { useActivity } from '../../state/activity';
+import { useEntries, useIsKeepingHistory } from '../../state/history';
 import { useJobsAtWork } from '../../state/jobs';
 import { EmptyState, List, Screen } from '../../ui';
 import { ActivityRow, JobRow } from './activity-row';
 
 export function ActivityScreen() {
   // A run that is going has its row among the jobs.
-  const rows = [...useJobsAtWork(), ...useActivity().filter((entry) => !isAtWork(entry))];
+  const rows = [...useJobsAtWork(), ...useEntries().filter((entry) => !isAtWork(entry))];
+  const kept = useIsKeepingHistory()
+    ? `on this device for ${HISTORY_LIMITS.days} days`
+    : 'until the app closes';
   return (
-    <Screen title="Activity" subtitle="Kept until the app closes" body="fill">
+    <Screen title="Activity" subtitle={`Kept ${kept}`} body="fill">
       {rows.length === 0 ? (
         <EmptyState
           icon={History}

@@ -6,9 +6,10 @@ import {
   type Namespace,
 } from '@cloud-kv/core';
 import Copy from 'lucide-react-native/icons/copy';
+import History from 'lucide-react-native/icons/history';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
-import { replace } from '../../navigation';
+import { push, replace } from '../../navigation';
 import type { OpenKey } from '../../state/open-key';
 import { MenuButton, type MenuItem } from '../../ui';
 import { useKeyActions } from '../bulk';
@@ -57,6 +58,11 @@ export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure
         ]
       : []),
     ...(shown?.kind === 'missing' || !fitsInPath(namespace, name) ? [] : keyActions.items),
+    {
+      label: 'History',
+      icon: History,
+      onPress: () => push('KeyHistory', { namespaceId: namespace.id, name }),
+    },
     { label: 'Reload', icon: RefreshCw, onPress: reload },
   ];
 

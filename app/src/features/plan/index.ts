@@ -1,3 +1,4 @@
+export { ChangeDetails } from './change-card';
 export { ChangeLine, describeLine, lineOf } from './change-line';
 export { markOf } from './marks';
 export { PlanReviewScreen } from './plan-review-screen';

@@ -7,7 +7,7 @@ import {
   type PlanKind,
   type Rewrite,
 } from '@cloud-kv/core';
-import { createsKey, type ActivityEntry } from '../../state/activity';
+import { createsKey, undoCount, type ActivityEntry } from '../../state/activity';
 import {
   formatCount,
   formatDateTime,
@@ -95,12 +95,16 @@ export function describeEntry(entry: ActivityEntry): string {
 }
 
 /** Says so where Undo would not reverse all that a run changed. */
-export function describeUndoGap({ gap, changes, undone }: ActivityEntry): string | null {
+export function describeUndoGap(entry: ActivityEntry): string | null {
+  const { gap, undone, bulk } = entry;
   if (gap === null) return null;
+  if (gap === 'erased' && !bulk) return 'Its values were erased';
   if (undone) return 'Only the part that was kept has been undone';
-  const part = `Undo covers only ${formatQuantity(changes.length, 'change')}`;
-  if (gap === 'undo-off') return changes.length > 0 ? part : 'Undo was off for this run';
-  return `${changes.length > 0 ? part : 'Too old to undo'}: newer changes needed the memory`;
+  const count = undoCount(entry);
+  const part = `Undo covers only ${formatQuantity(count, 'change')}`;
+  if (gap === 'undo-off') return count > 0 ? part : 'Undo was off for this run';
+  if (gap === 'erased') return `${part}: a key's history was erased`;
+  return `${count > 0 ? part : 'Too old to undo'}: newer changes needed the memory`;
 }
 
 export const describeTime = ({ seconds }: Forecast) => `about ${formatDuration(seconds * 1000)}`;

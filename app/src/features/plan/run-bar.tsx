@@ -5,7 +5,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useSnapshot } from 'valtio';
 import { useCloseWarning } from '../../platform/close-warning';
 import { useKeepAwake } from '../../platform/keep-awake';
-import { dismissCutOffRun, useRunMarker, useWasRunCutOff } from '../../state/cut-off-run';
+import { useRunMarker } from '../../state/cut-off-run';
 import { useJobsAtWork, useTrackedJob } from '../../state/jobs';
 import { useReviews } from '../../state/open-reviews';
 import { isComplete, useReviewState, type Review, type Work } from '../../state/review';
@@ -18,24 +18,7 @@ import { useWait } from './waiting';
 /** Mounted once. It keeps the screen awake during any job, and leads back to a run that was left. */
 export function RunBar() {
   useKeepAwake(useJobsAtWork().length > 0);
-  const reviews = useReviews();
-  return (
-    <>
-      {useWasRunCutOff() && (
-        <Banner
-          tone="warning"
-          icon={CircleAlert}
-          action={{ label: 'Dismiss', onPress: dismissCutOffRun }}
-        >
-          The app was closed during a run, which may be only partly done. Start it again to see what
-          is left.
-        </Banner>
-      )}
-      {reviews.map((review) => (
-        <ReviewLine key={review.id} review={review} />
-      ))}
-    </>
-  );
+  return useReviews().map((review) => <ReviewLine key={review.id} review={review} />);
 }
 
 function ReviewLine({ review }: { review: Review }) {

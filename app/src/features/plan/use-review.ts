@@ -10,6 +10,7 @@ import {
 import { closeScreen, dropScreen, findScreen, noteDraftsConfirmed, push } from '../../navigation';
 import { haptics } from '../../platform/haptics';
 import { findActivity } from '../../state/activity';
+import { asKnownNow, findEntry, history } from '../../state/history';
 import { endReview, openReview } from '../../state/open-reviews';
 import type { Planner, Review, ReviewOptions, Work } from '../../state/review';
 import { dismissToast, shortened, showToast, visibleText } from '../../ui';
@@ -88,15 +89,19 @@ function supersede(id: string): void {
   const screen = screenOf(id);
   if (screen) dropScreen(screen);
   endReview(id);
+  void history.dropPlan(id);
 }
 
 /** Opens the review that reverses an entry of Activity. */
 export function reviewUndo(id: string): void {
-  const entry = findActivity(id);
+  const entry = findEntry(id);
   if (!entry) return;
-  const { bulk, changes } = entry;
+  const { bulk, changes, kept } = entry;
   review(
-    (kv, onProgress) => (bulk ? planUndoRun(kv, changes, onProgress) : planUndo(kv, changes)),
+    (kv, onProgress) => {
+      if (kept) return history.planUndo(kv, id, { bulk, current: asKnownNow, onProgress });
+      return bulk ? planUndoRun(kv, changes, onProgress) : planUndo(kv, changes);
+    },
     {
       background: bulk,
       subtitle: bulk ? describeEntry(entry) : undefined,

@@ -1,2 +1,3 @@
+export { askToKeepHistory } from './keep-history';
 export { RememberingSection } from './remembering-section';
 export { RememberingStatus } from './remembering-status';

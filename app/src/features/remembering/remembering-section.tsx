@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { useIsDemo } from '../../state/session';
 import { setRemembering, useIsRemembering, useVaultProblem } from '../../state/vault';
 import { askToConfirm, Notice, Section, Stack, SwitchRow } from '../../ui';
+import { KeepHistoryRow } from './keep-history';
 import { PROBLEMS, remedyProblem } from './problems';
 
 const isWeb = Platform.OS === 'web';
@@ -9,7 +10,7 @@ const isWeb = Platform.OS === 'web';
 async function changeRemembering(isOn: boolean): Promise<void> {
   const question = {
     title: 'Stop remembering?',
-    message: `All that this device remembers is erased now${isWeb ? ', any kept token too' : ''}. Your pins and labels stay until the app closes.`,
+    message: `All that this device remembers is erased now, with any history${isWeb ? ' and any kept token' : ''}. Your pins and labels stay until the app closes.`,
     confirmLabel: 'Erase',
     destructive: true,
   };
@@ -34,6 +35,7 @@ export function RememberingSection() {
         disabled={isDemo || problem === 'newer' || problem === 'unreadable'}
         onChange={(value) => void changeRemembering(value)}
       />
+      <KeepHistoryRow disabled={!isOn} />
       {words && (
         <Stack padded>
           <Notice

@@ -1,3 +1,5 @@
+import { HISTORY_LIMITS } from '@cloud-kv/core';
+
 /**
  * The one text of the privacy policy. Settings shows it, and docs/privacy.md is written from it:
  * after a change, run `npx vitest run privacy-policy --update`.
@@ -13,8 +15,16 @@ export const PRIVACY_POLICY: { heading: string; paragraphs: string[] }[] = [
     heading: 'On your device',
     paragraphs: [
       "A phone or tablet keeps your Cloudflare credentials, your license, an open order and the app lock setting in the system's secure storage. Credentials never move to another device. On iOS the license does, with an encrypted backup or a transfer.",
-      'A browser keeps credentials only until the page is closed or reloaded. It stores your license and an open order.',
-      "Keys, values and drafts stay in memory. A file that you pick, export or share lies in the app's cache while it is needed. The app also leaves itself empty markers, such as one to say that it has run before.",
+      'A browser keeps credentials only until the page is closed or reloaded, unless you ask it to remember a token where you paste it. It stores your license and an open order.',
+      "Drafts stay in memory, and so do keys and values unless you turn on remembering. A file that you pick, export or share lies in the app's cache while it is needed. The app also leaves itself empty markers, such as one to say that it has run before.",
+    ],
+  },
+  {
+    heading: 'If you turn on remembering',
+    paragraphs: [
+      '"Remember on this device" is off until you turn it on. It keeps your pins, labels, recent keys and view choices, with the names and IDs of the accounts, namespaces and keys that they are about. It keeps no values.',
+      `"Keep history" is a further choice. It keeps each change that you make: the keys' names, and the values, metadata and expirations that were written and replaced. A change is deleted the first time that you use the app once it is ${HISTORY_LIMITS.days} days old, and sooner if newer ones need its room.`,
+      "All of it is encrypted, and the app sends it to nobody. On a phone or tablet the key is in the system's secure storage and moves to no other device, so a copy in an iOS backup cannot be read elsewhere. In a browser the key is in the browser's profile, and whoever can use that profile can use what is remembered.",
     ],
   },
   {
@@ -43,8 +53,9 @@ export const PRIVACY_POLICY: { heading: string; paragraphs: string[] }[] = [
   {
     heading: 'Deleting your data',
     paragraphs: [
-      'Signing out deletes that credential from the device. A pasted token stays valid until you delete it at Cloudflare.',
-      "Deleting the Android app deletes all that it stored. iOS keeps a deleted app's secure storage: the app erases the credentials there if it is installed again, and keeps the license. To leave no credential behind, sign out first. In a browser, clear the site's data.",
+      'Signing out deletes that credential from the device, with all that is remembered of the accounts that no other sign-in reaches. A pasted token stays valid until you delete it at Cloudflare.',
+      `Turning off "Remember on this device" deletes all that was remembered, and its key. Turning off "Keep history" deletes the history, and a key's History screen erases that key's values.`,
+      "Deleting the Android app deletes all that it stored. iOS keeps a deleted app's secure storage: the app erases the credentials and the encryption key there if it is installed again, and keeps the license. To leave no credential behind, sign out first. In a browser, clear the site's data.",
       'To have an order deleted, or to ask about this policy, write to the publisher at the contact address on the page where you got the app. Give your license code, since nothing else identifies the order. The code will then no longer restore Pro.',
     ],
   },

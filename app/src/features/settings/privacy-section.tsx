@@ -11,9 +11,9 @@ import { PRIVACY_POLICY } from './privacy-policy';
 const hostOf = (url: string) => new URL(url).host;
 
 const WHAT_IS_KEPT = Platform.select({
-  web: 'Credentials last only as long as this page. The browser stores your license, and no key or value.',
+  web: 'The browser stores your license. It stores no credential, key or value, unless you ask it to remember them.',
   default:
-    "Credentials, your license and the app lock setting stay in this device's secure storage. No key or value is saved, except in a file that you export.",
+    "Credentials, your license and the app lock setting stay in this device's secure storage. No key or value is saved, unless you export it or turn on remembering.",
 });
 
 const NO_OTHER_HOST = Platform.select({

@@ -36,6 +36,13 @@ export function formatTime(time: number): string {
   return new Date(time).toLocaleTimeString('en-US', clock);
 }
 
+/** `14:05` today, and `Jan 6, 14:05` on any other day. */
+export function formatMoment(time: number): string {
+  const date = new Date(time);
+  if (date.toDateString() === new Date().toDateString()) return formatTime(time);
+  return `${date.toLocaleDateString('en-US', { month: 'short', day: 'numeric' })}, ${formatTime(time)}`;
+}
+
 /** `Jan 6, 2027, 14:05:09 GMT+1`. It names the zone, since logs are seldom in the device's. */
 export function formatDateTime(time: number): string {
   return new Date(time).toLocaleString('en-US', {
