@@ -10,6 +10,7 @@ import {
   planImport,
   planKeyCopy,
   planRename,
+  planRewrite,
   planUndo,
   planUndoRun,
   startComparison,
@@ -75,6 +76,17 @@ describe('Undo', () => {
     app.store.put('new', 'theirs');
     await resume(app, undo);
     expect(summaryOf(undo)).toEqual({ status: 'done', 'held-back': 2 });
+  });
+
+  test('of a rename removes the copy where the lost delete never landed', async () => {
+    const app = await signedInApp({ keys: [['old', 'v']] });
+    const [from, to] = ['old', 'new'].map((name) => ({ namespace: app.namespace, name }));
+    loseReply(app, false, { on: 'bulk-delete', times: 3 });
+    const run = await confirm(app, planKeyCopy(app.api, { from, to, move: true }));
+    const undo = await review(app, planUndo(app.api, run.changes()));
+    await app.clock.advance(70_000);
+    await confirm(app, undo);
+    expect(contentsOf(app.store)).toEqual([['old', 'v']]);
   });
 
   test('has the original after two lost replies, of which the second landed', async () => {
@@ -201,6 +213,19 @@ describe('a write', () => {
     expect(warnings).toMatchObject([{ message: expect.stringContaining('just deleted') }]);
   });
 
+  test('of metadata is not skipped as the same on the word of a pending write', async () => {
+    const app = await signedInApp({ switches: { listLagMs: 60_000 } });
+    const { api, namespace } = app;
+    await confirm(app, reviewEdit(app, 'k', { text: 'v' }));
+    writeLate(app, 'k', 'v', { metadata: '"old"' });
+    const edit = { kind: 'replace', find: 'old', replaceWith: 'new' };
+    const preview = await review(
+      app,
+      planRewrite(api, { namespace, scope: EVERYTHING, part: 'metadata', edit }),
+    );
+    expect(preview.row(0).group).not.toBe('same');
+  });
+
   test('of many keys is sent again only after a look at their expirations', async () => {
     const app = await signedInApp({ keys: numberedKeys(30) });
     const { api, namespace, store, standIn } = app;
@@ -287,6 +312,19 @@ describe('on a server that sends no expiration header', () => {
     const edit = await reviewEdit(app, 'k', { text: 'mine', expiry: { expiration: null } });
     loseReply(app, true);
     expect(summaryOf(await confirm(app, edit))).toEqual({ status: 'done', done: 1 });
+  });
+
+  test('the key that shows it puts the others of its batch in doubt', async () => {
+    const app = await signedInApp({ keys: [LASTING, ['k', 'v']], switches: without({}) });
+    const { api, namespace, store } = app;
+    const expiry = { expiration: null, ttl: 5000 };
+    const preview = await review(
+      app,
+      planExpiration(api, { namespace, scope: EVERYTHING, expiry }),
+    );
+    store.put('k', 'v', { expiration: IN_2030 });
+    await app.settle(start(app, preview).rested());
+    expect(store.get('k').expiration).toBe(IN_2030);
   });
 
   test('no edit starts from an expiration that is not known', async () => {
@@ -422,6 +460,21 @@ describe('a screen', () => {
     await confirm(app, edit);
     await clock.advance(1000);
     expect(key.state).toMatchObject({ shown: { record: { value: 'mine' } }, doubt: 'lagging' });
+  });
+
+  test('marks a run’s last write although an older one was settled after it', async () => {
+    const app = await signedInApp({ keys: numberedKeys(2) });
+    const { api, namespace, clock } = app;
+    const run = {};
+    const deleted = (name, ms) =>
+      api.store.noteWrites(namespace, run, [{ name, after: null }], {
+        lost: false,
+        check: false,
+        until: clock.now() + ms,
+      });
+    deleted('key:00000', 60_000);
+    deleted('key:00001', -1000);
+    expect((await openTree(app))('key:00000').pending).toBe('deleted');
   });
 
   test('does not take late metadata for the app’s own, rounded', async () => {

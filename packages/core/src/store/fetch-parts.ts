@@ -205,6 +205,12 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
     }
     const unlisted = bare.filter(({ lacksHeader, listed }) => lacksHeader && listed === undefined);
     if (mayList) await list(unlisted, { orEach: true });
+
+    // One key that expires without the header puts the others of this try in doubt too.
+    if (isSent === undefined && bare.some(({ listed }) => listed?.expiration)) {
+      habits.expirationHeader ??= false;
+      await addExpirations(keys);
+    }
   }
 
   return {

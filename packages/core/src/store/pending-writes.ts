@@ -169,8 +169,9 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
 
     /** By name, the last write that a listing asked for `at` that time may not show. */
     unlistedIn(namespaceId: string, at: number, except?: Writer) {
-      const logs = logsOf(namespaceId, except).filter(
-        ({ batches }) => at < (batches.at(-1)?.batch.until ?? -Infinity),
+      // A lost write is noted again when it shows, so the last batch need not be the last to end.
+      const logs = logsOf(namespaceId, except).filter(({ batches }) =>
+        batches.some(({ batch }) => at < batch.until),
       );
       const get = (name: string) => {
         const latest = historyIn(logs, name).at(-1);

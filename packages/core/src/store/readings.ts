@@ -118,7 +118,7 @@ export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt
     if (!joined) return againExactly(parts);
     if (!download.bytes)
       return { kind: 'large', entry: toEntry(joined.record), size: download.size };
-    if (parts.lacksHeader && parts.listed?.expiration) habits.expirationHeader ??= false;
+
     return ifWhole(parts, joined);
   }
 

@@ -75,9 +75,14 @@ function stepsOfMove(
 export function createDecider(plan: KeyPlan, books: Books) {
   // Someone on call never waits for Cloudflare to show their own write. A run or a file does.
   const startsFromPending = !plan.bulk || plan.kind === 'undo';
-  /** A run goes on without the key. Whoever is changing just that one must hear of it. */
+  /**
+   * A run goes on without the key, and so does the undo of a write that never showed. Whoever else
+   * is changing just that key must hear of it.
+   */
   const leaveAlone = (key: KeyPlace, reason: string): Decision =>
-    plan.bulk ? { kind: 'skip', reason } : hold(key, reason);
+    plan.bulk || (plan.kind === 'undo' && key.answered !== undefined)
+      ? { kind: 'skip', reason }
+      : hold(key, reason);
 
   /** The row's own lost write goes again at once, if the key is still as that write found it. */
   function besideLostWrite(

@@ -19,7 +19,7 @@ function problemOf(operation: Operation, bulk: boolean, now: number): string | n
     keyNameProblem(name) ??
     (source ? keyNameProblem(source.name) : null) ??
     (after && namespace.instant ? instantKeyProblem(name, after.metadata) : null) ??
-    rewriteSkip(operation, operation.expects) ??
+    rewriteSkip(operation, operation.inDoubt ? null : operation.expects) ??
     (after && bulk ? expirySkip(after, now) : null)
   );
 }
