@@ -47,10 +47,16 @@ function claimOf({ expects, inDoubt }, line) {
   return expects && { expiration, metadata, line };
 }
 
-function rowOfPreview(world, { operation, group, isLeftOut, line = {} }) {
+function rowOfPreview(world, { operation, group, isLeftOut, failure, line = {} }) {
   const { source, value } = operation;
   return {
-    ...{ key: keyOf(world, operation), isChosen: isCarriedOut(operation), isLeftOut, group },
+    ...{
+      key: keyOf(world, operation),
+      isChosen: isCarriedOut(operation),
+      isLeftOut,
+      group,
+      failure,
+    },
     before: claimOf(operation, line.before),
     ...(value?.from === 'source' && {
       source: keyOf(world, source),

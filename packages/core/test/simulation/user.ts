@@ -26,7 +26,7 @@ async function prepare(world, wish) {
   };
   const planned =
     (await plan().catch(refused(false))) ?? (await mischief.calmly(plan).catch(refused(true)));
-  if (!planned) return void (wish.undoes && judge.restored(change));
+  if (!planned || planned.problem) return void (wish.undoes && judge.restored(change));
 
   Object.assign(change, await review(world, change.kv, planned));
   change.effects = wish.effects();

@@ -3,9 +3,11 @@
 //   { key, to }                  it ends in this state, but for the parts that it `keeps`
 //   { key, source }              it ends as the key `source` is, which then goes if it `moves`
 //   { key, set }                 it keeps all but these parts, or is made from `basis` if it is gone
+//   { key, rewrite }             it ends as this function makes it
 //   { key, exports }             it goes into the file
 //   { key, restores }            it ends in one of these states
 // The plan may lack an effect whose `subject` does not exist, and may skip one that `mayStay`.
+// A delete that `waitsForPuts` goes only once they have all succeeded.
 // `demands` and `demandsOfSource` say what was seen of a key and its `twin` before the review began,
 // and a wish's `shownAt` that its review rests on a screen of that time.
 
@@ -179,6 +181,49 @@ const BULK_WISHES = {
     return { plan: (kv) => core.planImport(kv, { namespace, file }), ...fixed(...effects) };
   },
 
+  mirror(world) {
+    const imported = BULK_WISHES.import(world);
+    const named = new Set(imported.effects().map(({ key }) => key));
+    const [scope, pattern] = world.random.pick(SCOPES);
+    const others = () =>
+      world.history.keysIn(world.store).filter((key) => pattern.test(key.name) && !named.has(key));
+    return {
+      plan: async (kv) => core.planMirror(kv, await imported.plan(kv), scope),
+      effects: () => [
+        ...imported.effects(),
+        ...others().map((key) => ({ key, subject: key, to: null, waitsForPuts: true })),
+      ],
+    };
+  },
+
+  deleteNamed({ random, history, namespace, store }) {
+    const names = ['a:first', ...store.names('b').filter(() => random.chance()), 'a:none'];
+    return {
+      plan: (kv) => core.planDeleteNamed(kv, { namespace, file: fileOf(names) }),
+      ...fixed(...names.map((name) => ({ key: history.key(store, name), to: null }))),
+    };
+  },
+
+  /** Its result holds what it finds, so a key that is rewritten twice shows it. */
+  replace(world) {
+    const [part, find] = world.random.pick([
+      ['value', 'xt'],
+      ['value', 'xt'],
+      ['metadata', 'v'],
+    ]);
+    const edit = { kind: 'replace', find, replaceWith: `${find}_` } as const;
+    const rewrite = (state) => ({
+      ...state,
+      [part]: state[part] && state[part].replaceAll(find, edit.replaceWith),
+    });
+    const { selection, ...wish } = inScope(world, () => ({ rewrite }));
+    return {
+      ...wish,
+      wasFast: part === 'value',
+      plan: (kv) => core.planRewrite(kv, { ...selection, part, edit }),
+    };
+  },
+
   deleteKeys(world) {
     const { selection, ...wish } = inScope(world, () => ({ to: null }));
     return { ...wish, plan: (kv) => core.planDeleteKeys(kv, selection) };
@@ -282,18 +327,22 @@ export const backupOf = ({ plan, rows }) => ({
 });
 
 /** "Review again" for what a bulk run left undone. */
-export function againOf({ run, rows, wish, isFast }) {
+export function againOf(change) {
+  const { run, rows, wish, isFast } = change;
   const left = rows.filter((_, row) => !['done', 'skipped'].includes(run.outcome(row)));
-  const afresh = ({ effect }) => ({
+  const afresh = ({ effect, index }) => ({
     ...effect,
     isOptional: false,
     demands: undefined,
     demandsOfSource: effect.source ? undefined : effect.demandsOfSource,
+    // A rewrite whose reply was lost must not be made a second time.
+    ...(effect.rewrite &&
+      run.outcome(index) === 'unconfirmed' && { mayStay: true, isRewrittenBy: change }),
   });
   return {
     kind: `${wish.kind} again`,
     plan: (kv) => core.planAgain(kv, run),
-    wasFast: wish.undoes && isFast,
+    wasFast: wish.isUndo ? isFast : wish.wasFast,
     isUndo: wish.isUndo,
     ...fixed(...left.map(afresh)),
   };

@@ -25,11 +25,14 @@ export function same(a, b, { isFast = false } = {}) {
 }
 
 /** Nothing is known of a key that the user chose to replace by its name, unread. */
-export const isByName = ({ choices }, { before, effect: { moves, set, keeps, demands } }) =>
+export const isByName = (
+  { choices },
+  { before, effect: { moves, set, rewrite, keeps, demands } },
+) =>
   choices.withoutReading &&
   !!before &&
   before.line === undefined &&
-  !(moves || set || keeps || demands);
+  !(moves || set || rewrite || keeps || demands);
 
 /** A write whose reply was lost may be on its way still, and show only a minute after that. */
 const pendingUntil = ({ endedAt, isAnswered }) =>

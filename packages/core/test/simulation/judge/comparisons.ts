@@ -22,7 +22,7 @@ export function judgeComparisons({ history, store, otherStore, describe }, { vis
       return (state) => states.some((it) => isLike(it, state, { isFast }));
     };
     return {
-      ...(verdict === 'onlyInTarget' ? { key, to: null } : { key, source }),
+      ...(verdict === 'onlyInTarget' ? { key, to: null, waitsForPuts: true } : { key, source }),
       twin: source,
       demands: demand('target', verdict === 'onlyInSource'),
       demandsOfSource: demand('source', verdict === 'onlyInTarget'),

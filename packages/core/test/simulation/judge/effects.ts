@@ -10,7 +10,8 @@ const BLANK = { expiration: null, metadata: null };
 
 /** The states that an effect may leave, if the key holds one of `own` and its source one of `theirs`. */
 export function resultsOf(effect, own, theirs = []) {
-  const { to, keeps, set, basis, restores } = effect;
+  const { to, keeps, set, basis, rewrite, restores } = effect;
+  if (rewrite) return own.filter(Boolean).map(rewrite);
   if (restores) return restores;
   if (set) {
     const kept = basis === null ? [BLANK] : own.map((state) => state ?? basis);

@@ -101,6 +101,7 @@ export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insi
     const hasVaried = (keys, from) => !keys.every((it) => areAlike(visible(it, from)));
     const subject = subjectOf(row);
     return (
+      effect.mayStay ||
       [key, source, twin, movedFrom].some((it) => it && isDisturbed(it, since, [change])) ||
       (subject && sinceConfirm(change, subject).includes(null)) ||
       (demands && !sinceConfirm(change, key).every(demands)) ||
@@ -165,8 +166,7 @@ export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insi
       const { run, plan } = change;
       const left = chosenRows(change).filter(({ index }) => run.outcome(index) !== 'done');
       const unexcused = left.filter((row) => !hasReasonToStay(change, row));
-      const waitsForOthers = ({ effect, source }) =>
-        !plan.bulk || (effect.twin && !source) || effect.movedFrom;
+      const waitsForOthers = ({ effect }) => !plan.bulk || effect.waitsForPuts || effect.movedFrom;
       for (const row of unexcused) {
         const facts = {
           change,

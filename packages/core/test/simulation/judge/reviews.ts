@@ -87,6 +87,8 @@ export function judgeReviews(world, { visible, answerable, pending, asLastSeen }
     return (
       isLeftOut ||
       mayStay ||
+      // Only its value could say what is to change.
+      (effect.rewrite && (change.choices.withoutReading || row.failure)) ||
       (subject && shown(change, subject).includes(null)) ||
       (change.choices.skipExisting && shown(change, key).some(Boolean)) ||
       holdsAlready(change, row) ||
@@ -106,7 +108,8 @@ export function judgeReviews(world, { visible, answerable, pending, asLastSeen }
       insist([...shown(change, key), ...compared].includes(null), '"New" is true', facts);
     }
     insist(isChosen || hasReasonToStay(change, row), 'A row is left alone for a reason', facts);
-    const replaces = isChosen && before && !isUncertain(before) && !effect.moves;
+    const replaces =
+      isChosen && before && !isUncertain(before) && !effect.moves && effect.to !== null;
     insist(!(replaces && change.choices.skipExisting), '"Skip keys that exist" is obeyed', facts);
     row.isByName = isByName(change, row);
   }

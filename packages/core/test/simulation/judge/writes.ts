@@ -47,11 +47,11 @@ export function judgeWrites(world, { visible, pending, looksLikeLag, journeyMs }
   }
 
   /** The states in which the look could have found the row's key, and that may be replaced. */
-  function agreedTargets(request, row, after, windowMs = LOOK_MS) {
+  function agreedTargets(request, row, after, { windowMs = LOOK_MS, replaces = true } = {}) {
     const { change } = request;
     const { key, answered, accepts, effect, isByName } = row;
     const [record, free] = [windowMs.record, windowMs.free].map((ms) =>
-      look(request, key, { windowMs: ms, replaces: true, answered }),
+      look(request, key, { windowMs: ms, replaces, answered }),
     );
     // A move whose reply was lost takes any copy of its source for its own.
     const copies =
@@ -103,9 +103,16 @@ export function judgeWrites(world, { visible, pending, looksLikeLag, journeyMs }
       key: source,
       state,
     });
-    judgeBytes(change, key, state, change.plan.bulk ? resultsOf(effect, found, sources) : [after]);
+    const rewritten = [change, effect.isRewrittenBy].flatMap((it) =>
+      it && effect.rewrite ? writesOf(it, key) : [],
+    );
+    const originals = found.filter((it) => !rewritten.some((version) => version.state === it));
+    const results = change.plan.bulk
+      ? [...resultsOf(effect, originals, sources), ...rewritten.map((it) => it.state)]
+      : [after];
+    judgeBytes(change, key, state, results);
 
-    if (effect.twin && !source) judgeExtra(request, row);
+    if (effect.waitsForPuts) judgeExtra(request, row);
     if (effect.movedFrom) judgeMoveBack(request, row);
     if (keyCount !== undefined) judgeCount(request, row);
   }
@@ -126,9 +133,9 @@ export function judgeWrites(world, { visible, pending, looksLikeLag, journeyMs }
 
   function judgeExtra(request, { key, effect: { twin } }) {
     const { change } = request;
-    const isExtra = look(request, twin, { windowMs: LOOK_MS.free }).includes(null);
+    const isExtra = !twin || look(request, twin, { windowMs: LOOK_MS.free }).includes(null);
     insist(isExtra, 'A sync deletes no key that its source has', { change, key: twin });
-    const copies = change.rows.filter(({ isChosen, source }) => isChosen && source);
+    const copies = change.rows.filter(({ isChosen, effect }) => isChosen && !effect.waitsForPuts);
     const areMade = copies.every(({ index }) =>
       ['done', 'skipped'].includes(change.run.outcome(index)),
     );
@@ -158,8 +165,9 @@ export function judgeWrites(world, { visible, pending, looksLikeLag, journeyMs }
   function judgeWhole(request) {
     const { change } = request;
     if (change.rows.some(({ key }) => writesOf(change, key).length > 0)) return;
+    const sinceResume = { windowMs: { record: Infinity, free: Infinity }, replaces: false };
     for (const row of change.rows) {
-      const found = agreedTargets(request, row, row.after, { record: Infinity, free: Infinity });
+      const found = agreedTargets(request, row, row.after, sinceResume);
       insist(found.length > 0, 'Staged changes are held back together', { change, key: row.key });
     }
   }
