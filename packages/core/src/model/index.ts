@@ -29,6 +29,9 @@ export {
   PAGE_SIZE,
   valueSizeProblem,
 } from './limits';
+export { ENVIRONMENTS, guessEnvironment, type Environment } from './name-hints';
 export { JURISDICTIONS, namespaceTitleProblem, type Account, type Namespace } from './namespace';
+export { isKeyName, isSamePlace, placeId, type Branch, type KeyName, type Place } from './place';
 export { BYTE_ORDER_MARK, toStoredValue, valueBytes, type StoredValue } from './stored-value';
+export { hasEveryWord, sharedStem } from './title-words';
 export { matches, wasRead, type Version } from './version';

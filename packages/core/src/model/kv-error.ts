@@ -13,6 +13,7 @@ const MESSAGES = {
   'token-rejected': 'Token rejected by provider',
   'no-write-access': 'This sign-in has no write access',
   'no-namespace-access': 'This sign-in may not create, rename or delete namespaces.',
+  locked: 'You have locked this namespace against writes.',
   'wrong-address':
     'This token works only from certain IP addresses. Use your VPN, or add this one to the token.',
   'no-access': 'This sign-in has no KV access to this account.',

@@ -21,9 +21,9 @@ export function createDepartures(identities: () => readonly Identity[]) {
 
     /** Call it whenever accounts or namespaces have been loaded. */
     noteLoaded(): void {
-      for (const [accountId, { namespaces }] of identities().flatMap((it) => [...it.reaches])) {
+      for (const [accountId, reach] of identities().flatMap((it) => [...it.reaches])) {
         const ids = seen.get(accountId) ?? new Set();
-        for (const { id } of namespaces ?? []) ids.add(id);
+        for (const { id } of reach.namespaces ?? reach.remembered) ids.add(id);
         seen.set(accountId, ids);
       }
     },

@@ -18,6 +18,10 @@ export type Reach = {
   writeChecked: boolean;
   /** `null` until they have been listed once. */
   namespaces: readonly Namespace[] | null;
+  /** The namespaces that an earlier start knew here. They serve until the listing comes. */
+  remembered: readonly Namespace[];
+  /** `remembered` is known only from an earlier start. `checking` waits for its first write check. */
+  stage: 'remembered' | 'named' | 'checking' | 'checked';
   /** Why the last load failed. What was loaded before it stays. */
   error: KvError | null;
   /** The call that last met a spent daily quota, and when that resets by Cloudflare's clock. */
@@ -46,9 +50,27 @@ const unloadedReach = (account: Account): Reach => ({
   may: { read: true, write: false, manage: true },
   writeChecked: false,
   namespaces: null,
+  remembered: [],
+  stage: 'named',
   error: null,
   overQuota: null,
 });
+
+/** What it takes to reach a namespace before anything has been listed. It holds no secret. */
+export type Shortcut = { namespace: Namespace; credentialId: string; mayWrite: boolean };
+
+/** Takes an earlier start's word for an account, until Cloudflare has answered for it. */
+export function addShortcut({ login, reaches }: Identity, { namespace, mayWrite }: Shortcut): void {
+  const { account } = namespace;
+  const reach: Reach = reaches.get(account.id) ?? {
+    ...unloadedReach(account),
+    stage: 'remembered',
+  };
+  if (reach.stage !== 'remembered') return;
+  reach.may.write = mayWrite && login.credential().canWrite;
+  reach.remembered = [...reach.remembered, namespace];
+  reaches.set(account.id, reach);
+}
 
 async function accountsOf({ send, credential }: Login): Promise<Account[]> {
   const { typedAccountId } = credential();
@@ -74,14 +96,23 @@ export async function checkWriteAccess(
   reach.writeChecked ||= answer !== null;
 }
 
-export const isWriteAssumed = ({ may, writeChecked }: Reach) => may.write && !writeChecked;
+export const isWriteAssumed = ({ may, writeChecked, stage }: Reach) =>
+  may.write && !writeChecked && stage === 'checked';
 
-export async function loadReach(login: Login, reach: Reach): Promise<void> {
+/** The first listing is passed to `onListed` at once, so that browsing waits for no write check. */
+export async function loadReach(login: Login, reach: Reach, onListed = () => {}): Promise<void> {
   try {
     const namespaces = (await listNamespaces(login.send, reach.account)).sort(byTitle);
+    const isFirst = reach.namespaces === null;
+    if (isFirst) {
+      // As after a check that gets no answer, a real write would show what is allowed.
+      if (reach.remembered.length === 0) reach.may.write = login.credential().canWrite;
+      Object.assign(reach, { namespaces, stage: 'checking', error: null });
+      onListed();
+    }
     if (!reach.may.write || !reach.writeChecked) await checkWriteAccess(login, reach, namespaces);
     Object.assign(reach.may, { read: true, manage: true });
-    Object.assign(reach, { namespaces, error: null });
+    Object.assign(reach, { stage: 'checked', error: null }, !isFirst && { namespaces });
   } catch (error) {
     if (isKind(error, 'refused')) {
       reach.may.read = false;
@@ -111,6 +142,7 @@ export async function loadIdentity(
     identity.reaches = new Map(
       accounts.map((account) => {
         const reach = identity.reaches.get(account.id) ?? unloadedReach(account);
+        if (reach.stage === 'remembered') reach.stage = 'named';
         return [account.id, Object.assign(reach, { account })];
       }),
     );
@@ -120,7 +152,7 @@ export async function loadIdentity(
   } finally {
     onChange();
   }
-  await forEachReach(identity, (reach) => loadReach(login, reach).then(onChange));
+  await forEachReach(identity, (reach) => loadReach(login, reach, onChange).then(onChange));
 }
 
 const mayPass = (error: KvError | null) =>

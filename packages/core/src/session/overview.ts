@@ -15,6 +15,14 @@ export type AccountOverview = Account & {
   writeAssumed: boolean;
   /** `null` until they have been listed once. */
   namespaces: readonly Namespace[] | null;
+  /** Those that an earlier start knew, for use until then. */
+  remembered: readonly Namespace[];
+  /** Cloudflare has yet to name it: it is known only from an earlier start. */
+  onlyRemembered: boolean;
+  /** Its first check of write access is under way, so `access` may yet turn to `read`. */
+  checking: boolean;
+  /** The sign-in that comes nearest to writing here. */
+  credentialId: string;
   /** Why they could not be loaded, where no obstacle says so. */
   problem: string | null;
   /** When a daily quota that was found spent resets, in milliseconds by Cloudflare's clock. */
@@ -64,6 +72,10 @@ function describeAccount(identities: readonly Identity[], account: Account): Acc
     obstacles,
     writeAssumed: writers.length > 0 && writers.every(({ reach }) => isWriteAssumed(reach)),
     namespaces: shown?.namespaces ?? null,
+    remembered: reaches.flatMap(({ remembered }) => remembered),
+    onlyRemembered: reaches.every(({ stage }) => stage === 'remembered'),
+    checking: writers.length > 0 && writers.every(({ reach }) => reach.stage === 'checking'),
+    credentialId: routesTo(identities, account.id, 'write')[0]!.identity.login.credential().id,
     problem: obstacles.read ? null : (shown?.error?.message ?? null),
     quotaResetsAt: Math.max(...reaches.map(({ overQuota }) => overQuota?.resetsAt ?? 0)) || null,
   };

@@ -9,7 +9,7 @@ import { createUsage } from '../usage/usage';
 import { checkToken, type NeedsAccountId, type PastedToken } from './check-token';
 import { createCredentialStore, type Credential, type Secrets } from './credential-store';
 import { createDepartures, reachesAccount } from './departures';
-import { loadIdentity, type Identity } from './identity';
+import { addShortcut, loadIdentity, type Identity, type Shortcut } from './identity';
 import { createLogin, withGrant } from './login';
 import {
   describeAccounts,
@@ -61,6 +61,8 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
     departures.noteLoaded();
     rechecks.schedule();
   }
+
+  const findIdentity = (id: string) => identities.find(({ login }) => login.credential().id === id);
 
   const open = (credential: Credential): Identity => ({
     login: createLogin(connection, store, credential, publish),
@@ -167,6 +169,15 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
       publish();
     },
 
+    /** Lets requests to these namespaces go out at once. Call it straight after `restore`. */
+    takeShortcuts(shortcuts: readonly Shortcut[]): void {
+      for (const shortcut of shortcuts) {
+        const identity = findIdentity(shortcut.credentialId);
+        if (identity) addShortcut(identity, shortcut);
+      }
+      publish();
+    },
+
     async discardDamaged(): Promise<void> {
       await store.removeDamaged();
       state.storageDamaged = false;
@@ -190,7 +201,7 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
 
     /** `revoked` is false where access is left to withdraw at Cloudflare, as a token's always is. */
     async signOut(id: string): Promise<{ revoked: boolean }> {
-      const identity = identities.find(({ login }) => login.credential().id === id);
+      const identity = findIdentity(id);
       if (!identity) return { revoked: false };
       await forget(identity);
       return { revoked: await identity.login.revoke() };

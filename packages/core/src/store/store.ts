@@ -31,7 +31,8 @@ type Known = {
   listing: Listing;
   holders: number;
   bookmarks: Bookmarks;
-  openKeys: Map<string, { key: OpenKey; holders: number }>;
+  /** `screens` counts the holders that the user opened, and so not pins. */
+  openKeys: Map<string, { key: OpenKey; holders: number; screens: number }>;
   /** Ends the checks that run by themselves. */
   life: AbortController;
 };
@@ -145,7 +146,11 @@ export function withStore(api: Api): Kv {
 
   function slotOf(namespace: Namespace, name: string) {
     const { openKeys } = knownOf(namespace);
-    const slot = openKeys.get(name) ?? { key: createOpenKey(kv, namespace, name), holders: 0 };
+    const slot = openKeys.get(name) ?? {
+      key: createOpenKey(kv, namespace, name),
+      holders: 0,
+      screens: 0,
+    };
     openKeys.set(name, slot);
     return slot;
   }
@@ -190,8 +195,13 @@ export function withStore(api: Api): Kv {
 
     holdKey(namespace, name, options) {
       const slot = slotOf(namespace, name);
-      if (slot.holders++ === 0) void slot.key.reload(options);
+      const screens = options?.byItself ? 0 : 1;
+      // A pin may have held its key for hours, so opening it reads it as opening any other does.
+      if (slot.holders++ === 0 || (screens > 0 && slot.screens === 0))
+        void slot.key.reload(options);
+      slot.screens += screens;
       return () => {
+        slot.screens -= screens;
         if (--slot.holders === 0) slot.key.close();
       };
     },

@@ -19,6 +19,7 @@ export {
 export { createTextDraft, type TextDraft } from './editing/text-draft';
 export { fromEditable, toEditable } from './editable-text';
 export { readFlag, type Flag } from './flag';
+export { glanceAt, type Glance } from './glance';
 export { hexRows } from './hex-rows';
 export { imageSize, isTooLargeToDecode } from './image-size';
 export { compactJson } from './json/compact-json';
