@@ -19,7 +19,7 @@ const numbered = (count: number) =>
   Array.from({ length: count }, (_, i): [string, string] => [`item:${i}`, `value ${i}`]);
 
 async function compare(page: Page, source: string, target: string) {
-  await button(page, source).click();
+  await namespaceRow(page, source).click();
   await button(page, 'More').click();
   await page.getByRole('button', { name: /^Compare/ }).click();
   await button(page, /^Target:/).click();

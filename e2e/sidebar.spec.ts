@@ -88,7 +88,7 @@ test('1,000 namespaces are all listed, drawn a screenful at a time, and filtered
   await expect(accountRow(page, 'Fernway Outdoor')).toContainText('1,000 namespaces');
   expect(await page.getByRole('button', { name: /^tenant-/ }).count()).toBeLessThan(100);
 
-  const filter = page.getByLabel('Filter by name');
+  const filter = page.getByLabel('Go to');
   await namespaceRow(page, 'CONFIG').hover();
   await page.mouse.wheel(0, 20_000);
   await expect(namespaceRow(page, 'CONFIG')).not.toBeInViewport();

@@ -215,7 +215,7 @@ test('the browser stores no token, and signing out leaves nothing of the account
 }) => {
   await signIn(page, standIn.tokens.readWrite);
   expect(await context.storageState({ indexedDB: true })).toEqual({ cookies: [], origins: [] });
-  await page.getByLabel('Filter by name').fill('CONFIG');
+  await page.getByLabel('Go to').fill('CONFIG');
 
   await signOut(page);
   await pasteToken(page, standIn.tokens.secondAccount);

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from './features/bulk';
 import { CutOffBanner } from './features/history';
+import { LinkBanner } from './features/links';
 import { RunBar, StagedBar } from './features/plan';
 import { RememberingStatus } from './features/remembering';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
@@ -42,6 +43,7 @@ function Workspace() {
       <StatusBanners />
       <RememberingStatus />
       <CutOffBanner />
+      <LinkBanner />
       <RunBar />
       <StagedBar />
       <RootNavigator />

@@ -158,12 +158,13 @@ test('what is remembered is never in plain text, and is gone once it is unwanted
   expect(await getItemAsync('preference.vault-key')).toBeNull();
 });
 
-test('a link that the app is not waiting for opens, sends and stores nothing', async () => {
+test('a link to anything but a key, a branch or a namespace opens, sends and stores nothing', async () => {
   const links = [
     'cloudkv://oauth?code=abc&state=abc',
     `cloudkv://purchase?token=${signedByGo.token}`,
     `cloudkv://TokenEntry?token=${TOKEN}`,
     `cloudkv://KeyEditor?namespaceId=${store.id}&name=${KEY}`,
+    `cloudkv://kv/${store.id}/delete?key=${KEY}`,
   ];
   const traces = () => ({
     screens: navigationRef.getRootState().routes.map(({ name }) => name),

@@ -40,7 +40,7 @@ for (const { name, viewport, screens } of PICTURES) {
       const shots: Buffer[] = [];
       await tour(page, async (screen) => {
         if (!screens.includes(screen)) return;
-        const filter = page.getByRole('textbox', { name: 'Filter by name' });
+        const filter = page.getByRole('textbox', { name: 'Go to' });
         if (await filter.isVisible()) await filter.clear().then(() => filter.blur());
         await page.mouse.move(0, 0);
         // Long enough for a toast from the step before to go.

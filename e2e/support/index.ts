@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 export { expectAccessible } from './expect-accessible';
 export { test } from './fixtures';
+export { goTo, pinKey } from './home';
 export { connectionMode, namespaceRow } from './sidebar';
 export { addToken, pasteToken, signIn, signOut } from './sign-in';
 export { flipSetting, signInToStay, storedPieces } from './remembering';

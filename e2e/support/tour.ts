@@ -19,7 +19,7 @@ export async function tour(page: Page, visit: (screen: string) => Promise<void>)
 
   async function openNamespace(title: string) {
     while (!(await button(page, 'Settings').isVisible())) await back();
-    await page.getByRole('textbox', { name: 'Filter by name' }).fill(title);
+    await page.getByRole('textbox', { name: 'Go to' }).fill(title);
     await open(title);
   }
 
@@ -95,7 +95,7 @@ export async function tour(page: Page, visit: (screen: string) => Promise<void>)
   await choose('More', 'Compare');
   await press(/^Target/);
   await at('namespace-picker', 'PAGE_CACHE');
-  await page.getByRole('dialog').getByRole('button', { name: 'CONFIG', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'CONFIG, Production' }).click();
   await at('compare', /^Sync/);
 
   await openNamespace('PAGE_CACHE');

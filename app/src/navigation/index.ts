@@ -1,11 +1,16 @@
+export { followHistory } from './follow-history';
 export {
   closeScreen,
+  currentStack,
   dropScreen,
   findScreen,
+  isBrowsing,
+  onNavigation,
   openBesideTree,
   openBranch,
   openKey,
   openNamespace,
+  openPlace,
   openSidebar,
   push,
   replace,

@@ -1,3 +1,4 @@
+import { isKeyName, type Place } from '@cloud-kv/core';
 import {
   CommonActions,
   createNavigationContainerRef,
@@ -5,8 +6,17 @@ import {
 } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
+import { clearTreeFilter } from '../state/tree-filter';
 import type { Routes } from './routes';
-import { branchStack, isSameRoute, reusing, treePane, type StackRoute } from './stack';
+import {
+  branchStack,
+  browsingPart,
+  isSameRoute,
+  placeStack,
+  reusing,
+  treePane,
+  type StackRoute,
+} from './stack';
 
 // These are plain functions because panes, menus and toasts have no screen of their own to ask.
 // Whatever would remove a screen with a draft is held up by that screen's `useDraftGuard`.
@@ -19,11 +29,11 @@ type Destination = {
     : [name: Name, params: Routes[Name]];
 }[keyof Routes];
 
-function currentStack(): readonly StackRoute[] {
+export function currentStack(): readonly StackRoute[] {
   return navigationRef.current?.getRootState()?.routes ?? [];
 }
 
-function show(wanted: StackRoute[]): void {
+export function showStack(wanted: StackRoute[]): void {
   const routes = reusing(currentStack(), wanted);
   navigationRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
 }
@@ -53,7 +63,7 @@ export function closeScreen(routeKey: string): void {
 
 /** Takes one screen out from under those above it. */
 export function dropScreen(routeKey: string): void {
-  show(currentStack().filter((route) => route.key !== routeKey));
+  showStack(currentStack().filter((route) => route.key !== routeKey));
 }
 
 /** Closes the screens above one, or does nothing if that has gone. */
@@ -68,7 +78,7 @@ export function findScreen(...[name, params]: Destination): string | undefined {
   return currentStack().find((route) => isSameRoute(route, { name, params }))?.key;
 }
 
-const onNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
+export const onNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
 
 function openNamespaceId(): string | undefined {
   const named = currentStack().map(
@@ -80,8 +90,11 @@ function openNamespaceId(): string | undefined {
 /** The namespace that the user is working in, for what is drawn outside the stack. */
 export const useOpenNamespaceId = () => useSyncExternalStore(onNavigation, openNamespaceId);
 
+/** Whether someone is signed in, and the stack has followed. */
+export const isBrowsing = () => currentStack()[0]?.name === 'Sidebar';
+
 export function openSidebar(): void {
-  show([{ name: 'Sidebar' }]);
+  showStack([{ name: 'Sidebar' }]);
 }
 
 export function openNamespace(namespaceId: string): void {
@@ -89,17 +102,27 @@ export function openNamespace(namespaceId: string): void {
 }
 
 export function openBranch(namespaceId: string, segments: readonly string[]): void {
-  show(branchStack(namespaceId, segments));
+  showStack(branchStack(namespaceId, segments));
 }
 
 /** Opens a screen in place of whatever is open above the tree, or beside it on a wide window. */
 export function openBesideTree(...[name, params]: Destination): void {
   Keyboard.dismiss();
   const tree = treePane(currentStack());
-  const below = tree ? branchStack(tree.namespaceId, tree.segments) : [{ name: 'Sidebar' }];
-  show([...below, { name, params }]);
+  const isKeysOwn = tree?.closes.name === 'KeyDetail';
+  const below = isKeysOwn
+    ? branchStack(tree.namespaceId, tree.segments)
+    : browsingPart(currentStack());
+  showStack([...below, { name, params }]);
 }
 
 export function openKey(namespaceId: string, name: string): void {
   openBesideTree('KeyDetail', { namespaceId, name });
+}
+
+/** Opens a place from outside its tree: a pin, a link, Go to. */
+export function openPlace(place: Place): void {
+  Keyboard.dismiss();
+  if (!isKeyName(place)) clearTreeFilter(place);
+  showStack(placeStack(currentStack(), place));
 }

@@ -8,6 +8,8 @@ export type SignInPurpose = {
   mustReach?: Account;
   /** The permissions beyond KV that it starts with. */
   wants?: readonly Extra[];
+  /** It ends at the screen that it started from, and not at the Sidebar. */
+  keepPlace?: boolean;
 };
 
 export type Ranking =

@@ -1,4 +1,4 @@
-import { splitKey } from '@cloud-kv/core';
+import { isKeyName, splitKey, type Place } from '@cloud-kv/core';
 import type { Routes } from './routes';
 
 /** One entry of the stack. An entry that keeps its `key` keeps its screen mounted. */
@@ -6,7 +6,7 @@ export type StackRoute = { key?: string; name: string; params?: object };
 
 type Params<Name extends keyof Routes> = Routes[Name];
 
-function paramsOf<Name extends keyof Routes>(name: Name, route: StackRoute | undefined) {
+export function paramsOf<Name extends keyof Routes>(name: Name, route: StackRoute | undefined) {
   return route?.name === name ? (route.params as Params<Name>) : undefined;
 }
 
@@ -55,4 +55,50 @@ export function treePane<Route extends StackRoute>(
     return { namespaceId: key.namespaceId, segments, closes: keyRoute, selectedKey: key.name };
   }
   return branchRoute && branch ? { ...branch, closes: branchRoute, selectedKey: key?.name } : null;
+}
+
+/** The levels above a place are left out, since each would spend a listing that nobody asked for. */
+export function placeStack(current: readonly StackRoute[], place: Place): StackRoute[] {
+  const { namespaceId } = place;
+  if (!isKeyName(place)) {
+    const params = { namespaceId, segments: [...place.segments] };
+    return [{ name: 'Sidebar' }, { name: 'KeyTree', params }];
+  }
+  const browsing = browsingPart(current);
+  const isInTree = paramsOf('KeyTree', browsing.at(-1))?.namespaceId === namespaceId;
+  const detail = { name: 'KeyDetail', params: { namespaceId, name: place.name } };
+  return [...(isInTree ? browsing : [{ name: 'Sidebar' }]), detail];
+}
+
+/** The key or branch that is open, under whatever lies on top of it. */
+export const placeOf = (routes: readonly StackRoute[]): Place | undefined =>
+  routes.map((it) => paramsOf('KeyDetail', it) ?? paramsOf('KeyTree', it)).findLast(Boolean);
+
+export const startsWith = (routes: readonly StackRoute[], start: readonly StackRoute[]) =>
+  start.every((route, index) => isSameRoute(routes[index], route));
+
+export const isSameStack = (a: readonly StackRoute[], b: readonly StackRoute[]) =>
+  a.length === b.length && startsWith(a, b);
+
+/** Screens that only show. A form, a review or a comparison is never opened by Back or Forward. */
+const ONLY_SHOWING = [
+  'Sidebar',
+  'KeyTree',
+  'KeyDetail',
+  'Search',
+  'Overview',
+  'AccountOverview',
+  'Activity',
+  'Settings',
+];
+
+/** As much of an earlier stack as is still open, or may be opened again. */
+export function revisitable(earlier: readonly StackRoute[], current: readonly StackRoute[]) {
+  const end = earlier.findIndex(
+    ({ name }, at) =>
+      !ONLY_SHOWING.includes(name) && !startsWith(current, earlier.slice(0, at + 1)),
+  );
+  return earlier
+    .slice(0, end === -1 ? undefined : end)
+    .map(({ name, params }) => ({ name, params }));
 }

@@ -1,2 +1,2 @@
-/** Handles a browser's Back button and Escape key. On a phone the navigator hears Back itself. */
+/** Handles a browser's Escape key. On a phone the navigator hears Back itself. */
 export const useBackRequests: (canGoBack: boolean, goBack: () => void) => void = () => {};

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyTree } from '../features/keys';
 import { Sidebar } from '../features/namespaces';
+import { useNoteOpenedKey } from '../features/pins';
 import { closeScreen, goBack } from '../navigation/navigate';
-import { browsingPart, treePane, type StackRoute } from '../navigation/stack';
+import { browsingPart, paramsOf, treePane, type StackRoute } from '../navigation/stack';
 import { useBackRequests } from '../platform/back-requests';
 import { useFocusMemory } from '../platform/focus-memory';
 import {
@@ -26,6 +27,7 @@ export function BrowsePanes({ routes, children }: Props) {
   const layout = useLayout();
   useBackRequests(routes.length > 1, goBack);
   useFocusMemory(routes.at(-1)?.key);
+  useNoteOpenedKey(paramsOf('KeyDetail', routes.at(-1)));
 
   const tree = treePane(routes);
   // On a phone's side a review needs the whole window: its diff, and its buttons beside that.
@@ -40,7 +42,7 @@ export function BrowsePanes({ routes, children }: Props) {
         <View
           role="navigation"
           aria-label="Accounts and namespaces"
-          style={[styles.pane, styles.sidebar]}
+          style={[styles.pane, layout === 'two-panes' ? styles.half : styles.sidebar]}
         >
           <ErrorBoundary>
             <Sidebar selectedNamespaceId={tree?.namespaceId} />
@@ -51,7 +53,7 @@ export function BrowsePanes({ routes, children }: Props) {
         <View
           role="navigation"
           aria-label="Keys"
-          style={[styles.pane, layout === 'two-panes' ? styles.halfTree : styles.tree]}
+          style={[styles.pane, layout === 'two-panes' ? styles.half : styles.tree]}
         >
           <WayBackContext
             value={canGoUp ? { kind: 'back', onPress: () => closeScreen(tree.closes.key) } : null}
@@ -76,8 +78,8 @@ export function BrowsePanes({ routes, children }: Props) {
 const useStyles = makeStyles((theme) => ({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { borderRightWidth: hairline, borderColor: theme.border },
-  sidebar: { width: 320 },
-  halfTree: { width: '44%', maxWidth: 380 },
+  sidebar: { width: '25%', minWidth: 320, maxWidth: 400 },
+  half: { width: '44%', minWidth: 320, maxWidth: 380 },
   tree: { width: '30%', minWidth: 360, maxWidth: 460 },
   stack: { flex: 1 },
 }));

@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { ActivityScreen } from '../features/activity';
 import { CompareScreen } from '../features/compare';
 import { KeyEditorScreen } from '../features/editor';
 import { KeyHistoryScreen } from '../features/history';
 import { ImportScreen } from '../features/import';
 import { KeyDetailScreen } from '../features/key-detail';
+import { useLinks } from '../features/links';
 import { NamespaceFormScreen } from '../features/namespaces';
 import { AccountOverviewScreen, OverviewScreen } from '../features/overview';
 import { PlanReviewScreen } from '../features/plan';
@@ -23,15 +25,18 @@ import { asSheet, ScreenLayout } from './screen-layout';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** It has no `linking` on purpose: no link from outside can open a screen, let alone write. */
+/** It has no `linking` on purpose: that would let a link name any screen, and its parameters. */
 export function RootNavigator() {
   const signedIn = useIsSignedIn();
   const animation = useLayout() === 'stack' ? 'default' : 'none';
+  const [isReady, setIsReady] = useState(false);
+  useLinks(isReady);
   const colors = { ...DefaultTheme.colors, background: useTheme().page };
 
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={() => setIsReady(true)}
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ enabled: false }}
     >

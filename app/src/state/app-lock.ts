@@ -43,9 +43,14 @@ export async function setAppLock(enabled: boolean): Promise<void> {
 
 export const forgetAppLock = () => preferenceSecrets.delete(PREFERENCE);
 
+// Removing the device's passcode takes that passcode, and must not shut the owner out.
+const isOwner = async (prompt: string) => !(await canVerifyOwner()) || verifyOwner(prompt);
+
+/** Asks for the device's owner if the app lock is on, and is otherwise true at once. */
+export const confirmOwner = async (prompt: string) => !lock.enabled || isOwner(prompt);
+
 export async function unlockApp(): Promise<void> {
-  // Removing the device's passcode takes that passcode, and must not shut the owner out.
-  if ((await canVerifyOwner()) && !(await verifyOwner('Unlock Cloud Key Value Editor'))) return;
+  if (!(await isOwner('Unlock Cloud Key Value Editor'))) return;
   lock.locked = false;
   leftAt = null;
 }

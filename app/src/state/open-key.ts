@@ -5,24 +5,32 @@ import { currentApi, useConnectionStatus, useOnAccessBack } from './session';
 
 export type { LoadedKey };
 
-/** One key with its value, which the store keeps true for as long as the screen is open. */
-export function useOpenKey(namespace: Namespace, name: string) {
-  const [{ openKey, hold }] = useState(() => {
+/**
+ * One key with its value, which the store keeps true for as long as the screen is open.
+ * `byItself` is for a key that the user did not just ask for: reading it never lists.
+ */
+export function useOpenKey(namespace: Namespace, name: string, { byItself = false } = {}) {
+  const [{ openKey, hold, reload }] = useState(() => {
     const { store } = currentApi();
-    return { openKey: store.openKey(namespace, name), hold: () => store.holdKey(namespace, name) };
+    const key = store.openKey(namespace, name);
+    return {
+      openKey: key,
+      hold: () => store.holdKey(namespace, name, { byItself }),
+      reload: () => void key.reload({ byItself }),
+    };
   });
   useEffect(hold, [hold]);
   const { online } = useConnectionStatus();
   useEffect(() => {
     if (online && openKey.state.failure) void openKey.reload({ byItself: true });
   }, [online, openKey]);
-  useOnAccessBack(namespace.account.id, () => openKey.state.failure && void openKey.reload());
+  useOnAccessBack(namespace.account.id, () => openKey.state.failure && reload());
 
   const { failure, ...state } = useSnapshot(openKey.state);
   return {
     ...state,
     failure: failure?.message ?? null,
-    reload: () => void openKey.reload(),
+    reload,
     loadWhole: openKey.loadWhole,
     cancel: openKey.cancel,
   };

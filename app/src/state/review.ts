@@ -35,6 +35,7 @@ import { isPaid } from './paid-accounts';
 import { createReviewFile, type ReviewFile } from './review-file';
 import { currentApi } from './session';
 import { addStaged, canBeStaged, unstageDone } from './staged';
+import { isCleared, refusingLocked } from './write-guards';
 
 /** `heldBack` is empty at first. It then says why each earlier Confirm was held back. */
 export type Planner = (
@@ -137,7 +138,7 @@ export function createReview(
   const kv: Kv = {
     ...session,
     send: (accountId, request) =>
-      session.send(accountId, request).catch((error: unknown) => {
+      refusingLocked(session.send)(accountId, request).catch((error: unknown) => {
         state.failedAccountId = accountId;
         throw error;
       }),
@@ -276,9 +277,11 @@ export function createReview(
     enter({ name: 'backing-up', work, reviewed, goOn });
   }
 
-  function confirm(given: Pick<RunOptions, 'reader' | 'typed'>): Promise<void> | void {
+  async function confirm(given: Pick<RunOptions, 'reader' | 'typed'>): Promise<void> {
     const { stage } = state;
     if (stage.name !== 'reviewing') return;
+    // The review may have been left while the system's prompt was up.
+    if (!(await isCleared(stage.plan)) || hasEnded) return;
     const { preview } = stage;
     const { reader = 'exact' } = given;
     const { undoes } = options;

@@ -67,12 +67,14 @@ export function onSignOut(drop: Drop): void {
   signOutListeners.add(drop);
 }
 
-export async function enterDemo(): Promise<void> {
+/** Resolves to what the demo has pinned and labelled. */
+export async function enterDemo() {
   const { createDemo } = await import('@cloud-kv/stand-in/demo');
-  const { fetch, apiBaseUrl, token } = createDemo();
+  const { fetch, apiBaseUrl, token, home } = createDemo();
   const demo = open({ fetch, apiBaseUrl }, memorySecrets(), announceGone);
   await demo.session.signInWithToken({ token });
   current.cloud = demo;
+  return home;
 }
 
 export function leaveDemo(): void {
@@ -93,7 +95,7 @@ export function checkNetwork(): void {
 }
 
 const withId = (accounts: readonly AccountOverview[], namespaceId: string | undefined) =>
-  accounts.flatMap(({ namespaces }) => namespaces ?? []).find(({ id }) => id === namespaceId);
+  accounts.flatMap((it) => it.namespaces ?? it.remembered).find(({ id }) => id === namespaceId);
 
 export const findNamespace = (id: string) => withId(currentSession().state.accounts, id);
 
@@ -129,11 +131,6 @@ export function useOnAccessBack(accountId: string, retry: () => void): void {
     if (canRead && !couldRead.current) onBack();
     couldRead.current = canRead;
   }, [canRead]);
-}
-
-/** Whether to show write controls. Being offline disables them, and does not hide them. */
-export function useCanWrite(namespace: Namespace | undefined): boolean {
-  return useAccess(namespace?.account.id) === 'write';
 }
 
 /** Whether a plan writes to one of these accounts, or reads from one. */

@@ -7,6 +7,7 @@ import { forgetAppLock, restoreAppLock } from './app-lock';
 import { restoreCutOffRun } from './cut-off-run';
 import { restoreHistory } from './history';
 import { restoreLicence } from './licence';
+import { restoreShortcuts } from './places';
 import { restoreRemembered } from './remembered';
 import { restoreSignIns } from './remembered-sign-ins';
 
@@ -17,7 +18,7 @@ export async function restoreFromDevice(): Promise<void> {
   restoreCutOffRun();
   const cleared = Platform.OS === 'ios' ? forgetDeletedApp() : Promise.resolve();
   await Promise.allSettled([
-    cleared.then(restoreRemembered).then(restoreSignIns).then(restoreHistory),
+    cleared.then(restoreRemembered).then(restoreSignIns).then(restoreShortcuts).then(restoreHistory),
     cleared.then(restoreAppLock, restoreAppLock),
     restoreLicence(),
   ]);

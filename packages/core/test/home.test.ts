@@ -33,9 +33,9 @@ async function coldStart(keys, shortcut = {}) {
       for (const name of names) app.api.store.holdKey(namespace, name, { byItself: true });
       return until(() => names.every((name) => stateOf(name).shown ?? stateOf(name).failure));
     },
-    async flip(basis, text, more = {}) {
-      const flip = { namespace, basis, text, isField: false, wasHeldBack: false, ...more };
-      const run = startRun(app.api, await app.settle(planFlip(app.api, flip)), {});
+    async flip(basis, text, { isField = false, wasHeldBack = false } = {}) {
+      const planning = planFlip(app.api, { namespace, basis, text, isField }, { wasHeldBack });
+      const run = startRun(app.api, await app.settle(planning), {});
       await app.settle(run.rested());
       run.close();
       return run.state.progress.counts;

@@ -1,8 +1,8 @@
 import type { Comparison, NameScope, SyncTicks } from '@cloud-kv/core';
 import { useConnectionStatus } from '../../state/session';
 import { Button, formatDuration, Inline, Notice, Stack, Text } from '../../ui';
+import { Age } from '../freshness';
 import type { Hold } from '../import';
-import { Age } from '../keys';
 import { SyncButton } from './sync-button';
 import { useComparisonState } from './use-comparison';
 

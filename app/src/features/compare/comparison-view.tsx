@@ -2,7 +2,7 @@ import { FIRST_TICKS, isFile, type Finding, type NameScope, type Sides } from '@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
 import { useResultGuard } from '../../navigation';
-import { useCanWrite } from '../../state/session';
+import { useCanWrite } from '../../state/namespace-marks';
 import { askToConfirm, IconButton, Screen, Stack } from '../../ui';
 import type { Hold } from '../import';
 import { ComparisonActions } from './comparison-actions';

@@ -1,7 +1,8 @@
 import { WHOLE_NAMESPACE, type Namespace } from '@cloud-kv/core';
 import { Notice, shortened, visibleText } from '../../ui';
 import { refreshLabel } from '../instant';
-import { useAge, useScopeKeys } from '../keys';
+import { useAge } from '../freshness';
+import { useScopeKeys } from '../keys';
 
 type Props = { namespace: Namespace; onListed: () => void };
 

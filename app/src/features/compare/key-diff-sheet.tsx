@@ -22,7 +22,7 @@ import {
   Stack,
   Text,
 } from '../../ui';
-import { Age, RefreshButton } from '../keys';
+import { Age, RefreshButton } from '../freshness';
 import { KeyDiff } from './key-diff';
 import { sideInWords } from './pair-row';
 

@@ -1,7 +1,8 @@
 import { planRestore, type KeyVersion, type Namespace } from '@cloud-kv/core';
 import { useState } from 'react';
 import type { OpenKey } from '../../state/open-key';
-import { useCanWrite, useConnectionStatus } from '../../state/session';
+import { useCanWrite } from '../../state/namespace-marks';
+import { useConnectionStatus } from '../../state/session';
 import { Button, Segmented, Sheet, Text } from '../../ui';
 import { ChangeDetails, useReview } from '../plan';
 import { UnloadedValue } from '../values';

@@ -14,6 +14,7 @@ import {
   TextField,
   visibleText,
 } from '../../ui';
+import { LabelledLine } from '../labels';
 import { useReview } from '../plan';
 import { ColumnList } from './column-list';
 import { FileOptions } from './file-options';
@@ -90,7 +91,12 @@ function Import({ namespace, route, handover }: Props) {
   return (
     <Screen
       title={handover ? (forNames ? 'Key names' : 'Columns') : 'Paste rows'}
-      subtitle={`${forNames || use ? 'For' : 'Into'} ${into}${handover ? `, from ${visibleText(handover.hold.file.name)}` : ''}`}
+      subtitle={
+        <LabelledLine
+          namespace={namespace}
+          words={`${forNames || use ? 'For' : 'Into'} ${into}${handover ? `, from ${visibleText(handover.hold.file.name)}` : ''}`}
+        />
+      }
       footer={
         forNames ? (
           <NameActions

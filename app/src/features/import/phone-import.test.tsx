@@ -34,11 +34,11 @@ test('a picked file outlasts a cancelled preview, and goes with the summary', as
   await find('Target: Value');
   await userEvent.type(screen.getByLabelText('Key prefix'), 'go:');
   await press('Review');
-  await find('Confirm: import 1 key');
+  await find(/^Confirm: import 1 key in /);
   await press('Cancel');
 
   await press('Review');
-  await press('Confirm: import 1 key');
+  await press(/^Confirm: import 1 key in /);
   await screen.findByRole('heading', { name: 'Done' }, patience);
   expect([store.names(), copiesOnDisk()]).toEqual([['go:/a'], 1]);
   await press('Close');

@@ -13,7 +13,7 @@ import {
   StoredText,
   Text,
 } from '../../ui';
-import { useServerNow } from '../keys';
+import { useServerNow } from '../freshness';
 import { FoldedFact, MetadataFact, TYPE_NAMES } from '../values';
 
 /** A longer name is shortened in the header, so it is given here in full. */

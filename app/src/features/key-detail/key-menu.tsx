@@ -13,6 +13,8 @@ import { push, replace } from '../../navigation';
 import type { OpenKey } from '../../state/open-key';
 import { MenuButton, type MenuItem } from '../../ui';
 import { useKeyActions } from '../bulk';
+import { copyItems } from '../links';
+import { usePinItem } from '../pins';
 import { copyWithToast } from '../values';
 import { shareValue } from './share-value';
 
@@ -27,6 +29,9 @@ export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure
   const keyActions = useKeyActions(namespace, name, {
     onRenamed: (newName) => replace('KeyDetail', { namespaceId: namespace.id, name: newName }),
   });
+
+  const place = { namespaceId: namespace.id, name };
+  const pinItem = usePinItem(namespace, place);
 
   function share(value: InspectedValue) {
     onFailure(null);
@@ -46,6 +51,7 @@ export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure
 
   const metadata = shown?.kind === 'found' && shown.record.metadata;
   const items: MenuItem[] = [
+    pinItem,
     { label: 'Copy name', icon: Copy, onPress: () => void copyWithToast('Name', name) },
     ...(shown?.kind === 'found' ? valueItems(shown.value) : []),
     ...(metadata
@@ -57,6 +63,7 @@ export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure
           },
         ]
       : []),
+    ...copyItems(namespace, place),
     ...(shown?.kind === 'missing' || !fitsInPath(namespace, name) ? [] : keyActions.items),
     {
       label: 'History',

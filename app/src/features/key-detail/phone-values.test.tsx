@@ -25,7 +25,7 @@ beforeEach(() => act(async () => Dimensions.set({ window: { width: 390, height: 
 afterEach(() => act(async () => leaveDemo()));
 
 test('a flag is a switch, and one tap on it opens the review', async () => {
-  await openDemoKey('CONFIG', 'flags');
+  await openDemoKey('CONFIG, Production', 'flags');
   await press('Tree', 'tab');
   await press('newCheckout', 'switch');
   expect(
@@ -37,7 +37,7 @@ test('a flag is a switch, and one tap on it opens the review', async () => {
 });
 
 test('a typed field survives turning the device, and joins a draft', async () => {
-  await openDemoKey('CONFIG', 'flags');
+  await openDemoKey('CONFIG, Production', 'flags');
   await press('Tree', 'tab');
   await press('Add field');
   await fireEvent.changeText(await screen.findByLabelText('Name'), 'limit');

@@ -17,9 +17,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
-import { useCanWrite, useConnectionStatus } from '../../state/session';
+import { useCanWrite } from '../../state/namespace-marks';
+import { useConnectionStatus } from '../../state/session';
 import { dismissToast } from '../../ui';
-import { useReview } from '../plan';
+import { reviewFlip, useReview } from '../plan';
 import { useJsonTree, type ValueEditing } from '../values';
 
 /** Edits stay on the record that they began with, whatever happens to the key meanwhile. */
@@ -68,6 +69,15 @@ export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
     setIsInReview(true);
   }
 
+  function flipTo({ basis }: Edits, text: string, isField: boolean) {
+    reviewFlip({ namespace, basis, text, isField }, { onDone: discard, onStaged: discard });
+    setIsInReview(true);
+  }
+
+  function flipField(edits: Edits, place: FieldPlace, edit: FieldEdit) {
+    flipTo(edits, withEdit(edits.draft, place, edit).draft.text, true);
+  }
+
   function keep({ basis, draft: before }: Edits, place: FieldPlace, edit: FieldEdit) {
     const edited = withEdit(before, place, edit);
     // Its Undo is for the last write, and would be taken for this edit's.
@@ -95,8 +105,8 @@ export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
     draft,
     openField: (place, opensOn) => open({ place, opensOn }),
     openText: () => open(null),
-    flip: (place, edit) => void (current && (kept ? keep : reviewField)(current, place, edit)),
-    reviewText: (text) => void (current && reviewText(current, text)),
+    flip: (place, edit) => void (current && (kept ? keep : flipField)(current, place, edit)),
+    reviewText: (text) => void (current && flipTo(current, text, false)),
   };
 
   // A sheet makes way for Plan Review and for "Sign in again", and comes back as it was.

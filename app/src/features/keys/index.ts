@@ -1,6 +1,5 @@
-export { Age, RefreshButton, useAge, useServerNow } from './age';
 export { EXPIRY_LABELS } from './expiry-labels';
-export { KeyRow, NOT_SHOWN_YET } from './key-row';
+export { KeyRow } from './key-row';
 export { KeyTree } from './key-tree';
 export { ListingWarnings } from './listing-warnings';
 export { LoadControls, RefreshListing } from './load-controls';

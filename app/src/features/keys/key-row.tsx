@@ -4,13 +4,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
 import type { KeySelection } from '../../state/key-selection';
 import { Badge, formatRelative, Inline, Row, StoredText, Text, visibleText } from '../../ui';
+import { DOUBTS } from '../freshness';
 import { Excerpt } from './excerpt';
 
 const SOON_MS = 3_600_000;
 
-export const NOT_SHOWN_YET = 'Cloudflare does not show this yet';
-
-const MARKS = { written: NOT_SHOWN_YET, deleted: 'Just deleted, and still listed' };
+const MARKS = { written: DOUBTS.lagging.title, deleted: 'Just deleted, and still listed' };
 
 type Props = {
   namespaceId: string;

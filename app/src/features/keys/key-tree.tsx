@@ -4,9 +4,11 @@ import { useSnapshot } from 'valtio';
 import { openBesideTree, openKey } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
 import { listingOf } from '../../state/listings';
-import { useCanWrite, useNamespace } from '../../state/session';
+import { useCanWrite } from '../../state/namespace-marks';
+import { useNamespace } from '../../state/session';
 import { clearTreeFilter, setTreeFilter, useTreeFilter } from '../../state/tree-filter';
 import { Badge, Button, Screen, SearchField, visibleText } from '../../ui';
+import { LabelledLine } from '../labels';
 import { useAccessNotice } from '../sign-in';
 import { Breadcrumb } from './breadcrumb';
 import { LoadControls } from './load-controls';
@@ -71,8 +73,10 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
     <Screen
       title={namespace.title}
       storedTitle
-      subtitle={namespace.account.name}
-      actions={<TreeActions namespace={namespace} scope={scope} loaded={loaded} />}
+      subtitle={<LabelledLine namespace={namespace} words={namespace.account.name} />}
+      actions={
+        <TreeActions namespace={namespace} segments={segments} scope={scope} loaded={loaded} />
+      }
       pinned={
         <>
           <SearchField

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, formatCount, Inline, Notice, Spinner, Stack, Text } from '../../ui';
+import { Age, RefreshButton } from '../freshness';
 import { refreshLabel } from '../instant';
-import { Age, RefreshButton } from './age';
 import { ListingWarnings } from './listing-warnings';
 import type { Loading, ScopeKeys } from './use-loading';
 

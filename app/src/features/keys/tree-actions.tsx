@@ -11,13 +11,17 @@ import { treeSelection } from '../../state/key-selection';
 import { IconButton, MenuButton, visibleText, type MenuItem } from '../../ui';
 import { useBulkActions } from '../bulk';
 import { refreshLabel } from '../instant';
+import { copyItems } from '../links';
+import { usePinItem } from '../pins';
 import type { ScopeKeys } from './use-loading';
 
-type Props = { namespace: Namespace; scope: NameScope; loaded: ScopeKeys };
+type Props = { namespace: Namespace; segments: string[]; scope: NameScope; loaded: ScopeKeys };
 
-export function TreeActions({ namespace, scope, loaded }: Props) {
+export function TreeActions({ namespace, segments, scope, loaded }: Props) {
   const bulk = useBulkActions(namespace);
   const namespaceId = namespace.id;
+  const place = { namespaceId, segments };
+  const pinItem = usePinItem(namespace, place);
 
   const more: MenuItem[] = [
     {
@@ -46,6 +50,8 @@ export function TreeActions({ namespace, scope, loaded }: Props) {
       disabled: !loaded.online,
       onPress: () => openBesideTree('Compare', { namespaceId, scope }),
     },
+    pinItem,
+    ...copyItems(namespace, place, loaded.keys.prefixOf(segments)),
     {
       label: refreshLabel(namespace),
       icon: RefreshCw,

@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { openKey } from '../../navigation';
 import { treeSelection, type Selected } from '../../state/key-selection';
 import { List, Stack, Text } from '../../ui';
-import { useServerNow } from './age';
+import { useServerNow } from '../freshness';
 import { BranchRow } from './branch-row';
 import { KeyRow } from './key-row';
 import { showBranch } from './show-branch';

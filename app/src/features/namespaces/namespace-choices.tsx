@@ -2,6 +2,7 @@ import type { Namespace } from '@cloud-kv/core';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import { useMarks } from '../../state/namespace-marks';
 import { useSession } from '../../state/session';
 import { EmptyState, List, SearchField, Section, space, Stack } from '../../ui';
 import { directoryRows } from './directory-rows';
@@ -9,7 +10,7 @@ import { NamespaceRow } from './namespace-row';
 import { useTopOnChange } from './use-top-on-change';
 
 export type NamespaceLimits = {
-  /** Offers only the accounts that can be written to. */
+  /** Offers only those that can be written to. */
   writable?: boolean;
   excludeId?: string;
 };
@@ -20,8 +21,11 @@ type Props = NamespaceLimits & { selectedId?: string; onChoose: (namespace: Name
 export function NamespaceChoices({ writable, excludeId, selectedId, onChoose }: Props) {
   const [filter, setFilter] = useState('');
   const list = useTopOnChange(filter);
+  const marks = useMarks();
   const offered = useSession().accounts.flatMap((account) => {
-    const namespaces = account.namespaces?.filter(({ id }) => id !== excludeId) ?? [];
+    const namespaces = (account.namespaces ?? []).filter(
+      (it) => it.id !== excludeId && !(writable && marks(it).locked),
+    );
     const usable = account.access === 'write' || (account.access === 'read' && !writable);
     return usable && namespaces.length > 0 ? { ...account, namespaces } : [];
   });
@@ -38,13 +42,16 @@ export function NamespaceChoices({ writable, excludeId, selectedId, onChoose }: 
       </Stack>
       <List
         ref={list}
-        data={directoryRows(offered, filter).filter(({ kind }) => kind !== 'status')}
+        data={directoryRows(offered, { filter, marks }).filter(
+          ({ kind }) => kind === 'account' || kind === 'namespace',
+        )}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) =>
           item.kind === 'namespace' ? (
             <NamespaceRow
               namespace={item.namespace}
+              stem={item.stem}
               selected={item.namespace.id === selectedId}
               onPress={() => onChoose(item.namespace)}
             />

@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { closeScreen, useDraftGuard, type ScreenProps } from '../../navigation';
 import { useConnectionStatus, useNamespace } from '../../state/session';
 import { Button, FieldFrame, FormField, Notice, Screen, Segmented } from '../../ui';
+import { LabelledLine } from '../labels';
 import { useReview } from '../plan';
 import { useAccessNotice } from '../sign-in';
 import { jurisdictionName } from './jurisdiction-name';
@@ -82,7 +83,9 @@ export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
   return (
     <Screen
       title={namespaceId ? 'Rename namespace' : 'New namespace'}
-      subtitle={account.name}
+      subtitle={
+        namespace ? <LabelledLine namespace={namespace} words={account.name} /> : account.name
+      }
       footer={
         <Button
           label="Review"

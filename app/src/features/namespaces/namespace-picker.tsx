@@ -2,6 +2,7 @@ import type { Namespace } from '@cloud-kv/core';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useMarks } from '../../state/namespace-marks';
 import {
   FieldFrame,
   Icon,
@@ -14,6 +15,7 @@ import {
   Touchable,
   visibleText,
 } from '../../ui';
+import { describeMarks, LabelledLine } from '../labels';
 import { NamespaceChoices, type NamespaceLimits } from './namespace-choices';
 
 type Props = NamespaceLimits & {
@@ -29,7 +31,12 @@ const PLACEHOLDER = 'Choose a namespace';
 export function NamespacePicker({ label, value, onChange, error, ...limits }: Props) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const chosen = value ? `${visibleText(value.title)} in ${value.account.name}` : PLACEHOLDER;
+  const marks = useMarks();
+  const chosen = value
+    ? [`${visibleText(value.title)} in ${value.account.name}`, ...describeMarks(marks(value))].join(
+        ', ',
+      )
+    : PLACEHOLDER;
 
   function choose(namespace: Namespace) {
     setOpen(false);
@@ -41,10 +48,14 @@ export function NamespacePicker({ label, value, onChange, error, ...limits }: Pr
       <FieldFrame label={label} error={error}>
         <Touchable label={`${label}: ${chosen}`} onPress={() => setOpen(true)} style={styles.field}>
           <View style={styles.words}>
-            {value && <StoredText text={value.title} />}
-            <Text variant={value ? 'caption' : 'body'} color="muted">
-              {value?.account.name ?? PLACEHOLDER}
-            </Text>
+            {value ? (
+              <>
+                <StoredText text={value.title} />
+                <LabelledLine namespace={value} words={value.account.name} />
+              </>
+            ) : (
+              <Text color="muted">{PLACEHOLDER}</Text>
+            )}
           </View>
           <Icon icon={ChevronsUpDown} size={18} />
         </Touchable>

@@ -1,31 +1,63 @@
 import type { Namespace } from '@cloud-kv/core';
-import Database from 'lucide-react-native/icons/database';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMarks, type Marks } from '../../state/namespace-marks';
 import { Badge, Inline, Row, StoredText, visibleText } from '../../ui';
+import { describeMarks, EnvironmentBadge } from '../labels';
 import { jurisdictionName } from './jurisdiction-name';
 
-type Props = { namespace: Namespace; selected: boolean; action?: ReactNode; onPress: () => void };
+/** A title of up to this many characters shares one line with its label. */
+const SHORT_TITLE = 20;
+const MOST_LINES = 3;
 
-export function NamespaceRow({ namespace, ...row }: Props) {
-  const { title, jurisdiction, instant } = namespace;
-  const traits = [jurisdiction && jurisdictionName(jurisdiction), instant && 'Instant'].flatMap(
-    (it) => it || [],
-  );
+type Props = {
+  namespace: Namespace;
+  /** How much of the title it shares with a neighbour. */
+  stem: number;
+  selected: boolean;
+  action?: ReactNode;
+  onPress: () => void;
+};
+
+/** All that a row says of a namespace after its title and label. */
+const traitsOf = ({ jurisdiction, instant }: Namespace, { hidden }: Marks) =>
+  [
+    jurisdiction && jurisdictionName(jurisdiction),
+    instant && 'Instant',
+    hidden && 'Hidden',
+  ].flatMap((it) => it || []);
+
+/** A long title is shown whole: its shared start small and dim, above what tells it apart. */
+export function NamespaceRow({ namespace, stem, ...row }: Props) {
+  const { title } = namespace;
+  const marks = useMarks()(namespace);
+  const traits = traitsOf(namespace, marks);
+  const cut = title.length > SHORT_TITLE ? stem : 0;
+  const lines = { wrap: true, numberOfLines: MOST_LINES };
   return (
     <Row
       {...row}
-      icon={Database}
-      title={<StoredText text={title} />}
-      label={[visibleText(title), ...traits].join(', ')}
-      subtitle={
-        traits.length > 0 && (
-          <Inline gap="xs" wrap>
+      dense
+      label={[visibleText(title), ...describeMarks(marks), ...traits].join(', ')}
+      title={
+        <View>
+          {cut > 0 && (
+            <StoredText {...lines} text={title.slice(0, cut)} variant="monoSmall" color="muted" />
+          )}
+          <Inline gap="none" wrap style={styles.line}>
+            <StoredText {...lines} text={title.slice(cut)} style={styles.own} />
+            <EnvironmentBadge namespace={namespace} quiet />
             {traits.map((trait) => (
               <Badge key={trait} label={trait} />
             ))}
           </Inline>
-        )
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  line: { columnGap: 6, rowGap: 2 },
+  own: { marginRight: 'auto' },
+});

@@ -1,21 +1,19 @@
 import Inbox from 'lucide-react-native/icons/inbox';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { openBesideTree } from '../../navigation';
 import { useSession } from '../../state/session';
-import { EmptyState, LoadingState } from '../../ui';
-import { setSidebarFilter } from './sidebar-view';
+import { EmptyState, LoadingState, Stack, Text } from '../../ui';
 
 /** The Sidebar with no rows. A sign-in in trouble already has a notice above it. */
 export function NothingListed() {
   const { accounts, identities, refreshing } = useSession();
-  if (accounts.length > 0) {
+  if (accounts.some(({ onlyRemembered }) => !onlyRemembered)) {
     return (
-      <EmptyState
-        icon={SearchX}
-        title="No namespace matches"
-        message="The filter looks at titles, namespace IDs and account names."
-        action={{ label: 'Show all', onPress: () => setSidebarFilter('') }}
-      />
+      <Stack padded gap="xs">
+        <Text variant="label">No namespace matches</Text>
+        <Text variant="caption" color="muted">
+          Go to looks at titles, labels, namespace IDs and account names.
+        </Text>
+      </Stack>
     );
   }
   if (refreshing) return <LoadingState label="Loading accounts" />;

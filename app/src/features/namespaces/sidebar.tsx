@@ -1,14 +1,18 @@
-import type { Access, AccountOverview, Namespace } from '@cloud-kv/core';
+import { placeId, type Access, type AccountOverview, type Namespace } from '@cloud-kv/core';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { openBesideTree, openNamespace } from '../../navigation';
+import { useMarks } from '../../state/namespace-marks';
+import { reloadPins } from '../../state/places';
 import { currentSession, useIsDemo, useSession } from '../../state/session';
-import { IconButton, List, Screen, SearchField, visibleText } from '../../ui';
+import { formatQuantity, IconButton, List, Row, Screen, Text, visibleText } from '../../ui';
+import { GoToField, GoToStatus, useFoundPlaces, useGoTo, type FoundPlace } from '../go-to';
+import { PinnedSection, PlaceRow, RecentSection } from '../pins';
 import { askToLeaveDemo } from '../sign-in';
 import { AccountRow } from './account-row';
 import { AccountStatus } from './account-status';
@@ -18,38 +22,75 @@ import { NamespaceMenu } from './namespace-menu';
 import { NamespaceRow } from './namespace-row';
 import { NothingListed } from './nothing-listed';
 import { SidebarFooter } from './sidebar-footer';
-import { setSidebarFilter, useSidebarView } from './sidebar-view';
+import { toggleHidden, useSidebarView } from './sidebar-view';
 import { useTopOnChange } from './use-top-on-change';
+
+type SidebarRow = DirectoryRow | { kind: 'place'; key: string; found: FoundPlace };
 
 const STRONGEST_FIRST: Access[] = ['write', 'read', 'none', 'signed-out'];
 
 const connectionMode = (accounts: readonly AccountOverview[]) =>
-  STRONGEST_FIRST.find((level) => accounts.some((it) => it.namespaces && it.access === level));
+  STRONGEST_FIRST.find((level) =>
+    accounts.some((it) => it.namespaces && !it.checking && it.access === level),
+  );
 
-const refresh = () => currentSession().refresh();
+const refresh = () => Promise.all([reloadPins(), currentSession().refresh()]);
+
+/** What comes before the accounts. The pins stay mounted under Go to, or they would be read again. */
+function Home() {
+  const isGoing = useGoTo().text.trim() !== '';
+  return (
+    <>
+      <IdentityNotices />
+      <GoToStatus />
+      <View style={isGoing && { display: 'none' }}>
+        <PinnedSection />
+        <RecentSection />
+      </View>
+    </>
+  );
+}
 
 export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string }) {
   const { accounts, refreshing } = useSession();
-  const { filter, collapsed } = useSidebarView();
-  const list = useTopOnChange(filter);
+  const { collapsed, showsHidden } = useSidebarView();
+  const { text: filter } = useGoTo();
+  const marks = useMarks();
+  const list = useTopOnChange<SidebarRow>(filter);
   const isDemo = useIsDemo();
-  const rows = useMemo(
-    () => directoryRows(accounts, filter, collapsed),
-    [accounts, filter, collapsed],
+  const directory = useMemo(
+    () => directoryRows(accounts, { filter, marks, collapsed, showsHidden }),
+    [accounts, filter, marks, collapsed, showsHidden],
   );
+  const places = useFoundPlaces().map((found): SidebarRow => ({
+    kind: 'place',
+    key: placeId(found.place),
+    found,
+  }));
   const mode = connectionMode(accounts);
   // One menu serves every row. It keeps its namespace while it closes.
   const [menu, setMenu] = useState<{ namespace: Namespace; visible: boolean } | null>(null);
 
-  function renderRow({ item }: { item: DirectoryRow }) {
+  function renderRow({ item }: { item: SidebarRow }) {
+    if (item.kind === 'place') return <PlaceRow {...item.found} />;
     const { account } = item;
     if (item.kind === 'status') return <AccountStatus account={account} />;
     if (item.kind === 'account') {
+      const showAccess = account.access !== mode && !account.checking;
+      return <AccountRow account={account} expanded={item.expanded} showAccess={showAccess} />;
+    }
+    if (item.kind === 'hidden') {
+      const count = formatQuantity(item.count, 'hidden namespace');
       return (
-        <AccountRow
-          account={account}
-          expanded={item.expanded}
-          showAccess={account.access !== mode}
+        <Row
+          label={`${count} in ${account.name}`}
+          title={
+            <Text variant="caption" color="muted">
+              {count}
+            </Text>
+          }
+          expanded={showsHidden}
+          onPress={toggleHidden}
         />
       );
     }
@@ -57,6 +98,7 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
     return (
       <NamespaceRow
         namespace={namespace}
+        stem={item.stem}
         selected={namespace.id === selectedNamespaceId}
         onPress={() => openNamespace(namespace.id)}
         action={
@@ -100,23 +142,21 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
         </>
       }
       pinned={
-        <SearchField
-          label="Filter by name"
-          icon={ListFilter}
-          value={filter}
-          onChangeText={setSidebarFilter}
+        <GoToField
+          matches={directory.flatMap((row) => (row.kind === 'namespace' ? row.namespace : []))}
         />
       }
       footer={<SidebarFooter mode={mode} />}
     >
       <List
         ref={list}
-        data={rows}
+        data={[...places, ...directory]}
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         onRefresh={refresh}
-        ListHeaderComponent={IdentityNotices}
+        ListHeaderComponent={Home}
+        keyboardDismissMode="on-drag"
         ListEmptyComponent={NothingListed}
       />
       {menu && (

@@ -1,8 +1,10 @@
-import type { Plan, Reader } from '@cloud-kv/core';
+import { isKeyPlan, type Namespace, type Plan, type Reader } from '@cloud-kv/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useMarks } from '../../state/namespace-marks';
 import { useReviewState, type Review } from '../../state/review';
 import { useConnectionStatus } from '../../state/session';
+import { namespacesChangedBy } from '../../state/write-guards';
 import { Button, Inline, Notice, shortened, Stack, Text, TextField, visibleText } from '../../ui';
 import { useAccessObstacle } from './obstacles';
 import { formatPrice } from './plan-words';
@@ -31,6 +33,11 @@ type Props = {
   onCancel: () => void;
 };
 
+function whereItLands([first, ...others]: Namespace[]): string | undefined {
+  const more = others.length > 0 ? ` and ${others.length} more` : '';
+  return first && `in ${shortened(visibleText(first.title), 40)}${more}`;
+}
+
 export function ConfirmControls(props: Props) {
   const { review, plan, offers, title, isRisky, isReady = true, isSending, onCancel } = props;
   const { busy, error } = useReviewState(review);
@@ -39,10 +46,15 @@ export function ConfirmControls(props: Props) {
   const [typed, setTyped] = useState('');
   const mayConfirm = isReady && online && !obstacle && (title === null || typed === title);
 
+  const marks = useMarks();
+  const changed = namespacesChangedBy(plan);
+  const isLive = changed.some((namespace) => marks(namespace).environment === 'production');
+
   const buttonFor = ({ label, dollars, reader, problem }: Offer) => (
     <Button
       label={dollars ? `${label} for ${formatPrice(dollars)}` : label}
-      variant={isRisky ? 'danger' : 'primary'}
+      detail={isKeyPlan(plan) ? whereItLands(changed) : undefined}
+      variant={isRisky || isLive ? 'danger' : 'primary'}
       grow
       busy={busy || isSending}
       disabled={!mayConfirm || !!problem}

@@ -11,4 +11,4 @@ export {
 } from './plan-words';
 export { RunBar } from './run-bar';
 export { StagedBar } from './staging';
-export { reviewUndo, showPlanReview, useReview } from './use-review';
+export { reviewFlip, reviewUndo, showPlanReview, useReview } from './use-review';

@@ -1,8 +1,11 @@
 // What stands in a review's way, with the way past it. Each goes by itself once it has passed.
 
 import { isKeyPlan, isKind, type KvError, type Need, type Plan } from '@cloud-kv/core';
+import { useMarks } from '../../state/namespace-marks';
 import { useReviewState, type Review } from '../../state/review';
 import { useAccount, useConnectionStatus } from '../../state/session';
+import { namespacesChangedBy } from '../../state/write-guards';
+import { LockedNotice } from '../labels';
 import { useAccessNotice } from '../sign-in';
 
 const NEEDS: Partial<Record<KvError['kind'], Need>> = {
@@ -13,13 +16,15 @@ const NEEDS: Partial<Record<KvError['kind'], Need>> = {
   'no-namespace-access': 'manage',
 };
 
-/** The notice for a plan that its accounts' sign-ins cannot carry out, or `null`. */
+/** The notice for a plan that a lock or its sign-ins' access stands in the way of, or `null`. */
 export function useAccessObstacle(plan: Plan) {
   const { account, source, kind } = plan;
   const need = isKeyPlan(plan) ? (kind === 'export' ? 'read' : 'write') : 'manage';
   const target = useAccessNotice(account, need);
   const origin = useAccessNotice(source?.account ?? account, 'read');
-  return target ?? origin;
+  const marks = useMarks();
+  const locked = namespacesChangedBy(plan).find((namespace) => marks(namespace).locked);
+  return target ?? origin ?? (locked ? <LockedNotice namespace={locked} /> : null);
 }
 
 /** The notice for the access that a job failed for want of, and whether its error has passed. */

@@ -86,7 +86,7 @@ test('a run starts only once its backup has been saved', async () => {
   sheet.cancel();
   await press('Options');
   await press('Back up first', 'switch');
-  await press('Confirm: delete 2 keys');
+  await press(/^Confirm: delete 2 keys in /);
   await screen.findByText('The run starts once you have saved the backup.', {}, patience);
   expect(screen.queryByText('The file could not be handed over')).toBeNull();
 
@@ -134,7 +134,7 @@ test.each(['locked', 'in the background'])(
 test('a start after the app was killed during a run says so', async () => {
   await reviewWith(planDeleteKeys, 'KILLED');
   const held = standIn.hold({ on: 'write' });
-  await press('Confirm: delete 2 keys');
+  await press(/^Confirm: delete 2 keys in /);
   await act(() => held.reached);
   expect(markers.has('run')).toBe(true);
   held.release();

@@ -1,7 +1,10 @@
 import {
+  isJustRead,
   planAgain,
+  planFlip,
   planUndo,
   planUndoRun,
+  type Flip,
   type KeyPlan,
   type KvError,
   type Plan,
@@ -13,6 +16,7 @@ import { findActivity } from '../../state/activity';
 import { asKnownNow, findEntry, history } from '../../state/history';
 import { endReview, openReview } from '../../state/open-reviews';
 import type { Planner, Review, ReviewOptions, Work } from '../../state/review';
+import { currentApi } from '../../state/session';
 import { dismissToast, shortened, showToast, visibleText } from '../../ui';
 import { describeEntry } from './plan-words';
 
@@ -36,8 +40,9 @@ const screenOf = (planId: string) => findScreen('PlanReview', { planId });
 function review(
   planner: Planner,
   { onStart, onDone, onStaged, onError, ...options }: Options = {},
-): void {
-  if (Date.now() - last.at < DOUBLE_TAP_MS && screenOf(last.planId)) return options.onRelease?.();
+): Review | undefined {
+  if (Date.now() - last.at < DOUBLE_TAP_MS && screenOf(last.planId))
+    return void options.onRelease?.();
 
   function close(): boolean {
     const screen = screenOf(id);
@@ -45,7 +50,7 @@ function review(
     return screen !== undefined;
   }
 
-  const { id } = openReview(planner, options, {
+  const opened = openReview(planner, options, {
     onStart() {
       noteDraftsConfirmed();
       onStart?.();
@@ -69,9 +74,11 @@ function review(
       if (screenOf(id) && onError?.(error)) close();
     },
   });
+  const { id } = opened;
   last = { planId: id, at: Date.now() };
   dismissToast();
   showPlanReview(id);
+  return opened;
 }
 
 function announce(id: string): void {
@@ -111,6 +118,22 @@ export function reviewUndo(id: string): void {
   );
 }
 
+/**
+ * Opens the review of a switch that was tapped. A value that was just read is reviewed at once, and
+ * read again meanwhile, so that someone else's change shows before Confirm and not only after it.
+ */
+export function reviewFlip(flip: Flip, options?: Options): void {
+  const api = currentApi();
+  const planner: Planner = (kv, _, heldBack) =>
+    planFlip(kv, flip, { wasHeldBack: heldBack.length > 0 });
+  const opened = review(planner, options);
+  if (!opened || !isJustRead(api, flip)) return;
+  const key = api.store.openKey(flip.namespace, flip.basis.name);
+  void key.reload({ byItself: true }).then(() => {
+    if (screenOf(opened.id) && !isJustRead(api, flip)) opened.planAnew(planner);
+  });
+}
+
 /** Opens a fresh review of what a bulk run has left undone. */
 export function reviewAgain({ id, options }: Review, { run, undoes }: Work): void {
   review((kv, onProgress) => planAgain(kv, run as Run & { plan: KeyPlan }, onProgress), {
@@ -121,6 +144,6 @@ export function reviewAgain({ id, options }: Review, { run, undoes }: Work): voi
 }
 
 /** `review(planner)` opens Plan Review, the one way to any change. */
-export const useReview = (): typeof review => review;
+export const useReview = (): ((...given: Parameters<typeof review>) => void) => review;
 
 export const showPlanReview = (planId: string) => push('PlanReview', { planId });

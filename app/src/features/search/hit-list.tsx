@@ -4,7 +4,8 @@ import { useSnapshot } from 'valtio';
 import { push } from '../../navigation';
 import { searchSelection } from '../../state/key-selection';
 import { formatCount, List, Section } from '../../ui';
-import { KeyRow, namespaceLabel, useRowLimit, useServerNow } from '../keys';
+import { useServerNow } from '../freshness';
+import { KeyRow, namespaceLabel, useRowLimit } from '../keys';
 import type { Criteria } from './criteria';
 
 type HitRow = { namespace: Namespace } & ({ hit: SearchHit } | { count: number });
@@ -25,7 +26,7 @@ export function HitList({ found, criteria }: { found: readonly KeyGroup[]; crite
   function renderRow({ item: row }: { item: HitRow }) {
     const namespaceId = row.namespace.id;
     if ('count' in row) {
-      return <Section title={`${namespaceLabel(row.namespace)} · ${formatCount(row.count)}`} />;
+      return <Section title={namespaceLabel(row.namespace, formatCount(row.count))} />;
     }
     const here = selected?.namespaceId === namespaceId;
     return (

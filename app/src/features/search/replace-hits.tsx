@@ -1,6 +1,6 @@
 import type { KeyGroup } from '@cloud-kv/core';
 import Replace from 'lucide-react-native/icons/replace';
-import { useCanWrite } from '../../state/session';
+import { useCanWrite } from '../../state/namespace-marks';
 import { Button, formatQuantity, Inline, shortened, visibleText } from '../../ui';
 import { useBulkActions } from '../bulk';
 import type { Criteria } from './criteria';

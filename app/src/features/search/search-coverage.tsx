@@ -11,7 +11,8 @@ import {
   Text,
   visibleText,
 } from '../../ui';
-import { Age, ListingWarnings, RefreshListing } from '../keys';
+import { Age } from '../freshness';
+import { ListingWarnings, RefreshListing } from '../keys';
 import { countKeys, type Progress } from './progress';
 import type { SearchSources } from './use-search-sources';
 

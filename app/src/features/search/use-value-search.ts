@@ -13,7 +13,7 @@ import { returnTo, useResultGuard } from '../../navigation';
 import { useTrackedJob } from '../../state/jobs';
 import { currentApi } from '../../state/session';
 import { formatCount, formatQuantity } from '../../ui';
-import { useServerNow } from '../keys';
+import { useServerNow } from '../freshness';
 import { isSameSearch, type Criteria } from './criteria';
 
 export type ValueSearch = ReturnType<typeof useValueSearch>;

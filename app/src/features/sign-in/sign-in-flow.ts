@@ -15,6 +15,6 @@ export function signInAgain(
 
 /** A new sign-in ends at its accounts. Any other goes back to the work that it interrupted. */
 export function leaveSignIn(purpose: SignInPurpose, routeKey: string): void {
-  if (!purpose.replaces && !purpose.mustReach) return openSidebar();
+  if (!purpose.replaces && !purpose.mustReach && !purpose.keepPlace) return openSidebar();
   closeScreen(findScreen('AddSignIn', purpose) ?? routeKey);
 }

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { enterDemo } from '../../state/session';
+import { tryDemo } from '../../state/demo';
 import {
   Button,
   hairline,
@@ -55,7 +55,7 @@ export function WelcomeScreen() {
               label="Try the demo"
               variant="plain"
               busy={demo.busy}
-              onPress={() => demo.attempt(enterDemo)}
+              onPress={() => demo.attempt(tryDemo)}
             />
             <Text variant="caption" color="muted" centered>
               No app account, and no tracking.

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Spinner } from '../feedback/spinner';
 import { Icon, type Glyph } from '../text/icon';
-import { Text } from '../text/text';
+import { Span, Text } from '../text/text';
 import type { Ink, Theme } from '../theme/themes';
-import { radius, space, touchTarget } from '../theme/tokens';
+import { radius, space, touchTarget, typography } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Touchable } from './touchable';
 
@@ -24,6 +24,8 @@ const looks = {
 
 type Props = Action & {
   variant?: keyof typeof looks;
+  /** A second, smaller line, such as where the action lands. */
+  detail?: string;
   icon?: Glyph;
   compact?: boolean;
   /** Takes a share of the free space in a row. */
@@ -38,12 +40,13 @@ export function Button({
   label,
   onPress,
   variant = 'secondary',
+  detail,
   icon,
   compact,
   grow,
   busy,
   disabled,
-  accessibilityLabel = label,
+  accessibilityLabel = detail ? `${label} ${detail}` : label,
 }: Props) {
   const theme = useTheme();
   const look: Look = looks[variant];
@@ -67,6 +70,7 @@ export function Button({
       {busy ? <Spinner color={ink} /> : icon && <Icon icon={icon} color={ink} size={18} />}
       <Text variant={compact ? 'label' : 'heading'} color={ink} centered style={styles.label}>
         {label}
+        {detail && <Span style={typography.monoSmall}>{`\n${detail}`}</Span>}
       </Text>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import { StoredText } from '../text/stored-text';
@@ -12,7 +12,7 @@ export type HeaderProps = {
   title: string;
   /** The title is a name that the user stored. */
   storedTitle?: boolean;
-  subtitle?: string;
+  subtitle?: string | ReactElement;
   actions?: ReactNode;
 };
 
@@ -39,7 +39,7 @@ export function Header({ title, storedTitle, subtitle, actions }: HeaderProps) {
             {title}
           </Text>
         )}
-        {subtitle && (
+        {subtitle && typeof subtitle === 'string' ? (
           <Text
             variant="caption"
             color="muted"
@@ -48,6 +48,8 @@ export function Header({ title, storedTitle, subtitle, actions }: HeaderProps) {
           >
             {subtitle}
           </Text>
+        ) : (
+          subtitle || null
         )}
       </View>
       {actions}

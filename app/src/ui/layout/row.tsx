@@ -39,6 +39,8 @@ type Props = Named & {
   tick?: Tick;
   expanded?: boolean;
   tone?: Tone;
+  /** Gives its words more of the row, for long names in a narrow pane. */
+  dense?: boolean;
   /** Leaves out the hairline below. */
   undivided?: boolean;
   disabled?: boolean;
@@ -51,7 +53,11 @@ export function Row(props: Props) {
   const { title, subtitle, value, selected, checked, expanded, disabled, onPress, action } = props;
   const styles = useStyles();
   const inset = useRowInset();
-  const content = [styles.content, props.tick && styles.afterTick];
+  const content = [
+    styles.content,
+    props.tick && styles.afterTick,
+    props.dense && [styles.dense, !!action && styles.beforeAction],
+  ];
   const label =
     props.label ?? [title, subtitle, value].filter((part) => typeof part === 'string').join(', ');
 
@@ -152,6 +158,8 @@ const useStyles = makeStyles((theme) => ({
   },
   tick: { justifyContent: 'center', paddingLeft: space.lg, paddingRight: space.md },
   afterTick: { paddingLeft: 0 },
+  dense: { paddingVertical: 5 },
+  beforeAction: { paddingRight: 0 },
   disabled: { opacity: 0.5 },
   words: { flex: 1, gap: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },

@@ -1,11 +1,16 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../text/text';
 import { makeStyles } from '../theme/make-styles';
 import { hairline, space, touchTarget } from '../theme/tokens';
 import { PaddedContext, useRowInset } from './row-inset';
 
-type Props = { title: string; action?: ReactNode; footer?: string; children?: ReactNode };
+type Props = {
+  title: string | ReactElement;
+  action?: ReactNode;
+  footer?: string;
+  children?: ReactNode;
+};
 
 /** A titled group of full-width rows. Without children it is a heading inside a `List`. */
 export function Section({ title, action, footer, children }: Props) {
@@ -13,9 +18,15 @@ export function Section({ title, action, footer, children }: Props) {
   return (
     <View style={useRowInset()}>
       <View style={styles.heading}>
-        <Text role="heading" aria-level={2} variant="label" color="muted" style={styles.title}>
-          {title}
-        </Text>
+        {typeof title === 'string' ? (
+          <Text role="heading" aria-level={2} variant="label" color="muted" style={styles.title}>
+            {title}
+          </Text>
+        ) : (
+          <View accessible role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </View>
+        )}
         {action}
       </View>
       <PaddedContext value={false}>{children}</PaddedContext>

@@ -4,6 +4,7 @@ import { Keyboard, Platform } from 'react-native';
 import type { Action } from '../controls/button';
 import { IconButton } from '../controls/icon-button';
 import { Badge } from '../feedback/badge';
+import type { HeaderProps } from '../layout/header';
 import { Row } from '../layout/row';
 import type { Glyph } from '../text/icon';
 import { Sheet } from './sheet';
@@ -19,7 +20,7 @@ export type MenuItem = Action & {
 type Props = {
   title: string;
   storedTitle?: boolean;
-  subtitle?: string;
+  subtitle?: HeaderProps['subtitle'];
   items: readonly MenuItem[];
   visible: boolean;
   onClose: () => void;

@@ -23,20 +23,30 @@ export function createDemo(options: StandInOptions = {}) {
 
   main.addNamespace('ASSETS', { keys: assetKeys(now) });
   main.addNamespace('CATALOG', { keys: catalogKeys() });
-  main.addNamespace('CONFIG', { keys: configKeys('production', now) });
-  main.addNamespace('CONFIG_STAGING', { keys: configKeys('staging', now) });
+  const config = main.addNamespace('CONFIG', { keys: configKeys('production', now) });
+  const staging = main.addNamespace('CONFIG_STAGING', { keys: configKeys('staging', now) });
   main.addNamespace('PAGE_CACHE', { keys: pageCacheKeys() });
   main.addNamespace('PLAYGROUND', { keys: playgroundKeys(now) });
   main.addNamespace('REDIRECTS', { keys: redirectKeys() });
   main.addNamespace('SCRATCH');
-  main.addNamespace('SESSIONS', { keys: sessionKeys(now) });
-  main.addNamespace('USERS', { keys: userKeys(), jurisdiction: 'eu' });
+  const sessions = main.addNamespace('SESSIONS', { keys: sessionKeys(now) });
+  const users = main.addNamespace('USERS', { keys: userKeys(), jurisdiction: 'eu' });
   second.addNamespace('PARTNER_LINKS', { keys: redirectKeys() });
   second.addNamespace('TRADE_PRICES', { keys: tradePriceKeys() });
   deployShop(main);
   deployWholesale(second);
   for (const account of [main, second]) recordTraffic(account, clock.now());
 
+  /** What someone on call for the shop would have labelled and pinned. */
+  const home = {
+    production: [config.id, sessions.id, users.id],
+    pins: [
+      { namespaceId: config.id, name: 'maintenance-mode' },
+      { namespaceId: config.id, name: 'flags' },
+      { namespaceId: staging.id, name: 'maintenance-mode' },
+    ],
+  };
+
   /** `token` may write to the first account, only read the second, and use every extra. */
-  return { ...standIn, token: tokens.withExtras };
+  return { ...standIn, token: tokens.withExtras, home };
 }

@@ -16,26 +16,27 @@ export type Flip = {
   text: string;
   /** The flag is one field, so what someone has since done to the others stays. */
   isField: boolean;
-  /** An earlier Confirm found the key changed. */
-  wasHeldBack: boolean;
 };
 
-/** Plans a flag's flip. One that has only just been read is not read again before Confirm. */
-export function planFlip(kv: Kv, flip: Flip): Promise<KeyPlan> {
-  const { namespace, basis, text, isField, wasHeldBack } = flip;
-  const { name } = basis;
-  const { shown, shownAt, doubt } = kv.store.openKey(namespace, name).state;
+/** Whether the flip's basis is what the store has only just read, so that no review need wait. */
+export function isJustRead(kv: Kv, { namespace, basis }: Flip): boolean {
+  const { shown, shownAt, doubt } = kv.store.openKey(namespace, basis.name).state;
   const now = kv.clock.now();
-  const isJustRead =
-    shown?.kind === 'found' && shown.record === basis && now - (shownAt ?? 0) < TRUSTED_MS;
+  const isShown = shown?.kind === 'found' && shown.record === basis;
   // Beside a write of the app's own, the review must show what Cloudflare answers.
-  const isInDoubt = doubt !== null || !!kv.store.pending.unlistedIn(namespace.id, now).get(name);
+  const own = kv.store.pending.unlistedIn(namespace.id, now).get(basis.name);
+  return isShown && now - (shownAt ?? 0) < TRUSTED_MS && doubt === null && !own;
+}
+
+/** Plans a flag's flip. It reads the key unless that is just read and was never held back. */
+export function planFlip(kv: Kv, flip: Flip, { wasHeldBack = false } = {}): Promise<KeyPlan> {
+  const { namespace, basis, text, isField } = flip;
   return planWrite(kv, {
     namespace,
-    name,
+    name: basis.name,
     basis,
     value: encodeUtf8(text),
     merge: isField ? {} : undefined,
-    trustsBasis: isJustRead && !isInDoubt && !wasHeldBack,
+    trustsBasis: !wasHeldBack && isJustRead(kv, flip),
   });
 }

@@ -1,0 +1,2 @@
+export { Age, RefreshButton, useAge, useServerNow } from './age';
+export { DOUBTS } from './doubts';

@@ -1,0 +1,99 @@
+import {
+  MANY_NAMESPACES,
+  namesMeantBy,
+  readLink,
+  startKeySearch,
+  type KeySearch,
+  type Namespace,
+  type Place,
+} from '@cloud-kv/core';
+import { proxy, ref, subscribe, useSnapshot } from 'valtio';
+import { currentStack, openPlace } from '../../navigation';
+import { marksOf } from '../../state/namespace-marks';
+import { currentApi, currentSession, onAccountsGone } from '../../state/session';
+import { askToConfirm, formatCount, formatQuantity } from '../../ui';
+
+/** `among` counts the namespaces that are asked. */
+export type Lookup = { job: KeySearch; among: number };
+
+// Kept out here because the Sidebar is mounted afresh when a resize turns it into a pane.
+const goTo = proxy({ text: '', lookup: null as Lookup | null });
+
+onAccountsGone(() => setGoTo(currentSession().state.accounts.length === 0 ? '' : goTo.text));
+
+/** Synchronous, or the field would lose its caret. */
+export const useGoTo = () => useSnapshot(goTo, { sync: true }) as Readonly<typeof goTo>;
+
+export function setGoTo(text: string): void {
+  goTo.lookup?.job.stop();
+  Object.assign(goTo, { text, lookup: null });
+}
+
+/** Opens a place, and leaves the Sidebar as it was before anything was typed. */
+function arriveAt(place: Place): void {
+  setGoTo('');
+  openPlace(place);
+}
+
+const openWhole = ({ id }: Namespace) => arriveAt({ namespaceId: id, segments: [] });
+
+const askToReadIn = (count: number) =>
+  askToConfirm({
+    title: `Look in ${formatCount(count)} namespaces?`,
+    message: `That takes ${formatQuantity(count, 'read')}, one request each. Cloudflare allows you 1,200 requests in five minutes.`,
+    confirmLabel: 'Look in all',
+  });
+
+/** Reads the typed name in each namespace that is not hidden, and opens it if only one has it. */
+export async function lookUpKey(orElse?: () => void): Promise<void> {
+  const { text } = goTo;
+  const [session, screen] = [currentSession(), currentStack().at(-1)?.key];
+  const isStillWanted = () => goTo.text === text && currentStack().at(-1)?.key === screen;
+  if (namesMeantBy(text).length === 0 || goTo.lookup?.job.state.status === 'running') return;
+  // Enter may come before the namespaces have, and an answer must cover them all.
+  await untilListed();
+
+  const namespaces = session.state.accounts
+    .flatMap((account) => account.namespaces ?? [])
+    .filter((namespace) => !marksOf(namespace).hidden);
+  const mayRead = namespaces.length <= MANY_NAMESPACES || (await askToReadIn(namespaces.length));
+  if (!mayRead || goTo.text !== text) return;
+
+  goTo.lookup?.job.stop();
+  const job = startKeySearch(currentApi(), namespaces, text);
+  goTo.lookup = ref({ job, among: namespaces.length });
+  await job.rested();
+  const { found, failed } = job.state.progress;
+  if (job.state.status !== 'done' || failed.length > 0 || !isStillWanted()) return;
+  if (found.length === 0) orElse?.();
+  if (found.length === 1) arriveAt({ namespaceId: found[0]!.namespace.id, name: found[0]!.name });
+}
+
+/** Resolves once every account has its namespaces, or loading them has ended. */
+function untilListed(): Promise<void> {
+  const { state } = currentSession();
+  const isListed = () =>
+    !state.refreshing || (state.accounts.length > 0 && state.accounts.every((it) => it.namespaces));
+  return new Promise((resolve) => {
+    if (isListed()) return resolve();
+    const stop = subscribe(state, () => {
+      if (!isListed()) return;
+      stop();
+      resolve();
+    });
+  });
+}
+
+/** What Enter does. `matches` are the namespaces that the text finds. */
+export function submitGoTo(matches: readonly Namespace[]): void {
+  const link = readLink(goTo.text);
+  if (link) return link === 'damaged' ? undefined : arriveAt(link);
+
+  const typed = goTo.text.trim();
+  const named = matches.filter(({ id, title }) => id === typed || title === typed);
+  const [only] = named.length === 1 ? named : matches.length === 1 ? matches : [];
+  // One word may as well be a key's name, and a key is what is wanted more often.
+  const meansNamespace = named.length === 1 || /\s/.test(typed);
+  if (only && meansNamespace) openWhole(only);
+  else void lookUpKey(only && (() => openWhole(only)));
+}

@@ -1,0 +1,4 @@
+export { PinnedSection } from './pinned-section';
+export { placeName, PlaceRow } from './place-row';
+export { RecentSection } from './recent-section';
+export { useNoteOpenedKey, usePinItem } from './use-pins';
