@@ -18,7 +18,11 @@ export async function restoreFromDevice(): Promise<void> {
   restoreCutOffRun();
   const cleared = Platform.OS === 'ios' ? forgetDeletedApp() : Promise.resolve();
   await Promise.allSettled([
-    cleared.then(restoreRemembered).then(restoreSignIns).then(restoreShortcuts).then(restoreHistory),
+    cleared
+      .then(restoreRemembered)
+      .then(restoreSignIns)
+      .then(restoreShortcuts)
+      .then(restoreHistory),
     cleared.then(restoreAppLock, restoreAppLock),
     restoreLicence(),
   ]);
