@@ -24,6 +24,7 @@ function seedShop({ main }) {
   const config = main.addNamespace('SETTINGS', { boundTo: 'storefront' });
   const cache = main.addNamespace('CACHE');
   main.pagesProjects.set('help', { production: { FLAGS: config } });
+  main.pagesProjects.set('help-staging', { production: { FLAGS: main.addNamespace('TRIAL') } });
   main.usage.record(config, { reads: 4_000_000, size: { keys: 22, bytes: 1500 } }, 1);
   main.usage.record(config, { reads: 2_000_000 });
   main.usage.record(cache, { writes: 1_000_000, size: { keys: 9, bytes: 90 } }, 3);
@@ -59,9 +60,19 @@ test('says what to grant, and then who binds a namespace, how busy it is and wha
   const ranked = page.getByRole('button', { name: /%$/ });
   await expect(ranked.first()).toHaveAccessibleName('CACHE, $5.00, 62%');
   await page.getByRole('checkbox', { name: 'Bindings' }).click();
-  await expect(button(page, 'SETTINGS, 2 bindings, 100%')).toBeVisible();
+  await expect(button(page, 'SETTINGS, 2 bindings, 67%')).toBeVisible();
   await expect(button(page, 'CACHE, None found, 0%')).toBeVisible();
   await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(namespaceRow(page, 'CACHE')).toHaveAccessibleName('CACHE, about 90 bytes');
+  await expect(namespaceRow(page, 'TRIAL')).toHaveAccessibleName('TRIAL, help-staging');
+  await field(page, 'Go to').fill('storefront');
+  await expect(namespaceRow(page, 'CACHE')).toBeHidden();
+  await expect(namespaceRow(page, 'SETTINGS')).toHaveAccessibleName(
+    'SETTINGS, Production, about 1,500 bytes, storefront and 1 more',
+  );
 });
 
 test('a delete names the bindings, and never waits for 300 Workers', async ({ page, standIn }) => {

@@ -1,11 +1,18 @@
 // What the user has said of a namespace: its label, and whether it is hidden or locked.
 
-import { ENVIRONMENTS, guessEnvironment, type Environment, type Namespace } from '@cloud-kv/core';
+import {
+  ENVIRONMENTS,
+  guessEnvironment,
+  type Binding,
+  type Environment,
+  type Namespace,
+} from '@cloud-kv/core';
 import { useCallback } from 'react';
 import { useSnapshot } from 'valtio';
 import { z } from 'zod';
 import { rememberedByAccount } from './remembered';
-import { useAccess } from './session';
+import { currentSession, useAccess } from './session';
+import { useUsage } from './usage';
 
 const chosenSchema = z.object({
   /** `null` is "no label". Left out, the label is guessed. */
@@ -21,26 +28,38 @@ export type Marks = {
   isGuessed: boolean;
   hidden: boolean;
   locked: boolean;
+  /** Those found so far. They count towards the guess. */
+  bindings: readonly Binding[];
 };
+
+type Found = Readonly<Record<string, readonly Binding[]>>;
 
 /** By account, then by namespace. */
 const chosen = rememberedByAccount('namespace-marks', z.record(z.string(), chosenSchema));
 
-/** All that a label is guessed from. */
-const guessFor = ({ title }: Namespace) => guessEnvironment(title);
+/** Every Pages project has a production environment, also one that is itself named as staging. */
+const isLive = ({ kind, owner }: Binding) =>
+  kind === 'pages-production' && (guessEnvironment(owner) ?? 'production') === 'production';
 
-function marksIn(all: typeof chosen, namespace: Namespace): Marks {
+/** All that a label is guessed from. What a live site reads is production, whatever its title. */
+const guessFor = ({ title }: Namespace, bindings: readonly Binding[]) =>
+  bindings.some(isLive) ? 'production' : guessEnvironment(title);
+
+function marksIn(all: typeof chosen, found: Found, namespace: Namespace): Marks {
   const own = all[namespace.account.id]?.[namespace.id] ?? {};
-  const { environment = guessFor(namespace), hidden = false, locked = false } = own;
-  return { environment, isGuessed: own.environment === undefined, hidden, locked };
+  const bindings = found[namespace.id] ?? [];
+  const { environment = guessFor(namespace, bindings), hidden = false, locked = false } = own;
+  return { environment, isGuessed: own.environment === undefined, hidden, locked, bindings };
 }
 
-export const marksOf = (namespace: Namespace) => marksIn(chosen, namespace);
+export const marksOf = (namespace: Namespace) =>
+  marksIn(chosen, currentSession().usage.state.bindings, namespace);
 
 /** `marksOf`, for a component that is to follow changes. */
 export function useMarks(): typeof marksOf {
   const all = useSnapshot(chosen);
-  return useCallback((namespace) => marksIn(all, namespace), [all]);
+  const { bindings } = useUsage();
+  return useCallback((namespace) => marksIn(all, bindings, namespace), [all, bindings]);
 }
 
 export function setMarks({ id, account }: Namespace, changed: Chosen): void {

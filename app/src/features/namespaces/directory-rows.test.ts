@@ -30,7 +30,11 @@ function account(name: string, titles: string[], traits = {}): AccountOverview {
 
 const accounts = [account('Shop', ['CONFIG', 'USERS']), account('Blog', ['config'])];
 
-const marks = ({ title }) => ({ environment: guessEnvironment(title), hidden: title === 'OLD' });
+const marks = ({ title }) => ({
+  environment: guessEnvironment(title),
+  hidden: title === 'OLD',
+  bindings: title === 'USERS' ? [{ owner: 'login-api', name: 'PROFILES' }] : [],
+});
 
 const outline = (listed, filter, view = {}) =>
   directoryRows(listed, { filter, marks, ...view }).map((row) =>
@@ -53,6 +57,10 @@ test('a collapsed account hides its namespaces, unless the filter finds one', ()
 
 test("an account's name finds all of its namespaces", () => {
   expect(outline(accounts, 'shop')).toEqual(['account Shop', 'CONFIG', 'USERS']);
+});
+
+test.each(['login', 'profiles'])('%s finds the namespace of that Worker or binding', (filter) => {
+  expect(outline(accounts, filter)).toEqual(['account Shop', 'USERS']);
 });
 
 test('the start of an ID finds its namespace, and a short word does not', () => {

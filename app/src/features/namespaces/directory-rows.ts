@@ -12,7 +12,7 @@ export type DirectoryRow = { key: string; account: AccountOverview } & (
 
 type View = {
   filter: string;
-  marks: (namespace: Namespace) => Pick<Marks, 'environment' | 'hidden'>;
+  marks: (namespace: Namespace) => Pick<Marks, 'environment' | 'hidden' | 'bindings'>;
   /** By account ID. */
   collapsed?: Readonly<Record<string, boolean | undefined>>;
   showsHidden?: boolean;
@@ -32,6 +32,7 @@ const namesOf = (namespace: Namespace, { marks }: View) => [
   namespace.title,
   namespace.account.name,
   marks(namespace).environment ?? '',
+  ...marks(namespace).bindings.flatMap(({ owner, name }) => [owner, name]),
 ];
 
 function isMatch(namespace: Namespace, view: View): boolean {

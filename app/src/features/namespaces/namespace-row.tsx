@@ -1,8 +1,9 @@
-import type { Namespace } from '@cloud-kv/core';
+import type { Namespace, Size } from '@cloud-kv/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMarks, type Marks } from '../../state/namespace-marks';
-import { Badge, Inline, Row, StoredText, visibleText } from '../../ui';
+import { useKnownSize } from '../../state/usage';
+import { Badge, formatBytes, Inline, Row, StoredText, Text, visibleText } from '../../ui';
 import { describeMarks, EnvironmentBadge } from '../labels';
 import { jurisdictionName } from './jurisdiction-name';
 
@@ -27,18 +28,40 @@ const traitsOf = ({ jurisdiction, instant }: Namespace, { hidden }: Marks) =>
     hidden && 'Hidden',
   ].flatMap((it) => it || []);
 
+/** Its size and its Worker, once Overview or a review has learned them. */
+function describeUse(size: Size | null, { bindings }: Marks): string[] {
+  // Replies come in any order, and the row should not change with it.
+  const ownersOf = (areWorkers: boolean) =>
+    bindings
+      .flatMap(({ kind, owner }) => ((kind === 'worker') === areWorkers ? visibleText(owner) : []))
+      .sort();
+  const [first, ...others] = new Set([...ownersOf(true), ...ownersOf(false)]);
+  return [
+    size && `about ${formatBytes(size.bytes)}`,
+    others.length > 0 ? `${first} and ${others.length} more` : first,
+  ].flatMap((it) => it ?? []);
+}
+
 /** A long title is shown whole: its shared start small and dim, above what tells it apart. */
 export function NamespaceRow({ namespace, stem, ...row }: Props) {
   const { title } = namespace;
   const marks = useMarks()(namespace);
   const traits = traitsOf(namespace, marks);
+  const use = describeUse(useKnownSize(namespace), marks);
   const cut = title.length > SHORT_TITLE ? stem : 0;
   const lines = { wrap: true, numberOfLines: MOST_LINES };
   return (
     <Row
       {...row}
       dense
-      label={[visibleText(title), ...describeMarks(marks), ...traits].join(', ')}
+      label={[visibleText(title), ...describeMarks(marks), ...traits, ...use].join(', ')}
+      subtitle={
+        use.length > 0 && (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {use.join(' · ')}
+          </Text>
+        )
+      }
       title={
         <View>
           {cut > 0 && (

@@ -49,18 +49,22 @@ function Usage({ namespace, frame }: ComponentProps<typeof Insights>) {
   const figures = fetched.answer?.figures;
   const size = figures?.totals.size;
   const cost = figures && monthlyCost(figures.totals, namespace);
+  const openAccount = () => push('AccountOverview', { accountId: account.id });
 
   return (
     <Screen
       {...frame}
       body="rows"
       actions={
-        <IconButton
-          label="Refresh figures"
-          icon={RefreshCw}
-          disabled={fetched.loading}
-          onPress={fetched.reload}
-        />
+        <>
+          <IconButton label="Rank all namespaces" icon={ListOrdered} onPress={openAccount} />
+          <IconButton
+            label="Refresh figures"
+            icon={RefreshCw}
+            disabled={fetched.loading}
+            onPress={fetched.reload}
+          />
+        </>
       }
     >
       <Headline account={account} fetched={fetched} size={size} dollars={cost?.dollars} />
@@ -73,7 +77,7 @@ function Usage({ namespace, frame }: ComponentProps<typeof Insights>) {
         subtitle={`Ranks the namespaces of ${account.name}`}
         chevron
         undivided
-        onPress={() => push('AccountOverview', { accountId: account.id })}
+        onPress={openAccount}
       />
     </Screen>
   );
