@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, field, signIn, test } from './support';
+import { button, expect, expectAccessible, field, shownValue, signIn, test } from './support';
 
 const offlineBanner = (page) => page.getByText('Offline – showing last loaded data');
 
@@ -6,7 +6,8 @@ test.beforeEach(async ({ page, standIn }) => {
   standIn.main.addNamespace('CONFIG', { keys: [['greeting', 'hello']] });
   await signIn(page, standIn.tokens.readWrite);
   await button(page, 'CONFIG').click();
-  await expect(button(page, 'greeting')).toBeVisible();
+  // Once its row has its value, nothing else is under way that could meet a test's fault.
+  await expect(button(page, 'greeting')).toHaveAccessibleDescription('hello');
 });
 
 test('offline keeps what was loaded, disables writes and recovers by itself', async ({
@@ -14,11 +15,11 @@ test('offline keeps what was loaded, disables writes and recovers by itself', as
   context,
 }) => {
   await button(page, 'greeting').click();
-  await expect(page.getByText('hello', { exact: true })).toBeVisible();
+  await expect(shownValue(page, 'hello')).toBeVisible();
 
   await context.setOffline(true);
   await expect(offlineBanner(page)).toBeVisible();
-  await expect(page.getByText('hello', { exact: true })).toBeVisible();
+  await expect(shownValue(page, 'hello')).toBeVisible();
   await expect(button(page, 'Edit')).toBeDisabled();
   await expect(button(page, 'Delete')).toBeDisabled();
   await expectAccessible(page);
@@ -67,7 +68,7 @@ test('a 429 counts down, and then the request goes through', async ({ page, stan
   await expect(offlineBanner(page)).toBeHidden();
 
   await page.clock.fastForward('02:40');
-  await expect(page.getByText('hello', { exact: true })).toBeVisible();
+  await expect(shownValue(page, 'hello')).toBeVisible();
   await expect(countdown).toBeHidden();
 });
 

@@ -1,4 +1,4 @@
-import { button, expect, field, signIn, test, treeRow } from './support';
+import { button, expect, field, shownValue, signIn, test, treeRow } from './support';
 
 const phone = { width: 390, height: 844 };
 const tablet = { width: 820, height: 1180 };
@@ -11,7 +11,7 @@ async function openProfile(page) {
   await treeRow(page, 'user').click();
   await treeRow(page, '42').click();
   await treeRow(page, 'user:42:profile').click();
-  await expect(page.getByText('Ada', { exact: true })).toBeVisible();
+  await expect(shownValue(page, 'Ada')).toBeVisible();
 }
 
 test.beforeEach(async ({ page, standIn }) => {
@@ -20,6 +20,7 @@ test.beforeEach(async ({ page, standIn }) => {
     keys: [
       ['user:42:profile', 'Ada'],
       ['user:42:prefs', 'dark'],
+      ['user:7:profile', 'Grace'],
     ],
   });
   await signIn(page, standIn.tokens.readWrite);
@@ -40,7 +41,7 @@ test('the window’s width decides the panes, and the selection survives each ch
   ]) {
     await page.setViewportSize({ width, height: 800 });
     await expect(sidebar.or(tree)).toHaveCount(panes);
-    await expect(page.getByText('Ada', { exact: true })).toBeVisible();
+    await expect(shownValue(page, 'Ada')).toBeVisible();
   }
   await expect(treeRow(sidebar, 'CONFIG')).toHaveAttribute('aria-current', 'true');
   await expect(treeRow(tree, 'user:42:profile')).toHaveAttribute('aria-current', 'true');
@@ -52,7 +53,7 @@ test('keys opened from the pane replace each other, so Back still goes up the tr
   await page.setViewportSize(tablet);
   await openProfile(page);
   await treeRow(page, 'user:42:prefs').click();
-  await expect(page.getByText('dark', { exact: true })).toBeVisible();
+  await expect(shownValue(page, 'dark')).toBeVisible();
 
   await page.setViewportSize(phone);
   for (const expected of ['user:42:profile', '42', 'user', 'CONFIG']) {
@@ -95,7 +96,7 @@ test('every way out of a draft asks first', async ({ page }) => {
 
   await treeRow(page, 'user:42:prefs').click();
   await button(page, 'Discard').click();
-  await expect(page.getByText('dark', { exact: true })).toBeVisible();
+  await expect(shownValue(page, 'dark')).toBeVisible();
   await expect(valueField(page)).toHaveCount(0);
 });
 

@@ -4,6 +4,7 @@ import {
   field,
   seedAndOpenKey,
   shownText,
+  shownValue,
   storedText,
   test,
   treeRow,
@@ -147,7 +148,7 @@ test('on its side, a phone shows the diff at once, and a tap on another key asks
   await button(page, 'Refresh').click();
   await button(page, 'Delete').click();
   await expect(button(page, 'Confirm: delete key')).toBeInViewport({ ratio: 1 });
-  await expect(shownText(page, 'the value')).toBeInViewport({ ratio: 1 });
+  await expect(shownValue(page, 'the value')).toBeInViewport({ ratio: 1 });
 
   await page.setViewportSize({ width: 844, height: 800 });
   await treeRow(page, 'k2').click();

@@ -15,6 +15,7 @@ export {
   reviewAndConfirm,
   seedAndOpenKey,
   shownText,
+  shownValue,
   storedText,
 } from './key-detail';
 export { tour } from './tour';

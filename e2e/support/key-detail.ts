@@ -35,6 +35,10 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 export const shownText = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
+/** The open key's value, and not the start of it that its row shows in the tree. */
+export const shownValue = (page: Page, text: string) =>
+  page.getByRole('main').getByText(text, { exact: true }).filter({ visible: true });
+
 export const storedText = (namespace: Namespace, name: string) =>
   Buffer.from(namespace.get(name)!.bytes).toString();
 

@@ -14,6 +14,7 @@ import {
   isSameRoute,
   placeStack,
   reusing,
+  stepStack,
   treePane,
   type StackRoute,
 } from './stack';
@@ -102,7 +103,7 @@ export function openNamespace(namespaceId: string): void {
 }
 
 export function openBranch(namespaceId: string, segments: readonly string[]): void {
-  showStack(branchStack(namespaceId, segments));
+  showStack(stepStack(currentStack(), namespaceId, segments));
 }
 
 /** Opens a screen in place of whatever is open above the tree, or beside it on a wide window. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { branchStack, browsingPart, reusing, treePane } from './stack';
+import { branchStack, browsingPart, reusing, stepStack, treePane } from './stack';
 
 const mounted = (routes) => routes.map((route, index) => ({ ...route, key: `screen-${index}` }));
 
@@ -13,6 +13,12 @@ test('the same branch of another namespace shares only the Sidebar', () => {
   const current = mounted(branchStack('staging', ['user']));
   const keys = reusing(current, branchStack('production', ['user'])).map((route) => route.key);
   expect(keys).toEqual(['screen-0', undefined, undefined]);
+});
+
+test('a chain of branches is one step, there and back', () => {
+  const [sidebar, root, , , host] = branchStack('ns', ['https', '', 'shop']);
+  expect(stepStack([sidebar, root], 'ns', ['https', '', 'shop'])).toEqual([sidebar, root, host]);
+  expect(stepStack([sidebar, root, host], 'ns', ['https'])).toEqual(branchStack('ns', ['https']));
 });
 
 test('the panes follow the tree whatever is open above it', () => {

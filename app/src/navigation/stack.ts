@@ -23,6 +23,18 @@ export function branchStack(namespaceId: string, segments: readonly string[]): S
   return [{ name: 'Sidebar' }, ...levels];
 }
 
+/** The stack for a branch that is entered from `current`, so that Back leads to where one was. */
+export function stepStack(
+  current: readonly StackRoute[],
+  namespaceId: string,
+  segments: readonly string[],
+): StackRoute[] {
+  return branchStack(namespaceId, segments).filter(
+    (level, at, { length }) =>
+      at === 0 || at === length - 1 || current.some((route) => isSameRoute(route, level)),
+  );
+}
+
 /** `wanted`, with the screens that it shares with the bottom of `current` left as they are. */
 export function reusing(current: readonly StackRoute[], wanted: StackRoute[]): StackRoute[] {
   const differs = wanted.findIndex((route, index) => !isSameRoute(current[index], route));

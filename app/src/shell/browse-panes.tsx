@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyTree } from '../features/keys';
+import { KeyTree, useWantsTable } from '../features/keys';
 import { Sidebar } from '../features/namespaces';
 import { useNoteOpenedKey } from '../features/pins';
-import { closeScreen, goBack } from '../navigation/navigate';
+import { closeScreen, currentStack, goBack, openSidebar } from '../navigation/navigate';
 import { browsingPart, paramsOf, treePane, type StackRoute } from '../navigation/stack';
 import { useBackRequests } from '../platform/back-requests';
 import { useFocusMemory } from '../platform/focus-memory';
@@ -12,11 +12,15 @@ import {
   hairline,
   makeStyles,
   useIsSideways,
+  useKeyboard,
   useLayout,
   WayBackContext,
 } from '../ui';
 
 type Props = { routes: readonly (StackRoute & { key: string })[]; children: ReactNode };
+
+/** Signed out, there is no Sidebar. */
+const showGoTo = () => currentStack()[0]?.name === 'Sidebar' && openSidebar();
 
 /**
  * There is one stack at every width, so a resize unmounts no draft. A wide window only adds panes
@@ -26,6 +30,7 @@ export function BrowsePanes({ routes, children }: Props) {
   const styles = useStyles();
   const layout = useLayout();
   useBackRequests(routes.length > 1, goBack);
+  useKeyboard(showGoTo);
   useFocusMemory(routes.at(-1)?.key);
   useNoteOpenedKey(paramsOf('KeyDetail', routes.at(-1)));
 
@@ -35,6 +40,8 @@ export function BrowsePanes({ routes, children }: Props) {
   const wide = layout !== 'stack' && browsingPart(routes).length > 0 && !needsWindow;
   const showsSidebar = wide && (layout === 'three-panes' || !tree);
   const canGoUp = !showsSidebar || tree?.segments.length !== 0;
+  const isTable = useWantsTable() && routes.at(-1)?.name === 'KeyTree';
+  const treeWidth = layout === 'two-panes' ? styles.half : styles.tree;
 
   return (
     <View style={styles.panes}>
@@ -53,7 +60,7 @@ export function BrowsePanes({ routes, children }: Props) {
         <View
           role="navigation"
           aria-label="Keys"
-          style={[styles.pane, layout === 'two-panes' ? styles.half : styles.tree]}
+          style={isTable ? styles.stack : [styles.pane, treeWidth]}
         >
           <WayBackContext
             value={canGoUp ? { kind: 'back', onPress: () => closeScreen(tree.closes.key) } : null}
@@ -68,7 +75,7 @@ export function BrowsePanes({ routes, children }: Props) {
           </WayBackContext>
         </View>
       )}
-      <View role="main" style={styles.stack}>
+      <View role="main" style={isTable ? styles.folded : styles.stack}>
         {children}
       </View>
     </View>
@@ -81,5 +88,7 @@ const useStyles = makeStyles((theme) => ({
   sidebar: { width: '25%', minWidth: 320, maxWidth: 400 },
   half: { width: '44%', minWidth: 320, maxWidth: 380 },
   tree: { width: '30%', minWidth: 360, maxWidth: 460 },
+  // It keeps its native stack, which `display: none` would unmount.
+  folded: { width: 0, overflow: 'hidden' },
   stack: { flex: 1 },
 }));

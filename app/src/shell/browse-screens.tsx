@@ -1,6 +1,6 @@
 import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { KeyTree } from '../features/keys';
+import { chooseListView, KeyTree, useWantsTable } from '../features/keys';
 import { Sidebar } from '../features/namespaces';
 import type { ScreenProps } from '../navigation/routes';
 import { EmptyState, useLayout } from '../ui';
@@ -15,12 +15,15 @@ export function SidebarScreen() {
 }
 
 export function KeyTreeScreen({ route }: ScreenProps<'KeyTree'>) {
+  const isTable = useWantsTable();
   if (useLayout() === 'stack') return <KeyTree {...route.params} />;
+  if (isTable) return null;
   return (
     <EmptyState
       icon={KeyRound}
       title="Choose a key"
       message="Its value, expiration and metadata appear here."
+      action={{ label: 'Show keys as a table', onPress: () => chooseListView({ table: true }) }}
     />
   );
 }

@@ -36,8 +36,8 @@ async function openPage(index) {
   return { page, text, key };
 }
 
-async function save() {
-  await press('Review');
+async function save(review = () => press('Review')) {
+  await review();
   await press(/^Confirm/);
   await find('Edit');
 }
@@ -97,7 +97,7 @@ test('edits cross as changes, outlive a killed web view, and are all that is sav
   }
 });
 
-test('Minify reaches the page, and Undo there reaches the app', async () => {
+test('Minify reaches the page, and Undo and Ctrl-Enter there reach the app', async () => {
   const { page, text, key } = await openPage(0);
   await text.fill('{ "a": 1 }');
   await until(() => expect(edits()).toHaveLength(1));
@@ -107,7 +107,7 @@ test('Minify reaches the page, and Undo there reaches the app', async () => {
   await page.getByText('"a": 1').waitFor();
   await key('Undo typing');
   await until(() => expect(edits()).toHaveLength(2));
-  await save();
+  await save(() => text.press('ControlOrMeta+Enter'));
   expect(storedText()).toBe('\ufeff{"a":1}');
 });
 

@@ -36,7 +36,9 @@ export function ExpirySheet({ subtitle, namespace: { id }, onReview }: Props) {
       subtitle={subtitle}
       visible
       onClose={closeSheet}
-      footer={<Button label="Review" variant="primary" onPress={() => void submit()} />}
+      footer={
+        <Button label="Review" shortcut="review" variant="primary" onPress={() => void submit()} />
+      }
     >
       <ExpirationField control={control} name="expiration" />
     </Sheet>

@@ -39,7 +39,9 @@ export function NameSheet({ label, initial, namespace, hint, problem, onReview, 
       {...sheet}
       visible
       onClose={closeSheet}
-      footer={<Button label="Review" variant="primary" onPress={() => void submit()} />}
+      footer={
+        <Button label="Review" shortcut="review" variant="primary" onPress={() => void submit()} />
+      }
     >
       <FormField
         control={control}

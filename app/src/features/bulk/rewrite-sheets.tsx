@@ -37,7 +37,7 @@ function RewriteSheet({ change, onReview, children, ...sheet }: FrameProps) {
   const footer = (
     <>
       {wasTried && problem && <Notice tone="danger">{problem}</Notice>}
-      <Button label="Review" variant="primary" onPress={submit} />
+      <Button label="Review" shortcut="review" variant="primary" onPress={submit} />
     </>
   );
   return (

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { CodeEditor } from '../../platform/code-editor/code-editor';
@@ -22,17 +22,24 @@ const BARS_HEIGHT = 3 * touchTarget + space.lg;
 const LEAST_HEIGHT = 200;
 const MORE_LINES_THAN_FIT = 100;
 
+type Props = { edit: TextEdit; scroll: FormScroll; onReview: () => void };
+
 /**
  * The code editor as a block of the form. It takes the room that the other fields leave, the screen
  * for a long text, and all that the keyboard leaves while the user types.
  */
-export function CodeValue({ edit, scroll }: { edit: TextEdit; scroll: FormScroll }) {
+export function CodeValue({ edit, scroll, onReview }: Props) {
   const styles = useStyles();
   const { isBusy, revision, expectsJson } = useSnapshot(edit.state);
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const [box, setBox] = useState({ y: 0, height: 0 });
   const layers = edit.opened.wrappings.map(({ decoder }) => decoder.label);
+
+  // A new function would send every prop across the bridge again.
+  const latestReview = useRef(onReview);
+  useEffect(() => void (latestReview.current = onReview));
+  const review = useCallback(() => latestReview.current(), []);
 
   const { holdAt } = scroll;
   useEffect(() => {
@@ -66,6 +73,7 @@ export function CodeValue({ edit, scroll }: { edit: TextEdit; scroll: FormScroll
           note={layers.length > 0 ? `Saved as ${layers.join(' of ')}` : ''}
           onEdit={edit.noteEdit}
           onFocusChange={setIsFocused}
+          onReview={review}
         />
       </View>
       {wanted >= room && (

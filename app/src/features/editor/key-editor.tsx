@@ -67,14 +67,20 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
     review((api) => planWrite(api, edit), { onDone: leave, onStaged: leave });
   }
 
+  const canReview = formState.isValid && value.isReady && online;
+  function submit() {
+    if (canReview && !accessNotice && !formState.isSubmitting) void handleSubmit(reviewEdit)();
+  }
+
   const reviewButton = (
     <Button
       label="Review"
+      shortcut="review"
       variant="primary"
       compact={scroll.isHeld}
       busy={formState.isSubmitting}
-      disabled={!formState.isValid || !value.isReady || !online}
-      onPress={() => void handleSubmit(reviewEdit)()}
+      disabled={!canReview}
+      onPress={submit}
     />
   );
   // Above the keyboard there is room for the text and its keys, but not for a footer too.
@@ -117,7 +123,7 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
         <Fields wide={isBare}>
           <NameField control={control} fixed={opened !== null} bare={isBare} />
         </Fields>
-        <ValueField value={value} form={textForm} scroll={scroll} />
+        <ValueField value={value} form={textForm} scroll={scroll} onReview={submit} />
         <Fields>
           <ExpirationField control={control} name="expiration" />
           <MetadataField control={control} />

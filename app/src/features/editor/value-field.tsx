@@ -29,10 +29,10 @@ import type { TextEdit } from './text-edit';
 import type { TextForm } from './text-form';
 import type { ValueEdit } from './use-value-edit';
 
-type Props = { value: ValueEdit; form: TextForm; scroll: FormScroll };
+type Props = { value: ValueEdit; form: TextForm; scroll: FormScroll; onReview: () => void };
 
 /** The value as text, decoded, as the binary that is stored, or as a file. */
-export function ValueField({ value, form, scroll }: Props) {
+export function ValueField({ value, form, scroll, onReview }: Props) {
   const { source, sources, edit, file } = value;
   const [failure, setFailure] = useState<string | null>(null);
 
@@ -100,7 +100,7 @@ export function ValueField({ value, form, scroll }: Props) {
           )}
           <CodeHeading edit={edit}>{fileMenu}</CodeHeading>
         </Fields>
-        <CodeValue key={source} edit={edit} scroll={scroll} />
+        <CodeValue key={source} edit={edit} scroll={scroll} onReview={onReview} />
       </>
     );
   }

@@ -9,6 +9,7 @@ export function GoToField({ matches }: { matches: readonly Namespace[] }) {
     <SearchField
       label="Go to"
       placeholder="Go to a key, namespace or link"
+      shortcut="go-to"
       icon={CornerDownRight}
       value={useGoTo().text}
       onChangeText={setGoTo}

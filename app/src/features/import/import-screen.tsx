@@ -86,7 +86,7 @@ function Import({ namespace, route, handover }: Props) {
   const main =
     use === 'compare'
       ? { label: 'Compare', onPress: compare }
-      : { label: 'Review', onPress: openReview };
+      : { label: 'Review', shortcut: 'review' as const, onPress: openReview };
   const into = shortened(visibleText(namespace.title), 32);
   return (
     <Screen

@@ -1,12 +1,13 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { askToDiscard } from '../../navigation';
-import { Button, formatQuantity, IconButton, Inline, Text } from '../../ui';
+import { Button, formatQuantity, IconButton, Inline, Text, useLayout } from '../../ui';
 import type { ValueEdits } from './use-value-edits';
 
 /** Takes the place of Edit and Delete while edits wait for their review. */
 export function DraftBar({ edits, notice }: { edits: ValueEdits; notice: ReactNode }) {
   const { offline } = edits.editing;
+  const isPhone = useLayout() === 'stack';
   const count = formatQuantity(edits.count, 'edit');
   const discard = (
     <Button
@@ -39,8 +40,9 @@ export function DraftBar({ edits, notice }: { edits: ValueEdits; notice: ReactNo
         <IconButton label="Take back the last edit" icon={Undo} onPress={edits.undoLast} />
         <Button
           label={`Review ${count}`}
+          shortcut="review"
           variant="primary"
-          grow
+          grow={isPhone}
           disabled={offline}
           onPress={edits.reviewDraft}
         />

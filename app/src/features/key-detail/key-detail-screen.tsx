@@ -7,7 +7,7 @@ import { loadedEntry } from '../../state/listings';
 import { useOpenKey } from '../../state/open-key';
 import { useCanWrite } from '../../state/namespace-marks';
 import { useConnectionStatus, useNamespace } from '../../state/session';
-import { Button, Inline, Notice, Screen } from '../../ui';
+import { Button, IconButton, Notice, Screen, useLayout } from '../../ui';
 import { RefreshButton } from '../freshness';
 import { NamespaceGone, namespaceLabel } from '../keys';
 import { useReview } from '../plan';
@@ -16,9 +16,10 @@ import { UnloadedValue } from '../values';
 import { DraftBar } from './draft-bar';
 import { KeyFacts } from './key-facts';
 import { KeyMenu } from './key-menu';
-import { CheckedFact, DoubtNotice, UnchangeableNotice } from './key-notices';
+import { DoubtNotice, StagedNote, UnchangeableNotice } from './key-notices';
 import { KeyPreview, ValueSheet } from './key-preview';
 import { useValueEdits } from './use-value-edits';
+import { useWatch } from './watch';
 
 function KeyDetail({
   namespace,
@@ -38,6 +39,8 @@ function KeyDetail({
   const readNotice = useAccessNotice(namespace.account, 'read');
   const writeNotice = useAccessNotice(namespace.account, 'write');
   const { online } = useConnectionStatus();
+  const isPhone = useLayout() === 'stack';
+  const watch = useWatch(namespace, name);
   const [menuFailure, setMenuFailure] = useState<string | null>(null);
   const edits = useValueEdits(namespace, shown?.kind === 'found' ? shown : null);
   const drafted = edits.isUnsaved ? namespace : undefined;
@@ -46,40 +49,65 @@ function KeyDetail({
   const reviewDelete = () =>
     review((api) => planDelete(api, { namespace, name }), { onDone: onDeleted });
 
-  const writeControls =
-    shown?.kind === 'missing' ? (
-      <Button
-        label="Create this key"
-        disabled={!online}
-        onPress={() => push('KeyEditor', { namespaceId: namespace.id, prefix: name })}
-      />
-    ) : !fitsInPath(namespace, name) ? (
-      <UnchangeableNotice />
-    ) : (
-      <Inline>
-        <Button
-          label="Delete"
-          icon={Trash}
-          variant="destructive"
-          disabled={!online}
-          onPress={reviewDelete}
-        />
-        <Button
-          label="Edit"
-          icon={Pencil}
-          variant="primary"
-          grow
-          disabled={!online}
-          onPress={() => push('KeyEditor', { namespaceId: namespace.id, name })}
-        />
-      </Inline>
-    );
+  const isMissing = shown?.kind === 'missing';
+  const isExact = fitsInPath(namespace, name);
+  const mayWrite = canWrite && !readNotice && edits.count === 0;
+  const mainAction = mayWrite && (isMissing || isExact) && (
+    <Button
+      {...(isMissing
+        ? { label: 'Create this key' }
+        : { label: 'Edit', icon: Pencil, variant: 'primary' })}
+      compact={!isPhone}
+      disabled={!online}
+      onPress={() =>
+        push('KeyEditor', {
+          namespaceId: namespace.id,
+          ...(isMissing ? { prefix: name } : { name }),
+        })
+      }
+    />
+  );
 
-  const footer = readNotice ?? (canWrite && writeControls);
+  function mainFooter() {
+    if (edits.count > 0) return <DraftBar edits={edits} notice={writeNotice} />;
+    if (mayWrite && !mainAction) return <UnchangeableNotice />;
+    return readNotice ?? (isPhone && mainAction);
+  }
 
+  const footer = mainFooter();
+  const found = shown?.kind === 'found' ? shown : null;
   // Until the key is read, its listing already knows the expiration and the metadata.
-  const entry = shown ? shown.kind === 'large' && shown.entry : loadedEntry(namespace, name);
-  const checked = shownAt !== null && <CheckedFact at={shownAt} />;
+  const listed = shown
+    ? shown.kind === 'large'
+      ? shown.entry
+      : null
+    : loadedEntry(namespace, name);
+  const aboveValue = (
+    <>
+      {found && failure && (
+        <Notice tone="danger" title="Not reloaded" action={{ label: 'Try again', onPress: reload }}>
+          {failure}
+        </Notice>
+      )}
+      {menuFailure && <Notice tone="danger">{menuFailure}</Notice>}
+      <KeyFacts
+        name={name}
+        entry={found?.record ?? listed}
+        value={found?.value}
+        checkedAt={shownAt}
+        refresh={
+          <RefreshButton
+            label="Refresh value"
+            busy={shown !== null && received !== null}
+            disabled={!online}
+            onPress={reload}
+          />
+        }
+      />
+      <StagedNote namespaceId={namespace.id} name={name} />
+      <DoubtNotice openKey={openKey} />
+    </>
+  );
 
   return (
     <Screen
@@ -88,46 +116,40 @@ function KeyDetail({
       subtitle={namespaceLabel(namespace)}
       actions={
         <>
-          <RefreshButton
-            label="Refresh value"
-            busy={shown !== null && received !== null}
-            disabled={!online}
-            onPress={reload}
+          {!isPhone && mainAction}
+          {/* Up here, a thumb that goes for Edit cannot meet it. */}
+          {mainAction && !isMissing && (
+            <IconButton
+              label="Delete"
+              icon={Trash}
+              color="danger"
+              disabled={!online}
+              onPress={reviewDelete}
+            />
+          )}
+          <KeyMenu
+            {...{ namespace, name, openKey }}
+            watchItem={watch.item}
+            onFailure={setMenuFailure}
           />
-          <KeyMenu namespace={namespace} name={name} openKey={openKey} onFailure={setMenuFailure} />
           <ValueSheet edits={edits} />
         </>
       }
-      body={shown?.kind === 'found' ? 'fill' : 'padded'}
-      footer={edits.count > 0 ? <DraftBar edits={edits} notice={writeNotice} /> : footer}
+      body={found ? 'fill' : 'padded'}
+      footer={
+        (watch.panel ?? footer) && (
+          <>
+            {watch.panel}
+            {footer}
+          </>
+        )
+      }
     >
-      {shown?.kind === 'found' ? (
-        <KeyPreview
-          loaded={shown}
-          edits={edits}
-          header={
-            <>
-              {failure && (
-                <Notice
-                  tone="danger"
-                  title="Not reloaded"
-                  action={{ label: 'Try again', onPress: reload }}
-                >
-                  {failure}
-                </Notice>
-              )}
-              {menuFailure && <Notice tone="danger">{menuFailure}</Notice>}
-              <DoubtNotice openKey={openKey} />
-              <KeyFacts entry={shown.record} value={shown.value}>
-                {checked}
-              </KeyFacts>
-            </>
-          }
-        />
+      {found ? (
+        <KeyPreview loaded={found} edits={edits} header={aboveValue} />
       ) : (
         <>
-          <DoubtNotice openKey={openKey} />
-          {entry ? <KeyFacts entry={entry}>{checked}</KeyFacts> : checked}
+          {aboveValue}
           <UnloadedValue openKey={openKey} />
         </>
       )}

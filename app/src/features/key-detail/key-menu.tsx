@@ -22,10 +22,17 @@ type Props = {
   namespace: Namespace;
   name: string;
   openKey: OpenKey;
+  watchItem: MenuItem;
   onFailure: (message: string | null) => void;
 };
 
-export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure }: Props) {
+export function KeyMenu({
+  namespace,
+  name,
+  openKey: { shown, reload },
+  watchItem,
+  onFailure,
+}: Props) {
   const keyActions = useKeyActions(namespace, name, {
     onRenamed: (newName) => replace('KeyDetail', { namespaceId: namespace.id, name: newName }),
   });
@@ -52,6 +59,7 @@ export function KeyMenu({ namespace, name, openKey: { shown, reload }, onFailure
   const metadata = shown?.kind === 'found' && shown.record.metadata;
   const items: MenuItem[] = [
     pinItem,
+    watchItem,
     { label: 'Copy name', icon: Copy, onPress: () => void copyWithToast('Name', name) },
     ...(shown?.kind === 'found' ? valueItems(shown.value) : []),
     ...(metadata

@@ -1,6 +1,7 @@
 import type { OpenKey } from '../../state/open-key';
-import { Fact, Notice } from '../../ui';
-import { DOUBTS, useAge } from '../freshness';
+import { useIsStaged } from '../../state/staged';
+import { Notice, Text } from '../../ui';
+import { DOUBTS } from '../freshness';
 
 /** Why what is shown may not be what the key holds. */
 export function DoubtNotice({ openKey: { doubt } }: { openKey: OpenKey }) {
@@ -22,7 +23,11 @@ export function UnchangeableNotice() {
   );
 }
 
-/** When Cloudflare answered with what is shown, or confirmed its write. */
-export function CheckedFact({ at }: { at: number }) {
-  return <Fact label="Checked">{useAge(at)}</Fact>;
+export function StagedNote({ namespaceId, name }: { namespaceId: string; name: string }) {
+  if (!useIsStaged(namespaceId, name)) return null;
+  return (
+    <Text variant="caption" color="warning">
+      A change to this key is staged. It is not sent yet, and not shown here.
+    </Text>
+  );
 }

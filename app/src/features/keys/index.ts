@@ -1,14 +1,18 @@
 export { EXPIRY_LABELS } from './expiry-labels';
 export { KeyRow } from './key-row';
 export { KeyTree } from './key-tree';
+export { chooseListView, useWantsTable } from './list-view';
+export { ListViewSection } from './list-view-section';
 export { ListingWarnings } from './listing-warnings';
 export { LoadControls, RefreshListing } from './load-controls';
 export { NamespaceGone } from './namespace-gone';
 export { namespaceLabel } from './namespace-label';
 export { NoKeys } from './no-keys';
+export { useRowMenu } from './row-menu';
 export { SelectionBar } from './selection-bar';
 export { showBranch } from './show-branch';
 export { StraySpace } from './stray-space';
 export { askFor, useAskForName } from './use-ask-for-name';
 export { useLoading, useScopeKeys } from './use-loading';
 export { useRowLimit } from './use-row-limit';
+export { useRowValues } from './use-row-values';

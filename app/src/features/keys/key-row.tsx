@@ -1,23 +1,38 @@
-import { segmentLabel, type SearchHit } from '@cloud-kv/core';
+import {
+  fitsInPath,
+  planSetFlag,
+  segmentLabel,
+  type Flag,
+  type Namespace,
+  type SearchHit,
+} from '@cloud-kv/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Tag from 'lucide-react-native/icons/tag';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { KeySelection } from '../../state/key-selection';
-import { Badge, formatRelative, Inline, Row, StoredText, Text, visibleText } from '../../ui';
+import { Badge, formatRelative, Icon, Inline, Row, StoredText, Text, visibleText } from '../../ui';
 import { DOUBTS } from '../freshness';
+import { FlagSwitch, RevealButton } from '../pins';
+import { useReview } from '../plan';
 import { Excerpt } from './excerpt';
+import { FittedName } from './fitted-name';
+import { CONTROL_WIDTH, metadataCells, TableCells, type Columns } from './key-table';
+import { CellText, isSecret, jsonCell, spoken, valueCell } from './row-cell';
+import type { OpenRowMenu } from './row-menu';
+import type { RowSight } from './use-row-values';
 
 const SOON_MS = 3_600_000;
 
 const MARKS = { written: DOUBTS.lagging.title, deleted: 'Just deleted, and still listed' };
 
-type Props = {
-  namespaceId: string;
+type Props = RowSight & {
+  namespace: Namespace;
   entry: SearchHit;
-  /** The length of the prefix that the row shares with its neighbours. */
-  dimmed?: number;
-  /** Shows the whole name, since the part that a search matched may be anywhere in it. */
-  wrap?: boolean;
+  /** The length of its branch's prefix. A search may match any part, so a hit has none and wraps. */
+  stem?: number;
+  columns?: Columns;
   /** What a search of values looked for. */
   sought?: string;
   /** The server's time in milliseconds. */
@@ -28,50 +43,117 @@ type Props = {
   disabled?: boolean;
   selection: KeySelection;
   onOpen: (namespaceId: string, name: string) => void;
+  onMenu: OpenRowMenu;
 };
 
-/** Memoised, so that a page arriving or a tick elsewhere draws no row again. */
+/** Memoised, so that a value arriving or a tick elsewhere draws no other row again. */
 export const KeyRow = memo(function KeyRow(props: Props) {
-  const { namespaceId, entry, dimmed, wrap, sought, now, selection, onOpen, ...state } = props;
+  const { namespace, entry, stem, columns, checked, isRevealed } = props;
   const { name, expiration, excerpt, pending } = entry;
-  const mark = pending && MARKS[pending];
-  const expiry = expiration === null ? null : describeExpiry(expiration * 1000, now);
-  const emptySegment = dimmed === name.length ? segmentLabel('') : null;
-  const selecting = state.checked !== undefined;
-  const toggle = () => selection.toggle(namespaceId, entry);
-  const storedName = <StoredText text={name} dimmed={dimmed} wrap={wrap} />;
+  const review = useReview();
+  const title = visibleText(name);
+  const selecting = checked !== undefined;
+  const toggle = () => props.selection.toggle(namespace.id, entry);
+
+  const read = typeof props.value === 'object' ? props.value : null;
+  const found = read?.kind === 'found' ? read : null;
+  const mark = pending ? MARKS[pending] : read?.doubt && DOUBTS[read.doubt].title;
+  const expiry = expiration === null ? null : describeExpiry(expiration * 1000, props.now);
+  const emptySegment = stem === name.length ? segmentLabel('') : null;
+  // A value stands beside the metadata that was read with it, which may be newer than the listing.
+  const json = found ? found.metadata : entry.metadata;
+  const value = read && valueCell(read);
+  const fields = columns
+    ? metadataCells(json, columns)
+    : [json !== null && props.showsMetadata ? jsonCell(json) : null];
+  const flag = !selecting && fitsInPath(namespace, name) ? found?.flag : null;
+
+  const reviewFlip = ({ on }: Flag) => review((kv) => planSetFlag(kv, { namespace, name }, !on));
+  const control = flag ? (
+    <FlagSwitch
+      {...{ namespace, flag }}
+      name={title}
+      wordless={!!columns}
+      onFlip={() => reviewFlip(flag)}
+    />
+  ) : (
+    [value, ...fields].some(isSecret) && (
+      <RevealButton
+        name={title}
+        isMasked={!isRevealed}
+        onPress={() => props.onReveal(isRevealed ? null : name)}
+      />
+    )
+  );
+
+  const storedName =
+    stem !== undefined ? <FittedName name={name} stem={stem} /> : <StoredText text={name} wrap />;
+  const nameLine = emptySegment ? (
+    <Inline gap="xs">
+      <StoredText text={name} dimmed={stem} />
+      <Text variant="caption" color="muted">
+        {emptySegment}
+      </Text>
+    </Inline>
+  ) : (
+    storedName
+  );
+  const valueLine = value && <CellText cell={value} isRevealed={isRevealed} />;
+  const fieldLines = fields.map(
+    (cell, at) => cell && <CellText key={at} cell={cell} isRevealed={isRevealed} quiet />,
+  );
+  const badge = expiry && <Badge icon={Timer} label={expiry.label} tone={expiry.tone} />;
+  const description = [
+    value && spoken(value, isRevealed),
+    ...fields.map(
+      (cell, at) => cell && `${columns?.fields[at] ?? 'metadata'}: ${spoken(cell, isRevealed)}`,
+    ),
+  ];
 
   return (
     <Row
-      {...state}
-      label={[visibleText(name), emptySegment, mark, expiry?.spoken, excerpt]
+      {...{ checked, selected: props.selected, disabled: props.disabled }}
+      label={[title, emptySegment, pending && mark, expiry?.spoken, excerpt]
         .filter(Boolean)
         .join(', ')}
+      description={[...description, !pending && mark].filter(Boolean).join(', ')}
       icon={selecting ? undefined : KeyRound}
+      dense
       title={
-        emptySegment ? (
-          <Inline gap="xs">
-            {storedName}
-            <Text variant="caption" color="muted">
-              {emptySegment}
-            </Text>
-          </Inline>
+        columns ? (
+          <TableCells
+            columns={columns}
+            name={nameLine}
+            value={valueLine}
+            expiration={badge}
+            metadata={fieldLines}
+          />
         ) : (
-          storedName
+          <View style={[styles.lines, !!props.value && !!fieldLines[0] && styles.threeLines]}>
+            {nameLine}
+            {excerpt && <Excerpt text={excerpt} sought={props.sought} />}
+            {!flag && valueLine}
+            {fieldLines[0] && (
+              <Inline gap="xs">
+                <Icon icon={Tag} size={11} />
+                {fieldLines[0]}
+              </Inline>
+            )}
+          </View>
         )
       }
       subtitle={
-        mark ? (
+        mark && (
           <Text variant="caption" color="warning">
             {mark}
           </Text>
-        ) : (
-          excerpt && <Excerpt text={excerpt} sought={sought} />
         )
       }
-      trailing={expiry && <Badge icon={Timer} label={expiry.label} tone={expiry.tone} />}
-      onPress={selecting ? toggle : () => onOpen(namespaceId, name)}
+      trailing={!columns && badge}
+      action={columns ? <View style={styles.control}>{control}</View> : control}
+      onPress={selecting ? toggle : () => props.onOpen(namespace.id, name)}
       onLongPress={toggle}
+      onMenu={(at) => props.onMenu({ namespace, entry }, at)}
     />
   );
 });
@@ -85,3 +167,10 @@ function describeExpiry(at: number, now: number) {
     tone: at - now < SOON_MS ? 'warning' : 'neutral',
   } as const;
 }
+
+const styles = StyleSheet.create({
+  lines: { gap: 2, justifyContent: 'center' },
+  // Two lines fit any row. The room for a third is kept, so that none moves as the values arrive.
+  threeLines: { minHeight: 60 },
+  control: { width: CONTROL_WIDTH, flexDirection: 'row', justifyContent: 'flex-end' },
+});

@@ -65,7 +65,11 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
     treeSelection.add(
       namespaceId,
       rows.flatMap((row) => (row.kind === 'leaf' ? row.entry : [])),
-      rows.flatMap((row) => (row.kind === 'branch' ? [[...path, row.segment]] : [])),
+      rows.flatMap((row) =>
+        row.kind === 'branch'
+          ? [[...path, ...loaded.keys.chainOf(scope, row.segment).segments]]
+          : [],
+      ),
     );
   }
 
@@ -98,6 +102,7 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
         </>
       }
       body="fill"
+      wideFooter
       footer={
         selected ? (
           <SelectionBar

@@ -5,6 +5,9 @@ import { refreshLabel } from '../instant';
 import { ListingWarnings } from './listing-warnings';
 import type { Loading, ScopeKeys } from './use-loading';
 
+/** The two buttons fill a phone or a pane, and do not stretch across a table. */
+const BUTTONS_WIDTH = 430;
+
 type Props = { loaded: ScopeKeys; /** Placed beside the count. */ children?: ReactNode };
 
 type RefreshProps = { loading: Loading; label: string; onPress?: () => void };
@@ -52,7 +55,7 @@ export function LoadControls({ loaded, children }: Props) {
         />
       ) : (
         hasMore && (
-          <Inline>
+          <Inline style={{ maxWidth: BUTTONS_WIDTH }}>
             <Button
               label="Load next 1,000"
               compact

@@ -7,6 +7,6 @@ import { LabelledLine } from '../labels';
  * account, which is often named after a long e-mail address.
  */
 export function namespaceLabel(namespace: Namespace, ...more: string[]) {
-  const parts = [shortened(visibleText(namespace.title), 32), namespace.account.name, ...more];
+  const parts = [shortened(visibleText(namespace.title), 40), namespace.account.name, ...more];
   return <LabelledLine namespace={namespace} words={parts.join(' · ')} />;
 }

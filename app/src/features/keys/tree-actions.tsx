@@ -1,18 +1,24 @@
 import { scopeLabel, type NameScope, type Namespace } from '@cloud-kv/core';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Gauge from 'lucide-react-native/icons/gauge';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Rows from 'lucide-react-native/icons/rows-3';
 import Search from 'lucide-react-native/icons/search';
+import Table from 'lucide-react-native/icons/table-2';
+import { useSnapshot } from 'valtio';
 import { openBesideTree } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
-import { IconButton, MenuButton, visibleText, type MenuItem } from '../../ui';
+import { IconButton, MenuButton, useLayout, visibleText, type MenuItem } from '../../ui';
 import { useBulkActions } from '../bulk';
 import { refreshLabel } from '../instant';
 import { copyItems } from '../links';
 import { usePinItem } from '../pins';
+import { chooseListView, listView } from './list-view';
 import type { ScopeKeys } from './use-loading';
 
 type Props = { namespace: Namespace; segments: string[]; scope: NameScope; loaded: ScopeKeys };
@@ -22,6 +28,13 @@ export function TreeActions({ namespace, segments, scope, loaded }: Props) {
   const namespaceId = namespace.id;
   const place = { namespaceId, segments };
   const pinItem = usePinItem(namespace, place);
+  const { values, table } = useSnapshot(listView);
+  const tableItem: MenuItem = {
+    label: table ? 'Show as a list' : 'Show as a table',
+    description: table ? undefined : 'Across the window, while no key is open',
+    icon: table ? Rows : Table,
+    onPress: () => chooseListView({ table: !table }),
+  };
 
   const more: MenuItem[] = [
     {
@@ -50,6 +63,12 @@ export function TreeActions({ namespace, segments, scope, loaded }: Props) {
       disabled: !loaded.online,
       onPress: () => openBesideTree('Compare', { namespaceId, scope }),
     },
+    {
+      label: values ? 'Hide values in rows' : 'Show values in rows',
+      icon: values ? EyeOff : Eye,
+      onPress: () => chooseListView({ values: !values }),
+    },
+    ...(useLayout() === 'stack' ? [] : [tableItem]),
     pinItem,
     ...copyItems(namespace, place, loaded.keys.prefixOf(segments)),
     {

@@ -1,14 +1,20 @@
 import { branchId, isBelow, rowReader, scopePath, type TreeRow } from '@cloud-kv/core';
-import { useCallback, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useSnapshot } from 'valtio';
 import { openKey } from '../../navigation';
 import { treeSelection, type Selected } from '../../state/key-selection';
 import { List, Stack, Text } from '../../ui';
 import { useServerNow } from '../freshness';
 import { BranchRow } from './branch-row';
+import { NeighboursContext } from './fitted-name';
 import { KeyRow } from './key-row';
+import { chooseColumns, NARROWEST_TABLE, TableHeadings } from './key-table';
+import { listView, useWantsTable } from './list-view';
+import { useRowMenu } from './row-menu';
 import { showBranch } from './show-branch';
 import type { ScopeKeys } from './use-loading';
 import { useRowLimit } from './use-row-limit';
+import { useRowValues } from './use-row-values';
 
 type Props = {
   loaded: ScopeKeys;
@@ -17,80 +23,110 @@ type Props = {
   selected?: Selected;
 };
 
+/** The table's columns are chosen from the first rows, so that they hold still while it scrolls. */
+const ROWS_SAMPLED = 100;
+
 const rowKey = (row: TreeRow) =>
   row.kind === 'leaf' ? `key ${row.entry.name}` : `branch ${row.segment}`;
 const rowKind = (row: TreeRow) => row.kind;
+const nameOf = (row: TreeRow) => (row.kind === 'leaf' ? row.entry.name : null);
 
 export function TreeList({ loaded, selectedKey, selected }: Props) {
-  const { namespace, scope, keys, complete } = loaded;
+  const { scope, keys, complete } = loaded;
+  // Unlike `loaded.namespace`, it stays the same object when the session is refreshed.
+  const namespace = loaded.namespaces[0]!;
   const namespaceId = namespace.id;
-  const path = useMemo(() => scopePath(scope), [scope]);
+  const path = scopePath(scope);
   const now = useServerNow();
   const { list, limit, showMore } = useRowLimit<TreeRow>(scope);
   const readRows = useMemo(() => rowReader(keys.rows(scope)), [keys, scope]);
   const rows = useMemo(() => readRows(limit), [readRows, limit]);
-  const openChild = useCallback(
-    (segment: string) => showBranch(namespaceId, [...path, segment]),
-    [namespaceId, path],
-  );
-  const toggleChild = useCallback(
-    (segment: string) => treeSelection.toggleBranch(namespaceId, [...path, segment]),
-    [namespaceId, path],
-  );
+  const { listProps, sightOf, status } = useRowValues(namespace, rows, nameOf);
+  const { openMenu, menu } = useRowMenu(treeSelection);
   const isLevelSelected = selected !== undefined && isBelow(selected.branches, [...path, '']);
-  const dimmed = path.reduce((length, segment) => length + segment.length + 1, 0);
+  const stem = path.reduce((length, segment) => length + segment.length + 1, 0);
+
+  const [width, setWidth] = useState(0);
+  const isTable = useWantsTable() && width >= NARROWEST_TABLE;
+  const hasValues = useSnapshot(listView).values;
+  const columns = useMemo(() => {
+    if (!isTable) return undefined;
+    const entries = readRows(ROWS_SAMPLED).flatMap((row) => (row.kind === 'leaf' ? row.entry : []));
+    return chooseColumns(entries, width, hasValues);
+  }, [isTable, readRows, width, hasValues]);
+
+  // A table makes way for the key that is opened from it. Its rows then change their heights.
+  const lastOpened = useRef(selectedKey);
+  const keepPlace = useEffectEvent(() => {
+    const name = selectedKey ?? lastOpened.current;
+    const index = name === undefined ? -1 : rows.findIndex((row) => nameOf(row) === name);
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  });
+  useEffect(() => void (lastOpened.current = selectedKey ?? lastOpened.current), [selectedKey]);
+  useEffect(() => keepPlace(), [isTable]);
 
   function renderRow({ item: row }: { item: TreeRow }) {
     if (row.kind === 'branch') {
-      const segments = [...path, row.segment];
+      const chain = keys.chainOf(scope, row.segment);
+      const segments = [...path, ...chain.segments];
+      const isCovered = selected !== undefined && isBelow(selected.branches, segments);
       return (
         <BranchRow
-          segment={row.segment}
+          {...{ stem, chain }}
           count={row.count}
           complete={complete || keys.isComplete(scope, row.segment)}
           deleted={keys.countDeleted({ kind: 'branch', segments })}
-          checked={isLevelSelected || selected?.branches.has(branchId(segments))}
-          locked={isLevelSelected}
-          onOpen={openChild}
-          onToggle={toggleChild}
+          checked={isCovered || selected?.branches.has(branchId(segments))}
+          locked={isCovered}
+          onOpen={() => showBranch(namespaceId, segments)}
+          onToggle={() => treeSelection.toggleBranch(namespaceId, segments)}
+          onMenu={(at) => openMenu({ namespace, segments }, at)}
         />
       );
     }
     return (
       <KeyRow
-        namespaceId={namespaceId}
+        {...{ namespace, stem, columns, now }}
+        {...sightOf(row.entry.name)}
         entry={row.entry}
-        dimmed={dimmed}
-        now={now}
         selected={row.entry.name === selectedKey}
         checked={isLevelSelected || selected?.keys.has(row.entry.name)}
         disabled={isLevelSelected}
         selection={treeSelection}
         onOpen={openKey}
+        onMenu={openMenu}
       />
     );
   }
 
   return (
-    <List
-      ref={list}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={rowKey}
-      getItemType={rowKind}
-      onEndReached={rows.length === limit ? showMore : undefined}
-      onEndReachedThreshold={3}
-      // A pull names no price.
-      onRefresh={namespace.instant ? undefined : loaded.refresh}
-      ListFooterComponent={
-        complete || rows.length === limit ? null : (
-          <Stack padded>
-            <Text variant="caption" color="muted" centered>
-              More branches and keys may follow
-            </Text>
-          </Stack>
-        )
-      }
-    />
+    <Stack grow gap="none" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {columns && <TableHeadings columns={columns} />}
+      <NeighboursContext value={keys}>
+        <List
+          {...listProps}
+          ref={list}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={rowKey}
+          getItemType={rowKind}
+          onEndReached={rows.length === limit ? showMore : undefined}
+          onEndReachedThreshold={3}
+          // A pull names no price.
+          onRefresh={namespace.instant ? undefined : loaded.refresh}
+          ListFooterComponent={
+            complete || rows.length === limit ? null : (
+              <Stack padded>
+                <Text variant="caption" color="muted" centered>
+                  More branches and keys may follow
+                </Text>
+              </Stack>
+            )
+          }
+        />
+      </NeighboursContext>
+      {status}
+      {menu}
+    </Stack>
   );
 }

@@ -60,7 +60,7 @@ export function LabelledLine({ namespace, words }: { namespace: Namespace; words
       <Text
         variant="caption"
         color="muted"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.4}
         style={styles.words}
       >

@@ -89,6 +89,7 @@ export function NamespaceFormScreen({ route }: ScreenProps<'NamespaceForm'>) {
       footer={
         <Button
           label="Review"
+          shortcut="review"
           variant="primary"
           disabled={!isReady}
           onPress={() => void submit()}

@@ -1,38 +1,29 @@
-import { glanceAt, type Flag, type Glance, type KeyName, type Namespace } from '@cloud-kv/core';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import { glanceAt, type Glance, type KeyName, type Namespace } from '@cloud-kv/core';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { openPlace } from '../../navigation';
 import { onForegroundChange } from '../../platform/foreground';
-import { useCanWrite } from '../../state/namespace-marks';
 import { useOpenKey, type OpenKey } from '../../state/open-key';
-import { useConnectionStatus } from '../../state/session';
 import {
   formatBytes,
   formatQuantity,
   hairline,
-  IconButton,
   makeStyles,
   Row,
-  space,
   Spinner,
   StoredText,
-  SwitchMark,
   Text,
-  Touchable,
-  touchTarget,
   visibleText,
 } from '../../ui';
 import { DOUBTS } from '../freshness';
 import { reviewFlip } from '../plan';
 import { TYPE_NAMES } from '../values';
+import { FlagSwitch, LARGE_VALUE, MASK, RevealButton } from './value-controls';
 
 /** The rest of a value's flags are in its Tree tab. */
 const FIELDS_SHOWN = 6;
 /** A value of up to this many characters is set large. */
 const SHORT_VALUE = 24;
-const MASK = '••••••••';
 
 type Props = {
   namespace: Namespace;
@@ -65,12 +56,7 @@ export function PinnedKey({ namespace, place, controls }: Props) {
     if (!shown && !failure) return <Spinner />;
     if (glance?.isSecret) {
       return (
-        <IconButton
-          label={`${isMasked ? 'Show' : 'Mask'} the value of ${title}`}
-          icon={isMasked ? Eye : EyeOff}
-          size={18}
-          onPress={() => setIsRevealed(isMasked)}
-        />
+        <RevealButton name={title} isMasked={isMasked} onPress={() => setIsRevealed(isMasked)} />
       );
     }
     const flag = glance?.flag;
@@ -99,7 +85,7 @@ export function PinnedKey({ namespace, place, controls }: Props) {
                 text={value}
                 wrap
                 numberOfLines={2}
-                style={value.length <= SHORT_VALUE && styles.value}
+                style={value.length <= SHORT_VALUE && LARGE_VALUE}
               />
             )}
           </>
@@ -146,64 +132,7 @@ function describe({ shown }: OpenKey, glance: Glance | null, fields: number): st
   return glance.start === null ? `${TYPE_NAMES[type]}, ${formatBytes(bytes.length)}` : null;
 }
 
-type SwitchProps = {
-  namespace: Namespace;
-  flag: Flag;
-  name: string;
-  onFlip: () => void;
-  /** What stands before the word, in a switch that has a row to itself. */
-  children?: ReactNode;
-};
-
-function FlagSwitch({ namespace, flag, name, onFlip, children }: SwitchProps) {
-  const styles = useStyles();
-  const canWrite = useCanWrite(namespace);
-  const { online } = useConnectionStatus();
-  const style = [styles.flag, !!children && styles.field];
-  const word = (
-    <Text variant="mono" color={flag.on ? 'text' : 'muted'} style={styles.value}>
-      {flag.word}
-    </Text>
-  );
-  if (!canWrite) {
-    return (
-      <View accessible role="group" aria-label={`${name}, ${flag.word}`} style={style}>
-        {children}
-        {word}
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      role="switch"
-      label={name}
-      aria-checked={flag.on}
-      accessibilityHint={`Opens a review of setting it to ${flag.oppositeWord}`}
-      disabled={!online}
-      onPress={onFlip}
-      style={style}
-    >
-      {children}
-      {word}
-      <View style={!online && styles.disabled}>
-        <SwitchMark on={flag.on} />
-      </View>
-    </Touchable>
-  );
-}
-
 const useStyles = makeStyles((theme) => ({
   pin: { borderBottomWidth: hairline, borderColor: theme.border },
-  value: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
-  flag: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'stretch',
-    gap: space.sm,
-    minHeight: touchTarget,
-    paddingHorizontal: space.md,
-  },
-  field: { paddingLeft: space.xxl, paddingRight: space.lg },
   path: { flex: 1 },
-  disabled: { opacity: 0.4 },
 }));

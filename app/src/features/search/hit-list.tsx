@@ -5,12 +5,14 @@ import { push } from '../../navigation';
 import { searchSelection } from '../../state/key-selection';
 import { formatCount, List, Section } from '../../ui';
 import { useServerNow } from '../freshness';
-import { KeyRow, namespaceLabel, useRowLimit } from '../keys';
+import { KeyRow, namespaceLabel, useRowLimit, useRowMenu, useRowValues } from '../keys';
 import type { Criteria } from './criteria';
 
 type HitRow = { namespace: Namespace } & ({ hit: SearchHit } | { count: number });
 
 const rowKey = (row: HitRow) => row.namespace.id + ('hit' in row ? ` ${row.hit.name}` : '');
+
+const nameOf = (row: HitRow) => ('hit' in row ? row.hit.name : null);
 
 const openHit = (namespaceId: string, name: string) => push('KeyDetail', { namespaceId, name });
 
@@ -22,6 +24,10 @@ export function HitList({ found, criteria }: { found: readonly KeyGroup[]; crite
     () => firstRows(found, limit, criteria.everywhere),
     [found, limit, criteria],
   );
+  // Hits in several namespaces would take a request for each, and a search of values has excerpts.
+  const showsValues = found.length === 1 && criteria.target === 'names';
+  const values = useRowValues(found[0]!.namespace, rows, nameOf, showsValues);
+  const { openMenu, menu } = useRowMenu(searchSelection);
 
   function renderRow({ item: row }: { item: HitRow }) {
     const namespaceId = row.namespace.id;
@@ -31,9 +37,9 @@ export function HitList({ found, criteria }: { found: readonly KeyGroup[]; crite
     const here = selected?.namespaceId === namespaceId;
     return (
       <KeyRow
-        namespaceId={namespaceId}
+        {...values.sightOf(row.hit.name)}
+        namespace={row.namespace}
         entry={row.hit}
-        wrap
         sought={criteria.text}
         now={now}
         checked={selected ? here && selected.keys.has(row.hit.name) : undefined}
@@ -41,21 +47,27 @@ export function HitList({ found, criteria }: { found: readonly KeyGroup[]; crite
         disabled={!here && Boolean(selected?.keys.size)}
         selection={searchSelection}
         onOpen={openHit}
+        onMenu={openMenu}
       />
     );
   }
 
   return (
-    <List
-      ref={list}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={rowKey}
-      getItemType={(row) => ('hit' in row ? 'hit' : 'namespace')}
-      onEndReached={rows.length >= limit ? showMore : undefined}
-      onEndReachedThreshold={3}
-      keyboardDismissMode="on-drag"
-    />
+    <>
+      <List
+        {...values.listProps}
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={rowKey}
+        getItemType={(row) => ('hit' in row ? 'hit' : 'namespace')}
+        onEndReached={rows.length >= limit ? showMore : undefined}
+        onEndReachedThreshold={3}
+        keyboardDismissMode="on-drag"
+      />
+      {values.status}
+      {menu}
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import { Screen, Section } from '../../ui';
+import { ListViewSection } from '../keys';
 import { LicenceSection } from '../pro';
 import { RememberingSection } from '../remembering';
 import { AppLockRow } from '../status';
@@ -12,6 +13,7 @@ export function SettingsScreen() {
       <IdentitiesSection />
       <WithdrawalSection />
       <LicenceSection />
+      <ListViewSection />
       <RememberingSection />
       <Section title="Security">
         <AppLockRow />

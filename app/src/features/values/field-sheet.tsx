@@ -121,6 +121,7 @@ export function FieldSheet({
       <Button
         grow
         label={flag ? `Set to ${flag.oppositeWord}` : 'Review'}
+        shortcut="review"
         variant="primary"
         disabled={offline || !edit || changesNothing}
         onPress={() => submit(onReview)}

@@ -25,6 +25,7 @@ export function TextSheet({ name, text, offline, onReview, ...controls }: Props)
       footer={
         <Button
           label="Review"
+          shortcut="review"
           variant="primary"
           disabled={offline || !hasTyped || isBroken}
           onPress={() => onReview(fromEditable(text, input))}

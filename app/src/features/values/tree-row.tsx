@@ -10,6 +10,7 @@ import {
   Icon,
   IconButton,
   makeStyles,
+  rowProps,
   space,
   SwitchMark,
   Text,
@@ -49,6 +50,7 @@ export function TreeRow({ node, mark, isRevealed, offline, ...actions }: Props) 
   return (
     <View style={[styles.row, isRevealed && styles.revealed]}>
       <Touchable
+        {...rowProps()}
         label={mark ? `${name}, not saved` : name}
         aria-expanded={fold ? fold === 'open' : undefined}
         onPress={fold ? onFold : onOpen}

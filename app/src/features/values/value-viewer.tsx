@@ -21,6 +21,7 @@ import {
   Spinner,
   Stack,
   Text,
+  useLayout,
 } from '../../ui';
 import { CodeText } from './code-text';
 import { DecodedNotice } from './decoded-notice';
@@ -40,6 +41,8 @@ const ROWS_PER_PAGE = 600;
 const HEX_PREVIEW_BYTES = 4096;
 /** The room that sixteen bytes a row need. */
 const WIDE_HEX = 560;
+/** In a pane, tabs do not stretch. */
+const TAB_WIDTH = 88;
 
 type Props = {
   /** The key's name. */
@@ -54,6 +57,7 @@ type Props = {
 /** Every view of one value, as a virtualised list that fills its parent. */
 export function ValueViewer({ name, value, header, tree, editing }: Props) {
   const views = useMemo(() => viewsOf(value), [value]);
+  const isPhone = useLayout() === 'stack';
   const { label } = useSnapshot(viewChoice);
   const chosen = views.find((view) => view.label === label) ?? plainView(value);
 
@@ -161,13 +165,15 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
           <Stack padded style={styles.header}>
             {header}
             {views.length > 1 && (
-              <Segmented
-                label="View as"
-                role="tab"
-                options={views.map((option) => ({ value: option.label, label: option.label }))}
-                value={chosen.label}
-                onChange={chooseView}
-              />
+              <Box style={isPhone ? null : { maxWidth: views.length * TAB_WIDTH }}>
+                <Segmented
+                  label="View as"
+                  role="tab"
+                  options={views.map((option) => ({ value: option.label, label: option.label }))}
+                  value={chosen.label}
+                  onChange={chooseView}
+                />
+              </Box>
             )}
             {chosen.kind === 'decoded' && <DecodedNotice decoded={decoded} />}
             {view.kind === 'tree' && (

@@ -11,6 +11,7 @@ type Props = Omit<PageSettings, 'look'> & {
   /** The page has changed `draft`. */
   onEdit: () => void;
   onFocusChange: (focused: boolean) => void;
+  onReview: () => void;
 };
 
 /** A page that the system keeps killing, for its memory, is not started again unasked. */
@@ -25,6 +26,7 @@ export const CodeEditor = memo(function CodeEditor({
   draft,
   onEdit,
   onFocusChange,
+  onReview,
   ...settings
 }: Props) {
   const theme = useTheme();
@@ -85,6 +87,7 @@ export const CodeEditor = memo(function CodeEditor({
           }}
           onReady={() => setLife((last) => ({ ...last, ready: true }))}
           onFocusChange={onFocusChange}
+          onReview={onReview}
           dom={{
             style: styles.fill,
             // The page scrolls its own text, and the app's frame makes room for the keyboard.

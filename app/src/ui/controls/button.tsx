@@ -5,6 +5,7 @@ import { Span, Text } from '../text/text';
 import type { Ink, Theme } from '../theme/themes';
 import { radius, space, touchTarget, typography } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
+import { shortcutProps } from './keyboard';
 import { Touchable } from './touchable';
 
 /** What a notice, a state or a toast offers to do next. */
@@ -31,6 +32,8 @@ type Props = Action & {
   /** Takes a share of the free space in a row. */
   grow?: boolean;
   busy?: boolean;
+  /** Cmd or Ctrl-Enter presses it. It is for a button that opens a review, and never for Confirm. */
+  shortcut?: 'review';
   disabled?: boolean;
   /** For a label that needs its context spelled out. It should start with the label. */
   accessibilityLabel?: string;
@@ -45,6 +48,7 @@ export function Button({
   compact,
   grow,
   busy,
+  shortcut,
   disabled,
   accessibilityLabel = detail ? `${label} ${detail}` : label,
 }: Props) {
@@ -55,6 +59,7 @@ export function Button({
 
   return (
     <Touchable
+      {...shortcutProps(shortcut)}
       label={accessibilityLabel}
       onPress={onPress}
       disabled={disabled || busy}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -13,15 +13,31 @@ import { useTheme } from '../theme/use-theme';
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   /** The accessible name. */
   label: string;
+  /** Read after the name. It may change, as the name should not while it has the focus. */
+  description?: string;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
 /** The base of every control: a name, a role, and visible pressed, hovered and focused states. */
-export function Touchable({ label, role = 'button', onPress, style, children, ...props }: Props) {
+export function Touchable({
+  label,
+  description,
+  role = 'button',
+  onPress,
+  style,
+  children,
+  ...props
+}: Props) {
   const theme = useTheme();
   const [hovered, setHovered] = useState(false);
+  const descriptionId = useId();
+  // react-native-web takes a description only from another element.
+  const isWeb = Platform.OS === 'web';
+  const described = isWeb
+    ? { 'aria-describedby': descriptionId }
+    : { 'aria-valuetext': description };
 
   // react-native-web lets the space bar press buttons only.
   const pressOnSpace: PressableProps['onKeyDown'] = (event) => {
@@ -33,10 +49,11 @@ export function Touchable({ label, role = 'button', onPress, style, children, ..
   return (
     <Pressable
       {...props}
+      {...(description ? described : null)}
       role={role}
       aria-label={label}
       onPress={() => onPress?.()}
-      onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressOnSpace : undefined}
+      onKeyDown={isWeb && role !== 'button' ? pressOnSpace : undefined}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={[{ overflow: 'hidden', outlineColor: theme.accent, outlineOffset: -2 }, style]}
@@ -44,6 +61,9 @@ export function Touchable({ label, role = 'button', onPress, style, children, ..
       {({ pressed }) => (
         <>
           {children}
+          {isWeb && !!description && (
+            <View id={descriptionId} aria-label={description} style={styles.unseen} />
+          )}
           {(pressed || hovered) && !props.disabled && (
             <View
               style={[styles.veil, { backgroundColor: theme[pressed ? 'pressed' : 'hovered'] }]}
@@ -56,5 +76,6 @@ export function Touchable({ label, role = 'button', onPress, style, children, ..
 }
 
 const styles = StyleSheet.create({
+  unseen: { display: 'none' },
   veil: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
+import { shortcutProps } from '../controls/keyboard';
 import { Icon, type Glyph } from '../text/icon';
 import { makeStyles } from '../theme/make-styles';
 import { radius, space, touchTarget, typography } from '../theme/tokens';
@@ -17,12 +18,14 @@ type Props = {
   placeholder?: string;
   icon?: Glyph;
   autoFocus?: boolean;
+  shortcut?: 'filter' | 'go-to';
 };
 
 export function SearchField({
   label,
   placeholder = label,
   icon = Search,
+  shortcut = 'filter',
   onSubmit,
   ...input
 }: Props) {
@@ -36,6 +39,7 @@ export function SearchField({
       <Icon icon={icon} size={18} />
       <TextInput
         {...verbatimInput()}
+        {...shortcutProps(shortcut)}
         {...input}
         aria-label={label}
         placeholder={placeholder}

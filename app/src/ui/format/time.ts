@@ -32,8 +32,11 @@ export function formatRelative(time: number, now: number): string {
 const clock = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
 /** `14:05`, in the device's time zone. */
-export function formatTime(time: number): string {
-  return new Date(time).toLocaleTimeString('en-US', clock);
+export function formatTime(time: number, { withSeconds = false } = {}): string {
+  return new Date(time).toLocaleTimeString('en-US', {
+    ...clock,
+    second: withSeconds ? '2-digit' : undefined,
+  });
 }
 
 /** `14:05` today, and `Jan 6, 14:05` on any other day. */

@@ -5,12 +5,17 @@ import { hairline, readableWidth, space } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
 import { useFooterLayout } from './footer-heights';
 
-export function Footer({ children, isBeside }: { children: ReactNode; isBeside?: boolean }) {
+type Props = { children: ReactNode; isBeside?: boolean; isWide?: boolean };
+
+export function Footer({ children, isBeside, isWide }: Props) {
   const styles = useStyles();
   const inPane = useLayout() !== 'stack';
   return (
     <View style={isBeside ? styles.beside : styles.below}>
-      <View onLayout={useFooterLayout()} style={[styles.content, inPane && styles.level]}>
+      <View
+        onLayout={useFooterLayout()}
+        style={[styles.content, inPane && styles.level, isWide && styles.wide]}
+      >
         {children}
       </View>
     </View>
@@ -33,6 +38,7 @@ const useStyles = makeStyles((theme) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  wide: { maxWidth: '100%' },
   // Footers of one row are level with their neighbours'.
   level: { minHeight: 72, justifyContent: 'center' },
 }));

@@ -3,8 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
+import { shortened } from '../text/shortened';
 import { StoredText } from '../text/stored-text';
 import { Text } from '../text/text';
+import { visibleText } from '../text/visible-text';
 import { space } from '../theme/tokens';
 import { WayBackContext } from './way-back';
 
@@ -21,6 +23,9 @@ const waysBack = {
   close: { label: 'Close', icon: X, size: 22 },
 };
 
+/** A stored title wraps. Past about two lines of a phone, it loses its middle. */
+export const LONGEST_TITLE = 48;
+
 // Like the platforms' own bars, the header grows less than the content does.
 const maxFontScale = 1.4;
 
@@ -33,7 +38,13 @@ export function Header({ title, storedTitle, subtitle, actions }: HeaderProps) {
       {wayBack && <IconButton {...waysBack[wayBack.kind]} onPress={wayBack.onPress} />}
       <View style={[styles.titles, !wayBack && styles.inset]}>
         {storedTitle ? (
-          <StoredText {...heading} text={title} style={styles.storedTitle} />
+          <StoredText
+            {...heading}
+            aria-label={visibleText(title)}
+            text={shortened(title, LONGEST_TITLE)}
+            wrap
+            style={[styles.storedTitle, title.length > LONGEST_TITLE / 2 && styles.longTitle]}
+          />
         ) : (
           <Text {...heading} variant={wayBack || subtitle ? 'heading' : 'title'} numberOfLines={1}>
             {title}
@@ -66,5 +77,6 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, paddingRight: space.xs, paddingVertical: space.xs },
   inset: { paddingLeft: space.md },
-  storedTitle: { fontSize: 15, lineHeight: 22, fontWeight: '700' },
+  storedTitle: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
+  longTitle: { fontSize: 13, lineHeight: 17 },
 });

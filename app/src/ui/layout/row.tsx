@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CheckMark } from '../controls/check-mark';
+import { rowProps, type Point } from '../controls/keyboard';
 import { Touchable } from '../controls/touchable';
 import { Icon, type Glyph } from '../text/icon';
 import { Text } from '../text/text';
@@ -23,6 +24,8 @@ type Tick = {
 
 type Props = Named & {
   subtitle?: ReactNode;
+  /** What a screen reader says after the name. */
+  description?: string;
   icon?: Glyph;
   leading?: ReactNode;
   /** A short fact at the far end, such as a count. */
@@ -46,6 +49,8 @@ type Props = Named & {
   disabled?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
+  /** A right click, in a browser. */
+  onMenu?: (at: Point) => void;
 };
 
 /** A full-width row, which a screen reader hears as one phrase. */
@@ -68,7 +73,9 @@ export function Row(props: Props) {
       {props.tick && <RowTick {...props.tick} />}
       {onPress ? (
         <Touchable
+          {...rowProps(props.onMenu)}
           label={label}
+          description={props.description}
           role={checked === undefined ? 'button' : 'checkbox'}
           aria-checked={checked}
           aria-expanded={expanded}
@@ -158,7 +165,7 @@ const useStyles = makeStyles((theme) => ({
   },
   tick: { justifyContent: 'center', paddingLeft: space.lg, paddingRight: space.md },
   afterTick: { paddingLeft: 0 },
-  dense: { paddingVertical: 5 },
+  dense: { paddingVertical: space.xs },
   beforeAction: { paddingRight: 0 },
   disabled: { opacity: 0.5 },
   words: { flex: 1, gap: 2 },

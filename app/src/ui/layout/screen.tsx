@@ -13,13 +13,23 @@ type Props = Partial<HeaderProps> & {
   body?: BodyKind;
   /** The main action, within reach of a thumb and above the keyboard. */
   footer?: ReactNode;
+  /** The footer is as wide as a body of full-width rows, and not as a form. */
+  wideFooter?: boolean;
   children?: ReactNode;
 };
 
 /** Puts the footers of the screens inside it beside their bodies. */
 export const FooterBesideContext = createContext(false);
 
-export function Screen({ title, pinned, body = 'padded', footer, children, ...header }: Props) {
+export function Screen({
+  title,
+  pinned,
+  body = 'padded',
+  footer,
+  wideFooter,
+  children,
+  ...header
+}: Props) {
   const styles = useStyles();
   const cramped = useIsCramped();
   const isBeside = useContext(FooterBesideContext);
@@ -36,7 +46,11 @@ export function Screen({ title, pinned, body = 'padded', footer, children, ...he
       )}
       <View collapsable={false} style={[styles.rest, isBeside && styles.sideBySide]}>
         <Body kind={body}>{children}</Body>
-        {footer && <Footer isBeside={isBeside}>{footer}</Footer>}
+        {footer && (
+          <Footer isBeside={isBeside} isWide={wideFooter}>
+            {footer}
+          </Footer>
+        )}
       </View>
     </View>
   );

@@ -1,12 +1,17 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import type { Action } from '../controls/button';
 import { IconButton } from '../controls/icon-button';
+import type { Point } from '../controls/keyboard';
 import { Badge } from '../feedback/badge';
 import type { HeaderProps } from '../layout/header';
 import { Row } from '../layout/row';
 import type { Glyph } from '../text/icon';
+import { StoredText } from '../text/stored-text';
+import { visibleText } from '../text/visible-text';
+import { space } from '../theme/tokens';
+import { Overlay } from './overlay';
 import { Sheet } from './sheet';
 
 export type MenuItem = Action & {
@@ -26,6 +31,25 @@ type Props = {
   onClose: () => void;
 };
 
+type RowsProps = { items: readonly MenuItem[]; onChoose: (item: MenuItem) => void };
+
+function MenuRows({ items, onChoose }: RowsProps) {
+  return items.map((item, index) => (
+    <Row
+      key={item.label}
+      title={item.label}
+      label={item.label}
+      subtitle={item.description}
+      icon={item.icon}
+      tone={item.destructive ? 'danger' : undefined}
+      trailing={item.badge && <Badge label={item.badge} tone="accent" />}
+      undivided={index === items.length - 1}
+      disabled={item.disabled}
+      onPress={() => onChoose(item)}
+    />
+  ));
+}
+
 export function Menu({ items, ...sheet }: Props) {
   const chosen = useRef<MenuItem>(null);
 
@@ -44,21 +68,29 @@ export function Menu({ items, ...sheet }: Props) {
 
   return (
     <Sheet {...sheet} body="rows" onDismiss={runChosen}>
-      {items.map((item, index) => (
-        <Row
-          key={item.label}
-          title={item.label}
-          label={item.label}
-          subtitle={item.description}
-          icon={item.icon}
-          tone={item.destructive ? 'danger' : undefined}
-          trailing={item.badge && <Badge label={item.badge} tone="accent" />}
-          undivided={index === items.length - 1}
-          disabled={item.disabled}
-          onPress={() => choose(item)}
-        />
-      ))}
+      <MenuRows items={items} onChoose={choose} />
     </Sheet>
+  );
+}
+
+type ContextProps = Pick<Props, 'title' | 'items' | 'onClose'> & { at: Point };
+
+/** A menu at the pointer. Its title is the stored name of what was clicked. */
+export function ContextMenu({ title, items, at, onClose }: ContextProps) {
+  function choose(item: MenuItem) {
+    onClose();
+    item.onPress();
+  }
+
+  return (
+    <Overlay label={visibleText(title)} visible onClose={onClose} placement={at}>
+      <View style={styles.contextTitle}>
+        <StoredText text={title} variant="monoSmall" color="muted" />
+      </View>
+      <ScrollView>
+        <MenuRows items={items} onChoose={choose} />
+      </ScrollView>
+    </Overlay>
   );
 }
 
@@ -91,3 +123,7 @@ export function MenuButton({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  contextTitle: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

@@ -4,12 +4,14 @@ import {
   Modal,
   Platform,
   Pressable,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Point } from '../controls/keyboard';
 import { PaddedContext } from '../layout/row-inset';
 import { makeStyles } from '../theme/make-styles';
 import { hairline, radius, space } from '../theme/tokens';
@@ -22,20 +24,25 @@ type Props = {
   onClose: () => void;
   /** iOS only: the overlay has gone, and something else may be presented. */
   onDismiss?: () => void;
-  placement: 'bottom' | 'center';
+  /** At a point it dims nothing, and moves only as far as the window needs. */
+  placement: 'bottom' | 'center' | Point;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
+
+const FLOATING_WIDTH = 300;
 
 /** A panel over a dimmed app. A tap outside, Escape and Android's back button all close it. */
 export function Overlay({ label, visible, onClose, onDismiss, placement, style, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const locked = useContext(LockedContext);
   // Android puts the newest window on top, so one that is asked for behind the lock waits.
   const [open, setOpen] = useState(visible && !locked);
   if (open !== visible && !(visible && locked)) setOpen(visible);
   const docked = placement === 'bottom';
+  const at = typeof placement === 'object' ? placement : null;
   const clearOfBars = {
     marginTop: insets.top,
     marginRight: insets.right,
@@ -61,15 +68,20 @@ export function Overlay({ label, visible, onClose, onDismiss, placement, style, 
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={styles.scrim}
+          style={[styles.scrim, at && styles.clear]}
         >
-          <View style={[docked ? styles.bottom : styles.center, clearOfBars]}>
+          <View style={[at ? styles.atPoint : docked ? styles.bottom : styles.center, clearOfBars]}>
+            {at && <View style={{ height: at.y, flexShrink: 1 }} />}
             <View
               aria-hidden={locked}
               onAccessibilityEscape={onClose}
               style={[
                 styles.panel,
                 docked && [styles.docked, { paddingBottom: insets.bottom }],
+                at && [
+                  styles.floating,
+                  { marginLeft: Math.min(at.x, width - FLOATING_WIDTH - space.sm) },
+                ],
                 locked && styles.blank,
                 style,
               ]}
@@ -87,6 +99,9 @@ export function Overlay({ label, visible, onClose, onDismiss, placement, style, 
 
 const useStyles = makeStyles((theme) => ({
   scrim: { flex: 1, backgroundColor: theme.scrim },
+  clear: { backgroundColor: 'transparent' },
+  atPoint: { flex: 1, paddingBottom: space.sm },
+  floating: { width: FLOATING_WIDTH, maxHeight: '100%', flexShrink: 0, borderRadius: radius.md },
   bottom: { flex: 1, justifyContent: 'flex-end', paddingTop: space.xxl },
   center: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   outside: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, cursor: 'auto' },

@@ -27,7 +27,7 @@ export {
 } from './plan';
 export type { Selection } from './planners/find-keys';
 export { planCopy, planRename } from './planners/plan-copy';
-export { isJustRead, planFlip, type Flip } from './planners/plan-flip';
+export { isJustRead, planFlip, planSetFlag, type Flip } from './planners/plan-flip';
 export {
   findNamedKeys,
   mirrorProblem,

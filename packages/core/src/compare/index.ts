@@ -10,3 +10,10 @@ export {
   tickKey,
   type SyncTicks,
 } from './sync-ticks';
+export {
+  startWatch,
+  WATCH_EVERY_MS,
+  WATCH_FOR_MS,
+  type Watch,
+  type WatchedChange,
+} from './watch-key';

@@ -8,6 +8,7 @@ export {
 } from './bytes';
 export { compareKeys } from './compare-keys';
 export { expiryProblem, hasExpired, type Expiry } from './expiry';
+export { fitName, type NameForks } from './fit-name';
 export type { KeyEntry } from './key-entry';
 export type { KeyRecord } from './key-record';
 export {

@@ -26,9 +26,12 @@ export const looksIntact = (text: string) =>
 
 const lenientDecoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
+/** With U+FFFD for whatever is not UTF-8. */
+export const readAsText = (bytes: Uint8Array) => lenientDecoder.decode(bytes);
+
 /** Whether `text` is what a bulk read would make of these bytes. */
 export function isTextOf(bytes: Uint8Array, text: string): boolean {
-  const decoded = lenientDecoder.decode(bytes);
+  const decoded = readAsText(bytes);
   return decoded === text || decoded === BYTE_ORDER_MARK + text;
 }
 

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { fitName } from '../model/fit-name';
 import { inScope } from '../model/key-scope';
 import { createKeyIndex } from './key-index';
-import { countKeys, scopeEntries, scopePath, treeRows } from './key-tree';
+import { chainOf, countKeys, forksOf, scopeEntries, scopePath, treeRows } from './key-tree';
 
 const entry = (name) => ({ name, expiration: null, metadata: null });
 const byBytes = (a, b) => Buffer.compare(Buffer.from(a), Buffer.from(b));
@@ -81,6 +82,88 @@ describe('the tree', () => {
       ['constructor', 1],
       ['toString', 1],
     ]);
+  });
+});
+
+describe('a chain', () => {
+  it('runs as far as one branch holds every key, in any key set', () => {
+    fc.assert(
+      fc.property(names, (all) => {
+        const index = indexOf(all);
+        for (const [segment, count] of rowsOf(index, branch()).filter(Array.isArray)) {
+          const { segments } = chainOf(index, branch(), segment);
+          expect(countKeys(index, branch(...segments))).toBe(count);
+          const below = rowsOf(index, branch(...segments));
+          expect(below.length > 1 || typeof below[0] === 'string').toBe(true);
+        }
+      }),
+      { seed: 4 },
+    );
+  });
+
+  it('is spelled as its keys are, unless they differ', () => {
+    const index = indexOf([
+      'https://shop.example.com/a',
+      'https://shop.example.com/b',
+      'x:y/z:1',
+      'x/y/z/2',
+    ]);
+    expect(chainOf(index, branch(), 'https')).toMatchObject({
+      segments: ['https', '', '', 'shop.example.com'],
+      separators: [':', '/', '/'],
+    });
+    expect(chainOf(index, branch(), 'x').separators).toEqual([null, '/']);
+  });
+});
+
+describe('a name that does not fit', () => {
+  const fitAll = (all, room, stem = 0) => {
+    const index = indexOf(all);
+    return all.map((key) => fitName(key, forksOf(index, key, stem), room).text);
+  };
+  const BUILD = 'build-3f2a9c41d07be5566a1f0c8d2e7b49a0c1-';
+
+  it('loses the prefix that 1,500 keys share', () => {
+    const own = Array.from({ length: 1500 }, (_, at) => `page${at}.bundle.min.js`);
+    expect(
+      fitAll(
+        own.map((it) => BUILD + it),
+        30,
+      ),
+    ).toEqual(own.map((it) => `…${it}`));
+  });
+
+  it('keeps what tells one build from another, and from the other keys', () => {
+    const keys = ['05', '06'].flatMap((day) =>
+      ['app.js', 'vendor.js'].map((file) => `release-2027-01-${day}-${BUILD}${file}`),
+    );
+    expect(fitAll([...keys, 'config'], 30)).toEqual([
+      'releas…05-buil…app.js',
+      'releas…05-buil…vendor.js',
+      'releas…06-buil…app.js',
+      'releas…06-buil…vendor.js',
+      'config',
+    ]);
+  });
+
+  it('loses its branch first, and then the middle of its own part', () => {
+    const key = 'session:0123456789abcdefghijklmnopqrstuvwxyz';
+    expect(fitAll([key], 44, 8)).toEqual([key]);
+    expect(fitAll([key], 40, 8)).toEqual([`…${key.slice(8)}`]);
+    expect(fitAll([key], 20, 8)).toEqual(['…0123456789…stuvwxyz']);
+  });
+
+  it('never looks like another, and splits no character', () => {
+    const part = fc.constantFrom('a', 'b', '-', 'aaaaaaaaaaaaaaaa', '😀😀😀😀😀', '😁', BUILD);
+    const long = fc.string({ unit: part, minLength: 1, maxLength: 6 });
+    fc.assert(
+      fc.property(fc.uniqueArray(long, { maxLength: 30 }), fc.nat(60), (all, room) => {
+        const fitted = fitAll(all, room);
+        expect(new Set(fitted).size).toBe(all.length);
+        expect(fitted.filter((it) => !it.isWellFormed())).toEqual([]);
+      }),
+      { seed: 5, numRuns: 1000 },
+    );
   });
 });
 

@@ -1,5 +1,7 @@
+import type { NameForks } from '../model/fit-name';
 import type { KeyEntry } from '../model/key-entry';
 import { SEPARATORS, splitKey, type NameScope } from '../model/key-scope';
+import { cutPoint } from '../values/cut-point';
 import type { KeyIndex, KeyRange } from './key-index';
 
 export type TreeRow =
@@ -54,6 +56,51 @@ export function* treeRows(index: KeyIndex, scope: NameScope): Generator<TreeRow,
       at = children.find(({ start }) => start === at)!.end;
     }
   }
+}
+
+/** A branch, with each branch below it that holds all its loaded keys. */
+export type Chain = {
+  segments: string[];
+  /** The separator before each further segment, or `null` where its keys have both. */
+  separators: (string | null)[];
+  /** The name of its first key. */
+  firstName: string;
+};
+
+/** The chain that starts at one branch row of a level. */
+export function chainOf(index: KeyIndex, scope: NameScope, segment: string): Chain {
+  let runs = childRuns(index, scopeRuns(index, scope), segment);
+  const firstName = index.entries()[runs[0]!.start]!.name;
+  const [segments, places] = [[segment], [] as number[]];
+  for (;;) {
+    const from = runs[0]!.stem.length;
+    const end = nextSeparator(firstName, from);
+    const below = end === -1 ? [] : childRuns(index, runs, firstName.slice(from, end));
+    if (total(below) < total(runs)) break;
+    segments.push(firstName.slice(from, end));
+    places.push(from - 1);
+    runs = below;
+  }
+  const separatorAt = (at: number) =>
+    runs.every(({ stem }) => stem[at] === firstName[at]) ? firstName[at]! : null;
+  return { segments, separators: places.map(separatorAt), firstName };
+}
+
+/** Where a loaded name parts from the others that share its first `stem` characters. */
+export function forksOf(index: KeyIndex, name: string, stem: number): NameForks {
+  const entries = index.entries();
+  const forks: number[] = [];
+  let range = index.range(name.slice(0, stem));
+  for (let at = stem; range.end - range.start > 1 && at < name.length;) {
+    // In sorted names, what the first and the last share, all do.
+    const [first, last] = [entries[range.start]!.name, entries[range.end - 1]!.name];
+    while (at < name.length && first[at] === last[at]) at++;
+    at = cutPoint(name, at);
+    forks.push(at);
+    at += name.codePointAt(at)! > 0xffff ? 2 : 1;
+    range = index.range(name.slice(0, at), range);
+  }
+  return { stem, forks };
 }
 
 function scopeRuns(index: KeyIndex, scope: NameScope): Run[] {

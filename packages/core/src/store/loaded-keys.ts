@@ -1,8 +1,18 @@
+import type { NameForks } from '../model/fit-name';
 import type { KeyEntry } from '../model/key-entry';
 import type { NameScope } from '../model/key-scope';
 import { firstGap, type Coverage } from './first-gap';
 import { createKeyIndex, type KeyIndex } from './key-index';
-import { branchPrefix, countKeys, scopeEntries, treeRows, type TreeRow } from './key-tree';
+import {
+  branchPrefix,
+  chainOf,
+  countKeys,
+  forksOf,
+  scopeEntries,
+  treeRows,
+  type Chain,
+  type TreeRow,
+} from './key-tree';
 
 /** The keys of a namespace as they stood at one moment. Later pages never change it. */
 export type LoadedKeys = {
@@ -17,6 +27,9 @@ export type LoadedKeys = {
   /** The prefix that most of a branch's keys have. */
   prefixOf(segments: string[]): string;
   rows(scope: NameScope): Generator<TreeRow, undefined>;
+  /** The single branches that a branch row leads through, as far as its keys are loaded. */
+  chainOf(scope: NameScope, segment: string): Chain;
+  forksOf(name: string, stem: number): NameForks;
   /** The same listing, with only these of its keys. */
   only(entries: KeyEntry[]): LoadedKeys;
 };
@@ -38,6 +51,8 @@ export function loadedKeys(coverage: Coverage, hasMarks: boolean): LoadedKeys {
     isComplete: (scope, child) => firstGap(coverage, scope, child) === null,
     prefixOf: (segments) => branchPrefix(index, segments),
     rows: (scope) => treeRows(index, scope),
+    chainOf: (scope, segment) => chainOf(index, scope, segment),
+    forksOf: (name, stem) => forksOf(index, name, stem),
     only: (entries) => loadedKeys({ ...coverage, index: createKeyIndex(entries) }, hasMarks),
   };
 }

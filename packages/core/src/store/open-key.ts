@@ -21,7 +21,7 @@ export type ShownKey = LoadedKey | Extract<Reading, { kind: 'large' }> | { kind:
 /** Why what is shown may not be what the key holds. `like-replaced` is lag, or a rollback. */
 export type Doubt = Pending['why'] | 'like-replaced';
 
-const doubtOf = ({ pending, likeReplaced }: Answer): Doubt | null =>
+export const doubtOf = ({ pending, likeReplaced }: Answer): Doubt | null =>
   pending?.why ?? (likeReplaced ? 'like-replaced' : null);
 
 export type OpenKeyState = {

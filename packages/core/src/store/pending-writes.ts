@@ -124,7 +124,7 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
       ...{ lost, until, shownAt: shown.get(write) },
     }));
     const { isShown, ...verdict } = weighAnswer(writes, answer, asked, serverNow());
-    for (const { write } of isShown ? history : [])
+    for (const { write } of isShown && !asked.settlesNothing ? history : [])
       shown.set(write, shown.get(write) ?? clock.now());
     return verdict;
   }

@@ -13,6 +13,7 @@ import { createListing, type Listing } from './listing';
 import { createOpenKey, type OpenKey } from './open-key';
 import { createPendingWrites, type OwnWrite, type Writer } from './pending-writes';
 import { bestKnown, type Answer } from './reader';
+import { createRowValues, ROW_READS_UNASKED, type RowBudget, type RowValues } from './row-values';
 import { createServerHabits } from './server-habits';
 
 /** Cloudflare, with what this session knows of it. */
@@ -33,6 +34,8 @@ type Known = {
   bookmarks: Bookmarks;
   /** `screens` counts the holders that the user opened, and so not pins. */
   openKeys: Map<string, { key: OpenKey; holders: number; screens: number }>;
+  /** Made when a screen first asks. */
+  rowValues?: RowValues;
   /** Ends the checks that run by themselves. */
   life: AbortController;
 };
@@ -72,7 +75,10 @@ export type Store = {
   /** Asking sends nothing: `holdKey` loads it. */
   openKey(namespace: Namespace, name: string): OpenKey;
   holdKey(namespace: Namespace, name: string, options?: { byItself: boolean }): () => void;
-  /** Passes what reads have found on to the listing and the open keys. */
+  /** The starts of the values that lists show. Asking sends nothing. */
+  rowValues(namespace: Namespace): RowValues;
+  rowBudget: RowBudget;
+  /** Passes what reads have found on to the listing, the open keys and the rows. */
   learn(namespace: Namespace, answers: ReadonlyMap<string, Answer>): void;
   /** The executor's to call. */
   noteWrites(namespace: Namespace, writer: Writer, writes: OwnWrite[], news: WriteNews): void;
@@ -172,6 +178,12 @@ export function withStore(api: Api): Kv {
     wasListed: (namespace, name) =>
       (store.loadedEntry(namespace, name) ?? store.bookmarks(namespace).find(name)) !== undefined,
 
+    rowBudget: proxy({ readsLeft: ROW_READS_UNASKED }),
+    rowValues(namespace) {
+      const known = knownOf(namespace);
+      return (known.rowValues ??= createRowValues(kv, namespace, known.listing));
+    },
+
     holdListing(namespace) {
       const known = knownOf(namespace);
       known.holders++;
@@ -209,17 +221,20 @@ export function withStore(api: Api): Kv {
     learn(namespace, answers) {
       const known = knownOf(namespace);
       const { keys, listedAt } = known.listing.state;
+      const current = new Map<string, Answer>();
       const changes = [...answers].flatMap(([name, answer]) => {
         if (pending.wroteSince(namespace.id, name, answer.moment ?? Infinity)) return [];
         heldKey(known, name)?.learn(answer);
         for (const listener of readListeners) listener(namespace.id, name, bestKnown(answer));
         if (answer.at < (listedAt ?? -Infinity)) return [];
+        current.set(name, answer);
         const listed = keys.find(name);
         const entry = entryAfter(answer, listed, pending.lastWrite(namespace.id, name));
         const belongs = listed !== null || keys.isComplete({ kind: 'prefix', prefix: name });
         return belongs && !isSameEntry(listed, entry) ? { name, entry } : [];
       });
       known.listing.apply(changes);
+      known.rowValues?.learn(current);
       const stillPending = [...answers].filter(([, { pending }]) => pending !== null);
       const shown = stillPending.flatMap(([name]) => (heldKey(known, name) ? name : []));
       for (const name of shown) check(known, [name]);
@@ -235,8 +250,9 @@ export function withStore(api: Api): Kv {
         const wantsCheck = (news.check || open) && !news.lost && isWorthChecking(write);
         if (wantsCheck) check(known, [write.name]);
       }
-      if (news.lost) return;
       const isOlder = (news.seenAt ?? Infinity) < (known.listing.state.listedAt ?? -Infinity);
+      if (!isOlder) known.rowValues?.noteWrites(writes, news);
+      if (news.lost) return;
       if (known.listing.hasListed() && !isOlder) {
         known.listing.apply(
           writes.map(({ name, after }) => ({ name, entry: after && toEntry(after) })),
@@ -256,9 +272,10 @@ export function withStore(api: Api): Kv {
     },
 
     forget(isGone) {
-      for (const { namespace, listing, openKeys, life } of namespaces.values()) {
+      for (const { namespace, listing, openKeys, rowValues, life } of namespaces.values()) {
         if (!isGone(namespace)) continue;
         life.abort();
+        rowValues?.close();
         listing.clear();
         for (const { key } of openKeys.values()) key.close();
         pending.forget(namespace.id);

@@ -23,7 +23,12 @@ export type Verdict = { pending: Pending | null; likeReplaced: boolean };
 export type ExpirationSource = 'value' | 'listing' | 'hint';
 
 /** `at` is when an answer was asked for. */
-export type Asked = { at: number; expirationFrom: ExpirationSource };
+export type Asked = {
+  at: number;
+  expirationFrom: ExpirationSource;
+  /** The answer is only a part of the record, so a write that it seems to show stays pending. */
+  settlesNothing?: boolean;
+};
 
 /** A write of the app's. `replaced` is left out where the key was not read first. */
 type Write = {

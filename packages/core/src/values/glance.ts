@@ -33,7 +33,7 @@ function flagsIn(text: string): FieldFlag[] {
   });
 }
 
-export function glanceAt(name: string, { text, type }: InspectedValue): Glance {
+export function glanceAt(name: string, { text, type }: Omit<InspectedValue, 'bytes'>): Glance {
   const flag = text === null ? null : readFlag(text);
   const hasFields = !flag && type === 'json' && text !== null && text.length <= MAX_WALKED_CHARS;
   const cut = text?.slice(0, cutPoint(text, START_CHARS));

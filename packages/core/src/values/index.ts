@@ -52,3 +52,9 @@ export { RIGHT_TO_LEFT } from './reveal-span';
 export { atOnce, type Lazy, type Row, type Span, type SpanKind } from './row';
 export { textRows } from './text-rows';
 export { hasUnixTimes, withDates } from './unix-times';
+export {
+  metadataColumns,
+  metadataFields,
+  metadataRest,
+  type MetadataColumns,
+} from './metadata-fields';

@@ -1,7 +1,7 @@
 'use dom';
 
 import { IS_DOM, type DOMProps } from 'expo/dom';
-import { useState } from 'react';
+import { useState, type KeyboardEvent } from 'react';
 import { reveal } from './extensions';
 import { FindBar } from './find-bar';
 import { KeyBar } from './key-bar';
@@ -25,6 +25,14 @@ export default function EditorPage(props: Props) {
     setIsFocused(focused);
   }
 
+  function reviewOnShortcut(event: KeyboardEvent) {
+    if (event.key !== 'Enter' || !(event.metaKey || event.ctrlKey)) return;
+    // CodeMirror would add a line.
+    event.preventDefault();
+    event.stopPropagation();
+    if (!event.repeat) props.onReview();
+  }
+
   function showProblem() {
     if (!view || !problem) return;
     const anchor = Math.min(problem.to, view.state.doc.length);
@@ -39,6 +47,7 @@ export default function EditorPage(props: Props) {
     <div
       className="code-editor"
       style={lookVariables(props.look)}
+      onKeyDownCapture={reviewOnShortcut}
       onFocus={() => noteFocus(true)}
       onBlur={(event) => noteFocus(event.currentTarget.contains(event.relatedTarget))}
     >

@@ -27,4 +27,6 @@ export type PageCalls = {
   sendChanges(revision: number, length: number, changes: TextChange[]): Promise<boolean>;
   onReady(): void;
   onFocusChange(focused: boolean): void;
+  /** Cmd or Ctrl-Enter, which on a tablet only a web view can hear. */
+  onReview(): void;
 };

@@ -1,9 +1,13 @@
-import { encodeUtf8 } from '../../model/bytes';
+import { decodeUtf8, encodeUtf8 } from '../../model/bytes';
 import type { KeyRecord } from '../../model/key-record';
+import { KvError } from '../../model/kv-error';
 import type { Namespace } from '../../model/namespace';
+import { toStoredValue, valueBytes } from '../../model/stored-value';
 import type { Kv } from '../../store/store';
+import { readFlag } from '../../values/flag';
 import type { KeyPlan } from '../plan';
-import { planWrite } from './plan-key';
+import { note } from './define-plan';
+import { planOfKeys, planWrite, putOf, readPlace, type KeyAddress } from './plan-key';
 
 /** An older value is read again for its review. */
 const TRUSTED_MS = 60_000;
@@ -38,5 +42,24 @@ export function planFlip(kv: Kv, flip: Flip, { wasHeldBack = false } = {}): Prom
     value: encodeUtf8(text),
     merge: isField ? {} : undefined,
     trustsBasis: !wasHeldBack && isJustRead(kv, flip),
+  });
+}
+
+/** Turns a flag on or off from its row, which gives only the direction: the key is read exactly. */
+export async function planSetFlag(kv: Kv, address: KeyAddress, on: boolean): Promise<KeyPlan> {
+  const place = await readPlace(kv, address);
+  if (!place.expects) throw new KvError('key-missing');
+  const { name, metadata, expiration } = place.expects;
+  const text = decodeUtf8(valueBytes(place.expects)) ?? '';
+  const flag = readFlag(text);
+  if (!flag)
+    throw new KvError('invalid', 'This key no longer holds a flag. Open it to see its value.');
+  const value = toStoredValue(encodeUtf8(flag.on === on ? text : flag.opposite));
+  return planOfKeys(kv, [putOf(place, { name, metadata, expiration, ...value })], {
+    kind: 'write-key',
+    warnings:
+      flag.on === on
+        ? [note(`It is ${flag.word} already: it has changed since its row was read.`)]
+        : [],
   });
 }
