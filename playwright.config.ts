@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findBrowser } from './scripts/find-browser';
 
@@ -9,7 +10,7 @@ export default defineConfig({
   outputDir: process.env.WEB_DIR ? `${process.env.WEB_DIR}-results` : 'test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -15,8 +15,6 @@ import {
   turnOption,
 } from './support';
 
-test.beforeEach(({ licenceServer: _running }) => {});
-
 test('an export re-imports into an empty namespace with identical keys', async ({
   page,
   standIn,

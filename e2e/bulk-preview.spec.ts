@@ -17,8 +17,6 @@ import {
   turnOption,
 } from './support';
 
-test.beforeEach(({ licenceServer: _running }) => {});
-
 const fileOf = (keys) => JSON.stringify(keys.map(([key, value]) => ({ key, value })));
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const written = (standIn) => standIn.requests('write').flatMap(({ keys }) => keys);

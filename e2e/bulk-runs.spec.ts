@@ -20,8 +20,6 @@ import {
   turnOption,
 } from './support';
 
-test.beforeEach(({ licenceServer: _running }) => {});
-
 const importFile = (count: number) =>
   JSON.stringify(numberedKeys('k:', count).map(([key, value]) => ({ key, value })));
 

@@ -12,7 +12,7 @@ import {
   signIn,
   test,
   treeRow,
-  unlockPro,
+  giveLicence,
 } from './support';
 
 const numbered = (count: number) =>
@@ -66,7 +66,6 @@ test('the demo compares staging with production, and syncs the three keys that d
 test('a sync writes only the differences, and deletes extras only if asked', async ({
   page,
   standIn,
-  licenceServer: _,
 }) => {
   const staging = standIn.main.addNamespace('STAGING', {
     keys: [
@@ -84,8 +83,8 @@ test('a sync writes only the differences, and deletes extras only if asked', asy
       .requests('write')
       .flatMap(({ keys }) => keys)
       .sort();
+  await giveLicence(page);
   await signIn(page, standIn.tokens.bothAccounts);
-  await unlockPro(page);
   await compare(page, 'STAGING', 'PRODUCTION');
 
   await button(page, 'Sync 3 keys to target').click();
@@ -105,11 +104,7 @@ test('a sync writes only the differences, and deletes extras only if asked', asy
   expect(production.snapshot()).toEqual(staging.snapshot());
 });
 
-test('Verify after the sync of a branch compares that branch', async ({
-  page,
-  standIn,
-  licenceServer: _,
-}) => {
+test('Verify after the sync of a branch compares that branch', async ({ page, standIn }) => {
   standIn.main.addNamespace('STAGING', {
     keys: [
       ['a:1', 'v'],
@@ -156,15 +151,11 @@ test('many keys wait for a choice of reader, can be stopped, and read fast are n
   await expect(page.getByText('Identical')).toHaveCount(0);
 });
 
-test('an interrupted copy is finished from the listings alone', async ({
-  page,
-  standIn,
-  licenceServer: _,
-}) => {
+test('an interrupted copy is finished from the listings alone', async ({ page, standIn }) => {
   const source = standIn.main.addNamespace('OLD', { keys: numbered(302) });
   const target = standIn.main.addNamespace('NEW', { keys: numbered(300) });
+  await giveLicence(page);
   await signIn(page, standIn.tokens.readWrite);
-  await unlockPro(page);
   await compare(page, 'OLD', 'NEW');
   await expect(button(page, 'Compare exact')).toBeVisible();
   await button(page, 'Sync 2 keys to target').click();
@@ -207,14 +198,13 @@ test('a read-only target can be compared but not synced', async ({ page, standIn
 test('two of seven differences are synced, as their diff showed them', async ({
   page,
   standIn,
-  licenceServer: _,
 }) => {
   const holding = (value) => [...'abcdefg'].map((name) => [name, value]);
   const source = standIn.main.addNamespace('STAGING', { keys: holding('new') });
   const target = standIn.main.addNamespace('PRODUCTION', { keys: holding('old') });
   const tick = (name) => page.getByRole('checkbox', { name, exact: true });
+  await giveLicence(page);
   await signIn(page, standIn.tokens.readWrite);
-  await unlockPro(page);
   await compare(page, 'STAGING', 'PRODUCTION');
   await expect(page.getByText('7 keys differ')).toBeVisible();
 

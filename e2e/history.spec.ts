@@ -18,7 +18,7 @@ import {
   tally,
   test,
   treeRow,
-  unlockPro,
+  giveLicence,
 } from './support';
 
 async function keepHistory(page, standIn) {
@@ -92,16 +92,11 @@ test('without the switch, History lasts until the page closes', async ({ page, s
   await expect(shownText(page, 'This lasts until the app closes.')).toBeVisible();
 });
 
-test('an import that was killed is finished from its file', async ({
-  page,
-  context,
-  standIn,
-  licenceServer: _,
-}) => {
+test('an import that was killed is finished from its file', async ({ page, context, standIn }) => {
   const store = standIn.main.addNamespace('CONFIG');
   const rows = JSON.stringify(numberedKeys('key:', 1300).map(([key]) => ({ key, value: 'new' })));
+  await giveLicence(page);
   await keepHistory(page, standIn);
-  await unlockPro(page);
   await namespaceRow(page, 'CONFIG').click();
   await pickImport(page, rows);
   const { reached } = standIn.hold({ on: 'write', times: 1 });

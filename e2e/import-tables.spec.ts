@@ -10,8 +10,6 @@ import {
   test,
 } from './support';
 
-test.beforeEach(({ licenceServer: _running }) => {});
-
 async function choose(page, row, option) {
   await button(page, row).click();
   await page.getByRole('dialog').getByRole('button', { name: option, exact: true }).click();

@@ -348,7 +348,6 @@ test('an instant namespace is listed only on a tap that names the price', async 
 test('after a large branch is deleted the tree goes on, and marks what is still listed', async ({
   page,
   standIn,
-  licenceServer: _,
 }) => {
   const namespace = standIn.main.addNamespace('KEYS', {
     keys: [...numberedKeys('a:', 1200), ...named('b')],

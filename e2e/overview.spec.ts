@@ -96,11 +96,7 @@ test('a delete names the bindings, and never waits for 300 Workers', async ({ pa
   held.release();
 });
 
-test("a preview gives its price, and what is left of today's quota", async ({
-  page,
-  standIn,
-  licenceServer: _,
-}) => {
+test("a preview gives its price, and what is left of today's quota", async ({ page, standIn }) => {
   const jobs = standIn.main.addNamespace('JOBS', { keys: numberedKeys('job:', 30) });
   standIn.main.usage.record(jobs, { deletes: 980 });
   await openTreeAsPro(page, standIn.tokens.withExtras, 'JOBS');

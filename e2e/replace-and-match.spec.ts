@@ -16,8 +16,6 @@ import {
   turnOption,
 } from './support';
 
-test.beforeEach(({ licenceServer: _running }) => {});
-
 const MIRROR = 'Also delete keys that are not in the file';
 const written = (standIn) => standIn.requests('write').flatMap(({ keys }) => keys);
 

@@ -11,18 +11,18 @@ import {
   signIn,
   test,
   treeRow,
-  unlockPro,
+  giveLicence,
 } from './support';
 
 const tick = (page, name) => treeRow(page, name, 'checkbox');
 const confirm = (page) => page.getByRole('button', { name: /^Confirm/ });
 
-test.beforeEach(async ({ page, standIn, licenceServer: _ }) => {
+test.beforeEach(async ({ page, standIn }) => {
   const names = ['a:1', 'a:2', 'b:1', 'b:old', 'old'];
   standIn.main.addNamespace('OTHER');
   standIn.main.addNamespace('KEYS', { keys: names.map((name) => [name, `value of ${name}`]) });
+  await giveLicence(page);
   await signIn(page, standIn.tokens.readWrite);
-  await unlockPro(page);
   await namespaceRow(page, 'KEYS').click();
 });
 

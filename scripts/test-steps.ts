@@ -10,8 +10,11 @@ import { run, runInApp } from './run';
 const BUNDLES = join(CACHE_DIR, 'bundles');
 const TYPESCRIPT_PROJECTS = ['.', 'app', 'packages/core', 'packages/stand-in'];
 
+/** The terminal, or a file for a step that runs beside others. */
+type Output = 'inherit' | { file: string };
+
 /** What `npm test` runs, quickest first. */
-export const STEPS = new Map<string, () => Promise<unknown>>([
+export const STEPS = new Map<string, (output: Output) => Promise<unknown>>([
   ['format', () => run`prettier --check --log-level warn .`],
   ['imports', () => run`depcruise app/src packages`],
   ['unused', () => run`knip --no-progress`],
@@ -36,6 +39,11 @@ async function testServer() {
   await inServer`go test -race ./...`;
 }
 
+let installed: Promise<void> | undefined;
+
+/** Two steps need a browser, and only one of them may install it. */
+const needBrowser = () => (installed ??= ensureBrowser());
+
 let bundled: Promise<unknown> | undefined;
 
 function bundleForPhones() {
@@ -46,14 +54,14 @@ function bundleForPhones() {
 
 /** The app under the phones' presets, with the editor's page from their bundles in a browser. */
 async function testBridge() {
-  await ensureBrowser();
+  await needBrowser();
   await bundleForPhones();
   const env = { BUNDLES, CHROME_PATH: findBrowser() };
   await runInApp({ env })`jest --config test/bridge/jest.config.js`;
 }
 
-async function testInBrowser() {
-  await ensureBrowser();
+async function testInBrowser(output: Output) {
+  await needBrowser();
   await buildWeb();
-  await run`playwright test`;
+  await run({ stdio: ['ignore', output, output] })`playwright test`;
 }

@@ -3,12 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { button } from './key-detail';
 import { namespaceRow } from './sidebar';
 import { signIn } from './sign-in';
-import { unlockPro } from './unlock-pro';
+import { giveLicence } from './unlock-pro';
 
-/** Signs in, buys Pro and opens a namespace. The test must use the `licenceServer` fixture. */
 export async function openTreeAsPro(page: Page, token: string, title: string) {
+  await giveLicence(page);
   await signIn(page, token);
-  await unlockPro(page);
   await namespaceRow(page, title).click();
 }
 

@@ -14,6 +14,7 @@ import { createStandIn, type StandIn } from '@cloud-kv/stand-in';
 import { serve } from '@cloud-kv/stand-in/node';
 import { test as base, expect } from '@playwright/test';
 import { SERVER_DIR, WEB_DIR } from '../../scripts/paths';
+import { TEST_PUBLIC_KEY } from './unlock-pro';
 
 type TestFixtures = {
   /** This test's own Cloudflare: seed it, break it, and check what it holds. */
@@ -39,13 +40,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 
   appConfig: ({ standIn, standInServer }, use) =>
-    use(
-      readBrowserConfig({
+    use({
+      ...readBrowserConfig({
         CLOUDFLARE_API_BASE_URL: standInServer.apiBaseUrl,
         CLOUDFLARE_OAUTH_BASE_URL: standInServer.oauthBaseUrl,
         CLOUDFLARE_OAUTH_CLIENT_ID: standIn.oauth.clientId,
       }),
-    ),
+      licence: { serverUrl: null, publicKey: TEST_PUBLIC_KEY },
+    }),
 
   localServer: async ({ appConfig }, use) => {
     const webDir = process.env.WEB_DIR ?? WEB_DIR;

@@ -5,7 +5,13 @@ export { goTo, pinKey } from './home';
 export { connectionMode, namespaceRow } from './sidebar';
 export { addToken, pasteToken, signIn, signOut } from './sign-in';
 export { flipSetting, signInToStay, storedPieces } from './remembering';
-export { completePurchase, openCheckout, openProUnlock, unlockPro } from './unlock-pro';
+export {
+  completePurchase,
+  giveLicence,
+  openCheckout,
+  openProUnlock,
+  unlockPro,
+} from './unlock-pro';
 export { numberedKeys, openTree, treeRow } from './key-tree';
 export {
   button,

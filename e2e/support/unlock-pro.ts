@@ -1,4 +1,14 @@
 import { expect, type Page } from '@playwright/test';
+import signed from '../../server/token/testdata/licence.json' with { type: 'json' };
+
+/** The key that every test's app trusts, unless the test has a licence server of its own. */
+export const TEST_PUBLIC_KEY = signed.publicKey;
+
+/** Stores a signed licence, so that the app is Pro from its next load. */
+export const giveLicence = (page: Page) =>
+  page.context().addInitScript((token) => {
+    if (location.protocol === 'http:') localStorage.setItem('licence.licence', token);
+  }, signed.token);
 
 export async function openProUnlock(page: Page) {
   await page.getByRole('button', { name: 'Settings', exact: true }).click();
