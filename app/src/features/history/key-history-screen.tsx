@@ -53,7 +53,7 @@ function KeyHistory({ namespace, name }: { namespace: Namespace; name: string })
     <Screen
       title={name}
       storedTitle
-      subtitle={`History in ${namespaceLabel(namespace)}`}
+      subtitle={namespaceLabel(namespace, 'History')}
       body="fill"
       actions={
         !!versions?.length && (

@@ -50,10 +50,12 @@ export function ConfirmControls(props: Props) {
   const changed = namespacesChangedBy(plan);
   const isLive = changed.some((namespace) => marks(namespace).environment === 'production');
 
+  const place = isKeyPlan(plan) ? whereItLands(changed) : undefined;
+
   const buttonFor = ({ label, dollars, reader, problem }: Offer) => (
     <Button
       label={dollars ? `${label} for ${formatPrice(dollars)}` : label}
-      detail={isKeyPlan(plan) ? whereItLands(changed) : undefined}
+      detail={offers.length === 1 ? place : undefined}
       variant={isRisky || isLive ? 'danger' : 'primary'}
       grow
       busy={busy || isSending}
@@ -86,6 +88,7 @@ export function ConfirmControls(props: Props) {
         </>
       ) : (
         <>
+          {place && <Text variant="label" centered>{`Confirm ${place}`}</Text>}
           <Inline style={styles.fromTop}>
             {offers.map((offer) => (
               <Stack key={offer.label} gap="xs" grow>

@@ -67,6 +67,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
+        !!detail && styles.twoLines,
         grow && styles.grow,
         disabled && styles.disabled,
         { backgroundColor: fill },
@@ -96,6 +97,8 @@ const styles = StyleSheet.create({
     outlineOffset: 2,
   },
   compact: { minHeight: touchTarget, paddingHorizontal: space.md, gap: 6, outlineOffset: -2 },
+  // No taller than its neighbours, so that it stays clear of the row that Resume takes.
+  twoLines: { paddingVertical: 2 },
   grow: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.6 },
   label: { flexShrink: 1 },
