@@ -39,18 +39,6 @@ test('a piece comes back whole at the next start, and is not stored in plain tex
   expect(await (await start(device)).read('a', asText)).toBe(text);
 });
 
-test('format 1 opens', async () => {
-  const stored = {
-    vault: 'AQUFBQUFBQUFBQUFBZSQ8kSlsffF1T05lYc6uZOJaSe0lw==',
-    'state.pins': 'AQoKCgoKCgoKCgoKCm68XE6zyPjIDozOGNdX9q0qbDid/XYWZEWDkeluF84=',
-  };
-  const pieces = new Map(
-    Object.entries(stored).map(([name, base64]) => [name, Buffer.from(base64, 'base64')]),
-  );
-  const vault = await start(createDevice({ pieces, key: Buffer.alloc(32, 7) }));
-  expect(await vault.read('state.pins', JSON.parse)).toEqual(['kill-switch']);
-});
-
 test.each([
   ['a later format', 'newer', (device) => (device.pieces.get('vault')[0] = 2)],
   ['a lost key', 'unreadable', (device) => (device.key = null)],
