@@ -1,6 +1,9 @@
+import fc from 'fast-check';
+import { RE2JS } from 're2js';
 import { describe, expect, it } from 'vitest';
 import { systemClock } from '../time/clock';
-import { compileKeyQuery } from './key-query';
+import { compileKeyQuery, globToExpression } from './key-query';
+import { findShortcut } from './pattern-shortcut';
 import { searchKeys } from './search-keys';
 
 const NOW = 1_800_000_000;
@@ -75,6 +78,74 @@ describe('searching names', () => {
   });
 });
 
+describe('the shortcuts past RE2', () => {
+  // The Kelvin sign and the long s fold to k and s, and the two sigmas to each other.
+  const characters = [...'aabbAksS1:-/. _\n\v\u00a0\u212a\u017féÉßσς😀'];
+  const textOf = (parts, maxLength) =>
+    fc.array(fc.constantFrom(...parts), { maxLength }).map((chosen) => chosen.join(''));
+  const anyNames = fc.array(textOf([...characters, '{', '*'], 6), { minLength: 60, maxLength: 60 });
+
+  const words = (text) => text.split(' ');
+  const REGEX_PARTS = [
+    ...characters,
+    ...words(String.raw`a b a b . .* .* .+ ^ $ ^ $ | * + ? *? {2} {1,} {0,1} {0} {01} {,2} { }`),
+    ...words(String.raw`\d \D \w \W \s \S \b \B \. \: \- \* \n \x61 \pL \Qa*\E \A \z`),
+    ...words(String.raw`[ab] [^a] [a-k] [^A-Z] [\w-.] [^\w] [\d\-] [a-b-s] []a] [^]a] [[:alpha:]]`),
+    ...words(String.raw`[😀é] (a|b) (?:ab|k|) (a+) ([)]|\() ((a)b) (?i) (?-i) (?m) (?-s) ( )`),
+  ];
+  const GLOB_PARTS = [
+    ...characters,
+    ...words(String.raw`* * * * ? ? [ab] [!a] [a-k] \* [ ] { ( |`),
+  ];
+
+  it.each([
+    ['regex', REGEX_PARTS],
+    ['glob', GLOB_PARTS],
+  ])('never change the hits of a %s', async (syntax, parts) => {
+    const taken = { native: 0, literal: 0, withHits: 0 };
+    const property = fc.asyncProperty(
+      textOf(parts, 7),
+      fc.boolean(),
+      anyNames,
+      async (pattern, ignoreCase, others) => {
+        const query = { syntax, pattern, ignoreCase };
+        fc.pre(pattern !== '' && !('problem' in compile(query)));
+        const source = syntax === 'glob' ? globToExpression(pattern) : pattern;
+        const flags = RE2JS.DOTALL | (ignoreCase ? RE2JS.CASE_INSENSITIVE : 0);
+        const expression = RE2JS.compile(source, flags);
+        // Random names seldom match, so some are made of the pattern's own characters.
+        const own = pattern.replace(/[\\^$*+?()[\]{}|]/g, '');
+        const alike = [own, own.toUpperCase(), own.replace(/k/gi, '\u212a'), `a${own}`, own + own];
+        const names = [...others, ...alike, ...alike.map((name) => name.slice(1))];
+
+        const expected = names.filter((name) => expression.test(name));
+        const entries = names.map((name) => entry(name));
+        expect(await search(entries, query)).toEqual(expected);
+        const { native, literal } = findShortcut(source, ignoreCase);
+        if (native || literal) taken[native ? 'native' : 'literal']++;
+        if (expected.length > 0) taken.withHits++;
+      },
+    );
+    await fc.assert(property, { seed: 1, numRuns: 2000 });
+    expect(Math.min(...Object.values(taken))).toBeGreaterThan(10);
+  });
+
+  it.each([
+    [String.raw`^user:\d+:\w+:.*7$`, 'user:', true],
+    [String.raw`^.*a.*b.*$`, 'a', true],
+    [String.raw`\.(png|jpg)$|^page:`, '', true],
+    [String.raw`a.*bc.*d`, 'bc', false],
+    [String.raw`\d+\d+:x`, ':x', false],
+    [String.raw`^(a|aa)(a|aa)(a|aa)!`, '!', false],
+    [String.raw`(a+)+end`, 'end', false],
+  ])('in %s are the text "%s", and a RegExp: %s', (pattern, literal, isNative) => {
+    expect(findShortcut(pattern, false)).toEqual({
+      literal,
+      native: isNative ? expect.any(RegExp) : null,
+    });
+  });
+});
+
 describe('filtering', () => {
   const entries = [
     entry('soon', { expiration: NOW + 3600, metadata: '{"plan":"pro","seats":0}' }),
@@ -93,6 +164,9 @@ describe('filtering', () => {
     [{ metadata: 'plan": "pro", "seats": 0' }, ['soon']],
     [{ metadata: '"plan": "pro", "seats": 1' }, []],
     [{ metadata: 'plan', pattern: 'day' }, ['today']],
+    [{ syntax: 'glob', pattern: '*e*' }, ['kept']],
+    [{ syntax: 'glob', pattern: '*o*', expiry: 'day' }, ['today']],
+    [{ syntax: 'regex', pattern: '(e+)+', expiry: 'some' }, []],
   ])('%j', async (query, expected) => {
     expect(await search(entries, query)).toEqual(expected);
   });

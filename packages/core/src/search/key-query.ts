@@ -1,10 +1,11 @@
 import { RE2JS } from 're2js';
-import { containsText, type TextMatcher } from '../model/contains-text';
+import { caselessLiteral, containsText, escapePattern } from '../model/contains-text';
 import { hasExpired } from '../model/expiry';
 import type { KeyEntry } from '../model/key-entry';
 import { compactJson } from '../values/json/compact-json';
 import { compileLinear, patternLengthProblem } from '../values/linear-pattern';
 import { expiryRange, type ExpiryRange } from './expiry-ranges';
+import { findShortcut } from './pattern-shortcut';
 
 export type NameSyntax = 'substring' | 'glob' | 'regex';
 
@@ -20,63 +21,90 @@ export type KeyQuery = {
 };
 
 export type KeyMatcher = {
-  /** Adds to `hits` the matching entries from `start` up to `end`. */
-  collect(entries: readonly KeyEntry[], start: number, end: number, hits: KeyEntry[]): void;
-  /** How many keys are safe to try between two looks at the clock. */
-  stride: number;
+  /**
+   * Tries entries from `start` on, adds those that match to `hits`, and returns where it stopped.
+   * It does only as much as is safe between two looks at the clock.
+   */
+  collect(entries: readonly KeyEntry[], start: number, hits: KeyEntry[]): number;
 };
 
-const NATIVE_STRIDE = 4096;
+/** Every name gets the `quick` test. One that passes must then pass the `slow` one, if there is one. */
+type NameTests = { quick: string | RegExp; slow?: RE2JS };
+
+const NAMES_PER_STEP = 4096;
+/** A `RegExp` may take the square of a name's length, so its steps are counted in characters. */
+const CHARS_PER_STEP = 8192;
 
 /** `now` is the server's time in milliseconds. A bad pattern gives a problem, in words. */
 export function compileKeyQuery(query: KeyQuery, now: number): KeyMatcher | { problem: string } {
-  const { pattern, syntax, ignoreCase = false } = query;
-  const problem = patternLengthProblem(pattern);
-  if (problem) return { problem };
-  const passesFilters = filters(query, now);
-  if (syntax === 'substring' && !ignoreCase) return substringMatcher(pattern, passesFilters);
+  const problem = patternLengthProblem(query.pattern);
+  const tests = problem ? { problem } : nameTests(query);
+  if ('problem' in tests) return tests;
+  const { quick, slow } = tests;
+  const passes = filters(query, now);
+  const isFiltered = !!query.metadata || !!query.expiry;
 
-  const native = syntax === 'substring' || pattern === '';
-  const matchesName = native ? containsText(pattern, ignoreCase) : linearMatcher(query);
-  if ('problem' in matchesName) return matchesName;
-  return {
-    stride: native ? NATIVE_STRIDE : 1,
-    collect(entries, start, end, hits) {
+  // Without a JIT, one more call for each name doubles the time. So each quick test has its own
+  // loop, and a key that nothing can filter out is taken as it is.
+  const collectByText =
+    (text: string): KeyMatcher['collect'] =>
+    (entries, start, hits) => {
+      const end = Math.min(start + NAMES_PER_STEP, entries.length);
       for (let at = start; at < end; at++) {
         const entry = entries[at]!;
-        if (matchesName(entry.name) && passesFilters(entry)) hits.push(entry);
+        if (!entry.name.includes(text)) continue;
+        if (slow) return collectSlowly(slow, entry, hits, at);
+        if ((!isFiltered && entry.expiration === null) || passes(entry)) hits.push(entry);
       }
-    },
-  };
-}
+      return end;
+    };
 
-/** The commonest search has its own loop: without a JIT, a call for each key doubles its time. */
-function substringMatcher(needle: string, passes: (entry: KeyEntry) => boolean): KeyMatcher {
-  return {
-    stride: NATIVE_STRIDE,
-    collect(entries, start, end, hits) {
-      for (let at = start; at < end; at++) {
+  const collectByRegExp =
+    (expression: RegExp): KeyMatcher['collect'] =>
+    (entries, start, hits) => {
+      let at = start;
+      for (let left = CHARS_PER_STEP, end = entries.length; left > 0 && at < end; at++) {
         const entry = entries[at]!;
-        if (entry.name.includes(needle) && passes(entry)) hits.push(entry);
+        const { name } = entry;
+        left -= name.length;
+        if (!expression.test(name)) continue;
+        if (slow) return collectSlowly(slow, entry, hits, at);
+        if ((!isFiltered && entry.expiration === null) || passes(entry)) hits.push(entry);
       }
-    },
-  };
+      return at;
+    };
+
+  /** One slow test is a whole step. */
+  function collectSlowly(expression: RE2JS, entry: KeyEntry, hits: KeyEntry[], at: number) {
+    if (passes(entry) && expression.test(entry.name)) hits.push(entry);
+    return at + 1;
+  }
+
+  return { collect: typeof quick === 'string' ? collectByText(quick) : collectByRegExp(quick) };
 }
 
-function linearMatcher({
+function nameTests({
   pattern,
   syntax,
-  ignoreCase,
-}: KeyQuery): TextMatcher | { problem: string } {
-  const expression = compileLinear(
-    syntax === 'glob' ? globToExpression(pattern) : pattern,
-    RE2JS.DOTALL | (ignoreCase ? RE2JS.CASE_INSENSITIVE : 0),
-  );
-  return 'problem' in expression ? expression : (name) => expression.test(name);
+  ignoreCase = false,
+}: KeyQuery): NameTests | { problem: string } {
+  if (pattern === '') return { quick: '' };
+  if (syntax === 'substring') return { quick: ignoreCase ? caselessLiteral(pattern) : pattern };
+
+  const source = syntax === 'glob' ? globToExpression(pattern) : pattern;
+  const slow = compileLinear(source, RE2JS.DOTALL | (ignoreCase ? RE2JS.CASE_INSENSITIVE : 0));
+  if ('problem' in slow) return slow;
+  const { literal, native } = findShortcut(source, ignoreCase);
+  if (native) return { quick: native };
+  // With `u`, JavaScript folds case as RE2 does, so that `k` also finds the Kelvin sign.
+  return {
+    quick: ignoreCase && literal ? new RegExp(escapePattern(literal), 'iu') : literal,
+    slow,
+  };
 }
 
 /** A glob matches the whole name: `*` any run, `?` one character, `[a-c]`, `[!a-c]`, `\*`. */
-function globToExpression(glob: string): string {
+export function globToExpression(glob: string): string {
   const body = glob.replace(/\\[^]|\[!?[^\]]+\]|[^]/gu, (token) => {
     if (token === '*') return '.*';
     if (token === '?') return '.';

@@ -17,15 +17,14 @@ export async function* searchKeys(
 ): AsyncGenerator<SearchStep, void> {
   let step: SearchStep = { hits: [], searched: 0 };
   let at = 0;
-  function searchStride() {
-    const end = Math.min(at + matcher.stride, entries.length);
-    matcher.collect(entries, at, end, step.hits);
+  function searchOn() {
+    const end = matcher.collect(entries, at, step.hits);
     step.searched += end - at;
     at = end;
     return at < entries.length;
   }
 
-  const slices = inSlices(clock, searchStride);
+  const slices = inSlices(clock, searchOn);
   while (!(await slices.next()).done) {
     yield step;
     step = { hits: [], searched: 0 };
