@@ -112,6 +112,17 @@ describe('Undo', () => {
     },
   );
 
+  test('is not held back by a TTL whose first try arrives after its second', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']] });
+    const { api, namespace } = app;
+    const expiry = { expiration: null, ttl: 5000 };
+    app.standIn.inject({ kind: 'delay', ms: 28_000 }, { on: 'bulk-put' });
+    const run = await confirm(app, planExpiration(api, { namespace, scope: EVERYTHING, expiry }));
+    await app.clock.advance(90_000);
+    await confirm(app, planUndoRun(api, run.changes()));
+    expect(app.store.get('k').expiration).toBeNull();
+  });
+
   test('is not held back by a TTL that was sent twice', async () => {
     const app = await signedInApp({
       keys: [['k', 'v']],
@@ -475,6 +486,32 @@ describe('a screen', () => {
     deleted('key:00000', 60_000);
     deleted('key:00001', -1000);
     expect((await openTree(app))('key:00000').pending).toBe('deleted');
+  });
+
+  test('does not give a value that is deleted mid-read the metadata of a late listing', async () => {
+    const app = await signedInApp({
+      keys: [['k', 'old']],
+      switches: { listLagMs: 60_000, bulkGet: 'absent' },
+    });
+    await openTree(app);
+    await basisOf(app, 'k');
+    writeLate(app, 'k', 'new', { metadata: '1' });
+    app.standIn.intercept(
+      ({ call }) => void (call === 'get-metadata' && app.store.store.write('k', null, 60_000)),
+    );
+    expect(await basisOf(app, 'k')).toBeNull();
+  });
+
+  test('does not give someone else’s value the expiration of a lost write', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: { listLagMs: 60_000 } });
+    const key = await openKey(app, 'k');
+    const edit = await reviewEdit(app, 'k', { expiry: { expiration: IN_2030 } });
+    loseReply(app, false, { times: 3 });
+    const run = await confirm(app, edit);
+    await app.clock.advance(30_000);
+    writeLate(app, 'k', 'theirs', { metadata: '1' });
+    await app.settle(run.certain());
+    expect(key.state.shown.record).toMatchObject({ value: 'theirs', expiration: null });
   });
 
   test('does not take late metadata for the app’s own, rounded', async () => {

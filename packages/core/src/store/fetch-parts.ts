@@ -43,6 +43,8 @@ export type Parts = TextSlot & {
   agrees?: boolean;
   /** From a call of its own, made after the download. */
   metadata?: string | null;
+  /** That call found no such key, which may have been deleted since, so a listing gave it. */
+  isMetadataListed?: boolean;
   /** The download had no `expiration` header, and that may not mean "never". */
   lacksHeader?: boolean;
   /** From a listing made for this try. `null` is a name that it does not hold. */
@@ -186,6 +188,7 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
     parts.metadata = await getMetadata(kv, namespace, name);
     if (parts.metadata === undefined && mayList) {
       parts.metadata = (await lookUpEntry(kv, namespace, name))?.metadata;
+      parts.isMetadataListed = true;
     }
   }
 

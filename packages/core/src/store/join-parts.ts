@@ -59,11 +59,14 @@ export function joinDownload(
   const metadata = agrees ? text?.metadata : parts.metadata;
   if (metadata === undefined) return null;
   const entry = listed && matchesMetadata(listed, { metadata }) ? listed : null;
+  const stored = toStoredValue(bytes ?? new Uint8Array());
+  // What the app sent with another value says nothing of this one.
+  const lastSeen = hint?.sent && !matchesValue(hint, stored) ? null : hint;
   const record: KeyRecord = {
     name,
-    ...toStoredValue(bytes ?? new Uint8Array()),
+    ...stored,
     metadata,
-    expiration: lacksHeader ? ((entry ?? hint)?.expiration ?? null) : expiration,
+    expiration: lacksHeader ? ((entry ?? lastSeen)?.expiration ?? null) : expiration,
   };
 
   const isTied = agrees

@@ -113,7 +113,10 @@ export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt
   const againExactly = ({ hint }: Parts): Again => ({ ...AGAIN_EXACTLY, hint: hint ?? undefined });
 
   function fromDownload(parts: Parts, download: NonNullable<Parts['download']>): Conclusion {
-    const isPendingOrChanging = parts.text !== undefined || ownWrites.get(parts.name) !== undefined;
+    const isPendingOrChanging =
+      parts.text !== undefined ||
+      !!parts.isMetadataListed ||
+      ownWrites.get(parts.name) !== undefined;
     const joined = joinDownload(parts, download, { hintMayLead: !isRepeat && isPendingOrChanging });
     if (!joined) return againExactly(parts);
     if (!download.bytes)

@@ -72,7 +72,7 @@ export function createBooks(
     replaced === undefined ? [] : [{ namespace, name, before: replaced, after, movedFrom }];
 
   /** A row's lost steps on one key. Its source may have the same name, in another namespace. */
-  const lostAt = (row: number, { namespace, name }: KeyPlace) =>
+  const lostAt = (row: number, { namespace, name }: KeyPlace | Step) =>
     doubts
       .get(row)
       ?.steps.filter((step) => step.name === name && step.namespace.id === namespace.id) ?? [];
@@ -93,8 +93,19 @@ export function createBooks(
     return first ? { ...step, replaced: first.replaced } : step;
   }
 
+  /** A lost try at a write with a TTL may yet arrive, and count from then. */
+  function withSlackForLost(step: Sent): Sent {
+    const { after, row } = step;
+    if (!after?.sent?.slack) return step;
+    const gaps = lostAt(row, step).map(({ after: lost }) =>
+      lost?.expiration ? Math.abs(lost.expiration - after.expiration!) + lost.sent!.slack : 0,
+    );
+    return { ...step, after: { ...after, sent: { slack: Math.max(after.sent.slack, ...gaps) } } };
+  }
+
   /** Cloudflare confirmed these steps, or a read has shown them, at `seenAt`. */
-  function confirm(steps: Sent[], until: number, seenAt?: number): void {
+  function confirm(given: Sent[], until: number, seenAt?: number): void {
+    const steps = doubts.size > 0 ? given.map(withSlackForLost) : given;
     for (const step of steps) {
       const { row, after, movedFrom } = step;
       const isRepeat = !plan.bulk || (movedFrom !== undefined && copies.has(row));
