@@ -89,6 +89,20 @@ describe('Undo', () => {
     expect(contentsOf(app.store)).toEqual([['old', 'v']]);
   });
 
+  test('of a rename frees the new name after it has waited for its lost write', async () => {
+    const app = await signedInApp({
+      keys: [LASTING, ['old', 'v']],
+      switches: { ...LAG, expirationHeader: false },
+    });
+    await openTree(app);
+    const [from, to] = ['old', 'new'].map((name) => ({ namespace: app.namespace, name }));
+    const run = await confirm(app, planKeyCopy(app.api, { from, to, move: true }));
+    loseReply(app, true);
+    const undo = await confirm(app, planUndo(app.api, run.changes()));
+    expect(summaryOf(undo)).toEqual({ status: 'done', done: 2 });
+    expect(app.store.names()).toEqual(['#lasting', 'old']);
+  });
+
   test('has the original after two lost replies, of which the second landed', async () => {
     const app = await signedInApp({ keys: [['k', 'original']] });
     loseReply(app, false);
@@ -206,7 +220,56 @@ describe('Review again', () => {
   });
 });
 
+describe('a picked key that the listing no longer holds', () => {
+  async function pickThenDelete() {
+    const app = await signedInApp({ keys: [['k', 'v', { metadata: '{"a":1}' }]] });
+    const entries = [(await openTree(app))('k')];
+    app.store.store.write('k', null, 0);
+    return { app, selection: { namespace: app.namespace, scope: { kind: 'keys', entries } } };
+  }
+
+  test.each(['a', 'nothing'])(
+    'is skipped as gone by a replace of “%s” in metadata',
+    async (find) => {
+      const { app, selection } = await pickThenDelete();
+      const edit = { kind: 'replace', find, replaceWith: 'b' };
+      const preview = await previewOf(
+        app,
+        planRewrite(app.api, { ...selection, part: 'metadata', edit }),
+      );
+      expect(preview.row(0)).toMatchObject({
+        group: 'skipped',
+        operation: { skip: 'Gone since it was listed' },
+      });
+    },
+  );
+
+  test('is not said to have its new expiration already', async () => {
+    const { app, selection } = await pickThenDelete();
+    const expiry = { expiration: null };
+    const run = await confirm(app, planExpiration(app.api, { ...selection, expiry }));
+    expect(run.reason(0)).toBe('Gone since it was listed');
+  });
+});
+
 describe('a write', () => {
+  test('that is lost and then needless does not leave the deletes for another Resume', async () => {
+    const app = await signedInApp({ keys: [['copied', 'v']], otherKeys: [['extra', 'v']] });
+    const { api, namespace, other, store, standIn } = app;
+    const comparison = startComparison(api, { source: namespace, target: other }, EVERYTHING);
+    await app.settle(comparison.rested());
+    standIn.intercept(
+      ({ call }) => void (call === 'bulk-put' && store.store.write('copied', null, 0)),
+    );
+    loseReply(app, false);
+    const run = await confirm(app, comparison.planSync(api, { deleteExtras: true }));
+    expect([run.outcome(0), run.outcome(1), contentsOf(app.otherStore)]).toEqual([
+      'skipped',
+      'done',
+      [],
+    ]);
+  });
+
   test('does not bring back a key that another run has deleted unread since the review', async () => {
     const app = await signedInApp({ keys: [['k', 'v']], switches: LAG });
     const { api, namespace } = app;

@@ -48,7 +48,10 @@ type Found = { finding: Finding; change?: KeyChange };
 export function targetNeedsReading(operation: Operation): boolean {
   const { action, value, expects, inDoubt } = operation;
   if (operation.isDoneIf !== undefined) return true;
-  if (value?.from === 'itself') return rewriteOf(operation)?.part === 'value';
+  if (value?.from === 'itself') {
+    const part = rewriteOf(operation)?.part;
+    return part === 'value' || (part === 'metadata' && !!inDoubt);
+  }
   return action !== 'export' && (expects !== null || !!inDoubt);
 }
 

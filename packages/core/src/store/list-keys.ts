@@ -14,7 +14,7 @@ import { createPager } from './pager';
 import type { Writer } from './pending-writes';
 import type { Kv } from './store';
 
-/** `inDoubt` marks a name that the listing and a recent write of the app's disagree about. */
+/** `inDoubt` marks a name that the listing does not bear out: a recent write of the app's, or an older pick. */
 export type ListedKey = KeyEntry & Pick<KeyRecord, 'sent'> & { inDoubt?: true };
 
 /** What a listing says of exactly this name. A name sorts first among those that it begins. */

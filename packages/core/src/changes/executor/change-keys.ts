@@ -18,6 +18,7 @@ import type { Books } from './books';
 import { cutIntoChunks, MAX_CHUNK_KEYS } from './chunks';
 import type { Item } from './decide';
 import { createLooker } from './look';
+import { outwaitLost } from './settle-lost';
 import { createChunkWriter, type LookedChunk } from './write-chunk';
 
 const MAX_BYTES_IN_FLIGHT = 32 * 1024 * 1024;
@@ -58,6 +59,8 @@ export async function changeKeys(turn: Turn, work: KeyWork): Promise<void> {
   }
   await changeInRounds(turn, work, first);
   if (dependent.length === 0) return;
+  // Whether these rows may go is known only once the writes that they wait for are settled.
+  await outwaitLost(turn.kv, books);
 
   // A put that the user saw held back in the preview is not one that the deletes count on.
   const putsLeft = books.ledger
@@ -106,6 +109,7 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
     throwIfCancelled(kv.signal);
     const chunk: Chunk = { items, look, steps: [], exported: [], bytes: 0 };
     const isHeldWhole = !plan.bulk && results.some(({ kind }) => kind === 'hold');
+    const isPutOffWhole = !plan.bulk && results.some(({ kind }) => kind === 'later');
 
     for (const [at, result] of results.entries()) {
       const { row } = items[at]!;
@@ -115,6 +119,7 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
       else if (result.kind === 'hold') books.holdBack(row, result.key, result.reason);
       else if (isHeldWhole) books.settle(row, 'held-back', WITH_THE_OTHERS);
       else if (result.kind === 'export') chunk.exported.push({ row, record: result.record });
+      else if (result.kind === 'write' && isPutOffWhole) deferred.later.push(row);
       else if (result.kind === 'write') chunk.steps.push(...result.steps);
       else if (result.kind === 'later') {
         deferred.later.push(row);

@@ -9,7 +9,7 @@ import { createBooks } from './books';
 import { changeKeys, WAITS_FOR_OTHERS } from './change-keys';
 import type { Ledger } from './ledger';
 import type { Executor } from './run';
-import { hasManyDoubts, readLostKeys } from './settle-lost';
+import { readLostKeys, uncertaintyOf } from './settle-lost';
 
 const DISTRUSTED = 'Written from a bulk read, and those then failed their check';
 
@@ -68,11 +68,7 @@ export function createKeyExecutor(
       }
     },
 
-    doubt() {
-      let until = -Infinity;
-      for (const doubt of books.doubts.values()) until = Math.max(until, doubt.until);
-      return books.doubts.size > 0 ? { until, isMany: hasManyDoubts(books) } : null;
-    },
+    doubt: () => uncertaintyOf(books),
     readLost: (through) => readLostKeys(through, books),
 
     openRows: () =>

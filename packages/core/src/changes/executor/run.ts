@@ -1,7 +1,6 @@
 import type { BulkFileWriter } from '../../files/bulk-file-writer';
 import { isAtWork, startJob, type Job, type Turn } from '../../jobs/job';
 import { isKind, refuse } from '../../model/kv-error';
-import { pauseBefore } from '../../store/check-pending';
 import type { Reader } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import { sleep } from '../../time/wait';
@@ -10,6 +9,7 @@ import { isKeyPlan, type Plan } from '../plan';
 import { createKeyExecutor } from './key-executor';
 import { createLedger, type Outcome, type OutcomeCounts } from './ledger';
 import { createNamespaceExecutor } from './namespace-executor';
+import { pauseBeforeReading, type Uncertainty } from './settle-lost';
 
 export type RunProgress = {
   counts: OutcomeCounts;
@@ -61,8 +61,8 @@ export type RunOptions = {
 export type Executor = {
   /** `abandon` gives up on the replies of writes in flight. */
   carryOut(turn: Turn, abandon: AbortSignal): Promise<void>;
-  /** Until when lost writes may yet show, or `null` if there are none. */
-  doubt(): { until: number; isMany: boolean } | null;
+  /** `null` where no write is lost. */
+  doubt(): Uncertainty | null;
   readLost(kv: Kv): Promise<void>;
   openRows(): number;
   reopenFailed(): void;
@@ -129,14 +129,9 @@ function createRun(kv: Kv, plan: Plan, options: RunOptions): Run {
       const doubt = executor.doubt();
       if (signal.aborted || isKind(reading.state.error, 'namespace-missing')) return;
       if (!doubt) break;
-      const { until, isMany } = doubt;
       const now = kv.clock.now();
-      const isOverdue = now > until && reading.state.error !== null;
-      const pause = isOverdue
-        ? AFTER_FAILURE_MS
-        : isMany
-          ? Math.max(until - now, 1000)
-          : pauseBefore(round, now, until);
+      const isOverdue = now > doubt.until && reading.state.error !== null;
+      const pause = isOverdue ? AFTER_FAILURE_MS : pauseBeforeReading(round, now, doubt);
       await sleep(kv.clock, pause, signal).catch(() => {});
     }
     // The lost replies were all that was left, so the run is done.

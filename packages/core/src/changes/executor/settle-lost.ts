@@ -1,5 +1,7 @@
 import { matches } from '../../model/version';
 import { MAX_BULK_READ } from '../../store/bulk-texts';
+import { pauseBefore } from '../../store/check-pending';
+import { waitForLag } from '../../store/list-keys';
 import { readInBatches } from '../../store/read-in-batches';
 import type { Kv } from '../../store/store';
 import { describeChange } from '../operation';
@@ -7,7 +9,19 @@ import { createPlaceReader } from '../read-places';
 import type { Books } from './books';
 
 /** So many keys in doubt are read once at first, and then only when their minute is over. */
-export const hasManyDoubts = ({ doubts }: Books) => doubts.size > MAX_BULK_READ;
+const hasManyDoubts = ({ doubts }: Books) => doubts.size > MAX_BULK_READ;
+
+/** Until when lost writes may yet show. */
+export type Uncertainty = { until: number; isMany: boolean };
+
+export function uncertaintyOf(books: Books): Uncertainty | null {
+  let until = -Infinity;
+  for (const doubt of books.doubts.values()) until = Math.max(until, doubt.until);
+  return books.doubts.size > 0 ? { until, isMany: hasManyDoubts(books) } : null;
+}
+
+export const pauseBeforeReading = (round: number, now: number, { until, isMany }: Uncertainty) =>
+  isMany ? Math.max(until - now, 1000) : pauseBefore(round, now, until);
 
 /**
  * Reads each key whose write got no reply. Seeing the write settles it at once. Seeing anything
@@ -44,4 +58,19 @@ export async function readLostKeys(kv: Kv, books: Books): Promise<void> {
     }
     return batch.filter((place) => !readings.has(place));
   });
+}
+
+/**
+ * Reads the keys of lost writes until they have all shown, or their minute is over. Where the run
+ * has given up on one, it does not wait, so that the user can try again at once.
+ */
+export async function outwaitLost(kv: Kv, books: Books): Promise<void> {
+  if ([...books.doubts.values()].some(({ otherwise }) => otherwise[0] === 'failed')) return;
+  for (let round = 0; books.doubts.size > 0; round++) {
+    const askedAt = kv.clock.now();
+    await readLostKeys(kv, books);
+    const left = uncertaintyOf(books);
+    if (!left || askedAt >= left.until) return;
+    await waitForLag(kv, pauseBeforeReading(round, kv.clock.now(), left), left.until);
+  }
 }

@@ -102,7 +102,9 @@ export async function listSelection(kv: Kv, selection: Selection): Promise<Liste
   const rowsByName = rowsByNameOf(picked);
   const { existing } = await findExisting(kv, namespace, rowsByName, ({ count }) => report(count));
   const keys = await listBranches(kv, namespace, branches, report);
-  for (const row of rowsByName.values()) keys.push(existing.get(row) ?? toEntry(picked[row]!));
+  for (const row of rowsByName.values()) {
+    keys.push(existing.get(row) ?? { ...toEntry(picked[row]!), inDoubt: true });
+  }
   return keys.sort((a, b) => compareKeys(a.name, b.name));
 }
 
