@@ -30,6 +30,12 @@ function rowsShownWhole(world, plan) {
   });
 }
 
+/** The review says that the app has just deleted a key, and that the answer may be from before. */
+const isForewarned = (plan) =>
+  (plan.parts ?? [plan]).some(({ warnings }) =>
+    warnings.some(({ message }) => message.includes('just deleted')),
+  );
+
 function rowOfNamespace({ history }, { change: { action, namespace, title }, warnings }) {
   const count = warnings.map(({ message }) => /holds (\d+) key/.exec(message)?.[1]).find(Boolean);
   return {
@@ -95,7 +101,12 @@ async function choose(world, preview) {
 /** What the user saw and chose, with the plan and the options that Confirm starts. */
 export async function review(world, kv, planned) {
   if (!isKeyPlan(planned)) return { plan: planned, rows: [rowOfNamespace(world, planned)] };
-  if (!planned.bulk) return { plan: planned, rows: rowsShownWhole(world, planned) };
+  if (!planned.bulk)
+    return {
+      plan: planned,
+      rows: rowsShownWhole(world, planned),
+      forewarnedAt: isForewarned(planned) ? world.clock.now() : undefined,
+    };
 
   const preview = openPreview(kv, planned);
   const { rows, unticked } = await choose(world, preview);

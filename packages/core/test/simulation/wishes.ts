@@ -329,7 +329,6 @@ export const backupOf = ({ plan, rows }) => ({
 /** "Review again" for what a bulk run left undone. */
 export function againOf(change) {
   const { run, rows, wish, isFast } = change;
-  const left = rows.filter((_, row) => !['done', 'skipped'].includes(run.outcome(row)));
   const afresh = ({ effect, index }) => ({
     ...effect,
     isOptional: false,
@@ -339,12 +338,19 @@ export function againOf(change) {
     ...(effect.rewrite &&
       run.outcome(index) === 'unconfirmed' && { mayStay: true, isRewrittenBy: change }),
   });
+  const undone = () =>
+    rows.filter((_, row) => !['done', 'skipped'].includes(run.outcome(row))).map(afresh);
+  let left = undone();
   return {
     kind: `${wish.kind} again`,
-    plan: (kv) => core.planAgain(kv, run),
+    plan(kv) {
+      // A lost reply can be settled between one try at planning and the next.
+      left = undone();
+      return core.planAgain(kv, run);
+    },
     wasFast: wish.isUndo ? isFast : wish.wasFast,
     isUndo: wish.isUndo,
-    ...fixed(...left.map(afresh)),
+    effects: () => left,
   };
 }
 

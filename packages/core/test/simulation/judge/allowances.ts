@@ -116,6 +116,17 @@ export function createSight({ standIn, clock, changes }) {
     /** As `visible`, with all that lag can bring back. */
     answerable: (key, since) => visible(key, since, { knows: () => false }),
 
+    /**
+     * After a delete by name, any answer may be lag or a key that someone has made again, whatever
+     * the app has written since. A review may rest on it if it says so.
+     */
+    isForewarned: ({ forewarnedAt, askedAt }, { versions }) =>
+      forewarnedAt !== undefined &&
+      versions.some(
+        ({ state, by }) =>
+          !state && by?.change?.choices?.withoutReading && askedAt <= pendingUntil(by),
+      ),
+
     /** While the app's write is pending, a rollback to what it replaced looks like lag. */
     looksLikeLag: ({ versions }, state) =>
       versions.some(

@@ -180,8 +180,8 @@ export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insi
           facts,
         );
       }
-      const isOver = !run.canResume() || !plan.bulk;
-      insist(isOver, 'Without faults, Resume finishes', { change, error: run.state.error?.kind });
+      const error = run.state.error?.kind;
+      insist(!run.canResume(), 'Without faults, Resume finishes', { change, error });
       if (change.wish.undoes) restored(change);
     },
 

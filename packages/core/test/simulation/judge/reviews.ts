@@ -26,13 +26,15 @@ function fits(claim, state, isFast) {
   );
 }
 
-export function judgeReviews(world, { visible, answerable, pending, asLastSeen }, insist) {
+export function judgeReviews(world, sight, insist) {
+  const { visible, answerable, pending, asLastSeen, isForewarned } = sight;
   const { history, spareStore } = world;
   const startOf = ({ wish, askedAt }) => wish.shownAt ?? askedAt;
 
   /** What Cloudflare may have answered during the review. A write by name never read what it replaced. */
   function answers(change, key) {
     const since = startOf(change);
+    if (isForewarned(change, key)) return answerable(key, since);
     const knows = (it) =>
       it.isAnswered && it.endedAt <= since && !it.change.choices?.withoutReading;
     return visible(key, since, { knows, isFast: change.isFast });
@@ -53,9 +55,11 @@ export function judgeReviews(world, { visible, answerable, pending, asLastSeen }
     const isForScreen = plan.bulk || wish.shownAt !== undefined;
     const mayBeStale =
       isForScreen && (wish.shownAt !== undefined || answerable(key, startOf(change)).length > 1);
-    // A fast preview of a sync takes its expirations from the comparison's listing.
-    const { twin, comparedAt } = change.effects[0];
-    if (isFast && twin) states.push(...visible(key, comparedAt, { isFast }));
+    // A fast preview takes its expirations from the plan's listing, or the comparison's.
+    const listed = isFast ? answerable(key, change.effects[0].comparedAt ?? change.askedAt) : [];
+    const asListed = listed.find((entry) => entry && claim && sameExpiration(claim, entry));
+    const { expiration } = asListed ?? {};
+    if (asListed) states.push(...states.map((state) => state && { ...state, expiration }));
     const reviewed = states
       .map((state) => (mayBeStale ? asLastSeen(key, state, claim) : state))
       .filter((state) => fits(claim, state, isFast));

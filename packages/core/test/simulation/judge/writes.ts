@@ -10,7 +10,8 @@ const OVERWRITTEN = 'No key is overwritten that has visibly changed';
 
 const isGivenUpBefore = (a, b) => !a.isAnswered && a.endedAt <= b.sentAt;
 
-export function judgeWrites(world, { visible, pending, looksLikeLag, journeyMs }, insist) {
+export function judgeWrites(world, sight, insist) {
+  const { visible, pending, looksLikeLag, isForewarned, journeyMs } = sight;
   const { clock, connection, history, spareStore, describe } = world;
   let pausedAt = -Infinity;
   let isPaused = false;
@@ -28,11 +29,7 @@ export function judgeWrites(world, { visible, pending, looksLikeLag, journeyMs }
    */
   function look(request, key, { windowMs, replaces = false, answered = undefined }) {
     const { change, sentAt, noLookBefore } = request;
-    // A review that came after a write by name has shown what Cloudflare answered, and said so.
-    const isReviewed = (other) =>
-      !change.plan.bulk &&
-      other.change.choices?.withoutReading &&
-      change.plan.warnings.some(({ message }) => message.includes('just deleted'));
+    const isReviewed = (other) => isForewarned(change, key) && other.endedAt <= change.forewarnedAt;
     const knows = (other) =>
       !isReviewed(other) &&
       !isGivenUpBefore(request, other) &&
