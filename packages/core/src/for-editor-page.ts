@@ -1,11 +1,11 @@
 // All of core that the code editor's page gets. On a phone that page is a bundle of its own, and
 // Metro leaves out nothing that an index names, so the main entry would bring the network with it.
 
-export { escapePattern } from './model/contains-text';
-export { formatCount } from './model/format-count';
+export { escapePattern, formatCount } from './model/text';
+export { atOnce } from './time/slicing';
 export type { TextChange } from './values/editing/text-draft';
 export { describeJsonProblem, findJsonProblem, type JsonProblem } from './values/json/json-problem';
-export { tokenSpan } from './values/json/token-span';
+export { tokenSpan } from './values/json/json-rows';
 export {
   containerEnd,
   isCloser,
@@ -14,5 +14,4 @@ export {
   skipSpace,
   tokenEnd,
 } from './values/json/tokens';
-export { RIGHT_TO_LEFT, symbolFor, UNSEEN } from './values/reveal-span';
-export { atOnce } from './values/row';
+export { RIGHT_TO_LEFT, symbolFor, UNSEEN } from './values/rows';

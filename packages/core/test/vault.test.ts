@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { accountTag, createVault } from '../src/vault';
+import { accountTag, createVault } from '../src';
 import { createDevice } from './support/vault-device';
 
 const asText = (text) => text;

@@ -1,9 +1,9 @@
-import { readBulkFile, type BulkRow } from '../files/read-bulk-file';
-import type { KeyWrite } from '../model/key-record';
+import type { BulkRow } from '../files/bulk-file';
+import { readBulkFile } from '../files/read-bulk-file';
+import { valueSize, type KeyWrite } from '../model/key-record';
 import { KvError } from '../model/kv-error';
-import { valueSize } from '../model/stored-value';
 import type { Kv } from '../store/store';
-import { oneAtATime } from '../time/one-at-a-time';
+import { oneAtATime } from '../time/concurrency';
 import { createBreather } from '../time/slicing';
 import type { FileValue, KeyPlan } from './plan';
 

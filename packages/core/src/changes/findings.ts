@@ -3,7 +3,8 @@
 
 import type { KeyRecord, KeyWrite } from '../model/key-record';
 import { matches, toVersion, wasRead, type Version } from '../model/version';
-import type { Answer, Reader, Reading } from '../store/reader';
+import type { Reader } from '../store/reader';
+import type { Answer, Reading } from '../store/readings';
 import type { Kv } from '../store/store';
 import { createFileRows } from './file-rows';
 import {

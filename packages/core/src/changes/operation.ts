@@ -1,8 +1,8 @@
 // What an operation means: what it must read, and what it makes of that. The preview and the
 // executor both ask here, so that what is reviewed is what happens.
 
-import type { Expiry } from '../model/expiry';
 import type { KeyRecord, KeyWrite } from '../model/key-record';
+import type { Expiry } from '../model/limits';
 import {
   hasValue,
   matches,

@@ -1,10 +1,10 @@
 // A plan is data: a list of operations, each with what it expects to find. Making one changes
 // nothing, and it can be trimmed, joined to another or reversed. The executor carries it out.
 
-import type { BulkFile } from '../files/read-bulk-file';
-import type { Expiry } from '../model/expiry';
+import type { BulkFile } from '../files/bulk-file';
 import type { KeyRecord, KeyWrite } from '../model/key-record';
 import type { NameScope } from '../model/key-scope';
+import type { Expiry } from '../model/limits';
 import type { Account, Jurisdiction, Namespace } from '../model/namespace';
 import type { Version } from '../model/version';
 import type { Clash } from '../values/merge/clash';

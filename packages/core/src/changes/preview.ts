@@ -3,14 +3,13 @@
 
 import { proxy, ref } from 'valtio/vanilla';
 import { isAtWork, startJob, type Job } from '../jobs/job';
-import { formatQuantity } from '../model/format-count';
 import { KvError, recoverWith, refuse } from '../model/kv-error';
+import { formatQuantity } from '../model/text';
 import type { Forecast } from '../store/forecast';
 import { outwaitForgotten } from '../store/list-keys';
-import { readInBatches } from '../store/read-in-batches';
-import type { Reader } from '../store/reader';
+import { readInBatches, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
-import { sleep } from '../time/wait';
+import { sleep } from '../time/clock';
 import type { RunOptions } from './executor/run';
 import { findRows } from './find-rows';
 import { createRowReader, MAX_ROWS_WITH_A_LINE, type Finding } from './findings';
@@ -19,10 +18,18 @@ import type { KeyChange } from './operation';
 import { rewrites, type KeyPlan, type Operation } from './plan';
 import { danger } from './planners/define-plan';
 import { EVERY_KEY } from './planners/plan-selection';
-import { tallyPreview, type PreviewTally } from './preview-tally';
-import { groupOf, reviewed, type Choices, type Group, type Reviewed } from './reviewed-rows';
+import {
+  createTickCounter,
+  groupOf,
+  isOptional,
+  reviewed,
+  tallyPreview,
+  type Choices,
+  type Group,
+  type PreviewTally,
+  type Reviewed,
+} from './reviewed-rows';
 import { findRowsToRead } from './rows-to-read';
-import { createTickCounter, isOptional } from './ticks';
 import type { ValueLine } from './value-line';
 
 /** Bulk reads are small and nothing waits on them, so more go at once than in a run. */

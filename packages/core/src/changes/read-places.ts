@@ -1,11 +1,6 @@
 import type { Namespace } from '../model/namespace';
-import {
-  createReader,
-  type Answer,
-  type Reading,
-  type ReadOptions,
-  type RecordReader,
-} from '../store/reader';
+import { createReader, type ReadOptions, type RecordReader } from '../store/reader';
+import type { Answer, Reading } from '../store/readings';
 import type { Kv } from '../store/store';
 import { rewrites, type KeyPlace, type KeyPlan } from './plan';
 

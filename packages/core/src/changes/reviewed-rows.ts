@@ -1,9 +1,13 @@
 // A plan's operations as its preview leaves them: expecting what was read, less what was left out.
 
+import type { Kv } from '../store/store';
+import { branchTotals, visitRows, type Pace } from './find-rows';
 import type { Finding } from './findings';
 import { isCarriedOut, SAME, usesOwnRecord } from './operation';
 import type { KeyPlan, Operation } from './plan';
-import { rewriteOf } from './rewrite';
+import { mayRunFast } from './read-places';
+import { BINARY, rewriteOf } from './rewrite';
+import { tallyPlan, type Tally } from './tally';
 
 export type Choices = {
   skipExisting: boolean;
@@ -31,7 +35,7 @@ export const GROUPS = [
 ] as const;
 export type Group = (typeof GROUPS)[number];
 
-export const LEFT_OUT = 'Left out by you';
+const LEFT_OUT = 'Left out by you';
 const NOT_READ = 'Its value was not read';
 const EXISTS = 'Already exists';
 const ONLY_COPY = 'Kept, since its old name is not being restored';
@@ -102,4 +106,87 @@ export function groupOf(operation: Operation, finding: Finding | undefined): Gro
   if (verdict === 'same' || verdict === 'changed' || verdict === 'new') return verdict;
   if (value?.from === 'itself') return 'changed';
   return expects || inDoubt ? 'overwrite' : 'new';
+}
+
+/** Its tick alone decides whether it is carried out. */
+export const isOptional = (operation: Operation) =>
+  isCarriedOut(operation) || operation.skip === LEFT_OUT;
+
+/** How the ticks stand among many rows of a preview. `leftOut` has a 1 for each that lacks its tick. */
+export function createTickCounter(leftOut: Uint8Array, operationAt: (row: number) => Operation) {
+  function nameOf(row: number): string | null {
+    const operation = operationAt(row);
+    return isOptional(operation) ? operation.name : null;
+  }
+
+  return {
+    /** Of the matching rows that have a tick to give or take. */
+    async countTicks(matches: (row: number) => boolean, pace: Pace) {
+      const ticks = { ticked: 0, leftOut: 0 };
+      await visitRows(leftOut.length, pace, (row) => {
+        if (matches(row) && nameOf(row) !== null) ticks[leftOut[row] ? 'leftOut' : 'ticked']++;
+        return true;
+      });
+      return ticks;
+    },
+
+    /** The branches of such rows, with how many of each are left out. */
+    async branches(pace: Pace) {
+      const totals = await branchTotals(leftOut.length, nameOf, pace);
+      const branches = totals.map((total) => ({ ...total, leftOut: 0 }));
+      await visitRows(leftOut.length, pace, (row) => {
+        const name = leftOut[row] ? nameOf(row) : null;
+        const branch = name && branches.find(({ prefix }) => name.startsWith(prefix ?? ''));
+        if (branch) branch.leftOut++;
+        return true;
+      });
+      return branches;
+    },
+  };
+}
+
+export type PreviewTally = Tally & {
+  /** Every row, and those that will be carried out, by group. */
+  groups: Record<Group, { all: number; chosen: number }>;
+  /** Rows that would meet a key that exists. */
+  existing: number;
+  /** Rows that lack only their tick. */
+  leftOut: number;
+  /** Values that cannot be rewritten, as they are not text. */
+  binary: number;
+  /** As it was counted. It is far cheaper than a preview's `row`, for going through a million. */
+  groupAt(row: number): Group;
+};
+
+/** Counts a plan as its preview has it, in one pass. */
+export async function tallyPreview(
+  kv: Kv,
+  plan: KeyPlan,
+  findings: ReadonlyMap<number, Finding>,
+  undo: boolean,
+): Promise<PreviewTally> {
+  const groups = Object.fromEntries(
+    GROUPS.map((group) => [group, { all: 0, chosen: 0 }]),
+  ) as PreviewTally['groups'];
+  const groupCodes = new Uint8Array(plan.size);
+  const counts = { existing: 0, leftOut: 0, binary: 0 };
+
+  function visit(operation: Operation, row: number): void {
+    const group = groupOf(operation, findings.get(row));
+    groupCodes[row] = GROUPS.indexOf(group);
+    groups[group].all++;
+    groups[group].chosen += Number(isCarriedOut(operation));
+    counts.existing += Number(operation.value !== undefined && operation.expects !== null);
+    counts.leftOut += Number(operation.skip === LEFT_OUT);
+    counts.binary += Number(operation.skip === BINARY);
+  }
+
+  const tally = await tallyPlan(kv, plan, { undo, visit });
+  return {
+    ...tally,
+    ...counts,
+    groups,
+    readers: mayRunFast(kv, plan) ? tally.readers : ['exact'],
+    groupAt: (row) => GROUPS[groupCodes[row]!]!,
+  };
 }

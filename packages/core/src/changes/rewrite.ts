@@ -2,16 +2,14 @@
 // ask here, each of the record that it has just read.
 
 import { decodeUtf8, encodeUtf8 } from '../model/bytes';
-import type { KeyRecord } from '../model/key-record';
+import { toStoredValue, valueBytes, type KeyRecord, type StoredValue } from '../model/key-record';
 import { metadataSizeProblem } from '../model/limits';
-import { toStoredValue, valueBytes, type StoredValue } from '../model/stored-value';
 import { hasValue, type Version } from '../model/version';
-import type { Reading } from '../store/reader';
+import type { Reading } from '../store/readings';
 import type { Kv } from '../store/store';
-import { createBreather } from '../time/slicing';
+import { atOnce, createBreather, type Lazy } from '../time/slicing';
 import { isJson } from '../values/detect-type';
-import { compactJson } from '../values/json/compact-json';
-import { atOnce, type Lazy } from '../values/row';
+import { compactJson } from '../values/json/json-text';
 import { compileTransform, type Transformer } from '../values/transforms/text-transform';
 import type { KeyPlace, Operation, Rewrite } from './plan';
 

@@ -1,5 +1,5 @@
-import { formatCount } from '../model/format-count';
 import { INSTANT_LIMITS } from '../model/limits';
+import { formatCount } from '../model/text';
 import type { Bookmark } from '../store/bookmarks';
 import { MAX_BULK_READ } from '../store/bulk-texts';
 import { MIN_KEYS_PER_LIST } from '../store/fetch-parts';
@@ -11,8 +11,7 @@ import {
   type Cost,
   type Forecast,
 } from '../store/forecast';
-import { BATCH_KEYS } from '../store/read-in-batches';
-import { readersFor, type Reader } from '../store/reader';
+import { BATCH_KEYS, readersFor, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
 import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
 import { MAX_CHUNK_KEYS } from './executor/chunks';

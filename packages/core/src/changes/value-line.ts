@@ -1,5 +1,5 @@
-import type { StoredValue } from '../model/stored-value';
-import { cutPoint } from '../values/cut-point';
+import type { StoredValue } from '../model/key-record';
+import { cutPoint } from '../model/text';
 import { sharedLength } from '../values/diff/changed-ranges';
 
 /** A change in one line. A side is `null` where it is binary, and left out where there is none. */

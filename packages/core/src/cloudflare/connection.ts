@@ -1,16 +1,14 @@
 import { proxy } from 'valtio/vanilla';
 import { encodeUtf8 } from '../model/bytes';
 import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
-import { steadyClock, type Clock } from '../time/clock';
-import { sleep, throwIfCancelled } from '../time/wait';
+import { sleep, steadyClock, throwIfCancelled, type Clock } from '../time/clock';
+import type { ApiRequest } from './api';
 import { openExtraReply } from './extras';
 import { createHttp, type Fetch, type HttpReply, type HttpRequest } from './http';
 import { createPacer, DEFAULT_BUDGET, type RateWindow } from './pacer';
 import { GRAPHQL_PATH, USER_VERIFY_PATH } from './paths';
-import { createReachability } from './reachability';
 import { openReply, type Reply } from './reply';
-import type { ApiRequest } from './request';
-import { createRetryPolicy } from './retry-policy';
+import { createRetryPolicy } from './retries';
 
 export type ConnectionOptions = {
   fetch: Fetch;
@@ -144,5 +142,50 @@ export function createConnection(options: ConnectionOptions) {
     /** For when the device says that its network changed. */
     checkNetwork: reachability.check,
     close: reachability.close,
+  };
+}
+
+const FIRST_RECHECK_MS = 1000;
+const LONGEST_RECHECK_MS = 8000;
+
+/** Tells one lost reply from a lost network, and keeps looking until the network is back. */
+function createReachability(
+  clock: Clock,
+  status: { online: boolean },
+  probe: () => Promise<unknown>,
+) {
+  let checking: Promise<boolean> | null = null;
+  let recheckMs = FIRST_RECHECK_MS;
+  let cancelRecheck = () => {};
+  let closed = false;
+
+  function report(online: boolean): void {
+    status.online = online;
+    cancelRecheck();
+    if (!online && !closed) cancelRecheck = clock.setTimer(recheckMs, () => void check());
+    recheckMs = online ? FIRST_RECHECK_MS : Math.min(recheckMs * 2, LONGEST_RECHECK_MS);
+  }
+
+  function check(): Promise<boolean> {
+    checking ??= probe()
+      .then(
+        () => true,
+        () => false,
+      )
+      .then((online) => {
+        checking = null;
+        report(online);
+        return online;
+      });
+    return checking;
+  }
+
+  return {
+    report,
+    check,
+    close(): void {
+      closed = true;
+      cancelRecheck();
+    },
   };
 }

@@ -1,4 +1,6 @@
-import { KvError } from '../model/kv-error';
+// The calls about tokens, accounts and namespaces.
+
+import { isKind, KvError } from '../model/kv-error';
 import { isCloudflareId, type Account, type Namespace } from '../model/namespace';
 import type { Send } from './api';
 import {
@@ -76,4 +78,27 @@ export async function readAllPages<Item extends { id: string }>(
     }
   }
   throw new KvError('bad-reply');
+}
+
+const NO_NAMESPACE = '0'.repeat(32);
+
+/**
+ * Whether a token may write to an account, or `null` if Cloudflare's answer does not say.
+ * No read reveals that, so this sends a bulk write of no keys.
+ */
+export async function probeWriteAccess(
+  send: Send,
+  account: Account,
+  namespaces: readonly Namespace[],
+): Promise<boolean | null> {
+  // An instant namespace bills its writes dearly, and may count an empty one.
+  const id = namespaces.find(({ instant }) => !instant)?.id ?? NO_NAMESPACE;
+  try {
+    const path = `${namespacePath({ account, id })}/bulk`;
+    await send({ method: 'PUT', path, body: '[]', once: true });
+    return true;
+  } catch (error) {
+    if (isKind(error, 'namespace-missing', 'quota')) return true;
+    return isKind(error, 'refused') ? false : null;
+  }
 }

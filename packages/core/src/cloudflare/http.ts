@@ -1,7 +1,6 @@
 import { concatBytes } from '../model/bytes';
 import { KvError } from '../model/kv-error';
-import type { Clock } from '../time/clock';
-import { throwIfCancelled } from '../time/wait';
+import { throwIfCancelled, type Clock } from '../time/clock';
 
 export type HttpHeaders = { get(name: string): string | null };
 

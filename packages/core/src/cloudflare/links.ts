@@ -1,9 +1,10 @@
-// The ways to tell someone else where a key is: the app's links, Cloudflare's dashboard, wrangler.
+// Addresses and commands for use outside the app: its own links, Cloudflare's dashboard, wrangler.
 
-import { splitKey } from '../model/key-scope';
+import { isKeyName, splitKey, type Place } from '../model/key-scope';
 import { keyNameProblem } from '../model/limits';
 import type { Namespace } from '../model/namespace';
-import { isKeyName, type Place } from '../model/place';
+import { EXTRAS, type Extra } from './extras';
+import { formEncode } from './paths';
 
 /** Chats and Markdown read these as styles, emoji or the end of a link. */
 const UNSAFE_IN_PROSE = /[!'()*~_]|[.-]$/g;
@@ -23,7 +24,8 @@ export function linkPath(place: Place): string {
 
 const OWN_LINK = /^(?:[a-z][a-z\d+.-]*:\/\/|https?:\/\/[^#\s]*#)kv\/(.*)$/i;
 const OWN_PATH = /^([\da-f]{32})\/?(?:\?(key|branch)=([^&#\s]*)(?:[&#]\S*)?)?$/;
-const DASHBOARD = /^(?:https:\/\/)?dash\.cloudflare\.com\/\S*\/kv\/namespaces\/([\da-f]{32})\b/;
+const DASHBOARD_LINK =
+  /^(?:https:\/\/)?dash\.cloudflare\.com\/\S*\/kv\/namespaces\/([\da-f]{32})\b/;
 
 function unescaped(text: string): string | null {
   try {
@@ -38,7 +40,7 @@ function unescaped(text: string): string | null {
  * `damaged` is a link of the app's that was cut short or altered. Any other text gives `null`.
  */
 export function readLink(text: string): Place | 'damaged' | null {
-  const inDashboard = DASHBOARD.exec(text.trim())?.[1];
+  const inDashboard = DASHBOARD_LINK.exec(text.trim())?.[1];
   if (inDashboard) return { namespaceId: inDashboard, segments: [] };
   const path = OWN_LINK.exec(text.trim())?.[1];
   if (path === undefined) return null;
@@ -82,4 +84,22 @@ export function wranglerCommand(
   const { name } = target;
   if (!NOT_AN_ARGUMENT.test(name)) return run(`key get ${quoted(name)}`);
   return `printf %s ${quoted(JSON.stringify([name]))} | ${run('bulk get /dev/stdin')}`;
+}
+
+const DASHBOARD = 'https://dash.cloudflare.com';
+
+export const MANAGE_TOKENS_URL = `${DASHBOARD}/profile/api-tokens`;
+export const MANAGE_GRANTS_URL = `${DASHBOARD}/?to=/profile/access-management/authorization`;
+
+type Permissions = { write: boolean; extras?: readonly Extra[] };
+
+/** Cloudflare's form for a new user token, filled in with the least that the app needs, and `extras`. */
+export function tokenFormUrl({ write, extras = [] }: Permissions): string {
+  const permissionGroupKeys = JSON.stringify([
+    { key: 'workers_kv_storage', type: write ? 'edit' : 'read' },
+    { key: 'account_settings', type: 'read' },
+    ...extras.map((extra) => ({ key: EXTRAS[extra].formKey, type: 'read' })),
+  ]);
+  const name = 'Cloud Key Value Editor';
+  return `${MANAGE_TOKENS_URL}?${formEncode({ permissionGroupKeys, accountId: '*', zoneId: 'all', name })}`;
 }

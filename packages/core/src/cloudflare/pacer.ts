@@ -1,5 +1,4 @@
-import type { Clock } from '../time/clock';
-import { sleep, waitFor } from '../time/wait';
+import { sleep, waitFor, type Clock } from '../time/clock';
 import type { HttpHeaders } from './http';
 
 /** At most `calls` in any `ms`. Background work leaves `reserve` of them for the user's taps. */

@@ -4,7 +4,7 @@ import type { KeyEntry, ListPage } from '../model/key-entry';
 import { KvError, recoverWith, refuse } from '../model/kv-error';
 import { MAX_VALUE_BYTES, PAGE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
-import { compactJson } from '../values/json/compact-json';
+import { compactJson } from '../values/json/json-text';
 import type { Api } from './api';
 import { declaredLength, type DownloadOptions } from './http';
 import { formEncode, keyPath, namespacePath } from './paths';

@@ -1,15 +1,13 @@
 // Every call that changes something at Cloudflare. Only the executor may import this file.
 import { concatBytes, encodeUtf8 } from '../model/bytes';
-import type { KeyWrite } from '../model/key-record';
+import { valueBytes, type KeyWrite } from '../model/key-record';
 import type { BulkReport } from '../model/kv-error';
 import type { Account, Jurisdiction, Namespace } from '../model/namespace';
-import { valueBytes } from '../model/stored-value';
 import { digestOf } from '../model/version';
-import type { Api } from './api';
+import type { Api, WriteOptions } from './api';
 import { toNamespace } from './directory';
 import { formEncode, keyPath, namespacePath, namespacesPath } from './paths';
 import { bulkReport } from './reply';
-import type { WriteOptions } from './request';
 
 const KEY_CALLS = {
   put: { method: 'PUT', route: 'bulk' },

@@ -8,7 +8,8 @@ import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import { hasValue, matchesValue, toVersion, type Version } from '../model/version';
 import { MAX_BULK_READ } from '../store/bulk-texts';
-import { readKey, type Reading } from '../store/reader';
+import { readKey } from '../store/reader';
+import type { Reading } from '../store/readings';
 import type { Kv } from '../store/store';
 import {
   createFindings,

@@ -4,22 +4,21 @@
 import { createFileRows } from '../changes/file-rows';
 import { resultOf } from '../changes/operation';
 import type { Operation } from '../changes/plan';
-import { scanImport } from '../changes/planners/import-index';
 import { mirrorProblem } from '../changes/planners/plan-from-names';
-import type { BulkFile } from '../files/bulk-file';
-import { BulkFileError } from '../files/bulk-file-error';
-import type { Expiry } from '../model/expiry';
-import { formatCount } from '../model/format-count';
+import { scanImport } from '../changes/planners/plan-import';
+import { BulkFileError, type BulkFile } from '../files/bulk-file';
 import { inScope } from '../model/key-scope';
 import { KvError, refuse } from '../model/kv-error';
+import type { Expiry } from '../model/limits';
 import type { Namespace } from '../model/namespace';
+import { formatCount } from '../model/text';
 import { digestOf, type Version } from '../model/version';
 import { listKeyPages } from '../store/list-keys';
 import type { Kv } from '../store/store';
 import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
 import { createListingSorter, type Source } from './compare-sides';
 import type { Finding } from './findings';
-import { planSync } from './plan-sync';
+import { planSync } from './sync';
 
 /** A TTL counts from the write, so it is compared as if that were now. */
 const expirationOf = (kv: Kv, { expiration, ttl }: Expiry) =>

@@ -9,7 +9,7 @@ import type { Namespace } from '../model/namespace';
 import { matches, matchesExpiration, matchesMetadata, matchesValue } from '../model/version';
 import { readKey } from '../store/reader';
 import type { Kv } from '../store/store';
-import { sleep } from '../time/wait';
+import { sleep } from '../time/clock';
 
 export const WATCH_EVERY_MS = 5000;
 export const WATCH_FOR_MS = 10 * 60_000;

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { createBulkFileWriter, EXPORT_FORMATS } from '.';
 import { anyRecords, anySizes, pairsIn, read, record } from '../../test/support/files';
-import { recordJson } from '../model/record-json';
-import { valueBytes } from '../model/stored-value';
+import { recordJson, valueBytes } from '../model/key-record';
+import { createBulkFileWriter, EXPORT_FORMATS } from '..';
 
 const MIB = 1024 * 1024;
 

@@ -1,7 +1,6 @@
 import { encodeUtf8 } from '../model/bytes';
-import type { KeyRecord } from '../model/key-record';
-import { recordJson } from '../model/record-json';
-import { oneAtATime } from '../time/one-at-a-time';
+import { recordJson, type KeyRecord } from '../model/key-record';
+import { oneAtATime } from '../time/concurrency';
 import { CSV_HEADER, csvLines } from './tables/csv-export';
 
 export const EXPORT_FORMATS = {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { assignRole, needsChoices, outlineFile, readKeyNames } from '.';
 import { fileIn, pairsIn, read, record, refusalOf, rowsOf } from '../../test/support/files';
 import { sheetRows, workbook } from '../../test/support/workbook';
+import { assignRole, needsChoices, outlineFile, readKeyNames } from '..';
 
 const outline = (content, options?) => outlineFile(fileIn(content, options), async () => {});
 const rolesIn = ({ choices }) => choices.columns.map(({ name, role }) => `${name}: ${role}`);

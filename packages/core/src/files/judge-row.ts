@@ -1,5 +1,5 @@
 import { hasLoneSurrogate } from '../model/bytes';
-import type { KeyWrite } from '../model/key-record';
+import { valueSize, type KeyWrite } from '../model/key-record';
 import {
   expirationProblem,
   keyNameProblem,
@@ -9,7 +9,6 @@ import {
   ttlProblem,
   valueSizeProblem,
 } from '../model/limits';
-import { valueSize } from '../model/stored-value';
 import type { BulkRow } from './bulk-file';
 import { DECIMAL, lacksTimeZone, READ_AS_UTC, type DateReader } from './expiration-text';
 

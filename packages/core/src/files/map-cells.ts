@@ -1,7 +1,6 @@
 import type { KeyWrite } from '../model/key-record';
 import { keyNameProblem } from '../model/limits';
-import { compactJson } from '../values/json/compact-json';
-import { isStrictJson } from '../values/json/is-strict-json';
+import { compactJson, isStrictJson } from '../values/json/json-text';
 import type { BulkRow, Column, ColumnRole, Keeps } from './bulk-file';
 import { givesPart } from './columns';
 import type { DateReader } from './expiration-text';

@@ -1,6 +1,5 @@
 import { concatBytes } from '../model/bytes';
-import type { BulkFile, Column, OnBytesRead } from './bulk-file';
-import { BulkFileError } from './bulk-file-error';
+import { BulkFileError, type BulkFile, type Column, type OnBytesRead } from './bulk-file';
 import { toCellRows } from './json/json-rows';
 import { openJson } from './json/open-json';
 import type { CellRow, Opening, Source } from './source';

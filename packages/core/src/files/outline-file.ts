@@ -1,8 +1,13 @@
 // What the user is shown while saying how a file is to be read.
 
 import { parseWithRawMetadata } from '../values/json/parse-with-raw-metadata';
-import type { BulkFile, BulkRow, Column, FileChoices } from './bulk-file';
-import { BulkFileError } from './bulk-file-error';
+import {
+  BulkFileError,
+  type BulkFile,
+  type BulkRow,
+  type Column,
+  type FileChoices,
+} from './bulk-file';
 import { columnsProblem, guessColumns } from './columns';
 import { createDateReader, orderQuestion, type DateReader } from './expiration-text';
 import { judgeRecords, toCells } from './json/json-rows';

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { BulkFileError, readBulkFile } from '.';
 import {
   anyRecords,
   anySizes,
@@ -11,7 +10,8 @@ import {
   refusalOf,
   rowsOf,
 } from '../../test/support/files';
-import { recordJson } from '../model/record-json';
+import { recordJson } from '../model/key-record';
+import { BulkFileError, readBulkFile } from '..';
 import { parseList } from './json/parse-list';
 
 const MIB = 1024 * 1024;

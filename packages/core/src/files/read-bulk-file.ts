@@ -1,13 +1,16 @@
-import type { BulkFile, BulkRow, DateOrder, OnBytesRead } from './bulk-file';
-import { BulkFileError } from './bulk-file-error';
+import {
+  BulkFileError,
+  type BulkFile,
+  type BulkRow,
+  type DateOrder,
+  type OnBytesRead,
+} from './bulk-file';
 import { columnsProblem } from './columns';
 import { createDateReader, orderQuestion, type DateReader } from './expiration-text';
 import { judgeRecords } from './json/json-rows';
 import { createCellMapper } from './map-cells';
 import { openSource, readCells } from './open-source';
 import type { Source } from './source';
-
-export type { BulkFile, BulkRow };
 
 const ONLY_NAMES =
   'This is a list of names, with nothing to import: a key list without values cannot make keys.';

@@ -1,6 +1,5 @@
 import { keyNameProblem } from '../model/limits';
-import type { BadRow, BulkFile, OnBytesRead } from './bulk-file';
-import { BulkFileError } from './bulk-file-error';
+import { BulkFileError, type BadRow, type BulkFile, type OnBytesRead } from './bulk-file';
 import { isKeyHeading } from './columns';
 import { nameOf } from './judge-row';
 import { createCellCheck, createNameReader } from './map-cells';

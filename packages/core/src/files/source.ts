@@ -1,8 +1,7 @@
 // What every format's reader gives: the file's layout as its first rows show it, and its rows.
 
-import { formatCount } from '../model/format-count';
-import type { Column, OnBytesRead, Separator } from './bulk-file';
-import { BulkFileError } from './bulk-file-error';
+import { formatCount } from '../model/text';
+import { BulkFileError, type Column, type OnBytesRead, type Separator } from './bulk-file';
 import type { JsonBatch } from './json/parse-list';
 
 export const MAX_COLUMNS = 1000;

@@ -1,6 +1,5 @@
-import { formatCount } from '../model/format-count';
-import type { BulkFile, Encoding, OnBytesRead } from './bulk-file';
-import { BulkFileError } from './bulk-file-error';
+import { formatCount } from '../model/text';
+import { BulkFileError, type BulkFile, type Encoding, type OnBytesRead } from './bulk-file';
 
 /** Decoded and parsed in one go. Larger strings are slower to make and to free. */
 const PIECE_LENGTH = 48 * 1024;

@@ -13,8 +13,8 @@ import {
 } from '../changes/plan';
 import { definePlan, listed } from '../changes/planners/define-plan';
 import { findExisting, rowsByNameOf } from '../changes/planners/find-keys';
-import { scanImport } from '../changes/planners/import-index';
-import type { BulkFile } from '../files/read-bulk-file';
+import { scanImport } from '../changes/planners/plan-import';
+import type { BulkFile } from '../files/bulk-file';
 import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import type { Kv } from '../store/store';

@@ -1,8 +1,7 @@
 import { subscribe } from 'valtio/vanilla';
-import type { Api } from '../cloudflare/api';
-import type { RequestLimit } from '../cloudflare/request';
+import type { Api, RequestLimit } from '../cloudflare/api';
 import { isKind, isPassingFault, type KvError } from '../model/kv-error';
-import { waitFor } from '../time/wait';
+import { waitFor } from '../time/clock';
 
 export const REQUESTS_AT_ONCE = 8;
 /** After a sign of strain, this many successes earn one more request at a time. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { encodeUtf8 } from '../model/bytes';
 import type { Clock } from '../time/clock';
-import { LicenceError } from './licence-error';
+import { LicenceError } from './licence';
 
 const TIMEOUT_MS = 15_000;
 

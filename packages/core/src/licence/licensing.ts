@@ -1,11 +1,9 @@
 import { proxy } from 'valtio/vanilla';
 import { z } from 'zod';
 import type { Secrets } from '../session/credential-store';
-import { oneAtATime } from '../time/one-at-a-time';
-import { licenceCode } from './licence-code';
-import { LicenceError } from './licence-error';
+import { oneAtATime } from '../time/concurrency';
+import { licenceCode, LicenceError, verifyLicence, type Licence } from './licence';
 import { checkoutSchema, createLicenceServer, type LicenceServerOptions } from './licence-server';
-import { verifyLicence, type Licence } from './verify-licence';
 
 const LICENCE_KEY = 'licence';
 const ORDER_KEY = 'pending-order';

@@ -1,5 +1,38 @@
+import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8, utf8Length } from './bytes';
 import type { KeyEntry } from './key-entry';
-import type { StoredValue } from './stored-value';
+
+/** A value as bulk calls and bulk files carry it. As a string it compares and travels natively. */
+export type StoredValue = { value: string; base64: boolean };
+
+export const BYTE_ORDER_MARK = '\ufeff';
+
+export const withoutByteOrderMark = (text: string) =>
+  text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text;
+
+/** Text only where every decoder gives the same bytes back; base64 otherwise. */
+export function toStoredValue(bytes: Uint8Array): StoredValue {
+  const text = decodeUtf8(bytes);
+  return text === null || text.startsWith(BYTE_ORDER_MARK)
+    ? { value: encodeBase64(bytes), base64: true }
+    : { value: text, base64: false };
+}
+
+export const valueBytes = ({ value, base64 }: StoredValue) =>
+  base64 ? decodeBase64(value) : encodeUtf8(value);
+
+export function valueSize({ value, base64 }: StoredValue): number {
+  if (!base64) return utf8Length(value);
+  const padding = value.endsWith('==') ? 2 : value.endsWith('=') ? 1 : 0;
+  return Math.floor(((value.length - padding) * 3) / 4);
+}
+
+export function sameValue(a: StoredValue, b: StoredValue): boolean {
+  if (a.base64 === b.base64 && a.value === b.value) return true;
+  if (!a.base64 && !b.base64) return false;
+  return (
+    valueSize(a) === valueSize(b) && encodeBase64(valueBytes(a)) === encodeBase64(valueBytes(b))
+  );
+}
 
 /** Everything that a key holds. A write replaces all of it together. */
 export type KeyRecord = KeyEntry &
@@ -34,3 +67,23 @@ export const toEntry = ({ name, expiration, metadata }: KeyEntry): KeyEntry => (
   expiration,
   metadata,
 });
+
+/**
+ * A control character takes six characters in JSON. Past this length a text value travels as
+ * base64, which keeps every legal value within a bulk call's limit and an imported row's.
+ */
+const MAX_ESCAPED_LENGTH = 48 * 1024 * 1024;
+
+/** One record of `wrangler kv bulk put`, for a line of an export or the body of a bulk write. */
+export function recordJson(record: KeyWrite): string {
+  const value = JSON.stringify(record.value);
+  if (value.length > MAX_ESCAPED_LENGTH && !record.base64) {
+    return recordJson({ ...record, value: encodeBase64(encodeUtf8(record.value)), base64: true });
+  }
+  let json = `{"key":${JSON.stringify(record.name)},"value":${value}`;
+  if (record.base64) json += ',"base64":true';
+  if (record.ttl !== undefined) json += `,"expiration_ttl":${record.ttl}`;
+  else if (record.expiration !== null) json += `,"expiration":${record.expiration}`;
+  if (record.metadata !== null) json += `,"metadata":${record.metadata}`;
+  return `${json}}`;
+}

@@ -1,5 +1,5 @@
-import { formatQuantity } from './format-count';
 import type { KeyEntry } from './key-entry';
+import { formatQuantity } from './text';
 
 /** Keys described by their names. The branch with no segments is the whole namespace. */
 export type NameScope = { kind: 'prefix'; prefix: string } | { kind: 'branch'; segments: string[] };
@@ -93,3 +93,16 @@ export function renamerOf(scope: KeyScope, prefix: string): ((name: string) => s
 
 export const isWholeNamespace = (scope: KeyScope) =>
   scope.kind === 'prefix' ? scope.prefix === '' : scope.kind === 'branch' && !scope.segments.length;
+
+/** A key, or a branch of a namespace's tree. The branch with no segments is the namespace. */
+export type Place = KeyName | Branch;
+
+export type KeyName = { namespaceId: string; name: string };
+export type Branch = { namespaceId: string; segments: readonly string[] };
+
+export const isKeyName = (place: Place): place is KeyName => 'name' in place;
+
+export const placeId = (place: Place) =>
+  JSON.stringify([place.namespaceId, isKeyName(place) ? place.name : place.segments]);
+
+export const isSamePlace = (a: Place, b: Place) => placeId(a) === placeId(b);

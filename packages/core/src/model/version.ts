@@ -1,6 +1,5 @@
-import type { KeyRecord } from './key-record';
+import { sameValue, valueBytes, valueSize, type KeyRecord, type StoredValue } from './key-record';
 import { isJsonAsSent, sameJson } from './same-json';
-import { sameValue, valueBytes, valueSize, type StoredValue } from './stored-value';
 
 /**
  * What is known of one state of a key: a listing's entry, a whole record, or a record whose value

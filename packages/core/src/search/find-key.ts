@@ -6,7 +6,7 @@ import { isKind, recoverWith, toKvError } from '../model/kv-error';
 import { keyNameProblem } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import type { Kv } from '../store/store';
-import { eachAtOnce } from '../time/at-once';
+import { eachAtOnce } from '../time/concurrency';
 
 /** A key is looked for in so many namespaces at once, and in more only if the user agrees. */
 export const MANY_NAMESPACES = 50;

@@ -1,9 +1,9 @@
-import { hasExpired } from '../model/expiry';
 import type { KeyEntry } from '../model/key-entry';
-import type { LoadedKeys } from '../store/loaded-keys';
+import { hasExpired } from '../model/limits';
+import type { LoadedKeys } from '../store/key-loader';
 import type { Clock } from '../time/clock';
 import { createBreather } from '../time/slicing';
-import { EXPIRY_RANGES, expiryRange, type ExpiryRange } from './expiry-ranges';
+import { EXPIRY_RANGES, expiryRange, type ExpiryRange } from './search-keys';
 
 export type BranchSize = { segment: string; count: number; complete: boolean };
 

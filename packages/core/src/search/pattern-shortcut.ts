@@ -2,7 +2,7 @@
 // long over a name as the engine's own `includes` or `RegExp` does. This file reads the common part
 // of RE2's syntax to find the work that those two can take over. Any other syntax gets no shortcut.
 
-import { escapePattern } from '../model/contains-text';
+import { escapePattern } from '../model/text';
 
 export type Shortcut = {
   /** Every name that matches holds this text. It is empty where no such text is known. */

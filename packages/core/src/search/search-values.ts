@@ -1,14 +1,12 @@
 import { ref } from 'valtio/vanilla';
 import { startJob } from '../jobs/job';
 import { encodeBase64, encodeUtf8 } from '../model/bytes';
-import { compareKeys } from '../model/compare-keys';
-import { caselessLiteral } from '../model/contains-text';
-import { toEntry, type KeyRecord } from '../model/key-record';
+import { compareKeys } from '../model/key-entry';
+import { toEntry, type KeyRecord, type StoredValue } from '../model/key-record';
 import type { Namespace } from '../model/namespace';
-import type { StoredValue } from '../model/stored-value';
+import { caselessLiteral } from '../model/text';
 import type { OwnWrite } from '../store/pending-writes';
-import { readInBatches } from '../store/read-in-batches';
-import { bestKnown, createReader, type Reader } from '../store/reader';
+import { bestKnown, createReader, readInBatches, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
 import type { SearchHit } from './search-keys';
 

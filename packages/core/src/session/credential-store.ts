@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { KvError } from '../model/kv-error';
-import { oneAtATime } from '../time/one-at-a-time';
+import { oneAtATime } from '../time/concurrency';
 
 /** The device's secure storage. */
 export type Secrets = {

@@ -1,6 +1,5 @@
-import { listAccounts, listNamespaces } from '../cloudflare/directory';
-import type { ApiRequest } from '../cloudflare/request';
-import { probeWriteAccess } from '../cloudflare/write-probe';
+import type { ApiRequest } from '../cloudflare/api';
+import { listAccounts, listNamespaces, probeWriteAccess } from '../cloudflare/directory';
 import { isKind, isPassingFault, recoverWith, toKvError, type KvError } from '../model/kv-error';
 import type { Account, Namespace } from '../model/namespace';
 import { unnamedAccount } from './check-token';

@@ -4,7 +4,7 @@ import { exchangeCode, type AuthorisationCode } from '../cloudflare/oauth';
 import { KvError } from '../model/kv-error';
 import type { Account } from '../model/namespace';
 import { withStore } from '../store/store';
-import { throwIfCancelled } from '../time/wait';
+import { throwIfCancelled } from '../time/clock';
 import { createUsage } from '../usage/usage';
 import { checkToken, type NeedsAccountId, type PastedToken } from './check-token';
 import { createCredentialStore, type Credential, type Secrets } from './credential-store';

@@ -1,7 +1,6 @@
-import { compareKeys } from '../model/compare-keys';
-import type { KeyEntry, KeyPage, ListPage } from '../model/key-entry';
+import { compareKeys, type KeyEntry, type KeyPage, type ListPage } from '../model/key-entry';
 import { isKind } from '../model/kv-error';
-import { createPager } from './pager';
+import { createPager } from './list-scope';
 
 /** The way back to one page of a listing. It holds the names from `first` to the next page's. */
 export type Bookmark = { walk: Walk; first: string; cursor: string | null };

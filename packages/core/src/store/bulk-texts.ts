@@ -4,10 +4,10 @@
 import { fitsInPath } from '../cloudflare/paths';
 import { getTexts, getValue, type BulkText } from '../cloudflare/reads';
 import { decodeUtf8, hasLoneSurrogate, isAscii } from '../model/bytes';
+import { BYTE_ORDER_MARK } from '../model/key-record';
 import { isKind, isPassingFault, KvError, recoverWith } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
-import { BYTE_ORDER_MARK } from '../model/stored-value';
-import { eachAtOnce } from '../time/at-once';
+import { eachAtOnce } from '../time/concurrency';
 import type { Kv } from './store';
 
 export const MAX_BULK_READ = 100;

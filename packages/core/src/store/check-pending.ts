@@ -1,16 +1,21 @@
+import { fitsInPath } from '../cloudflare/paths';
+import { getValue } from '../cloudflare/reads';
+import { toEntry } from '../model/key-record';
 import { isKind } from '../model/kv-error';
+import { keyNameProblem } from '../model/limits';
 import type { Namespace } from '../model/namespace';
-import { sleep } from '../time/wait';
+import { sleep } from '../time/clock';
 import { createBulkTexts, MAX_BULK_READ, type TextSlot } from './bulk-texts';
 import type { OwnWrite } from './pending-writes';
-import { createReader, type Answer } from './reader';
+import { bestKnown, createReader, readKey } from './reader';
+import type { Answer } from './readings';
 import type { Kv } from './store';
 
 const LONGEST_PAUSE_MS = 10_000;
 const MAX_FAILURES = 10;
 /** Without bulk reads, checking more keys than this would use up the calls kept for taps. */
 const MAX_READ_SINGLY = 2;
-export const MAX_CHECKED_BYTES = 1024 * 1024;
+const MAX_CHECKED_BYTES = 1024 * 1024;
 
 /** The checks under way, by the store and the keys that they are for. */
 const underWay = new WeakMap<object, Set<string>>();
@@ -83,4 +88,24 @@ export async function checkExistence(kv: Kv, namespace: Namespace, names: string
   return new Map(
     slots.flatMap(({ name, text }) => (text === undefined ? [] : [[name, text !== null]])),
   );
+}
+
+/**
+ * Reads a name that the listing lacks, since the key may be newer than the listing, and adds the
+ * key if there is one. It never lists, and a name that no key has costs one request.
+ */
+export async function askForName(kv: Kv, namespace: Namespace, name: string): Promise<void> {
+  const { store } = kv;
+  if (keyNameProblem(name) || store.loadedEntry(namespace, name)) return;
+  // The listing follows the app's own writes, which a read may not show yet.
+  if (store.pending.unlistedIn(namespace.id, kv.clock.now()).get(name)) return;
+  if (fitsInPath(namespace, name) && !(await getValue(kv, namespace, name, { maxBytes: 0 })))
+    return;
+
+  const options = { purpose: 'check', maxBytes: MAX_CHECKED_BYTES } as const;
+  const reading = await readKey(kv, namespace, { name }, options);
+  const found = reading.kind === 'large' ? reading.entry : bestKnown(reading);
+  if (found && !store.loadedEntry(namespace, name)) {
+    store.listing(namespace).apply([{ name, entry: toEntry(found) }]);
+  }
 }

@@ -2,7 +2,8 @@ import type { KeyEntry } from '../model/key-entry';
 import { toEntry } from '../model/key-record';
 import { matches, matchesMetadata } from '../model/version';
 import type { OwnWrite } from './pending-writes';
-import { bestKnown, type Answer } from './reader';
+import { bestKnown } from './reader';
+import type { Answer } from './readings';
 
 export const isSameEntry = (a: KeyEntry | null, b: KeyEntry | null) =>
   a?.expiration === b?.expiration && a?.metadata === b?.metadata && a?.pending === b?.pending;

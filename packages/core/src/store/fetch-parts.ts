@@ -9,7 +9,7 @@ import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
 import { MAX_VALUE_BYTES } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { matchesMetadata, sizeOf, type Version } from '../model/version';
-import { eachAtOnce, inBackground } from '../time/at-once';
+import { eachAtOnce, inBackground } from '../time/concurrency';
 import { groupByPage, isCovered, listAgain } from './bookmarks';
 import { createBulkTexts, isTextOf, looksIntact, type TextSlot } from './bulk-texts';
 import { lookUpEntry } from './list-keys';

@@ -1,9 +1,8 @@
 import { secondsToSend } from '../cloudflare/pacer';
-import { formatCount } from '../model/format-count';
 import type { Namespace } from '../model/namespace';
+import { formatCount } from '../model/text';
 import { CHECK_EVERY, MAX_BULK_READ } from './bulk-texts';
-import { BATCH_KEYS } from './read-in-batches';
-import type { Reader } from './reader';
+import { BATCH_KEYS, type Reader } from './reader';
 
 /** What Cloudflare bills: each key counts, however few requests carry it. */
 export type Operations = { reads: number; writes: number; deletes: number; lists: number };

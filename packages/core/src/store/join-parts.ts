@@ -2,8 +2,7 @@
 // to the value by coming with it, or by being the same before the value was read and after.
 
 import type { BulkText, Download } from '../cloudflare/reads';
-import type { KeyRecord } from '../model/key-record';
-import { toStoredValue } from '../model/stored-value';
+import { toStoredValue, type KeyRecord } from '../model/key-record';
 import { matches, matchesMetadata, matchesValue, wasRead, type Version } from '../model/version';
 import type { Parts } from './fetch-parts';
 import type { ExpirationSource } from './weigh-answer';

@@ -1,5 +1,4 @@
-import { compareKeys } from '../model/compare-keys';
-import type { KeyEntry } from '../model/key-entry';
+import { compareKeys, type KeyEntry } from '../model/key-entry';
 
 /** Positions in the index, from `start` up to but not including `end`. */
 export type KeyRange = { start: number; end: number };

@@ -1,7 +1,7 @@
 import type { NameForks } from '../model/fit-name';
 import type { KeyEntry } from '../model/key-entry';
 import { SEPARATORS, splitKey, type NameScope } from '../model/key-scope';
-import { cutPoint } from '../values/cut-point';
+import { cutPoint } from '../model/text';
 import type { KeyIndex, KeyRange } from './key-index';
 
 export type TreeRow =

@@ -1,16 +1,14 @@
 // Listings for plans and comparisons. They are Cloudflare's own, with nothing left out: a name that
 // the app has just deleted stays in, and a read of the key decides.
 
-import { compareKeys } from '../model/compare-keys';
-import type { KeyEntry, ListPage } from '../model/key-entry';
+import { compareKeys, type KeyEntry, type ListPage } from '../model/key-entry';
 import { toEntry, type KeyRecord } from '../model/key-record';
-import { inScope, type NameScope } from '../model/key-scope';
-import { PROBE_SIZE } from '../model/limits';
+import { branchId, chooserOf, inScope, isBelow, type NameScope } from '../model/key-scope';
+import { PAGE_SIZE, PROBE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { matches } from '../model/version';
-import { sleep } from '../time/wait';
-import { listScope } from './list-scope';
-import { createPager } from './pager';
+import { sleep } from '../time/clock';
+import { createPager, listScope } from './list-scope';
 import type { Writer } from './pending-writes';
 import type { Kv } from './store';
 
@@ -90,4 +88,43 @@ export async function listKeys(
     onProgress?.(entries.length);
   }
   return entries;
+}
+
+/** The deepest branch that holds them all. */
+function sharedParent([first = [], ...others]: string[][]): string[] {
+  const isShared = (segment: string, depth: number) =>
+    others.every((other) => depth < other.length - 1 && other[depth] === segment);
+  const parent = first.slice(0, -1);
+  const end = parent.findIndex((segment, depth) => !isShared(segment, depth));
+  return end === -1 ? parent : parent.slice(0, end);
+}
+
+/**
+ * Every key of some branches, once each. A branch takes at least two list calls of its own, so the
+ * branch that holds them all is tried first, and given up once it has cost a page for each.
+ */
+export async function listBranches(
+  kv: Kv,
+  namespace: Namespace,
+  branches: string[][],
+  onProgress: (listed: number) => void,
+): Promise<ListedKey[]> {
+  const isChosen = chooserOf({ kind: 'keys', entries: [], branches });
+  const keys: ListedKey[] = [];
+
+  /** Returns false if it gave up. */
+  async function collect(segments: string[], maxKeys = Infinity): Promise<boolean> {
+    for await (const page of listKeyPages(kv, namespace, { kind: 'branch', segments })) {
+      for (const key of page) if (isChosen(key.name)) keys.push(key);
+      onProgress(keys.length);
+      if ((maxKeys -= page.length) <= 0) return false;
+    }
+    return true;
+  }
+
+  const byId = new Map(branches.map((segments) => [branchId(segments), segments]));
+  if (byId.size > 1 && (await collect(sharedParent(branches), byId.size * PAGE_SIZE))) return keys;
+  keys.length = 0;
+  for (const segments of byId.values()) if (!isBelow(byId, segments)) await collect(segments);
+  return keys;
 }

@@ -7,8 +7,7 @@ import { PAGE_SIZE } from '../model/limits';
 import type { Clock } from '../time/clock';
 import { MAX_BULK_READ } from './bulk-texts';
 import type { EntryChange } from './key-index';
-import { createKeyLoader } from './key-loader';
-import type { LoadedKeys } from './loaded-keys';
+import { createKeyLoader, type LoadedKeys } from './key-loader';
 import type { UnlistedWrites } from './pending-writes';
 
 /** Load All warns once it holds more keys than this. */

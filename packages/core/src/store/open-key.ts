@@ -1,16 +1,16 @@
 import { proxy, ref } from 'valtio/vanilla';
 import { withOptions } from '../cloudflare/api';
 import { fitsInPath } from '../cloudflare/paths';
-import type { KeyRecord } from '../model/key-record';
+import { valueBytes, type KeyRecord } from '../model/key-record';
 import { toKvError, type KvError } from '../model/kv-error';
 import { MAX_VALUE_BYTES } from '../model/limits';
 import type { Namespace } from '../model/namespace';
-import { valueBytes } from '../model/stored-value';
 import { matches } from '../model/version';
 import { inspectValue, type InspectedValue } from '../values/detect-type';
-import type { Pending } from './pending-writes';
-import { bestKnown, readKey, type Answer, type Reading } from './reader';
+import { bestKnown, readKey } from './reader';
+import type { Answer, Reading } from './readings';
 import type { Kv, WriteNews } from './store';
+import type { Pending } from './weigh-answer';
 
 /** A larger value is fetched only when the user asks for it. */
 export const PREVIEW_LIMIT_BYTES = 5 * 1024 * 1024;

@@ -5,8 +5,6 @@ import type { KeyRecord } from '../model/key-record';
 import type { Clock } from '../time/clock';
 import { TRUE_ANSWER, weighAnswer, type Asked, type Verdict } from './weigh-answer';
 
-export type { Pending } from './weigh-answer';
-
 export const PENDING_MS = 60_000;
 /** A listing that was late for one minute may be relied on for another. */
 const REMEMBER_MS = 2 * PENDING_MS + 15_000;

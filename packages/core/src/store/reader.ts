@@ -1,9 +1,10 @@
 import { decodeUtf8 } from '../model/bytes';
-import type { KeyRecord } from '../model/key-record';
+import { BYTE_ORDER_MARK, type KeyRecord } from '../model/key-record';
 import { KvError, refuse } from '../model/kv-error';
-import { keyNameProblem } from '../model/limits';
+import { keyNameProblem, PAGE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
-import { BYTE_ORDER_MARK } from '../model/stored-value';
+import { inBackground } from '../time/concurrency';
+import { createBreather } from '../time/slicing';
 import { createPartsFetcher, MAX_HELD_BYTES, type FetchOptions, type Parts } from './fetch-parts';
 import {
   createConcluder,
@@ -14,8 +15,6 @@ import {
   type Reading,
 } from './readings';
 import type { Kv } from './store';
-
-export type { Answer, Reading };
 
 /**
  * `exact` reads each value by itself. `fast` reads 100 at a time as text and reads again whatever
@@ -144,3 +143,34 @@ export async function readWholeKey(
 /** The record that a key is taken to hold: the answer, unless that is known to be late. */
 export const bestKnown = ({ record, pending }: Answer): KeyRecord | null =>
   pending && pending.why !== 'unsure' ? pending.written : record;
+
+/** Small enough that progress shows, and that a Stop wastes little. */
+export const BATCH_KEYS: Record<Reader, number> = { exact: 50, fast: PAGE_SIZE };
+
+/**
+ * Works through `items` in batches, with the next one always on its way. `read` returns those that
+ * it left unread. It keeps its own results, so the items that are left say where to resume.
+ */
+export async function readInBatches<Item>(
+  kv: Kv,
+  items: readonly Item[],
+  { reader, readers }: { reader: Reader; readers: () => RecordReader[] },
+  read: (batch: Item[]) => Promise<Item[]>,
+): Promise<void> {
+  const breathe = createBreather(kv.clock, kv.signal);
+  const unread: Item[] = [];
+  let next = 0;
+
+  function start(): Promise<Item[]> | null {
+    const size = Math.min(BATCH_KEYS[reader], ...readers().map(({ capacity }) => capacity()));
+    const batch = unread.length > 0 ? unread.splice(0, size) : items.slice(next, (next += size));
+    return batch.length > 0 ? inBackground(read(batch)) : null;
+  }
+
+  for (let current = start(); current;) {
+    const ahead = start();
+    unread.push(...(await current));
+    await breathe();
+    current = ahead ?? start();
+  }
+}

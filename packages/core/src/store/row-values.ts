@@ -1,20 +1,84 @@
-// The starts of the values of the rows on screen. Nobody asked for these reads, so they are few,
-// go behind the user's taps, never list, and stop where they do not pay.
+// The starts of the values of the rows on screen. They are not records, so no write can rest on
+// them. Nobody asked for these reads, so they are few, go behind the user's taps and never list.
 
 import { proxy, ref, subscribe } from 'valtio/vanilla';
 import { withOptions } from '../cloudflare/api';
-import { getTexts } from '../cloudflare/reads';
+import { getTexts, type BulkText } from '../cloudflare/reads';
+import { decodeBase64 } from '../model/bytes';
+import { valueBytes, type KeyRecord } from '../model/key-record';
 import { isKind, toKvError, type KvError } from '../model/kv-error';
 import { keyNameProblem } from '../model/limits';
 import type { Namespace } from '../model/namespace';
-import { oneAtATime } from '../time/one-at-a-time';
-import { MAX_BULK_READ } from './bulk-texts';
+import { matches } from '../model/version';
+import { oneAtATime } from '../time/concurrency';
+import { glanceAt, type Glance } from '../values/glance';
+import { isTextOf, looksIntact, MAX_BULK_READ, readAsText } from './bulk-texts';
 import { prefixStem } from './key-tree';
 import type { Listing } from './listing';
+import { doubtOf, type Doubt } from './open-key';
 import type { OwnWrite } from './pending-writes';
-import type { Answer } from './reader';
-import { createRowJudge, MAX_ROW_BYTES, rowValueOf, toRowValue, type RowValue } from './row-value';
+import { bestKnown } from './reader';
+import type { Answer } from './readings';
 import type { Kv, WriteNews } from './store';
+
+export type RowValue = {
+  /** When it was asked for, or its write confirmed. */
+  at: number;
+  doubt: Doubt | null;
+} & (
+  | ({ kind: 'found'; metadata: string | null } & Omit<Glance, 'fields'>)
+  /** `unread` is a key that bulk reads leave out. */
+  | { kind: 'missing' | 'large' | 'unread' }
+);
+
+/** A reply for rows is abandoned past this. */
+const MAX_ROW_BYTES = 128 * 1024;
+/** More than a row can show, and a whole number of bytes in base64. */
+const HEAD_CHARS = 640;
+const CONTROL_CHARACTER = /[\0-\x08\x0e-\x1f]/;
+
+/** A bulk read turns other bytes into U+FFFD. Text can hold that too, but not beside controls. */
+function headAsText({ value, base64 }: KeyRecord): string | null {
+  const head = value.slice(0, HEAD_CHARS);
+  const text = base64 ? readAsText(decodeBase64(head)) : head;
+  return text.includes('\ufffd') && CONTROL_CHARACTER.test(text) ? null : text;
+}
+
+function toRowValue(record: KeyRecord | null, at: number, doubt: Doubt | null): RowValue {
+  if (!record) return { kind: 'missing', at, doubt };
+  if (record.value.length > MAX_ROW_BYTES) return { kind: 'large', at, doubt };
+  // Through JSON, since a plain slice would keep the whole value in memory.
+  const text = JSON.parse(JSON.stringify(headAsText(record))) as string | null;
+  const { flag, start, isSecret } = glanceAt(record.name, { text, type: 'text' });
+  return { kind: 'found', flag, start, isSecret, metadata: record.metadata, at, doubt };
+}
+
+const rowValueOf = (answer: Answer) => toRowValue(bestKnown(answer), answer.at, doubtOf(answer));
+
+/** Weighs the texts of a bulk read against the app's own writes, and settles none of them. */
+function createRowJudge({ store: { pending } }: Kv, namespaceId: string, at: number) {
+  const judge = pending.judgeIn(namespaceId);
+
+  function toRecord(name: string, { text, metadata }: BulkText): KeyRecord {
+    const { after, replaced } = pending.lastWrite(namespaceId, name) ?? {};
+    // Damaged text would match neither side of a write, so it stands for the one that it is of.
+    const binary = (looksIntact(text) ? [] : [after, replaced]).find(
+      (side) => side?.base64 && isTextOf(valueBytes(side), text),
+    );
+    const { value, base64 } = binary ?? { value: text, base64: false };
+    return { name, value, base64, metadata, expiration: after?.expiration ?? null, fast: true };
+  }
+
+  return (name: string, text: BulkText | null | undefined): RowValue => {
+    if (text === undefined) return { kind: 'unread', at, doubt: null };
+    const record = text && toRecord(name, text);
+    // A row has no expiration of its own, so a write that changed nothing else never lags in it.
+    const isAsWritten = matches(pending.lastWrite(namespaceId, name)?.after ?? null, record);
+    const expirationFrom = isAsWritten ? 'value' : 'hint';
+    const verdict = judge(name, record, { at, expirationFrom, settlesNothing: true });
+    return rowValueOf({ kind: 'read', record, at, ...verdict });
+  };
+}
 
 /** After so many reads in all namespaces together, rows wait until the user asks for more. */
 export const ROW_READS_UNASKED = 2000;

@@ -12,7 +12,8 @@ import { entryAfter, isSameEntry } from './entry-after';
 import { createListing, type Listing } from './listing';
 import { createOpenKey, type OpenKey } from './open-key';
 import { createPendingWrites, type OwnWrite, type Writer } from './pending-writes';
-import { bestKnown, type Answer } from './reader';
+import { bestKnown } from './reader';
+import type { Answer } from './readings';
 import { createRowValues, ROW_READS_UNASKED, type RowBudget, type RowValues } from './row-values';
 import { createServerHabits } from './server-habits';
 

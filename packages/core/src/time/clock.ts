@@ -1,3 +1,5 @@
+import { KvError } from '../model/kv-error';
+
 /** Time comes in as an argument, so that tests and the simulation can move it. */
 export type Clock = {
   /** Milliseconds since the Unix epoch, by this device. */
@@ -51,3 +53,32 @@ export function steadyClock(device: Clock): Clock {
     },
   };
 }
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new KvError('cancelled');
+}
+
+/**
+ * Waits until `start` calls back, or rejects when `signal` aborts.
+ * `start` returns what undoes it, and must not call back before it has returned.
+ */
+export function waitFor<T = void>(
+  signal: AbortSignal | undefined,
+  start: (finish: (value: T) => void) => () => void,
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    throwIfCancelled(signal);
+    const cancel = () => {
+      undo();
+      reject(new KvError('cancelled'));
+    };
+    const undo = start((value) => {
+      signal?.removeEventListener('abort', cancel);
+      resolve(value);
+    });
+    signal?.addEventListener('abort', cancel, { once: true });
+  });
+}
+
+export const sleep = (clock: Clock, ms: number, signal?: AbortSignal) =>
+  waitFor(signal, (finish) => clock.setTimer(ms, finish));

@@ -1,8 +1,7 @@
 // Two ways to let the screen draw during long work. A plain loop takes breaths; work that shows
 // its results as it goes runs in slices.
 
-import type { Clock } from './clock';
-import { sleep, throwIfCancelled } from './wait';
+import { sleep, throwIfCancelled, type Clock } from './clock';
 
 const SLICE_MS = 25;
 /** An `await` for each row would cost more than the row. */
@@ -32,4 +31,15 @@ export async function* inSlices(clock: Clock, step: () => boolean): AsyncGenerat
     if (!more) return;
     await sleep(clock, 0);
   }
+}
+
+/**
+ * Work that is done only as far as it is read. It yields `null` now and then when it has nothing
+ * to show yet, so that the reader can hand the thread back to the screen.
+ */
+export type Lazy<Item, Result = void> = Generator<Item | null, Result, void>;
+
+/** Runs lazy work to its end without a pause. */
+export function atOnce<Result>(steps: Lazy<never, Result>): Result {
+  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
 }

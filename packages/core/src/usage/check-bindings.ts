@@ -8,8 +8,8 @@ import {
 import { startJob, type Job, type Turn } from '../jobs/job';
 import { isKind, toKvError, type KvError } from '../model/kv-error';
 import type { Kv } from '../store/store';
-import { eachAtOnce } from '../time/at-once';
-import { throwIfCancelled } from '../time/wait';
+import { throwIfCancelled } from '../time/clock';
+import { eachAtOnce } from '../time/concurrency';
 import { sendTo } from './figures';
 
 /** A browser opens six connections to a host. These must never be what a Confirm waits for. */

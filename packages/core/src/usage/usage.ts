@@ -5,7 +5,7 @@ import { isAtWork } from '../jobs/job';
 import { isKind, toKvError, type KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import type { Kv } from '../store/store';
-import { oneAtATime } from '../time/one-at-a-time';
+import { oneAtATime } from '../time/concurrency';
 import { startBindingsCheck, type BindingsCheck } from './check-bindings';
 import {
   fetchAccountFigures,

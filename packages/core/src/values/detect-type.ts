@@ -1,6 +1,6 @@
 import { decodeUtf8 } from '../model/bytes';
-import { withoutByteOrderMark } from '../model/stored-value';
-import { isStrictJson } from './json/is-strict-json';
+import { withoutByteOrderMark } from '../model/key-record';
+import { isStrictJson } from './json/json-text';
 
 export type ImageType = 'png' | 'jpeg' | 'gif' | 'webp';
 export type ValueType = ImageType | 'json' | 'text' | 'binary';

@@ -1,5 +1,5 @@
 import { suggestsSecret } from '../model/name-hints';
-import { cutPoint } from './cut-point';
+import { cutPoint } from '../model/text';
 import type { InspectedValue } from './detect-type';
 import { readFlag, type Flag } from './flag';
 import { editField } from './json/edit-field';

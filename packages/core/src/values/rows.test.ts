@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { drain, rowText } from '../../test/support/value-helpers';
-import { hasUnixTimes, hexRows, textRows, withDates } from '.';
+import { hasUnixTimes, hexRows, textRows, withDates } from '..';
 
 const shown = (rows) => drain(rows).items.map(rowText);
 

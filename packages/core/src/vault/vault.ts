@@ -7,7 +7,7 @@
 import { proxy } from 'valtio/vanilla';
 import { concatBytes, decodeUtf8, encodeUtf8 } from '../model/bytes';
 import { digestOf } from '../model/version';
-import { oneAtATime } from '../time/one-at-a-time';
+import { oneAtATime } from '../time/concurrency';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { readBulkFile } from '../../src';
-import { toStoredValue } from '../../src/model/stored-value';
+import { toStoredValue } from '../../src/model/key-record';
 
 /** A file that comes in chunks of these `sizes`, in turn. */
 export function fileIn(content, { name = 'keys.json', sizes = [1024 * 1024], choices } = {}) {

@@ -5,7 +5,7 @@ import { asWritten, type KeyRecord, type KeyWrite } from '../../model/key-record
 import type { Namespace } from '../../model/namespace';
 import { matches } from '../../model/version';
 import { PENDING_MS } from '../../store/pending-writes';
-import type { Answer } from '../../store/reader';
+import type { Answer } from '../../store/readings';
 import type { Kv, WriteNews } from '../../store/store';
 import { MAX_JOURNAL_WEIGHT, type Journal, type Replacement } from '../journal';
 import { SAME } from '../operation';

@@ -1,8 +1,7 @@
 import { PAGE_SIZE } from '../../model/limits';
 import type { Version } from '../../model/version';
 import type { Bookmark } from '../../store/bookmarks';
-import { BATCH_KEYS } from '../../store/read-in-batches';
-import type { Reader } from '../../store/reader';
+import { BATCH_KEYS, type Reader } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
 import { lookFor, placeToRead } from '../operation';

@@ -3,8 +3,8 @@
 
 import type { KeyRecord, KeyWrite } from '../../model/key-record';
 import { matches, matchesMetadata, matchesValue } from '../../model/version';
-import type { Pending } from '../../store/pending-writes';
-import type { Answer } from '../../store/reader';
+import type { Answer } from '../../store/readings';
+import type { Pending } from '../../store/weigh-answer';
 import {
   describeChange,
   describeSourceChange,

@@ -1,5 +1,5 @@
+import type { WriteOptions } from '../../cloudflare/api';
 import { getNamespace, listNamespaces } from '../../cloudflare/directory';
-import type { WriteOptions } from '../../cloudflare/request';
 import { createNamespace, deleteNamespace, renameNamespace } from '../../cloudflare/writes';
 import { WHOLE_NAMESPACE } from '../../model/key-scope';
 import { isKind, isPassingFault, KvError, recoverWith } from '../../model/kv-error';
@@ -7,7 +7,7 @@ import type { Account, Namespace } from '../../model/namespace';
 import { listScope } from '../../store/list-scope';
 import { PENDING_MS } from '../../store/pending-writes';
 import type { Kv } from '../../store/store';
-import { sleep } from '../../time/wait';
+import { sleep } from '../../time/clock';
 import type { NamespaceOperation } from '../plan';
 import { FRESH_MS } from './decide';
 import type { Ledger } from './ledger';

@@ -3,7 +3,7 @@ import { isAtWork, startJob, type Job, type Turn } from '../../jobs/job';
 import { isKind, refuse } from '../../model/kv-error';
 import type { Reader } from '../../store/reader';
 import type { Kv } from '../../store/store';
-import { sleep } from '../../time/wait';
+import { sleep } from '../../time/clock';
 import { createJournal, type Journal, type JournalEntry } from '../journal';
 import { isKeyPlan, type Plan } from '../plan';
 import { createKeyExecutor } from './key-executor';

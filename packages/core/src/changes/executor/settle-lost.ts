@@ -2,7 +2,7 @@ import { matches } from '../../model/version';
 import { MAX_BULK_READ } from '../../store/bulk-texts';
 import { pauseBefore } from '../../store/check-pending';
 import { waitForLag } from '../../store/list-keys';
-import { readInBatches } from '../../store/read-in-batches';
+import { readInBatches } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import { describeChange } from '../operation';
 import { createPlaceReader } from '../read-places';

@@ -1,14 +1,13 @@
 // Writes a chunk that has been looked at, and decides how to go on after each kind of setback.
 
 import type { Kv } from '../../store/store';
-import { sleep } from '../../time/wait';
+import { sleep } from '../../time/clock';
 import type { KeyPlan } from '../plan';
 import { byNamespace } from '../read-places';
 import type { Books, Step } from './books';
 import { MAX_CHUNK_KEYS } from './chunks';
 import { FRESH_MS, type Item } from './decide';
-import type { LookStamp } from './post';
-import { createSender, NOT_WRITTEN, type Setback } from './send';
+import { createSender, NOT_WRITTEN, type LookStamp, type Setback } from './send';
 
 const FAULT_PAUSES_MS = [1000, 2000, 4000, 8000];
 /** Someone is watching a spinner, so a single change gives up sooner than a run does. */

@@ -1,6 +1,5 @@
-import { expirySkip } from '../../model/expiry';
 import { refuse } from '../../model/kv-error';
-import { instantKeyProblem, keyNameProblem } from '../../model/limits';
+import { expirySkip, instantKeyProblem, keyNameProblem } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import type { Kv } from '../../store/store';
 import { plannedResult, rewriteSkip } from '../operation';

@@ -1,14 +1,13 @@
 // How planners learn which keys there are. Each only lists, and spends few of the day's list calls.
 
-import { compareKeys } from '../../model/compare-keys';
-import { PAGE_SIZE } from '../../model/limits';
+import { compareKeys } from '../../model/key-entry';
 import { toEntry } from '../../model/key-record';
 import { chooserOf, WHOLE_NAMESPACE, type KeyScope } from '../../model/key-scope';
+import { PAGE_SIZE } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import { MIN_KEYS_PER_LIST } from '../../store/fetch-parts';
 import { READS_PER_LIST } from '../../store/forecast';
-import { listBranches } from '../../store/list-branches';
-import { listKeyPages, listKeys, type ListedKey } from '../../store/list-keys';
+import { listBranches, listKeyPages, listKeys, type ListedKey } from '../../store/list-keys';
 import { readersFor } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import type { KeyPlace, OnProgress } from '../plan';

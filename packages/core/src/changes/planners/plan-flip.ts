@@ -1,8 +1,7 @@
 import { decodeUtf8, encodeUtf8 } from '../../model/bytes';
-import type { KeyRecord } from '../../model/key-record';
+import { toStoredValue, valueBytes, type KeyRecord } from '../../model/key-record';
 import { KvError } from '../../model/kv-error';
 import type { Namespace } from '../../model/namespace';
-import { toStoredValue, valueBytes } from '../../model/stored-value';
 import type { Kv } from '../../store/store';
 import { readFlag } from '../../values/flag';
 import type { KeyPlan } from '../plan';

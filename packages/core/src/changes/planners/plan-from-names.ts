@@ -1,23 +1,22 @@
 // What a file's names decide: the keys that it lists, and the keys that it does not.
 
-import type { BulkFile } from '../../files/read-bulk-file';
+import type { BulkFile } from '../../files/bulk-file';
 import { readKeyNames } from '../../files/read-key-names';
-import { formatCount } from '../../model/format-count';
 import type { KeyEntry } from '../../model/key-entry';
 import { toEntry } from '../../model/key-record';
 import { isWholeNamespace, type NameScope } from '../../model/key-scope';
 import { refuse } from '../../model/kv-error';
 import type { Namespace } from '../../model/namespace';
+import { formatCount } from '../../model/text';
 import { listKeys } from '../../store/list-keys';
-import { readInBatches } from '../../store/read-in-batches';
-import { bestKnown, createReader } from '../../store/reader';
+import { bestKnown, createReader, readInBatches } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import { createBreather } from '../../time/slicing';
 import { visitRows } from '../find-rows';
 import type { InvalidRow, KeyPlan, OnProgress } from '../plan';
 import { danger, definePlan } from './define-plan';
 import { findExisting, listWhile, placeOf } from './find-keys';
-import { tooManyRows } from './import-index';
+import { tooManyRows } from './plan-import';
 import { EVERY_KEY } from './plan-selection';
 
 type FileInput = { namespace: Namespace; file: BulkFile; onProgress?: OnProgress };

@@ -1,11 +1,110 @@
-import type { BulkFile } from '../../files/read-bulk-file';
-import { formatCount, formatQuantity } from '../../model/format-count';
+import type { Api } from '../../cloudflare/api';
+import type { BulkFile } from '../../files/bulk-file';
+import { readBulkFile } from '../../files/read-bulk-file';
+import { valueSize, type KeyWrite } from '../../model/key-record';
+import { refuse } from '../../model/kv-error';
 import type { Namespace } from '../../model/namespace';
+import { formatCount, formatQuantity } from '../../model/text';
 import type { Kv } from '../../store/store';
-import type { KeyPlan, OnProgress } from '../plan';
+import { createBreather } from '../../time/slicing';
+import { MAX_ROWS_WITH_A_LINE } from '../findings';
+import type { FileValue, InvalidRow, KeyPlan, OnProgress } from '../plan';
+import { excerptOf } from '../value-line';
 import { definePlan, note } from './define-plan';
 import { findExisting } from './find-keys';
-import { scanImport } from './import-index';
+
+/** The names stay in memory for the preview, which is what sets this limit. */
+const MAX_IMPORT_ROWS = 2_000_000;
+
+export const tooManyRows = (rows: number) =>
+  rows > MAX_IMPORT_ROWS
+    ? `The file has over ${formatCount(MAX_IMPORT_ROWS)} rows. Split it, and take each part in turn.`
+    : null;
+
+/** The numbers kept for each key, side by side: an object a key would triple the memory. */
+const [FILE_ROW, SIZE, EXPIRATION, TTL, KEEPS, FIELDS] = [0, 1, 2, 3, 4, 5];
+const WAYS_TO_KEEP = [
+  undefined,
+  { metadata: true },
+  { expiration: true },
+  { metadata: true, expiration: true },
+];
+
+type GoodRow = { row: number; record: KeyWrite; keeps?: FileValue['keeps']; note?: string };
+
+/** A file's keys without their values. Of two rows with one key, the later counts. */
+function createImportIndex() {
+  const names: string[] = [];
+  const metadata: (string | null)[] = [];
+  const starts: (string | null)[] = [];
+  let numbers = new Uint32Array(1024 * FIELDS);
+  const numberAt = (row: number, field: number) => numbers[row * FIELDS + field]!;
+
+  return {
+    names,
+    valueAt: (row: number): FileValue => ({
+      from: 'file',
+      row: numberAt(row, FILE_ROW),
+      size: numberAt(row, SIZE),
+      expiration: numberAt(row, EXPIRATION) || null,
+      ttl: numberAt(row, TTL) || undefined,
+      metadata: metadata[row] ?? null,
+      keeps: WAYS_TO_KEEP[numberAt(row, KEEPS)],
+      start: starts[row],
+    }),
+    set(row: number, { row: fileRow, record, keeps }: GoodRow): void {
+      const at = row * FIELDS;
+      if (at === numbers.length) {
+        const grown = new Uint32Array(at * 2);
+        grown.set(numbers);
+        numbers = grown;
+      }
+      names[row] = record.name;
+      // Rows often repeat their neighbour's metadata, and then share its string.
+      const previous = metadata[row - 1];
+      metadata[row] = previous === record.metadata ? previous : record.metadata;
+      numbers[at + FILE_ROW] = fileRow;
+      numbers[at + SIZE] = valueSize(record);
+      // 0 stands for none, so a key that expired in 1970 is kept as 1.
+      numbers[at + EXPIRATION] = record.expiration === null ? 0 : Math.max(1, record.expiration);
+      numbers[at + TTL] = record.ttl ?? 0;
+      numbers[at + KEEPS] = Number(keeps?.metadata ?? 0) + 2 * Number(keeps?.expiration ?? 0);
+      if (row < MAX_ROWS_WITH_A_LINE) starts[row] = excerptOf(record);
+    },
+  };
+}
+
+type Watchers = { onProgress?: OnProgress; onRow?: (row: number, record: KeyWrite) => void };
+
+/** The first pass over an import file. */
+export async function scanImport(api: Api, file: BulkFile, { onProgress, onRow }: Watchers) {
+  const index = createImportIndex();
+  const rowsByName = new Map<string, number>();
+  const invalid: InvalidRow[] = [];
+  const notes = new Set<string>();
+  const breathe = createBreather(api.clock, api.signal);
+  const report = (count: number) => onProgress?.({ step: 'reading-file', count, total: file.size });
+  let fileRows = 0;
+
+  for await (const batch of readBulkFile(file, report)) {
+    fileRows += batch.length;
+    refuse(tooManyRows(fileRows));
+    for (const item of batch) {
+      if ('problem' in item) {
+        invalid.push(item);
+        continue;
+      }
+      const row = rowsByName.get(item.record.name) ?? rowsByName.size;
+      rowsByName.set(item.record.name, row);
+      index.set(row, item);
+      onRow?.(row, item.record);
+      const { note } = item as GoodRow;
+      if (note) notes.add(note);
+    }
+    await breathe();
+  }
+  return { index, rowsByName, invalid, notes, fileRows };
+}
 
 type ImportInput = { namespace: Namespace; file: BulkFile; onProgress?: OnProgress };
 

@@ -1,11 +1,21 @@
 // Plans for one key, whose values are in hand and shown whole.
 
-import { expiryProblem, type Expiry } from '../../model/expiry';
-import type { KeyRecord, KeyWrite } from '../../model/key-record';
+import {
+  toStoredValue,
+  valueBytes,
+  valueSize,
+  type KeyRecord,
+  type KeyWrite,
+  type StoredValue,
+} from '../../model/key-record';
 import { KvError, refuse } from '../../model/kv-error';
-import { metadataSizeProblem, valueSizeProblem } from '../../model/limits';
+import {
+  expiryProblem,
+  metadataSizeProblem,
+  valueSizeProblem,
+  type Expiry,
+} from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
-import { toStoredValue, valueBytes, valueSize, type StoredValue } from '../../model/stored-value';
 import { matches, type Version } from '../../model/version';
 import { readWholeKey } from '../../store/reader';
 import type { Kv } from '../../store/store';
@@ -13,9 +23,9 @@ import { createBreather } from '../../time/slicing';
 import { editableEncoding } from '../../values/decoders/decode-value';
 import { detectType, inspectValue, isJson } from '../../values/detect-type';
 import { diffValues } from '../../values/diff/diff-values';
-import { compactJson } from '../../values/json/compact-json';
-import { metadataProblem } from '../../values/json/metadata-problem';
+import { compactJson } from '../../values/json/json-text';
 import { mergeRecords, type Picks } from '../../values/merge/merge-records';
+import { metadataProblem } from '../../values/metadata';
 import { changesOf, holdsAlready } from '../operation';
 import type { Conflict, KeyPlace, KeyPlan, Operation, PlanWarning } from '../plan';
 import { danger, definePlan, listed, note } from './define-plan';

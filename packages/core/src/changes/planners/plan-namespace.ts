@@ -1,4 +1,3 @@
-import { formatQuantity } from '../../model/format-count';
 import { WHOLE_NAMESPACE } from '../../model/key-scope';
 import { KvError, refuse } from '../../model/kv-error';
 import { PAGE_SIZE } from '../../model/limits';
@@ -8,6 +7,7 @@ import {
   type Jurisdiction,
   type Namespace,
 } from '../../model/namespace';
+import { formatQuantity } from '../../model/text';
 import { listKeyPages } from '../../store/list-keys';
 import type { Kv } from '../../store/store';
 import { findByTitle, readNamespace } from '../executor/namespace-executor';

@@ -1,13 +1,14 @@
-// The bulk plans that act on keys where they are: export, delete and a change of expiration.
+// The bulk plans that act on keys where they are: export, delete, a new expiration and a rewrite.
 
-import { BULK_MARGIN_SECONDS, expiryProblem, expirySkip, type Expiry } from '../../model/expiry';
 import { chooserOf } from '../../model/key-scope';
 import { refuse } from '../../model/kv-error';
+import { BULK_MARGIN_SECONDS, expiryProblem, expirySkip, type Expiry } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import type { Kv } from '../../store/store';
 import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
+import { compileTransform } from '../../values/transforms/text-transform';
 import { isAtRisk } from '../operation';
-import type { KeyPlace, KeyPlan } from '../plan';
+import type { KeyPlace, KeyPlan, Rewrite } from '../plan';
 import { tallyPlan, timeProblem } from '../tally';
 import { danger, definePlan } from './define-plan';
 import { listSelection, listWhile, placeOf, type Selection } from './find-keys';
@@ -106,4 +107,31 @@ export async function planExpiration(
     refuse(timeProblem(kv, plan, tally.forecast(tally.readers.at(-1)!)));
   }
   return plan;
+}
+
+/** What is wrong with a transform as the user typed it, or `null`. */
+export function editProblem(edit: Rewrite['edit']): string | null {
+  const compiled = compileTransform(edit);
+  return 'problem' in compiled ? compiled.problem : null;
+}
+
+/**
+ * Makes one edit in the value or the metadata of many keys. The listing shows whose metadata it
+ * changes. Whose value it changes is for the preview to find, which asks before it reads much.
+ */
+export async function planRewrite(
+  kv: Kv,
+  { part, edit, ...selection }: Selection & Omit<Rewrite, 'name'>,
+): Promise<KeyPlan> {
+  refuse(editProblem(edit));
+  const { namespace } = selection;
+  const entries = await listSelection(kv, selection);
+  const value = { from: 'itself', transform: { name: 'rewrite', part, edit } } as const;
+  return definePlan(kv, {
+    kind: edit.kind === 'replace' ? 'replace' : 'set-field',
+    namespace,
+    bulk: true,
+    size: entries.length,
+    operation: (row) => ({ action: 'put', ...placeOf(namespace, entries[row]!), value }),
+  });
 }

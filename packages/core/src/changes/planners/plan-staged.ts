@@ -1,8 +1,8 @@
 // Changes that were reviewed one by one, and wait to be confirmed together.
 
-import { expiryProblem } from '../../model/expiry';
+import { valueBytes } from '../../model/key-record';
 import { isKind, KvError, refuse } from '../../model/kv-error';
-import { valueBytes } from '../../model/stored-value';
+import { expiryProblem } from '../../model/limits';
 import { matches } from '../../model/version';
 import type { Kv } from '../../store/store';
 import { mergeRecords } from '../../values/merge/merge-records';

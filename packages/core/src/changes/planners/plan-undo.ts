@@ -1,7 +1,7 @@
 // Planners over a run that has happened: its undo, and a fresh review of what it left undone.
 
-import { expiryProblem } from '../../model/expiry';
 import { KvError, refuse } from '../../model/kv-error';
+import { expiryProblem } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import { matches, type Version } from '../../model/version';
 import { FAST_READER_LOSS } from '../../store/reader';

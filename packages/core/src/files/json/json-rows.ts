@@ -1,6 +1,6 @@
 // From JSON's items to rows: straight, for wrangler's records, or as cells for the user to map.
 
-import { compactJson } from '../../values/json/compact-json';
+import { compactJson } from '../../values/json/json-text';
 import type { BulkRow, Keeps } from '../bulk-file';
 import type { DateReader } from '../expiration-text';
 import { isObject, judgeRow, STORED_AS_JSON, type Fields } from '../judge-row';

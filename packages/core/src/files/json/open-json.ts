@@ -1,5 +1,4 @@
-import type { BulkFile, OnBytesRead } from '../bulk-file';
-import { BulkFileError } from '../bulk-file-error';
+import { BulkFileError, type BulkFile, type OnBytesRead } from '../bulk-file';
 import { guessColumns, isKeyList, suggestsMore } from '../columns';
 import { isObject } from '../judge-row';
 import { MAX_COLUMNS, takeSample, type JsonSource, type Opening } from '../source';

@@ -1,6 +1,6 @@
 import { parseWithRawMetadata } from '../../values/json/parse-with-raw-metadata';
 import { skipSpace, valueEnd } from '../../values/json/tokens';
-import { BulkFileError } from '../bulk-file-error';
+import { BulkFileError } from '../bulk-file';
 import { rowTooLong, takeBatches, type Offered, type Taken, type TextStream } from '../text-stream';
 import { memberAt } from './members';
 import { cutOff, quoteProblem, rowTooDeep, syntaxProblem } from './syntax-problems';

@@ -1,4 +1,4 @@
-import { formatCount } from '../../model/format-count';
+import { formatCount } from '../../model/text';
 import { MAX_JSON_DEPTH } from '../../values/json/tokens';
 
 export const TEXT_AFTER_END =

@@ -2,8 +2,7 @@
 // that looks like a number, a date or a boolean. An apostrophe in front keeps such a cell text.
 
 import { encodeBase64, encodeUtf8 } from '../../model/bytes';
-import type { KeyRecord } from '../../model/key-record';
-import { BYTE_ORDER_MARK } from '../../model/stored-value';
+import { BYTE_ORDER_MARK, type KeyRecord } from '../../model/key-record';
 import type { Column } from '../bulk-file';
 import { simplified } from '../columns';
 import { toCsvCell } from './csv-syntax';

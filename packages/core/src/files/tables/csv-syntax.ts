@@ -3,9 +3,8 @@
 // papaparse would do most of this, but it takes one kind of line end a file, and needs 400 MB to
 // unquote one value of 25 MiB.
 
-import { formatCount } from '../../model/format-count';
-import type { Separator } from '../bulk-file';
-import { BulkFileError } from '../bulk-file-error';
+import { formatCount } from '../../model/text';
+import { BulkFileError, type Separator } from '../bulk-file';
 import { isFilled, MAX_COLUMNS, tooManyColumns } from '../source';
 import type { Offered, Taken } from '../text-stream';
 

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { outlineFile, pastedRows } from '..';
 import {
   fileIn,
   pairsIn,
@@ -11,6 +10,7 @@ import {
   rowsOf,
   trickyText,
 } from '../../../test/support/files';
+import { outlineFile, pastedRows } from '../..';
 
 const MIB = 1024 * 1024;
 const [SPRING, SALE] = ['https://example.com/a?x=1', 'https://example.com/ü'];

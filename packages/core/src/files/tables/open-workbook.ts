@@ -1,6 +1,5 @@
 import { concatBytes } from '../../model/bytes';
-import type { BulkFile, OnBytesRead } from '../bulk-file';
-import { BulkFileError } from '../bulk-file-error';
+import { BulkFileError, type BulkFile, type OnBytesRead } from '../bulk-file';
 import type { Opening, TableLayout, TableSource } from '../source';
 import { findLayout } from './find-layout';
 import { readNumberFormats, type DateSystem } from './number-formats';

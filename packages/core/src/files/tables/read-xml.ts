@@ -1,6 +1,5 @@
 import { Parser } from 'saxen';
-import { BulkFileError } from '../bulk-file-error';
-import type { OnBytesRead } from '../bulk-file';
+import { BulkFileError, type OnBytesRead } from '../bulk-file';
 import { decodeText } from '../text-stream';
 import { damaged, unpack, type ZipEntry } from './zip';
 

@@ -1,10 +1,10 @@
+import { strToU8, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { outlineFile } from '..';
 import { fileIn, pairsIn, read, refusalOf, rowsOf } from '../../../test/support/files';
 import { declareSize, sheetRows, workbook } from '../../../test/support/workbook';
+import { outlineFile } from '../..';
 
 const MIB = 1024 * 1024;
 const HEADER = ['key', 'value'];

@@ -3,7 +3,7 @@
 
 import { Inflate } from 'fflate';
 import { decodeUtf8 } from '../../model/bytes';
-import { BulkFileError } from '../bulk-file-error';
+import { BulkFileError } from '../bulk-file';
 
 const END_OF_DIRECTORY = 0x06054b50;
 const DIRECTORY_ENTRY = 0x02014b50;

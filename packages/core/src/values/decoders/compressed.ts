@@ -1,8 +1,7 @@
 import { Deflate, Gunzip, Gzip, Inflate, Unzlib, Zlib, type DeflateOptions } from 'fflate';
-import { concatBytes } from '../../model/bytes';
+import { concatBytes, sameBytes } from '../../model/bytes';
+import { atOnce, type Lazy } from '../../time/slicing';
 import type { InspectedValue } from '../detect-type';
-import { atOnce, type Lazy } from '../row';
-import { sameBytes } from '../same-bytes';
 import { checkDecodedSize, readsAsText, succeeds, type Decoder } from './decoder';
 
 type Stream = typeof Gunzip | typeof Inflate | typeof Unzlib;

@@ -1,5 +1,5 @@
+import type { Lazy } from '../../time/slicing';
 import { inspectValue, type InspectedValue } from '../detect-type';
-import type { Lazy } from '../row';
 import { base64 } from './base64';
 import { deflate, gzip } from './compressed';
 import { TooLargeError, type Decoder } from './decoder';

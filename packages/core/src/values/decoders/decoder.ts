@@ -1,5 +1,5 @@
+import type { Lazy } from '../../time/slicing';
 import type { InspectedValue } from '../detect-type';
-import type { Lazy } from '../row';
 
 /** The most that a decoder will produce. A few kilobytes of gzip can hold gigabytes. */
 export const MAX_DECODED_BYTES = 5 * 1024 * 1024;

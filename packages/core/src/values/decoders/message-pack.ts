@@ -2,7 +2,7 @@
 // allocates whatever length a damaged header claims.
 
 import { decodeUtf8, encodeBase64, encodeUtf8 } from '../../model/bytes';
-import type { Lazy } from '../row';
+import type { Lazy } from '../../time/slicing';
 import { checkDecodedSize, succeeds, type Decoder } from './decoder';
 
 /** A value as JSON, or the start of a map or array with the number of values inside it. */

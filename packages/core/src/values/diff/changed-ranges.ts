@@ -1,4 +1,4 @@
-import { cutPoint } from '../cut-point';
+import { cutPoint } from '../../model/text';
 
 /** `before.slice(from, to)` became `after.slice(newFrom, newTo)`. */
 export type ChangedRange = { from: number; to: number; newFrom: number; newTo: number };

@@ -1,12 +1,12 @@
 import { deflateSync, gzipSync } from 'node:zlib';
-import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { compactJson } from '..';
 import { drain, jsonText, rowText } from '../../../test/support/value-helpers';
 import { encodeUtf8 } from '../../model/bytes';
+import { compactJson } from '../..';
 import { inspectValue } from '../detect-type';
 import { changedRanges } from './changed-ranges';
 import { diffValues } from './diff-values';
+import fc from 'fast-check';
 
 const EVERY_FOLD = { has: () => true };
 const GLYPHS = { same: ' ', removed: '-', added: '+' };

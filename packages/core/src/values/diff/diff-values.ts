@@ -1,11 +1,10 @@
-import { BYTE_ORDER_MARK } from '../../model/stored-value';
+import { sameBytes } from '../../model/bytes';
+import { BYTE_ORDER_MARK } from '../../model/key-record';
+import type { Lazy } from '../../time/slicing';
 import { decodeValue, editableEncoding } from '../decoders/decode-value';
 import type { InspectedValue } from '../detect-type';
-import type { Lazy } from '../row';
-import { sameBytes } from '../same-bytes';
 import { lineEndsOf } from '../text-lines';
-import { diffRows, type DiffRow } from './diff-rows';
-import { hexDiffRows } from './hex-diff-rows';
+import { diffRows, hexDiffRows, type DiffRow } from './diff-rows';
 import { AS_STORED, INDENTED } from './layouts';
 
 /** `null` is a key that does not exist. */

@@ -1,6 +1,5 @@
-import { formatCount } from '../../model/format-count';
-import { cutPoint } from '../cut-point';
-import type { Span } from '../row';
+import { cutPoint, formatCount } from '../../model/text';
+import type { Span } from '../rows';
 import { changedRanges, type ChangedRange } from './changed-ranges';
 import { matchItems } from './match-items';
 

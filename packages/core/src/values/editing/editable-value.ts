@@ -2,14 +2,14 @@
 
 import { encodeUtf8, hasLoneSurrogate } from '../../model/bytes';
 import { valueSizeProblem } from '../../model/limits';
+import type { Lazy } from '../../time/slicing';
 import { decodeValue, type Wrapping } from '../decoders/decode-value';
 import { MAX_DECODED_BYTES, type Decoder } from '../decoders/decoder';
 import type { InspectedValue } from '../detect-type';
 import { changedRanges } from '../diff/changed-ranges';
-import { fromEditable, toEditable } from '../editable-text';
-import { compactJson } from '../json/compact-json';
 import { formatJson, minifyJson } from '../json/format-json';
-import type { Lazy } from '../row';
+import { compactJson } from '../json/json-text';
+import { fromEditable, toEditable } from './editable-text';
 
 export type EditableValue = {
   /** What the editor shows at first. */

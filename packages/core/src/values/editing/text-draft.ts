@@ -1,4 +1,4 @@
-import { cutPoint } from '../cut-point';
+import { cutPoint } from '../../model/text';
 
 /** `insert` takes the place of the text from `from` up to `to`. */
 export type TextChange = [from: number, to: number, insert: string];

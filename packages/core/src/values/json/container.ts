@@ -1,4 +1,4 @@
-import { formatCount } from '../../model/format-count';
+import { formatCount } from '../../model/text';
 import { isOpener, skipSpace, valueEnd } from './tokens';
 
 /** A field of an object, or an item of an array. */

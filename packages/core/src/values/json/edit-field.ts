@@ -2,9 +2,9 @@ import { hasLoneSurrogate, utf8Length } from '../../model/bytes';
 import { KvError, refuse } from '../../model/kv-error';
 import { valueSizeProblem } from '../../model/limits';
 import { plainName, readContainer, type Container } from './container';
-import { isStrictJson } from './is-strict-json';
 import type { FieldPlace, JsonField } from './json-field';
 import { withStringText } from './json-in-string';
+import { isStrictJson } from './json-text';
 import { entriesOf, layOutAt, layoutOf, withMembers } from './layout';
 import { skipSpace } from './tokens';
 

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { damagedJson, drain, jsonText } from '../../../test/support/value-helpers';
-import { compactJson } from './compact-json';
 import { formatJson, minifyJson } from './format-json';
-import { isStrictJson } from './is-strict-json';
+import { compactJson, isStrictJson } from './json-text';
 
 const format = (text) => drain(formatJson(text)).result;
 const minify = (text) => drain(minifyJson(text)).result;

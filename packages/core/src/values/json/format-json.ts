@@ -1,10 +1,9 @@
 // Format and Minify. Both check the JSON as they go, a piece at a time, and move only whitespace.
 
-import { formatCount } from '../../model/format-count';
 import { MAX_VALUE_BYTES } from '../../model/limits';
-import type { Lazy } from '../row';
-import { rewriteBetweenStrings, withoutWhitespace } from './compact-json';
-import { isStrictJson } from './is-strict-json';
+import { formatCount } from '../../model/text';
+import type { Lazy } from '../../time/slicing';
+import { isStrictJson, rewriteBetweenStrings, withoutWhitespace } from './json-text';
 import { longStringEnd, MAX_JSON_DEPTH, nextQuoteOrComma, outsideStrings } from './tokens';
 
 /** `wasCompact` says that the text had no whitespace outside its strings. */

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { drain, jsonText } from '../../../test/support/value-helpers';
-import { compactJson } from './compact-json';
 import { markOf, startDraft, withEdit, withoutLastEdit } from './json-draft';
 import { withStringText } from './json-in-string';
+import { compactJson } from './json-text';
 import { containerAt, findNodes, rootPlace, treeNodes } from './json-tree';
 
 const nodesOf = (text) => drain(treeNodes(text, () => false)).items;

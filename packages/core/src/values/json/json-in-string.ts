@@ -1,8 +1,8 @@
 // A string that holds JSON, as in `{"body":"{\"a\":1}"}`.
 
-import { cutPoint } from '../cut-point';
+import { cutPoint } from '../../model/text';
 import { changedRanges } from '../diff/changed-ranges';
-import { isStrictJson } from './is-strict-json';
+import { isStrictJson } from './json-text';
 
 const OPENS_JSON = /^"(?: |\\[nrt]){0,100}[[{]/;
 

@@ -1,4 +1,4 @@
-import type { Lazy } from '../row';
+import type { Lazy } from '../../time/slicing';
 import type { JsonField } from './json-field';
 import { containerEnd, isCloser, isOpener, skipSpace, tokenEnd } from './tokens';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { damagedJson, drain } from '../../../test/support/value-helpers';
-import { isStrictJson } from './is-strict-json';
 import { findJsonProblem } from './json-problem';
+import { isStrictJson } from './json-text';
 
 const problemIn = (text) => drain(findJsonProblem(text.split('\n'))).result;
 

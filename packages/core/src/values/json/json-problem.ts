@@ -1,6 +1,6 @@
-import { formatCount } from '../../model/format-count';
-import type { Lazy } from '../row';
-import { isStrictJson } from './is-strict-json';
+import { formatCount } from '../../model/text';
+import type { Lazy } from '../../time/slicing';
+import { isStrictJson } from './json-text';
 import { isCloser, isOpener, tokenEnd } from './tokens';
 
 /** The stretch of the text to mark, and what is wrong there, in words that follow "Line 3: ". */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { compactJson } from '..';
 import { drain, jsonText, rowText } from '../../../test/support/value-helpers';
+import { compactJson } from '../..';
 import { fieldInput, inputToken, replaceField } from './edit-field';
 import { jsonPath } from './json-field';
 import { jsonLines } from './json-lines';

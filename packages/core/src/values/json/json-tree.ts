@@ -1,12 +1,11 @@
-import { containsText } from '../../model/contains-text';
-import { cutPoint } from '../cut-point';
-import { revealSpan } from '../reveal-span';
-import type { Lazy, Span } from '../row';
+import { containsText, cutPoint } from '../../model/text';
+import type { Lazy } from '../../time/slicing';
+import { revealSpan, type Span } from '../rows';
 import { rootOf } from './container';
 import { jsonPath, pathStep, type FieldPlace, type JsonField } from './json-field';
 import { jsonInString } from './json-in-string';
 import { jsonLines, LINES_PER_STEP } from './json-lines';
-import { tokenSpan } from './token-span';
+import { tokenSpan } from './json-rows';
 import { isOpener } from './tokens';
 
 export type TreeNode = FieldPlace & {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { compactJson } from './compact-json';
+import { compactJson } from './json-text';
 import { parseWithRawMetadata } from './parse-with-raw-metadata';
 
 const SEEDED = { seed: 20270106, numRuns: 500 };

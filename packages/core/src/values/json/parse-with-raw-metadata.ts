@@ -1,4 +1,4 @@
-import { compactJson } from './compact-json';
+import { compactJson } from './json-text';
 import { valueEnd } from './tokens';
 
 const NAME = '"metadata"';

@@ -1,7 +1,7 @@
 // The one JSON scanner. It matches quotes and brackets, validates nothing, and always moves forward,
 // so it also reads a piece of a text. Phones have no JIT: `indexOf` and patterns do the walking.
 
-import type { Lazy } from '../row';
+import type { Lazy } from '../../time/slicing';
 
 /** Legal metadata nests at most 512 deep, so nothing that we can store comes near this. */
 export const MAX_JSON_DEPTH = 1000;

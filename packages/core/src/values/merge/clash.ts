@@ -1,4 +1,4 @@
-import { cutPoint } from '../cut-point';
+import { cutPoint } from '../../model/text';
 import { changedRanges } from '../diff/changed-ranges';
 
 /** What a change started from, what the user made of it, and what the key holds now. */

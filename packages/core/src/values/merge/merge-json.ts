@@ -1,7 +1,7 @@
 import { sameJson } from '../../model/same-json';
-import { compactJson } from '../json/compact-json';
 import { memberEnd, readContainer, rootOf, type Container, type Member } from '../json/container';
 import { pathStep } from '../json/json-field';
+import { compactJson } from '../json/json-text';
 import { layOutAt, layoutOf, writeContainer, type Entry, type Layout } from '../json/layout';
 import { isOpener } from '../json/tokens';
 import { mapVersions, REMOVED, sideToTake, type Settle, type Side, type Versions } from './clash';

@@ -1,4 +1,4 @@
-import { formatCount } from '../../model/format-count';
+import { formatCount } from '../../model/text';
 import { changedRanges, type ChangedRange } from '../diff/changed-ranges';
 import { matchItems } from '../diff/match-items';
 import { lineEndsOf, textLines } from '../text-lines';

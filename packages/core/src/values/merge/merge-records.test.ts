@@ -3,11 +3,11 @@ import { deflateSync, gunzipSync, gzipSync, inflateSync, unzlibSync, zlibSync } 
 import { describe, expect, test } from 'vitest';
 import { drain, jsonText } from '../../../test/support/value-helpers';
 import { decodeUtf8, encodeUtf8 } from '../../model/bytes';
+import { toStoredValue, valueBytes } from '../../model/key-record';
 import { sameJson } from '../../model/same-json';
-import { toStoredValue, valueBytes } from '../../model/stored-value';
-import { compactJson } from '../json/compact-json';
 import { replaceField } from '../json/edit-field';
 import { jsonLines } from '../json/json-lines';
+import { compactJson } from '../json/json-text';
 import { isOpener } from '../json/tokens';
 import { mergeRecords } from './merge-records';
 

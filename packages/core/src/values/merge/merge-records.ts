@@ -1,7 +1,4 @@
 import { encodeUtf8 } from '../../model/bytes';
-import { formatQuantity } from '../../model/format-count';
-import type { KeyRecord, KeyWrite } from '../../model/key-record';
-import { sameJson } from '../../model/same-json';
 import {
   BYTE_ORDER_MARK,
   sameValue,
@@ -9,12 +6,16 @@ import {
   valueBytes,
   valueSize,
   withoutByteOrderMark,
+  type KeyRecord,
+  type KeyWrite,
   type StoredValue,
-} from '../../model/stored-value';
+} from '../../model/key-record';
+import { sameJson } from '../../model/same-json';
+import { formatQuantity } from '../../model/text';
 import { matchesExpiration } from '../../model/version';
 import { decompress } from '../decoders/compressed';
 import { inspectValue, isImage } from '../detect-type';
-import { isStrictJson } from '../json/is-strict-json';
+import { isStrictJson } from '../json/json-text';
 import {
   mapVersions,
   REMOVED,

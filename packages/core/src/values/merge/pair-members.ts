@@ -2,8 +2,8 @@
 // an edit on the wrong item, so what is not plainly the same item counts as its replacement.
 
 import { matchItems } from '../diff/match-items';
-import { compactJson } from '../json/compact-json';
 import { plainName, readContainer, type Container, type Member } from '../json/container';
+import { compactJson } from '../json/json-text';
 import { isOpener } from '../json/tokens';
 import type { Versions } from './clash';
 

@@ -1,8 +1,8 @@
 import { KvError } from '../../model/kv-error';
-import { compactJson } from '../json/compact-json';
 import { memberEnd, plainName, readContainer, rootOf, type Member } from '../json/container';
 import { pathStep } from '../json/json-field';
 import { jsonInString, withStringText } from '../json/json-in-string';
+import { compactJson } from '../json/json-text';
 import { entriesOf, layOutAt, layoutOf, withMembers } from '../json/layout';
 import { isOpener } from '../json/tokens';
 import type { PathStep } from './parse-path';

@@ -1,5 +1,5 @@
 import { KvError } from '../../model/kv-error';
-import { isStrictJson } from '../json/is-strict-json';
+import { isStrictJson } from '../json/json-text';
 
 /** A name, or an index in brackets. A name of digits also reaches an item, as in `items.0`. */
 export type PathStep = string | number;

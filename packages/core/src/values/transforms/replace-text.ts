@@ -1,12 +1,11 @@
 import { RE2JS, type Matcher } from 're2js';
 import { hasLoneSurrogate } from '../../model/bytes';
-import { caselessLiteral } from '../../model/contains-text';
+import { withoutByteOrderMark } from '../../model/key-record';
 import { KvError, refuse } from '../../model/kv-error';
 import { valueSizeProblem } from '../../model/limits';
-import { withoutByteOrderMark } from '../../model/stored-value';
-import { cutPoint } from '../cut-point';
+import { caselessLiteral, cutPoint } from '../../model/text';
+import type { Lazy } from '../../time/slicing';
 import { compileLinear, patternLengthProblem } from '../linear-pattern';
-import type { Lazy } from '../row';
 
 export type Replacement = {
   find: string;

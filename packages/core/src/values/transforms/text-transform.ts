@@ -1,9 +1,9 @@
 import { utf8Length } from '../../model/bytes';
 import { KvError, refuse } from '../../model/kv-error';
 import { valueSizeProblem } from '../../model/limits';
+import type { Lazy } from '../../time/slicing';
 import { isJson } from '../detect-type';
 import { inputToken, NOT_ONE_VALUE } from '../json/edit-field';
-import type { Lazy } from '../row';
 import { editAtPath } from './edit-at-path';
 import { parsePath } from './parse-path';
 import { textReplacer, type Replacement } from './replace-text';

@@ -1,3 +1,15 @@
+// Checks and compacts JSON as text, so that every token stays as it was written.
+
+/** Whether the text is one JSON value and nothing else, not even a byte-order mark. */
+export function isStrictJson(text: string): boolean {
+  try {
+    JSON.parse(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const WHITESPACE = /[ \t\n\r]/;
 const WHITESPACE_RUNS = /[ \t\n\r]+/g;
 /** JSON holds no raw control character, so two of them can stand in for escapes for a while. */

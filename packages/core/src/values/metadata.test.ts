@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { metadataColumns, metadataFields, metadataRest } from './metadata-fields';
+import { metadataColumns, metadataFields, metadataRest } from './metadata';
 
 const keysWith = (...all) => all.map((metadata) => ({ name: 'k', expiration: null, metadata }));
 

@@ -1,10 +1,10 @@
-import { createHmac } from 'node:crypto';
 import { ed25519 } from '@noble/curves/ed25519.js';
-import fc from 'fast-check';
+import { createHmac } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { verifyLicence } from './licence';
+import fc from 'fast-check';
 // The server's own tests hold its signer to this file, byte for byte.
 import signedByGo from '../../../../server/token/testdata/licence.json';
-import { verifyLicence } from './verify-licence';
 
 const { token, publicKey, code, issuedAt } = signedByGo;
 const [header = '', claims = '', signature = ''] = token.split('.');

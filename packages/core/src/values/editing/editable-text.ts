@@ -1,6 +1,6 @@
-import { BYTE_ORDER_MARK, withoutByteOrderMark } from '../model/stored-value';
-import { matchLines } from './diff/match-lines';
-import { lineEndsOf } from './text-lines';
+import { BYTE_ORDER_MARK, withoutByteOrderMark } from '../../model/key-record';
+import { matchLines } from '../diff/match-items';
+import { lineEndsOf } from '../text-lines';
 
 const LINE_END = /\r\n?|\n/g;
 const UNIFORM_ENDS = { LF: '\n', CRLF: '\r\n', CR: '\r' };

@@ -2,9 +2,8 @@ import fc from 'fast-check';
 import { RE2JS } from 're2js';
 import { describe, expect, it } from 'vitest';
 import { systemClock } from '../time/clock';
-import { compileKeyQuery, globToExpression } from './key-query';
 import { findShortcut } from './pattern-shortcut';
-import { searchKeys } from './search-keys';
+import { compileKeyQuery, globToExpression, searchKeys } from './search-keys';
 
 const NOW = 1_800_000_000;
 const entry = (name, more) => ({ name, expiration: null, metadata: null, ...more });
@@ -95,7 +94,7 @@ describe('the shortcuts past RE2', () => {
   ];
   const GLOB_PARTS = [
     ...characters,
-    ...words(String.raw`* * * * ? ? [ab] [!a] [a-k] \* [ ] { ( |`),
+    ...words(String.raw`* * * * *a *b *k a* :* ? ? [ab] [!a] [a-k] \* [ ] { ( |`),
   ];
 
   it.each([
@@ -127,7 +126,7 @@ describe('the shortcuts past RE2', () => {
       },
     );
     await fc.assert(property, { seed: 1, numRuns: 2000 });
-    expect(Math.min(...Object.values(taken))).toBeGreaterThan(10);
+    expect(Math.min(...Object.values(taken))).toBeGreaterThan(20);
   });
 
   it.each([

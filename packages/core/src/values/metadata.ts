@@ -1,5 +1,14 @@
+import { hasLoneSurrogate } from '../model/bytes';
 import type { KeyEntry } from '../model/key-entry';
+import { metadataSizeProblem } from '../model/limits';
 import { plainName, readContainer } from './json/container';
+import { compactJson, isStrictJson } from './json/json-text';
+
+/** What is wrong with metadata as the user typed it, or `null`. */
+export function metadataProblem(typed: string): string | null {
+  const isValid = isStrictJson(typed) && !hasLoneSurrogate(typed);
+  return isValid ? metadataSizeProblem(compactJson(typed)) : 'Metadata must be valid JSON';
+}
 
 /** By name, the fields of metadata as they are stored. `null` where it is not an object. */
 export function metadataFields(json: string): Map<string, string> | null {

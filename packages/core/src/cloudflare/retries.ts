@@ -1,5 +1,5 @@
 import { isPassingFault, type KvError } from '../model/kv-error';
-import type { ApiRequest } from './request';
+import type { ApiRequest } from './api';
 
 const BACKOFF_MS = [1000, 2000, 4000, 8000];
 /** Someone is watching a spinner, so a tap gives up sooner than a run does. */

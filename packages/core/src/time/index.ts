@@ -1,2 +1,0 @@
-export { systemClock, type Clock } from './clock';
-export { createBreather, inSlices } from './slicing';

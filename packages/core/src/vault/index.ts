@@ -1,1 +1,0 @@
-export { accountTag, createVault, type Cipher, type VaultDevice, type VaultProblem } from './vault';
