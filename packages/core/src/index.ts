@@ -1,7 +1,7 @@
 // All of core that the app and the benchmarks use. `npm test` fails on a name that nothing imports.
 
-export type { Outcome, OutcomeCounts } from './changes/executor/ledger';
 export { HAS_GROWN } from './changes/executor/namespace-executor';
+export type { Outcome, OutcomeCounts } from './changes/executor/outcomes';
 export { startRun, type Run, type RunOptions, type RunProgress } from './changes/executor/run';
 export { findRows } from './changes/find-rows';
 export { MAX_JOURNAL_WEIGHT, type Journal, type JournalEntry } from './changes/journal';
@@ -129,7 +129,7 @@ export { readBulkFile } from './files/read-bulk-file';
 export { readKeyNames } from './files/read-key-names';
 export { createHistory } from './history/history';
 export { planRestore, versionsOf, type KeptEntry, type KeyVersion } from './history/key-versions';
-export { countEntries, HISTORY_LIMITS, type KeptChange } from './history/shelf';
+export { countEntries, HISTORY_LIMITS, type KeptChange } from './history/storage';
 export { isAtWork, startJob, type Job, type JobState, type JobStatus } from './jobs/job';
 export { startLoadAll, type LoadAllProgress } from './jobs/load-all';
 export { licenceCode, LicenceError } from './licence/licence';
@@ -230,7 +230,7 @@ export { FAST_READER_LOSS, readersFor, readKey, type Reader } from './store/read
 export { ROW_READS_UNASKED, skipOf, type RowValue } from './store/row-values';
 export type { Kv } from './store/store';
 export { systemClock, type Clock } from './time/clock';
-export { atOnce, createBreather, inSlices, type Lazy } from './time/slicing';
+export { atOnce, createYielder, inSlices, type Lazy } from './time/slicing';
 export type { BindingsCheck, CheckProgress } from './usage/check-bindings';
 export {
   accountCost,

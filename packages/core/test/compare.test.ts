@@ -303,7 +303,7 @@ describe('what it cannot tell', () => {
 });
 
 describe('syncing', () => {
-  it('writes only the differences, and leaves the comparison outdated', async () => {
+  it('writes only the differences, and the comparison hears of them', async () => {
     const app = await twoNamespaces(
       [...numbered(20), ['changed', 'after'], ['new', 'x']],
       [...numbered(20), ['changed', 'before'], ['extra', 'x']],
@@ -316,7 +316,7 @@ describe('syncing', () => {
 
     expect(written).toEqual(['changed', 'new']);
     expect(app.otherStore.names()).toContain('extra');
-    expect(comparison.state.progress.outdated).toBe(true);
+    expect(comparison.state.progress.hasLaterWrites).toBe(true);
   });
 
   it('takes only what is ticked, and the rest can follow without comparing again', async () => {

@@ -50,7 +50,7 @@ export function ComparisonStatus({ comparison }: { comparison: Comparison }) {
       </Stack>
     );
   }
-  if (state.outdated && phase === 'done') {
+  if (state.hasLaterWrites && phase === 'done') {
     return (
       <Notice tone="warning" title="Out of date">
         This app has changed some of these keys since they were compared. The findings on the others

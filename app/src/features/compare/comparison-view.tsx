@@ -37,7 +37,7 @@ const START_AGAIN = { ...END_COMPARISON, title: 'Compare again?', confirmLabel: 
 
 export function ComparisonView({ pair, scope, header, hold, onSwap, onChange }: Props) {
   const { comparison, restart } = useComparison(pair, scope);
-  const { phase, readers, reader, counts, outdated } = useComparisonState(comparison);
+  const { phase, readers, reader, counts, hasLaterWrites } = useComparisonState(comparison);
   const canSync = useCanWrite(pair.target);
   const [ticks, setTicks] = useState(FIRST_TICKS);
   const [opened, setOpened] = useState<Finding | null>(null);
@@ -52,7 +52,7 @@ export function ComparisonView({ pair, scope, header, hold, onSwap, onChange }: 
 
   /** It asks also where all was the same, unless the app's own writes have left nothing to keep. */
   async function compareAgain() {
-    const asks = outdated ? isWorthKeeping : isCostly;
+    const asks = hasLaterWrites ? isWorthKeeping : isCostly;
     if (asks && !(await askToConfirm(START_AGAIN))) return;
     setTicks(FIRST_TICKS);
     restart();

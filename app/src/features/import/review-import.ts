@@ -1,6 +1,6 @@
 import {
   BulkFileError,
-  createBreather,
+  createYielder,
   KvError,
   needsChoices,
   planDeleteNamed,
@@ -94,7 +94,7 @@ function reviewHeld(review: Review, purpose: Purpose, hold: Hold): void {
 
 /** Whatever is wrong with the file, the next step will meet it again and say so. */
 const isUnclear = ({ file }: Hold) =>
-  needsChoices(file, createBreather(systemClock)).catch(() => false);
+  needsChoices(file, createYielder(systemClock)).catch(() => false);
 
 /** Opens the comparison in place of the current screen. */
 export const compareHeld = ({ namespace, scope }: Place, hold: Hold) =>

@@ -1,6 +1,6 @@
 import {
   BulkFileError,
-  createBreather,
+  createYielder,
   outlineFile,
   systemClock,
   type BulkFile,
@@ -22,7 +22,7 @@ function useOutline(file: BulkFile | null) {
       if (stop.signal.aborted) return;
       setReading((last) => ({ of: file, outline: outline ?? last?.outline ?? null, fault }));
     };
-    outlineFile(file, createBreather(systemClock, stop.signal)).then(
+    outlineFile(file, createYielder(systemClock, stop.signal)).then(
       (outline) => finish(outline, null),
       (error: unknown) =>
         finish(

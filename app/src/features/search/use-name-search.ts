@@ -1,6 +1,6 @@
 import {
   compileKeyQuery,
-  createBreather,
+  createYielder,
   searchKeys,
   systemClock,
   type KeyGroup,
@@ -17,7 +17,7 @@ const NO_RESULTS: Results = { found: [], searched: 0 };
 
 /** Searches one namespace after another, and gives the results so far after each slice. */
 async function* searchAll(sources: readonly KeyGroup[], matcher: KeyMatcher) {
-  const breathe = createBreather(systemClock);
+  const yieldToScreen = createYielder(systemClock);
   let { found, searched } = NO_RESULTS;
   for (const { namespace, keys } of sources) {
     const earlier = found;
@@ -27,7 +27,7 @@ async function* searchAll(sources: readonly KeyGroup[], matcher: KeyMatcher) {
         found = [...earlier, { namespace, keys: (hits = hits.concat(step.hits)) }];
       yield { found, searched: (searched += step.searched) };
     }
-    await breathe();
+    await yieldToScreen();
   }
 }
 

@@ -4,7 +4,7 @@ import { valueSize, type KeyWrite } from '../model/key-record';
 import { KvError } from '../model/kv-error';
 import type { Kv } from '../store/store';
 import { oneAtATime } from '../time/concurrency';
-import { createBreather } from '../time/slicing';
+import { createYielder } from '../time/slicing';
 import type { FileValue, KeyPlan } from './plan';
 
 /** How much of the file one pass collects, where rows are wanted in another order than its own. */
@@ -30,7 +30,7 @@ export function createFileRows(
   plan: Pick<KeyPlan, 'file' | 'operation'>,
   ordered: readonly number[],
 ) {
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const inTurn = oneAtATime();
   /** The plan's rows that a pass looks out for, by their row in the file. */
   const wanted = new Map<number, number>();
@@ -57,7 +57,7 @@ export function createFileRows(
   async function readUpTo(last: number): Promise<void> {
     while (passed < last) {
       if (at === batch.length) {
-        await breathe();
+        await yieldToScreen();
         const next = await (pass ??= readBulkFile(plan.file!)).next();
         if (next.done) throw fileChanged();
         [batch, at] = [next.value, 0];

@@ -1,5 +1,5 @@
 import type { Clock } from '../time/clock';
-import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
+import { createYielder, ROWS_PER_YIELD } from '../time/slicing';
 
 export type Pace = { clock: Clock; signal?: AbortSignal };
 
@@ -17,9 +17,9 @@ export async function visitRows(
   { clock, signal }: Pace,
   visit: (row: number) => boolean,
 ): Promise<void> {
-  const breathe = createBreather(clock, signal);
+  const yieldToScreen = createYielder(clock, signal);
   for (let index = 0; index < size; index++) {
-    if (index % ROWS_PER_BREATH === 0) await breathe();
+    if (index % ROWS_PER_YIELD === 0) await yieldToScreen();
     if (visit(index) === false) return;
   }
 }

@@ -6,7 +6,7 @@ import { isAtWork, startJob, type Job } from '../jobs/job';
 import { KvError, recoverWith, refuse } from '../model/kv-error';
 import { formatQuantity } from '../model/text';
 import type { Forecast } from '../store/forecast';
-import { outwaitForgotten } from '../store/list-keys';
+import { waitOutForgotten } from '../store/list-keys';
 import { readInBatches, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
 import { sleep } from '../time/clock';
@@ -79,7 +79,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: 
   const findings = new Map([...(earlier?.findings ?? [])].filter(([row]) => row < plan.size));
   const leftOut = new Uint8Array(plan.size);
   leftOut.set(earlier?.leftOut.subarray(0, plan.size) ?? []);
-  const life = new AbortController();
+  const lifetime = new AbortController();
   const state = proxy<PreviewState>({
     choices: {
       skipExisting: plan.skipsExisting ?? false,
@@ -103,36 +103,36 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: 
   let offered: Reader | undefined;
   let lines = 0;
   let counting: Promise<void> | null = null;
-  let isStale = false;
+  let needsRecount = false;
 
   const current = () => reviewed(plan, { findings, leftOut, choices: { ...state.choices } });
   let operationAt = current();
 
   async function countUntilCurrent(): Promise<void> {
-    while (isStale && !life.signal.aborted) {
-      isStale = false;
+    while (needsRecount && !lifetime.signal.aborted) {
+      needsRecount = false;
       const startedAt = kv.clock.now();
       const counted = { ...plan, operation: operationAt };
-      const { signal } = life;
+      const { signal } = lifetime;
       state.tally = ref(
         await tallyPreview({ ...kv, signal }, counted, findings, state.choices.undo),
       );
       // While rows keep arriving, counting takes no more than a fifth of the time.
       const isReading = state.reading && isAtWork(state.reading.state);
-      if (isStale && isReading)
-        await sleep(kv.clock, 4 * (kv.clock.now() - startedAt), life.signal);
+      if (needsRecount && isReading)
+        await sleep(kv.clock, 4 * (kv.clock.now() - startedAt), lifetime.signal);
     }
   }
 
   function recount(): void {
-    [isStale, state.counting, operationAt] = [true, true, current()];
+    [needsRecount, state.counting, operationAt] = [true, true, current()];
     counting ??= countUntilCurrent()
       .catch((error: unknown) => {
-        if (!life.signal.aborted) throw error;
+        if (!lifetime.signal.aborted) throw error;
       })
       .finally(() => {
         [counting, state.counting] = [null, false];
-        if (isStale && !life.signal.aborted) recount();
+        if (needsRecount && !lifetime.signal.aborted) recount();
       });
   }
 
@@ -169,14 +169,14 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: 
         Object.assign(progress, { read: 0, toRead: rows.length });
         if (rows.length === 0) return;
         for (const namespace of [plan.namespace, plan.source]) {
-          if (namespace) await outwaitForgotten(paced, namespace);
+          if (namespace) await waitOutForgotten(paced, namespace);
         }
         await readRows(paced, rows, reader, (count) => (progress.read += count));
       },
     });
     state.reading = ref(job);
     void job.rested().then(() => {
-      if (job.state.error?.kind !== 'inexact' || life.signal.aborted) return;
+      if (job.state.error?.kind !== 'inexact' || lifetime.signal.aborted) return;
       // What came through the fast reader cannot be trusted. Exact reading may have to be asked for.
       findings.clear();
       [agreed, state.reader] = [undefined, null];
@@ -264,7 +264,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: 
     /** As `include`, for a whole group or branch. Confirm waits until its rows are found. */
     async includeWhere(matches: (row: number) => boolean, included: boolean): Promise<void> {
       state.ticking++;
-      const pace = { clock: kv.clock, signal: life.signal };
+      const pace = { clock: kv.clock, signal: lifetime.signal };
       include(
         await findRows(plan.size, { matches }, pace).catch(recoverWith([], 'cancelled')),
         included,
@@ -338,7 +338,7 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: 
     },
 
     close(): void {
-      life.abort();
+      lifetime.abort();
       state.reading?.stop();
     },
   };

@@ -7,7 +7,7 @@ import { metadataSizeProblem } from '../model/limits';
 import { hasValue, type Version } from '../model/version';
 import type { Reading } from '../store/readings';
 import type { Kv } from '../store/store';
-import { atOnce, createBreather, type Lazy } from '../time/slicing';
+import { atOnce, createYielder, type Lazy } from '../time/slicing';
 import { isJson } from '../values/detect-type';
 import { compactJson } from '../values/json/json-text';
 import { compileTransform, type Transformer } from '../values/transforms/text-transform';
@@ -20,7 +20,7 @@ export type Rewritten = { parts: Partial<KeyRecord>; problem?: string; breaksJso
 
 /** Protobuf and its kin can be valid UTF-8, and their lengths would no longer fit the text. */
 const CONTROL_CHARACTER = /[\0-\x08\x0e-\x1a\x1c-\x1f]/;
-const STEPS_PER_BREATH = 8;
+const STEPS_PER_YIELD = 8;
 
 const leftAlone = (problem?: string): Rewritten => ({ parts: {}, problem });
 
@@ -84,14 +84,14 @@ export async function rewriteAhead(
   items: readonly { operation: Operation }[],
   readings: ReadonlyMap<KeyPlace, Reading>,
 ): Promise<void> {
-  const breathe = createBreather(clock, signal);
+  const yieldToScreen = createYielder(clock, signal);
   let count = 0;
   for (const { operation } of items) {
     const [rewrite, reading] = [rewriteOf(operation), readings.get(operation)];
     if (!rewrite || reading?.kind !== 'read' || !reading.record) continue;
     const steps = stepsOf(rewrite, reading.record);
     do {
-      if (++count % STEPS_PER_BREATH === 0) await breathe();
+      if (++count % STEPS_PER_YIELD === 0) await yieldToScreen();
     } while (!steps.next().done);
   }
 }

@@ -13,7 +13,7 @@ import {
 } from '../store/forecast';
 import { BATCH_KEYS, readersFor, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
-import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
+import { createYielder, ROWS_PER_YIELD } from '../time/slicing';
 import { MAX_CHUNK_KEYS } from './executor/chunks';
 import {
   dropsOf,
@@ -107,7 +107,7 @@ export async function tallyPlan(
   plan: KeyPlan,
   { undo, visit }: TallyOptions,
 ): Promise<Tally> {
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const [targets, sources, free] = [0, 1, 2].map(() => createKeysByPage(kv)) as [Keys, Keys, Keys];
   const drops = new Map<string, number>();
   const added = { keys: 0, bytes: 0 };
@@ -116,7 +116,7 @@ export async function tallyPlan(
   let [keys, writes, deletes, atRisk, carriesValues] = [0, 0, 0, 0, false];
 
   for (let row = 0; row < plan.size; row++) {
-    if (row % ROWS_PER_BREATH === 0) await breathe();
+    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
     const operation = plan.operation(row);
     visit?.(operation, row);
     if (!isCarriedOut(operation)) continue;

@@ -31,7 +31,7 @@ export type ComparisonProgress = {
   /** When the listing began. */
   startedAt: number;
   /** The app has since written to keys of the scope. The findings on the others still hold. */
-  outdated: boolean;
+  hasLaterWrites: boolean;
 };
 
 type State = Pick<JobState<Readonly<Omit<ComparisonProgress, 'readers'>>>, 'status' | 'progress'>;
@@ -45,9 +45,9 @@ export function comparisonPhase({ status, progress: { counts, reader } }: State)
 
 /** True only when every key was read exactly, on both sides, and nothing differs. */
 export const isIdentical = (state: State) => {
-  const { reader, outdated, counts } = state.progress;
+  const { reader, hasLaterWrites, counts } = state.progress;
   const isAllSame = VERDICTS.every((verdict) => verdict === 'same' || counts?.[verdict] === 0);
-  return comparisonPhase(state) === 'done' && reader === 'exact' && !outdated && isAllSame;
+  return comparisonPhase(state) === 'done' && reader === 'exact' && !hasLaterWrites && isAllSame;
 };
 
 export type Comparison = ReturnType<typeof startComparison>;
@@ -68,7 +68,7 @@ export function startComparison(kv: Kv, sides: Sides, scope: NameScope) {
     long: true,
     progress: {
       ...{ listed: 0, counts: null, toRead: 0, read: 0 },
-      ...{ readers: [], reader: null, startedAt: kv.clock.now(), outdated: false },
+      ...{ readers: [], reader: null, startedAt: kv.clock.now(), hasLaterWrites: false },
     },
     async work({ kv: paced }, { progress }) {
       if (!progress.counts) {
@@ -125,7 +125,7 @@ export function startComparison(kv: Kv, sides: Sides, scope: NameScope) {
     if (namespaceId !== sourceId && namespaceId !== target.id) return;
     const inside = writes.filter(({ name }) => inScope(scope, name));
     if (inside.length === 0) return;
-    progress.outdated = true;
+    progress.hasLaterWrites = true;
     for (const { name } of inside) {
       if (findings.verdictOf(name)) findings.set('written', { name, source: {}, target: {} });
     }

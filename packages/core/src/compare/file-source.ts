@@ -15,7 +15,7 @@ import { formatCount } from '../model/text';
 import { digestOf, type Version } from '../model/version';
 import { listKeyPages } from '../store/list-keys';
 import type { Kv } from '../store/store';
-import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
+import { createYielder, ROWS_PER_YIELD } from '../time/slicing';
 import { createListingSorter, type Source } from './compare-sides';
 import type { Finding } from './findings';
 import { planSync } from './sync';
@@ -49,7 +49,7 @@ export function fileSource(file: BulkFile, target: Namespace): Source {
   let scanned: Awaited<ReturnType<typeof scan>>;
   const rowOf = ({ name }: Pick<Finding, 'name'>) => scanned.rowsByName.get(name);
   /** By name, why a key's row cannot be compared. */
-  const spoilt = new Map<string, string>();
+  const unusable = new Map<string, string>();
 
   function putOf({ name, target: expects }: Finding): Operation {
     const value = scanned.index.valueAt(rowOf({ name })!);
@@ -66,28 +66,28 @@ export function fileSource(file: BulkFile, target: Namespace): Source {
       for (const { row, name, problem } of invalid) {
         const where = `Row ${formatCount(row)} of the file`;
         if (name === null || inScope(scope, name))
-          spoilt.set(name ?? where, `${where}: ${problem}`);
+          unusable.set(name ?? where, `${where}: ${problem}`);
       }
-      for (const [name, reason] of spoilt) {
+      for (const [name, reason] of unusable) {
         sorter.findings.set('unknown', { name, source: {}, target: {}, reason });
       }
 
-      const breathe = createBreather(kv.clock, kv.signal);
+      const yieldToScreen = createYielder(kv.clock, kv.signal);
       const isListed = new Uint8Array(index.names.length);
       let count = 0;
       for await (const page of listKeyPages(kv, target, scope)) {
         for (const listed of page) {
           const row = rowOf(listed);
           if (row !== undefined) isListed[row] = 1;
-          if (spoilt.has(listed.name)) continue;
+          if (unusable.has(listed.name)) continue;
           sorter.add(listed.name, row === undefined ? null : versionAt(row), listed);
         }
         onProgress((count += page.length));
-        await breathe();
+        await yieldToScreen();
       }
       for (const [row, name] of index.names.entries()) {
-        if (row % ROWS_PER_BREATH === 0) await breathe();
-        if (isListed[row] || spoilt.has(name) || !inScope(scope, name)) continue;
+        if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
+        if (isListed[row] || unusable.has(name) || !inScope(scope, name)) continue;
         sorter.add(name, versionAt(row), null);
         count++;
       }
@@ -103,7 +103,7 @@ export function fileSource(file: BulkFile, target: Namespace): Source {
     },
 
     async open(kv, finding, reading) {
-      refuse(spoilt.get(finding.name) ?? null);
+      refuse(unusable.get(finding.name) ?? null);
       if (rowOf(finding) === undefined) return null;
       const operation = putOf(finding);
       const fileRows = createFileRows(kv, { file, operation: () => operation }, [0]);

@@ -2,7 +2,7 @@ import { compareKeys } from '../model/key-entry';
 import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import { listKeyPages } from '../store/list-keys';
-import { createBreather } from '../time/slicing';
+import { createYielder } from '../time/slicing';
 import { createListingSorter, openSide, readSide, type Source } from './compare-sides';
 import { planSync } from './sync';
 
@@ -14,14 +14,14 @@ export function namespaceSource(namespace: Namespace, target: Namespace): Source
     readsPerKey: 2,
 
     async compareListings(kv, scope, onProgress) {
-      const breathe = createBreather(kv.clock, kv.signal);
+      const yieldToScreen = createYielder(kv.clock, kv.signal);
       const sorter = createListingSorter();
       const sides = [listKeyPages(kv, namespace, scope), listKeyPages(kv, target, scope)] as const;
       let listed = 0;
       for await (const keys of joinByName(...sides, ({ name }) => name)) {
         for (const key of keys) sorter.add(key.name, key.source ?? null, key.target ?? null);
         onProgress((listed += keys.length));
-        await breathe();
+        await yieldToScreen();
       }
       return sorter.finish();
     },

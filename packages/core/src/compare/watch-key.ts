@@ -70,7 +70,7 @@ export type Watch = ReturnType<typeof startWatch>;
 export function startWatch(kv: Kv, namespace: Namespace, name: string) {
   const { clock, store } = kv;
   const openKey = store.openKey(namespace, name).state;
-  const life = new AbortController();
+  const lifetime = new AbortController();
   const state = proxy<WatchState>({
     ended: null,
     until: clock.now() + WATCH_FOR_MS,
@@ -113,12 +113,12 @@ export function startWatch(kv: Kv, namespace: Namespace, name: string) {
     if (state.ended) return;
     compare();
     stopComparing();
-    life.abort();
+    lifetime.abort();
     state.ended = why;
   }
 
   async function readOnce(): Promise<void> {
-    const api = withOptions(counted, { signal: life.signal, background: true });
+    const api = withOptions(counted, { signal: lifetime.signal, background: true });
     const options = { purpose: 'check', maxBytes: MAX_VALUE_BYTES_WATCHED } as const;
     try {
       const reading = await readKey(api, namespace, { name, hint: last ?? undefined }, options);
@@ -135,7 +135,7 @@ export function startWatch(kv: Kv, namespace: Namespace, name: string) {
   async function run(): Promise<void> {
     while (clock.now() < state.until) {
       if (isInSight && kv.status.online && kv.status.foreground) await readOnce();
-      await sleep(clock, WATCH_EVERY_MS, life.signal);
+      await sleep(clock, WATCH_EVERY_MS, lifetime.signal);
     }
     end('time');
   }

@@ -20,7 +20,7 @@ import type { KeptEntry } from './key-versions';
 import { createRecorder } from './recorder';
 import {
   countIn,
-  createShelf,
+  createHistoryStorage,
   idOf,
   isHead,
   journalPart,
@@ -28,7 +28,7 @@ import {
   type KeptChange,
   type Piece,
   type PieceNote,
-} from './shelf';
+} from './storage';
 
 /** A write may leave this long after it was stored, and may then be on its way for a while. */
 const LAST_WRITE_MS = 75_000;
@@ -57,26 +57,26 @@ const mayHold = ({ namespaceId, first, last }: PieceNote, { namespace, name }: K
   namespaceId === namespace.id && first <= name && name <= last;
 
 export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOff }: Options) {
-  const shelf = createShelf<Summary>(vault, clock);
+  const storage = createHistoryStorage<Summary>(vault, clock);
   const recorders = new WeakMap<Journal, ReturnType<typeof createRecorder<Summary>>>();
 
   async function noteCutOff({ id, writer: earlier }: KeptChange): Promise<void> {
     await whenGone(earlier);
-    if (shelf.find(id)?.standing !== 'open') return;
-    await shelf.update(id, ({ at }) => ({
+    if (storage.find(id)?.standing !== 'open') return;
+    await storage.update(id, ({ at }) => ({
       standing: 'cut-off',
       at: Math.min(clock.now() + IN_TRANSIT_MS, at + LAST_WRITE_MS),
     }));
     onCutOff?.(id);
     // The pieces of a plan that was not stored whole are of no use.
-    if (!shelf.find(id)?.plan) await shelf.dropPlan(id);
+    if (!storage.find(id)?.plan) await storage.dropPlan(id);
   }
 
   async function readHead(name: string): Promise<void> {
     // Of a run that is at work here, the head in memory is the newer.
-    const known = shelf.find(idOf(name)!);
+    const known = storage.find(idOf(name)!);
     if (known?.writer === writer && known.standing === 'open') return;
-    const change = await shelf.readHead(name);
+    const change = await storage.readHead(name);
     if (change?.standing === 'open') void noteCutOff(change);
   }
 
@@ -89,7 +89,7 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
     for (const [number, note] of change.pieces.entries()) {
       if (countIn(note) === 0 || (key && !mayHold(note, key))) continue;
       if (signal?.aborted) break;
-      const piece = await shelf.read<Piece>(change, journalPart(number));
+      const piece = await storage.read<Piece>(change, journalPart(number));
       // A kill may come between a head and its piece, and so before any of those writes left.
       const isUnsent = change.standing === 'cut-off' && note.unsure.length === note.size;
       isWhole &&= piece !== null || isUnsent;
@@ -110,13 +110,13 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
   }
 
   /** Only the start that made a write knows it as pending. Any other has to wait its minute out. */
-  function outwaitLag(kv: Kv, change: KeptChange): Promise<void> {
+  function waitOutLag(kv: Kv, change: KeptChange): Promise<void> {
     const left = Math.min(change.at - clock.now(), IN_TRANSIT_MS) + PENDING_MS;
     return waitForLag(kv, change.writer === writer ? 0 : left, kv.clock.now() + left);
   }
 
   function found(id: string): KeptChange {
-    const change = shelf.find(id);
+    const change = storage.find(id);
     if (!change) throw notKept();
     return change;
   }
@@ -127,31 +127,31 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
     { name }: KeyAddress,
     redact: (summary: Summary) => Summary,
   ): Promise<void> {
-    const piece = await shelf.read<Piece>(change, journalPart(number));
+    const piece = await storage.read<Piece>(change, journalPart(number));
     if (!piece?.entries.some((entry) => entry?.name === name)) return;
     const entries = piece.entries.map((entry) => (entry?.name === name ? null : entry));
     const erased = entries.flatMap((entry, position) => (entry ? [] : position));
     const text = JSON.stringify({ ...piece, entries });
-    const bytes = await shelf.write(change.id, journalPart(number), text);
-    const isNoted = await shelf.update(change.id, ({ pieces, summary }) => ({
+    const bytes = await storage.write(change.id, journalPart(number), text);
+    const isNoted = await storage.update(change.id, ({ pieces, summary }) => ({
       summary: redact(summary),
       pieces: pieces.map((note, at) => (at === number ? { ...note, erased, bytes } : note)),
     }));
     // Where the device has no room for the rest of the change, the rest goes too.
-    if (bytes === 0 || !isNoted) await shelf.remove([change.id]);
+    if (bytes === 0 || !isNoted) await storage.remove([change.id]);
   }
 
   return {
-    state: shelf.state,
-    trim: shelf.trim,
-    clear: shelf.clear,
-    forgetAccounts: shelf.forgetAccounts,
+    state: storage.state,
+    trim: storage.trim,
+    clear: storage.clear,
+    forgetAccounts: storage.forgetAccounts,
 
     /** Reads the heads one at a time, so that a write never queues behind them all. */
     async load(): Promise<void> {
       for (const name of (await vault.names()).filter(isHead)) await readHead(name);
-      await shelf.removeHeadless();
-      await shelf.trim();
+      await storage.removeHeadless();
+      await storage.trim();
     },
 
     /** Starts a run, and keeps it under `id`. */
@@ -163,7 +163,8 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
     ): Run {
       const { journal = createJournal() } = options;
       const recorder =
-        recorders.get(journal) ?? createRecorder(shelf, clock, { id, writer, journal, summarize });
+        recorders.get(journal) ??
+        createRecorder(storage, clock, { id, writer, journal, summarize });
       recorders.set(recorder.journal, recorder);
       const run = startRun(kv, plan, { ...options, journal: recorder.journal });
       recorder.follow(run);
@@ -171,10 +172,10 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
     },
 
     /** Its values stay, for its keys' History. */
-    markUndone: (id: string) => shelf.update(id, () => ({ undone: true })),
+    markUndone: (id: string) => storage.update(id, () => ({ undone: true })),
 
     /** For when another run has taken its rows up, or has begun to undo it. */
-    dropPlan: shelf.dropPlan,
+    dropPlan: storage.dropPlan,
 
     async planUndo(
       kv: Kv,
@@ -187,7 +188,7 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
       if (entries.length === 0) throw notKept();
       for (const entry of entries) entry.namespace = current?.(entry.namespace) ?? entry.namespace;
       // Putting one record back is right whatever Cloudflare shows, so nobody waits for that.
-      if (bulk || entries.some(({ before }) => !before)) await outwaitLag(kv, change);
+      if (bulk || entries.some(({ before }) => !before)) await waitOutLag(kv, change);
       const plan = await (bulk ? planUndoRun(kv, entries, onProgress) : planUndo(kv, entries));
       return isWhole ? plan : { ...plan, warnings: [PART_LOST, ...plan.warnings] };
     },
@@ -203,13 +204,13 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
       const rows: StoredRow[] = [];
       for (let number = 0; number < note.pieces; number++) {
         throwIfCancelled(kv.signal);
-        const some = await shelf.read<StoredRow[]>(change, planPart(number));
+        const some = await storage.read<StoredRow[]>(change, planPart(number));
         if (!some) throw notKept();
         rows.push(...some);
       }
       const { entries } = await readEntries(change, undefined, kv.signal);
       throwIfCancelled(kv.signal);
-      await outwaitLag(kv, change);
+      await waitOutLag(kv, change);
       const file = given.file && { ...given.file, choices: note.file?.choices };
       return planFinish(kv, { ...given, note, rows, entries, file });
     },
@@ -217,7 +218,7 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
     /** What each kept change did to one key. */
     async entriesOf(key: KeyAddress, signal?: AbortSignal): Promise<KeptEntry[]> {
       const entries: KeptEntry[] = [];
-      for (const change of shelf.state.changes) {
+      for (const change of storage.state.changes) {
         entries.push(...(await readEntries(change, key, signal)).entries);
       }
       return entries.reverse();
@@ -225,7 +226,7 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
 
     /** Erases the key's values from every change. `redact` takes them out of a summary. */
     async eraseKey(key: KeyAddress, redact: (summary: Summary) => Summary): Promise<void> {
-      for (const change of shelf.state.changes) {
+      for (const change of storage.state.changes) {
         for (const [number, note] of change.pieces.entries()) {
           if (mayHold(note, key)) await eraseFromPiece(change, number, key, redact);
         }

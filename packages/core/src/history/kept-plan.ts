@@ -19,12 +19,12 @@ import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import type { Kv } from '../store/store';
 import type { Clock } from '../time/clock';
-import { createBreather, ROWS_PER_BREATH } from '../time/slicing';
+import { createYielder, ROWS_PER_YIELD } from '../time/slicing';
 
 /** A larger plan is not stored. Starting its job again finishes it too. */
 const MAX_ROWS = 200_000;
 const MAX_BYTES = 40 * 1024 * 1024;
-const ROWS_PER_PIECE = ROWS_PER_BREATH;
+const ROWS_PER_PIECE = ROWS_PER_YIELD;
 
 /** What all the rows of a stored plan share. */
 export type PlanNote = Pick<
@@ -74,7 +74,7 @@ export async function storePlan(
   const file = plan.file && { name: plan.file.name, choices: plan.file.choices };
   const shared = { kind, namespace, source, typedConfirmation, finishBy, file };
   const note: PlanNote = { ...shared, pieces: 0, bytes: 0 };
-  const breathe = createBreather(clock);
+  const yieldToScreen = createYielder(clock);
 
   for (let start = 0; start < size; start += ROWS_PER_PIECE) {
     const rows: StoredRow[] = [];
@@ -89,7 +89,7 @@ export async function storePlan(
     }
     const bytes = await write(note.pieces++, JSON.stringify(rows));
     if (bytes === 0 || (note.bytes += bytes) > MAX_BYTES) return null;
-    await breathe();
+    await yieldToScreen();
   }
   return note;
 }
@@ -170,10 +170,10 @@ export async function planFinish(kv: Kv, unfinished: Unfinished): Promise<KeyPla
     };
   }
 
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const operations: Operation[] = [];
   for (const [row, stored] of rows.entries()) {
-    if (row % ROWS_PER_BREATH === 0) await breathe();
+    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
     operations.push(toOperation(stored, row));
   }
   return definePlan(kv, {

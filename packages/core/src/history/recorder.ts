@@ -9,17 +9,17 @@ import { byNamespace } from '../changes/read-places';
 import { isAtWork } from '../jobs/job';
 import { toVersion, type Version } from '../model/version';
 import type { Clock } from '../time/clock';
-import { createBreather } from '../time/slicing';
+import { createYielder } from '../time/slicing';
 import { canBeFinished, storePlan } from './kept-plan';
 import {
   countEntries,
   journalPart,
   PIECE_LENGTH,
   planPart,
+  type HistoryStorage,
   type Piece,
   type PieceNote,
-  type Shelf,
-} from './shelf';
+} from './storage';
 
 /** A write waits no longer than this for the device. */
 const PATIENCE_MS = 2000;
@@ -76,7 +76,7 @@ type Options<Summary> = {
 
 /** One recorder serves every try at the same change, as their one journal does. */
 export function createRecorder<Summary>(
-  shelf: Shelf<Summary>,
+  storage: HistoryStorage<Summary>,
   clock: Clock,
   { id, writer, journal, summarize }: Options<Summary>,
 ) {
@@ -88,7 +88,7 @@ export function createRecorder<Summary>(
   let pieces = 0;
   /** It has no head yet. It gets none once history has been turned off. */
   let isBlank = true;
-  const { clearings } = shelf.tally;
+  const { clearings } = storage.tally;
   /** Writes that went ahead without the device. None waits again until it has caught up. */
   let overdue = 0;
 
@@ -101,7 +101,7 @@ export function createRecorder<Summary>(
   }
 
   function saveHead(added: PieceNote[] = []): Promise<boolean> {
-    return shelf.update(id, (change) => ({
+    return storage.update(id, (change) => ({
       summary: summarize(run),
       at: clock.now(),
       standing: isAtWork(run.state) ? 'open' : 'rested',
@@ -118,16 +118,16 @@ export function createRecorder<Summary>(
       if (!marks.get(key)?.push(mark)) marks.set(key, [mark]);
     });
     // The head goes first, so that no piece is ever on the device without one that names it.
-    return Promise.all([saveHead([note]), shelf.write(id, journalPart(piece), text)]);
+    return Promise.all([saveHead([note]), storage.write(id, journalPart(piece), text)]);
   }
 
   async function keepAhead(changes: Replacement[]): Promise<void> {
-    if (!shelf.find(id)) return marks.clear();
+    if (!storage.find(id)) return marks.clear();
     const whole = !run.plan.bulk;
-    const breathe = createBreather(clock);
+    const yieldToScreen = createYielder(clock);
     const writes: Promise<unknown>[] = [];
     for (const some of inPieces(changes, whole)) {
-      await breathe();
+      await yieldToScreen();
       writes.push(storePiece(some, whole));
     }
     if (overdue > 0) return;
@@ -150,15 +150,15 @@ export function createRecorder<Summary>(
 
   async function keepPlan(plan: KeyPlan): Promise<void> {
     const note = await storePlan(plan, clock, async (piece, text) =>
-      isComplete() ? 0 : shelf.write(id, planPart(piece), text),
+      isComplete() ? 0 : storage.write(id, planPart(piece), text),
     );
-    if (note && !isComplete()) await shelf.update(id, () => ({ plan: note }));
-    else await shelf.dropPlan(id);
+    if (note && !isComplete()) await storage.update(id, () => ({ plan: note }));
+    else await storage.dropPlan(id);
   }
 
   function noteProgress(): void {
     if (isAtWork(run.state)) {
-      if (shelf.find(id)?.standing === 'rested') void saveHead();
+      if (storage.find(id)?.standing === 'rested') void saveHead();
       return;
     }
     const inDoubt = keysInDoubt(run);
@@ -167,17 +167,17 @@ export function createRecorder<Summary>(
     }
     void saveHead();
 
-    const change = shelf.find(id);
+    const change = storage.find(id);
     const { counts, settling } = run.state.progress;
     if (!change) return;
     const hasEffect = counts.done + counts.unconfirmed + countEntries(change) > 0 || settling;
     if (!run.plan.bulk && !hasEffect) forget();
-    else if (isComplete() && change.plan) void shelf.dropPlan(id);
+    else if (isComplete() && change.plan) void storage.dropPlan(id);
   }
 
   /** A single change came to nothing. If it is tried again, it starts afresh. */
   function forget(): void {
-    void shelf.remove([id]);
+    void storage.remove([id]);
     marks.clear();
     superseded.length = 0;
     pieces = 0;
@@ -187,7 +187,7 @@ export function createRecorder<Summary>(
   function begin(): void {
     const { account, source } = run.plan;
     isBlank = false;
-    void shelf.put({
+    void storage.put({
       ...{ id, writer, summary: summarize(run), at: clock.now() },
       accountIds: [...new Set([account.id, source?.account.id ?? account.id])],
       ...{ standing: 'open', undone: false, pieces: [], plan: null },
@@ -213,7 +213,7 @@ export function createRecorder<Summary>(
       unsubscribe();
       run = started;
       const noteChange = () => {
-        if (isBlank && isAtWork(run.state) && shelf.tally.clearings === clearings) begin();
+        if (isBlank && isAtWork(run.state) && storage.tally.clearings === clearings) begin();
         noteProgress();
       };
       unsubscribe = subscribe(run.state, noteChange);

@@ -2,7 +2,7 @@ import type { KeyEntry } from '../model/key-entry';
 import { hasExpired } from '../model/limits';
 import type { LoadedKeys } from '../store/key-loader';
 import type { Clock } from '../time/clock';
-import { createBreather } from '../time/slicing';
+import { createYielder } from '../time/slicing';
 import { EXPIRY_RANGES, expiryRange, type ExpiryRange } from './search-keys';
 
 export type BranchSize = { segment: string; count: number; complete: boolean };
@@ -75,10 +75,10 @@ function sharedPath(keys: LoadedKeys): string[] {
 }
 
 async function visitInSlices<T>(items: Iterable<T>, clock: Clock, visit: (item: T) => void) {
-  const breathe = createBreather(clock);
+  const yieldToScreen = createYielder(clock);
   let visited = 0;
   for (const item of items) {
     visit(item);
-    if (++visited % STRIDE === 0) await breathe();
+    if (++visited % STRIDE === 0) await yieldToScreen();
   }
 }

@@ -3,8 +3,8 @@ import type { Identity } from './identity';
 /** Accounts that no sign-in reaches any more, with every namespace that they were seen to have. */
 export type GoneAccounts = { accountIds: ReadonlySet<string>; namespaceIds: ReadonlySet<string> };
 
-export const reachesAccount = ({ reaches }: Identity, accountId: string) =>
-  reaches.get(accountId)?.may.read ?? false;
+export const reachesAccount = ({ memberships }: Identity, accountId: string) =>
+  memberships.get(accountId)?.may.read ?? false;
 
 /** Works out which accounts go with a sign-in, for all who hold something of theirs. */
 export function createDepartures(identities: () => readonly Identity[]) {
@@ -21,9 +21,9 @@ export function createDepartures(identities: () => readonly Identity[]) {
 
     /** Call it whenever accounts or namespaces have been loaded. */
     noteLoaded(): void {
-      for (const [accountId, reach] of identities().flatMap((it) => [...it.reaches])) {
+      for (const [accountId, membership] of identities().flatMap((it) => [...it.memberships])) {
         const ids = seen.get(accountId) ?? new Set();
-        for (const { id } of reach.namespaces ?? reach.remembered) ids.add(id);
+        for (const { id } of membership.namespaces ?? membership.remembered) ids.add(id);
         seen.set(accountId, ids);
       }
     },

@@ -9,7 +9,7 @@ import type { Login } from './login';
 export type Need = 'read' | 'write' | 'manage';
 
 /** What one credential can do in one account. */
-export type Reach = {
+export type Membership = {
   account: Account;
   /** As far as is known. A refusal takes one away, and loading the account gives it another try. */
   may: Record<Need, boolean>;
@@ -28,7 +28,11 @@ export type Reach = {
 };
 
 /** A signed-in credential and the accounts that it reaches, by account ID. */
-export type Identity = { login: Login; reaches: Map<string, Reach>; error: KvError | null };
+export type Identity = {
+  login: Login;
+  memberships: Map<string, Membership>;
+  error: KvError | null;
+};
 
 type LoadOptions = Pick<ApiRequest, 'signal' | 'once'>;
 
@@ -44,7 +48,7 @@ const sendingWith = (login: Login, options: LoadOptions): Login => ({
   send: (request) => login.send({ ...options, ...request }),
 });
 
-const unloadedReach = (account: Account): Reach => ({
+const unloadedMembership = (account: Account): Membership => ({
   account,
   may: { read: true, write: false, manage: true },
   writeChecked: false,
@@ -59,16 +63,19 @@ const unloadedReach = (account: Account): Reach => ({
 export type Shortcut = { namespace: Namespace; credentialId: string; mayWrite: boolean };
 
 /** Takes an earlier start's word for an account, until Cloudflare has answered for it. */
-export function addShortcut({ login, reaches }: Identity, { namespace, mayWrite }: Shortcut): void {
+export function addShortcut(
+  { login, memberships }: Identity,
+  { namespace, mayWrite }: Shortcut,
+): void {
   const { account } = namespace;
-  const reach: Reach = reaches.get(account.id) ?? {
-    ...unloadedReach(account),
+  const membership: Membership = memberships.get(account.id) ?? {
+    ...unloadedMembership(account),
     stage: 'remembered',
   };
-  if (reach.stage !== 'remembered') return;
-  reach.may.write = mayWrite && login.credential().canWrite;
-  reach.remembered = [...reach.remembered, namespace];
-  reaches.set(account.id, reach);
+  if (membership.stage !== 'remembered') return;
+  membership.may.write = mayWrite && login.credential().canWrite;
+  membership.remembered = [...membership.remembered, namespace];
+  memberships.set(account.id, membership);
 }
 
 async function accountsOf({ send, credential }: Login): Promise<Account[]> {
@@ -83,47 +90,55 @@ async function accountsOf({ send, credential }: Login): Promise<Account[]> {
 /** A check that gets no answer takes nothing away: a real write will show what is allowed. */
 export async function checkWriteAccess(
   login: Login,
-  reach: Reach,
-  namespaces = reach.namespaces ?? [],
+  membership: Membership,
+  namespaces = membership.namespaces ?? [],
 ): Promise<void> {
   const { kind, canWrite } = login.credential();
   const isProbed = canWrite && kind === 'token';
   const answer = isProbed
-    ? await probeWriteAccess(login.send, reach.account, namespaces)
+    ? await probeWriteAccess(login.send, membership.account, namespaces)
     : canWrite;
-  if (answer !== null || !reach.writeChecked) reach.may.write = answer ?? true;
-  reach.writeChecked ||= answer !== null;
+  if (answer !== null || !membership.writeChecked) membership.may.write = answer ?? true;
+  membership.writeChecked ||= answer !== null;
 }
 
-export const isWriteAssumed = ({ may, writeChecked, stage }: Reach) =>
+export const isWriteAssumed = ({ may, writeChecked, stage }: Membership) =>
   may.write && !writeChecked && stage === 'checked';
 
 /** The first listing is passed to `onListed` at once, so that browsing waits for no write check. */
-export async function loadReach(login: Login, reach: Reach, onListed = () => {}): Promise<void> {
+export async function loadMembership(
+  login: Login,
+  membership: Membership,
+  onListed = () => {},
+): Promise<void> {
   try {
-    const namespaces = (await listNamespaces(login.send, reach.account)).sort(byTitle);
-    const isFirst = reach.namespaces === null;
+    const namespaces = (await listNamespaces(login.send, membership.account)).sort(byTitle);
+    const isFirst = membership.namespaces === null;
     if (isFirst) {
       // As after a check that gets no answer, a real write would show what is allowed.
-      if (reach.remembered.length === 0) reach.may.write = login.credential().canWrite;
-      Object.assign(reach, { namespaces, stage: 'checking', error: null });
+      if (membership.remembered.length === 0) membership.may.write = login.credential().canWrite;
+      Object.assign(membership, { namespaces, stage: 'checking', error: null });
       onListed();
     }
-    if (!reach.may.write || !reach.writeChecked) await checkWriteAccess(login, reach, namespaces);
-    Object.assign(reach.may, { read: true, manage: true });
-    Object.assign(reach, { stage: 'checked', error: null }, !isFirst && { namespaces });
+    if (!membership.may.write || !membership.writeChecked)
+      await checkWriteAccess(login, membership, namespaces);
+    Object.assign(membership.may, { read: true, manage: true });
+    Object.assign(membership, { stage: 'checked', error: null }, !isFirst && { namespaces });
   } catch (error) {
     if (isKind(error, 'refused')) {
-      reach.may.read = false;
-      Object.assign(reach, { namespaces: reach.namespaces ?? [], error: null });
-    } else reach.error = toKvError(error);
+      membership.may.read = false;
+      Object.assign(membership, { namespaces: membership.namespaces ?? [], error: null });
+    } else membership.error = toKvError(error);
   }
 }
 
-async function forEachReach(identity: Identity, work: (reach: Reach) => Promise<void>) {
-  const waiting = identity.reaches.values();
+async function forEachMembership(
+  identity: Identity,
+  work: (membership: Membership) => Promise<void>,
+) {
+  const waiting = identity.memberships.values();
   const workInTurn = async () => {
-    for (const reach of waiting) await work(reach);
+    for (const membership of waiting) await work(membership);
   };
   await Promise.all(Array.from({ length: ACCOUNTS_AT_ONCE }, workInTurn));
 }
@@ -138,11 +153,11 @@ export async function loadIdentity(
   try {
     const accounts = await accountsOf(login);
     identity.error = null;
-    identity.reaches = new Map(
+    identity.memberships = new Map(
       accounts.map((account) => {
-        const reach = identity.reaches.get(account.id) ?? unloadedReach(account);
-        if (reach.stage === 'remembered') reach.stage = 'named';
-        return [account.id, Object.assign(reach, { account })];
+        const membership = identity.memberships.get(account.id) ?? unloadedMembership(account);
+        if (membership.stage === 'remembered') membership.stage = 'named';
+        return [account.id, Object.assign(membership, { account })];
       }),
     );
   } catch (error) {
@@ -151,7 +166,9 @@ export async function loadIdentity(
   } finally {
     onChange();
   }
-  await forEachReach(identity, (reach) => loadReach(login, reach, onChange).then(onChange));
+  await forEachMembership(identity, (membership) =>
+    loadMembership(login, membership, onChange).then(onChange),
+  );
 }
 
 const mayPass = (error: KvError | null) =>
@@ -160,19 +177,21 @@ const mayPass = (error: KvError | null) =>
 const needsLoading = ({ login, error }: Identity) => mayPass(error) || !!login.wrongAddress();
 
 /** Whether something is wrong or unknown that asking again may put right. */
-export const isInDoubt = (identity: Identity) =>
+export const needsRecheck = (identity: Identity) =>
   identity.login.isAlive() &&
   (needsLoading(identity) ||
-    [...identity.reaches.values()].some((reach) => mayPass(reach.error) || isWriteAssumed(reach)));
+    [...identity.memberships.values()].some(
+      (membership) => mayPass(membership.error) || isWriteAssumed(membership),
+    ));
 
 /** Asks again, once, for only what is in doubt. */
-export async function clearDoubts(identity: Identity, onChange: () => void): Promise<void> {
+export async function recheckIdentity(identity: Identity, onChange: () => void): Promise<void> {
   const options = { once: true };
   if (needsLoading(identity)) return loadIdentity(identity, onChange, options);
   const login = sendingWith(identity.login, options);
-  await forEachReach(identity, async (reach) => {
-    if (mayPass(reach.error)) await loadReach(login, reach);
-    else if (isWriteAssumed(reach)) await checkWriteAccess(login, reach);
+  await forEachMembership(identity, async (membership) => {
+    if (mayPass(membership.error)) await loadMembership(login, membership);
+    else if (isWriteAssumed(membership)) await checkWriteAccess(login, membership);
   });
   onChange();
 }

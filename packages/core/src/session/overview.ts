@@ -58,8 +58,8 @@ function describeAccount(identities: readonly Identity[], account: Account): Acc
   }
 
   const routes = routesTo(identities, account.id, 'read');
-  const reaches = routes.map(({ reach }) => reach);
-  const shown = reaches.find(({ namespaces }) => namespaces) ?? reaches[0];
+  const memberships = routes.map(({ membership }) => membership);
+  const shown = memberships.find(({ namespaces }) => namespaces) ?? memberships[0];
   const obstacles = {
     read: obstacleTo('read'),
     write: obstacleTo('write'),
@@ -70,36 +70,39 @@ function describeAccount(identities: readonly Identity[], account: Account): Acc
     ...(shown?.account ?? account),
     access: bestAccess(routes),
     obstacles,
-    writeAssumed: writers.length > 0 && writers.every(({ reach }) => isWriteAssumed(reach)),
+    writeAssumed:
+      writers.length > 0 && writers.every(({ membership }) => isWriteAssumed(membership)),
     namespaces: shown?.namespaces ?? null,
-    remembered: reaches.flatMap(({ remembered }) => remembered),
-    onlyRemembered: reaches.every(({ stage }) => stage === 'remembered'),
-    checking: writers.length > 0 && writers.every(({ reach }) => reach.stage === 'checking'),
+    remembered: memberships.flatMap(({ remembered }) => remembered),
+    onlyRemembered: memberships.every(({ stage }) => stage === 'remembered'),
+    checking:
+      writers.length > 0 && writers.every(({ membership }) => membership.stage === 'checking'),
     credentialId: routesTo(identities, account.id, 'write')[0]!.identity.login.credential().id,
     problem: obstacles.read ? null : (shown?.error?.message ?? null),
-    quotaResetsAt: Math.max(...reaches.map(({ overQuota }) => overQuota?.resetsAt ?? 0)) || null,
+    quotaResetsAt:
+      Math.max(...memberships.map(({ overQuota }) => overQuota?.resetsAt ?? 0)) || null,
   };
 }
 
 export function describeAccounts(identities: readonly Identity[]): AccountOverview[] {
-  const reaches = new Map(identities.flatMap((identity) => [...identity.reaches]));
-  return [...reaches.values()].map(({ account }) => describeAccount(identities, account));
+  const memberships = new Map(identities.flatMap((identity) => [...identity.memberships]));
+  return [...memberships.values()].map(({ account }) => describeAccount(identities, account));
 }
 
 export function describeIdentity(identity: Identity): IdentityOverview {
   const { login, error } = identity;
   const { id, kind, canWrite, scopes } = login.credential();
-  const reaches = [...identity.reaches.values()];
-  const checked = reaches.filter(({ writeChecked }) => writeChecked);
+  const memberships = [...identity.memberships.values()];
+  const checked = memberships.filter(({ writeChecked }) => writeChecked);
   return {
     id,
     kind,
-    accountNames: reaches.map(({ account }) => account.name),
-    accountIds: reaches.flatMap(({ account, may }) => (may.read ? account.id : [])),
+    accountNames: memberships.map(({ account }) => account.name),
+    accountIds: memberships.flatMap(({ account, may }) => (may.read ? account.id : [])),
     access: login.isAlive()
-      ? bestAccess(reaches.map((reach) => ({ identity, reach })))
+      ? bestAccess(memberships.map((membership) => ({ identity, membership })))
       : 'signed-out',
-    readOnly: !canWrite || (checked.length > 0 && !reaches.some(({ may }) => may.write)),
+    readOnly: !canWrite || (checked.length > 0 && !memberships.some(({ may }) => may.write)),
     extras: extrasIn(scopes),
     problem: (login.wrongAddress() ?? error)?.message ?? null,
   };

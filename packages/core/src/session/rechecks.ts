@@ -1,6 +1,6 @@
 import { subscribeKey } from 'valtio/vanilla/utils';
 import type { Connection } from '../cloudflare/connection';
-import { clearDoubts, isInDoubt, type Identity } from './identity';
+import { recheckIdentity, needsRecheck, type Identity } from './identity';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 300_000;
@@ -21,7 +21,7 @@ export function createRechecks(
   }
 
   function schedule(): void {
-    if (!identities().some(isInDoubt)) {
+    if (!identities().some(needsRecheck)) {
       stopWaiting();
       waitMs = FIRST_WAIT_MS;
     } else if (!running && status.online && status.foreground) {
@@ -34,8 +34,8 @@ export function createRechecks(
     if (running || !status.online || !status.foreground) return;
     running = true;
     waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS);
-    const doubtful = identities().filter(isInDoubt);
-    await Promise.all(doubtful.map((identity) => clearDoubts(identity, onChange)));
+    const due = identities().filter(needsRecheck);
+    await Promise.all(due.map((identity) => recheckIdentity(identity, onChange)));
     running = false;
     schedule();
   }

@@ -5,7 +5,7 @@ import { isKeyPath } from '../cloudflare/paths';
 import type { Reply } from '../cloudflare/reply';
 import { isKind, KvError, toKvError } from '../model/kv-error';
 import { sleep } from '../time/clock';
-import { byTitle, checkWriteAccess, loadReach, type Identity, type Need } from './identity';
+import { byTitle, checkWriteAccess, loadMembership, type Identity, type Need } from './identity';
 import { refusalOf, routesTo, type Route } from './routes';
 
 /** A new namespace may answer "not found" for a moment. */
@@ -19,7 +19,7 @@ function needOf({ write, path }: ApiRequest): Need {
 }
 
 /** A read is always asked again. A write that is known to be refused is not sent. */
-const isWorthTrying = ({ identity, reach: { may } }: Route, need: Need) =>
+const isWorthTrying = ({ identity, membership: { may } }: Route, need: Need) =>
   identity.login.isAlive() && (need === 'read' || (may.write && may[need]));
 
 /** Sends each request as its account's strongest credential, and learns from the answers. */
@@ -34,28 +34,28 @@ export function createRoutedApi(
   const isSettling = (path: string) =>
     [...createdAt].some(([id, at]) => path.includes(id) && clock.now() - at < SETTLING_MS);
 
-  function learnFromSuccess({ reach }: Route, { path, write }: ApiRequest): void {
+  function learnFromSuccess({ membership }: Route, { path, write }: ApiRequest): void {
     if (!isKeyPath(path)) return;
     // The same call goes through again, so the account has moved to a paid plan.
-    const quotaLifted = reach.overQuota?.path === path;
-    if (reach.may.read && !quotaLifted && (!write || reach.writeChecked)) return;
-    reach.may.read = true;
-    if (write) reach.writeChecked = true;
-    if (quotaLifted) reach.overQuota = null;
+    const quotaLifted = membership.overQuota?.path === path;
+    if (membership.may.read && !quotaLifted && (!write || membership.writeChecked)) return;
+    membership.may.read = true;
+    if (write) membership.writeChecked = true;
+    if (quotaLifted) membership.overQuota = null;
     onChange();
   }
 
-  async function learnFromRefusal({ identity: { login }, reach }: Route, need: Need) {
+  async function learnFromRefusal({ identity: { login }, membership }: Route, need: Need) {
     // The role Editor may change keys but not namespaces, so that is asked separately.
-    if (need === 'manage') await checkWriteAccess(login, reach);
-    if (need === 'write') reach.writeChecked = true;
-    reach.may[need] = false;
+    if (need === 'manage') await checkWriteAccess(login, membership);
+    if (need === 'write') membership.writeChecked = true;
+    membership.may[need] = false;
     onChange();
   }
 
   /** `null` where this credential cannot serve the request, and another may. */
   async function sendVia(route: Route, request: ApiRequest): Promise<Reply | null> {
-    const { identity, reach } = route;
+    const { identity, membership } = route;
     try {
       const reply = await identity.login.send(request);
       learnFromSuccess(route, request);
@@ -69,14 +69,14 @@ export function createRoutedApi(
       if (isKind(error, 'signed-out') && !identity.login.isAlive()) return null;
       if (isKind(error, 'quota')) {
         const resetsAt = (Math.floor(serverNow() / DAY_MS) + 1) * DAY_MS;
-        reach.overQuota = { path: request.path, resetsAt };
+        membership.overQuota = { path: request.path, resetsAt };
         onChange();
       } else if (isKind(error, 'namespace-missing')) {
         if (isSettling(request.path)) {
           await sleep(clock, SETTLING_RETRY_MS, request.signal);
           return sendVia(route, request);
         }
-        void loadReach(identity.login, reach).then(onChange);
+        void loadMembership(identity.login, membership).then(onChange);
       }
       throw error;
     }
@@ -108,11 +108,12 @@ export function createRoutedApi(
     noteNamespace(change, namespace) {
       if (change === 'created') createdAt.set(namespace.id, clock.now());
       if (change === 'deleted') createdAt.delete(namespace.id);
-      for (const { reaches } of identities()) {
-        const reach = reaches.get(namespace.account.id);
-        if (!reach?.namespaces || !reach.may.read) continue;
-        const others = reach.namespaces.filter(({ id }) => id !== namespace.id);
-        reach.namespaces = change === 'deleted' ? others : [...others, namespace].sort(byTitle);
+      for (const { memberships } of identities()) {
+        const membership = memberships.get(namespace.account.id);
+        if (!membership?.namespaces || !membership.may.read) continue;
+        const others = membership.namespaces.filter(({ id }) => id !== namespace.id);
+        membership.namespaces =
+          change === 'deleted' ? others : [...others, namespace].sort(byTitle);
       }
       onChange();
     },

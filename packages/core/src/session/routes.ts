@@ -1,16 +1,16 @@
 // Which credential serves an account, and what stands in the way where none can.
 
 import { KvError } from '../model/kv-error';
-import type { Identity, Need, Reach } from './identity';
+import type { Identity, Need, Membership } from './identity';
 
 /** One way to one account. */
-export type Route = { identity: Identity; reach: Reach };
+export type Route = { identity: Identity; membership: Membership };
 
 /** Weakest first. */
 export const ACCESS_LEVELS = ['signed-out', 'none', 'read', 'write'] as const;
 export type Access = (typeof ACCESS_LEVELS)[number];
 
-function accessOf({ identity, reach: { may } }: Route): Access {
+function accessOf({ identity, membership: { may } }: Route): Access {
   if (!identity.login.isAlive()) return 'signed-out';
   if (!may.read) return 'none';
   return may.write ? 'write' : 'read';
@@ -19,7 +19,7 @@ function accessOf({ identity, reach: { may } }: Route): Access {
 export const strengthOf = (route: Route) => ACCESS_LEVELS.indexOf(accessOf(route));
 
 /** The permission that a credential would lack even if Cloudflare took it. */
-function lackOf({ reach: { may } }: Route, need: Need) {
+function lackOf({ membership: { may } }: Route, need: Need) {
   if (!may.read) return 'no-access';
   if (need !== 'read' && !may.write) return 'no-write-access';
   return may[need] ? null : 'no-namespace-access';
@@ -31,7 +31,7 @@ export function refusalOf(route: Route, need: Need): KvError | null {
   if (!login.isAlive()) return new KvError('signed-out');
   const lack = lackOf(route, need);
   // Until an account has loaded, nothing is known of what is allowed there.
-  const notLoaded = route.reach.namespaces ? null : route.reach.error;
+  const notLoaded = route.membership.namespaces ? null : route.membership.error;
   return login.wrongAddress() ?? (lack && (notLoaded ?? new KvError(lack)));
 }
 
@@ -47,8 +47,8 @@ export function routesTo(identities: readonly Identity[], accountId: string, nee
   }
   return identities
     .flatMap((identity) => {
-      const reach = identity.reaches.get(accountId);
-      return reach ? { identity, reach } : [];
+      const membership = identity.memberships.get(accountId);
+      return membership ? { identity, membership } : [];
     })
     .sort((a, b) => distance(a) - distance(b) || strengthOf(b) - strengthOf(a));
 }

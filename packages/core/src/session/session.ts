@@ -66,7 +66,7 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
 
   const open = (credential: Credential): Identity => ({
     login: createLogin(connection, store, credential, publish),
-    reaches: new Map(),
+    memberships: new Map(),
     error: null,
   });
 

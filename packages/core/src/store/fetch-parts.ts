@@ -1,6 +1,6 @@
 // No call gives a whole record byte for byte. A single read has the bytes and the expiration, a
 // bulk read has the metadata and a text, and a listing has no value. This file asks for the parts
-// in as few requests as it can, and `join-parts.ts` decides whether they belong together.
+// in as few requests as it can, and `readings.ts` decides whether they belong together.
 
 import { fitsInPath } from '../cloudflare/paths';
 import { getMetadata, getValue, type Download } from '../cloudflare/reads';

@@ -162,7 +162,7 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
     return pager;
   }
 
-  /** Goes on past empty pages and keys loaded before, and into a branch's other spelling. */
+  /** Goes on past empty pages and keys loaded before, and into a branch's other prefix. */
   async function loadNext(scope: NameScope, listPage: ListPage): Promise<void> {
     const before = countKeys(index, scope);
     for (let pager; (pager = await loadPage(scope, listPage));) {

@@ -7,8 +7,8 @@ import type { KeyIndex, KeyRange } from './key-index';
 export type TreeRow =
   { kind: 'branch'; segment: string; count: number } | { kind: 'leaf'; entry: KeyEntry };
 
-/** The keys that begin with one spelling of a branch: `user:` and `user/` are two runs. */
-type Run = KeyRange & { stem: string };
+/** The keys that begin with one prefix of a branch. The branch `user` has `user:` and `user/`. */
+type PrefixRange = KeyRange & { stem: string };
 
 /** A typed prefix is shown inside the branch that its whole segments name. */
 export const scopePath = (scope: NameScope) =>
@@ -18,16 +18,16 @@ export const scopePath = (scope: NameScope) =>
 export const prefixStem = (prefix: string) =>
   prefix.slice(0, Math.max(prefix.lastIndexOf(':'), prefix.lastIndexOf('/')) + 1);
 
-export const countKeys = (index: KeyIndex, scope: NameScope) => total(scopeRuns(index, scope));
+export const countKeys = (index: KeyIndex, scope: NameScope) => total(scopeRanges(index, scope));
 
 export const scopeEntries = (index: KeyIndex, scope: NameScope) =>
   ([] as KeyEntry[]).concat(
-    ...scopeRuns(index, scope).map(({ start, end }) => index.entries().slice(start, end)),
+    ...scopeRanges(index, scope).map(({ start, end }) => index.entries().slice(start, end)),
   );
 
 /** The prefix that most of a branch's keys have, or with colons where it has none. */
 export function branchPrefix(index: KeyIndex, segments: string[]): string {
-  const [longest] = scopeRuns(index, { kind: 'branch', segments }).sort(
+  const [longest] = scopeRanges(index, { kind: 'branch', segments }).sort(
     (a, b) => total([b]) - total([a]),
   );
   return longest?.stem ?? segments.map((segment) => `${segment}:`).join('');
@@ -39,19 +39,19 @@ export function branchPrefix(index: KeyIndex, segments: string[]): string {
  */
 export function* treeRows(index: KeyIndex, scope: NameScope): Generator<TreeRow, undefined> {
   const entries = index.entries();
-  const runs = scopeRuns(index, scope);
-  for (const run of runs) {
-    for (let at = run.start; at < run.end;) {
+  const ranges = scopeRanges(index, scope);
+  for (const range of ranges) {
+    for (let at = range.start; at < range.end;) {
       const entry = entries[at]!;
-      const segmentEnd = nextSeparator(entry.name, run.stem.length);
+      const segmentEnd = nextSeparator(entry.name, range.stem.length);
       if (segmentEnd === -1) {
         yield { kind: 'leaf', entry };
         at++;
         continue;
       }
-      const segment = entry.name.slice(run.stem.length, segmentEnd);
-      const children = childRuns(index, runs, segment);
-      // A branch with several runs is met once for each, and shown at the first.
+      const segment = entry.name.slice(range.stem.length, segmentEnd);
+      const children = childRanges(index, ranges, segment);
+      // A branch with several prefixes is met once for each, and shown at the first.
       if (children[0]!.start === at) yield { kind: 'branch', segment, count: total(children) };
       at = children.find(({ start }) => start === at)!.end;
     }
@@ -69,20 +69,20 @@ export type Chain = {
 
 /** The chain that starts at one branch row of a level. */
 export function chainOf(index: KeyIndex, scope: NameScope, segment: string): Chain {
-  let runs = childRuns(index, scopeRuns(index, scope), segment);
-  const firstName = index.entries()[runs[0]!.start]!.name;
+  let ranges = childRanges(index, scopeRanges(index, scope), segment);
+  const firstName = index.entries()[ranges[0]!.start]!.name;
   const [segments, places] = [[segment], [] as number[]];
   for (;;) {
-    const from = runs[0]!.stem.length;
+    const from = ranges[0]!.stem.length;
     const end = nextSeparator(firstName, from);
-    const below = end === -1 ? [] : childRuns(index, runs, firstName.slice(from, end));
-    if (total(below) < total(runs)) break;
+    const below = end === -1 ? [] : childRanges(index, ranges, firstName.slice(from, end));
+    if (total(below) < total(ranges)) break;
     segments.push(firstName.slice(from, end));
     places.push(from - 1);
-    runs = below;
+    ranges = below;
   }
   const separatorAt = (at: number) =>
-    runs.every(({ stem }) => stem[at] === firstName[at]) ? firstName[at]! : null;
+    ranges.every(({ stem }) => stem[at] === firstName[at]) ? firstName[at]! : null;
   return { segments, separators: places.map(separatorAt), firstName };
 }
 
@@ -103,16 +103,16 @@ export function forksOf(index: KeyIndex, name: string, stem: number): NameForks 
   return { stem, forks };
 }
 
-function scopeRuns(index: KeyIndex, scope: NameScope): Run[] {
+function scopeRanges(index: KeyIndex, scope: NameScope): PrefixRange[] {
   if (scope.kind === 'prefix') {
     return [{ stem: prefixStem(scope.prefix), ...index.range(scope.prefix) }];
   }
   const root = { stem: '', start: 0, end: index.entries().length };
-  return scope.segments.reduce((runs, segment) => childRuns(index, runs, segment), [root]);
+  return scope.segments.reduce((ranges, segment) => childRanges(index, ranges, segment), [root]);
 }
 
-function childRuns(index: KeyIndex, parents: Run[], segment: string): Run[] {
-  const children: Run[] = [];
+function childRanges(index: KeyIndex, parents: PrefixRange[], segment: string): PrefixRange[] {
+  const children: PrefixRange[] = [];
   for (const parent of parents) {
     for (const separator of SEPARATORS) {
       const stem = parent.stem + segment + separator;
@@ -129,4 +129,5 @@ function nextSeparator(name: string, from: number): number {
   return colon === -1 || slash === -1 ? Math.max(colon, slash) : Math.min(colon, slash);
 }
 
-const total = (runs: Run[]) => runs.reduce((count, { start, end }) => count + end - start, 0);
+const total = (ranges: PrefixRange[]) =>
+  ranges.reduce((count, { start, end }) => count + end - start, 0);

@@ -32,7 +32,7 @@ export async function waitForLag(kv: Kv, ms: number, until: number): Promise<voi
 }
 
 /** A huge run outgrows what is remembered of it. Its minute is then waited out, not guessed at. */
-export function outwaitForgotten(kv: Kv, namespace: Namespace, except?: Writer): Promise<void> {
+export function waitOutForgotten(kv: Kv, namespace: Namespace, except?: Writer): Promise<void> {
   const until = kv.store.pending.forgottenUntil(namespace.id, except);
   return waitForLag(kv, until - kv.clock.now(), until);
 }
@@ -43,7 +43,7 @@ export async function* listKeyPages(
   namespace: Namespace,
   scope: NameScope,
 ): AsyncGenerator<ListedKey[], void> {
-  await outwaitForgotten(kv, namespace);
+  await waitOutForgotten(kv, namespace);
   const listPage = kv.store.listPage(kv, namespace);
   const follow = (prefix: string): ListPage =>
     kv.store.bookmarks(namespace).follow(prefix, listPage);

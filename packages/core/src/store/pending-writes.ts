@@ -3,7 +3,7 @@
 
 import type { KeyRecord } from '../model/key-record';
 import type { Clock } from '../time/clock';
-import { TRUE_ANSWER, weighAnswer, type Asked, type Verdict } from './weigh-answer';
+import { NO_LAG, weighAnswer, type Asked, type LagCheck } from './weigh-answer';
 
 export const PENDING_MS = 60_000;
 /** A listing that was late for one minute may be relied on for another. */
@@ -115,16 +115,16 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
     return logs.flatMap((log) => byName(log).get(name) ?? []).sort((a, b) => a.order - b.order);
   }
 
-  function judge(history: Remembered[], answer: KeyRecord | null, asked: Asked): Verdict {
-    if (history.length === 0) return TRUE_ANSWER;
+  function judge(history: Remembered[], answer: KeyRecord | null, asked: Asked): LagCheck {
+    if (history.length === 0) return NO_LAG;
     const writes = history.map(({ write, batch: { lost, until } }) => ({
       ...{ after: write.after, replaced: write.replaced },
       ...{ lost, until, shownAt: shown.get(write) },
     }));
-    const { isShown, ...verdict } = weighAnswer(writes, answer, asked, serverNow());
+    const { isShown, ...lag } = weighAnswer(writes, answer, asked, serverNow());
     for (const { write } of isShown && !asked.settlesNothing ? history : [])
       shown.set(write, shown.get(write) ?? clock.now());
-    return verdict;
+    return lag;
   }
 
   return {
@@ -162,7 +162,7 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
       forgetOld();
       const logs = logsOf(namespaceId);
       return (name: string, answer: KeyRecord | null, asked: Asked) =>
-        logs.length === 0 ? TRUE_ANSWER : judge(historyIn(logs, name), answer, asked);
+        logs.length === 0 ? NO_LAG : judge(historyIn(logs, name), answer, asked);
     },
 
     /** By name, the last write that a listing asked for `at` that time may not show. */

@@ -4,7 +4,7 @@ import { KvError, refuse } from '../model/kv-error';
 import { keyNameProblem, PAGE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { inBackground } from '../time/concurrency';
-import { createBreather } from '../time/slicing';
+import { createYielder } from '../time/slicing';
 import { createPartsFetcher, MAX_HELD_BYTES, type FetchOptions, type Parts } from './fetch-parts';
 import {
   createConcluder,
@@ -157,7 +157,7 @@ export async function readInBatches<Item>(
   { reader, readers }: { reader: Reader; readers: () => RecordReader[] },
   read: (batch: Item[]) => Promise<Item[]>,
 ): Promise<void> {
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const unread: Item[] = [];
   let next = 0;
 
@@ -170,7 +170,7 @@ export async function readInBatches<Item>(
   for (let current = start(); current;) {
     const ahead = start();
     unread.push(...(await current));
-    await breathe();
+    await yieldToScreen();
     current = ahead ?? start();
   }
 }

@@ -75,8 +75,8 @@ function createRowJudge({ store: { pending } }: Kv, namespaceId: string, at: num
     // A row has no expiration of its own, so a write that changed nothing else never lags in it.
     const isAsWritten = matches(pending.lastWrite(namespaceId, name)?.after ?? null, record);
     const expirationFrom = isAsWritten ? 'value' : 'hint';
-    const verdict = judge(name, record, { at, expirationFrom, settlesNothing: true });
-    return rowValueOf({ kind: 'read', record, at, ...verdict });
+    const lag = judge(name, record, { at, expirationFrom, settlesNothing: true });
+    return rowValueOf({ kind: 'read', record, at, ...lag });
   };
 }
 

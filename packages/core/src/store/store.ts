@@ -38,7 +38,7 @@ type Known = {
   /** Made when a screen first asks. */
   rowValues?: RowValues;
   /** Ends the checks that run by themselves. */
-  life: AbortController;
+  lifetime: AbortController;
 };
 
 export type WriteNews = {
@@ -113,8 +113,8 @@ export function withStore(api: Api): Kv {
     };
   }
 
-  function check({ namespace, life }: Known, names: string[]): void {
-    void checkPending(withOptions(kv, { signal: life.signal }), namespace, names);
+  function check({ namespace, lifetime }: Known, names: string[]): void {
+    void checkPending(withOptions(kv, { signal: lifetime.signal }), namespace, names);
   }
 
   function trimListings(): void {
@@ -135,7 +135,7 @@ export function withStore(api: Api): Kv {
         check: (marked) => check(known, marked),
         exist: (names) =>
           checkExistence(
-            withOptions(kv, { signal: known.life.signal, background: true }),
+            withOptions(kv, { signal: known.lifetime.signal, background: true }),
             namespace,
             names,
           ),
@@ -145,7 +145,7 @@ export function withStore(api: Api): Kv {
       holders: 0,
       bookmarks: createBookmarks(),
       openKeys: new Map(),
-      life: new AbortController(),
+      lifetime: new AbortController(),
     };
     namespaces.set(namespace.id, known);
     return known;
@@ -273,9 +273,9 @@ export function withStore(api: Api): Kv {
     },
 
     forget(isGone) {
-      for (const { namespace, listing, openKeys, rowValues, life } of namespaces.values()) {
+      for (const { namespace, listing, openKeys, rowValues, lifetime } of namespaces.values()) {
         if (!isGone(namespace)) continue;
-        life.abort();
+        lifetime.abort();
         rowValues?.close();
         listing.clear();
         for (const { key } of openKeys.values()) key.close();

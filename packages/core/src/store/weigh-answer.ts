@@ -17,7 +17,7 @@ export type Pending = {
 };
 
 /** `likeReplaced`: the answer equals what the app replaced a moment ago. It is lag or a rollback. */
-export type Verdict = { pending: Pending | null; likeReplaced: boolean };
+export type LagCheck = { pending: Pending | null; likeReplaced: boolean };
 
 /** An answer's expiration came with its value, from a listing, or from what was last seen. */
 export type ExpirationSource = 'value' | 'listing' | 'hint';
@@ -40,7 +40,7 @@ type Write = {
   shownAt: number | undefined;
 };
 
-export const TRUE_ANSWER: Verdict = { pending: null, likeReplaced: false };
+export const NO_LAG: LagCheck = { pending: null, likeReplaced: false };
 
 /** What the key held before the last of these writes, as far as the app knows. */
 function statesBefore(writes: Write[], latest: Write): Write['replaced'][] {
@@ -58,7 +58,7 @@ export function weighAnswer(
   answer: KeyRecord | null,
   { at, expirationFrom }: Asked,
   serverNow: number,
-): Verdict & { isShown?: boolean } {
+): LagCheck & { isShown?: boolean } {
   const latest = history.at(-1)!;
   const { after, replaced, lost, until } = latest;
   const recent = history.filter((write) => at < write.until);
@@ -80,7 +80,7 @@ export function weighAnswer(
   const isListed = answer !== null && expirationFrom !== 'value';
   const seen: Version | null = isListed ? { ...answer, expiration: undefined } : answer;
   const isEarlier = wasHeld(seen);
-  const pending = (why: Pending['why'], written: KeyRecord | null): Verdict => ({
+  const pending = (why: Pending['why'], written: KeyRecord | null): LagCheck => ({
     pending: { why, written, until },
     likeReplaced: false,
   });
@@ -91,7 +91,7 @@ export function weighAnswer(
     const fitsRoughly =
       after && (!!after.sent?.slack || !matches({ ...after, sent: undefined }, answer));
     const isInDoubt = (lost || fitsRoughly) && wasHeld(expirationFrom === 'hint' ? seen : answer);
-    if (!isInDoubt) return { ...TRUE_ANSWER, isShown: !isEarlier };
+    if (!isInDoubt) return { ...NO_LAG, isShown: !isEarlier };
   }
 
   const listingLags = (write: Write) =>
@@ -116,5 +116,5 @@ export function weighAnswer(
     return pending(wasSeen ? 'lagging' : 'unsure', after);
   }
   if (isEarlier || listingLags(latest)) return pending('lagging', after);
-  return earlier.includes(undefined) ? pending('unsure', after) : TRUE_ANSWER;
+  return earlier.includes(undefined) ? pending('unsure', after) : NO_LAG;
 }

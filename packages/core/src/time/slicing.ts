@@ -1,14 +1,14 @@
-// Two ways to let the screen draw during long work. A plain loop takes breaths; work that shows
-// its results as it goes runs in slices.
+// Long work must let the screen draw every few milliseconds. A loop that only returns at its end
+// awaits a yielder. Work that shows its results as it goes runs through `inSlices`.
 
 import { sleep, throwIfCancelled, type Clock } from './clock';
 
 const SLICE_MS = 25;
 /** An `await` for each row would cost more than the row. */
-export const ROWS_PER_BREATH = 2000;
+export const ROWS_PER_YIELD = 2000;
 
 /** Await the result inside a long loop: it lets the screen draw, and notices a cancel. */
-export function createBreather(clock: Clock, signal?: AbortSignal): () => Promise<void> {
+export function createYielder(clock: Clock, signal?: AbortSignal): () => Promise<void> {
   let sliceStart = clock.now();
   return async () => {
     throwIfCancelled(signal);

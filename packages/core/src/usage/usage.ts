@@ -64,11 +64,11 @@ export function createUsage(kv: Kv) {
   ): Query {
     const known = queries.get(id);
     if (known) return known;
-    const life = new AbortController();
+    const lifetime = new AbortController();
     let settledAt = -Infinity;
 
     function update(change: Partial<Fetched<Figures>>): void {
-      if (life.signal.aborted) return;
+      if (lifetime.signal.aborted) return;
       answers[id] = ref({ answer: null, error: null, loading: false, ...answers[id], ...change });
     }
 
@@ -79,7 +79,9 @@ export function createUsage(kv: Kv) {
       if (loading || (stands && !again)) return;
       update({ loading: true });
       try {
-        const figures = await inTurn(() => fetchFigures(withOptions(kv, { signal: life.signal })));
+        const figures = await inTurn(() =>
+          fetchFigures(withOptions(kv, { signal: lifetime.signal })),
+        );
         update({ answer: { figures, at: kv.serverNow() }, error: null, loading: false });
       } catch (failure) {
         update({ error: toKvError(failure), loading: false });
@@ -92,7 +94,7 @@ export function createUsage(kv: Kv) {
       load: (asking) => void load(asking),
       retryRefused: () => void (isRefusal(answers[id]?.error) && load({ again: true })),
       discard() {
-        life.abort();
+        lifetime.abort();
         delete answers[id];
         queries.delete(id);
       },

@@ -11,14 +11,14 @@ import { waitForLag } from '../../store/list-keys';
 import type { Reader } from '../../store/reader';
 import { throwIfCancelled } from '../../time/clock';
 import { inBackground } from '../../time/concurrency';
-import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
+import { createYielder, ROWS_PER_YIELD } from '../../time/slicing';
 import { createFileRows } from '../file-rows';
 import type { KeyPlan } from '../plan';
-import type { Books } from './books';
 import { cutIntoChunks, MAX_CHUNK_KEYS } from './chunks';
 import type { Item } from './decide';
 import { createLooker } from './look';
-import { outwaitLost } from './settle-lost';
+import { waitOutLost } from './lost-writes';
+import type { RunLog } from './run-log';
 import { createChunkWriter, type LookedChunk } from './write-chunk';
 
 const MAX_BYTES_IN_FLIGHT = 32 * 1024 * 1024;
@@ -32,7 +32,7 @@ const WITH_THE_OTHERS = 'Held back with the others';
 
 export type KeyWork = {
   plan: KeyPlan;
-  books: Books;
+  log: RunLog;
   reader: Reader;
   /** Where an export goes. */
   file: BulkFileWriter | undefined;
@@ -46,36 +46,36 @@ type Chunk = LookedChunk & { exported: { row: number; record: KeyRecord }[]; byt
 
 /** Carries out the rows that are open. It ends only when no write is in flight. */
 export async function changeKeys(turn: Turn, work: KeyWork): Promise<void> {
-  const { plan, books } = work;
-  const breathe = createBreather(turn.kv.clock, turn.kv.signal);
+  const { plan, log } = work;
+  const yieldToScreen = createYielder(turn.kv.clock, turn.kv.signal);
   const first: number[] = [];
   const dependent: number[] = [];
   for (let row = 0; row < plan.size; row++) {
-    if (row % ROWS_PER_BREATH === 0) await breathe();
-    if (!books.isOpen(row)) continue;
+    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
+    if (!log.isOpen(row)) continue;
     const { skip, heldBack, needs } = plan.operation(row);
-    if (skip || heldBack) books.settle(row, skip ? 'skipped' : 'held-back', skip ?? heldBack);
+    if (skip || heldBack) log.settle(row, skip ? 'skipped' : 'held-back', skip ?? heldBack);
     else (needs !== undefined && plan.bulk ? dependent : first).push(row);
   }
   await changeInRounds(turn, work, first);
   if (dependent.length === 0) return;
   // Whether these rows may go is known only once the writes that they wait for are settled.
-  await outwaitLost(turn.kv, books);
+  await waitOutLost(turn.kv, log);
 
   // A put that the user saw held back in the preview is not one that the deletes count on.
-  const putsLeft = books.ledger
+  const putsLeft = log.outcomes
     .rowsWith('not-attempted', 'unconfirmed', 'failed', 'held-back')
     .filter((row) => {
       const { action, heldBack } = plan.operation(row);
       return action === 'put' && !heldBack;
     });
-  const putsAreOpen = putsLeft.every(books.isOpen);
+  const putsAreOpen = putsLeft.every(log.isOpen);
   const mayGo = (row: number) => {
     const needs = plan.operation(row).needs!;
-    if (needs === 'puts' ? putsLeft.length === 0 : books.succeeded(needs)) return true;
+    if (needs === 'puts' ? putsLeft.length === 0 : log.succeeded(needs)) return true;
     // While what it waits for may yet succeed, the row stays open for Resume.
-    const mayYetGo = needs === 'puts' ? putsAreOpen : books.isOpen(needs);
-    if (!mayYetGo) books.settle(row, 'held-back', WAITS_FOR_OTHERS);
+    const mayYetGo = needs === 'puts' ? putsAreOpen : log.isOpen(needs);
+    if (!mayYetGo) log.settle(row, 'held-back', WAITS_FOR_OTHERS);
     return false;
   };
   await changeInRounds(turn, work, dependent.filter(mayGo));
@@ -96,11 +96,11 @@ async function changeInRounds(turn: Turn, work: KeyWork, all: number[]): Promise
 
 /** One pass over `rows`. It returns those that have to wait, and until when at the latest. */
 async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
-  const { plan, books, reader, notes } = work;
-  const chunks = await cutIntoChunks(kv, plan, rows, { reader, keepsUndo: books.keepsUndo() });
+  const { plan, log, reader, notes } = work;
+  const chunks = await cutIntoChunks(kv, plan, rows, { reader, keepsUndo: log.keepsUndo() });
   const fileRows = createFileRows(kv, plan, chunks.ordered);
-  const looker = createLooker(kv, plan, books, { reader, freeNames: chunks.freeNames });
-  const writer = createChunkWriter(kv, plan, books, work.abandon);
+  const looker = createLooker(kv, plan, log, { reader, freeNames: chunks.freeNames });
+  const writer = createChunkWriter(kv, plan, log, work.abandon);
   const deferred = { later: [] as number[], until: 0 };
 
   async function lookAt(items: Item[]): Promise<Chunk> {
@@ -113,11 +113,11 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
 
     for (const [at, result] of results.entries()) {
       const { row } = items[at]!;
-      if (result.kind === 'done') books.settle(row, 'done');
-      else if (result.kind === 'skip') books.settle(row, 'skipped', result.reason);
-      else if (result.kind === 'failed') books.settle(row, 'failed', result.error.message);
-      else if (result.kind === 'hold') books.holdBack(row, result.key, result.reason);
-      else if (isHeldWhole) books.settle(row, 'held-back', WITH_THE_OTHERS);
+      if (result.kind === 'done') log.settle(row, 'done');
+      else if (result.kind === 'skip') log.settle(row, 'skipped', result.reason);
+      else if (result.kind === 'failed') log.settle(row, 'failed', result.error.message);
+      else if (result.kind === 'hold') log.holdBack(row, result.key, result.reason);
+      else if (isHeldWhole) log.settle(row, 'held-back', WITH_THE_OTHERS);
       else if (result.kind === 'export') chunk.exported.push({ row, record: result.record });
       else if (result.kind === 'write' && isPutOffWhole) deferred.later.push(row);
       else if (result.kind === 'write') chunk.steps.push(...result.steps);
@@ -128,7 +128,7 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
     }
     chunks.sendBack(items.filter((_, at) => results[at]!.kind === 'again'));
     notes.keepsMarks ||= looker.readers().some(({ keepsMarks }) => keepsMarks());
-    await books.keepAhead(chunk.steps);
+    await log.keepAhead(chunk.steps);
     return chunk;
   }
 
@@ -136,12 +136,12 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
     const { exported, steps } = chunk;
     for (const { row, write, replaced } of steps) {
       if (write?.fast) notes.fastRows[row] = 1;
-      notes.usedBulk ||= !!(write?.fast ?? (books.keepsUndo() && replaced?.fast));
+      notes.usedBulk ||= !!(write?.fast ?? (log.keepsUndo() && replaced?.fast));
     }
     if (steps.length > 0) chunks.sendBack(...(await writer.write(chunk)));
     if (exported.length > 0) await work.file!.append(exported.map(({ record }) => record));
     for (const { row, record } of exported) {
-      books.settle(row, 'done');
+      log.settle(row, 'done');
       notes.usedBulk ||= !!record.fast;
     }
   }
@@ -151,7 +151,7 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
   const maxWrites = plan.namespace.instant || work.file ? 1 : REQUESTS_AT_ONCE;
   const writing = new Map<Promise<void>, Chunk>();
   const looking: Promise<Chunk>[] = [];
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
 
   function hasRoomFor(chunk: Chunk): boolean {
     const all = [...writing.values(), chunk];
@@ -175,8 +175,8 @@ async function changeRows({ kv, halt }: Turn, work: KeyWork, rows: number[]) {
   async function launch(chunk: Chunk): Promise<void> {
     chunk.bytes = chunk.steps.reduce((sum, { write }) => sum + (write?.value.length ?? 0), 0);
     while (writing.size > 0 && !hasRoomFor(chunk)) await Promise.race(writing.keys());
-    await breathe();
-    if (books.isJournalFull()) throw new KvError('journal-full');
+    await yieldToScreen();
+    if (log.isJournalFull()) throw new KvError('journal-full');
     const written: Promise<void> = write(chunk)
       .catch(halt)
       .then(() => void writing.delete(written));

@@ -3,7 +3,7 @@ import type { Version } from '../../model/version';
 import type { Bookmark } from '../../store/bookmarks';
 import { BATCH_KEYS, type Reader } from '../../store/reader';
 import type { Kv } from '../../store/store';
-import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
+import { createYielder, ROWS_PER_YIELD } from '../../time/slicing';
 import { lookFor, placeToRead } from '../operation';
 import type { KeyPlace, KeyPlan, Operation } from '../plan';
 import type { Item } from './decide';
@@ -29,7 +29,7 @@ type Options = { reader: Reader; keepsUndo: boolean };
  */
 async function toStretches(kv: Kv, plan: KeyPlan, rows: readonly number[], options: Options) {
   const { reader, keepsUndo } = options;
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const byPage = new Map<Bookmark | undefined, Stretch>();
   const unread: Stretch = { rows: [], taken: 0, areRead: false };
   let freeNames = 0;
@@ -41,7 +41,7 @@ async function toStretches(kv: Kv, plan: KeyPlan, rows: readonly number[], optio
   }
 
   for (const [at, row] of rows.entries()) {
-    if (at % ROWS_PER_BREATH === 0) await breathe();
+    if (at % ROWS_PER_YIELD === 0) await yieldToScreen();
     const operation = plan.operation(row);
     const place = placeToRead(operation, keepsUndo);
     (place ? stretchOf(place) : unread).rows.push(row);

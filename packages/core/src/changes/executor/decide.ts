@@ -16,7 +16,7 @@ import {
 } from '../operation';
 import type { KeyPlace, KeyPlan, Operation } from '../plan';
 import { rewriteOf } from '../rewrite';
-import type { Books, Sent, Step } from './books';
+import type { RunLog, Sent, Step } from './run-log';
 
 /** KV has no conditional write, so these are how long another writer's change can go unseen. */
 export const FRESH_MS = { record: 10_000, free: 60_000 };
@@ -72,7 +72,7 @@ function stepsOfMove(
   return put ? [{ ...put, movedFrom: name }, removal] : [removal];
 }
 
-export function createDecider(plan: KeyPlan, books: Books) {
+export function createDecider(plan: KeyPlan, log: RunLog) {
   // Someone on call never waits for Cloudflare to show their own write. A run or a file does.
   const startsFromPending = !plan.bulk || plan.kind === 'undo';
   /**
@@ -108,7 +108,7 @@ export function createDecider(plan: KeyPlan, books: Books) {
   function heldAt(row: number, place: KeyPlace, { record, pending }: Answer) {
     if (!pending) return record;
     const isLost = pending.why === 'unconfirmed';
-    const ownLost = books.lostAt(row, place);
+    const ownLost = log.lostAt(row, place);
     if (isLost && ownLost.length > 0) return besideLostWrite(place, ownLost, record, pending);
     if (!startsFromPending || (plan.bulk && isLost)) return NOT_YET;
     return pending.why === 'unsure' ? besideUnreadWrite(place, record, pending) : pending.written;
@@ -117,8 +117,8 @@ export function createDecider(plan: KeyPlan, books: Books) {
   /** Confirms the row's lost steps that the look shows to have landed, and returns the last. */
   function confirmLanded({ row, operation }: Item, { target, source }: Look): Sent | undefined {
     const movedFrom = operation.action === 'move' ? operation.source : undefined;
-    const own = target && books.confirmLanded(row, operation.name, target);
-    return (source && movedFrom && books.confirmLanded(row, movedFrom.name, source)) ?? own;
+    const own = target && log.confirmLanded(row, operation.name, target);
+    return (source && movedFrom && log.confirmLanded(row, movedFrom.name, source)) ?? own;
   }
 
   /** What becomes of the row instead, if its source is not as it was reviewed. */
@@ -126,7 +126,7 @@ export function createDecider(plan: KeyPlan, books: Books) {
     const { source, value } = operation;
     if (!source || held === undefined) return undefined;
     if (!held && value?.from === 'source') {
-      return books.copies.has(row) ? { kind: 'done' } : leaveAlone(source, GONE);
+      return log.copies.has(row) ? { kind: 'done' } : leaveAlone(source, GONE);
     }
     if (source.anyVersion || matches(source.expects, held)) return undefined;
     return hold(source, describeSourceChange(source.expects, held, 'the review'));
@@ -144,7 +144,7 @@ export function createDecider(plan: KeyPlan, books: Books) {
     if (action === 'export') return { kind: 'export', record: found! };
 
     const write = resultOf(operation, { found, source: held.source, fromFile });
-    const expected = books.copies.get(row) ?? operation.expects;
+    const expected = log.copies.get(row) ?? operation.expects;
     const isThere = found !== undefined && !rewriteOf(operation) && holdsAlready(found, write);
     if (found !== undefined && !operation.anyVersion && !matches(expected, found)) {
       if (!isThere) return hold(operation, describeChange(expected, found, 'the review'));

@@ -5,11 +5,11 @@ import type { Kv } from '../../store/store';
 import type { Journal } from '../journal';
 import type { KeyPlan } from '../plan';
 import { mayRunFast } from '../read-places';
-import { createBooks } from './books';
 import { changeKeys, WAITS_FOR_OTHERS } from './change-keys';
-import type { Ledger } from './ledger';
+import { readLostKeys, uncertaintyOf } from './lost-writes';
+import type { Outcomes } from './outcomes';
 import type { Executor } from './run';
-import { readLostKeys, uncertaintyOf } from './settle-lost';
+import { createRunLog } from './run-log';
 
 const DISTRUSTED = 'Written from a bulk read, and those then failed their check';
 
@@ -24,29 +24,29 @@ type Options = {
 export function createKeyExecutor(
   kv: Kv,
   plan: KeyPlan,
-  ledger: Ledger,
+  outcomes: Outcomes,
   options: Options,
 ): Executor {
   const { file, journal, keepsUndo } = options;
-  const books = createBooks(kv, plan, ledger, { journal, keepsUndo });
+  const log = createRunLog(kv, plan, outcomes, { journal, keepsUndo });
   const notes = { fastRows: new Uint8Array(plan.size), usedBulk: false, keepsMarks: false };
   const reader = (): Reader => (mayRunFast(kv, plan) ? options.reader : 'exact');
 
   /** A file can be made again. Keys that were written can only be reviewed again. */
   async function distrustFastReads({ afterUse }: { afterUse?: boolean }): Promise<void> {
     await file?.reset();
-    for (const row of ledger.rowsWith('done')) {
-      if (file) ledger.set(row, 'not-attempted');
-      else if (afterUse && notes.fastRows[row]) ledger.set(row, 'unconfirmed', DISTRUSTED);
+    for (const row of outcomes.rowsWith('done')) {
+      if (file) outcomes.set(row, 'not-attempted');
+      else if (afterUse && notes.fastRows[row]) outcomes.set(row, 'unconfirmed', DISTRUSTED);
     }
     notes.usedBulk &&= !file;
   }
 
   function reopenFailed(): void {
-    const waited = ledger
+    const waited = outcomes
       .rowsWith('held-back')
-      .filter((row) => ledger.reason(row) === WAITS_FOR_OTHERS);
-    for (const row of [...ledger.rowsWith('failed'), ...waited]) books.settle(row, 'not-attempted');
+      .filter((row) => outcomes.reason(row) === WAITS_FOR_OTHERS);
+    for (const row of [...outcomes.rowsWith('failed'), ...waited]) log.settle(row, 'not-attempted');
   }
 
   return {
@@ -55,7 +55,7 @@ export function createKeyExecutor(
       if (!plan.bulk) reopenFailed();
       refuse(plan.kind === 'export' && !file ? 'An export needs a file' : null);
       const carryOut = () =>
-        changeKeys(turn, { plan, books, reader: reader(), file, abandon, notes });
+        changeKeys(turn, { plan, log, reader: reader(), file, abandon, notes });
       try {
         await carryOut().catch(async (thrown: unknown) => {
           const error = toKvError(thrown);
@@ -68,19 +68,19 @@ export function createKeyExecutor(
       }
     },
 
-    doubt: () => uncertaintyOf(books),
-    readLost: (through) => readLostKeys(through, books),
+    doubt: () => uncertaintyOf(log),
+    readLost: (through) => readLostKeys(through, log),
 
     openRows: () =>
-      ledger.counts['not-attempted'] + [...books.doubts.keys()].filter(books.isOpen).length,
+      outcomes.counts['not-attempted'] + [...log.lostWrites.keys()].filter(log.isOpen).length,
     reopenFailed,
 
     describe: () => ({
-      halfMoved: books.copies.size,
+      halfMoved: log.copies.size,
       reader: reader(),
       usedBulk: notes.usedBulk,
       mayHaveLostMarks: notes.usedBulk && !notes.keepsMarks,
     }),
-    changes: () => journal.entries(keepsUndo() ? books.maybeReplaced() : [], !plan.bulk),
+    changes: () => journal.entries(keepsUndo() ? log.maybeReplaced() : [], !plan.bulk),
   };
 }

@@ -11,7 +11,7 @@ import {
   type Relisted,
 } from '../../store/bookmarks';
 import { readingCost, READS_PER_LIST } from '../../store/forecast';
-import { outwaitForgotten } from '../../store/list-keys';
+import { waitOutForgotten } from '../../store/list-keys';
 import { PENDING_MS, type Writer } from '../../store/pending-writes';
 import type { Reader } from '../../store/reader';
 import type { Answer, Reading } from '../../store/readings';
@@ -21,8 +21,8 @@ import { lookFor, readsSource } from '../operation';
 import type { KeyPlace, KeyPlan } from '../plan';
 import { createPlaceReader } from '../read-places';
 import { rewriteAhead } from '../rewrite';
-import type { Books } from './books';
 import { createDecider, type Decision, type Item } from './decide';
+import type { RunLog } from './run-log';
 import type { LookStamp } from './send';
 
 /** A key that could not be read is `failed`, and one that was left unread is looked at `again`. */
@@ -33,12 +33,12 @@ type Options = { reader: Reader; freeNames: number };
 const FREE: Omit<Answer, 'at'> = { kind: 'read', record: null, pending: null, likeReplaced: false };
 
 /** Looks at the keys of a chunk, as late as it can, and decides what becomes of each. */
-export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Options) {
+export function createLooker(kv: Kv, plan: KeyPlan, log: RunLog, options: Options) {
   const { reader } = options;
   const places = createPlaceReader(kv, { reader, purpose: 'write', startsOver: true });
-  const decide = createDecider(plan, books);
+  const decide = createDecider(plan, log);
   const mayList = plan.bulk && !plan.namespace.instant;
-  const freeNames = createFreeNames(kv, plan.namespace, books.writer, options.freeNames);
+  const freeNames = createFreeNames(kv, plan.namespace, log.writer, options.freeNames);
   /** By row, since when its key has kept changing under the reader. */
   const changingSince = new Map<number, number>();
 
@@ -76,9 +76,9 @@ export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Optio
     const shouldBeFree: KeyPlace[] = [];
     for (const { row, operation } of items) {
       // A move that is half done expects its own copy.
-      operation.expects = books.copies.get(row) ?? operation.expects;
-      const need = lookFor(operation, books.keepsUndo());
-      const wasSent = books.doubts.has(row) || books.copies.has(row);
+      operation.expects = log.copies.get(row) ?? operation.expects;
+      const need = lookFor(operation, log.keepsUndo());
+      const wasSent = log.lostWrites.has(row) || log.copies.has(row);
       if (readsSource(operation)) sources.push(operation.source!);
       if (need === 'free' && mayList && !wasSent) shouldBeFree.push(operation);
       else if (need !== 'nothing') targets.push(operation);
@@ -87,7 +87,7 @@ export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Optio
     const reads = sources.length + targets.length;
     if (plan.bulk && reads + shouldBeFree.length > 0) {
       for (const namespace of [plan.namespace, plan.source].filter((it): it is Namespace => !!it)) {
-        await outwaitForgotten(kv, namespace, books.writer);
+        await waitOutForgotten(kv, namespace, log.writer);
       }
       // A pause for the rate limit between a look and its write would waste the look.
       if (reads > 1) await kv.waitForRoom(2 * (readingCost(reads, reader).requests + 4), kv.signal);
@@ -98,7 +98,7 @@ export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Optio
     // The key that is replaced is read last, since its look must be the freshest. In a move that is
     // half done that is the source, which is as large as its copy, so the two are read together.
     const readingSources = inBackground(read(sources));
-    if (!items.some(({ row }) => books.copies.has(row))) await readingSources;
+    if (!items.some(({ row }) => log.copies.has(row))) await readingSources;
     const free =
       shouldBeFree.length > 0 ? await freeNames.look(shouldBeFree) : new Map<KeyPlace, number>();
     const atTargets = await read([...targets, ...shouldBeFree.filter((place) => !free.has(place))]);
@@ -110,7 +110,7 @@ export function createLooker(kv: Kv, plan: KeyPlan, books: Books, options: Optio
       const freeAt = free.get(operation);
       const source = readsSource(operation) ? fromSources.get(operation.source!) : null;
       if (source !== null && source?.kind !== 'read') return unread(row, source);
-      const needsLook = freeAt === undefined && lookFor(operation, books.keepsUndo()) !== 'nothing';
+      const needsLook = freeAt === undefined && lookFor(operation, log.keepsUndo()) !== 'nothing';
       const target = needsLook ? atTargets.get(operation) : null;
       if (target !== null && target?.kind !== 'read') return unread(row, target);
       return decide(item, {

@@ -10,7 +10,7 @@ import type { Kv } from '../../store/store';
 import { sleep } from '../../time/clock';
 import type { NamespaceOperation } from '../plan';
 import { FRESH_MS } from './decide';
-import type { Ledger } from './ledger';
+import type { Outcomes } from './outcomes';
 import type { Executor } from './run';
 
 const LOOK_AFTER_MS = 1000;
@@ -39,7 +39,7 @@ async function holdsMoreThan(kv: Kv, namespace: Namespace, most: number): Promis
 }
 
 /** Carries out the one row of a namespace's plan, in the executor's way: look first, then write. */
-export function createNamespaceExecutor(change: NamespaceOperation, ledger: Ledger): Executor {
+export function createNamespaceExecutor(change: NamespaceOperation, outcomes: Outcomes): Executor {
   /** Until when a write whose reply was lost may yet show. */
   let doubtUntil: number | null = null;
 
@@ -48,7 +48,7 @@ export function createNamespaceExecutor(change: NamespaceOperation, ledger: Ledg
       change.action
     ];
     doubtUntil = null;
-    ledger.set(0, 'done');
+    outcomes.set(0, 'done');
     kv.noteNamespace(news, namespace);
     if (news === 'deleted') kv.store.forget(({ id }) => id === namespace.id);
   }
@@ -92,7 +92,7 @@ export function createNamespaceExecutor(change: NamespaceOperation, ledger: Ledg
     const made = doubtUntil !== null && (await findResult(kv));
     if (made) return confirm(kv, made);
     const reason = await findChange(kv);
-    if (reason) return ledger.set(0, 'held-back', reason);
+    if (reason) return outcomes.set(0, 'held-back', reason);
     const sendBy = change.action === 'create' ? Infinity : kv.clock.now() + FRESH_MS.record;
     const result = await send(kv, {
       onLeave() {
@@ -101,13 +101,13 @@ export function createNamespaceExecutor(change: NamespaceOperation, ledger: Ledg
       onFailure(lost) {
         if (!lost) return;
         doubtUntil = kv.clock.now() + PENDING_MS;
-        ledger.set(0, 'unconfirmed');
+        outcomes.set(0, 'unconfirmed');
       },
     });
     confirm(kv, result);
   }
 
-  const openRows = () => ledger.counts['not-attempted'] + ledger.counts.unconfirmed;
+  const openRows = () => outcomes.counts['not-attempted'] + outcomes.counts.unconfirmed;
 
   return {
     openRows,
@@ -137,7 +137,7 @@ export function createNamespaceExecutor(change: NamespaceOperation, ledger: Ledg
       if (made) return confirm(kv, made);
       if (askedAt < (doubtUntil ?? Infinity)) return;
       doubtUntil = null;
-      if (ledger.outcome(0) === 'unconfirmed') ledger.set(0, 'not-attempted');
+      if (outcomes.outcome(0) === 'unconfirmed') outcomes.set(0, 'not-attempted');
     },
   };
 }

@@ -7,9 +7,9 @@ import { sleep } from '../../time/clock';
 import { createJournal, type Journal, type JournalEntry } from '../journal';
 import { isKeyPlan, type Plan } from '../plan';
 import { createKeyExecutor } from './key-executor';
-import { createLedger, type Outcome, type OutcomeCounts } from './ledger';
+import { pauseBeforeReading, type Uncertainty } from './lost-writes';
 import { createNamespaceExecutor } from './namespace-executor';
-import { pauseBeforeReading, type Uncertainty } from './settle-lost';
+import { createOutcomes, type Outcome, type OutcomeCounts } from './outcomes';
 
 export type RunProgress = {
   counts: OutcomeCounts;
@@ -93,17 +93,17 @@ function createRun(kv: Kv, plan: Plan, options: RunOptions): Run {
   let isClosed = false;
   let settling = { stop: new AbortController(), done: Promise.resolve() };
 
-  const ledger = createLedger(plan.size, () => {
+  const outcomes = createOutcomes(plan.size, () => {
     if (!isPublishing) void Promise.resolve().then(publish);
     isPublishing = true;
   });
   const executor = isKeyPlan(plan)
-    ? createKeyExecutor(kv, plan, ledger, { reader, file, journal, keepsUndo: () => keepsUndo })
-    : createNamespaceExecutor(plan.change, ledger);
+    ? createKeyExecutor(kv, plan, outcomes, { reader, file, journal, keepsUndo: () => keepsUndo })
+    : createNamespaceExecutor(plan.change, outcomes);
 
   const progress = (): RunProgress => ({
     ...{ halfMoved: 0, reader, usedBulk: false, mayHaveLostMarks: false, keepsUndo },
-    counts: { ...ledger.counts },
+    counts: { ...outcomes.counts },
     settling: executor.doubt() !== null,
     ...executor.describe(),
   });
@@ -172,9 +172,9 @@ function createRun(kv: Kv, plan: Plan, options: RunOptions): Run {
     ...job,
     plan,
     journal,
-    outcome: ledger.outcome,
-    reason: ledger.reason,
-    rowsWith: ledger.rowsWith,
+    outcome: outcomes.outcome,
+    reason: outcomes.reason,
+    rowsWith: outcomes.rowsWith,
     changes: executor.changes,
     canResume: () => executor.openRows() > 0,
     resume: () => resumeAfter(() => {}),

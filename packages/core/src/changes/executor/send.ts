@@ -17,7 +17,7 @@ import { PENDING_MS, type Writer } from '../../store/pending-writes';
 import type { Kv } from '../../store/store';
 import { sleep } from '../../time/clock';
 import type { KeyPlan } from '../plan';
-import type { Books, Sent, Step } from './books';
+import type { RunLog, Sent, Step } from './run-log';
 
 /** A write that waits longer than this for its turn has met a pause, and no look outlasts one. */
 const LONGEST_QUEUE_MS = 5000;
@@ -39,11 +39,11 @@ export type LookStamp = { moment: number; isCurrent: () => boolean };
  * - `too-old`: its look went out of date while it waited. `throttled`: behind a 429.
  * - `disturbed`: another run of the app's own has touched one of its keys since.
  */
-export type Hindrance = 'too-old' | 'throttled' | 'disturbed';
+export type WhyNotSent = 'too-old' | 'throttled' | 'disturbed';
 
 /** What became of a request. Cloudflare may not show its steps before `pendingUntil`. */
 export type Posted = {
-  hindrance?: Hindrance;
+  whyNotSent?: WhyNotSent;
   /** It left, and no usable reply came. */
   isLost: boolean;
   report?: BulkReport;
@@ -101,10 +101,10 @@ function createPoster(kv: Kv, { writer, waitsForLost, abandon }: Options) {
     let sentAt = 0;
 
     function onLeave(): void {
-      if (isTooOld()) result.hindrance = wasRefused ? 'throttled' : 'too-old';
-      else if (pending.disturbed(id, writer, steps, since)) result.hindrance = 'disturbed';
-      if (result.hindrance === 'throttled') throw new KvError('throttled');
-      if (result.hindrance) throw new KvError('look-too-old');
+      if (isTooOld()) result.whyNotSent = wasRefused ? 'throttled' : 'too-old';
+      else if (pending.disturbed(id, writer, steps, since)) result.whyNotSent = 'disturbed';
+      if (result.whyNotSent === 'throttled') throw new KvError('throttled');
+      if (result.whyNotSent) throw new KvError('look-too-old');
       endFlight = pending.leave(id, writer, steps);
       sentAt = kv.serverNow();
     }
@@ -149,7 +149,7 @@ const TOO_LATE = 'The new expiration is now under 2 minutes away. Choose a later
  * - `left-out`: Cloudflare took the others, and not these.
  */
 export type Setback = {
-  why: Hindrance | 'fault' | 'unclear' | 'left-out';
+  why: WhyNotSent | 'fault' | 'unclear' | 'left-out';
   steps: Step[];
   error: KvError;
 };
@@ -185,8 +185,8 @@ function inRequests(steps: Step[], maxBytes: number): Ready[][] {
 }
 
 /** Returns the function that sends all puts or all deletes of one namespace. */
-export function createSender(kv: Kv, plan: KeyPlan, books: Books, abandon: AbortSignal) {
-  const post = createPoster(kv, { writer: books.writer, waitsForLost: plan.bulk, abandon });
+export function createSender(kv: Kv, plan: KeyPlan, log: RunLog, abandon: AbortSignal) {
+  const post = createPoster(kv, { writer: log.writer, waitsForLost: plan.bulk, abandon });
   let loneRefusals = 0;
 
   /** Judged just before each send, by the server's clock. A lone key's user must hear of it. */
@@ -197,7 +197,7 @@ export function createSender(kv: Kv, plan: KeyPlan, books: Books, abandon: Abort
     const timely = steps.filter(({ row, write }) => {
       if (!write || write.expiration === null || write.ttl !== undefined) return true;
       const reason = plan.bulk ? expirySkip(write, now) : expiryProblem(write, now);
-      if (reason) books.settle(row, plan.bulk ? 'skipped' : 'failed', reason);
+      if (reason) log.settle(row, plan.bulk ? 'skipped' : 'failed', reason);
       else soonest = Math.min(soonest, write.expiration);
       return !reason;
     });
@@ -207,19 +207,19 @@ export function createSender(kv: Kv, plan: KeyPlan, books: Books, abandon: Abort
 
   /** Enters what became of one request. It throws what must stop the run. */
   function enter(posted: Posted): Setback | Refusal | null {
-    const { hindrance, isLost, report, sent, pendingUntil } = posted;
+    const { whyNotSent, isLost, report, sent, pendingUntil } = posted;
     const error = posted.error ?? new KvError('rejected', NOT_WRITTEN);
-    if (hindrance) return { why: hindrance, steps: sent, error };
+    if (whyNotSent) return { why: whyNotSent, steps: sent, error };
 
     const sorted = report && sortOut(sent, report, posted.error !== null);
     if (sorted) {
       if (sorted.taken.length > 0) loneRefusals = 0;
-      books.confirm(sorted.taken, pendingUntil);
+      log.confirm(sorted.taken, pendingUntil);
       if (error.kind === 'quota') throw error;
       return sorted.left.length > 0 ? { why: 'left-out', steps: sorted.left, error } : null;
     }
     const isUnclear = report && report.successful !== 0;
-    if (isLost || isUnclear) books.doubt(sent, pendingUntil);
+    if (isLost || isUnclear) log.noteLost(sent, pendingUntil);
     if (isUnclear) return { why: 'unclear', steps: sent, error };
     // Also where nothing was lost: a token could not be renewed, so the request never left.
     const mayPass = isPassingFault(error) || (plan.bulk && error.kind === 'offline');
@@ -251,7 +251,7 @@ export function createSender(kv: Kv, plan: KeyPlan, books: Books, abandon: Abort
       const half = Math.ceil(steps.length / 2);
       return sendEach([steps.slice(0, half), steps.slice(half)], look);
     }
-    for (const { row } of steps) books.settle(row, 'failed', trouble.error.message);
+    for (const { row } of steps) log.settle(row, 'failed', trouble.error.message);
     if (++loneRefusals === MAX_LONE_REFUSALS) throw trouble.error;
     return [];
   }

@@ -4,9 +4,9 @@ import type { Kv } from '../../store/store';
 import { sleep } from '../../time/clock';
 import type { KeyPlan } from '../plan';
 import { byNamespace } from '../read-places';
-import type { Books, Step } from './books';
 import { MAX_CHUNK_KEYS } from './chunks';
 import { FRESH_MS, type Item } from './decide';
+import type { RunLog, Step } from './run-log';
 import { createSender, NOT_WRITTEN, type LookStamp, type Setback } from './send';
 
 const FAULT_PAUSES_MS = [1000, 2000, 4000, 8000];
@@ -21,9 +21,9 @@ const MAX_TOO_OLD_IN_A_ROW = 12;
 
 export type LookedChunk = { items: Item[]; steps: Step[]; look: LookStamp };
 
-export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: AbortSignal) {
+export function createChunkWriter(kv: Kv, plan: KeyPlan, log: RunLog, abandon: AbortSignal) {
   const { clock, signal } = kv;
-  const send = createSender(kv, plan, books, abandon);
+  const send = createSender(kv, plan, log, abandon);
   /** How much can be looked at, and how early, for its write to leave in time. */
   const pace = { size: MAX_CHUNK_KEYS, looksAhead: true };
   let tooOldInARow = 0;
@@ -40,7 +40,7 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: 
   async function afterBeingLeftOut(items: Item[]): Promise<Item[][]> {
     const tries = Math.max(...items.map((item) => ++item.refusals));
     const left = items.filter(({ row, refusals }) => {
-      if (refusals > MAX_RESENDS) books.settle(row, 'failed', NOT_WRITTEN);
+      if (refusals > MAX_RESENDS) log.settle(row, 'failed', NOT_WRITTEN);
       return refusals <= MAX_RESENDS;
     });
     if (left.length > 0) await sleep(clock, RESEND_PAUSE_MS * 2 ** (tries - 1), signal);
@@ -53,7 +53,7 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: 
     const faults = Math.max(...items.map((item) => ++item.faults));
     if (!plan.bulk && faults > SINGLE_CHANGE_RETRIES) throw error;
     if (items.length === 1 && faults > FAULT_PAUSES_MS.length) {
-      books.settle(items[0]!.row, 'failed', error.message);
+      log.settle(items[0]!.row, 'failed', error.message);
       return [];
     }
     const pause = FAULT_PAUSES_MS[faults - 1] ?? FAULT_PAUSES_MS.at(-1)!;
@@ -92,16 +92,16 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: 
 
     const mayGo = ({ row }: Step) => {
       const { needs } = itemsByRow.get(row)!.operation;
-      return typeof needs !== 'number' || books.succeeded(needs);
+      return typeof needs !== 'number' || log.succeeded(needs);
     };
     const puts = steps.filter((step) => step.write);
-    const earlierCopies = new Map(puts.map(({ row }) => [row, books.copies.get(row)]));
+    const earlierCopies = new Map(puts.map(({ row }) => [row, log.copies.get(row)]));
     // Cloudflare may take part of a request, so a put cannot travel with the one that it waits for.
     const waiting = puts.filter((step) => !mayGo(step));
     await sendAll(puts.filter(mayGo));
     await sendAll(waiting.filter(mayGo));
     const isConfirmed = (row: number) =>
-      books.succeeded(row) || books.copies.get(row) !== earlierCopies.get(row);
+      log.succeeded(row) || log.copies.get(row) !== earlierCopies.get(row);
     const unconfirmed = new Set(puts.flatMap(({ row }) => (isConfirmed(row) ? [] : row)));
     // A delete goes only once what it waits for is confirmed: its move's put, or another row.
     const mayDelete = (step: Step) => {
@@ -123,7 +123,7 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, books: Books, abandon: 
     }
     // A plan that is held back whole is also looked at whole.
     const goesOnWhole = !plan.bulk && again.some(({ length }) => length > 0);
-    return goesOnWhole ? [items.filter(({ row }) => books.isOpen(row))] : again;
+    return goesOnWhole ? [items.filter(({ row }) => log.isOpen(row))] : again;
   }
 
   return { write, pace };

@@ -5,7 +5,7 @@ import { refuse } from '../../model/kv-error';
 import { keyNameProblem } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import type { Kv } from '../../store/store';
-import { createBreather, ROWS_PER_BREATH } from '../../time/slicing';
+import { createYielder, ROWS_PER_YIELD } from '../../time/slicing';
 import type { KeyPlan, Operation } from '../plan';
 import { definePlan } from './define-plan';
 import { findExisting, listSelection, placeOf, type Selection } from './find-keys';
@@ -48,11 +48,11 @@ async function planTransfer(
 
   const entries = await listSelection(kv, input);
   const overlap = inPlace ? overlapRule(scope, prefix ?? '') : () => null;
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const rowsByName = new Map<string, number>();
   const clashes = new Map<number, string>();
   for (const [row, entry] of entries.entries()) {
-    if (row % ROWS_PER_BREATH === 0) await breathe();
+    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
     const name = newName(entry.name);
     const clash =
       overlap(entry.name, name) ??

@@ -11,7 +11,7 @@ import { formatCount } from '../../model/text';
 import { listKeys } from '../../store/list-keys';
 import { bestKnown, createReader, readInBatches } from '../../store/reader';
 import type { Kv } from '../../store/store';
-import { createBreather } from '../../time/slicing';
+import { createYielder } from '../../time/slicing';
 import { visitRows } from '../find-rows';
 import type { InvalidRow, KeyPlan, OnProgress } from '../plan';
 import { danger, definePlan } from './define-plan';
@@ -30,7 +30,7 @@ const ONLY_KEYS_AT_RISK = danger(
 );
 
 async function findNamed(kv: Kv, { namespace, file, onProgress }: FileInput) {
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const report = (count: number) => onProgress?.({ step: 'reading-file', count, total: file.size });
   const rowsByName = new Map<string, number>();
   const invalid: InvalidRow[] = [];
@@ -40,7 +40,7 @@ async function findNamed(kv: Kv, { namespace, file, onProgress }: FileInput) {
       else if (!rowsByName.has(item.name)) rowsByName.set(item.name, rowsByName.size);
     }
     refuse(tooManyRows(rowsByName.size + invalid.length));
-    await breathe();
+    await yieldToScreen();
   }
   const found = await findExisting(kv, namespace, rowsByName, onProgress);
   return { ...found, rowsByName, names: [...rowsByName.keys()], invalid };

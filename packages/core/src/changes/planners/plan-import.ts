@@ -6,7 +6,7 @@ import { refuse } from '../../model/kv-error';
 import type { Namespace } from '../../model/namespace';
 import { formatCount, formatQuantity } from '../../model/text';
 import type { Kv } from '../../store/store';
-import { createBreather } from '../../time/slicing';
+import { createYielder } from '../../time/slicing';
 import { MAX_ROWS_WITH_A_LINE } from '../findings';
 import type { FileValue, InvalidRow, KeyPlan, OnProgress } from '../plan';
 import { excerptOf } from '../value-line';
@@ -82,7 +82,7 @@ export async function scanImport(api: Api, file: BulkFile, { onProgress, onRow }
   const rowsByName = new Map<string, number>();
   const invalid: InvalidRow[] = [];
   const notes = new Set<string>();
-  const breathe = createBreather(api.clock, api.signal);
+  const yieldToScreen = createYielder(api.clock, api.signal);
   const report = (count: number) => onProgress?.({ step: 'reading-file', count, total: file.size });
   let fileRows = 0;
 
@@ -101,7 +101,7 @@ export async function scanImport(api: Api, file: BulkFile, { onProgress, onRow }
       const { note } = item as GoodRow;
       if (note) notes.add(note);
     }
-    await breathe();
+    await yieldToScreen();
   }
   return { index, rowsByName, invalid, notes, fileRows };
 }
@@ -112,20 +112,20 @@ type ImportInput = { namespace: Namespace; file: BulkFile; onProgress?: OnProgre
 async function scan(kv: Kv, { namespace, file, onProgress }: ImportInput) {
   const { rowsByName, ...scanned } = await scanImport(kv, file, { onProgress });
   // The last row of a key says what is meant, so an earlier one must not stand in for it.
-  const spoilt = new Map<number, string>();
+  const unusable = new Map<number, string>();
   for (const { row: fileRow, name } of scanned.invalid) {
     const row = name === null ? undefined : rowsByName.get(name);
     if (row !== undefined && scanned.index.valueAt(row).row < fileRow) {
-      spoilt.set(row, `Its last row, ${formatCount(fileRow)}, is invalid`);
+      unusable.set(row, `Its last row, ${formatCount(fileRow)}, is invalid`);
     }
   }
   const { placeAt } = await findExisting(kv, namespace, rowsByName, onProgress);
-  return { ...scanned, spoilt, placeAt };
+  return { ...scanned, unusable, placeAt };
 }
 
 export async function planImport(kv: Kv, input: ImportInput): Promise<KeyPlan> {
   const { namespace, file } = input;
-  const { index, invalid, notes, fileRows, spoilt, placeAt } = await scan(kv, input);
+  const { index, invalid, notes, fileRows, unusable, placeAt } = await scan(kv, input);
   const repeats = fileRows - invalid.length - index.names.length;
   const rows = formatQuantity(repeats, 'row repeats', 'rows repeat');
   if (repeats > 0) notes.add(`${rows} a key that came earlier in the file. The last one wins.`);
@@ -143,7 +143,7 @@ export async function planImport(kv: Kv, input: ImportInput): Promise<KeyPlan> {
     operation(row) {
       const { name, expects, inDoubt } = placeAt(row, index.names[row]!);
       const value = index.valueAt(row);
-      return { action: 'put', namespace, name, expects, inDoubt, value, skip: spoilt.get(row) };
+      return { action: 'put', namespace, name, expects, inDoubt, value, skip: unusable.get(row) };
     },
   });
 }

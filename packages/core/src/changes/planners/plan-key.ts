@@ -19,7 +19,7 @@ import type { Namespace } from '../../model/namespace';
 import { matches, type Version } from '../../model/version';
 import { readWholeKey } from '../../store/reader';
 import type { Kv } from '../../store/store';
-import { createBreather } from '../../time/slicing';
+import { createYielder } from '../../time/slicing';
 import { editableEncoding } from '../../values/decoders/decode-value';
 import { detectType, inspectValue, isJson } from '../../values/detect-type';
 import { diffValues } from '../../values/diff/diff-values';
@@ -137,13 +137,17 @@ export function valueWarnings(before: KeyRecord | null, after: KeyWrite): PlanWa
 }
 
 /** Compression and base64 hide from `valueWarnings` that the JSON inside them breaks. */
-async function breaksEncodedJson(before: KeyRecord, after: KeyWrite, breathe: () => Promise<void>) {
+async function breaksEncodedJson(
+  before: KeyRecord,
+  after: KeyWrite,
+  yieldToScreen: () => Promise<void>,
+) {
   if (before.value === after.value || after.value === '') return false;
   const old = inspectValue(valueBytes(before));
   if (!editableEncoding(old)) return false;
   const difference = diffValues(old, inspectValue(valueBytes(after)));
   if (difference.kind === 'same') return false;
-  for (const steps = difference.decoded(); ; await breathe()) {
+  for (const steps = difference.decoded(); ; await yieldToScreen()) {
     const step = steps.next();
     if (step.done) return !!step.value?.breaksJson;
   }
@@ -180,9 +184,9 @@ export async function planWrite(kv: Kv, edit: KeyEdit): Promise<KeyPlan> {
     : await readPlace(kv, edit, basis);
   const before = place.expects;
   // For a large value, each of these steps is a pass over megabytes.
-  const breathe = createBreather(kv.clock, kv.signal);
+  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const after = edited(edit, basis && (before ?? basis));
-  await breathe();
+  await yieldToScreen();
 
   // After a lost reply the key holds this very edit, which is nobody else's change.
   const own = kv.store.pending.lastWrite(namespace.id, name);
@@ -195,8 +199,9 @@ export async function planWrite(kv: Kv, edit: KeyEdit): Promise<KeyPlan> {
   const warnings = valueWarnings(before, after);
   if (!basis && before && !(isOwn && holdsAlready(before, after))) warnings.unshift(NAME_TAKEN);
   if (basis && !before) warnings.unshift(GONE_SINCE);
-  await breathe();
-  if (before && (await breaksEncodedJson(before, after, breathe))) warnings.push(BREAKS_INSIDE);
+  await yieldToScreen();
+  if (before && (await breaksEncodedJson(before, after, yieldToScreen)))
+    warnings.push(BREAKS_INSIDE);
   return planOfKeys(kv, [putOf(place, after)], { kind: 'write-key', warnings });
 }
 

@@ -1,5 +1,5 @@
-// What a run of keys knows of itself, from its first write to the settling of its last lost reply:
-// each row's outcome, the writes in doubt, the moves that are half done, and the journal.
+// Records what a run has done: each row's outcome, the writes whose replies were lost, the moves
+// that are half done, and the journal.
 
 import { asWritten, type KeyRecord, type KeyWrite } from '../../model/key-record';
 import type { Namespace } from '../../model/namespace';
@@ -11,7 +11,7 @@ import { MAX_JOURNAL_WEIGHT, type Journal, type Replacement } from '../journal';
 import { SAME } from '../operation';
 import type { KeyPlace, KeyPlan } from '../plan';
 import { byNamespace } from '../read-places';
-import type { Ledger, Outcome } from './ledger';
+import type { Outcome, Outcomes } from './outcomes';
 
 /** One write or delete of one key. A move has two. */
 export type Step = {
@@ -32,33 +32,33 @@ export type Step = {
 export type Sent = Step & { after: KeyRecord | null };
 
 /** Steps whose replies were lost, and the row's outcome if none of them proves to have landed. */
-type Doubt = { steps: Sent[]; until: number; otherwise: [Outcome, string | null] };
+type LostWrites = { steps: Sent[]; until: number; otherwise: [Outcome, string | null] };
 
 const HALF_MOVED = 'Copied, but still under its old name too';
 
-export type Books = ReturnType<typeof createBooks>;
+export type RunLog = ReturnType<typeof createRunLog>;
 
-export function createBooks(
+export function createRunLog(
   kv: Kv,
   plan: KeyPlan,
-  ledger: Ledger,
+  outcomes: Outcomes,
   { journal, keepsUndo }: { journal: Journal; keepsUndo: () => boolean },
 ) {
-  const doubts = new Map<number, Doubt>();
+  const lostWrites = new Map<number, LostWrites>();
   /** By row, the copy that a move has written while its source is still there. */
   const copies = new Map<number, KeyRecord>();
   const writer = {};
 
   function set(row: number, outcome: Outcome, reason: string | null): void {
     const half = outcome !== 'done' && copies.has(row) ? HALF_MOVED : null;
-    ledger.set(row, outcome, half && reason ? `${half}. ${reason}` : (half ?? reason));
+    outcomes.set(row, outcome, half && reason ? `${half}. ${reason}` : (half ?? reason));
   }
 
   /** A later refusal cannot take back a write that may have happened, so it waits its turn. */
   function settle(row: number, outcome: Outcome, reason: string | null = null): void {
-    const doubt = doubts.get(row);
-    if (doubt) doubt.otherwise = [outcome, reason];
-    set(row, doubt ? 'unconfirmed' : outcome, reason);
+    const lostWrite = lostWrites.get(row);
+    if (lostWrite) lostWrite.otherwise = [outcome, reason];
+    set(row, lostWrite ? 'unconfirmed' : outcome, reason);
   }
 
   function tellStore(steps: Sent[], news: Omit<WriteNews, 'check'>): void {
@@ -73,15 +73,15 @@ export function createBooks(
 
   /** A row's lost steps on one key. Its source may have the same name, in another namespace. */
   const lostAt = (row: number, { namespace, name }: KeyPlace | Step) =>
-    doubts
+    lostWrites
       .get(row)
       ?.steps.filter((step) => step.name === name && step.namespace.id === namespace.id) ?? [];
 
   /** Forgets a row's lost steps on one key. Returns whether none is left on any. */
-  function endDoubt(row: number, name: string): boolean {
-    const doubt = doubts.get(row);
-    if (doubt) doubt.steps = doubt.steps.filter((step) => step.name !== name);
-    return !doubt || (doubt.steps.length === 0 && doubts.delete(row));
+  function forgetLost(row: number, name: string): boolean {
+    const lostWrite = lostWrites.get(row);
+    if (lostWrite) lostWrite.steps = lostWrite.steps.filter((step) => step.name !== name);
+    return !lostWrite || (lostWrite.steps.length === 0 && lostWrites.delete(row));
   }
 
   /** A step that was sent again may have found its own first try, which replaced what Undo needs. */
@@ -89,7 +89,7 @@ export function createBooks(
     const { row, name, replaced } = step;
     const isFound = (lost: Sent) =>
       lost.name === name && replaced !== undefined && matches(lost.after, replaced);
-    const first = doubts.get(row)?.steps.find(isFound);
+    const first = lostWrites.get(row)?.steps.find(isFound);
     return first ? { ...step, replaced: first.replaced } : step;
   }
 
@@ -105,7 +105,7 @@ export function createBooks(
 
   /** Cloudflare confirmed these steps, or a read has shown them, at `seenAt`. */
   function confirm(given: Sent[], until: number, seenAt?: number): void {
-    const steps = doubts.size > 0 ? given.map(withSlackForLost) : given;
+    const steps = lostWrites.size > 0 ? given.map(withSlackForLost) : given;
     for (const step of steps) {
       const { row, after, movedFrom } = step;
       const isRepeat = !plan.bulk || (movedFrom !== undefined && copies.has(row));
@@ -115,9 +115,9 @@ export function createBooks(
       if (movedFrom !== undefined && after) {
         copies.set(row, after);
         // The delete of its source may have been sent before, and be in doubt still.
-        set(row, endDoubt(row, step.name) ? 'not-attempted' : 'unconfirmed', null);
+        set(row, forgetLost(row, step.name) ? 'not-attempted' : 'unconfirmed', null);
       } else {
-        doubts.delete(row);
+        lostWrites.delete(row);
         copies.delete(row);
         set(row, 'done', null);
       }
@@ -127,18 +127,18 @@ export function createBooks(
 
   return {
     writer,
-    ledger,
-    doubts,
+    outcomes,
+    lostWrites,
     copies,
     confirm,
     settle,
     lostAt,
     /** Whether Resume would take the row up. */
     isOpen: (row: number) =>
-      ledger.outcome(row) === 'not-attempted' ||
-      (ledger.outcome(row) === 'unconfirmed' && doubts.has(row)),
+      outcomes.outcome(row) === 'not-attempted' ||
+      (outcomes.outcome(row) === 'unconfirmed' && lostWrites.has(row)),
     /** Whether a row that waits for this one may go ahead. */
-    succeeded: (row: number) => ledger.outcome(row) === 'done' || ledger.reason(row) === SAME,
+    succeeded: (row: number) => outcomes.outcome(row) === 'done' || outcomes.reason(row) === SAME,
     keepsUndo,
     isJournalFull: () => plan.bulk && keepsUndo() && journal.weight() > MAX_JOURNAL_WEIGHT,
 
@@ -156,10 +156,10 @@ export function createBooks(
     },
 
     /** These steps left, and no usable reply came. */
-    doubt(steps: Sent[], until: number): void {
+    noteLost(steps: Sent[], until: number): void {
       for (const step of steps) {
-        const earlier = doubts.get(step.row)?.steps ?? [];
-        doubts.set(step.row, {
+        const earlier = lostWrites.get(step.row)?.steps ?? [];
+        lostWrites.set(step.row, {
           steps: [...earlier, step],
           until,
           otherwise: ['not-attempted', null],
@@ -180,28 +180,30 @@ export function createBooks(
     /** Confirms the lost step, if any, that the answer for `name` shows to have landed. */
     confirmLanded(row: number, name: string, answer: Answer): Sent | undefined {
       const { record, pending, at, assumesExpiration } = answer;
-      const doubt = pending ? undefined : doubts.get(row);
-      const landed = doubt?.steps.findLast(
+      const lostWrite = pending ? undefined : lostWrites.get(row);
+      const landed = lostWrite?.steps.findLast(
         (step) => step.name === name && matches(step.after, record),
       );
       if (!landed) return undefined;
       // What a TTL came to is known now.
       const expiration = assumesExpiration ? landed.after?.expiration : record?.expiration;
       const after = landed.after && { ...landed.after, expiration: expiration ?? null };
-      confirm([{ ...landed, after }], doubt!.until, at);
+      confirm([{ ...landed, after }], lostWrite!.until, at);
       return landed;
     },
 
     /** Its minute is over, and Cloudflare never showed the write of that key. */
     dismiss(row: number, name: string): void {
-      const otherwise = doubts.get(row)?.otherwise;
-      if (otherwise && endDoubt(row, name)) set(row, ...otherwise);
+      const otherwise = lostWrites.get(row)?.otherwise;
+      if (otherwise && forgetLost(row, name)) set(row, ...otherwise);
     },
 
     /** What the lost steps would have replaced. */
     maybeReplaced: () =>
-      [...doubts].flatMap(([row, { steps }]) =>
-        ledger.outcome(row) === 'unconfirmed' ? steps.map(asFirstSent).flatMap(toReplacement) : [],
+      [...lostWrites].flatMap(([row, { steps }]) =>
+        outcomes.outcome(row) === 'unconfirmed'
+          ? steps.map(asFirstSent).flatMap(toReplacement)
+          : [],
       ),
   };
 }

@@ -76,9 +76,9 @@ export const countIn = ({ size, unwritten, erased }: PieceNote) =>
 export const countEntries = ({ pieces }: KeptChange) =>
   pieces.reduce((sum, note) => sum + countIn(note), 0);
 
-export type Shelf<Summary = unknown> = ReturnType<typeof createShelf<Summary>>;
+export type HistoryStorage<Summary = unknown> = ReturnType<typeof createHistoryStorage<Summary>>;
 
-export function createShelf<Summary>(vault: Vault, clock: Clock) {
+export function createHistoryStorage<Summary>(vault: Vault, clock: Clock) {
   type Change = KeptChange<Summary>;
   const changes = new Map<string, Change>();
   /** Newest first. */

@@ -13,18 +13,18 @@ const OUTCOMES = [
  */
 export type Outcome = (typeof OUTCOMES)[number];
 export type OutcomeCounts = Record<Outcome, number>;
-export type Ledger = ReturnType<typeof createLedger>;
+export type Outcomes = ReturnType<typeof createOutcomes>;
 
 /** Holds each row's one outcome, in a few bytes a row. */
-export function createLedger(size: number, onChange: () => void) {
-  const outcomes = new Uint8Array(size);
+export function createOutcomes(size: number, onChange: () => void) {
+  const codes = new Uint8Array(size);
   const reasonIds = new Uint32Array(size);
   const reasons: (string | null)[] = [null];
   const idsByReason = new Map<string | null, number>([[null, 0]]);
   const counts = Object.fromEntries(OUTCOMES.map((name) => [name, 0])) as OutcomeCounts;
   counts['not-attempted'] = size;
 
-  const outcome = (row: number): Outcome => OUTCOMES[outcomes[row]!]!;
+  const outcome = (row: number): Outcome => OUTCOMES[codes[row]!]!;
 
   return {
     counts,
@@ -36,7 +36,7 @@ export function createLedger(size: number, onChange: () => void) {
       idsByReason.set(reason, reasonId);
       counts[outcome(row)]--;
       counts[next]++;
-      outcomes[row] = OUTCOMES.indexOf(next);
+      codes[row] = OUTCOMES.indexOf(next);
       reasonIds[row] = reasonId;
       onChange();
     },
@@ -44,7 +44,7 @@ export function createLedger(size: number, onChange: () => void) {
     rowsWith(...wanted: Outcome[]): number[] {
       const isWanted = OUTCOMES.map((candidate) => wanted.includes(candidate));
       const rows: number[] = [];
-      outcomes.forEach((code, row) => isWanted[code] && rows.push(row));
+      codes.forEach((code, row) => isWanted[code] && rows.push(row));
       return rows;
     },
   };

@@ -6,18 +6,18 @@ import { readInBatches } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import { describeChange } from '../operation';
 import { createPlaceReader } from '../read-places';
-import type { Books } from './books';
+import type { RunLog } from './run-log';
 
 /** So many keys in doubt are read once at first, and then only when their minute is over. */
-const hasManyDoubts = ({ doubts }: Books) => doubts.size > MAX_BULK_READ;
+const hasManyLost = ({ lostWrites }: RunLog) => lostWrites.size > MAX_BULK_READ;
 
 /** Until when lost writes may yet show. */
 export type Uncertainty = { until: number; isMany: boolean };
 
-export function uncertaintyOf(books: Books): Uncertainty | null {
+export function uncertaintyOf(log: RunLog): Uncertainty | null {
   let until = -Infinity;
-  for (const doubt of books.doubts.values()) until = Math.max(until, doubt.until);
-  return books.doubts.size > 0 ? { until, isMany: hasManyDoubts(books) } : null;
+  for (const lostWrite of log.lostWrites.values()) until = Math.max(until, lostWrite.until);
+  return log.lostWrites.size > 0 ? { until, isMany: hasManyLost(log) } : null;
 }
 
 export const pauseBeforeReading = (round: number, now: number, { until, isMany }: Uncertainty) =>
@@ -27,10 +27,10 @@ export const pauseBeforeReading = (round: number, now: number, { until, isMany }
  * Reads each key whose write got no reply. Seeing the write settles it at once. Seeing anything
  * else settles it only once Cloudflare has had its minute.
  */
-export async function readLostKeys(kv: Kv, books: Books): Promise<void> {
-  const reader = hasManyDoubts(books) ? 'fast' : 'exact';
+export async function readLostKeys(kv: Kv, log: RunLog): Promise<void> {
+  const reader = hasManyLost(log) ? 'fast' : 'exact';
   const places = createPlaceReader(kv, { reader, purpose: reader === 'fast' ? 'write' : 'show' });
-  const lost = [...books.doubts].flatMap(([row, { steps, until }]) => {
+  const lost = [...log.lostWrites].flatMap(([row, { steps, until }]) => {
     // A move can be in doubt about both its keys.
     const lastOfEach = new Map(steps.map((step) => [step.name, step])).values();
     return [...lastOfEach].map(({ namespace, name, after, replaced }) => ({
@@ -49,12 +49,12 @@ export async function readLostKeys(kv: Kv, books: Books): Promise<void> {
     for (const place of batch) {
       const { row, name, replaced, until } = place;
       const answer = readings.get(place);
-      if (answer?.kind !== 'read' || kv.signal?.aborted || !books.doubts.has(row)) continue;
-      if (books.confirmLanded(row, name, answer) || askedAt < until) continue;
+      if (answer?.kind !== 'read' || kv.signal?.aborted || !log.lostWrites.has(row)) continue;
+      if (log.confirmLanded(row, name, answer) || askedAt < until) continue;
       if (replaced !== undefined && !matches(replaced, answer.record)) {
-        books.settle(row, 'held-back', describeChange(replaced, answer.record, 'the review'));
+        log.settle(row, 'held-back', describeChange(replaced, answer.record, 'the review'));
       }
-      books.dismiss(row, name);
+      log.dismiss(row, name);
     }
     return batch.filter((place) => !readings.has(place));
   });
@@ -64,12 +64,12 @@ export async function readLostKeys(kv: Kv, books: Books): Promise<void> {
  * Reads the keys of lost writes until they have all shown, or their minute is over. Where the run
  * has given up on one, it does not wait, so that the user can try again at once.
  */
-export async function outwaitLost(kv: Kv, books: Books): Promise<void> {
-  if ([...books.doubts.values()].some(({ otherwise }) => otherwise[0] === 'failed')) return;
-  for (let round = 0; books.doubts.size > 0; round++) {
+export async function waitOutLost(kv: Kv, log: RunLog): Promise<void> {
+  if ([...log.lostWrites.values()].some(({ otherwise }) => otherwise[0] === 'failed')) return;
+  for (let round = 0; log.lostWrites.size > 0; round++) {
     const askedAt = kv.clock.now();
-    await readLostKeys(kv, books);
-    const left = uncertaintyOf(books);
+    await readLostKeys(kv, log);
+    const left = uncertaintyOf(log);
     if (!left || askedAt >= left.until) return;
     await waitForLag(kv, pauseBeforeReading(round, kv.clock.now(), left), left.until);
   }
