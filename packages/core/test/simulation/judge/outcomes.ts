@@ -181,7 +181,9 @@ export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insi
         );
       }
       const error = run.state.error?.kind;
-      insist(!run.canResume(), 'Without faults, Resume finishes', { change, error });
+      // A change that is shown whole stops whole, and says why, at a key that expires or is changing.
+      const saysWhy = !plan.bulk && (error === 'changing' || run.rowsWith('failed').length > 0);
+      insist(!run.canResume() || saysWhy, 'Without faults, Resume finishes', { change, error });
       if (change.wish.undoes) restored(change);
     },
 
