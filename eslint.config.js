@@ -33,10 +33,6 @@ const hermesGlobals = ['crypto', 'Buffer', 'WebAssembly', 'document', 'localStor
 
 const brokenOnThePhone = [
   {
-    name: 'jsonc-parser',
-    message: 'Throws at load on a phone. Import jsonc-parser/lib/esm/main.js.',
-  },
-  {
     name: 'lucide-react-native',
     message: 'Bundles every icon. Import lucide-react-native/icons/<name>.',
     allowTypeImports: true,

@@ -2,11 +2,12 @@
 const ES_MODULES = [
   '@noble',
   '@shopify/flash-list',
-  'jsonc-parser',
   'lucide-react-native',
+  'p-limit',
   'saxen',
   'sonner-native',
   'valtio',
+  'yocto-queue',
 ];
 
 function project(platform) {

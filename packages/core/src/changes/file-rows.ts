@@ -1,9 +1,9 @@
+import pLimit from 'p-limit';
 import type { BulkRow } from '../files/bulk-file';
 import { readBulkFile } from '../files/read-bulk-file';
 import { valueSize, type KeyWrite } from '../model/key-record';
 import { KvError } from '../model/kv-error';
 import type { Kv } from '../store/store';
-import { oneAtATime } from '../time/concurrency';
 import { createYielder } from '../time/slicing';
 import type { FileValue, KeyPlan } from './plan';
 
@@ -31,7 +31,7 @@ export function createFileRows(
   ordered: readonly number[],
 ) {
   const yieldToScreen = createYielder(kv.clock, kv.signal);
-  const inTurn = oneAtATime();
+  const inTurn = pLimit(1);
   /** The plan's rows that a pass looks out for, by their row in the file. */
   const wanted = new Map<number, number>();
   const loaded = new Map<number, KeyWrite>();

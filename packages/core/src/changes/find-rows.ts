@@ -1,7 +1,4 @@
-import type { Clock } from '../time/clock';
-import { createYielder, ROWS_PER_YIELD } from '../time/slicing';
-
-export type Pace = { clock: Clock; signal?: AbortSignal };
+import { visitRows, type Pace } from '../time/slicing';
 
 /** `prefix` ends in a separator. It is `null` for the keys that are in none of the branches. */
 export type BranchTotal = { prefix: string | null; count: number };
@@ -10,19 +7,6 @@ const MAX_BRANCHES = 50;
 /** More than this at one level are IDs, whose totals would say nothing. */
 const MAX_DISTINCT = 1000;
 const NEXT_SEGMENT = /[^:/]*[:/]/y;
-
-/** Visits rows until `visit` returns false, leaving the screen time to draw. */
-export async function visitRows(
-  size: number,
-  { clock, signal }: Pace,
-  visit: (row: number) => boolean,
-): Promise<void> {
-  const yieldToScreen = createYielder(clock, signal);
-  for (let index = 0; index < size; index++) {
-    if (index % ROWS_PER_YIELD === 0) await yieldToScreen();
-    if (visit(index) === false) return;
-  }
-}
 
 /** The indexes of the first `limit` rows that match. */
 export async function findRows(

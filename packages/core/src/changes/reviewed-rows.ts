@@ -1,7 +1,8 @@
 // A plan's operations as its preview leaves them: expecting what was read, less what was left out.
 
 import type { Kv } from '../store/store';
-import { branchTotals, visitRows, type Pace } from './find-rows';
+import { visitRows, type Pace } from '../time/slicing';
+import { branchTotals } from './find-rows';
 import type { Finding } from './findings';
 import { isCarriedOut, SAME, usesOwnRecord } from './operation';
 import type { KeyPlan, Operation } from './plan';

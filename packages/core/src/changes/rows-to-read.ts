@@ -3,7 +3,7 @@
 import { addCosts, forecast, readingCost, type Forecast } from '../store/forecast';
 import { readersFor, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
-import { visitRows } from './find-rows';
+import { visitRows } from '../time/slicing';
 import { targetNeedsReading } from './findings';
 import { isCarriedOut, readsSource } from './operation';
 import { rewrites, type KeyPlan } from './plan';

@@ -13,7 +13,7 @@ import {
 } from '../store/forecast';
 import { BATCH_KEYS, readersFor, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
-import { createYielder, ROWS_PER_YIELD } from '../time/slicing';
+import { visitRows } from '../time/slicing';
 import { MAX_CHUNK_KEYS } from './executor/chunks';
 import {
   dropsOf,
@@ -107,7 +107,6 @@ export async function tallyPlan(
   plan: KeyPlan,
   { undo, visit }: TallyOptions,
 ): Promise<Tally> {
-  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const [targets, sources, free] = [0, 1, 2].map(() => createKeysByPage(kv)) as [Keys, Keys, Keys];
   const drops = new Map<string, number>();
   const added = { keys: 0, bytes: 0 };
@@ -115,11 +114,10 @@ export async function tallyPlan(
   const steps = { read: 0, unread: 0 };
   let [keys, writes, deletes, atRisk, carriesValues] = [0, 0, 0, 0, false];
 
-  for (let row = 0; row < plan.size; row++) {
-    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
+  await visitRows(plan.size, kv, (row) => {
     const operation = plan.operation(row);
     visit?.(operation, row);
-    if (!isCarriedOut(operation)) continue;
+    if (!isCarriedOut(operation)) return;
     const { action, value, expects, source } = operation;
     const look = lookFor(operation, undo);
     if (look !== 'nothing') (look === 'free' ? free : targets).add(operation);
@@ -138,7 +136,7 @@ export async function tallyPlan(
     added.bytes += after?.size ?? 0;
     if (expects)
       for (const drop of dropsOf(expects, after)) drops.set(drop, (drops.get(drop) ?? 0) + 1);
-  }
+  });
 
   const requestsToWrite = (reader: Reader) =>
     Math.ceil(steps.read / BATCH_KEYS[reader]) + Math.ceil(steps.unread / MAX_CHUNK_KEYS);

@@ -2,6 +2,7 @@ import { proxy } from 'valtio/vanilla';
 import { encodeUtf8 } from '../model/bytes';
 import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
 import { sleep, steadyClock, throwIfCancelled, type Clock } from '../time/clock';
+import { sharedWhileRunning } from '../time/promises';
 import type { ApiRequest } from './api';
 import { openExtraReply } from './extras';
 import { createHttp, type Fetch, type HttpReply, type HttpRequest } from './http';
@@ -154,7 +155,6 @@ function createReachability(
   status: { online: boolean },
   probe: () => Promise<unknown>,
 ) {
-  let checking: Promise<boolean> | null = null;
   let recheckMs = FIRST_RECHECK_MS;
   let cancelRecheck = () => {};
   let closed = false;
@@ -166,19 +166,14 @@ function createReachability(
     recheckMs = online ? FIRST_RECHECK_MS : Math.min(recheckMs * 2, LONGEST_RECHECK_MS);
   }
 
-  function check(): Promise<boolean> {
-    checking ??= probe()
-      .then(
-        () => true,
-        () => false,
-      )
-      .then((online) => {
-        checking = null;
-        report(online);
-        return online;
-      });
-    return checking;
-  }
+  const check = sharedWhileRunning(async (): Promise<boolean> => {
+    const online = await probe().then(
+      () => true,
+      () => false,
+    );
+    report(online);
+    return online;
+  });
 
   return {
     report,

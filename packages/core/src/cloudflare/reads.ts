@@ -1,10 +1,11 @@
-import { findNodeAtLocation, parseTree } from 'jsonc-parser/lib/esm/main.js';
 import { decodeUtf8, hasLoneSurrogate } from '../model/bytes';
 import type { KeyEntry, ListPage } from '../model/key-entry';
 import { KvError, recoverWith, refuse } from '../model/kv-error';
 import { MAX_VALUE_BYTES, PAGE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
+import { plainName, readContainer } from '../values/json/container';
 import { compactJson } from '../values/json/json-text';
+import { skipSpace } from '../values/json/tokens';
 import type { Api } from './api';
 import { declaredLength, type DownloadOptions } from './http';
 import { formEncode, keyPath, namespacePath } from './paths';
@@ -70,10 +71,8 @@ export async function getMetadata(
   if (reply.result === null || reply.result === undefined) return null;
   // Cut from the reply's text, since the parsed result has lost its long integers.
   const text = decodeUtf8(reply.bytes) ?? '';
-  const envelope = parseTree(text);
-  const node = envelope && findNodeAtLocation(envelope, ['result']);
-  if (!node) throw new KvError('bad-reply');
-  return compactJson(text.slice(node.offset, node.offset + node.length));
+  const { members } = readContainer(text, skipSpace(text, 0));
+  return compactJson(members.findLast(({ name }) => plainName(name!) === 'result')!.value);
 }
 
 export type BulkText = Omit<KeyEntry, 'name'> & { text: string };

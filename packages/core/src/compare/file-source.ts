@@ -15,7 +15,7 @@ import { formatCount } from '../model/text';
 import { digestOf, type Version } from '../model/version';
 import { listKeyPages } from '../store/list-keys';
 import type { Kv } from '../store/store';
-import { createYielder, ROWS_PER_YIELD } from '../time/slicing';
+import { createYielder, visitRows } from '../time/slicing';
 import { createListingSorter, type Source } from './compare-sides';
 import type { Finding } from './findings';
 import { planSync } from './sync';
@@ -85,12 +85,12 @@ export function fileSource(file: BulkFile, target: Namespace): Source {
         onProgress((count += page.length));
         await yieldToScreen();
       }
-      for (const [row, name] of index.names.entries()) {
-        if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
-        if (isListed[row] || unusable.has(name) || !inScope(scope, name)) continue;
+      await visitRows(index.names.length, kv, (row) => {
+        const name = index.names[row]!;
+        if (isListed[row] || unusable.has(name) || !inScope(scope, name)) return;
         sorter.add(name, versionAt(row), null);
         count++;
-      }
+      });
       onProgress(count);
       return sorter.finish();
     },

@@ -2,6 +2,7 @@ import { compareKeys } from '../model/key-entry';
 import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import { listKeyPages } from '../store/list-keys';
+import { inBackground } from '../time/promises';
 import { createYielder } from '../time/slicing';
 import { createListingSorter, openSide, readSide, type Source } from './compare-sides';
 import { planSync } from './sync';
@@ -47,14 +48,7 @@ function createCursor<T>(batches: AsyncIterator<T[], void>, nameOf: (item: T) =>
   let batch: T[] = [];
   let at = 0;
   let lastName = '';
-  let coming: Promise<IteratorResult<T[], void>> | null = askForNext();
-
-  function askForNext() {
-    const next = batches.next();
-    // It is awaited in its turn, unless the other side has failed by then.
-    next.catch(() => {});
-    return next;
-  }
+  let coming: Promise<IteratorResult<T[], void>> | null = inBackground(batches.next());
 
   return {
     isWaiting: () => at === batch.length && coming !== null,
@@ -62,7 +56,7 @@ function createCursor<T>(batches: AsyncIterator<T[], void>, nameOf: (item: T) =>
     async fill() {
       while (at === batch.length && coming) {
         const { done, value } = await coming;
-        coming = done ? null : askForNext();
+        coming = done ? null : inBackground(batches.next());
         batch = done ? [] : value;
         at = 0;
       }

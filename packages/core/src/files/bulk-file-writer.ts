@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { encodeUtf8 } from '../model/bytes';
 import { recordJson, type KeyRecord } from '../model/key-record';
-import { oneAtATime } from '../time/concurrency';
 import { CSV_HEADER, csvLines } from './tables/csv-export';
 
 export const EXPORT_FORMATS = {
@@ -59,7 +59,7 @@ export function createBulkFileWriter(
   /** The end of the last whole record. A failed write leaves it alone, and is overwritten. */
   let end = 0;
   let hasScalarMetadata = false;
-  const inTurn = oneAtATime();
+  const inTurn = pLimit(1);
 
   return {
     append: (records) =>

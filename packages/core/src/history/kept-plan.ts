@@ -19,12 +19,12 @@ import { KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import type { Kv } from '../store/store';
 import type { Clock } from '../time/clock';
-import { createYielder, ROWS_PER_YIELD } from '../time/slicing';
+import { createYielder, visitRows } from '../time/slicing';
 
 /** A larger plan is not stored. Starting its job again finishes it too. */
 const MAX_ROWS = 200_000;
 const MAX_BYTES = 40 * 1024 * 1024;
-const ROWS_PER_PIECE = ROWS_PER_YIELD;
+const ROWS_PER_PIECE = 2000;
 
 /** What all the rows of a stored plan share. */
 export type PlanNote = Pick<
@@ -170,12 +170,10 @@ export async function planFinish(kv: Kv, unfinished: Unfinished): Promise<KeyPla
     };
   }
 
-  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const operations: Operation[] = [];
-  for (const [row, stored] of rows.entries()) {
-    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
-    operations.push(toOperation(stored, row));
-  }
+  await visitRows(rows.length, kv, (row) => {
+    operations.push(toOperation(rows[row]!, row));
+  });
   return definePlan(kv, {
     ...{ kind, namespace, source, file, finishBy, ...listed(operations) },
     typedConfirmation: typedConfirmation && namespace.title,

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import { proxy } from 'valtio/vanilla';
 import { z } from 'zod';
 import type { Secrets } from '../session/credential-store';
-import { oneAtATime } from '../time/concurrency';
 import { licenceCode, LicenceError, verifyLicence, type Licence } from './licence';
 import { checkoutSchema, createLicenceServer, type LicenceServerOptions } from './licence-server';
 
@@ -33,7 +33,7 @@ export function createLicensing({ publicKey, storage, ...serverOptions }: Option
   const state = proxy<LicenceState>({ licence: null, pendingOrder: null, failedOrder: null });
 
   // One step at a time, so that a double tap or a poll cannot replace an order that may be paid.
-  const inTurn = oneAtATime();
+  const inTurn = pLimit(1);
 
   const save = (key: string, value: string) =>
     storage.set(key, value).catch(() => {

@@ -6,7 +6,7 @@ import { isKind, recoverWith, toKvError } from '../model/kv-error';
 import { keyNameProblem } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import type { Kv } from '../store/store';
-import { eachAtOnce } from '../time/concurrency';
+import { eachAtOnce } from '../time/promises';
 
 /** A key is looked for in so many namespaces at once, and in more only if the user agrees. */
 export const MANY_NAMESPACES = 50;
@@ -44,8 +44,8 @@ export function startKeySearch(kv: Kv, namespaces: readonly Namespace[], typed: 
   return startJob<KeySearchProgress>(kv, {
     long: namespaces.length > MANY_NAMESPACES,
     progress: { asked: 0, found: [], failed: [] },
-    work: ({ kv: paced }, { progress }) =>
-      eachAtOnce([...left], MANY_NAMESPACES, async (namespace) => {
+    async work({ kv: paced }, { progress }) {
+      await eachAtOnce([...left], MANY_NAMESPACES, async (namespace) => {
         const names = namesMeantBy(typed);
         try {
           const held = await Promise.all(names.map((name) => holdsKey(paced, namespace, name)));
@@ -58,6 +58,7 @@ export function startKeySearch(kv: Kv, namespaces: readonly Namespace[], typed: 
         }
         left.delete(namespace);
         progress.asked++;
-      }),
+      });
+    },
   });
 }

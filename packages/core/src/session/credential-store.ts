@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { KvError } from '../model/kv-error';
-import { oneAtATime } from '../time/concurrency';
 
 /** The device's secure storage. */
 export type Secrets = {
@@ -34,7 +34,7 @@ const INDEX_KEY = 'credentials';
 const itemKey = (id: string) => `credential.${id}`;
 
 export function createCredentialStore(secrets: Secrets) {
-  const queue = oneAtATime();
+  const queue = pLimit(1);
   /** Stands in for an index that cannot be read, so that one failed read orphans no secret. */
   let knownIds: string[] = [];
 

@@ -2,6 +2,7 @@ import type { ApiRequest } from '../cloudflare/api';
 import { listAccounts, listNamespaces, probeWriteAccess } from '../cloudflare/directory';
 import { isKind, isPassingFault, recoverWith, toKvError, type KvError } from '../model/kv-error';
 import type { Account, Namespace } from '../model/namespace';
+import { eachAtOnce } from '../time/promises';
 import { unnamedAccount } from './check-token';
 import type { Login } from './login';
 
@@ -132,16 +133,8 @@ export async function loadMembership(
   }
 }
 
-async function forEachMembership(
-  identity: Identity,
-  work: (membership: Membership) => Promise<void>,
-) {
-  const waiting = identity.memberships.values();
-  const workInTurn = async () => {
-    for (const membership of waiting) await work(membership);
-  };
-  await Promise.all(Array.from({ length: ACCOUNTS_AT_ONCE }, workInTurn));
-}
+const forEachMembership = (identity: Identity, work: (membership: Membership) => Promise<void>) =>
+  eachAtOnce([...identity.memberships.values()], ACCOUNTS_AT_ONCE, work);
 
 /** Never throws: each failure is kept beside the identity or the account that it concerns. */
 export async function loadIdentity(

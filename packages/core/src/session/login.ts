@@ -3,6 +3,7 @@ import type { Connection } from '../cloudflare/connection';
 import { listAccounts, tokenStatus } from '../cloudflare/directory';
 import { refreshGrant, revokeGrant, WRITE_SCOPE, type Grant } from '../cloudflare/oauth';
 import { isKind, KvError, recoverWith, toKvError } from '../model/kv-error';
+import { sharedWhileRunning } from '../time/promises';
 import type { Credential, CredentialStore } from './credential-store';
 
 export type Login = ReturnType<typeof createLogin>;
@@ -20,12 +21,6 @@ export function withGrant(credential: Credential, grant: Grant): Credential {
   };
 }
 
-/** Calls that arrive while `task` runs share its result. */
-function oneAtATime<T>(task: () => Promise<T>): () => Promise<T> {
-  let running: Promise<T> | null = null;
-  return () => (running ??= task().finally(() => (running = null)));
-}
-
 /** One credential in use: keeps it fresh, and tells "signed out" from "not allowed" and "not from here". */
 export function createLogin(
   connection: Connection,
@@ -37,7 +32,6 @@ export function createLogin(
   let alive = true;
   let forgotten = false;
   let wrongAddress: KvError | null = null;
-  let renewal: Promise<void> | null = null;
 
   function die(): never {
     alive = false;
@@ -49,26 +43,22 @@ export function createLogin(
     credential.expiresAt !== null &&
     connection.clock.now() > credential.expiresAt - REFRESH_AHEAD_MS;
 
-  async function rotate(refreshToken: string): Promise<void> {
+  const renew = sharedWhileRunning(async (refreshToken: string) => {
     const grant = await refreshGrant(connection, refreshToken);
     if (!grant) die();
     credential = withGrant(credential, grant);
-  }
+  });
 
   // A refresh kills the old refresh token, so the new one is on disk before anything uses it.
-  const persist = oneAtATime(async () => {
+  const persist = sharedWhileRunning(async () => {
     const latest = credential;
     if (alive) await store.save(latest);
     stored = latest;
   });
 
-  function renew(refreshToken: string): Promise<void> {
-    return (renewal ??= rotate(refreshToken).finally(() => (renewal = null)));
-  }
-
   async function accessToken(): Promise<string> {
     if (alive && credential.refreshToken && isExpiring()) await renew(credential.refreshToken);
-    else await renewal;
+    else await renew.running();
     while (stored !== credential) await persist();
     if (!alive) throw new KvError('signed-out');
     return credential.accessToken;
@@ -76,7 +66,7 @@ export function createLogin(
 
   const sendUnchecked: Send = (request) => connection.send(request, accessToken);
 
-  const checkAlive = oneAtATime(async () => {
+  const checkAlive = sharedWhileRunning(async () => {
     const check =
       credential.kind === 'token'
         ? tokenStatus(sendUnchecked, credential.ownerId).then((status) => status === 'active')
@@ -146,7 +136,7 @@ export function createLogin(
     /** Whether Cloudflare withdrew the grant. Only its owner can end a token. */
     async revoke(): Promise<boolean> {
       if (credential.kind === 'token') return false;
-      await renewal?.catch(() => {});
+      await renew.running()?.catch(() => {});
       return revokeGrant(connection, credential).then(
         () => true,
         () => false,

@@ -5,6 +5,7 @@ import { KvError } from '../model/kv-error';
 import type { Account } from '../model/namespace';
 import { withStore } from '../store/store';
 import { throwIfCancelled } from '../time/clock';
+import { sharedWhileRunning } from '../time/promises';
 import { createUsage } from '../usage/usage';
 import { checkToken, type NeedsAccountId, type PastedToken } from './check-token';
 import { createCredentialStore, type Credential, type Secrets } from './credential-store';
@@ -51,7 +52,6 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
     storageDamaged: false,
   });
   let identities: Identity[] = [];
-  let refreshing: Promise<void> | null = null;
   const departures = createDepartures(() => identities);
   const rechecks = createRechecks(connection, () => identities, publish);
 
@@ -132,14 +132,11 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
   }
 
   /** Loads every account and namespace again. Failures show in `state`; it never rejects. */
-  function refresh(): Promise<void> {
+  const refresh = sharedWhileRunning(async () => {
     state.refreshing = true;
-    refreshing ??= Promise.all(identities.map(reload)).then(() => {
-      refreshing = null;
-      state.refreshing = false;
-    });
-    return refreshing;
-  }
+    await Promise.all(identities.map(reload));
+    state.refreshing = false;
+  });
 
   const api = withStore(createRoutedApi(connection, () => identities, publish));
   departures.subscribe(({ accountIds }) =>

@@ -7,7 +7,6 @@ import { decodeUtf8, hasLoneSurrogate, isAscii } from '../model/bytes';
 import { BYTE_ORDER_MARK } from '../model/key-record';
 import { isKind, isPassingFault, KvError, recoverWith } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
-import { eachAtOnce } from '../time/concurrency';
 import type { Kv } from './store';
 
 export const MAX_BULK_READ = 100;
@@ -86,10 +85,10 @@ export function createBulkTexts(kv: Kv, namespace: Namespace) {
     if (left.length === 0) return;
     // Nothing says how large the values are, so one request goes first.
     await (firstReply ??= takeBatch());
-    const turns = Array.from({ length: BATCHES_AT_ONCE });
-    await eachAtOnce(turns, turns.length, async () => {
+    const takeBatches = async () => {
       while (left.length > 0 && goOn) await takeBatch();
-    });
+    };
+    await Promise.all(Array.from({ length: BATCHES_AT_ONCE }, takeBatches));
   }
 
   async function storedText(name: string): Promise<string | null | undefined> {

@@ -9,7 +9,7 @@ import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
 import { MAX_VALUE_BYTES } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { matchesMetadata, sizeOf, type Version } from '../model/version';
-import { eachAtOnce, inBackground } from '../time/concurrency';
+import { eachAtOnce, inBackground } from '../time/promises';
 import { groupByPage, isCovered, listAgain } from './bookmarks';
 import { createBulkTexts, isTextOf, looksIntact, type TextSlot } from './bulk-texts';
 import { lookUpEntry } from './list-keys';
@@ -104,8 +104,8 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
   }
 
   /** Lists the pages that hold several of these keys. With `orEach`, the rest are listed singly. */
-  function list(keys: Parts[], { orEach }: { orEach: boolean }): Promise<void> {
-    return eachAtOnce([...byPage(keys)], SINGLES_AT_ONCE, async ([mark, { items, last }]) => {
+  async function list(keys: Parts[], { orEach }: { orEach: boolean }): Promise<void> {
+    await eachAtOnce([...byPage(keys)], SINGLES_AT_ONCE, async ([mark, { items, last }]) => {
       if (mark && items.length > 1) {
         const bounds = { last, maxPages: PAGES_PER_BOOKMARK, now: kv.clock.now };
         const page = await listAgain(kv.store.listPage(kv, namespace), mark, bounds);

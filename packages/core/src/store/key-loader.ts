@@ -1,10 +1,8 @@
 import type { NameForks } from '../model/fit-name';
 import { compareKeys, type KeyEntry, type ListPage } from '../model/key-entry';
-import { toEntry } from '../model/key-record';
 import type { NameScope } from '../model/key-scope';
 import { isKind } from '../model/kv-error';
 import { hasExpired, PAGE_SIZE, PROBE_SIZE } from '../model/limits';
-import { matches } from '../model/version';
 import { createKeyIndex, type EntryChange, type KeyIndex } from './key-index';
 import {
   branchPrefix,
@@ -17,7 +15,8 @@ import {
   type TreeRow,
 } from './key-tree';
 import { createPager, firstGap, type Coverage, type Gap, type Pager } from './list-scope';
-import type { OwnWrite, UnlistedWrites } from './pending-writes';
+import { entryForScreen, ownEntryForScreen } from './own-writes';
+import type { UnlistedWrites } from './pending-writes';
 
 /** The keys of a namespace as they stood at one moment. Later pages never change it. */
 export type LoadedKeys = {
@@ -81,14 +80,6 @@ const MAX_KEYS_TO_LIST_AGAIN = 5 * PAGE_SIZE;
 /** After a larger run, the keys that Cloudflare does not list yet show at the next Refresh. */
 const MAX_UNLISTED_SHOWN = PAGE_SIZE;
 
-/** A listing has no values, so it cannot tell its own lag from someone else's write. */
-function besideOwnWrite(listed: KeyEntry, own: OwnWrite | undefined): KeyEntry {
-  if (!own || matches(own.after, listed)) return listed;
-  if (!own.after) return { ...listed, pending: 'deleted' };
-  const isReplaced = own.replaced !== undefined && matches(own.replaced, listed);
-  return { ...(isReplaced ? toEntry(own.after) : listed), pending: 'written' };
-}
-
 /** Fills an index a page at a time, and marks the keys on which the app knows better, or might. */
 export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   const index = createKeyIndex();
@@ -131,7 +122,7 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
       const ownSince = unlistedWrites();
       const changes = listed.map((entry) => ({ name: entry.name, entry }));
       for (const key of own.isEmpty && ownSince.isEmpty ? [] : changes) {
-        key.entry = besideOwnWrite(
+        key.entry = entryForScreen(
           key.entry,
           ownSince.confirmed(key.name) ?? own.confirmed(key.name),
         );
@@ -182,7 +173,7 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
       const write = own.confirmed(name);
       if (!write?.after || index.find(name)) return [];
       newlyMarked.add(name);
-      return { name, entry: { ...toEntry(write.after), pending: 'written' as const } };
+      return { name, entry: ownEntryForScreen(write.after) };
     });
     apply(missing);
   }

@@ -1,19 +1,15 @@
 // Listings for plans and comparisons. They are Cloudflare's own, with nothing left out: a name that
 // the app has just deleted stays in, and a read of the key decides.
 
-import { compareKeys, type KeyEntry, type ListPage } from '../model/key-entry';
-import { toEntry, type KeyRecord } from '../model/key-record';
+import { compareKeys, type ListPage } from '../model/key-entry';
 import { branchId, chooserOf, inScope, isBelow, type NameScope } from '../model/key-scope';
 import { PAGE_SIZE, PROBE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
-import { matches } from '../model/version';
 import { sleep } from '../time/clock';
 import { createPager, listScope } from './list-scope';
+import { entryForPlan, ownEntryForPlan, type ListedKey } from './own-writes';
 import type { Writer } from './pending-writes';
 import type { Kv } from './store';
-
-/** `inDoubt` marks a name that the listing does not bear out: a recent write of the app's, or an older pick. */
-export type ListedKey = KeyEntry & Pick<KeyRecord, 'sent'> & { inDoubt?: true };
 
 /** What a listing says of exactly this name. A name sorts first among those that it begins. */
 export async function lookUpEntry(kv: Kv, namespace: Namespace, name: string) {
@@ -54,24 +50,19 @@ export async function* listKeyPages(
   const written = [...unlisted.names()]
     .flatMap((name) => (inScope(scope, name) && unlisted.get(name)) || [])
     .sort((a, b) => compareKeys(a.name, b.name));
-  const asOwn = ({ after }: (typeof written)[number]): ListedKey[] =>
-    after ? [{ ...toEntry(after), sent: after.sent, inDoubt: true }] : [];
   let next = 0;
 
   for await (const page of pages) {
     yield page.flatMap((listed) => {
       const keys: ListedKey[] = [];
       while (written[next] && compareKeys(written[next]!.name, listed.name) < 0) {
-        keys.push(...asOwn(written[next++]!));
+        keys.push(...ownEntryForPlan(written[next++]!));
       }
       const own = written[next]?.name === listed.name ? written[next++] : undefined;
-      if (!own || matches(own.after, listed)) return [...keys, listed];
-      const mayLag = own.replaced === undefined || matches(own.replaced, listed);
-      const [ownEntry] = mayLag && !own.lost ? asOwn(own) : [];
-      return [...keys, ownEntry ?? { ...listed, inDoubt: true as const }];
+      return [...keys, entryForPlan(listed, own)];
     });
   }
-  const rest = written.slice(next).flatMap(asOwn);
+  const rest = written.slice(next).flatMap(ownEntryForPlan);
   if (rest.length > 0) yield rest;
 }
 

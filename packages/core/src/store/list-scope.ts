@@ -8,15 +8,15 @@ import { MAX_KEY_NAME_BYTES, PAGE_SIZE, PROBE_SIZE } from '../model/limits';
 import type { KeyIndex } from './key-index';
 import { prefixStem } from './key-tree';
 
-/** Deleted keys leave empty pages behind, so a long run of them can be honest. */
-const MAX_FRUITLESS_PAGES = 500;
+/** Deleted keys leave empty pages behind, so only a very long run of them means a broken cursor. */
+const MAX_EMPTY_PAGES = 500;
 
 export type Pager = ReturnType<typeof createPager>;
 
 /** One walk along the listing of one prefix. A failed request leaves it where it was. */
 export function createPager(prefix: string, cursor: string | null = null) {
   const cursors = new Set<string>();
-  let fruitlessPages = 0;
+  let emptyPages = 0;
 
   const pager = {
     prefix,
@@ -28,10 +28,10 @@ export function createPager(prefix: string, cursor: string | null = null) {
       const page = await listPage({ prefix, cursor, limit });
       const last = page.keys.at(-1)?.name;
       const advanced = last !== undefined && compareKeys(last, pager.last ?? '') > 0;
-      fruitlessPages = advanced ? 0 : fruitlessPages + 1;
+      emptyPages = advanced ? 0 : emptyPages + 1;
       if (page.cursor !== null) {
-        if (cursors.has(page.cursor) || fruitlessPages > MAX_FRUITLESS_PAGES) {
-          fruitlessPages = 0;
+        if (cursors.has(page.cursor) || emptyPages > MAX_EMPTY_PAGES) {
+          emptyPages = 0;
           throw new Error('The key listing never ends: its pages bring no new keys');
         }
         cursors.add(page.cursor);
@@ -51,23 +51,34 @@ export type Coverage = { index: KeyIndex; walks: Pick<Pager, 'prefix' | 'last' |
 /** A prefix that may hold keys not listed yet. A probe only asks whether it holds any. */
 export type Gap = { prefix: string; probe: boolean };
 
-/** Where a scope, or one `child` branch of it, is incomplete. `null` means its count is exact. */
-export function firstGap(coverage: Coverage, scope: NameScope, child?: string): Gap | null {
-  const below = child === undefined ? [] : [child];
-  if (scope.kind === 'branch') return gapBelow(coverage, '', [...scope.segments, ...below]);
-  return gapBelow(coverage, child === undefined ? scope.prefix : prefixStem(scope.prefix), below);
-}
+/** `unexplored` is a prefix of which nobody knows yet whether it holds a key. */
+type Knowledge = (prefix: string) => 'listed' | 'unexplored' | 'incomplete';
 
-/** A branch n deep has 2^n spellings. Those with no known key are probed before they are split. */
-function gapBelow(coverage: Coverage, stem: string, [segment, ...deeper]: string[]): Gap | null {
-  if (isListed(coverage, stem)) return null;
+/**
+ * The first prefix of a branch that is not listed yet. Each level can be followed by `:` or `/`, so
+ * a branch n deep has 2^n prefixes. A probe rules out all those below an empty one at once.
+ */
+function gapBelow(known: Knowledge, stem: string, [segment, ...deeper]: string[]): Gap | null {
+  const state = known(stem);
+  if (state === 'listed') return null;
   if (segment === undefined) return { prefix: stem, probe: false };
-  if (stem !== '' && isUnexplored(coverage, stem)) return { prefix: stem, probe: true };
+  if (stem !== '' && state === 'unexplored') return { prefix: stem, probe: true };
   for (const separator of SEPARATORS) {
-    const gap = gapBelow(coverage, stem + segment + separator, deeper);
+    const gap = gapBelow(known, stem + segment + separator, deeper);
     if (gap) return gap;
   }
   return null;
+}
+
+/** Where a scope, or one `child` branch of it, is incomplete. `null` means its count is exact. */
+export function firstGap(coverage: Coverage, scope: NameScope, child?: string): Gap | null {
+  const known: Knowledge = (prefix) => {
+    if (isListed(coverage, prefix)) return 'listed';
+    return isUnexplored(coverage, prefix) ? 'unexplored' : 'incomplete';
+  };
+  const below = child === undefined ? [] : [child];
+  if (scope.kind === 'branch') return gapBelow(known, '', [...scope.segments, ...below]);
+  return gapBelow(known, child === undefined ? scope.prefix : prefixStem(scope.prefix), below);
 }
 
 function isListed({ walks }: Coverage, prefix: string): boolean {
@@ -92,35 +103,22 @@ export async function* listScope(
   scope: NameScope,
   walk: Walk = () => listPage,
 ): AsyncGenerator<KeyEntry[], void> {
-  if (scope.kind === 'prefix') yield* listPrefix(walk(scope.prefix), scope.prefix);
-  else yield* listBranch(listPage, walk, '', scope.segments);
-}
+  const [stem, segments] = scope.kind === 'prefix' ? [scope.prefix, []] : ['', scope.segments];
+  const states = new Map<string, ReturnType<Knowledge>>();
+  const known: Knowledge = (prefix) => states.get(prefix) ?? 'unexplored';
 
-async function* listPrefix(listPage: ListPage, prefix: string): AsyncGenerator<KeyEntry[], void> {
-  const pager = createPager(prefix);
-  while (!pager.done) {
-    const keys = await pager.next(listPage);
-    if (keys.length > 0) yield keys;
-  }
-}
-
-/** A branch n deep has 2^n spellings, so each level first asks which of its two are in use. */
-async function* listBranch(
-  listPage: ListPage,
-  walk: Walk,
-  stem: string,
-  [segment, ...deeper]: string[],
-): AsyncGenerator<KeyEntry[], void> {
-  if (segment === undefined) return yield* listPrefix(walk(stem), stem);
-  for (const separator of SEPARATORS) {
-    const prefix = stem + segment + separator;
-    if (deeper.length === 0 || (await mayHoldKeys(listPage, prefix))) {
-      yield* listBranch(listPage, walk, prefix, deeper);
+  for (let gap; (gap = gapBelow(known, stem, segments));) {
+    const { prefix } = gap;
+    if (gap.probe) {
+      const { keys, cursor } = await listPage({ prefix, limit: PROBE_SIZE });
+      states.set(prefix, keys.length > 0 || cursor !== null ? 'incomplete' : 'listed');
+      continue;
     }
+    const [pager, nextPage] = [createPager(prefix), walk(prefix)];
+    while (!pager.done) {
+      const keys = await pager.next(nextPage);
+      if (keys.length > 0) yield keys;
+    }
+    states.set(prefix, 'listed');
   }
-}
-
-async function mayHoldKeys(listPage: ListPage, prefix: string): Promise<boolean> {
-  const { keys, cursor } = await listPage({ prefix, limit: PROBE_SIZE });
-  return keys.length > 0 || cursor !== null;
 }

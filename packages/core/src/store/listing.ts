@@ -5,6 +5,7 @@ import { WHOLE_NAMESPACE, type NameScope } from '../model/key-scope';
 import { isKind } from '../model/kv-error';
 import { PAGE_SIZE } from '../model/limits';
 import type { Clock } from '../time/clock';
+import { sharedWhileRunning } from '../time/promises';
 import { MAX_BULK_READ } from './bulk-texts';
 import type { EntryChange } from './key-index';
 import { createKeyLoader, type LoadedKeys } from './key-loader';
@@ -43,7 +44,6 @@ export function createListing(sources: ListingSources) {
   let listCalls = 0;
   let keysFromWrites = 0;
   let checked = new Set<string>();
-  let refreshing: Promise<void> | null = null;
 
   const state = proxy({
     keys: ref(loader.snapshot()),
@@ -99,7 +99,7 @@ export function createListing(sources: ListingSources) {
     while (await into.loadPage(WHOLE_NAMESPACE, counted()));
   }
 
-  async function refresh(scope: NameScope, keepsDepth: boolean): Promise<void> {
+  async function refresh(scope: NameScope, { keepsDepth = false } = {}): Promise<void> {
     const [fresh, askedAt] = [createKeyLoader(unlistedWrites), clock.now()];
     // A scope that was whole gets one more page, in case it has grown.
     const wanted = keepsDepth ? state.keys.count(scope) + Number(state.keys.isComplete(scope)) : 0;
@@ -169,8 +169,7 @@ export function createListing(sources: ListingSources) {
      * Lists a scope again: its first page, or with `keepsDepth` as much as was loaded. The old keys
      * stay until that has arrived, and a second call meanwhile lists nothing more.
      */
-    refresh: (scope: NameScope, { keepsDepth = false } = {}) =>
-      (refreshing ??= refresh(scope, keepsDepth).finally(() => (refreshing = null))),
+    refresh: sharedWhileRunning(refresh),
 
     /** Drops every key, to free their memory. */
     clear: () => restart(),

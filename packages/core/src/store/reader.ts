@@ -3,7 +3,7 @@ import { BYTE_ORDER_MARK, type KeyRecord } from '../model/key-record';
 import { KvError, refuse } from '../model/kv-error';
 import { keyNameProblem, PAGE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
-import { inBackground } from '../time/concurrency';
+import { inBackground } from '../time/promises';
 import { createYielder } from '../time/slicing';
 import { createPartsFetcher, MAX_HELD_BYTES, type FetchOptions, type Parts } from './fetch-parts';
 import {

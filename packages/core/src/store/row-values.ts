@@ -1,6 +1,7 @@
 // The starts of the values of the rows on screen. They are not records, so no write can rest on
 // them. Nobody asked for these reads, so they are few, go behind the user's taps and never list.
 
+import pLimit from 'p-limit';
 import { proxy, ref, subscribe } from 'valtio/vanilla';
 import { withOptions } from '../cloudflare/api';
 import { getTexts, type BulkText } from '../cloudflare/reads';
@@ -10,7 +11,6 @@ import { isKind, toKvError, type KvError } from '../model/kv-error';
 import { keyNameProblem } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { matches } from '../model/version';
-import { oneAtATime } from '../time/concurrency';
 import { glanceAt, type Glance } from '../values/glance';
 import { isTextOf, looksIntact, MAX_BULK_READ, readAsText } from './bulk-texts';
 import { prefixStem } from './key-tree';
@@ -128,7 +128,7 @@ export function createRowValues(kv: Kv, namespace: Namespace, listing: Listing) 
   const budget = store.rowBudget;
   const state = proxy(nothingRead());
   const screens = new Set<{ names: readonly string[] }>();
-  const inTurn = oneAtATime();
+  const inTurn = pLimit(1);
   let cancelWait: (() => void) | null = null;
   let reading = new AbortController();
   let abandoned = 0;

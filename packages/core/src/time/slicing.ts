@@ -5,7 +5,7 @@ import { sleep, throwIfCancelled, type Clock } from './clock';
 
 const SLICE_MS = 25;
 /** An `await` for each row would cost more than the row. */
-export const ROWS_PER_YIELD = 2000;
+const ROWS_PER_YIELD = 2000;
 
 /** Await the result inside a long loop: it lets the screen draw, and notices a cancel. */
 export function createYielder(clock: Clock, signal?: AbortSignal): () => Promise<void> {
@@ -16,6 +16,21 @@ export function createYielder(clock: Clock, signal?: AbortSignal): () => Promise
     await sleep(clock, 0, signal);
     sliceStart = clock.now();
   };
+}
+
+export type Pace = { clock: Clock; signal?: AbortSignal };
+
+/** Visits rows from 0 up to `size`, or until `visit` returns `false`, and lets the screen draw. */
+export async function visitRows(
+  size: number,
+  { clock, signal }: Pace,
+  visit: (row: number) => boolean | void,
+): Promise<void> {
+  const yieldToScreen = createYielder(clock, signal);
+  for (let row = 0; row < size; row++) {
+    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
+    if (visit(row) === false) return;
+  }
 }
 
 /**

@@ -9,7 +9,7 @@ import { startJob, type Job, type Turn } from '../jobs/job';
 import { isKind, toKvError, type KvError } from '../model/kv-error';
 import type { Kv } from '../store/store';
 import { throwIfCancelled } from '../time/clock';
-import { eachAtOnce } from '../time/concurrency';
+import { eachAtOnce } from '../time/promises';
 import { sendTo } from './figures';
 
 /** A browser opens six connections to a host. These must never be what a Confirm waits for. */

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { proxy, ref } from 'valtio/vanilla';
 import { withOptions, type Api } from '../cloudflare/api';
 import type { Binding } from '../cloudflare/deployments';
@@ -5,7 +6,6 @@ import { isAtWork } from '../jobs/job';
 import { isKind, toKvError, type KvError } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
 import type { Kv } from '../store/store';
-import { oneAtATime } from '../time/concurrency';
 import { startBindingsCheck, type BindingsCheck } from './check-bindings';
 import {
   fetchAccountFigures,
@@ -53,7 +53,7 @@ export function createUsage(kv: Kv) {
   const state = proxy<UsageState>({ checks: {}, bindings: {}, accounts: {}, namespaces: {} });
   const queries = new Map<string, Query>();
   // Queries that hang take up one connection between them.
-  const inTurn = oneAtATime();
+  const inTurn = pLimit(1);
   let neededAccountId = '';
 
   function queryFor<Figures>(

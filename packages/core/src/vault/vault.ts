@@ -4,10 +4,10 @@
 // piece's name are authenticated with it, so no piece can pass for another. The piece named
 // `vault` says that the store exists, and every later format must keep its first byte.
 
+import pLimit from 'p-limit';
 import { proxy } from 'valtio/vanilla';
 import { concatBytes, decodeUtf8, encodeUtf8 } from '../model/bytes';
 import { digestOf } from '../model/version';
-import { oneAtATime } from '../time/concurrency';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -62,7 +62,7 @@ export type Vault = ReturnType<typeof createVault>;
 /** Steps take effect in the order of their calls. None rejects: a failure shows in `state`. */
 export function createVault(device: VaultDevice) {
   const state = proxy({ isOn: false, problem: null as VaultProblem | null });
-  const inTurn = oneAtATime();
+  const inTurn = pLimit(1);
   const listeners = new Set<(name: string) => void>();
   let cipher: Cipher | null = null;
   let names = new Set<string>();

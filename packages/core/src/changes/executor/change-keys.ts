@@ -10,8 +10,8 @@ import { pauseBefore } from '../../store/check-pending';
 import { waitForLag } from '../../store/list-keys';
 import type { Reader } from '../../store/reader';
 import { throwIfCancelled } from '../../time/clock';
-import { inBackground } from '../../time/concurrency';
-import { createYielder, ROWS_PER_YIELD } from '../../time/slicing';
+import { inBackground } from '../../time/promises';
+import { createYielder, visitRows } from '../../time/slicing';
 import { createFileRows } from '../file-rows';
 import type { KeyPlan } from '../plan';
 import { cutIntoChunks, MAX_CHUNK_KEYS } from './chunks';
@@ -47,16 +47,14 @@ type Chunk = LookedChunk & { exported: { row: number; record: KeyRecord }[]; byt
 /** Carries out the rows that are open. It ends only when no write is in flight. */
 export async function changeKeys(turn: Turn, work: KeyWork): Promise<void> {
   const { plan, log } = work;
-  const yieldToScreen = createYielder(turn.kv.clock, turn.kv.signal);
   const first: number[] = [];
   const dependent: number[] = [];
-  for (let row = 0; row < plan.size; row++) {
-    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
-    if (!log.isOpen(row)) continue;
+  await visitRows(plan.size, turn.kv, (row) => {
+    if (!log.isOpen(row)) return;
     const { skip, heldBack, needs } = plan.operation(row);
     if (skip || heldBack) log.settle(row, skip ? 'skipped' : 'held-back', skip ?? heldBack);
     else (needs !== undefined && plan.bulk ? dependent : first).push(row);
-  }
+  });
   await changeInRounds(turn, work, first);
   if (dependent.length === 0) return;
   // Whether these rows may go is known only once the writes that they wait for are settled.

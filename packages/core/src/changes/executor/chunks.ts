@@ -3,7 +3,7 @@ import type { Version } from '../../model/version';
 import type { Bookmark } from '../../store/bookmarks';
 import { BATCH_KEYS, type Reader } from '../../store/reader';
 import type { Kv } from '../../store/store';
-import { createYielder, ROWS_PER_YIELD } from '../../time/slicing';
+import { visitRows } from '../../time/slicing';
 import { lookFor, placeToRead } from '../operation';
 import type { KeyPlace, KeyPlan, Operation } from '../plan';
 import type { Item } from './decide';
@@ -29,7 +29,6 @@ type Options = { reader: Reader; keepsUndo: boolean };
  */
 async function toStretches(kv: Kv, plan: KeyPlan, rows: readonly number[], options: Options) {
   const { reader, keepsUndo } = options;
-  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const byPage = new Map<Bookmark | undefined, Stretch>();
   const unread: Stretch = { rows: [], taken: 0, areRead: false };
   let freeNames = 0;
@@ -40,13 +39,13 @@ async function toStretches(kv: Kv, plan: KeyPlan, rows: readonly number[], optio
     return byPage.get(page)!;
   }
 
-  for (const [at, row] of rows.entries()) {
-    if (at % ROWS_PER_YIELD === 0) await yieldToScreen();
+  await visitRows(rows.length, kv, (at) => {
+    const row = rows[at]!;
     const operation = plan.operation(row);
     const place = placeToRead(operation, keepsUndo);
     (place ? stretchOf(place) : unread).rows.push(row);
     if (lookFor(operation, keepsUndo) === 'free') freeNames++;
-  }
+  });
   const stretches = [...byPage.values(), unread].filter((stretch) => stretch.rows.length > 0);
   return { stretches, freeNames };
 }

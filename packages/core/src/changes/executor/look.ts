@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { subscribe } from 'valtio/vanilla';
 import { REQUESTS_AT_ONCE } from '../../jobs/request-limit';
 import { KvError } from '../../model/kv-error';
@@ -16,7 +17,7 @@ import { PENDING_MS, type Writer } from '../../store/pending-writes';
 import type { Reader } from '../../store/reader';
 import type { Answer, Reading } from '../../store/readings';
 import type { Kv } from '../../store/store';
-import { eachAtOnce, inBackground, oneAtATime } from '../../time/concurrency';
+import { eachAtOnce, inBackground } from '../../time/promises';
 import { lookFor, readsSource } from '../operation';
 import type { KeyPlace, KeyPlan } from '../plan';
 import { createPlaceReader } from '../read-places';
@@ -134,7 +135,7 @@ const MAX_PAGES_PER_BOOKMARK = 50;
  */
 function createFreeNames(kv: Kv, namespace: Namespace, writer: Writer, total: number) {
   const pages = new Map<Bookmark, Relisted>();
-  const inTurn = oneAtATime();
+  const inTurn = pLimit(1);
   const startedAt = kv.clock.now();
   let asked = 0;
 

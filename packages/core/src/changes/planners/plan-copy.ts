@@ -5,7 +5,7 @@ import { refuse } from '../../model/kv-error';
 import { keyNameProblem } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import type { Kv } from '../../store/store';
-import { createYielder, ROWS_PER_YIELD } from '../../time/slicing';
+import { visitRows } from '../../time/slicing';
 import type { KeyPlan, Operation } from '../plan';
 import { definePlan } from './define-plan';
 import { findExisting, listSelection, placeOf, type Selection } from './find-keys';
@@ -48,18 +48,17 @@ async function planTransfer(
 
   const entries = await listSelection(kv, input);
   const overlap = inPlace ? overlapRule(scope, prefix ?? '') : () => null;
-  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const rowsByName = new Map<string, number>();
   const clashes = new Map<number, string>();
-  for (const [row, entry] of entries.entries()) {
-    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
+  await visitRows(entries.length, kv, (row) => {
+    const entry = entries[row]!;
     const name = newName(entry.name);
     const clash =
       overlap(entry.name, name) ??
       (rowsByName.has(name) ? 'Another key gets the same new name' : keyNameProblem(name));
     if (clash) clashes.set(row, clash);
     else rowsByName.set(name, row);
-  }
+  });
   const { placeAt } = await findExisting(kv, target, rowsByName, onProgress);
 
   return definePlan(kv, {

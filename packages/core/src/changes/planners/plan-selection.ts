@@ -5,7 +5,7 @@ import { refuse } from '../../model/kv-error';
 import { BULK_MARGIN_SECONDS, expiryProblem, expirySkip, type Expiry } from '../../model/limits';
 import type { Namespace } from '../../model/namespace';
 import type { Kv } from '../../store/store';
-import { createYielder, ROWS_PER_YIELD } from '../../time/slicing';
+import { visitRows } from '../../time/slicing';
 import { compileTransform } from '../../values/transforms/text-transform';
 import { isAtRisk } from '../operation';
 import type { KeyPlace, KeyPlan, Rewrite } from '../plan';
@@ -41,12 +41,10 @@ export async function planExport(kv: Kv, selection: Selection): Promise<KeyPlan>
 
 /** An export of the keys that `plan` would overwrite or delete. */
 export async function planBackup(kv: Kv, plan: KeyPlan): Promise<KeyPlan> {
-  const yieldToScreen = createYielder(kv.clock, kv.signal);
   const rows: number[] = [];
-  for (let row = 0; row < plan.size; row++) {
-    if (row % ROWS_PER_YIELD === 0) await yieldToScreen();
+  await visitRows(plan.size, kv, (row) => {
     if (isAtRisk(plan.operation(row))) rows.push(row);
-  }
+  });
   return planExportOf(kv, plan.namespace, rows.length, (at) => plan.operation(rows[at]!));
 }
 

@@ -1,6 +1,6 @@
 /**
- * Visits the items of `queue`, so many at a time. `visit` may add to the queue or empty it.
- * After a failure no further item is begun.
+ * Visits the items of `queue`, so many at a time and in order. `visit` may empty the queue to end
+ * the work early. After a failure no further item is begun.
  */
 export async function eachAtOnce<Item>(
   queue: Item[],
@@ -24,12 +24,9 @@ export function inBackground<T>(promise: Promise<T>): Promise<T> {
   return promise;
 }
 
-/** Returns a function that runs each step once those before it have ended, however they ended. */
-export function oneAtATime() {
-  let previous: Promise<unknown> = Promise.resolve();
-  return <T>(step: () => Promise<T>): Promise<T> => {
-    const result = previous.then(step);
-    previous = result.catch(() => {});
-    return result;
-  };
+/** Calls that arrive while `task` is running share its result, whatever their own arguments. */
+export function sharedWhileRunning<Args extends unknown[], T>(task: (...args: Args) => Promise<T>) {
+  let running: Promise<T> | null = null;
+  const start = (...args: Args) => (running ??= task(...args).finally(() => (running = null)));
+  return Object.assign(start, { running: () => running });
 }

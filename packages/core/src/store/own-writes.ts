@@ -1,0 +1,75 @@
+// A listing can trail the app's own writes by a minute. It has no values, so it cannot always tell
+// that from someone else's write. This file says what a screen and a plan then take it to hold.
+
+import type { KeyEntry } from '../model/key-entry';
+import { toEntry, type KeyRecord } from '../model/key-record';
+import { matches, matchesMetadata } from '../model/version';
+import type { OwnWrite } from './pending-writes';
+import { bestKnown } from './reader';
+import type { Answer } from './readings';
+
+/** A key as a plan lists it. One that is `inDoubt` must be read, since its entry may be wrong. */
+export type ListedKey = KeyEntry & Pick<KeyRecord, 'sent'> & { inDoubt?: true };
+
+/** Which state a listed entry is of. It is `unknown` where the app never read what it replaced. */
+function stateOf(listed: KeyEntry, { after, replaced }: OwnWrite) {
+  if (matches(after, listed)) return 'written';
+  if (replaced === undefined) return 'unknown';
+  return matches(replaced, listed) ? 'replaced' : 'other';
+}
+
+export const ownEntryForScreen = (after: KeyEntry): KeyEntry => ({
+  ...toEntry(after),
+  pending: 'written',
+});
+
+/** A screen marks every disagreement, and shows the write only where the listing is surely late. */
+export function entryForScreen(listed: KeyEntry, own: OwnWrite | undefined): KeyEntry {
+  const state = own && stateOf(listed, own);
+  if (!own || state === 'written') return listed;
+  if (!own.after) return { ...listed, pending: 'deleted' };
+  return ownEntryForScreen(state === 'replaced' ? own.after : listed);
+}
+
+export const ownEntryForPlan = ({ after }: OwnWrite): ListedKey[] =>
+  after ? [{ ...toEntry(after), sent: after.sent, inDoubt: true }] : [];
+
+/** A plan reads every disagreement, and expects the write wherever the listing may be late. */
+export function entryForPlan(listed: KeyEntry, own?: OwnWrite & { lost: boolean }): ListedKey {
+  const state = own && stateOf(listed, own);
+  if (!own || state === 'written') return listed;
+  const [written] = state === 'other' || own.lost ? [] : ownEntryForPlan(own);
+  return written ?? { ...listed, inDoubt: true };
+}
+
+export const isSameEntry = (a: KeyEntry | null, b: KeyEntry | null) =>
+  a?.expiration === b?.expiration && a?.metadata === b?.metadata && a?.pending === b?.pending;
+
+/** Whether the write and what it replaced may look the same in a listing, but for their expiration. */
+const mayDifferOnlyInExpiration = ({ after, replaced }: OwnWrite) =>
+  after !== null && replaced !== null && matchesMetadata(after, replaced ?? {});
+
+/** What a listing should say of a key that has just been read. `own` is the app's last write of it. */
+export function entryAfter(
+  answer: Answer,
+  listed: KeyEntry | null,
+  own?: OwnWrite,
+): KeyEntry | null {
+  const { pending, assumesExpiration } = answer;
+  const record = bestKnown(answer) ?? (pending?.why === 'unsure' ? pending.written : null);
+  const isOtherValue = !matches(
+    record,
+    answer.record && { ...answer.record, expiration: undefined },
+  );
+  if (pending && (pending.why !== 'unconfirmed' || isOtherValue)) {
+    // A name that Cloudflare still lists and answers for may have been put back, so it stays.
+    const entry = record ?? listed;
+    return entry && { ...toEntry(entry), pending: pending.written ? 'written' : 'deleted' };
+  }
+  if (!record || !assumesExpiration) return record && toEntry(record);
+
+  // The read gave no expiration, so it confirms the entry only where the metadata tells them apart.
+  return listed && matches(listed, record) && own && !mayDifferOnlyInExpiration(own)
+    ? toEntry(listed)
+    : listed;
+}
