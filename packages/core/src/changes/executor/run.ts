@@ -117,6 +117,7 @@ function createRun(kv: Kv, plan: Plan, options: RunOptions): Run {
   async function settleLost(signal: AbortSignal): Promise<void> {
     await job.rested();
     for (let round = 0; executor.doubt() && !signal.aborted; round++) {
+      const askedAt = kv.clock.now();
       const reading = startJob(kv, {
         long: true,
         progress: null,
@@ -130,8 +131,10 @@ function createRun(kv: Kv, plan: Plan, options: RunOptions): Run {
       if (signal.aborted || isKind(reading.state.error, 'namespace-missing')) return;
       if (!doubt) break;
       const now = kv.clock.now();
-      const isOverdue = now > doubt.until && reading.state.error !== null;
-      const pause = isOverdue ? AFTER_FAILURE_MS : pauseBeforeReading(round, now, doubt);
+      // A reading begun after the minute settles every key that it can read, so this one failed.
+      const hasFailed =
+        askedAt > doubt.until || (now > doubt.until && reading.state.error !== null);
+      const pause = hasFailed ? AFTER_FAILURE_MS : pauseBeforeReading(round, now, doubt);
       await sleep(kv.clock, pause, signal).catch(() => {});
     }
     // The lost replies were all that was left, so the run is done.

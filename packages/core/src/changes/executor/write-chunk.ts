@@ -1,5 +1,6 @@
 // Writes a chunk that has been looked at, and decides how to go on after each kind of setback.
 
+import { BACKOFF_MS, TAP_RETRIES } from '../../cloudflare/retries';
 import type { Kv } from '../../store/store';
 import { sleep } from '../../time/clock';
 import type { KeyPlan } from '../plan';
@@ -9,9 +10,6 @@ import { FRESH_MS, type Item } from './decide';
 import type { RunLog, Step } from './run-log';
 import { createSender, NOT_WRITTEN, type LookStamp, type Setback } from './send';
 
-const FAULT_PAUSES_MS = [1000, 2000, 4000, 8000];
-/** Someone is watching a spinner, so a single change gives up sooner than a run does. */
-const SINGLE_CHANGE_RETRIES = 2;
 /** A key takes one write a second. */
 const RESEND_PAUSE_MS = 1100;
 const MAX_RESENDS = 3;
@@ -30,7 +28,7 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, log: RunLog, abandon: A
 
   function slowDown({ why, error }: Setback, items: Item[]): void {
     const isThrottled = why === 'throttled';
-    const limit = isThrottled && !plan.bulk ? SINGLE_CHANGE_RETRIES : MAX_TOO_OLD_IN_A_ROW;
+    const limit = isThrottled && !plan.bulk ? TAP_RETRIES : MAX_TOO_OLD_IN_A_ROW;
     const cannotShrink = isThrottled || items.length === 1 || !plan.bulk;
     if (cannotShrink && ++tooOldInARow > limit) throw error;
     if (!isThrottled) pace.size = Math.min(pace.size, Math.ceil(items.length / 2));
@@ -51,12 +49,12 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, log: RunLog, abandon: A
     // The next request waits for the network, and no key is the worse for it.
     if (error.kind === 'offline') return [items];
     const faults = Math.max(...items.map((item) => ++item.faults));
-    if (!plan.bulk && faults > SINGLE_CHANGE_RETRIES) throw error;
-    if (items.length === 1 && faults > FAULT_PAUSES_MS.length) {
+    if (!plan.bulk && faults > TAP_RETRIES) throw error;
+    if (items.length === 1 && faults > BACKOFF_MS.length) {
       log.settle(items[0]!.row, 'failed', error.message);
       return [];
     }
-    const pause = FAULT_PAUSES_MS[faults - 1] ?? FAULT_PAUSES_MS.at(-1)!;
+    const pause = BACKOFF_MS[faults - 1] ?? BACKOFF_MS.at(-1)!;
     if (why === 'fault') await sleep(clock, pause, signal);
     // A chunk that keeps failing may be too large, or hold one record that the server chokes on.
     const half = Math.ceil(items.length / 2);
