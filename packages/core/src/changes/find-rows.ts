@@ -19,7 +19,7 @@ export async function findRows(
   return found;
 }
 
-/** The largest branches, at the first level where they part, of the rows that `nameOf` names. */
+/** The largest branches, at the first level where they differ, of the rows that `nameOf` names. */
 export async function branchTotals(
   size: number,
   nameOf: (row: number) => string | null,

@@ -3,15 +3,18 @@
 
 import type { KeyRecord, KeyWrite } from '../model/key-record';
 import { matches, toVersion, wasRead, type Version } from '../model/version';
-import type { Reader } from '../store/reader';
+import { addCosts, forecast, readingCost, type Forecast } from '../store/forecast';
+import { readersFor, type Reader } from '../store/reader';
 import type { Answer, Reading } from '../store/readings';
 import type { Kv } from '../store/store';
+import { visitRows } from '../time/slicing';
 import { createFileRows } from './file-rows';
 import {
   describeChange,
   describeSourceChange,
   GONE,
   holdsAlready,
+  isCarriedOut,
   needsItsKey,
   readsSource,
   resultOf,
@@ -19,12 +22,12 @@ import {
   SAME,
   type KeyChange,
 } from './operation';
-import type { KeyPlace, KeyPlan, Operation, PlanKind } from './plan';
-import { createPlaceReader } from './read-places';
+import { rewrites, type KeyPlace, type KeyPlan, type Operation, type PlanKind } from './plan';
+import { createPlaceReader, mayReadFast } from './read-places';
 import { rewriteAhead, rewriteOf, rewritten } from './rewrite';
 import { valueLine, type ValueLine } from './value-line';
 
-/** What reading one row has shown. No value outlives that moment. */
+/** What reading one row has shown. It keeps digests and one line, and never the values. */
 export type Finding = {
   /** `unknown` could not be read, or has a write pending. The run looks at it again. */
   verdict: 'changed' | 'same' | 'new' | 'skipped' | 'held-back' | 'unknown';
@@ -46,7 +49,7 @@ type RowToRead = { row: number; operation: Operation; fromFile?: KeyWrite };
 type Found = { finding: Finding; change?: KeyChange };
 
 /** Whether the key itself has to be read to tell what the row will do. */
-export function targetNeedsReading(operation: Operation): boolean {
+function targetNeedsReading(operation: Operation): boolean {
   const { action, value, expects, inDoubt } = operation;
   if (operation.isDoneIf !== undefined) return true;
   if (value?.from === 'itself') {
@@ -65,7 +68,7 @@ function heldAt({ record, pending }: Answer, isSubject: boolean): KeyRecord | nu
   return pending.why === 'unsure' && isSubject ? (pending.written ?? record) : pending.written;
 }
 
-/** What is expected already may be lighter than what was found, and says the same. */
+/** Keeps the version that the plan has if it agrees with what was found, to save a new digest. */
 function expecting(known: Version | null, found: KeyRecord | null): Version | null {
   const isKnown = known && wasRead(known) && !known.fast && matches(known, found);
   return isKnown ? known : found && toVersion(found);
@@ -106,7 +109,7 @@ function judge(
     finding: { verdict: 'held-back', reason, line },
     change,
   });
-  // A source that gives no value is a condition, which no fresh review may lift.
+  // A source that gives no value is a condition of the row, so the preview must not renew it.
   const isCondition = operation.value?.from !== 'source';
   if (
     (plan.wasCompared || isCondition) &&
@@ -171,4 +174,72 @@ export function createRowReader(kv: Kv, plan: KeyPlan, rows: readonly number[], 
   }
 
   return { read, readers: places.readers, close: fileRows.close };
+}
+
+// Which rows a preview reads, through which reader, and whether it must ask first.
+
+/** Reading goes ahead unasked below both. The second holds for an account not known to be paid. */
+const ASK_ABOVE = { seconds: 60, reads: 10_000 };
+
+export type RowsToRead = { rows: number[]; reader: Reader; forecast: Forecast; isCostly: boolean };
+
+type Options = {
+  wasRead: (row: number) => boolean;
+  skipExisting: boolean;
+  isPaid: boolean;
+  /** The reader that the user has asked for, if they have. */
+  chosen: Reader | undefined;
+};
+
+function readerFor(kv: Kv, plan: KeyPlan, reads: number, chosen: Reader | undefined): Reader {
+  if (!mayReadFast(kv, plan)) return 'exact';
+  // A byte-order mark hides no match, and the run reads exactly whatever it rewrites.
+  return rewrites(plan) ? 'fast' : (chosen ?? readersFor(reads).at(-1)!);
+}
+
+/**
+ * The rows that only a read can tell about. Where it is cheap, also new keys, to show their values.
+ */
+export async function findRowsToRead(kv: Kv, plan: KeyPlan, options: Options): Promise<RowsToRead> {
+  const needed = { rows: [] as number[], reads: 0 };
+  const extra = { rows: [] as number[], reads: 0 };
+  const isFew = (reads: number) => readersFor(reads).length === 1;
+
+  await visitRows(plan.size, kv, (row) => {
+    const operation = options.wasRead(row) ? null : plan.operation(row);
+    if (!operation || !isCarriedOut(operation)) return true;
+    const { action, expects, inDoubt } = operation;
+    if (options.skipExisting && action === 'put' && expects && !inDoubt) return true;
+    const isNeeded = targetNeedsReading(operation);
+    const reads = Number(isNeeded || !!plan.wasCompared) + Number(readsSource(operation));
+    if (isNeeded || (action === 'put' && reads > 0 && isFew(extra.reads))) {
+      const list = isNeeded ? needed : extra;
+      list.rows.push(row);
+      list.reads += reads;
+    }
+    return true;
+  });
+
+  function weigh(rows: number[], reads: number): RowsToRead {
+    const reader = readerFor(kv, plan, reads, options.chosen);
+    const once = readingCost(reads, reader);
+    // The run reads each key again. How many a rewrite will touch is not known yet.
+    const cost = forecast(rewrites(plan) ? once : addCosts(once, once), plan.namespace);
+    const spendsQuota = !options.isPaid && reads > ASK_ABOVE.reads;
+    return {
+      rows,
+      reader,
+      forecast: cost,
+      isCostly: cost.seconds > ASK_ABOVE.seconds || spendsQuota,
+    };
+  }
+
+  const reads = needed.reads + extra.reads;
+  const all =
+    isFew(reads) &&
+    weigh(
+      [...needed.rows, ...extra.rows].sort((a, b) => a - b),
+      reads,
+    );
+  return all && !all.isCostly ? all : weigh(needed.rows, needed.reads);
 }

@@ -111,7 +111,9 @@ export function rewriteSkip(operation: Operation, held: Version | null): string 
   return changesNothing(result) ? (result.problem ?? SAME) : null;
 }
 
-/** Whether writing `result` would change nothing. A TTL always does, as it counts from the write. */
+/**
+ * Whether writing `result` would change nothing. A TTL always does, as it counts from the write.
+ */
 export const holdsAlready = (found: KeyRecord | null, result: KeyWrite | null) =>
   result?.ttl === undefined && matches(result && { ...result, sent: found?.sent }, found);
 

@@ -20,7 +20,9 @@ export type KeyPlace = {
   anyVersion?: boolean;
   /** Cloudflare could not say whether the key exists. A preview reads it. */
   inDoubt?: boolean;
-  /** What a listing shows of it now, where `expects` is older. It spares the key a read of its own. */
+  /**
+   * What a listing shows of it now, where `expects` is older. It spares the key a read of its own.
+   */
   listed?: Version | null;
   /** Where `expects` is a pending write of the app's own: what Cloudflare answered instead. */
   answered?: KeyRecord | null;
@@ -132,7 +134,9 @@ export type KeyPlan = PlanBase & {
   invalid: readonly InvalidRow[];
   /** An import of all its file's rows, so that a key which it lacks is not in the file. */
   isWholeFile?: boolean;
-  /** It is `imported`, and then the deletes of those keys of `scope` that the file does not name. */
+  /**
+   * It is `imported`, and then the deletes of those keys of `scope` that the file does not name.
+   */
   mirrors?: { scope: NameScope; imported: KeyPlan };
   /** Set where the user may choose to skip keys that exist, to the choice that is made at first. */
   skipsExisting?: boolean;

@@ -12,7 +12,7 @@ import type { Kv } from '../store/store';
 import { sleep } from '../time/clock';
 import type { RunOptions } from './executor/run';
 import { findRows } from './find-rows';
-import { createRowReader, MAX_ROWS_WITH_A_LINE, type Finding } from './findings';
+import { createRowReader, findRowsToRead, MAX_ROWS_WITH_A_LINE, type Finding } from './findings';
 import { JOURNAL_WEIGHT_PER_KEY, MAX_JOURNAL_WEIGHT } from './journal';
 import type { KeyChange } from './operation';
 import { rewrites, type KeyPlan, type Operation } from './plan';
@@ -29,7 +29,6 @@ import {
   type PreviewTally,
   type Reviewed,
 } from './reviewed-rows';
-import { findRowsToRead } from './rows-to-read';
 import type { ValueLine } from './value-line';
 
 /** Bulk reads are small and nothing waits on them, so more go at once than in a run. */
@@ -177,7 +176,8 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: 
     state.reading = ref(job);
     void job.rested().then(() => {
       if (job.state.error?.kind !== 'inexact' || lifetime.signal.aborted) return;
-      // What came through the fast reader cannot be trusted. Exact reading may have to be asked for.
+      // What came through the fast reader cannot be trusted. Exact reading may have to be asked
+      // for.
       findings.clear();
       [agreed, state.reader] = [undefined, null];
       recount();
@@ -285,7 +285,10 @@ export function openPreview(kv: Kv, plan: KeyPlan, { isPaid = false, earlier }: 
       startReading();
     },
 
-    /** What is not read by now is replaced unseen, and kept for Undo only if the run reads it anyway. */
+    /**
+     * What is not read by now is replaced unseen, and kept for Undo only if the run reads it
+     * anyway.
+     */
     goOnWithoutReading(): void {
       state.reading?.stop();
       state.asking = null;

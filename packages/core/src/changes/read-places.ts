@@ -4,7 +4,7 @@ import type { Answer, Reading } from '../store/readings';
 import type { Kv } from '../store/store';
 import { rewrites, type KeyPlace, type KeyPlan } from './plan';
 
-/** A screen may be showing one of so few keys. A larger reading would only cost it time. */
+/** A reading of up to this many keys updates the screens. A larger one would slow them down. */
 const MAX_KEYS_PASSED_ON = 100;
 
 export const mayReadFast = ({ store }: Kv, { namespace, source }: KeyPlan) =>

@@ -113,7 +113,9 @@ export function groupOf(operation: Operation, finding: Finding | undefined): Gro
 export const isOptional = (operation: Operation) =>
   isCarriedOut(operation) || operation.skip === LEFT_OUT;
 
-/** How the ticks stand among many rows of a preview. `leftOut` has a 1 for each that lacks its tick. */
+/**
+ * How the ticks stand among many rows of a preview. `leftOut` has a 1 for each that lacks its tick.
+ */
 export function createTickCounter(leftOut: Uint8Array, operationAt: (row: number) => Operation) {
   function nameOf(row: number): string | null {
     const operation = operationAt(row);

@@ -110,7 +110,9 @@ export async function tallyPlan(
   const [targets, sources, free] = [0, 1, 2].map(() => createKeysByPage(kv)) as [Keys, Keys, Keys];
   const drops = new Map<string, number>();
   const added = { keys: 0, bytes: 0 };
-  /** The requests that write are as many as the chunks, and rows that are read go in smaller ones. */
+  /**
+   * The requests that write are as many as the chunks, and rows that are read go in smaller ones.
+   */
   const steps = { read: 0, unread: 0 };
   let [keys, writes, deletes, atRisk, carriesValues] = [0, 0, 0, 0, false];
 
@@ -141,7 +143,12 @@ export async function tallyPlan(
   const requestsToWrite = (reader: Reader) =>
     Math.ceil(steps.read / BATCH_KEYS[reader]) + Math.ceil(steps.unread / MAX_CHUNK_KEYS);
   return {
-    ...{ keys, writes, deletes, atRisk, drops, carriesValues },
+    keys,
+    writes,
+    deletes,
+    atRisk,
+    drops,
+    carriesValues,
     readers: readersFor(targets.count() + sources.count()),
     problem: instantProblem(kv, plan, added),
     forecast(reader) {

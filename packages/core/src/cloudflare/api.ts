@@ -46,7 +46,10 @@ export type ApiRequest = CallOptions &
     once?: boolean;
     /** A refusal concerns this call alone, and says nothing of the account's access. */
     optional?: boolean;
-    /** The permission beyond KV that it needs. Its refusal, throttling or silence affects no other call. */
+    /**
+     * The permission beyond KV that it needs. Its refusal, throttling or silence affects no other
+     * call.
+     */
     extra?: Extra;
   };
 

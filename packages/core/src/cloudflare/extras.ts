@@ -48,7 +48,9 @@ function openQueryReply(reply: HttpReply, body: unknown): Reply {
   throw queryError(reply.status, said.filter((it) => typeof it === 'string').join(' '));
 }
 
-/** A query's `result` is its data. What stops a query before it runs comes in the usual envelope. */
+/**
+ * A query's `result` is its data. What stops a query before it runs comes in the usual envelope.
+ */
 export function openExtraReply(reply: HttpReply, path: string): Reply {
   const body = path === GRAPHQL_PATH ? parseJsonBody(reply) : undefined;
   if (field(body, 'data') !== undefined) return openQueryReply(reply, body);

@@ -93,7 +93,10 @@ export const MANAGE_GRANTS_URL = `${DASHBOARD}/?to=/profile/access-management/au
 
 type Permissions = { write: boolean; extras?: readonly Extra[] };
 
-/** Cloudflare's form for a new user token, filled in with the least that the app needs, and `extras`. */
+/**
+ * Cloudflare's form for a new user token, filled in with the least that the app needs, and
+ * `extras`.
+ */
 export function tokenFormUrl({ write, extras = [] }: Permissions): string {
   const permissionGroupKeys = JSON.stringify([
     { key: 'workers_kv_storage', type: write ? 'edit' : 'read' },

@@ -12,7 +12,9 @@ export const DEFAULT_BUDGET = [USER_WINDOW, ADDRESS_WINDOW];
 
 /** Calls left, by Cloudflare's own count, at which taps and background work stop. */
 const FLOOR = { tap: 50, background: 75 };
-/** With so few left above its floor, background work spreads them over the time to the reset. */
+/**
+ * Once only this many calls are left above its floor, background work spreads them until the reset.
+ */
 const SCARCE_CALLS = 150;
 /** As many as a run has in flight. */
 const CALLS_AT_ONCE = 8;
@@ -35,8 +37,8 @@ const staggered = ({ calls, ms }: Limit, spread: number, steps: number): Limit[]
   }));
 
 /**
- * Nobody may use up a window at its start. Taps can then take what background work has yet to be
- * given, and past that they wait seconds, where they would wait for the window to end.
+ * The last calls of a window are released in steps. If they could all be spent at its start, a tap
+ * would have to wait minutes for the window to end. This way it waits seconds.
  */
 const limitsOf = (budget: readonly RateWindow[]): Record<Priority, Limit[]> => ({
   tap: budget.flatMap((window) => staggered(window, window.reserve, 50)),
@@ -71,7 +73,7 @@ export function createPacer(
 
   function nextSlot(priority: Priority, wanted = 1): number {
     const freedAt = limits[priority].map(({ calls, ms }) => {
-      // A limit that lasts only a moment is passed through with short pauses.
+      // A limit of a second or less causes only short pauses, so it needs room for just one call.
       const oldest = sentAt.at((wanted < calls && ms > NOTICEABLE_MS ? wanted - 1 : 0) - calls);
       return oldest === undefined ? 0 : oldest + ms;
     });

@@ -56,7 +56,7 @@ export function createListingSorter() {
 
     add(name: string, source: Listed, target: Listed): void {
       const finding: Finding = { name, source, target };
-      // The app's memory of a copy is no proof of that copy, so nothing of it is passed on.
+      // An entry in doubt comes from the app's own write, which proves nothing, so the key is read.
       if (source?.inDoubt ?? target?.inDoubt) inDoubt.push({ name, source: {}, target: {} });
       else if (!source || !target) findings.set(source ? 'onlyInSource' : 'onlyInTarget', finding);
       else {

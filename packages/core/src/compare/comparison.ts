@@ -67,8 +67,14 @@ export function startComparison(kv: Kv, sides: Sides, scope: NameScope) {
   const job = startJob<ComparisonProgress>(kv, {
     long: true,
     progress: {
-      ...{ listed: 0, counts: null, toRead: 0, read: 0 },
-      ...{ readers: [], reader: null, startedAt: kv.clock.now(), hasLaterWrites: false },
+      listed: 0,
+      counts: null,
+      toRead: 0,
+      read: 0,
+      readers: [],
+      reader: null,
+      startedAt: kv.clock.now(),
+      hasLaterWrites: false,
     },
     async work({ kv: paced }, { progress }) {
       if (!progress.counts) {
@@ -165,7 +171,10 @@ export function startComparison(kv: Kv, sides: Sides, scope: NameScope) {
       return { source: inSource, target: inTarget } as KeyPair;
     },
 
-    /** Keys that are unknown, written or not yet read are left alone, as are those that `isChosen` refuses. */
+    /**
+     * Keys that are unknown, written or not yet read are left alone, as are those that `isChosen`
+     * refuses.
+     */
     async planSync(
       through: Kv,
       { deleteExtras, isChosen }: { deleteExtras: boolean; isChosen?: (name: string) => boolean },

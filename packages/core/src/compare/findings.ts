@@ -44,7 +44,7 @@ export function differingAspects(source: Version, target: Version): Aspect[] {
 
 export type Findings = ReturnType<typeof createFindings>;
 
-/** Each name under one verdict. No value outlives the moment in which it is compared. */
+/** Each name under one verdict. Values are not kept once they have been compared. */
 export function createFindings() {
   const groups = Object.fromEntries(VERDICTS.map((verdict) => [verdict, new Map()])) as Record<
     Verdict,

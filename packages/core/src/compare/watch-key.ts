@@ -37,7 +37,7 @@ export type WatchState = {
   until: number;
   /** What Cloudflare bills. */
   reads: number;
-  /** The newest comes first, and the oldest give way. */
+  /** The newest comes first, and the oldest are dropped. */
   changes: readonly WatchedChange[];
   /** All that were seen. */
   count: number;

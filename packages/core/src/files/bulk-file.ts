@@ -30,7 +30,9 @@ export type OnBytesRead = (count: number) => void;
 /** What the user has said about a file. Whatever is left out must be plain from the file itself. */
 export type FileChoices = {
   encoding?: Encoding;
-  /** A workbook's sheet, or the field of a JSON object that holds the keys: `null` for all of it. */
+  /**
+   * A workbook's sheet, or the field of a JSON object that holds the keys: `null` for all of it.
+   */
   part?: string | null;
   separator?: Separator;
   /** This row and those above it hold no keys. With 0, all do. */

@@ -83,7 +83,9 @@ export function createDateReader(order: DateOrder | undefined) {
       const seconds = start.getTime() / 1000 + (time ? secondsIntoDay(time) : 0);
       return start.getUTCMonth() === month - 1 && seconds >= 0 ? seconds : NOT_A_DATE;
     },
-    /** A date that was read and depends on the order. Without an order, its reading is worthless. */
+    /**
+     * A date that was read and depends on the order. Without an order, its reading is worthless.
+     */
     ambiguousDate: () => ambiguous,
     /** The one order that fits the dates read so far, if they show it. */
     settledOrder: () => (shownOrders.size === 1 ? [...shownOrders][0] : undefined),

@@ -29,7 +29,9 @@ import { HEADER_DEPTH } from './tables/find-layout';
 const EXAMPLES = 3;
 
 export type FileOutline = Pick<Source, 'format' | 'parts' | 'doubt' | 'hasOnlyNames'> & {
-  /** The file's own, and a guess for the rest. Records that are plainly wrangler's have no columns. */
+  /**
+   * The file's own, and a guess for the rest. Records that are plainly wrangler's have no columns.
+   */
   choices: FileChoices;
   /** The rows of a table that could be its header. */
   topRows: { row: number; texts: string[] }[];

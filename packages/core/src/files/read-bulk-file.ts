@@ -69,7 +69,9 @@ export async function* readBulkFile(
   const addNote = createNoter(source.note);
   let lastRow = 0;
 
-  /** From a date that needs an order on, it gives no rows, and only looks for dates that show one. */
+  /**
+   * From a date that needs an order on, it gives no rows, and only looks for dates that show one.
+   */
   async function* pass(order: DateOrder | undefined): AsyncGenerator<BulkRow[], DateReader> {
     const dates = createDateReader(order);
     const given = lastRow;

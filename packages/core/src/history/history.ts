@@ -82,7 +82,10 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
 
   vault.onChangeElsewhere((name) => void (isHead(name) && readHead(name)));
 
-  /** One entry a key, as the run's journal had them. With `key`, only that one's. An abort cuts it short. */
+  /**
+   * One entry a key, as the run's journal had them. With `key`, only that one's. An abort cuts it
+   * short.
+   */
   async function readEntries(change: KeptChange, key?: KeyAddress, signal?: AbortSignal) {
     const entries = new Map<string, KeptEntry>();
     let isWhole = true;
@@ -101,8 +104,12 @@ export function createHistory<Summary>({ vault, clock, writer, whenGone, onCutOf
         // Writing over its own write, a run must not lose what was there first.
         const { before } = earlier && matches(earlier.after, stored.before) ? earlier : stored;
         entries.set(id, {
-          ...{ ...stored, before, namespace: piece.namespace },
-          ...{ changeId: change.id, at: note.at, isUnsure: unsure.has(position) },
+          ...stored,
+          before,
+          namespace: piece.namespace,
+          changeId: change.id,
+          at: note.at,
+          isUnsure: unsure.has(position),
         });
       });
     }

@@ -148,7 +148,10 @@ export async function planFinish(kv: Kv, unfinished: Unfinished): Promise<KeyPla
     const mayExist = now.expects !== null || !!now.inDoubt;
     const expected = stored.inDoubt ? (now.expects ?? stored.expects) : stored.expects;
     return {
-      ...{ action, namespace, name, needs },
+      action,
+      namespace,
+      name,
+      needs,
       expects: entry ? entry.before : expected,
       listed: asListed(now, stored),
       inDoubt: mayExist,
@@ -175,7 +178,12 @@ export async function planFinish(kv: Kv, unfinished: Unfinished): Promise<KeyPla
     operations.push(toOperation(rows[row]!, row));
   });
   return definePlan(kv, {
-    ...{ kind, namespace, source, file, finishBy, ...listed(operations) },
+    kind,
+    namespace,
+    source,
+    file,
+    finishBy,
+    ...listed(operations),
     typedConfirmation: typedConfirmation && namespace.title,
     bulk: true,
     wasCompared: true,

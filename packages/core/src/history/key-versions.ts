@@ -1,4 +1,5 @@
-// One key's History: the records that the app wrote or replaced there, and the plan that restores one.
+// One key's History: the records that the app wrote or replaced there, and the plan that restores
+// one.
 
 import type { JournalEntry } from '../changes/journal';
 import type { KeyPlan } from '../changes/plan';

@@ -53,8 +53,15 @@ function toPiece(changes: Replacement[], whole: boolean, now: number) {
   });
   const text = JSON.stringify({ namespace, entries } satisfies Piece);
   const note: PieceNote = {
-    ...{ namespaceId: namespace.id, at: now, first, last },
-    ...{ size: entries.length, bytes: text.length, unsure: [], unwritten: [], erased: [] },
+    namespaceId: namespace.id,
+    at: now,
+    first,
+    last,
+    size: entries.length,
+    bytes: text.length,
+    unsure: [],
+    unwritten: [],
+    erased: [],
   };
   return { text, note, entries };
 }
@@ -188,9 +195,15 @@ export function createRecorder<Summary>(
     const { account, source } = run.plan;
     isBlank = false;
     void storage.put({
-      ...{ id, writer, summary: summarize(run), at: clock.now() },
+      id,
+      writer,
+      summary: summarize(run),
+      at: clock.now(),
       accountIds: [...new Set([account.id, source?.account.id ?? account.id])],
-      ...{ standing: 'open', undone: false, pieces: [], plan: null },
+      standing: 'open',
+      undone: false,
+      pieces: [],
+      plan: null,
     });
   }
 

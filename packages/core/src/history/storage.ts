@@ -9,7 +9,7 @@ import type { Clock } from '../time/clock';
 import { accountTag, type Vault } from '../vault/vault';
 import type { PlanNote } from './kept-plan';
 
-/** Past any of these, the oldest changes give way. */
+/** Past any of these limits, the oldest changes are removed. */
 export const HISTORY_LIMITS = { days: 30, changes: 500, bytes: 200 * 1024 * 1024 };
 
 /** About how much text goes into one piece, so that none holds the screen up. */

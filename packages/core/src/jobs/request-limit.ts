@@ -4,9 +4,11 @@ import { isKind, isPassingFault, type KvError } from '../model/kv-error';
 import { waitFor } from '../time/clock';
 
 export const REQUESTS_AT_ONCE = 8;
-/** After a sign of strain, this many successes earn one more request at a time. */
+/**
+ * After a 429 or a server error, each run of this many successes allows one more request at once.
+ */
 const SUCCESSES_PER_REQUEST = 10;
-/** With this many in a row, for this long, going on would only fail key after key. */
+/** A job stops after this many faults in a row over this long, rather than fail key after key. */
 const MAX_FAULTS = { inARow: 24, ms: 120_000 };
 
 type Options = {
@@ -16,7 +18,7 @@ type Options = {
   giveUp: (error: KvError) => void;
 };
 
-/** Admits a job's requests: none while paused, and one at a time after a sign of strain. */
+/** Admits a job's requests: none while it is paused, and one at a time after a 429 or a fault. */
 export function createRequestLimit(
   { status, clock }: Api,
   signal: AbortSignal,
@@ -52,7 +54,7 @@ export function createRequestLimit(
       successes = 0;
     } else {
       successes++;
-      // The look before each new try may pass while every write fails.
+      // Reads may succeed while every write fails, so a read does not end a run of failed writes.
       if (isWrite || !faultIsInWrites) {
         faultsInARow = 0;
         faultIsInWrites = false;

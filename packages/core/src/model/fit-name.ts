@@ -1,7 +1,8 @@
-// A name that does not fit loses the parts that its neighbours share, and never what tells it apart.
+// A name that does not fit loses the parts that its neighbours share, and never what tells it
+// apart.
 
 /**
- * Where a name parts from its neighbours. They all share its first `stem` characters. At each of
+ * Where a name differs from its neighbours. They all share its first `stem` characters. At each of
  * the `forks`, in rising order, some that were the same so far go another way.
  */
 export type NameForks = { stem: number; forks: readonly number[] };
@@ -27,7 +28,7 @@ function leadOf(name: string, fork: number): number {
 
 /** The name in `room` characters, or as near to that as keeps it apart from its neighbours. */
 export function fitName(name: string, { stem, forks }: NameForks, room: number): FittedName {
-  // Shared stretches go whole, so that the rows that lose one stay in line.
+  // A shared stretch is cut out whole, so that the rows that lose it stay aligned.
   const cuts = [{ from: 0, to: Math.max(stem, leadOf(name, forks[0] ?? 0)) }];
   for (let at = 1; at < forks.length; at++) {
     cuts.push({ from: forks[at - 1]! + CONTEXT, to: leadOf(name, forks[at]!) });

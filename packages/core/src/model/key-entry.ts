@@ -5,7 +5,9 @@ export type KeyEntry = {
   expiration: number | null;
   /** Compact JSON text, never parsed and written again: that would round long integers. */
   metadata: string | null;
-  /** In a screen's listing: the app has just done this to the key, and Cloudflare shows otherwise. */
+  /**
+   * In a screen's listing: the app has just done this to the key, and Cloudflare shows otherwise.
+   */
   pending?: 'written' | 'deleted';
 };
 

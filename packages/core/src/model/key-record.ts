@@ -53,7 +53,9 @@ export type KeyWrite = KeyRecord & { ttl?: number };
 const CLOCK_SLACK_SECONDS = 5;
 const TO_THE_SECOND = { slack: 0 };
 
-/** The record that a write leaves behind. It was applied between two times by the server's clock. */
+/**
+ * The record that a write leaves behind. It was applied between two times by the server's clock.
+ */
 export function asWritten(write: KeyWrite, earliest: number, latest: number): KeyRecord {
   const { name, value, base64, metadata, expiration, ttl } = write;
   if (ttl === undefined) return { name, value, base64, metadata, expiration, sent: TO_THE_SECOND };

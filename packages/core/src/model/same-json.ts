@@ -15,7 +15,9 @@ function canonical(json: string): string {
   return JSON.stringify(JSON.parse(quoted), withSortedFields);
 }
 
-/** Whether two JSON texts mean the same. Field order and spelling do not count; every digit does. */
+/**
+ * Whether two JSON texts mean the same. Field order and spelling do not count; every digit does.
+ */
 export const sameJson = (a: string | null, b: string | null): boolean =>
   a === b || (a !== null && b !== null && canonical(a) === canonical(b));
 

@@ -29,7 +29,9 @@ export type KeyMatcher = {
   collect(entries: readonly KeyEntry[], start: number, hits: KeyEntry[]): number;
 };
 
-/** Every name gets the `quick` test. One that passes must then pass the `slow` one, if there is one. */
+/**
+ * Every name gets the `quick` test. One that passes must then pass the `slow` one, if there is one.
+ */
 type NameTests = { quick: string | RegExp; slow?: RE2JS };
 
 const NAMES_PER_STEP = 4096;

@@ -28,7 +28,9 @@ export function createDepartures(identities: () => readonly Identity[]) {
       }
     },
 
-    /** Call it only when a sign-in has left: a refresh or a refusal must never end anyone's work. */
+    /**
+     * Call it only when a sign-in has left: a refresh or a refusal must never end anyone's work.
+     */
     announce(): void {
       const gone = [...seen].filter(([id]) => !identities().some((it) => reachesAccount(it, id)));
       if (gone.length === 0) return;

@@ -20,7 +20,9 @@ export type Membership = {
   namespaces: readonly Namespace[] | null;
   /** The namespaces that an earlier start knew here. They serve until the listing comes. */
   remembered: readonly Namespace[];
-  /** `remembered` is known only from an earlier start. `checking` waits for its first write check. */
+  /**
+   * `remembered` is known only from an earlier start. `checking` waits for its first write check.
+   */
   stage: 'remembered' | 'named' | 'checking' | 'checked';
   /** Why the last load failed. What was loaded before it stays. */
   error: KvError | null;
@@ -63,7 +65,7 @@ const unloadedMembership = (account: Account): Membership => ({
 /** What it takes to reach a namespace before anything has been listed. It holds no secret. */
 export type Shortcut = { namespace: Namespace; credentialId: string; mayWrite: boolean };
 
-/** Takes an earlier start's word for an account, until Cloudflare has answered for it. */
+/** Uses what an earlier start of the app knew of an account, until Cloudflare has answered. */
 export function addShortcut(
   { login, memberships }: Identity,
   { namespace, mayWrite }: Shortcut,

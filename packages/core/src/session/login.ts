@@ -21,7 +21,10 @@ export function withGrant(credential: Credential, grant: Grant): Credential {
   };
 }
 
-/** One credential in use: keeps it fresh, and tells "signed out" from "not allowed" and "not from here". */
+/**
+ * One credential in use: keeps it fresh, and tells "signed out" from "not allowed" and "not from
+ * here".
+ */
 export function createLogin(
   connection: Connection,
   store: CredentialStore,
@@ -117,7 +120,9 @@ export function createLogin(
     /** Cloudflare's refusal of this device's IP address, until a call gets past it. */
     wrongAddress: () => wrongAddress,
 
-    /** Asks after a token that Cloudflare had ended, since a disabled one can be enabled again. */
+    /**
+     * Checks again a token that Cloudflare had refused, since a disabled one can be enabled again.
+     */
     async revive(): Promise<void> {
       if (alive || forgotten || credential.kind !== 'token') return;
       const asDead: Send = (request) =>

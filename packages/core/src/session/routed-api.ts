@@ -120,7 +120,7 @@ export function createRoutedApi(
   };
 }
 
-/** A grant says what it may do. A token has to be tried. */
+/** An OAuth grant lists its permissions, but a token has to be tried. */
 function mayHave({ login }: Identity, extra: Extra): boolean {
   const { kind, scopes } = login.credential();
   return kind === 'token' || extrasIn(scopes).includes(extra);
@@ -131,7 +131,9 @@ function mayHave({ login }: Identity, extra: Extra): boolean {
  * the account's strongest. Nothing is concluded about a sign-in from the answer.
  */
 function createExtraRoutes(identities: () => readonly Identity[]) {
-  /** What each sign-in has last been seen to serve, so that 300 calls are not each refused first. */
+  /**
+   * What each sign-in has last been seen to serve, so that 300 calls are not each refused first.
+   */
   const served = new WeakMap<Identity, Set<string>>();
 
   return async function send(accountId: string, extra: Extra, request: ApiRequest): Promise<Reply> {

@@ -196,7 +196,9 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
       await add(withGrant(blankCredential('oauth'), grant), given);
     },
 
-    /** `revoked` is false where access is left to withdraw at Cloudflare, as a token's always is. */
+    /**
+     * `revoked` is false where access is left to withdraw at Cloudflare, as a token's always is.
+     */
     async signOut(id: string): Promise<{ revoked: boolean }> {
       const identity = findIdentity(id);
       if (!identity) return { revoked: false };

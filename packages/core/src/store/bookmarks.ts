@@ -2,7 +2,7 @@ import { compareKeys, type KeyEntry, type KeyPage, type ListPage } from '../mode
 import { isKind } from '../model/kv-error';
 import { createPager } from './list-scope';
 
-/** The way back to one page of a listing. It holds the names from `first` to the next page's. */
+/** The cursor that lists one page again. It holds the names from `first` to the next page's. */
 export type Bookmark = { walk: Walk; first: string; cursor: string | null };
 
 /** `reached` is the last name listed, or `null` once the listing has ended. */

@@ -98,7 +98,9 @@ export function createBulkTexts(kv: Kv, namespace: Namespace) {
     return download?.bytes ? decodeUtf8(download.bytes) : undefined;
   }
 
-  /** `false` says nothing either way: the key changed, or could not be read. */
+  /**
+   * Whether a single read confirms the text. It is `false` if the key changed or could not be read.
+   */
   async function passes({ name, text }: TextSlot): Promise<boolean> {
     const stored = await storedText(name);
     if (stored === text?.text) return true;

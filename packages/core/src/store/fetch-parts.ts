@@ -24,7 +24,9 @@ export type FetchOptions = {
   purpose: 'write' | 'show' | 'check';
   maxBytes?: number;
   onProgress?: (received: number) => void;
-  /** Its job starts over with the exact reader on `inexact`, in batches that suit that one. */
+  /**
+   * Throw `inexact` if bulk reads fail, so that the job can start over in smaller, exact batches.
+   */
   startsOver?: boolean;
 };
 
@@ -66,7 +68,7 @@ type Hold = (bytes: number) => boolean;
 
 type Guide = { hold: Hold; areLate(keys: Parts[]): Parts[] };
 
-/** The next key may still fare better after such a failure. Any other is thrown. */
+/** Notes a failure that concerns only this key, and throws any that would fail the others too. */
 const keepingError = (parts: Parts) => (error: unknown) => {
   if (!isPassingFault(error) && !isKind(error, 'invalid', 'rejected', 'too-large')) throw error;
   parts.error = toKvError(error);
@@ -81,7 +83,10 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
   const byPage = (keys: Parts[]) =>
     groupByPage(kv.store.bookmarks(namespace), keys, ({ name }) => name);
 
-  /** Listings give no sizes, so a value past its share is abandoned, and read again by itself. */
+  /**
+   * Listings give no sizes. A value that is too large to hold beside the others is read again
+   * alone.
+   */
   async function download(keys: Parts[], hold: Hold): Promise<void> {
     const oversized: Parts[] = [];
     const through = (queue: Parts[], atOnce: number, most: number) =>
@@ -119,7 +124,7 @@ export function createPartsFetcher(kv: Kv, namespace: Namespace, options: FetchO
     });
   }
 
-  /** In one round trip. */
+  /** Asks for all the parts of one key at once, so that it takes one round trip. */
   async function fetchOne(parts: Parts, hold: Hold): Promise<void> {
     const { name, hint } = parts;
     const isSmall = ((hint && sizeOf(hint)) ?? 0) <= MAX_TWICE_BYTES;

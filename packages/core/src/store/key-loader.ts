@@ -74,7 +74,7 @@ export function rowReader(rows: Iterator<TreeRow>): (limit: number) => TreeRow[]
   };
 }
 
-/** A cursor cannot skip, so a branch's own walk reads again what is loaded. This much may be. */
+/** A cursor cannot skip, so listing a branch fetches its loaded keys again, up to this many. */
 const MAX_KEYS_TO_LIST_AGAIN = 5 * PAGE_SIZE;
 
 /** After a larger run, the keys that Cloudflare does not list yet show at the next Refresh. */
@@ -83,7 +83,7 @@ const MAX_UNLISTED_SHOWN = PAGE_SIZE;
 /** Fills an index a page at a time, and marks the keys on which the app knows better, or might. */
 export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   const index = createKeyIndex();
-  /** Every name whose entry is pending, and those of them that nobody has been told of. */
+  /** Every name whose entry is pending. `newlyMarked` has those that are yet to be checked. */
   const marked = new Set<string>();
   const newlyMarked = new Set<string>();
   /** No loaded key expires before this. */

@@ -86,7 +86,7 @@ export function chainOf(index: KeyIndex, scope: NameScope, segment: string): Cha
   return { segments, separators: places.map(separatorAt), firstName };
 }
 
-/** Where a loaded name parts from the others that share its first `stem` characters. */
+/** Where a loaded name differs from the others that share its first `stem` characters. */
 export function forksOf(index: KeyIndex, name: string, stem: number): NameForks {
   const entries = index.entries();
   const forks: number[] = [];

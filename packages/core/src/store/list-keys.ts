@@ -27,13 +27,18 @@ export async function waitForLag(kv: Kv, ms: number, until: number): Promise<voi
   await sleep(kv.clock, ms, kv.signal).finally(() => kv.onLagWait?.(null));
 }
 
-/** A huge run outgrows what is remembered of it. Its minute is then waited out, not guessed at. */
+/**
+ * A huge run makes more writes than are remembered, so other work waits until they have all shown.
+ */
 export function waitOutForgotten(kv: Kv, namespace: Namespace, except?: Writer): Promise<void> {
   const until = kv.store.pending.forgottenUntil(namespace.id, except);
   return waitForLag(kv, until - kv.clock.now(), until);
 }
 
-/** A scope's keys, sorted, a page at a time, with those that the app wrote too recently to be listed. */
+/**
+ * A scope's keys, sorted, a page at a time, with those that the app wrote too recently to be
+ * listed.
+ */
 export async function* listKeyPages(
   kv: Kv,
   namespace: Namespace,

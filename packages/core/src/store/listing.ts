@@ -19,7 +19,7 @@ export const MANY_LIST_CALLS = 50;
 const PUBLISH_EVERY_MS = 250;
 /** A run that adds more keys than this has the listing start over, rather than fill the memory. */
 const MAX_KEYS_FROM_WRITES = 100_000;
-/** Each is a read that nobody asked for. Further names stay marked until the next Refresh. */
+/** Each check is a read that nobody asked for, so any further names stay marked until Refresh. */
 const MAX_OVERDUE_CHECKED = 1000;
 
 type ListingSources = {
@@ -131,7 +131,7 @@ export function createListing(sources: ListingSources) {
     }
   }
 
-  /** The listing may have shown a rollback, so time alone takes no mark away. */
+  /** Only a read removes a pending mark, since the listing may have shown someone's rollback. */
   function checkWritten(entries: KeyEntry[]): void {
     const due = entries
       .filter(({ name }) => !checked.has(name))
@@ -174,7 +174,9 @@ export function createListing(sources: ListingSources) {
     /** Drops every key, to free their memory. */
     clear: () => restart(),
 
-    /** Lets time pass, without listing: expired keys go, and marks whose minute is over are read. */
+    /**
+     * Drops expired keys, and reads those that are still marked after their minute. It never lists.
+     */
     catchUp(serverNow: number): void {
       if (loader.dropExpired(serverNow)) publish();
       const overdue = loader.overdue();

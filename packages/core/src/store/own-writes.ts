@@ -45,11 +45,15 @@ export function entryForPlan(listed: KeyEntry, own?: OwnWrite & { lost: boolean 
 export const isSameEntry = (a: KeyEntry | null, b: KeyEntry | null) =>
   a?.expiration === b?.expiration && a?.metadata === b?.metadata && a?.pending === b?.pending;
 
-/** Whether the write and what it replaced may look the same in a listing, but for their expiration. */
+/**
+ * Whether the write and what it replaced may look the same in a listing, but for their expiration.
+ */
 const mayDifferOnlyInExpiration = ({ after, replaced }: OwnWrite) =>
   after !== null && replaced !== null && matchesMetadata(after, replaced ?? {});
 
-/** What a listing should say of a key that has just been read. `own` is the app's last write of it. */
+/**
+ * What a listing should say of a key that has just been read. `own` is the app's last write of it.
+ */
 export function entryAfter(
   answer: Answer,
   listed: KeyEntry | null,

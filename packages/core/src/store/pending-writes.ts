@@ -6,13 +6,13 @@ import type { Clock } from '../time/clock';
 import { NO_LAG, weighAnswer, type Asked, type LagCheck } from './weigh-answer';
 
 export const PENDING_MS = 60_000;
-/** A listing that was late for one minute may be relied on for another. */
+/** A listing can be a minute late and is then used for a minute, so writes are kept for both. */
 const REMEMBER_MS = 2 * PENDING_MS + 15_000;
 /** Roughly bytes. Past it, the oldest writes are forgotten, and runs wait out their minute. */
 const MAX_WEIGHT = 48 * 1024 * 1024;
 const WEIGHT_PER_KEY = 200;
 
-/** The run that writes. It is known by its identity. */
+/** Stands for the run that writes. Only the object's identity matters. */
 export type Writer = object;
 
 /** `null` is no such key. `replaced` is left out where the key was not read first. */
@@ -83,7 +83,7 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
         else all.push(log);
       }
     }
-    // The longest log gives way, so that a bulk run never pushes out the user's last edit.
+    // The longest log is trimmed first, so that a bulk run never pushes out the user's last edit.
     while (weight > MAX_WEIGHT) {
       const [longest] = all
         .filter(({ batches: [oldest] }) => oldest && oldest.order < written)
@@ -118,8 +118,11 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
   function judge(history: Remembered[], answer: KeyRecord | null, asked: Asked): LagCheck {
     if (history.length === 0) return NO_LAG;
     const writes = history.map(({ write, batch: { lost, until } }) => ({
-      ...{ after: write.after, replaced: write.replaced },
-      ...{ lost, until, shownAt: shown.get(write) },
+      after: write.after,
+      replaced: write.replaced,
+      lost,
+      until,
+      shownAt: shown.get(write),
     }));
     const { isShown, ...lag } = weighAnswer(writes, answer, asked, serverNow());
     for (const { write } of isShown && !asked.settlesNothing ? history : [])
@@ -150,7 +153,9 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
       forgetOld();
     },
 
-    /** A read can outlast a pause of minutes, and is weighed against the writes of when it began. */
+    /**
+     * A read can outlast a pause of minutes, and is weighed against the writes of when it began.
+     */
     async during<T>(read: (askedAt: number) => Promise<T>): Promise<T> {
       const underWay = { askedAt: clock.now() };
       reads.add(underWay);

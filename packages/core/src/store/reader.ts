@@ -26,7 +26,9 @@ export const FAST_READER_LOSS = 'a text value may lose a leading byte-order mark
 
 const EXACT_WITHOUT_ASKING = 500;
 
-/** Where this gives two, the user chooses. If Cloudflare proves to keep the mark, change it here. */
+/**
+ * Where this gives two, the user chooses. If Cloudflare proves to keep the mark, change it here.
+ */
 export const readersFor = (reads: number): Reader[] =>
   reads <= EXACT_WITHOUT_ASKING ? ['exact'] : ['exact', 'fast'];
 

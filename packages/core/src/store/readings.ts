@@ -53,7 +53,7 @@ export const failed = (...error: ConstructorParameters<typeof KvError>): Reading
 const fromTextAndHint = (parts: Parts) =>
   parts.text ? joinText(parts, parts.text, { isComplete: false, listsAfresh: false }) : null;
 
-/** A text that was not used, since its download differed, does not make the record older. */
+/** When the record arrived. A bulk read's text does not count if the download differed from it. */
 const arrivalOf = ({ textAt = Infinity, downloadAt = Infinity, agrees }: Parts) =>
   agrees || downloadAt === Infinity ? Math.min(textAt, downloadAt) : downloadAt;
 
@@ -102,7 +102,7 @@ export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt
     };
   }
 
-  /** Parts that may be of different versions will do only where nothing is going to rest on them. */
+  /** Parts that may be of different versions can be shown, but no write or file may use them. */
   function ifWhole(parts: Parts, joined: Joined): Conclusion {
     const { record, fit } = joined;
     const exactly = !!parts.download;
@@ -174,7 +174,7 @@ const entryPart = ({ expiration, metadata, sent }: Version): Version => ({
   sent,
 });
 
-/** A record from a bulk read. `listsAfresh` says that the hint's expiration will not do. */
+/** A record from a bulk read. With `listsAfresh`, its expiration must come from a new listing. */
 function joinText(
   { name, hint, listed }: Parts,
   { text: value, metadata, expiration }: BulkText,

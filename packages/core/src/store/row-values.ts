@@ -61,7 +61,7 @@ function createRowJudge({ store: { pending } }: Kv, namespaceId: string, at: num
 
   function toRecord(name: string, { text, metadata }: BulkText): KeyRecord {
     const { after, replaced } = pending.lastWrite(namespaceId, name) ?? {};
-    // Damaged text would match neither side of a write, so it stands for the one that it is of.
+    // A bulk read damages binary values, so we look for the side of the write that would read so.
     const binary = (looksIntact(text) ? [] : [after, replaced]).find(
       (side) => side?.base64 && isTextOf(valueBytes(side), text),
     );
@@ -135,7 +135,7 @@ export function createRowValues(kv: Kv, namespace: Namespace, listing: Listing) 
 
   const onScreen = () => [...new Set([...screens].flatMap(({ names }) => names))];
 
-  /** The newer of two readings stays, whichever arrives last. The oldest rows give way. */
+  /** The newer of two readings stays, whichever arrives last. The oldest rows are dropped. */
   function keep(found: readonly (readonly [string, RowValue])[]): void {
     if (found.length === 0) return;
     const values = new Map(state.values);

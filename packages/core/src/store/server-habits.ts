@@ -14,7 +14,9 @@ export function createServerHabits() {
   let samples: { namespace: Namespace; name: string }[] = [];
 
   const habits = {
-    /** Whether a value comes with its `expiration` header. It is documented, and unknown at first. */
+    /**
+     * Whether a value comes with its `expiration` header. It is documented, and unknown at first.
+     */
     expirationHeader: undefined as boolean | undefined,
     /** A bulk read has given an expiration, so where it gives none there is none. */
     expirationInBulk: false,

@@ -20,7 +20,10 @@ import { createServerHabits } from './server-habits';
 /** Cloudflare, with what this session knows of it. */
 export type Kv = Api & {
   store: Store;
-  /** Tells a job until when it waits for Cloudflare to show a write, and with `null` that it is over. */
+  /**
+   * Tells a job until when it waits for Cloudflare to show a write, and with `null` that it is
+   * over.
+   */
   onLagWait?: (until: number | null) => void;
 };
 

@@ -16,7 +16,9 @@ export type Pending = {
   until: number;
 };
 
-/** `likeReplaced`: the answer equals what the app replaced a moment ago. It is lag or a rollback. */
+/**
+ * `likeReplaced`: the answer equals what the app replaced a moment ago. It is lag or a rollback.
+ */
 export type LagCheck = { pending: Pending | null; likeReplaced: boolean };
 
 /** An answer's expiration came with its value, from a listing, or from what was last seen. */
@@ -52,7 +54,9 @@ function statesBefore(writes: Write[], latest: Write): Write['replaced'][] {
   );
 }
 
-/** `history` has the oldest write first. `isShown` says that the answer proves the last to be there. */
+/**
+ * `history` has the oldest write first. `isShown` says that the answer proves the last to be there.
+ */
 export function weighAnswer(
   history: Write[],
   answer: KeyRecord | null,

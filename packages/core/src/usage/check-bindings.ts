@@ -16,7 +16,7 @@ import { sendTo } from './figures';
 const REQUESTS_AT_ONCE = 4;
 /** Where so many Workers fail and none answers, the others would only spend the user's calls. */
 const MAX_FAILURES_AT_START = 8;
-/** A check stands for a second a Worker, so repeating it takes a small share of the rate limit. */
+/** A check stays fresh for a second per Worker, so repeating it takes little of the rate limit. */
 const FRESH_MS = { least: 30_000, aWorker: 1000 };
 /** No Worker can have this name. */
 const ALL_PAGES = '';

@@ -1,4 +1,5 @@
-// Cloudflare's estimates of how big and how busy namespaces are. It leaves out the rows that would be zero.
+// Cloudflare's estimates of how big and how busy namespaces are. It leaves out the rows that would
+// be zero.
 
 import {
   queryAccount,

@@ -28,7 +28,10 @@ export type Fetched<Figures> = {
 export type UsageState = {
   /** By account. */
   checks: Record<string, BindingsCheck>;
-  /** By namespace. One that is absent may still be bound: its account's check says how much is known. */
+  /**
+   * By namespace. One that is absent may still be bound: its account's check says how much is
+   * known.
+   */
   bindings: Record<string, readonly Binding[]>;
   accounts: Record<string, Fetched<AccountFigures>>;
   namespaces: Record<string, Fetched<NamespaceFigures>>;
@@ -52,7 +55,7 @@ type Query = {
 export function createUsage(kv: Kv) {
   const state = proxy<UsageState>({ checks: {}, bindings: {}, accounts: {}, namespaces: {} });
   const queries = new Map<string, Query>();
-  // Queries that hang take up one connection between them.
+  // Queries go one at a time, so that any that hang take up only one connection.
   const inTurn = pLimit(1);
   let neededAccountId = '';
 

@@ -69,7 +69,9 @@ describe('a purchase', () => {
 
   async function open(name, fetch) {
     const licensing = createLicensing({
-      ...{ serverUrl: SERVER, publicKey: signedByGo.publicKey, clock: systemClock },
+      serverUrl: SERVER,
+      publicKey: signedByGo.publicKey,
+      clock: systemClock,
       storage: secretsOf(name),
       fetch,
     });

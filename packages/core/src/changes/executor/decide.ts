@@ -46,7 +46,7 @@ type Look = { target?: Answer; source?: Answer };
 /** What the key and its source are taken to hold. A key that was not looked at is left out. */
 type Held = { target?: KeyRecord | null; source?: KeyRecord | null };
 
-/** Only time will tell what the key holds. */
+/** What the key holds cannot be known until Cloudflare has had time to show a write. */
 const NOT_YET = Symbol('not yet');
 
 const hold = (key: KeyPlace, reason: string): Decision => ({ kind: 'hold', reason, key });
@@ -73,11 +73,11 @@ function stepsOfMove(
 }
 
 export function createDecider(plan: KeyPlan, log: RunLog) {
-  // Someone on call never waits for Cloudflare to show their own write. A run or a file does.
+  // A single change or an undo starts from the app's pending write. Other bulk runs wait for it.
   const startsFromPending = !plan.bulk || plan.kind === 'undo';
   /**
-   * A run goes on without the key, and so does the undo of a write that never showed. Whoever else
-   * is changing just that key must hear of it.
+   * A bulk run skips the key, and so does the undo of a write that never showed. Any other single
+   * change is held back, so that the user is told.
    */
   const leaveAlone = (key: KeyPlace, reason: string): Decision =>
     plan.bulk || (plan.kind === 'undo' && key.answered !== undefined)
@@ -101,7 +101,8 @@ export function createDecider(plan: KeyPlan, log: RunLog) {
   function besideUnreadWrite(place: KeyPlace, record: KeyRecord | null, { written }: Pending) {
     if (place.answered !== undefined && matches(place.answered, record)) return written;
     if (plan.bulk) return NOT_YET;
-    // A review that knew nothing of the write must not pass for lag's sake.
+    // A review that did not know of the write is compared with the answer, even if that may be
+    // late.
     return matches(place.expects, record) && !place.inDoubt ? written : record;
   }
 
@@ -136,7 +137,7 @@ export function createDecider(plan: KeyPlan, log: RunLog) {
     const { row, operation, fromFile } = item;
     const { action, namespace, name } = operation;
     const found = held.target;
-    // A write that seems needless still goes while another is pending, and settles the matter.
+    // While another write is pending, one that seems needless is still sent, to leave no doubt.
     const isPending = !!look.target?.pending;
     if (found === null && needsItsKey(operation) && !(action === 'delete' && isPending)) {
       return leaveAlone(operation, GONE);

@@ -53,7 +53,7 @@ export function createLooker(kv: Kv, plan: KeyPlan, log: RunLog, options: Option
   };
   const stopWatching = subscribe(kv.status, notePause, true);
 
-  /** A plan that is held back whole needs every key, however large. */
+  /** A plan that is not a bulk one goes ahead whole, so all its keys are read, however large. */
   async function read(wanted: KeyPlace[]): Promise<Map<KeyPlace, Reading>> {
     const readings = await places.read(wanted);
     const left = plan.bulk ? [] : wanted.filter((place) => !readings.has(place));

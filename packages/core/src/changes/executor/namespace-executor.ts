@@ -121,7 +121,7 @@ export function createNamespaceExecutor(change: NamespaceOperation, outcomes: Ou
         try {
           await tryOnce(kv);
         } catch (error) {
-          // After a lost reply these are our own change, which the look had yet to show.
+          // After a lost reply, these errors can mean that our own change has been applied.
           const mayBeOwn =
             doubtUntil !== null && isKind(error, 'duplicate-title', 'namespace-missing');
           const mayPass = mayBeOwn || isPassingFault(error) || isKind(error, 'look-too-old');

@@ -54,7 +54,7 @@ export function createRunLog(
     outcomes.set(row, outcome, half && reason ? `${half}. ${reason}` : (half ?? reason));
   }
 
-  /** A later refusal cannot take back a write that may have happened, so it waits its turn. */
+  /** Sets a row's outcome. If a lost write may have changed the key, that must be settled first. */
   function settle(row: number, outcome: Outcome, reason: string | null = null): void {
     const lostWrite = lostWrites.get(row);
     if (lostWrite) lostWrite.otherwise = [outcome, reason];
@@ -84,7 +84,7 @@ export function createRunLog(
     return !lostWrite || (lostWrite.steps.length === 0 && lostWrites.delete(row));
   }
 
-  /** A step that was sent again may have found its own first try, which replaced what Undo needs. */
+  /** A repeated step may have found its own first try. Undo needs what that first try replaced. */
   function asFirstSent(step: Sent): Sent {
     const { row, name, replaced } = step;
     const isFound = (lost: Sent) =>
@@ -185,7 +185,7 @@ export function createRunLog(
         (step) => step.name === name && matches(step.after, record),
       );
       if (!landed) return undefined;
-      // What a TTL came to is known now.
+      // The read gives the exact expiration that a TTL led to.
       const expiration = assumesExpiration ? landed.after?.expiration : record?.expiration;
       const after = landed.after && { ...landed.after, expiration: expiration ?? null };
       confirm([{ ...landed, after }], lostWrite!.until, at);

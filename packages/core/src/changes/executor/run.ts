@@ -102,7 +102,11 @@ function createRun(kv: Kv, plan: Plan, options: RunOptions): Run {
     : createNamespaceExecutor(plan.change, outcomes);
 
   const progress = (): RunProgress => ({
-    ...{ halfMoved: 0, reader, usedBulk: false, mayHaveLostMarks: false, keepsUndo },
+    halfMoved: 0,
+    reader,
+    usedBulk: false,
+    mayHaveLostMarks: false,
+    keepsUndo,
     counts: { ...outcomes.counts },
     settling: executor.doubt() !== null,
     ...executor.describe(),

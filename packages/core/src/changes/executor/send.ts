@@ -19,7 +19,7 @@ import { sleep } from '../../time/clock';
 import type { KeyPlan } from '../plan';
 import type { RunLog, Sent, Step } from './run-log';
 
-/** A write that waits longer than this for its turn has met a pause, and no look outlasts one. */
+/** A write that is queued for longer than this has met a pause, so its key is looked at again. */
 const LONGEST_QUEUE_MS = 5000;
 /** A request that was given up on may still be on its way for so long. */
 const IN_TRANSIT_MS = 15_000;
@@ -68,13 +68,18 @@ function call(kv: Kv, steps: Ready[], options: WriteOptions): Promise<BulkReport
   return writeKeys(kv, namespace, write ? 'put' : 'delete', items, options);
 }
 
-/** Returns the function that posts all puts or all deletes of one namespace, by `deadline` at the latest. */
+/**
+ * Returns the function that posts all puts or all deletes of one namespace, by `deadline` at the
+ * latest.
+ */
 function createPoster(kv: Kv, { writer, waitsForLost, abandon }: Options) {
   const { clock } = kv;
   const { pending } = kv.store;
   let instantFreeAt = -Infinity;
 
-  /** Returns the test of whether the steps, which are now joining the queue, are too late to leave. */
+  /**
+   * Returns the test of whether the steps, which are now joining the queue, are too late to leave.
+   */
   function watchAge(steps: Ready[], look: LookStamp, deadline: number): () => boolean {
     const lookEnds = steps.reduce((soonest, { sendBy }) => Math.min(soonest, sendBy), Infinity);
     if (lookEnds === Infinity) return () => clock.now() > deadline;
@@ -82,7 +87,10 @@ function createPoster(kv: Kv, { writer, waitsForLost, abandon }: Options) {
     return () => clock.now() > sendBy || !look.isCurrent();
   }
 
-  /** `enter` is called as the flight ends, so that other runs see the keys either in flight or written. */
+  /**
+   * `enter` is called as the flight ends, so that other runs see the keys either in flight or
+   * written.
+   */
   return async function post<Result>(
     steps: Ready[],
     look: LookStamp,
@@ -144,7 +152,7 @@ export const NOT_WRITTEN = 'Cloudflare could not write this key';
 const TOO_LATE = 'The new expiration is now under 2 minutes away. Choose a later time, or a TTL.';
 
 /**
- * Steps that were not confirmed, and must be looked at again. Beside what kept them from leaving:
+ * Steps that were not confirmed, and must be looked at again. `why` is a `WhyNotSent`, or:
  * - `fault`: the reply was lost. `unclear`: it did not account for every key.
  * - `left-out`: Cloudflare took the others, and not these.
  */
@@ -189,7 +197,10 @@ export function createSender(kv: Kv, plan: KeyPlan, log: RunLog, abandon: AbortS
   const post = createPoster(kv, { writer: log.writer, waitsForLost: plan.bulk, abandon });
   let loneRefusals = 0;
 
-  /** Judged just before each send, by the server's clock. A lone key's user must hear of it. */
+  /**
+   * Expirations are checked just before each send. A bulk run skips such a key, and any other
+   * fails.
+   */
   function leaveOutExpiring(steps: Ready[]): { timely: Ready[]; deadline: number } {
     const now = kv.serverNow();
     if (now > (plan.finishBy ?? Infinity)) throw new KvError('invalid', TOO_LATE);
@@ -228,7 +239,9 @@ export function createSender(kv: Kv, plan: KeyPlan, log: RunLog, abandon: AbortS
     return { why: 'refused', error };
   }
 
-  /** A plan that is shown whole is refused whole, unless only its size is in the way. */
+  /**
+   * A plan that is not a bulk one must not be half done, so it is split only if it is too large.
+   */
   const mayHalve = (steps: Ready[], refusal: KvError) =>
     steps.length > 1 &&
     (plan.bulk ||

@@ -119,7 +119,7 @@ export function createChunkWriter(kv: Kv, plan: KeyPlan, log: RunLog, abandon: A
       const theirs = setback.steps.map(({ row }) => itemsByRow.get(row)!);
       again.push(...(await recover(setback, theirs)));
     }
-    // A plan that is held back whole is also looked at whole.
+    // A plan that is not a bulk one goes ahead whole, so all its open rows are looked at again.
     const goesOnWhole = !plan.bulk && again.some(({ length }) => length > 0);
     return goesOnWhole ? [items.filter(({ row }) => log.isOpen(row))] : again;
   }

@@ -66,7 +66,7 @@ async function planTransfer(
     namespace: target,
     source: namespace,
     bulk: true,
-    // A key whose new name holds something else stays, and so does that, unless the user says.
+    // By default a rename skips a key whose new name is taken, and leaves both as they are.
     skipsExisting: action === 'move',
     size: entries.length,
     operation: (row) => ({

@@ -65,7 +65,7 @@ export async function planRenameNamespace(
 
 type DeleteInput = {
   namespace: Namespace;
-  /** It grew since its last review. The user is asked once more, and it then stays deletable. */
+  /** It grew after its last review. The user is asked once more, and further growth is ignored. */
   isBusy?: boolean;
   onProgress?: OnProgress;
 };
@@ -74,7 +74,7 @@ type DeleteInput = {
 export async function planDeleteNamespace(kv: Kv, input: DeleteInput): Promise<NamespacePlan> {
   const { isBusy, onProgress } = input;
   const namespace = await readNamespace(kv, input.namespace);
-  // What was paid for may be old, and the count is what the user decides by.
+  // An instant namespace is listed only once, so its count may be old, and the user decides by it.
   if (namespace.instant && isBusy) await kv.store.listing(namespace).refresh(WHOLE_NAMESPACE);
   let [count, justDeleted] = [0, 0];
   for await (const page of listKeyPages(kv, namespace, WHOLE_NAMESPACE)) {

@@ -80,7 +80,11 @@ function planOnceMore(kv: Kv, plan: KeyPlan, operation: Operation): Promise<KeyP
   const [{ before, after }] = changesOf(operation) as [KeyChange];
   const { expiration, ttl, metadata } = after!;
   return planWrite(kv, {
-    ...{ namespace, name, basis: before, value: valueBytes(after!), merge: {} },
+    namespace,
+    name,
+    basis: before,
+    value: valueBytes(after!),
+    merge: {},
     expiry:
       ttl === undefined && expiration === before?.expiration ? undefined : { expiration, ttl },
     metadata: metadata === before?.metadata ? undefined : metadata,

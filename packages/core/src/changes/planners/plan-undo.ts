@@ -44,7 +44,9 @@ function rowFinder(entries: readonly JournalEntry[]) {
   return (id: string) => rows.get(id);
 }
 
-/** A write whose reply was lost may yet show, so its undo starts from it as from any pending write. */
+/**
+ * A write whose reply was lost may yet show, so its undo starts from it as from any pending write.
+ */
 async function readAfter(kv: Kv, entry: JournalEntry): Promise<ReadPlace> {
   const askedAt = kv.clock.now();
   const place = await readPlace(kv, entry, entry.after);
@@ -59,7 +61,10 @@ async function readAfter(kv: Kv, entry: JournalEntry): Promise<ReadPlace> {
   };
 }
 
-/** Undoes a change that was shown whole. It starts from what the keys hold now, and says if that differs. */
+/**
+ * Undoes a change that was shown whole. It starts from what the keys hold now, and says if that
+ * differs.
+ */
 export async function planUndo(kv: Kv, changes: readonly JournalEntry[]): Promise<KeyPlan> {
   for (const { before } of changes) {
     refuse(
@@ -112,7 +117,7 @@ export async function planUndoRun(
   const isInDoubt = Uint8Array.from(changes, ({ name }, row) =>
     Number(existing.has(row) || !!placeAt(row, name).inDoubt),
   );
-  // A fast preview takes each expiration from what it is told, so it must hear where that is wrong.
+  // A fast preview takes each expiration from the plan, so we pass on those that have changed.
   const surprises = new Map<number, Version | null>();
   changes.forEach(({ after }, row) => {
     const now = existing.get(row) ?? null;
@@ -141,7 +146,9 @@ export async function planUndoRun(
   });
 }
 
-/** The rows of a bulk run that were neither done nor skipped, expecting what their keys hold now. */
+/**
+ * The rows of a bulk run that were neither done nor skipped, expecting what their keys hold now.
+ */
 export async function planAgain(
   kv: Kv,
   run: Run & { plan: KeyPlan },
@@ -158,7 +165,10 @@ export async function planAgain(
     hasSources ? findExisting(kv, plan.source ?? plan.namespace, rowsByNameOf(sourceNames)) : null,
   ]);
 
-  /** A source that is gone keeps its last version, so that a new key of its name is not taken for it. */
+  /**
+   * A source that is gone keeps its last version, so that a new key of its name is not taken for
+   * it.
+   */
   function listedSource(row: number, { name, expects }: KeyPlace) {
     const place = sources!.placeAt(row, name);
     return place.expects ?? (place.inDoubt ? {} : expects);
@@ -172,7 +182,9 @@ export async function planAgain(
       const needsRecord = needsItsKey({ action, value });
       const mayBeDone = value?.from === 'itself' && run.outcome(rows[row]!) === 'unconfirmed';
       return {
-        ...{ action, ...place, needs: needed },
+        action,
+        ...place,
+        needs: needed,
         value: mayBeDone ? { ...value, only: expects ?? undefined } : value,
         // A key that must exist and is not listed is read, to tell.
         expects: place.expects ?? (needsRecord ? (expects ?? {}) : null),

@@ -38,7 +38,9 @@ function fitOf(rows: string[][]): number {
   return widths.filter((other) => other === width).length / rows.length;
 }
 
-/** A space belongs to the separator if it follows the first, which is the header's, and most others. */
+/**
+ * A space belongs to the separator if it follows the first, which is the header's, and most others.
+ */
 function hasSpaces(rows: string[][]): boolean {
   const later = rows.flatMap((cells) => cells.slice(1)).filter((cell) => cell !== '');
   const spaced = later.filter((cell) => cell.startsWith(' '));

@@ -12,7 +12,9 @@ const LEAST_BINARY_CHARS = 16;
 
 const payloadOf = (text: string) => text.replace(DATA_URL_START, '').replace(/\s/g, '');
 
-/** Standard base64 in the style of `like`: its data URL, alphabet, padding, lines and last line end. */
+/**
+ * Standard base64 in the style of `like`: its data URL, alphabet, padding, lines and last line end.
+ */
 function restyle(standard: string, like: string): string {
   const start = DATA_URL_START.exec(like)?.[0] ?? '';
   const body = like.slice(start.length).trimEnd();

@@ -32,7 +32,9 @@ export const decodersFor = (value: InspectedValue) =>
 export const editableEncoding = (value: InspectedValue): Decoder | undefined =>
   decodersFor(value).find((decoder) => decoder.encode);
 
-/** Decodes a value for viewing, and goes on while the result is binary that another decoder fits. */
+/**
+ * Decodes a value for viewing, and goes on while the result is binary that another decoder fits.
+ */
 export function* decodeValue(
   encoded: InspectedValue,
   decoder: Decoder,

@@ -64,7 +64,7 @@ function layOut(json: string, layout: Layout, lineBreak: string | null): string 
 export const layOutAt = (text: string, start: number, json: string, layout: Layout) =>
   isOpener(json[0]) ? layOut(json, layout, lineBreakBefore(text, start, layout)) : json;
 
-/** The space inside a container's brackets, and what would part a new member from the last. */
+/** The space inside a container's brackets, and what would separate a new member from the last. */
 function spacingOf({ text, open, close, members }: Container, layout: Layout) {
   const [first, last, beforeLast] = [members[0], members.at(-1), members.at(-2)];
   if (!first || !last) {

@@ -30,7 +30,7 @@ export function parseWithRawMetadata(text: string): unknown {
   // Quoting would hide a syntax error, so the raw texts are parsed too, all in one call.
   const all = `[${raws.join(',')}]`;
   const isCompact = JSON.stringify(JSON.parse(all)) === all;
-  // Valid JSON holds no raw NUL, so it can part the texts while one call compacts them all.
+  // Valid JSON holds no raw NUL, so it can separate the texts while one call compacts them all.
   const compacts = isCompact ? raws : compactJson(raws.join('\0')).split('\0');
   let quoted = '';
   for (let i = 0; i < raws.length; i++) {

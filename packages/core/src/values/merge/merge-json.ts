@@ -115,7 +115,9 @@ function repeatsAName({ members }: Container, slots: Slot[], { identity }: Paire
   return members.filter((member) => names.has(identity(member))).length > names.size;
 }
 
-/** Spelling counts in my change, since I typed it, and not in theirs, which a parser may have made. */
+/**
+ * Spelling counts in my change, since I typed it, and not in theirs, which a parser may have made.
+ */
 function takeWhole(merge: Merge, members: Versions<Member | undefined>, place: Place): Side {
   const values = mapVersions(members, (member) => (member ? compactJson(member.value) : null));
   if (values.base === values.mine) return 'theirs';

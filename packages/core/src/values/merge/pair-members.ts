@@ -167,7 +167,9 @@ const BY_PLACE: Pairer = {
   pair: ({ members }) => ({ origins: [...members.keys()], replaced: new Set() }),
 };
 
-/** In `[10, 20]` or `["on", "on", "off"]` the place says what an item is, and its value does not. */
+/**
+ * In `[10, 20]` or `["on", "on", "off"]` the place says what an item is, and its value does not.
+ */
 function isTuple({ base: { members }, mine, theirs }: Versions<Container>): boolean {
   if (members.length !== mine.members.length || members.length !== theirs.members.length) {
     return false;

@@ -23,7 +23,9 @@ function unquoted(quoted: string): string {
   return JSON.parse(quoted) as string;
 }
 
-/** Reads `$.flags["new-checkout"]`, `flags.beta` or `items[0].id`. Throws what is wrong, in words. */
+/**
+ * Reads `$.flags["new-checkout"]`, `flags.beta` or `items[0].id`. Throws what is wrong, in words.
+ */
 export function parsePath(typed: string): PathStep[] {
   if (typed.length > MAX_PATH_LENGTH) throw badPath('it can be at most 1,000 characters');
   const trimmed = typed.trim();

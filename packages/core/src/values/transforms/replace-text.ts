@@ -74,7 +74,9 @@ function patternFinder({ find, replaceWith, ignoreCase }: Replacement): Finder {
   };
 }
 
-/** Throws what is wrong with the replacement. So does the result, once a text has grown too long. */
+/**
+ * Throws what is wrong with the replacement. So does the result, once a text has grown too long.
+ */
 export function textReplacer(replacement: Replacement): (text: string) => Lazy<never, string> {
   const { find, replaceWith, regex } = replacement;
   if (find === '') throw invalid('Enter what to find');
