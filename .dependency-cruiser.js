@@ -36,6 +36,25 @@ const coreLayerRules = CORE_LAYERS.slice(0, -1).map((layer, at) =>
 export default {
   forbidden: [
     ...coreLayerRules,
+    // A new folder, or a way round through the index, would escape the order above.
+    rule(
+      'core-is-made-of-its-layers',
+      { path: '^packages/core/src/', pathNot: TESTS },
+      {
+        path: '^packages/core/',
+        pathNot: `^packages/core/(node_modules|src/(${CORE_LAYERS.join('|')}))/`,
+      },
+    ),
+    rule(
+      'the-model-imports-no-library',
+      { path: '^packages/core/src/model/', pathNot: TESTS },
+      { path: 'node_modules' },
+    ),
+    rule(
+      'planners-and-previews-only-read',
+      { path: '^packages/core/src/(changes|compare)/', pathNot: ['/executor/', TESTS] },
+      { path: '^packages/core/src/changes/executor/', dependencyTypesNot: ['type-only'] },
+    ),
     rule(
       'only-the-executor-writes',
       { pathNot: ['^packages/core/src/changes/executor/', TESTS] },

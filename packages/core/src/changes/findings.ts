@@ -176,8 +176,6 @@ export function createRowReader(kv: Kv, plan: KeyPlan, rows: readonly number[], 
   return { read, readers: places.readers, close: fileRows.close };
 }
 
-// Which rows a preview reads, through which reader, and whether it must ask first.
-
 /** Reading goes ahead unasked below both. The second holds for an account not known to be paid. */
 const ASK_ABOVE = { seconds: 60, reads: 10_000 };
 

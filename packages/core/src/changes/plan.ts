@@ -11,6 +11,9 @@ import type { Clash } from '../values/merge/clash';
 import type { Picks } from '../values/merge/merge-records';
 import type { TextTransform } from '../values/transforms/text-transform';
 
+/** A run writes up to this many keys in one request, which a forecast needs to know too. */
+export const MAX_CHUNK_KEYS = 1000;
+
 /** A key, and what it held when it was reviewed. `null` is a name that was free. */
 export type KeyPlace = {
   namespace: Namespace;

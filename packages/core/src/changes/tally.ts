@@ -14,7 +14,6 @@ import {
 import { BATCH_KEYS, readersFor, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
 import { visitRows } from '../time/slicing';
-import { MAX_CHUNK_KEYS } from './executor/chunks';
 import {
   dropsOf,
   isAtRisk,
@@ -24,7 +23,14 @@ import {
   plannedResult,
   readsSource,
 } from './operation';
-import { isKeyPlan, type KeyPlace, type KeyPlan, type Operation, type Plan } from './plan';
+import {
+  isKeyPlan,
+  MAX_CHUNK_KEYS,
+  type KeyPlace,
+  type KeyPlan,
+  type Operation,
+  type Plan,
+} from './plan';
 
 /** What a plan will do, counted over the rows that will be carried out. */
 export type Tally = {

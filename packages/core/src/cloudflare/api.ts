@@ -72,6 +72,11 @@ export type Api = {
   signal?: AbortSignal;
 };
 
+export const sendTo =
+  (api: Api, accountId: string): Send =>
+  (request) =>
+    api.send(accountId, request);
+
 /** The same API, with `options` on every request. */
 export const withOptions = <Full extends Api>(api: Full, options: CallOptions): Full => ({
   ...api,

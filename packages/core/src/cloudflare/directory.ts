@@ -2,7 +2,7 @@
 
 import { isKind, KvError } from '../model/kv-error';
 import { isCloudflareId, type Account, type Namespace } from '../model/namespace';
-import type { Send } from './api';
+import { sendTo, type Api, type Send } from './api';
 import {
   accountVerifyPath,
   formEncode,
@@ -33,8 +33,21 @@ export const listNamespaces = (send: Send, account: Account): Promise<Namespace[
     toNamespace(item, account),
   );
 
-export const getNamespace = async (send: Send, known: Namespace): Promise<Namespace> =>
-  toNamespace((await send({ method: 'GET', path: namespacePath(known) })).result, known.account);
+export async function findByTitle(api: Api, account: Account, title: string) {
+  const namespaces = await listNamespaces(sendTo(api, account.id), account);
+  return namespaces.find((namespace) => namespace.title === title);
+}
+
+/** The namespace as it is now. The Sidebar learns of a new title. */
+export async function readNamespace(api: Api, known: Namespace): Promise<Namespace> {
+  const { result } = await api.send(known.account.id, {
+    method: 'GET',
+    path: namespacePath(known),
+  });
+  const found = toNamespace(result, known.account);
+  if (found.title !== known.title) api.noteNamespace('renamed', found);
+  return found;
+}
 
 export function toNamespace(item: unknown, account: Account): Namespace {
   const jurisdiction = field(item, 'jurisdiction');

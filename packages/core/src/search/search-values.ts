@@ -6,8 +6,9 @@ import { toEntry, type KeyRecord, type StoredValue } from '../model/key-record';
 import type { Namespace } from '../model/namespace';
 import { caselessLiteral } from '../model/text';
 import type { OwnWrite } from '../store/pending-writes';
-import { bestKnown, createReader, readInBatches, type Reader } from '../store/reader';
+import { createReader, readInBatches, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
+import { bestKnown } from '../store/weigh-answer';
 import type { SearchHit } from './search-keys';
 
 export type ValueQuery = { text: string; ignoreCase: boolean; reader: Reader };

@@ -7,9 +7,10 @@ import type { Namespace } from '../model/namespace';
 import { sleep } from '../time/clock';
 import { createBulkTexts, MAX_BULK_READ, type TextSlot } from './bulk-texts';
 import type { OwnWrite } from './pending-writes';
-import { bestKnown, createReader, readKey } from './reader';
+import { createReader, readKey } from './reader';
 import type { Answer } from './readings';
 import type { Kv } from './store';
+import { bestKnown } from './weigh-answer';
 
 const LONGEST_PAUSE_MS = 10_000;
 const MAX_FAILURES = 10;

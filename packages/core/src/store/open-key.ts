@@ -7,10 +7,10 @@ import { MAX_VALUE_BYTES } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { matches } from '../model/version';
 import { inspectValue, type InspectedValue } from '../values/detect-type';
-import { bestKnown, readKey } from './reader';
+import { readKey } from './reader';
 import type { Answer, Reading } from './readings';
 import type { Kv, WriteNews } from './store';
-import type { Pending } from './weigh-answer';
+import { bestKnown, type Pending } from './weigh-answer';
 
 /** A larger value is fetched only when the user asks for it. */
 export const PREVIEW_LIMIT_BYTES = 5 * 1024 * 1024;

@@ -5,8 +5,8 @@ import type { KeyEntry } from '../model/key-entry';
 import { toEntry, type KeyRecord } from '../model/key-record';
 import { matches, matchesMetadata } from '../model/version';
 import type { OwnWrite } from './pending-writes';
-import { bestKnown } from './reader';
 import type { Answer } from './readings';
+import { bestKnown } from './weigh-answer';
 
 /** A key as a plan lists it. One that is `inDoubt` must be read, since its entry may be wrong. */
 export type ListedKey = KeyEntry & Pick<KeyRecord, 'sent'> & { inDoubt?: true };

@@ -1,5 +1,5 @@
 import { decodeUtf8 } from '../model/bytes';
-import { BYTE_ORDER_MARK, type KeyRecord } from '../model/key-record';
+import { BYTE_ORDER_MARK } from '../model/key-record';
 import { KvError, refuse } from '../model/kv-error';
 import { keyNameProblem, PAGE_SIZE } from '../model/limits';
 import type { Namespace } from '../model/namespace';
@@ -141,10 +141,6 @@ export async function readWholeKey(
   if (reading.kind === 'large') throw new KvError('too-large');
   return reading;
 }
-
-/** The record that a key is taken to hold: the answer, unless that is known to be late. */
-export const bestKnown = ({ record, pending }: Answer): KeyRecord | null =>
-  pending && pending.why !== 'unsure' ? pending.written : record;
 
 /** Small enough that progress shows, and that a Stop wastes little. */
 export const BATCH_KEYS: Record<Reader, number> = { exact: 50, fast: PAGE_SIZE };

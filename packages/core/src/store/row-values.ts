@@ -17,9 +17,9 @@ import { prefixStem } from './key-tree';
 import type { Listing } from './listing';
 import { doubtOf, type Doubt } from './open-key';
 import type { OwnWrite } from './pending-writes';
-import { bestKnown } from './reader';
 import type { Answer } from './readings';
 import type { Kv, WriteNews } from './store';
+import { bestKnown } from './weigh-answer';
 
 export type RowValue = {
   /** When it was asked for, or its write confirmed. */

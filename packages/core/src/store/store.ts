@@ -12,10 +12,10 @@ import { createListing, type Listing } from './listing';
 import { createOpenKey, type OpenKey } from './open-key';
 import { entryAfter, isSameEntry } from './own-writes';
 import { createPendingWrites, type OwnWrite, type Writer } from './pending-writes';
-import { bestKnown } from './reader';
 import type { Answer } from './readings';
 import { createRowValues, ROW_READS_UNASKED, type RowBudget, type RowValues } from './row-values';
 import { createServerHabits } from './server-habits';
+import { bestKnown } from './weigh-answer';
 
 /** Cloudflare, with what this session knows of it. */
 export type Kv = Api & {

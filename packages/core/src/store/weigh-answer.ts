@@ -122,3 +122,7 @@ export function weighAnswer(
   if (isEarlier || listingLags(latest)) return pending('lagging', after);
   return earlier.includes(undefined) ? pending('unsure', after) : NO_LAG;
 }
+
+/** The record that a key is taken to hold: the answer, unless that is known to be late. */
+export const bestKnown = ({ record, pending }: LagCheck & { record: KeyRecord | null }) =>
+  pending && pending.why !== 'unsure' ? pending.written : record;

@@ -1,4 +1,5 @@
 import { ref } from 'valtio/vanilla';
+import { sendTo } from '../cloudflare/api';
 import {
   listWorkers,
   pagesBindings,
@@ -10,7 +11,6 @@ import { isKind, toKvError, type KvError } from '../model/kv-error';
 import type { Kv } from '../store/store';
 import { throwIfCancelled } from '../time/clock';
 import { eachAtOnce } from '../time/promises';
-import { sendTo } from './figures';
 
 /** A browser opens six connections to a host. These must never be what a Confirm waits for. */
 const REQUESTS_AT_ONCE = 4;

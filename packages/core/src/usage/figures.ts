@@ -8,7 +8,7 @@ import {
   type NamespaceRows,
   type Period,
 } from '../cloudflare/analytics';
-import type { Api, Send } from '../cloudflare/api';
+import { sendTo, type Api } from '../cloudflare/api';
 import type { Namespace } from '../model/namespace';
 import { OPERATIONS, type Operations } from '../store/forecast';
 
@@ -72,11 +72,6 @@ export function sumOperations(parts: readonly Operations[]): Operations {
   for (const part of parts) for (const name of OPERATIONS) sum[name] += part[name];
   return sum;
 }
-
-export const sendTo =
-  (api: Api, accountId: string): Send =>
-  (request) =>
-    api.send(accountId, request);
 
 export async function fetchAccountFigures(api: Api, accountId: string): Promise<AccountFigures> {
   const period = periodUntil(api.serverNow());

@@ -1,5 +1,6 @@
 import { createBulkFileWriter, encodeUtf8, openPreview, planWrite, startRun } from '../../src';
-import { bestKnown, readKey } from '../../src/store/reader';
+import { readKey } from '../../src/store/reader';
+import { bestKnown } from '../../src/store/weigh-answer';
 
 export const EVERYTHING = { kind: 'prefix', prefix: '' } as const;
 export const under = (prefix) => ({ kind: 'prefix', prefix }) as const;

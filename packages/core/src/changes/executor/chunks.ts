@@ -1,15 +1,12 @@
-import { PAGE_SIZE } from '../../model/limits';
 import type { Version } from '../../model/version';
 import type { Bookmark } from '../../store/bookmarks';
 import { BATCH_KEYS, type Reader } from '../../store/reader';
 import type { Kv } from '../../store/store';
 import { visitRows } from '../../time/slicing';
 import { lookFor, placeToRead } from '../operation';
-import type { KeyPlace, KeyPlan, Operation } from '../plan';
+import { MAX_CHUNK_KEYS, type KeyPlace, type KeyPlan, type Operation } from '../plan';
 import type { Item } from './decide';
 import { MAX_CHUNK_BYTES } from './send';
-
-export const MAX_CHUNK_KEYS = PAGE_SIZE;
 
 function knownBytes({ value, expects, source }: Operation): number {
   if (value?.from === 'file') return value.size;

@@ -1,9 +1,9 @@
 import type { WriteOptions } from '../../cloudflare/api';
-import { getNamespace, listNamespaces } from '../../cloudflare/directory';
+import { findByTitle, readNamespace } from '../../cloudflare/directory';
 import { createNamespace, deleteNamespace, renameNamespace } from '../../cloudflare/writes';
 import { WHOLE_NAMESPACE } from '../../model/key-scope';
 import { isKind, isPassingFault, KvError, recoverWith } from '../../model/kv-error';
-import type { Account, Namespace } from '../../model/namespace';
+import type { Namespace } from '../../model/namespace';
 import { listScope } from '../../store/list-scope';
 import { PENDING_MS } from '../../store/pending-writes';
 import type { Kv } from '../../store/store';
@@ -17,18 +17,6 @@ const LOOK_AFTER_MS = 1000;
 const MAX_TRIES = 3;
 
 export const HAS_GROWN = 'It has gained keys since the review';
-
-export async function findByTitle(kv: Kv, account: Account, title: string) {
-  const namespaces = await listNamespaces((request) => kv.send(account.id, request), account);
-  return namespaces.find((namespace) => namespace.title === title);
-}
-
-/** The namespace as it is now. The Sidebar learns of a new title. */
-export async function readNamespace(kv: Kv, known: Namespace): Promise<Namespace> {
-  const found = await getNamespace((request) => kv.send(known.account.id, request), known);
-  if (found.title !== known.title) kv.noteNamespace('renamed', found);
-  return found;
-}
 
 async function holdsMoreThan(kv: Kv, namespace: Namespace, most: number): Promise<boolean> {
   let count = 0;

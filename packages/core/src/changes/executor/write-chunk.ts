@@ -3,9 +3,8 @@
 import { BACKOFF_MS, TAP_RETRIES } from '../../cloudflare/retries';
 import type { Kv } from '../../store/store';
 import { sleep } from '../../time/clock';
-import type { KeyPlan } from '../plan';
+import { MAX_CHUNK_KEYS, type KeyPlan } from '../plan';
 import { byNamespace } from '../read-places';
-import { MAX_CHUNK_KEYS } from './chunks';
 import { FRESH_MS, type Item } from './decide';
 import type { RunLog, Step } from './run-log';
 import { createSender, NOT_WRITTEN, type LookStamp, type Setback } from './send';

@@ -1,3 +1,4 @@
+import { findByTitle, readNamespace } from '../../cloudflare/directory';
 import { WHOLE_NAMESPACE } from '../../model/key-scope';
 import { KvError, refuse } from '../../model/kv-error';
 import { PAGE_SIZE } from '../../model/limits';
@@ -10,7 +11,6 @@ import {
 import { formatQuantity } from '../../model/text';
 import { listKeyPages } from '../../store/list-keys';
 import type { Kv } from '../../store/store';
-import { findByTitle, readNamespace } from '../executor/namespace-executor';
 import type { NamespaceOperation, NamespacePlan, OnProgress, PlanWarning } from '../plan';
 import { danger, note } from './define-plan';
 

@@ -1,6 +1,5 @@
 // fflate's own unzip either unpacks an entry in one blocking call, or finds an entry's end by
-// looking
-// for four bytes that its data may hold too. So the archive's directory is read here.
+// looking for four bytes that its data may hold too. So the archive's directory is read here.
 
 import { Inflate } from 'fflate';
 import { decodeUtf8 } from '../../model/bytes';

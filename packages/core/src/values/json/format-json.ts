@@ -50,8 +50,7 @@ function track(runs: string[], open: string[]): string | null {
 }
 
 // A piece is cut after a comma. With a dummy field and the open brackets on each side, it is a
-// whole
-// JSON text just if it is a valid part of one, and the native parser can be the judge.
+// whole JSON text just if it is a valid part of one, and the native parser can be the judge.
 
 function leadIn(open: string[]): string {
   const openers = open.map((bracket) => (bracket === '{' ? '{"":' : '[')).join('');

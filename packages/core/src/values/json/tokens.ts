@@ -1,6 +1,6 @@
 // The one JSON scanner. It matches quotes and brackets, validates nothing, and always moves
-// forward,
-// so it also reads a piece of a text. Phones have no JIT: `indexOf` and patterns do the walking.
+// forward, so it also reads a piece of a text. Phones have no JIT: `indexOf` and patterns do the
+// walking.
 
 import type { Lazy } from '../../time/slicing';
 
