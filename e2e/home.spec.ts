@@ -154,3 +154,45 @@ test('a namespace is labelled, locked and hidden, and stays so', async ({ page, 
   await expect(shownText(page, 'off')).toBeVisible();
   await expect(flag(page, 'only-here').or(button(page, 'Edit'))).toHaveCount(0);
 });
+
+test('a start during an outage recovers its pins, and one with a dead token offers a sign-in', async ({
+  page,
+  standIn,
+}) => {
+  await signInToStay(page, standIn.tokens.readWrite);
+  await pinKey(page, 'kill');
+  await expect(flag(page, 'kill')).toBeVisible();
+
+  const endOutage = standIn.inject({ kind: 'html', status: 502 }, { times: Infinity });
+  await page.reload();
+  await expect(button(page, /^Pinned: kill, .*passing fault/)).toBeVisible();
+  endOutage();
+  await expect(flag(page, 'kill')).toBeVisible({ timeout: 60_000 });
+
+  standIn.credentials.get(standIn.tokens.readWrite).status = 'revoked';
+  await page.reload();
+  await expect(button(page, /^Sign in again/)).toBeVisible();
+});
+
+test('Go to waits for the namespaces, and names an account that it could not look in', async ({
+  page,
+  standIn,
+}) => {
+  standIn.second.addNamespace('THEIRS', { keys: [['only-here', 'off']] });
+  const isTheirs = ({ call, target }) =>
+    call === 'list-namespaces' && target.includes(standIn.second.id);
+  standIn.inject(
+    { kind: 'error', status: 400, code: 1, message: 'No' },
+    { on: isTheirs, times: Infinity },
+  );
+  const held = standIn.hold({ on: 'list-namespaces' });
+  await signIn(page, standIn.tokens.bothAccounts);
+  await goTo(page, standIn.main.findNamespace('CONFIG').id);
+  held.release();
+  await expect(page.getByRole('heading', { name: 'CONFIG' })).toBeVisible();
+
+  await button(page, 'Back').click();
+  await goTo(page, 'only-here');
+  await expect(shownText(page, `Not looked in: ${standIn.second.name}`)).toBeVisible();
+  await expectAccessible(page);
+});

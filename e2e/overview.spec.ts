@@ -10,6 +10,7 @@ import {
   pasteToken,
   shownText,
   signIn,
+  signInToStay,
   test,
 } from './support';
 
@@ -108,4 +109,23 @@ test("a preview gives its price, and what is left of today's quota", async ({ pa
   await button(page, 'Options').click();
   await expect(shownText(page, /under \$0\.01 at list prices/)).toBeVisible();
   await expect(shownText(page, /^About .*20 of 1,000 deletes.* left today/)).toBeVisible();
+});
+
+test('a label from a live site outlasts a restart, and a dead token is not asked for more', async ({
+  page,
+  standIn,
+}) => {
+  seedShop(standIn);
+  await signInToStay(page, standIn.tokens.withExtras);
+  await chooseInMenu(page, 'SETTINGS', 'Overview');
+  await expect(shownText(page, /^Checked 1 Worker/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(namespaceRow(page, 'SETTINGS')).toHaveAccessibleName(/Production/);
+
+  await page.reload();
+  await expect(namespaceRow(page, 'SETTINGS')).toHaveAccessibleName('SETTINGS, Production');
+  standIn.credentials.get(standIn.tokens.withExtras).status = 'revoked';
+  await chooseInMenu(page, 'SETTINGS', 'Overview');
+  await expect(button(page, /^Sign in again/).first()).toBeVisible();
+  await expect(shownText(page, /^Grant /)).toBeHidden();
 });

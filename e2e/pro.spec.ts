@@ -21,7 +21,7 @@ async function expectPro(page: Page, code: string) {
 async function tapExport(page: Page) {
   await page.getByRole('button', { name: /^CONFIG/ }).click();
   await button(page, 'Bulk actions').click();
-  await page.getByRole('button', { name: /^Export/ }).click();
+  await page.getByRole('button', { name: /^Export(?! as)/ }).click();
 }
 
 async function restore(page: Page, typed: string) {

@@ -261,3 +261,16 @@ test('an account that could not be loaded is named, and a lost network is recove
   await button(page, 'Try again').click();
   await expect(treeRow(page, 'old-flags')).toBeVisible();
 });
+
+test('a hit in a secret is masked until it is asked for', async ({ page, standIn }) => {
+  await openSearch(page, standIn, [
+    ['stripe_secret', 'sk_live_marked'],
+    ['database', 'postgres://app:marked@live.example'],
+  ]);
+  await searchValuesFor(page, 'live');
+  await button(page, /^Search 2 values/).click();
+  await expect(button(page, 'stripe_secret, masked')).toBeVisible();
+  await expect(page.getByText('marked')).toHaveCount(0);
+  await button(page, 'Show the value of stripe_secret').click();
+  await expect(page.getByText('sk_live_marked')).toBeVisible();
+});

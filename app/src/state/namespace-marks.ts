@@ -8,10 +8,10 @@ import {
   type Namespace,
 } from '@cloud-kv/core';
 import { useCallback } from 'react';
-import { useSnapshot } from 'valtio';
+import { subscribe, useSnapshot } from 'valtio';
 import { z } from 'zod';
 import { rememberedByAccount } from './remembered';
-import { currentSession, useAccess } from './session';
+import { currentSession, isDemo, realSession, useAccess } from './session';
 import { useUsage } from './usage';
 
 const chosenSchema = z.object({
@@ -19,6 +19,8 @@ const chosenSchema = z.object({
   environment: z.enum(ENVIRONMENTS).nullable().optional(),
   hidden: z.boolean().optional(),
   locked: z.boolean().optional(),
+  /** A live site read it when bindings were last checked, which a new start does not do. */
+  wasLive: z.boolean().optional(),
 });
 
 type Chosen = z.infer<typeof chosenSchema>;
@@ -42,13 +44,13 @@ const isLive = ({ kind, owner }: Binding) =>
   kind === 'pages-production' && (guessEnvironment(owner) ?? 'production') === 'production';
 
 /** All that a label is guessed from. What a live site reads is production, whatever its title. */
-const guessFor = ({ title }: Namespace, bindings: readonly Binding[]) =>
-  bindings.some(isLive) ? 'production' : guessEnvironment(title);
+const guessFor = ({ title }: Namespace, bindings: readonly Binding[], { wasLive }: Chosen) =>
+  wasLive || bindings.some(isLive) ? 'production' : guessEnvironment(title);
 
 function marksIn(all: typeof chosen, found: Found, namespace: Namespace): Marks {
   const own = all[namespace.account.id]?.[namespace.id] ?? {};
   const bindings = found[namespace.id] ?? [];
-  const { environment = guessFor(namespace, bindings), hidden = false, locked = false } = own;
+  const { environment = guessFor(namespace, bindings, own), hidden = false, locked = false } = own;
   return { environment, isGuessed: own.environment === undefined, hidden, locked, bindings };
 }
 
@@ -66,6 +68,26 @@ export function setMarks({ id, account }: Namespace, changed: Chosen): void {
   const inAccount = chosen[account.id];
   chosen[account.id] = { ...inAccount, [id]: { ...inAccount?.[id], ...changed } };
 }
+
+/** A namespace stops counting as live only once every Pages project has been read without it. */
+function noteLiveNamespaces(): void {
+  const { checks, bindings } = realSession.usage.state;
+  for (const { id, namespaces } of isDemo() ? [] : realSession.state.accounts) {
+    const check = checks[id]?.state;
+    const isWhole = check?.status === 'done' && !check.progress.gaps.pages;
+    for (const namespace of namespaces ?? []) {
+      const wasLive = bindings[namespace.id]?.some(isLive) ?? false;
+      const isNews = wasLive !== (chosen[id]?.[namespace.id]?.wasLive ?? false);
+      if (isNews && (wasLive || isWhole)) setMarks(namespace, { wasLive });
+    }
+  }
+}
+
+subscribe(realSession.usage.state, () => {
+  noteLiveNamespaces();
+  const checks = Object.values(realSession.usage.state.checks);
+  void Promise.all(checks.map((check) => check.rested())).then(noteLiveNamespaces);
+});
 
 export const lockedIdsIn = (accountId: string) =>
   Object.entries(chosen[accountId] ?? {}).flatMap(([id, marks]) => (marks.locked ? id : []));

@@ -1,7 +1,7 @@
 import type { LoadedKey, Namespace } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
 import { useSnapshot } from 'valtio';
-import { currentApi, useConnectionStatus, useOnAccessBack } from './session';
+import { currentApi, useAccount, useConnectionStatus, useOnAccessBack } from './session';
 
 export type { LoadedKey };
 
@@ -21,9 +21,12 @@ export function useOpenKey(namespace: Namespace, name: string, { byItself = fals
   });
   useEffect(hold, [hold]);
   const { online } = useConnectionStatus();
+  // The session asks again by itself while Cloudflare fails, and so tells when that is over.
+  const account = useAccount(namespace.account.id);
+  const isAnswering = !!account?.namespaces && !account.problem;
   useEffect(() => {
     if (online && openKey.state.failure) void openKey.reload({ byItself: true });
-  }, [online, openKey]);
+  }, [online, isAnswering, openKey]);
   useOnAccessBack(namespace.account.id, () => openKey.state.failure && reload());
 
   const { failure, ...state } = useSnapshot(openKey.state);

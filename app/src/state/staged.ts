@@ -46,6 +46,7 @@ export function restage(part: KeyPlan, revised: KeyPlan | null): void {
   keep(staged.plans.flatMap((other) => (shareAKey(other, part) ? (revised ?? []) : other)));
 }
 
+export const countStaged = () => staged.plans.length;
 export const discardStaged = () => keep([]);
 
 /** A change stops waiting once it is made, whatever becomes of the others. */

@@ -3,8 +3,8 @@ import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { SearchField } from '../../ui';
 import { setGoTo, submitGoTo, useGoTo } from './go-to-state';
 
-/** One field for a key's name, words of a title, an ID or a link. `matches` are what it finds. */
-export function GoToField({ matches }: { matches: readonly Namespace[] }) {
+/** One field for a key's name, words of a title, an ID or a link.  */
+export function GoToField({ findMatches }: { findMatches: (text: string) => Namespace[] }) {
   return (
     <SearchField
       label="Go to"
@@ -13,7 +13,7 @@ export function GoToField({ matches }: { matches: readonly Namespace[] }) {
       icon={CornerDownRight}
       value={useGoTo().text}
       onChangeText={setGoTo}
-      onSubmit={() => submitGoTo(matches)}
+      onSubmit={() => void submitGoTo(findMatches)}
     />
   );
 }

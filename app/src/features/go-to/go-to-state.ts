@@ -3,6 +3,7 @@ import {
   namesMeantBy,
   readLink,
   startKeySearch,
+  type AccountOverview,
   type KeySearch,
   type Namespace,
   type Place,
@@ -13,8 +14,8 @@ import { marksOf } from '../../state/namespace-marks';
 import { currentApi, currentSession, onAccountsGone } from '../../state/session';
 import { askToConfirm, formatCount, formatQuantity } from '../../ui';
 
-/** `among` counts the namespaces that are asked. */
-export type Lookup = { job: KeySearch; among: number };
+/** `among` counts the namespaces that are asked. `unlisted` names the accounts whose are unknown. */
+export type Lookup = { job: KeySearch; among: number; unlisted: string[] };
 
 // Kept out here because the Sidebar is mounted afresh when a resize turns it into a pane.
 const goTo = proxy({ text: '', lookup: null as Lookup | null });
@@ -44,16 +45,23 @@ const askToReadIn = (count: number) =>
     confirmLabel: 'Look in all',
   });
 
+/** Gives the test of whether the user has since typed something else, or gone elsewhere. */
+function watchWish(): () => boolean {
+  const [text, screen] = [goTo.text, currentStack().at(-1)?.key];
+  return () => goTo.text === text && currentStack().at(-1)?.key === screen;
+}
+
 /** Reads the typed name in each namespace that is not hidden, and opens it if only one has it. */
 export async function lookUpKey(orElse?: () => void): Promise<void> {
   const { text } = goTo;
-  const [session, screen] = [currentSession(), currentStack().at(-1)?.key];
-  const isStillWanted = () => goTo.text === text && currentStack().at(-1)?.key === screen;
+  const [session, isStillWanted] = [currentSession(), watchWish()];
   if (namesMeantBy(text).length === 0 || goTo.lookup?.job.state.status === 'running') return;
   // Enter may come before the namespaces have, and an answer must cover them all.
   await untilListed();
 
-  const namespaces = session.state.accounts
+  const { accounts } = session.state;
+  const unlisted = accounts.flatMap((it) => (it.namespaces || it.access === 'none' ? [] : it.name));
+  const namespaces = accounts
     .flatMap((account) => account.namespaces ?? [])
     .filter((namespace) => !marksOf(namespace).hidden);
   const mayRead = namespaces.length <= MANY_NAMESPACES || (await askToReadIn(namespaces.length));
@@ -61,10 +69,11 @@ export async function lookUpKey(orElse?: () => void): Promise<void> {
 
   goTo.lookup?.job.stop();
   const job = startKeySearch(currentApi(), namespaces, text);
-  goTo.lookup = ref({ job, among: namespaces.length });
+  goTo.lookup = ref({ job, among: namespaces.length, unlisted });
   await job.rested();
   const { found, failed } = job.state.progress;
-  if (job.state.status !== 'done' || failed.length > 0 || !isStillWanted()) return;
+  if (job.state.status !== 'done' || failed.length + unlisted.length > 0 || !isStillWanted())
+    return;
   if (found.length === 0) orElse?.();
   if (found.length === 1) arriveAt({ namespaceId: found[0]!.namespace.id, name: found[0]!.name });
 }
@@ -72,8 +81,10 @@ export async function lookUpKey(orElse?: () => void): Promise<void> {
 /** Resolves once every account has its namespaces, or loading them has ended. */
 function untilListed(): Promise<void> {
   const { state } = currentSession();
+  const isKnown = ({ namespaces, problem, obstacles, onlyRemembered }: AccountOverview) =>
+    onlyRemembered ? !state.refreshing : !!(namespaces ?? problem ?? obstacles.read);
   const isListed = () =>
-    !state.refreshing || (state.accounts.length > 0 && state.accounts.every((it) => it.namespaces));
+    state.accounts.length > 0 ? state.accounts.every(isKnown) : !state.refreshing;
   return new Promise((resolve) => {
     if (isListed()) return resolve();
     const stop = subscribe(state, () => {
@@ -84,16 +95,23 @@ function untilListed(): Promise<void> {
   });
 }
 
-/** What Enter does. `matches` are the namespaces that the text finds. */
-export function submitGoTo(matches: readonly Namespace[]): void {
-  const link = readLink(goTo.text);
+/** What Enter does. `findMatches` gives the namespaces that a text finds at that moment. */
+export async function submitGoTo(findMatches: (text: string) => Namespace[]): Promise<void> {
+  const { text } = goTo;
+  const link = readLink(text);
   if (link) return link === 'damaged' ? undefined : arriveAt(link);
 
-  const typed = goTo.text.trim();
-  const named = matches.filter(({ id, title }) => id === typed || title === typed);
+  const typed = text.trim();
+  const isNamed = ({ id, title }: Namespace) => id === typed || title === typed;
+  const isStillWanted = watchWish();
+  if (!findMatches(text).some(isNamed)) await untilListed();
+  if (!isStillWanted()) return;
+
+  const matches = findMatches(text);
+  const named = matches.filter(isNamed);
   const [only] = named.length === 1 ? named : matches.length === 1 ? matches : [];
   // One word may as well be a key's name, and a key is what is wanted more often.
   const meansNamespace = named.length === 1 || /\s/.test(typed);
   if (only && meansNamespace) openWhole(only);
-  else void lookUpKey(only && (() => openWhole(only)));
+  else await lookUpKey(only && (() => openWhole(only)));
 }

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Link from 'lucide-react-native/icons/link';
 import { useSnapshot } from 'valtio';
 import { openBesideTree, openPlace } from '../../navigation';
-import { useConnectionStatus, useNamespace } from '../../state/session';
+import { currentSession, useConnectionStatus, useNamespace } from '../../state/session';
 import {
   Button,
   formatCount,
@@ -48,7 +48,7 @@ export function GoToStatus() {
   );
 }
 
-function LookupStatus({ job, among }: Lookup) {
+function LookupStatus({ job, among, unlisted }: Lookup) {
   const { status, error, progress } = useSnapshot(job.state);
   const { asked, found, failed } = progress;
   const all = formatQuantity(among, 'namespace');
@@ -64,7 +64,7 @@ function LookupStatus({ job, among }: Lookup) {
     );
   }
   const [fault] = failed;
-  if (status === 'done' && !fault && found.length > 0) return null;
+  if (status === 'done' && !fault && unlisted.length === 0 && found.length > 0) return null;
   const answered = `Only ${formatCount(asked - failed.length)} of ${all} answered`;
   return (
     <Stack padded>
@@ -79,6 +79,20 @@ function LookupStatus({ job, among }: Lookup) {
           action={{ label: 'Try again', onPress: () => void lookUpKey() }}
         >
           {`${shortened(visibleText(fault.namespace.title), 48)}: ${fault.message}`}
+        </Notice>
+      ) : unlisted.length > 0 ? (
+        <Notice
+          tone="warning"
+          title={`Not looked in: ${shortened(visibleText(unlisted.join(', ')), 60)}`}
+          action={{
+            label: 'Try again',
+            onPress: () =>
+              void currentSession()
+                .refresh()
+                .then(() => lookUpKey()),
+          }}
+        >
+          {`Its namespaces could not be loaded. Found in ${formatCount(found.length)} of the other ${all}.`}
         </Notice>
       ) : (
         <Notice

@@ -30,6 +30,7 @@ import {
   radius,
   space,
   Stack,
+  TapShield,
   Text,
   useAnnouncement,
   type MenuItem,
@@ -135,6 +136,7 @@ function WatchPanel({ watch, isInSight, onAgain, onClose }: PanelProps) {
             onPress={watch.stop}
           />
         )}
+        {ended && <TapShield />}
       </Inline>
       {failure && online && (
         <Text variant="caption" color="danger">{`The last read failed. ${failure.message}`}</Text>

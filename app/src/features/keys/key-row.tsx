@@ -14,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import type { KeySelection } from '../../state/key-selection';
 import { Badge, formatRelative, Icon, Inline, Row, StoredText, Text, visibleText } from '../../ui';
 import { DOUBTS } from '../freshness';
-import { FlagSwitch, RevealButton } from '../pins';
+import { FlagSwitch, MASK, RevealButton } from '../pins';
 import { useReview } from '../plan';
 import { Excerpt } from './excerpt';
 import { FittedName } from './fitted-name';
@@ -66,6 +66,7 @@ export const KeyRow = memo(function KeyRow(props: Props) {
   const fields = columns
     ? metadataCells(json, columns)
     : [json !== null && props.showsMetadata ? jsonCell(json) : null];
+  const hit = excerpt ? { text: excerpt, isSecret: !!entry.isSecret } : null;
   const flag = !selecting && fitsInPath(namespace, name) ? found?.flag : null;
 
   const reviewFlip = ({ on }: Flag) => review((kv) => planSetFlag(kv, { namespace, name }, !on));
@@ -77,7 +78,7 @@ export const KeyRow = memo(function KeyRow(props: Props) {
       onFlip={() => reviewFlip(flag)}
     />
   ) : (
-    [value, ...fields].some(isSecret) && (
+    [value, hit, ...fields].some(isSecret) && (
       <RevealButton
         name={title}
         isMasked={!isRevealed}
@@ -113,7 +114,7 @@ export const KeyRow = memo(function KeyRow(props: Props) {
   return (
     <Row
       {...{ checked, selected: props.selected, disabled: props.disabled }}
-      label={[title, emptySegment, pending && mark, expiry?.spoken, excerpt]
+      label={[title, emptySegment, pending && mark, expiry?.spoken, hit && spoken(hit, isRevealed)]
         .filter(Boolean)
         .join(', ')}
       description={[...description, !pending && mark].filter(Boolean).join(', ')}
@@ -131,7 +132,9 @@ export const KeyRow = memo(function KeyRow(props: Props) {
         ) : (
           <View style={[styles.lines, !!props.value && !!fieldLines[0] && styles.threeLines]}>
             {nameLine}
-            {excerpt && <Excerpt text={excerpt} sought={props.sought} />}
+            {excerpt && (
+              <Excerpt text={isSecret(hit) && !isRevealed ? MASK : excerpt} sought={props.sought} />
+            )}
             {!flag && valueLine}
             {fieldLines[0] && (
               <Inline gap="xs">

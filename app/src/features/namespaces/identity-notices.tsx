@@ -10,7 +10,9 @@ export function IdentityNotices() {
   const signedOut = identities.filter(
     ({ id, access }) =>
       access === 'signed-out' &&
-      !accounts.some((account) => obstacleUnder(account)?.credentialId === id),
+      !accounts.some(
+        (account) => !account.onlyRemembered && obstacleUnder(account)?.credentialId === id,
+      ),
   );
   const problems = new Set(
     identities.flatMap(({ access, problem }) => (access !== 'signed-out' && problem) || []),

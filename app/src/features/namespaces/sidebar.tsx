@@ -7,7 +7,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { openBesideTree, openNamespace } from '../../navigation';
-import { useMarks } from '../../state/namespace-marks';
+import { marksOf, useMarks } from '../../state/namespace-marks';
 import { reloadPins } from '../../state/places';
 import { currentSession, useIsDemo, useSession } from '../../state/session';
 import { formatQuantity, IconButton, List, Row, Screen, Text, visibleText } from '../../ui';
@@ -50,6 +50,11 @@ function Home() {
     </>
   );
 }
+
+const findMatches = (filter: string) =>
+  directoryRows(currentSession().state.accounts, { filter, marks: marksOf }).flatMap((row) =>
+    row.kind === 'namespace' ? row.namespace : [],
+  );
 
 export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string }) {
   const { accounts, refreshing } = useSession();
@@ -125,7 +130,11 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
             onPress={() => openBesideTree('Search', {})}
           />
           {isDemo ? (
-            <IconButton label="Leave the demo" icon={LogOut} onPress={askToLeaveDemo} />
+            <IconButton
+              label="Leave the demo"
+              icon={LogOut}
+              onPress={() => void askToLeaveDemo()}
+            />
           ) : (
             <IconButton
               label="Add sign-in"
@@ -141,11 +150,7 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
           />
         </>
       }
-      pinned={
-        <GoToField
-          matches={directory.flatMap((row) => (row.kind === 'namespace' ? row.namespace : []))}
-        />
-      }
+      pinned={<GoToField findMatches={findMatches} />}
       footer={<SidebarFooter mode={mode} />}
     >
       <List

@@ -1,4 +1,4 @@
-import { glanceAt, type Glance, type KeyName, type Namespace } from '@cloud-kv/core';
+import { fitsInPath, glanceAt, type Glance, type KeyName, type Namespace } from '@cloud-kv/core';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { openPlace } from '../../navigation';
@@ -39,7 +39,11 @@ export function PinnedKey({ namespace, place, controls }: Props) {
   const key = useOpenKey(namespace, name, { byItself: true });
   const { shown, doubt, failure } = key;
   const found = shown?.kind === 'found' ? shown : null;
-  const glance = useMemo(() => found && glanceAt(name, found.value), [name, found]);
+  const isWritable = fitsInPath(namespace, name);
+  const glance = useMemo(() => {
+    const seen = found && glanceAt(name, found.value);
+    return seen && !isWritable ? { ...seen, flag: null, fields: [] } : seen;
+  }, [name, found, isWritable]);
   const [isRevealed, setIsRevealed] = useState(false);
   useEffect(() => onForegroundChange(() => setIsRevealed(false)), []);
 
@@ -101,7 +105,6 @@ export function PinnedKey({ namespace, place, controls }: Props) {
         action={controls || ownControl()}
         undivided
         dense
-
         onPress={() => openPlace(place)}
       />
       {fields.slice(0, FIELDS_SHOWN).map((field, at) => (

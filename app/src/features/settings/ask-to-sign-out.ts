@@ -10,7 +10,7 @@ const CONSEQUENCES = {
 };
 
 const WHAT_ELSE_ENDS =
-  'In the accounts that only it reaches, Activity is cleared and any run stops.';
+  'In the accounts that only it reaches, Activity and staged changes are cleared, and any run stops.';
 
 type Identity = Pick<IdentityOverview, 'id' | 'kind' | 'access'>;
 

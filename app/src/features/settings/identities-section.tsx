@@ -14,7 +14,12 @@ export function IdentitiesSection() {
           title="Demo"
           subtitle="Made-up accounts that live inside the app. Leaving discards your changes."
           action={
-            <Button label="Leave the demo" variant="plain" compact onPress={askToLeaveDemo} />
+            <Button
+              label="Leave the demo"
+              variant="plain"
+              compact
+              onPress={() => void askToLeaveDemo()}
+            />
           }
         />
       ) : (

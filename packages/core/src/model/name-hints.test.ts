@@ -28,6 +28,11 @@ test.each([
   'openaiAPIKey',
   'apikey:7',
   'SENDGRID_KEY',
+  'STRIPE_KEY_LIVE',
+  'OPENAI_KEY_V2',
+  'R2_KEY',
+  'DB_PASS',
+  'oauth-github',
   'session:9f2c',
   'slack-webhook-url',
 ])('%s suggests a secret', (name) => expect(suggestsSecret(name)).toBe(true));

@@ -26,7 +26,7 @@ export function guessEnvironment(title: string): Environment | null {
 }
 
 const SECRET_WORDS =
-  /(secret|token|password|passwd|passphrase|credential)s?\b|\b(pwd|jwt|bearer|auth|authorization|cookie|session|dsn|pem|webhook)s?\b|\b(api|access|private|signing|encryption|master|license|licence|ssh|hmac) ?keys?\b|[a-z] keys?$/;
+  /(secret|token|password|passwd|passphrase|credential)s?\b|\b(pass|pwd|jwt|bearer|o?auth|authorization|cookie|session|dsn|pem|webhook)s?\b|\b(api|access|private|signing|encryption|master|license|licence|ssh|hmac) ?keys?\b|\w keys?\b/;
 
 /** Whether a key or a field of this name should have its value masked until it is asked for. */
 export const suggestsSecret = (name: string) => SECRET_WORDS.test(wordsOf(name));

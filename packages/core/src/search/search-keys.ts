@@ -139,7 +139,7 @@ function filters({ metadata = '', expiry, ignoreCase = false }: KeyQuery, now: n
 }
 
 /** A key that was found. A search inside values adds the text around the match. */
-export type SearchHit = KeyEntry & { excerpt?: string };
+export type SearchHit = KeyEntry & { excerpt?: string; isSecret?: boolean };
 
 /** One step of a search: its new hits, and how many more keys it tried. */
 export type SearchStep = { hits: SearchHit[]; searched: number };

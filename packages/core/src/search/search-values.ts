@@ -2,13 +2,14 @@ import { ref } from 'valtio/vanilla';
 import { startJob } from '../jobs/job';
 import { encodeBase64, encodeUtf8 } from '../model/bytes';
 import { compareKeys } from '../model/key-entry';
-import { toEntry, type KeyRecord, type StoredValue } from '../model/key-record';
+import { toEntry, type KeyRecord } from '../model/key-record';
 import type { Namespace } from '../model/namespace';
 import { caselessLiteral } from '../model/text';
 import type { OwnWrite } from '../store/pending-writes';
 import { createReader, readInBatches, type Reader } from '../store/reader';
 import type { Kv } from '../store/store';
 import { bestKnown } from '../store/weigh-answer';
+import { mayHoldSecret } from '../values/glance';
 import type { SearchHit } from './search-keys';
 
 export type ValueQuery = { text: string; ignoreCase: boolean; reader: Reader };
@@ -28,6 +29,8 @@ export type ValueSearch = ReturnType<typeof startValueSearch>;
 
 const CHARS_BEFORE = 10;
 const EXCERPT_LENGTH = 90;
+/** What says that a hit is in a secret may stand this far before the excerpt. */
+const CHARS_OF_CONTEXT = 120;
 
 /** Reads each value and looks for plain text in it. The hits follow later writes and reads. */
 export function startValueSearch(kv: Kv, sources: readonly KeyGroup[], query: ValueQuery) {
@@ -41,9 +44,9 @@ export function startValueSearch(kv: Kv, sources: readonly KeyGroup[], query: Va
 
   /** Returns whether the hits have changed. */
   function match({ hits }: Group, name: string, record: KeyRecord | null): boolean {
-    const excerpt = record && excerptOf(record);
-    if (!record || excerpt === null) return hits.delete(name);
-    hits.set(name, { ...toEntry(record), excerpt });
+    const found = record && excerptOf(record);
+    if (!found) return hits.delete(name);
+    hits.set(name, { ...toEntry(record), ...found });
     return true;
   }
 
@@ -120,16 +123,17 @@ function createExcerpter({ text, ignoreCase }: ValueQuery) {
   // `atob` gives one character a byte, so bytes are searched natively too.
   const findInBytes = finder(atob(encodeBase64(encodeUtf8(text))));
 
-  return ({ value, base64 }: StoredValue): string | null => {
+  return ({ name, value, base64 }: KeyRecord): Pick<SearchHit, 'excerpt' | 'isSecret'> | null => {
     const at = base64 ? findInBytes(atob(value)) : findInText(value);
     if (at === -1) return null;
-    if (base64) return `at byte ${at}`;
+    if (base64) return { excerpt: `at byte ${at}` };
     const start = Math.max(0, at - CHARS_BEFORE);
     const end = start + EXCERPT_LENGTH;
     // Rebuilt from its characters: a plain slice would keep the whole value in memory.
     const words = [...value.slice(start, end).replace(/\p{Surrogate}/gu, '')].join('');
-    return (
-      (start > 0 ? '…' : '') + words.replace(/\s+/g, ' ').trim() + (end < value.length ? '…' : '')
-    );
+    const excerpt =
+      (start > 0 ? '…' : '') + words.replace(/\s+/g, ' ').trim() + (end < value.length ? '…' : '');
+    const isSecret = mayHoldSecret(name, value.slice(Math.max(0, start - CHARS_OF_CONTEXT), end));
+    return isSecret ? { excerpt, isSecret } : { excerpt };
   };
 }

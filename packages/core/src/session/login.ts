@@ -113,8 +113,8 @@ export function createLogin(
 
   return {
     send,
-    /** Draws no conclusion from a refusal. */
-    sendUnchecked,
+    /** It notices a dead credential, and leaves a refused address to the other calls. */
+    sendChecked,
     credential: () => credential,
     isAlive: () => alive,
     /** Cloudflare's refusal of this device's IP address, until a call gets past it. */

@@ -128,7 +128,7 @@ function mayHave({ login }: Identity, extra: Extra): boolean {
 
 /**
  * Sends a call that needs a permission beyond KV as whichever sign-in has it, which need not be
- * the account's strongest. Nothing is concluded about a sign-in from the answer.
+ * the account's strongest. A refusal leads only to a check that the sign-in is still alive.
  */
 function createExtraRoutes(identities: () => readonly Identity[]) {
   /**
@@ -147,7 +147,7 @@ function createExtraRoutes(identities: () => readonly Identity[]) {
 
     for (const identity of alive.filter((it) => mayHave(it, extra))) {
       try {
-        const reply = await identity.login.sendUnchecked(request);
+        const reply = await identity.login.sendChecked(request);
         served.set(identity, (served.get(identity) ?? new Set<string>()).add(job));
         return reply;
       } catch (error) {

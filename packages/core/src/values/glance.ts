@@ -24,6 +24,13 @@ const START_CHARS = 120;
 const MAX_WALKED_CHARS = 32_768;
 const FIELD_NAME = /[\w-]+(?=\\?"?\s*[:=])/g;
 
+const PASSWORD_IN_ADDRESS = /:\/\/[^\s/:@]*:[^\s/@]+@/;
+
+/** Whether a key's name, or a field's name or an address in a piece of its value, suggests a secret. */
+export const mayHoldSecret = (name: string, piece: string) =>
+  [name, ...(piece.match(FIELD_NAME) ?? [])].some(suggestsSecret) ||
+  PASSWORD_IN_ADDRESS.test(piece);
+
 function flagsIn(text: string): FieldFlag[] {
   return [...treeNodes(text, () => false)].flatMap((node) => {
     const flag = node && readFlag(node.field.token);
@@ -39,11 +46,10 @@ export function glanceAt(name: string, { text, type }: Omit<InspectedValue, 'byt
   const cut = text?.slice(0, cutPoint(text, START_CHARS));
   const start =
     cut === undefined ? null : cut.replace(/\s*\n\s*/g, ' ') + (cut === text ? '' : '…');
-  const names = [name, ...(start?.match(FIELD_NAME) ?? [])];
   return {
     flag,
     fields: hasFields ? flagsIn(text) : [],
     start,
-    isSecret: !flag && names.some(suggestsSecret),
+    isSecret: !flag && mayHoldSecret(name, start ?? ''),
   };
 }
