@@ -185,8 +185,9 @@ test('Go to waits for the namespaces, and names an account that it could not loo
     { kind: 'error', status: 400, code: 1, message: 'No' },
     { on: isTheirs, times: Infinity },
   );
+  await signInToStay(page, standIn.tokens.bothAccounts);
   const held = standIn.hold({ on: 'list-namespaces' });
-  await signIn(page, standIn.tokens.bothAccounts);
+  await page.reload();
   await goTo(page, standIn.main.findNamespace('CONFIG').id);
   held.release();
   await expect(page.getByRole('heading', { name: 'CONFIG' })).toBeVisible();

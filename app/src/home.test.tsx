@@ -100,3 +100,16 @@ test('a lock stops a write that has already been confirmed', async () => {
   expect(await find('Try again')).toBeDisabled();
   expect(stored()).toBe('false');
 });
+
+test('a lock stops a write that is waiting out the rate limit', async () => {
+  pinKill();
+  await render(<App />);
+  await press('kill', 'switch');
+  standIn.inject({ kind: 'throttle', retryAfter: 1 }, { on: 'write' });
+  await press(/^Confirm/);
+  await waitFor(() => expect(standIn.requests('write')).toHaveLength(1), patience);
+  await act(async () => setMarks(findNamespace(store.id), { locked: true }));
+
+  expect(await screen.findByText('Nothing was changed', {}, patience)).toBeOnTheScreen();
+  expect(stored()).toBe('false');
+});

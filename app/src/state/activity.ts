@@ -1,4 +1,5 @@
 import {
+  accountIdsOf,
   isAtWork,
   isKeyPlan,
   MAX_JOURNAL_WEIGHT,
@@ -14,7 +15,7 @@ import {
   type ValueLine,
 } from '@cloud-kv/core';
 import { proxy, ref, useSnapshot } from 'valtio';
-import { onAccountsGone, touches } from './session';
+import { onAccountsGone } from './session';
 
 /** One change, old and new, in so few bytes that it can outlive its values. */
 export type ChangeSample = {
@@ -45,6 +46,7 @@ export type ActivityEntry = RunSummary & {
   /** The id of its review. */
   id: string;
   at: number;
+  accountIds: readonly string[];
   journal: Journal | null;
   /** What Undo would reverse. Empty while the run is at work, once undone, and once dropped. */
   changes: readonly JournalEntry[];
@@ -60,7 +62,8 @@ const MAX_WEIGHT = 2 * MAX_JOURNAL_WEIGHT;
 
 const activity = proxy({ entries: ref<ActivityEntry[]>([]) });
 onAccountsGone(({ accountIds }) => {
-  activity.entries = ref(activity.entries.filter((entry) => !touches(entry, accountIds)));
+  const stays = (entry: ActivityEntry) => !entry.accountIds.some((id) => accountIds.has(id));
+  activity.entries = ref(activity.entries.filter(stays));
 });
 
 export const activityEntries = (): readonly ActivityEntry[] => activity.entries;
@@ -131,6 +134,7 @@ export function recordActivity(id: string, run: Run, keys: number): void {
   const stands = earlier?.status === status;
   const entry: ActivityEntry = {
     ...{ ...summary, id, journal: run.journal, changes, undone: false },
+    accountIds: accountIdsOf(run.plan),
     at: stands ? earlier.at : Date.now(),
     gap: earlier?.gap ?? summary.gap,
   };

@@ -89,6 +89,7 @@ export const asKnownNow = (namespace: Namespace) => findNamespace(namespace.id) 
 const toEntry = (change: Kept): ActivityEntry => ({
   ...change.summary,
   ...{ id: change.id, at: change.at, undone: change.undone, journal: null, changes: [] },
+  accountIds: change.accountIds,
   status: change.summary.status === 'done' ? 'done' : 'stopped',
   kept: {
     changes: change.undone ? 0 : countEntries(change),

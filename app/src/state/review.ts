@@ -320,11 +320,11 @@ export function createReview(
       void Object.assign(state.choices, changed),
 
     /** Takes another plan in place of the one in preview. Rows that both begin with keep their ticks. */
-    planAnew(makePlan: Planner): void {
+    planAnew(makePlan: Planner, { hasSameRows = true } = {}): void {
       const { stage } = state;
       if (stage.name !== 'reviewing' || state.busy) return;
       stage.preview?.close();
-      enter(startPlanning(makePlan, stage.preview?.soFar()));
+      enter(startPlanning(makePlan, hasSameRows ? stage.preview?.soFar() : undefined));
     },
 
     /** Changes a plan that is shown whole, with nothing to read. */

@@ -1,4 +1,5 @@
 import {
+  accountIdsOf,
   createConnection,
   createSession,
   systemClock,
@@ -134,7 +135,5 @@ export function useOnAccessBack(accountId: string, retry: () => void): void {
 }
 
 /** Whether a plan writes to one of these accounts, or reads from one. */
-export const touches = (
-  { account, source }: Pick<Plan, 'account' | 'source'>,
-  accountIds: ReadonlySet<string>,
-) => accountIds.has(account.id) || (source !== null && accountIds.has(source.account.id));
+export const touches = (plan: Plan, accountIds: ReadonlySet<string>) =>
+  accountIdsOf(plan).some((id) => accountIds.has(id));

@@ -12,13 +12,23 @@ export function namespacesChangedBy(plan: Plan): Namespace[] {
   return [...new Map(all.map((namespace) => [namespace.id, namespace])).values()];
 }
 
-/** Every write passes this, so a lock also stops a run that is under way or is resumed. */
+/** Every write passes this as it leaves, so a lock also stops those that a run has queued. */
 export const refusingLocked =
   (send: Kv['send']): Kv['send'] =>
-  (accountId, request) =>
-    request.write && lockedIdsIn(accountId).some((id) => request.path.includes(`/namespaces/${id}`))
-      ? Promise.reject(new KvError('locked'))
-      : send(accountId, request);
+  async (accountId, request) => {
+    const { write, path } = request;
+    if (!write) return send(accountId, request);
+    const refuseIfLocked = () => {
+      const isLocked = lockedIdsIn(accountId).some((id) => path.includes(`/namespaces/${id}`));
+      if (isLocked) throw new KvError('locked');
+    };
+    const onLeave = () => {
+      refuseIfLocked();
+      write.onLeave();
+    };
+    refuseIfLocked();
+    return send(accountId, { ...request, write: { ...write, onLeave } });
+  };
 
 /** With the app lock on, a change to production needs the device's owner. */
 export async function isCleared(plan: Plan): Promise<boolean> {

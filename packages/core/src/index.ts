@@ -15,6 +15,7 @@ export {
   type KeySnapshot,
 } from './changes/operation';
 export {
+  accountIdsOf,
   isKeyPlan,
   rewrites,
   type InvalidRow,
@@ -64,7 +65,7 @@ export {
   planAfresh,
   shareAKey,
 } from './changes/planners/plan-staged';
-export { planAgain, planUndo, planUndoRun } from './changes/planners/plan-undo';
+export { planAgain, planHeldBack, planUndo, planUndoRun } from './changes/planners/plan-undo';
 export { openPreview, type Preview, type PreviewRow } from './changes/preview';
 export { GROUPS, type Group, type PreviewTally } from './changes/reviewed-rows';
 export { priceOf, tallyPlan, timeProblem } from './changes/tally';

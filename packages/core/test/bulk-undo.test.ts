@@ -3,6 +3,7 @@ import {
   planCopy,
   planDeleteKeys,
   planExpiration,
+  planHeldBack,
   planImport,
   planRename,
   planUndoRun,
@@ -10,6 +11,7 @@ import {
 import { signedInApp } from './support/app';
 import {
   confirm,
+  contentsOf,
   fileOf,
   groupsOf,
   namesWith,
@@ -81,4 +83,53 @@ test('a key that has changed since the run is held back, already in the preview'
     'hot fix',
     'value 2',
   ]);
+});
+
+test('what an undo holds back in its preview can be reviewed again, and put back', async () => {
+  const app = await signedInApp({ keys: numberedKeys(2) });
+  const run = await confirm(app, RUNS.delete(app));
+  app.store.put('key:00001', 'made again');
+  const preview = await previewOf(app, planUndoRun(app.api, run.changes()));
+  await confirm(app, planHeldBack(app.api, preview));
+  expect(contentsOf(app.store)).toEqual([['key:00001', 'value 1']]);
+});
+
+test('a copy is kept when its old name, which the preview found the same, has gone since', async () => {
+  const app = await signedInApp({ keys: numberedKeys(2) });
+  const run = await confirm(app, RUNS.rename(app));
+  await app.clock.advance(61_000);
+  for (const [name, value] of numberedKeys(2)) app.store.put(name, value);
+  const preview = await previewOf(app, planUndoRun(app.api, run.changes()));
+  expect(groupsOf(preview)).toEqual({ same: 2, delete: 2 });
+
+  app.store.delete('key:00000');
+  const undone = await confirm(app, preview);
+  expect(namesWith(undone, 'held-back')).toEqual(['new:00000']);
+  expect(app.store.names()).toEqual(['key:00001', 'new:00000']);
+});
+
+describe('once an expiration has passed', () => {
+  async function undoLater(app, expiry) {
+    const selection = { namespace: app.namespace, scope: under('key:') };
+    const run = await confirm(app, planExpiration(app.api, { ...selection, expiry }));
+    await app.clock.advance(900_000);
+    return undo(app, run);
+  }
+
+  test('a key that the run made expire is put back', async () => {
+    const app = await signedInApp({ keys: numberedKeys(2) });
+    const before = app.store.snapshot();
+    await undoLater(app, { expiration: null, ttl: 300 });
+    expect(app.store.snapshot()).toEqual(before);
+  });
+
+  test('a key that the run kept from expiring is deleted', async () => {
+    const app = await signedInApp();
+    app.store.put('key:session', 'v', { expiration: app.inSeconds(600) });
+    expect(summaryOf(await undoLater(app, { expiration: null }))).toEqual({
+      status: 'done',
+      done: 1,
+    });
+    expect(app.store.names()).toEqual([]);
+  });
 });

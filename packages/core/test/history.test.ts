@@ -8,7 +8,9 @@ import {
   planDeleteKeys,
   planExpiration,
   planImport,
+  joinPlans,
   planKeyCopy,
+  planMirror,
   planRename,
   planRestore,
   planRewrite,
@@ -153,6 +155,40 @@ test('an import is not finished from another file', async () => {
   await expect(next.settle(next.history.planFinish(next.api, 'run-1', { file }))).rejects.toThrow(
     'it lacks “key:00001”',
   );
+});
+
+test.each([
+  ['names “other”', (rows) => [...rows, { key: 'other', value: 'x' }]],
+  [
+    'has another value for “key:00000”',
+    ([first, ...rest]) => [{ ...first, value: 'NEW' }, ...rest],
+  ],
+])('nor from one that %s', async (cause, edit) => {
+  const app = await appWith({ keys: [['other', 'x']] });
+  const rows = numberedKeys(COUNT).map(([key]) => ({ key, value: 'new' }));
+  const imported = planImport(app.api, { namespace: app.namespace, file: fileOf(rows) });
+  const next = await app.killAtWrite(1, planMirror(app.api, await app.settle(imported), under('')));
+  const finishing = next.history.planFinish(next.api, 'run-1', { file: fileOf(edit(rows)) });
+  await expect(next.settle(finishing)).rejects.toThrow(cause);
+});
+
+test('a replacement that kept no journal is not made twice', async () => {
+  const app = await appWith({ keys: numberedKeys(COUNT) });
+  const next = await app.killAtWrite(2, JOBS.replace.plan(app), { undo: false });
+  const run = await next.carryOut(next.history.planFinish(next.api, 'run-1'));
+  expect(summaryOf(run)).not.toHaveProperty('held-back');
+  expect(JOBS.replace.isDone(next)).toBe(true);
+});
+
+test('staged changes in two accounts are erased when either signs out', async () => {
+  const app = await appWith({ keys: [['k', 'v']], otherKeys: [['k', 'theirs']] });
+  const namespaces = [app.namespace, app.other];
+  const deletes = namespaces.map((namespace) => planDelete(app.api, { namespace, name: 'k' }));
+  await app.carryOut(joinPlans(app.api, await app.settle(Promise.all(deletes))));
+  expect(journalPieces(app)).toHaveLength(2);
+
+  await app.settle(app.history.forgetAccounts(new Set([namespaces[1].account.id])));
+  expect(journalPieces(app)).toEqual([]);
 });
 
 test('a stopped run keeps only what it changed, and a whole one no plan', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { planExport, planImport } from '../src';
+import { isIdentical, planExport, planImport, startComparison } from '../src';
 import { signedInApp } from './support/app';
 import {
   confirm,
@@ -218,4 +218,40 @@ describe('the run', () => {
     expect([namesWith(run, 'failed'), app.store.names().length]).toEqual([['key:00700'], 999]);
     expect(app.standIn.requests('write').length).toBeLessThanOrEqual(21);
   });
+});
+
+test('a column that is a field of the metadata leaves the other fields as they are', async () => {
+  const metadata = '{"owner":"web","Campaign":"old","id":9007199254740993}';
+  const app = await signedInApp({
+    keys: [
+      ['a', 'v', { metadata }],
+      ['b', 'v', { metadata }],
+      ['full', 'v', { metadata: JSON.stringify({ notes: 'x'.repeat(1000) }) }],
+    ],
+  });
+  const { api, namespace, store } = app;
+  const roles = { key: 'key', value: 'value', Campaign: 'metadata-field' };
+  const columns = Object.entries(roles).map(([name, role]) => ({ name, role }));
+  const tableOf = (rows) => ({
+    ...fileOf(`key,value,Campaign\n${rows}`),
+    name: 'links.csv',
+    choices: { columns, headerRow: 1 },
+  });
+
+  const file = tableOf('a,v,spring\nb,v,\nfull,v,spring\nnew,v,spring\n');
+  const run = await confirm(app, planImport(api, { namespace, file }));
+  expect(store.get('a').metadata).toBe(metadata.replace('old', 'spring'));
+  expect(store.get('b').metadata).toBe(metadata);
+  expect(store.get('new').metadata).toBe('{"Campaign":"spring"}');
+  expect(run.reason(2)).toMatch(/1,024/);
+
+  for (const [campaign, isSame] of [
+    ['spring', true],
+    ['summer', false],
+  ]) {
+    const sides = { source: tableOf(`a,v,${campaign}\n`), target: namespace };
+    const comparison = startComparison(api, sides, { kind: 'prefix', prefix: 'a' });
+    await app.settle(comparison.rested());
+    expect(isIdentical(comparison.state)).toBe(isSame);
+  }
 });

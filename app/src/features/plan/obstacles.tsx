@@ -3,7 +3,7 @@
 import { isKeyPlan, isKind, type KvError, type Need, type Plan } from '@cloud-kv/core';
 import { useMarks } from '../../state/namespace-marks';
 import { useReviewState, type Review } from '../../state/review';
-import { useAccount, useConnectionStatus } from '../../state/session';
+import { useAccount, useConnectionStatus, useSession } from '../../state/session';
 import { namespacesChangedBy } from '../../state/write-guards';
 import { LockedNotice } from '../labels';
 import { useAccessNotice } from '../sign-in';
@@ -18,7 +18,11 @@ const NEEDS: Partial<Record<KvError['kind'], Need>> = {
 
 /** The notice for a plan that a lock or its sign-ins' access stands in the way of, or `null`. */
 export function useAccessObstacle(plan: Plan) {
-  const { account, source, kind } = plan;
+  const { accounts } = useSession();
+  const isBarred = ({ account: { id } }: Plan) =>
+    accounts.find((it) => it.id === id)?.obstacles.write;
+  const parts = (isKeyPlan(plan) && plan.parts) || [];
+  const { account, source, kind } = parts.find(isBarred) ?? plan;
   const need = isKeyPlan(plan) ? (kind === 'export' ? 'read' : 'write') : 'manage';
   const target = useAccessNotice(account, need);
   const origin = useAccessNotice(source?.account ?? account, 'read');

@@ -32,7 +32,7 @@ import {
   usePreviewState,
   type PreviewProps,
 } from './use-preview-state';
-import { showPlanReview } from './use-review';
+import { reviewHeldBack, showPlanReview } from './use-review';
 import { useWait, WaitNotice } from './waiting';
 
 type Props = PreviewProps & { onClose: () => void };
@@ -170,7 +170,12 @@ function Confirmation({ review, preview, onClose }: Props) {
             ? (ALL_SAME[plan.kind] ?? 'Every key holds this already.')
             : 'This plan would touch no key.'}
         </Notice>
-        <Button label="Close" onPress={onClose} />
+        <Inline>
+          <Button label="Close" grow onPress={onClose} />
+          {tally.groups['held-back'].all > 0 && (
+            <Button label="Review again" grow onPress={() => reviewHeldBack(review, preview)} />
+          )}
+        </Inline>
       </>
     );
   }

@@ -15,6 +15,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { setPaid, useIsPaid } from '../../state/paid-accounts';
+import { useIsKeepingHistory } from '../../state/history';
 import { useReviewState } from '../../state/review';
 import {
   Fact,
@@ -97,6 +98,7 @@ function Switches({ review, preview, tally }: PreviewProps & { tally: PreviewTal
   const { backup, exactBackup, exactUndo } = useReviewState(review).choices;
   const isPaid = useIsPaid(plan.account.id);
   const { atRisk, existing } = tally;
+  const isKeepingHistory = useIsKeepingHistory();
   const backupReaders = readersFor(atRisk);
   const backupCost = (by: Reader) => describeTime(forecastReading(atRisk, by));
 
@@ -114,7 +116,7 @@ function Switches({ review, preview, tally }: PreviewProps & { tally: PreviewTal
       {plan.kind !== 'export' && (
         <SwitchRow
           label="Keep for Undo"
-          description="What the run replaces stays in memory until the app closes"
+          description={`What the run replaces stays ${isKeepingHistory ? 'in this device’s history' : 'in memory until the app closes'}`}
           value={choices.undo}
           onChange={(undo) => preview.choose({ undo })}
         />

@@ -2,12 +2,14 @@ import {
   isJustRead,
   planAgain,
   planFlip,
+  planHeldBack,
   planUndo,
   planUndoRun,
   type Flip,
   type KeyPlan,
   type KvError,
   type Plan,
+  type Preview,
   type Run,
 } from '@cloud-kv/core';
 import { closeScreen, dropScreen, findScreen, noteDraftsConfirmed, push } from '../../navigation';
@@ -140,6 +142,13 @@ export function reviewAgain({ id, options }: Review, { run, undoes }: Work): voi
     ...options,
     undoes,
     onStart: () => supersede(id),
+  });
+}
+
+/** Reviews what a preview has held back against what those keys hold now, in the preview's place. */
+export function reviewHeldBack(opened: Review, preview: Preview): void {
+  opened.planAnew((kv, onProgress) => planHeldBack(kv, preview, onProgress), {
+    hasSameRows: false,
   });
 }
 

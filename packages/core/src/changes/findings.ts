@@ -2,6 +2,7 @@
 // it found. The plan then expects exactly that.
 
 import type { KeyRecord, KeyWrite } from '../model/key-record';
+import { metadataSizeProblem } from '../model/limits';
 import { matches, toVersion, wasRead, type Version } from '../model/version';
 import { addCosts, forecast, readingCost, type Forecast } from '../store/forecast';
 import { readersFor, type Reader } from '../store/reader';
@@ -100,7 +101,10 @@ function judge(
 
   const after = action === 'export' ? null : resultOf(operation, { found, source: held, fromFile });
   const change = { namespace, name, before: found, after };
-  const skip = rewriteSkip(operation, found);
+  // The fields that a file's row keeps count towards the limit too.
+  const skip =
+    rewriteSkip(operation, found) ??
+    (fromFile && after?.metadata && metadataSizeProblem(after.metadata));
   if (skip) return { finding: { verdict: 'skipped', reason: skip }, change };
 
   const line = valueLine(found, after);
@@ -223,7 +227,7 @@ export async function findRowsToRead(kv: Kv, plan: KeyPlan, options: Options): P
     const once = readingCost(reads, reader);
     // The run reads each key again. How many a rewrite will touch is not known yet.
     const cost = forecast(rewrites(plan) ? once : addCosts(once, once), plan.namespace);
-    const spendsQuota = !options.isPaid && reads > ASK_ABOVE.reads;
+    const spendsQuota = !options.isPaid && cost.reads > ASK_ABOVE.reads;
     return {
       rows,
       reader,

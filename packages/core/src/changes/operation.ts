@@ -11,6 +11,7 @@ import {
   sizeOf,
   type Version,
 } from '../model/version';
+import { withFields } from '../values/metadata';
 import type { KeyPlace, Operation, Transform } from './plan';
 import { changesNothing, rewriteOf, rewritten } from './rewrite';
 import { excerptOf } from './value-line';
@@ -76,7 +77,9 @@ function withKept<Row extends Version & Expiry>(
   if (!keeps || !held) return row;
   return {
     ...row,
-    metadata: keeps.metadata ? (held.metadata ?? null) : row.metadata,
+    metadata: keeps.metadata
+      ? withFields(held.metadata ?? null, row.metadata ?? null)
+      : row.metadata,
     expiration: keeps.expiration ? (held.expiration ?? null) : row.expiration,
   };
 }

@@ -1,7 +1,7 @@
 // A plan is data: a list of operations, each with what it expects to find. Making one changes
 // nothing, and it can be trimmed, joined to another or reversed. The executor carries it out.
 
-import type { BulkFile } from '../files/bulk-file';
+import type { BulkFile, Keeps } from '../files/bulk-file';
 import type { KeyRecord, KeyWrite } from '../model/key-record';
 import type { NameScope } from '../model/key-scope';
 import type { Expiry } from '../model/limits';
@@ -43,7 +43,7 @@ export type FileValue = Expiry & {
   size: number;
   metadata: string | null;
   /** The parts that the file does not mention, which an existing key keeps. */
-  keeps?: { metadata?: boolean; expiration?: boolean };
+  keeps?: Keeps;
   /** How the value begins. */
   start?: string | null;
 };
@@ -167,6 +167,13 @@ export type Plan = KeyPlan | NamespacePlan;
 export type PlanKind = Plan['kind'];
 
 export const isKeyPlan = (plan: Plan): plan is KeyPlan => 'operation' in plan;
+
+/** The accounts that a plan writes to or reads from. Staged changes can be in any number. */
+export function accountIdsOf(plan: Plan): string[] {
+  const parts = (isKeyPlan(plan) && plan.parts) || [plan];
+  const ids = parts.flatMap(({ account, source }) => [account.id, (source?.account ?? account).id]);
+  return [...new Set(ids)];
+}
 
 /** It edits what keys hold. Every other byte must stay, so its run reads them exactly. */
 export const rewrites = ({ kind }: Plan) => kind === 'replace' || kind === 'set-field';

@@ -89,6 +89,14 @@ export function reviewed(
 
     const needed = typeof needs === 'number' ? operationAt(needs) : null;
     const isStranded = needed && !isCarriedOut(needed) && needed.skip !== SAME;
+    // No row will look at an old name that was the same, and it may be gone by the time of the run.
+    if (needed?.skip === SAME) {
+      operation.source = {
+        namespace: needed.namespace,
+        name: needed.name,
+        expects: needed.expects,
+      };
+    }
     operation.skip =
       skipOf(operation, finding) ?? (leftOut[row] ? LEFT_OUT : isStranded ? ONLY_COPY : null);
     return operation;

@@ -16,6 +16,7 @@ import { digestOf, type Version } from '../model/version';
 import { listKeyPages } from '../store/list-keys';
 import type { Kv } from '../store/store';
 import { createYielder, visitRows } from '../time/slicing';
+import { withFields } from '../values/metadata';
 import { createListingSorter, type Source } from './compare-sides';
 import type { Finding } from './findings';
 import { planSync } from './sync';
@@ -32,13 +33,19 @@ async function scan(kv: Kv, file: BulkFile) {
     throw error instanceof BulkFileError ? new KvError('invalid', error.message) : error;
   });
 
+  /** By row, the listed metadata with the file's fields set in it. */
+  const withOwnFields = new Map<number, string | null>();
+
   /** What the file does not mention cannot differ. */
-  function versionAt(row: number): Version {
+  function versionAt(row: number, listed?: Version): Version {
     const value = scanned.index.valueAt(row);
+    if (listed && value.keeps?.metadata === 'otherFields') {
+      withOwnFields.set(row, withFields(listed.metadata ?? null, value.metadata));
+    }
     return {
       digest: digests[row],
       size: value.size,
-      metadata: value.keeps?.metadata ? undefined : value.metadata,
+      metadata: value.keeps?.metadata ? withOwnFields.get(row) : value.metadata,
       expiration: value.keeps?.expiration ? undefined : expirationOf(kv, value),
     };
   }
@@ -80,7 +87,7 @@ export function fileSource(file: BulkFile, target: Namespace): Source {
           const row = rowOf(listed);
           if (row !== undefined) isListed[row] = 1;
           if (unusable.has(listed.name)) continue;
-          sorter.add(listed.name, row === undefined ? null : versionAt(row), listed);
+          sorter.add(listed.name, row === undefined ? null : versionAt(row, listed), listed);
         }
         onProgress((count += page.length));
         await yieldToScreen();

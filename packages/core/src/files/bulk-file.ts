@@ -23,7 +23,8 @@ export type GoodRow = {
 /** A problem never quotes its row, so that like problems can be grouped. */
 export type BadRow = { row: number; name: string | null; problem: string };
 
-export type Keeps = { metadata?: true; expiration?: true };
+/** With `otherFields`, the row's metadata holds only the fields that the file has cells for. */
+export type Keeps = { metadata?: true | 'otherFields'; expiration?: true };
 
 export type OnBytesRead = (count: number) => void;
 

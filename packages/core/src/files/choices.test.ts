@@ -55,12 +55,12 @@ describe('columns that the user maps', () => {
           value: '{"Target":"https://x.example","Status":301}',
           metadata: '{"Campaign":"Spring"}',
         }),
-        keeps: { expiration: true },
+        keeps: { metadata: 'otherFields', expiration: true },
       },
       {
         row: 3,
         record: record({ name: 'go:/b', value: '{"Target":"/c","Status":302}' }),
-        keeps: { expiration: true },
+        keeps: { metadata: 'otherFields', expiration: true },
       },
     ]);
   });

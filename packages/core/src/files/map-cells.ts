@@ -62,6 +62,7 @@ function objectMaker(columns: readonly Column[], wanted: ColumnRole) {
 function unmapped(columns: readonly Column[]): Keeps | undefined {
   const keeps: Keeps = {};
   if (!givesPart(columns, 'metadata')) keeps.metadata = true;
+  else if (columns.some(({ role }) => role === 'metadata-field')) keeps.metadata = 'otherFields';
   if (!givesPart(columns, 'expiration') && !givesPart(columns, 'ttl')) keeps.expiration = true;
   return (keeps.metadata ?? keeps.expiration) && keeps;
 }

@@ -15,8 +15,10 @@ import { definePlan, listed } from '../changes/planners/define-plan';
 import { findExisting, rowsByNameOf } from '../changes/planners/find-keys';
 import { scanImport } from '../changes/planners/plan-import';
 import type { BulkFile } from '../files/bulk-file';
-import { KvError } from '../model/kv-error';
+import type { KeyWrite } from '../model/key-record';
+import { refuse } from '../model/kv-error';
 import type { Namespace } from '../model/namespace';
+import { matchesValue } from '../model/version';
 import type { Kv } from '../store/store';
 import type { Clock } from '../time/clock';
 import { createYielder, visitRows } from '../time/slicing';
@@ -106,14 +108,24 @@ export type Unfinished = {
 };
 
 /** The value of each of the rows' keys in the file that has been picked again. */
-async function valuesIn(kv: Kv, { rows, file, onProgress }: Unfinished) {
-  const { index, rowsByName } = await scanImport(kv, file!, { onProgress });
-  const lacking = rows.find(({ from, name }) => from === 'file' && !rowsByName.has(name));
-  if (lacking) {
-    throw new KvError(
-      'invalid',
-      `This is not the file that was imported: it lacks “${lacking.name}”.`,
-    );
+async function valuesIn(kv: Kv, { rows, entries, file, onProgress }: Unfinished) {
+  const written = new Map(entries.map(({ name, after }) => [name, after]));
+  const differing = new Set<string>();
+  function onRow(_: number, record: KeyWrite): void {
+    const after = written.get(record.name);
+    if (after && !matchesValue(after, record)) differing.add(record.name);
+    else differing.delete(record.name);
+  }
+  const { index, rowsByName, invalid } = await scanImport(kv, file!, { onProgress, onRow });
+  const invalidNames = new Set(invalid.map(({ name }) => name));
+
+  for (const { from, name } of rows) {
+    const refuseFile = (cause: string) =>
+      refuse(`This is not the file that was imported: it ${cause} “${name}”.`);
+    // The other rows are the deletes of keys that the first file did not name.
+    if (from !== 'file' && (rowsByName.has(name) || invalidNames.has(name))) refuseFile('names');
+    if (from === 'file' && !rowsByName.has(name)) refuseFile('lacks');
+    if (differing.has(name)) refuseFile('has another value for');
   }
   return (name: string) => index.valueAt(rowsByName.get(name)!);
 }
@@ -139,6 +151,8 @@ export async function planFinish(kv: Kv, unfinished: Unfinished): Promise<KeyPla
   const sources = hasSources
     ? await findExisting(kv, source ?? namespace, rowsByNameOf(sourceNames))
     : null;
+  // Without a journal, a value that has changed may be the rewrite's own result.
+  const mayRewriteTwice = transform?.name === 'rewrite' && entries.length === 0;
   const reached = new Map(entries.map((entry) => [entry.name, entry]));
 
   function toOperation(stored: StoredRow, row: number): Operation {
@@ -168,7 +182,7 @@ export async function planFinish(kv: Kv, unfinished: Unfinished): Promise<KeyPla
         from === 'file'
           ? valueOf!(name)
           : from === 'itself'
-            ? { from, transform: transform! }
+            ? { from, transform: transform!, only: (mayRewriteTwice && expected) || undefined }
             : from && { from },
     };
   }

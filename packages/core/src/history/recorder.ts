@@ -4,7 +4,7 @@
 import { subscribe } from 'valtio/vanilla';
 import type { Run } from '../changes/executor/run';
 import type { Journal, Replacement } from '../changes/journal';
-import { isKeyPlan, type KeyPlan } from '../changes/plan';
+import { accountIdsOf, isKeyPlan, type KeyPlan } from '../changes/plan';
 import { byNamespace } from '../changes/read-places';
 import { isAtWork } from '../jobs/job';
 import { toVersion, type Version } from '../model/version';
@@ -192,14 +192,13 @@ export function createRecorder<Summary>(
   }
 
   function begin(): void {
-    const { account, source } = run.plan;
     isBlank = false;
     void storage.put({
       id,
       writer,
       summary: summarize(run),
       at: clock.now(),
-      accountIds: [...new Set([account.id, source?.account.id ?? account.id])],
+      accountIds: accountIdsOf(run.plan),
       standing: 'open',
       undone: false,
       pieces: [],

@@ -17,6 +17,16 @@ export function metadataFields(json: string): Map<string, string> | null {
   return new Map(members.map(({ name, value }) => [plainName(name!), value]));
 }
 
+/** Metadata with some fields set, and the others as they are stored. Only an object has others. */
+export function withFields(json: string | null, fields: string | null): string | null {
+  if (fields === null || !json?.startsWith('{')) return fields ?? json;
+  const members = new Map<string, string>();
+  for (const { name, value } of [json, fields].flatMap((it) => readContainer(it, 0).members)) {
+    members.set(plainName(name!), `${name}:${value}`);
+  }
+  return `{${[...members.values()].join(',')}}`;
+}
+
 /** The fields that get a column each. With `hasRest`, some metadata has none. */
 export type MetadataColumns = { fields: string[]; hasRest: boolean };
 

@@ -1,5 +1,5 @@
 import type { Api } from '../../cloudflare/api';
-import type { BulkFile } from '../../files/bulk-file';
+import type { BulkFile, GoodRow, Keeps } from '../../files/bulk-file';
 import { readBulkFile } from '../../files/read-bulk-file';
 import { valueSize, type KeyWrite } from '../../model/key-record';
 import { refuse } from '../../model/kv-error';
@@ -23,14 +23,16 @@ export const tooManyRows = (rows: number) =>
 
 /** The numbers kept for each key, side by side: an object a key would triple the memory. */
 const [FILE_ROW, SIZE, EXPIRATION, TTL, KEEPS, FIELDS] = [0, 1, 2, 3, 4, 5];
-const WAYS_TO_KEEP = [
+const WAYS_TO_KEEP: (Keeps | undefined)[] = [
   undefined,
   { metadata: true },
+  { metadata: 'otherFields' },
   { expiration: true },
   { metadata: true, expiration: true },
+  { metadata: 'otherFields', expiration: true },
 ];
-
-type GoodRow = { row: number; record: KeyWrite; keeps?: FileValue['keeps']; note?: string };
+const wayToKeep = ({ metadata, expiration }: Keeps) =>
+  (metadata === 'otherFields' ? 2 : metadata ? 1 : 0) + (expiration ? 3 : 0);
 
 /** A file's keys without their values. Of two rows with one key, the later counts. */
 function createImportIndex() {
@@ -68,7 +70,7 @@ function createImportIndex() {
       // 0 stands for none, so a key that expired in 1970 is kept as 1.
       numbers[at + EXPIRATION] = record.expiration === null ? 0 : Math.max(1, record.expiration);
       numbers[at + TTL] = record.ttl ?? 0;
-      numbers[at + KEEPS] = Number(keeps?.metadata ?? 0) + 2 * Number(keeps?.expiration ?? 0);
+      numbers[at + KEEPS] = keeps ? wayToKeep(keeps) : 0;
       if (row < MAX_ROWS_WITH_A_LINE) starts[row] = excerptOf(record);
     },
   };
@@ -98,8 +100,7 @@ export async function scanImport(api: Api, file: BulkFile, { onProgress, onRow }
       rowsByName.set(item.record.name, row);
       index.set(row, item);
       onRow?.(row, item.record);
-      const { note } = item as GoodRow;
-      if (note) notes.add(note);
+      if (item.note) notes.add(item.note);
     }
     await yieldToScreen();
   }

@@ -10,6 +10,7 @@ import type { Run } from '../executor/run';
 import type { JournalEntry } from '../journal';
 import { needsItsKey } from '../operation';
 import type { KeyPlace, KeyPlan, OnProgress, Operation } from '../plan';
+import type { Preview } from '../preview';
 import { danger, definePlan, listed, note } from './define-plan';
 import { findExisting, rowsByNameOf } from './find-keys';
 import { planOfKeys, putOf, readPlace, type ReadPlace } from './plan-key';
@@ -100,12 +101,24 @@ export async function planUndo(kv: Kv, changes: readonly JournalEntry[]): Promis
   });
 }
 
+/**
+ * An entry less the records that have expired since. A key that the run made expire is then put
+ * back, and one that the run kept from expiring is deleted.
+ */
+function withoutExpired(entry: JournalEntry, now: number): JournalEntry {
+  const hasExpired = (version: Version | null) => (version?.expiration ?? Infinity) * 1000 <= now;
+  if (hasExpired(entry.after)) return { ...entry, after: null };
+  return entry.after && hasExpired(entry.before) ? { ...entry, before: null } : entry;
+}
+
 /** Undoes a bulk run. A key that has changed since is held back. */
 export async function planUndoRun(
   kv: Kv,
-  changes: readonly JournalEntry[],
+  journal: readonly JournalEntry[],
   onProgress?: OnProgress,
 ): Promise<KeyPlan> {
+  const now = kv.serverNow();
+  const changes = journal.map((entry) => withoutExpired(entry, now));
   const { namespace } = changes[0] ?? {};
   if (!namespace) throw new KvError('invalid', 'This run changed nothing.');
   const { existing, placeAt } = await findExisting(
@@ -120,9 +133,9 @@ export async function planUndoRun(
   // A fast preview takes each expiration from the plan, so we pass on those that have changed.
   const surprises = new Map<number, Version | null>();
   changes.forEach(({ after }, row) => {
-    const now = existing.get(row) ?? null;
-    const isKnown = now ? !now.inDoubt : !isInDoubt[row];
-    if (isKnown && !matches(after, now)) surprises.set(row, now);
+    const held = existing.get(row) ?? null;
+    const isKnown = held ? !held.inDoubt : !isInDoubt[row];
+    if (isKnown && !matches(after, held)) surprises.set(row, held);
   });
   const rowOf = rowFinder(changes);
   return definePlan(kv, {
@@ -151,7 +164,7 @@ export async function planUndoRun(
  */
 export async function planAgain(
   kv: Kv,
-  run: Run & { plan: KeyPlan },
+  run: Pick<Run, 'rowsWith' | 'outcome'> & { plan: KeyPlan },
   onProgress?: OnProgress,
 ): Promise<KeyPlan> {
   const { plan } = run;
@@ -207,4 +220,12 @@ export async function planAgain(
     wasCompared: false,
     skipsExisting: plan.kind === 'rename' ? true : plan.skipsExisting,
   });
+}
+
+/** As `planAgain`, for the rows that a preview has held back before anything was confirmed. */
+export function planHeldBack(kv: Kv, preview: Preview, onProgress?: OnProgress): Promise<KeyPlan> {
+  const { plan } = preview;
+  const all = Array.from({ length: plan.size }, (_, row) => row);
+  const rows = all.filter((row) => preview.row(row).group === 'held-back');
+  return planAgain(kv, { plan, rowsWith: () => rows, outcome: () => 'held-back' }, onProgress);
 }

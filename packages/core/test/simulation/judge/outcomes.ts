@@ -141,17 +141,22 @@ export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insi
       (isTarget ? resultsFor(change, row) : [null]).some((it) =>
         isResult(state && { ...state, isByTtl: isFromTtl(state) }, it, { mayLoseMark: true }),
       );
+    // A record that has expired by now stands for no key, whether the run wrote or replaced it.
+    const withLapsed = (states) =>
+      states.some((it) => it?.expiration && it.expiration <= world.inSeconds(0))
+        ? [...states, null]
+        : states;
     const isAsLeft = (state) =>
-      written.some((it) => same(it, state, change)) ||
+      withLapsed(written).some((it) => same(it, state, change)) ||
       (hasLostReply(change) && mayHaveWritten(state));
     return {
       ...{ key, isOptional: true, demands: change.plan.bulk ? isAsLeft : undefined },
-      restores: [
+      restores: withLapsed([
         ...(earlier?.restores ?? []),
         ...((isTarget ? row.replaced : row.sourceReplaced) ?? []),
         // A lost write may not have landed, and its undo then puts back what is there.
         ...(hasLostReply(change) ? withPending(change, key) : []),
-      ],
+      ]),
       ...(hasLostReply(change) && { mayHaveWritten }),
       ...(row.effect.moves && isTarget && { movedFrom: row.source, copies: written }),
     };
