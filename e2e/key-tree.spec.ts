@@ -386,3 +386,32 @@ test('keys that keep expiring do not have the tree list for ever', async ({ page
   }).toPass();
   expect(listedPrefixes(standIn)).toHaveLength(4);
 });
+
+test('a name of 100 segments is walked down without the page growing, and back up', async ({
+  page,
+  standIn,
+}) => {
+  const levels = Array.from({ length: 100 }, (_, depth) => `l${100 + depth}`);
+  // A key beside each branch keeps the levels from being joined into one row.
+  const names = levels.map((_, depth) => [...levels.slice(0, depth + 1), 'x'].join(':'));
+  await open(page, standIn, named(...names));
+  const branch = (depth) => page.locator(`[data-row][aria-label^="${levels[depth]},"]:visible`);
+  const countNodes = () => page.locator('*').count();
+
+  let nodesAt20 = 0;
+  for (let depth = 0; depth < 99; depth++) {
+    await branch(depth).dispatchEvent('click');
+    await branch(depth + 1).waitFor();
+    if (depth === 19) nodesAt20 = await countNodes();
+  }
+  expect(await countNodes()).toBeLessThan(nodesAt20 * 1.1);
+
+  for (let depth = 98; depth > 93; depth--) {
+    await (depth % 2 ? button(page, 'Back').click() : page.goBack());
+    await expect(branch(depth)).toBeVisible();
+  }
+  await crumb(page, '86 levels above').click();
+  await expect(branch(86)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(branch(85)).toBeVisible();
+});

@@ -7,6 +7,7 @@ import {
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { clearTreeFilter } from '../state/tree-filter';
+import { allRoutes } from './folding';
 import type { Routes } from './routes';
 import {
   branchStack,
@@ -31,7 +32,7 @@ type Destination = {
 }[keyof Routes];
 
 export function currentStack(): readonly StackRoute[] {
-  return navigationRef.current?.getRootState()?.routes ?? [];
+  return allRoutes(navigationRef.current?.getRootState() ?? { routes: [] });
 }
 
 export function showStack(wanted: StackRoute[]): void {

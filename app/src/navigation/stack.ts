@@ -11,7 +11,8 @@ export function paramsOf<Name extends keyof Routes>(name: Name, route: StackRout
 }
 
 export function isSameRoute(a: StackRoute | undefined, b: StackRoute): boolean {
-  return a?.name === b.name && JSON.stringify(a.params) === JSON.stringify(b.params);
+  if (a?.name !== b.name) return false;
+  return a.params === b.params || JSON.stringify(a.params) === JSON.stringify(b.params);
 }
 
 /** The stack for a branch: the Sidebar, then one screen for each level, so that Back goes up. */
@@ -29,10 +30,16 @@ export function stepStack(
   namespaceId: string,
   segments: readonly string[],
 ): StackRoute[] {
-  return branchStack(namespaceId, segments).filter(
-    (level, at, { length }) =>
-      at === 0 || at === length - 1 || current.some((route) => isSameRoute(route, level)),
-  );
+  const above = current.flatMap((route) => {
+    const level = paramsOf('KeyTree', route);
+    const isAbove =
+      level?.namespaceId === namespaceId &&
+      level.segments.length < segments.length &&
+      level.segments.every((segment, at) => segment === segments[at]);
+    return isAbove ? { name: 'KeyTree', params: level } : [];
+  });
+  const branch = { name: 'KeyTree', params: { namespaceId, segments: [...segments] } };
+  return [{ name: 'Sidebar' }, ...above, branch];
 }
 
 /** `wanted`, with the screens that it shares with the bottom of `current` left as they are. */

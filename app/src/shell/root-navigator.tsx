@@ -15,6 +15,7 @@ import { ProUnlockScreen } from '../features/pro';
 import { SearchScreen } from '../features/search';
 import { SettingsScreen } from '../features/settings';
 import { AddSignInScreen, TokenEntryScreen, WelcomeScreen } from '../features/sign-in';
+import { withFolding } from '../navigation/folding';
 import { navigationRef } from '../navigation/navigate';
 import type { Routes } from '../navigation/routes';
 import { useIsSignedIn } from '../state/session';
@@ -41,6 +42,7 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        UNSTABLE_router={withFolding}
         screenOptions={{ headerShown: false, animation }}
         layout={({ state, children }) => (
           <BrowsePanes routes={state.routes}>{children}</BrowsePanes>

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
+  formatQuantity,
   Icon,
   radius,
   space,
@@ -13,10 +14,14 @@ import {
   visibleText,
 } from '../../ui';
 
+/** A deeper path starts with one crumb for all the levels above these. */
+const MOST_CRUMBS = 8;
+
 type Props = { path: readonly string[]; onOpen: (segments: string[]) => void };
 
 export function Breadcrumb({ path, onOpen }: Props) {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const left = Math.max(0, path.length - MOST_CRUMBS);
   return (
     <View role="navigation" aria-label="Breadcrumb" style={styles.bar}>
       <ScrollView
@@ -32,7 +37,23 @@ export function Breadcrumb({ path, onOpen }: Props) {
             All keys
           </Text>
         </Touchable>
-        {path.map((segment, depth) => {
+        {left > 0 && (
+          <>
+            <Icon icon={ChevronRight} size={14} />
+            <Touchable
+              role="link"
+              label={`${formatQuantity(left, 'level')} above`}
+              style={styles.crumb}
+              onPress={() => onOpen(path.slice(0, left))}
+            >
+              <Text variant="label" color="accent">
+                …
+              </Text>
+            </Touchable>
+          </>
+        )}
+        {path.slice(left).map((segment, at) => {
+          const depth = left + at;
           const current = depth === path.length - 1;
           return (
             <Fragment key={depth}>
