@@ -10,7 +10,14 @@ import { RememberingStatus } from './features/remembering';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
 import { RootNavigator } from './shell/root-navigator';
 import { restoreFromDevice } from './state/start-up';
-import { ConfirmationHost, ErrorBoundary, SafeFrame, ThemeProvider, ToastHost } from './ui';
+import {
+  ConfirmationHost,
+  ErrorBoundary,
+  SafeFrame,
+  ThemeProvider,
+  ToastHost,
+  useInSlices,
+} from './ui';
 
 export function App() {
   return (
@@ -56,5 +63,5 @@ function Workspace() {
 function useRestored(): boolean {
   const [restored, setRestored] = useState(false);
   useEffect(() => void restoreFromDevice().then(() => setRestored(true)), []);
-  return restored;
+  return useInSlices(restored);
 }

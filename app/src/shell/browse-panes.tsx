@@ -11,6 +11,7 @@ import {
   ErrorBoundary,
   hairline,
   makeStyles,
+  useInSlices,
   useIsSideways,
   useKeyboard,
   useLayout,
@@ -32,7 +33,8 @@ export function BrowsePanes({ routes, children }: Props) {
   useBackRequests(routes.length > 1, goBack);
   useKeyboard(showGoTo);
   useFocusMemory(routes.at(-1)?.key);
-  useNoteOpenedKey(paramsOf('KeyDetail', routes.at(-1)));
+  // Noting it draws the Sidebar again, which can wait until the key is on screen.
+  useNoteOpenedKey(useInSlices(paramsOf('KeyDetail', routes.at(-1))));
 
   const tree = treePane(routes);
   // On a phone's side a review needs the whole window: its diff, and its buttons beside that.

@@ -3,7 +3,14 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useMemo, type ReactNode } from 'react';
 import { closeScreen } from '../navigation/navigate';
 import { browsingPart, type StackRoute } from '../navigation/stack';
-import { ErrorBoundary, OnTopContext, useLayout, WayBackContext } from '../ui';
+import {
+  ErrorBoundary,
+  FrameOnlyContext,
+  OnTopContext,
+  useInSlices,
+  useLayout,
+  WayBackContext,
+} from '../ui';
 
 /** Screen options for a short task: it slides up, and is closed rather than gone back from. */
 export const asSheet: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
@@ -15,7 +22,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** What every screen of the stack gets: a way back, and a crash that stays inside it. */
+/** What every screen of the stack gets: a way back, its frame first, and a crash that stays inside it. */
 export function ScreenLayout({ route, navigation, options, children }: Props) {
   const { routes } = navigation.getState();
   const depth = routes.findIndex(({ key }) => key === route.key);
@@ -28,11 +35,16 @@ export function ScreenLayout({ route, navigation, options, children }: Props) {
     () => (isFirst ? null : { kind, onPress: () => closeScreen(route.key) }),
     [isFirst, kind, route.key],
   );
+  // Neither the screen that is covered nor the new one's body holds up the answer to the tap.
+  const isOnTop = useInSlices(useIsFocused());
+  const isFrameOnly = useInSlices(false, true);
 
   return (
     <WayBackContext value={wayBack}>
-      <OnTopContext value={useIsFocused()}>
-        <ErrorBoundary>{children}</ErrorBoundary>
+      <OnTopContext value={isOnTop}>
+        <FrameOnlyContext value={isFrameOnly}>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </FrameOnlyContext>
       </OnTopContext>
     </WayBackContext>
   );

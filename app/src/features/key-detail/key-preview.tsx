@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { LoadedKey } from '../../state/open-key';
 import { FieldSheet, TextSheet, ValueViewer } from '../values';
@@ -20,9 +21,11 @@ export function KeyPreview({ loaded, edits, header }: Props) {
 
 /** It stands apart from the preview, which goes if someone deletes the key. */
 export function ValueSheet({ edits: { sheet, editing } }: { edits: ValueEdits }) {
+  const isOnTop = useIsFocused();
   if (!sheet) return null;
   const { name, text, field } = sheet;
-  const controls = { ...sheet.controls, offline: editing.offline };
+  const visible = isOnTop && sheet.controls.visible;
+  const controls = { ...sheet.controls, visible, offline: editing.offline };
   if (!field)
     return <TextSheet {...controls} name={name} text={text} onReview={sheet.reviewText} />;
   return (

@@ -13,8 +13,8 @@ import {
   type Namespace,
   type Picks,
 } from '@cloud-kv/core';
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
 import { useCanWrite } from '../../state/namespace-marks';
@@ -34,17 +34,13 @@ export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
   const review = useReview();
   const canWrite = useCanWrite(namespace) && (!loaded || fitsInPath(namespace, loaded.record.name));
   const offline = !useConnectionStatus().online;
-  const isOnTop = useIsFocused();
+  const navigation = useNavigation();
   const [kept, setKept] = useState<Edits | null>(null);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [hasTyped, setHasTyped] = useState(false);
   const [isInReview, setIsInReview] = useState(false);
   // Plan Review has closed once this screen is on top again.
-  const [wasOnTop, setWasOnTop] = useState(isOnTop);
-  if (wasOnTop !== isOnTop) {
-    setWasOnTop(isOnTop);
-    if (isOnTop) setIsInReview(false);
-  }
+  useEffect(() => navigation.addListener('focus', () => setIsInReview(false)), [navigation]);
 
   // The write may have landed after its review was left.
   if (kept && kept.draft.text === loaded?.value.text) setKept(null);
@@ -126,7 +122,7 @@ export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
       text: sheet.draft.text,
       field: sheet.field,
       controls: {
-        visible: isOnTop && !isSheetWaiting,
+        visible: !isSheetWaiting,
         onTyped: setHasTyped,
         onClose: () => setSheet(null),
       },

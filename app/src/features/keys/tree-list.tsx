@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useSnapshot } from 'valtio';
 import { openKey } from '../../navigation';
 import { treeSelection, type Selected } from '../../state/key-selection';
-import { List, Stack, Text } from '../../ui';
+import { List, Stack, Text, type ListHandle } from '../../ui';
 import { useServerNow } from '../freshness';
 import { BranchRow } from './branch-row';
 import { NeighboursContext } from './fitted-name';
@@ -38,7 +38,8 @@ export function TreeList({ loaded, selectedKey, selected }: Props) {
   const namespaceId = namespace.id;
   const path = scopePath(scope);
   const now = useServerNow();
-  const { list, limit, showMore } = useRowLimit<TreeRow>(scope);
+  const list = useRef<ListHandle>(null);
+  const { limit, showMore } = useRowLimit(scope);
   const readRows = useMemo(() => rowReader(keys.rows(scope)), [keys, scope]);
   const rows = useMemo(() => readRows(limit), [readRows, limit]);
   const { listProps, sightOf, status } = useRowValues(namespace, rows, nameOf);
@@ -60,7 +61,7 @@ export function TreeList({ loaded, selectedKey, selected }: Props) {
   const keepPlace = useEffectEvent(() => {
     const name = selectedKey ?? lastOpened.current;
     const index = name === undefined ? -1 : rows.findIndex((row) => nameOf(row) === name);
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    if (index >= 0) list.current?.scrollToRow(index);
   });
   useEffect(() => void (lastOpened.current = selectedKey ?? lastOpened.current), [selectedKey]);
   useEffect(() => keepPlace(), [isTable]);
@@ -106,6 +107,7 @@ export function TreeList({ loaded, selectedKey, selected }: Props) {
         <List
           {...listProps}
           ref={list}
+          subject={scope}
           data={rows}
           renderItem={renderRow}
           keyExtractor={rowKey}

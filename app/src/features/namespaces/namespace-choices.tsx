@@ -7,7 +7,6 @@ import { useSession } from '../../state/session';
 import { EmptyState, List, SearchField, Section, space, Stack } from '../../ui';
 import { directoryRows } from './directory-rows';
 import { NamespaceRow } from './namespace-row';
-import { useTopOnChange } from './use-top-on-change';
 
 export type NamespaceLimits = {
   /** Offers only those that can be written to. */
@@ -20,7 +19,6 @@ type Props = NamespaceLimits & { selectedId?: string; onChoose: (namespace: Name
 /** The namespaces of every account, to choose one from. It needs a parent with a height. */
 export function NamespaceChoices({ writable, excludeId, selectedId, onChoose }: Props) {
   const [filter, setFilter] = useState('');
-  const list = useTopOnChange(filter);
   const marks = useMarks();
   const offered = useSession().accounts.flatMap((account) => {
     const namespaces = (account.namespaces ?? []).filter(
@@ -41,7 +39,7 @@ export function NamespaceChoices({ writable, excludeId, selectedId, onChoose }: 
         />
       </Stack>
       <List
-        ref={list}
+        subject={filter}
         data={directoryRows(offered, { filter, marks }).filter(
           ({ kind }) => kind === 'account' || kind === 'namespace',
         )}

@@ -23,7 +23,6 @@ import { NamespaceRow } from './namespace-row';
 import { NothingListed } from './nothing-listed';
 import { SidebarFooter } from './sidebar-footer';
 import { toggleHidden, useSidebarView } from './sidebar-view';
-import { useTopOnChange } from './use-top-on-change';
 
 type SidebarRow = DirectoryRow | { kind: 'place'; key: string; found: FoundPlace };
 
@@ -61,7 +60,6 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
   const { collapsed, showsHidden } = useSidebarView();
   const { text: filter } = useGoTo();
   const marks = useMarks();
-  const list = useTopOnChange<SidebarRow>(filter);
   const isDemo = useIsDemo();
   const directory = useMemo(
     () => directoryRows(accounts, { filter, marks, collapsed, showsHidden }),
@@ -154,7 +152,7 @@ export function Sidebar({ selectedNamespaceId }: { selectedNamespaceId?: string 
       footer={<SidebarFooter mode={mode} />}
     >
       <List
-        ref={list}
+        subject={filter}
         data={[...places, ...directory]}
         renderItem={renderRow}
         keyExtractor={({ key }) => key}

@@ -92,13 +92,7 @@ export function BulkPreview({ review, preview, onClose }: PreviewProps & { onClo
           </>
         }
         renderForAll={(isListed) => <TickAll preview={preview} isListed={isListed} />}
-        renderRow={(row) => (
-          <PreviewRow
-            row={preview.row(row)}
-            onTick={(included) => preview.include([row], included)}
-            onOpen={() => setOpened(row)}
-          />
-        )}
+        renderRow={(row) => <PreviewRow preview={preview} row={row} onOpen={setOpened} />}
       />
       {opened !== null && (
         <RowDiffSheet preview={preview} row={opened} onClose={() => setOpened(null)} />

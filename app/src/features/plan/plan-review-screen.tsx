@@ -1,11 +1,18 @@
 import { isAtWork } from '@cloud-kv/core';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 import { closeScreen, useResultGuard, type ScreenProps } from '../../navigation';
 import { showReview, useReviews } from '../../state/open-reviews';
 import { useReviewState, type Review } from '../../state/review';
-import { EmptyState, FooterBesideContext, Screen, useIsSideways } from '../../ui';
+import {
+  EmptyState,
+  FooterBesideContext,
+  FrameOnlyContext,
+  Screen,
+  useInSlices,
+  useIsSideways,
+} from '../../ui';
 import { BulkPreview } from './bulk-preview';
 import { Planning } from './planning';
 import type { RunProps } from './run-figures';
@@ -41,7 +48,11 @@ export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>) {
 }
 
 function CurrentStage(props: { review: Review; onClose: () => void }) {
-  const { stage } = useReviewState(props.review);
+  const { stage: latest } = useReviewState(props.review);
+  const drawn = useInSlices(latest);
+  // Confirm is never on screen without the plan that it would carry out.
+  if (useContext(FrameOnlyContext)) return <Screen title="Plan Review" />;
+  const stage = drawn.name === 'planning' && latest.name === 'reviewing' ? drawn : latest;
   if (stage.name === 'planning') return <Planning {...props} job={stage.job} />;
   if (stage.name === 'reviewing') {
     const { plan, preview } = stage;

@@ -8,7 +8,7 @@ import {
   type Preview,
   type PreviewRow as RowOfPreview,
 } from '@cloud-kv/core';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { currentApi } from '../../state/session';
 import {
   ErrorState,
@@ -30,7 +30,7 @@ import { ChangeLine, describeLine, lineOf } from './change-line';
 import { GROUP_MARKS } from './marks';
 import { describeExpiry } from './plan-words';
 
-type Props = { row: RowOfPreview; onTick: (included: boolean) => void; onOpen: () => void };
+type Props = { preview: Preview; row: number; onOpen: (row: number) => void };
 
 /** What a row says below its name: old → new, then whatever that leaves untold. */
 function describeRow({ operation, group, line: valueLine, isOptional, failure }: RowOfPreview) {
@@ -60,11 +60,30 @@ function describeRow({ operation, group, line: valueLine, isOptional, failure }:
 }
 
 /** One key of a bulk plan: its tick, and its change, which a tap opens in full. */
-export function PreviewRow({ row, onTick, onOpen }: Props) {
+export function PreviewRow(props: Props) {
+  const row = props.preview.row(props.row);
   const { operation, group, isOptional, isLeftOut } = row;
-  const { line, detail, losses } = describeRow(row);
+  const shown = { ...describeRow(row), stored: operation.name, group, isOptional, isLeftOut };
+  return <DrawnRow {...props} shown={shown} />;
+}
+
+type DrawnProps = Props & {
+  shown: ReturnType<typeof describeRow> &
+    Pick<RowOfPreview, 'group' | 'isOptional' | 'isLeftOut'> & { stored: string };
+};
+
+const isSameRow = (a: DrawnProps, b: DrawnProps) =>
+  a.preview === b.preview &&
+  a.row === b.row &&
+  a.onOpen === b.onOpen &&
+  JSON.stringify(a.shown) === JSON.stringify(b.shown);
+
+/** Memoised, since a preview changes with each batch that it reads, and few of its rows do. */
+const DrawnRow = memo(function DrawnRow({ preview, row, shown, onOpen }: DrawnProps) {
+  const { stored, group, isOptional, isLeftOut, line, detail, losses } = shown;
+  const onTick = (included: boolean) => preview.include([row], included);
   const mark = GROUP_MARKS[group];
-  const name = visibleText(operation.name);
+  const name = visibleText(stored);
   const isTicked = isOptional && !isLeftOut;
   const standing = isOptional && isLeftOut ? 'Left out' : mark.label;
 
@@ -74,11 +93,11 @@ export function PreviewRow({ row, onTick, onOpen }: Props) {
       label={[name, standing, line && describeLine(line), detail, losses]
         .filter(Boolean)
         .join(', ')}
-      onPress={onOpen}
+      onPress={() => onOpen(row)}
       title={
         <Inline gap="xs">
           <Stack grow>
-            <StoredText text={operation.name} color={isTicked ? 'text' : 'muted'} />
+            <StoredText text={stored} color={isTicked ? 'text' : 'muted'} />
           </Stack>
           {standing === mark.label && <Icon icon={mark.icon} color={mark.tone} size={13} />}
           <Text variant="caption" color={standing === mark.label ? mark.tone : 'muted'}>
@@ -103,7 +122,7 @@ export function PreviewRow({ row, onTick, onOpen }: Props) {
       }
     />
   );
-}
+}, isSameRow);
 
 type SheetProps = { preview: Preview; row: number; onClose: () => void };
 type Opened = { change?: KeyChange; failure?: string };

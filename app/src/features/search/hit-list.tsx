@@ -19,7 +19,7 @@ const openHit = (namespaceId: string, name: string) => push('KeyDetail', { names
 export function HitList({ found, criteria }: { found: readonly KeyGroup[]; criteria: Criteria }) {
   const now = useServerNow();
   const { selected } = useSnapshot(searchSelection.state);
-  const { list, limit, showMore } = useRowLimit<HitRow>(criteria);
+  const { limit, showMore } = useRowLimit(criteria);
   const rows = useMemo(
     () => firstRows(found, limit, criteria.everywhere),
     [found, limit, criteria],
@@ -56,7 +56,7 @@ export function HitList({ found, criteria }: { found: readonly KeyGroup[]; crite
     <>
       <List
         {...values.listProps}
-        ref={list}
+        subject={criteria}
         data={rows}
         renderItem={renderRow}
         keyExtractor={rowKey}

@@ -1,4 +1,4 @@
-import { RIGHT_TO_LEFT, type Span as CodeSpan, type SpanKind } from '@cloud-kv/core';
+import { RIGHT_TO_LEFT, type Span as CodeSpan } from '@cloud-kv/core';
 import type { ComponentProps } from 'react';
 import type { TextStyle } from 'react-native';
 import { makeStyles, Span, Text } from '../../ui';
@@ -18,7 +18,6 @@ const needsMark = ({ kind }: CodeSpan, before: CodeSpan | undefined) =>
 /** A run of a stored value, coloured by token. */
 export function CodeText({ spans, mark, variant = 'mono', selectable, style, ...props }: Props) {
   const styles = useStyles();
-  const inks: Record<SpanKind, TextStyle | undefined> = { ...styles, plain: undefined };
   const marks = spans.map((span, i) => needsMark(span, spans[i - 1]));
   return (
     // A mark is ours, and must not be copied into a value.
@@ -28,11 +27,17 @@ export function CodeText({ spans, mark, variant = 'mono', selectable, style, ...
       variant={variant}
       style={[styles.line, style]}
     >
-      {spans.map(({ text, kind, marked }, i) => (
-        <Span key={i} style={marked && mark ? mark : inks[kind]}>
-          {marks[i] ? LEFT_TO_RIGHT_MARK + text : text}
-        </Span>
-      ))}
+      {spans.map(({ text, kind, marked }, i) => {
+        const shown = marks[i] ? LEFT_TO_RIGHT_MARK + text : text;
+        const ink = marked && mark ? mark : kind !== 'plain' && styles[kind];
+        return ink ? (
+          <Span key={i} style={ink}>
+            {shown}
+          </Span>
+        ) : (
+          shown
+        );
+      })}
       {spans.length === 0 && ' '}
     </Text>
   );

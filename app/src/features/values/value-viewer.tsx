@@ -6,7 +6,6 @@ import {
   type Row,
   type TreeNode,
 } from '@cloud-kv/core';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View as Box } from 'react-native';
 import { useSnapshot } from 'valtio';
@@ -22,6 +21,7 @@ import {
   Stack,
   Text,
   useLayout,
+  type ListHandle,
 } from '../../ui';
 import { CodeText } from './code-text';
 import { DecodedNotice } from './decoded-notice';
@@ -77,7 +77,7 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
   const makeRows: () => Lazy<Row | TreeNode> = view.kind === 'tree' ? tree.nodes : lines;
   const { rows, stale, busy, done, readMore } = useLazyRows(makeRows, ROWS_PER_PAGE);
 
-  const list = useRef<FlashListRef<Row | TreeNode>>(null);
+  const list = useRef<ListHandle>(null);
   const { revealed } = tree;
   const scrolledTo = useRef(revealed);
   useEffect(() => {
@@ -85,7 +85,7 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
     const index = rows.findIndex((row) => 'path' in row && row.path === revealed.path);
     if (index < 0 && !done) return readMore(Math.max(rows.length, ROWS_PER_PAGE));
     scrolledTo.current = revealed;
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    if (index >= 0) list.current?.scrollToRow(index);
   });
 
   const root = useMemo(
@@ -114,6 +114,22 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
       />
     );
   }
+
+  // While it stays the same function, the list does not draw its lines again with the screen.
+  const variant = view.kind === 'hex' ? 'monoSmall' : 'mono';
+  const drawLine = useCallback(
+    ({ item }: { item: Row | TreeNode }) =>
+      'field' in item ? null : (
+        <CodeText
+          selectable
+          spans={item.spans}
+          variant={variant}
+          style={[styles.line, { paddingLeft: space.lg + indent(item.depth) }]}
+        />
+      ),
+    [variant],
+  );
+  const holdsNodes = rows[0] !== undefined && 'field' in rows[0];
 
   function ending(): ReactNode {
     if (!shown) return null;
@@ -145,22 +161,12 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
     >
       <List
         ref={list}
+        view={view.kind}
         data={isLarge ? [] : rows}
         getItemType={(item) => ('field' in item ? 'node' : 'line')}
         onEndReached={() => readMore()}
         onEndReachedThreshold={3}
-        renderItem={({ item }) =>
-          'field' in item ? (
-            treeRow(item)
-          ) : (
-            <CodeText
-              selectable
-              spans={item.spans}
-              variant={view.kind === 'hex' ? 'monoSmall' : 'mono'}
-              style={[styles.line, { paddingLeft: space.lg + indent(item.depth) }]}
-            />
-          )
-        }
+        renderItem={holdsNodes ? ({ item }) => treeRow(item as TreeNode) : drawLine}
         ListHeaderComponent={
           <Stack padded style={styles.header}>
             {header}

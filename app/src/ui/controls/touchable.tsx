@@ -2,13 +2,12 @@ import { useId, useState, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
-  StyleSheet,
   View,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useTheme } from '../theme/use-theme';
+import { makeStyles } from '../theme/make-styles';
 
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   /** The accessible name. */
@@ -30,7 +29,7 @@ export function Touchable({
   children,
   ...props
 }: Props) {
-  const theme = useTheme();
+  const styles = useStyles();
   const [hovered, setHovered] = useState(false);
   const descriptionId = useId();
   // react-native-web takes a description only from another element.
@@ -56,7 +55,7 @@ export function Touchable({
       onKeyDown={isWeb && role !== 'button' ? pressOnSpace : undefined}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
-      style={[{ overflow: 'hidden', outlineColor: theme.accent, outlineOffset: -2 }, style]}
+      style={[styles.control, style]}
     >
       {({ pressed }) => (
         <>
@@ -65,9 +64,7 @@ export function Touchable({
             <View id={descriptionId} aria-label={description} style={styles.unseen} />
           )}
           {(pressed || hovered) && !props.disabled && (
-            <View
-              style={[styles.veil, { backgroundColor: theme[pressed ? 'pressed' : 'hovered'] }]}
-            />
+            <View style={[styles.veil, pressed ? styles.pressed : styles.hovered]} />
           )}
         </>
       )}
@@ -75,7 +72,10 @@ export function Touchable({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((theme) => ({
+  control: { overflow: 'hidden', outlineColor: theme.accent, outlineOffset: -2 },
   unseen: { display: 'none' },
   veil: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
-});
+  pressed: { backgroundColor: theme.pressed },
+  hovered: { backgroundColor: theme.hovered },
+}));

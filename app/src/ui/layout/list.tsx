@@ -1,20 +1,59 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+  type RefObject,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+export type ListHandle = { scrollToRow(index: number): void };
 
 type Props<Item> = Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> & {
   /** Called on pull-to-refresh. The spinner shows until it settles. */
   onRefresh?: () => unknown;
-  ref?: Ref<FlashListRef<Item>>;
+  /** What the rows answer, such as a filter. A new one goes back to the top. */
+  subject?: unknown;
+  /** How the rows are drawn. A new one draws them all afresh, in steps. */
+  view?: string;
+  ref?: Ref<ListHandle>;
 };
+
+/** The phones' default. The browser's is twice that, and every extra row takes time to draw. */
+const DRAW_DISTANCE = 250;
+const FEWEST_ROWS_A_STEP = 4;
+const STEP_MS = 12;
 
 // Rows that arrive above the first one must come into view, not push the list down.
 const stayAtOffset = { disabled: true };
-// By default the first screenful grows two rows at a time, with a layout pass for each step.
-const wholeScreenful = { initialDrawBatchSize: 48 };
+// By default FlashList takes two rows at a time, with a layout pass for each two, all in one task.
+const wholeStep = { initialDrawBatchSize: 48 };
 
 /** A virtualised list. It needs a parent with a height, such as a `Screen` with `body="fill"`. */
-export function List<Item>({ onRefresh, ...props }: Props<Item>) {
+export function List<Item>({ data, onRefresh, subject, view, ref, ...props }: Props<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  const { height } = useWindowDimensions();
+  const { rows, isPartial, drawAll } = useRowsInSteps(list, data, view);
   const [refreshing, setRefreshing] = useState(false);
+
+  useEffect(() => {
+    const isScrolled = !!list.current?.getAbsoluteLastScrollOffset();
+    if (isScrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
+
+  const [wanted, setWanted] = useState<{ index: number }>();
+  useImperativeHandle(ref, () => ({
+    scrollToRow(index) {
+      drawAll();
+      setWanted({ index });
+    },
+  }));
+  useEffect(() => {
+    if (wanted) void list.current?.scrollToIndex({ ...wanted, viewPosition: 0.5, animated: false });
+  }, [wanted]);
 
   async function refresh() {
     setRefreshing(true);
@@ -29,13 +68,59 @@ export function List<Item>({ onRefresh, ...props }: Props<Item>) {
     <FlashList
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      // The phones' default. The browser's is twice that, and every extra row delays the first paint.
-      drawDistance={250}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={stayAtOffset}
-      overrideProps={wholeScreenful}
+      overrideProps={wholeStep}
       refreshing={refreshing}
       onRefresh={onRefresh && (() => void refresh())}
       {...props}
+      // This is not the end yet. The room for the rows to come keeps the list where it is scrolled to.
+      {...(isPartial && { onEndReached: null, ListFooterComponent: <View style={{ height }} /> })}
+      ref={list}
+      data={rows}
     />
   );
+}
+
+/**
+ * FlashList draws and measures a whole screenful in one task. So it is given a few more rows in
+ * each task, as many as the device draws in `STEP_MS`, until the rest would be out of its reach.
+ */
+function useRowsInSteps<Item>(
+  list: RefObject<FlashListRef<Item> | null>,
+  data: readonly Item[] | null | undefined,
+  view: string | undefined,
+) {
+  const first = { view, limit: FEWEST_ROWS_A_STEP, added: FEWEST_ROWS_A_STEP, at: 0 };
+  const [step, setStep] = useState(first);
+  if (step.view !== view) setStep(first);
+  const total = data?.length ?? 0;
+  const count = Math.min(total, step.limit);
+  const isPartial = count < total;
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      const at = performance.now();
+      const affordable = Math.min(2 * step.added, (step.added * STEP_MS) / (at - step.at));
+      const added = Math.max(FEWEST_ROWS_A_STEP, isPartial ? Math.floor(affordable) : 0);
+      const limit = fillsReach(list.current, count) ? Infinity : count + added;
+      if (limit !== step.limit) setStep({ view: step.view, limit, added, at });
+    });
+    return () => clearTimeout(timer);
+  }, [list, step, count, isPartial]);
+
+  return {
+    rows: useMemo(() => (isPartial ? data?.slice(0, count) : data), [data, isPartial, count]),
+    isPartial,
+    drawAll: () => setStep((last) => ({ ...last, limit: Infinity })),
+  };
+}
+
+/** Whether the first `count` rows go as far down as FlashList draws. */
+function fillsReach<Item>(list: FlashListRef<Item> | null, count: number): boolean {
+  const last = count > 0 && list?.getLayout(count - 1);
+  if (!list || !last) return false;
+  const bottom = list.getFirstItemOffset() + last.y + last.height;
+  const reach = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+  return bottom >= reach + 2 * DRAW_DISTANCE;
 }

@@ -5,6 +5,7 @@ import { hairline, space } from '../theme/tokens';
 import { Body, type BodyKind } from './body';
 import { Footer } from './footer';
 import { Header, type HeaderProps } from './header';
+import { FrameOnlyContext } from './use-in-slices';
 import { useIsCramped } from './use-is-cramped';
 
 type Props = Partial<HeaderProps> & {
@@ -33,6 +34,7 @@ export function Screen({
   const styles = useStyles();
   const cramped = useIsCramped();
   const isBeside = useContext(FooterBesideContext);
+  const isFrameOnly = useContext(FrameOnlyContext);
   return (
     <View style={styles.screen}>
       {title !== undefined && (
@@ -45,7 +47,7 @@ export function Screen({
         </View>
       )}
       <View collapsable={false} style={[styles.rest, isBeside && styles.sideBySide]}>
-        <Body kind={body}>{children}</Body>
+        {isFrameOnly ? <View style={styles.rest} /> : <Body kind={body}>{children}</Body>}
         {footer && (
           <Footer isBeside={isBeside} isWide={wideFooter}>
             {footer}

@@ -7,6 +7,7 @@ import type { Point } from '../controls/keyboard';
 import { Badge } from '../feedback/badge';
 import type { HeaderProps } from '../layout/header';
 import { Row } from '../layout/row';
+import { useInSlices } from '../layout/use-in-slices';
 import type { Glyph } from '../text/icon';
 import { StoredText } from '../text/stored-text';
 import { visibleText } from '../text/visible-text';
@@ -52,6 +53,7 @@ function MenuRows({ items, onChoose }: RowsProps) {
 
 export function Menu({ items, ...sheet }: Props) {
   const chosen = useRef<MenuItem>(null);
+  const isDrawn = useInSlices(sheet.visible);
 
   function runChosen() {
     const item = chosen.current;
@@ -67,7 +69,7 @@ export function Menu({ items, ...sheet }: Props) {
   }
 
   return (
-    <Sheet {...sheet} body="rows" onDismiss={runChosen}>
+    <Sheet {...sheet} visible={isDrawn && sheet.visible} body="rows" onDismiss={runChosen}>
       <MenuRows items={items} onChoose={choose} />
     </Sheet>
   );

@@ -86,7 +86,10 @@ export function Overlay({ label, visible, onClose, onDismiss, placement, style, 
                 style,
               ]}
             >
-              <PaddedContext value={false}>{children}</PaddedContext>
+              {/* A browser has no fade, and would draw it all once more only to remove it. */}
+              <PaddedContext value={false}>
+                {(open || Platform.OS !== 'web') && children}
+              </PaddedContext>
             </View>
             <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
           </View>

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { PieceLine } from './piece-line';
 import { ShortenedLine } from './shortened-line';
 import type { TextProps } from './text';
@@ -18,8 +19,10 @@ export function StoredText({ text, dimmed, wrap, variant = 'mono', style, ...pro
     <Line
       {...props}
       variant={variant}
-      style={[{ flexShrink: 1, minWidth: 0 }, style]}
+      style={[styles.shrinks, style]}
       pieces={textPieces(text, dimmed)}
     />
   );
 }
+
+const styles = StyleSheet.create({ shrinks: { flexShrink: 1, minWidth: 0 } });

@@ -1,7 +1,11 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { inkColor, type Ink } from '../theme/themes';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { makeStyles } from '../theme/make-styles';
+import { inkColor, inksOf, type Ink } from '../theme/themes';
 import { typography, type TextVariant } from '../theme/tokens';
-import { useTheme } from '../theme/use-theme';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -19,15 +23,15 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const theme = useTheme();
+  const styles = useStyles();
   return (
     <NativeText
       {...props}
       style={[
         typography[variant],
-        { color: inkColor(theme, color) },
-        tabular && { fontVariant: ['tabular-nums'] },
-        centered && { textAlign: 'center' },
+        styles[color],
+        tabular && styles.tabular,
+        centered && styles.centered,
         style,
       ]}
     />
@@ -36,6 +40,16 @@ export function Text({
 
 /** A run inside a `Text`. It inherits the font, and the colour unless it is given one. */
 export function Span({ color, style, ...props }: NativeTextProps & { color?: Ink }) {
-  const theme = useTheme();
-  return <NativeText {...props} style={[color && { color: inkColor(theme, color) }, style]} />;
+  const styles = useStyles();
+  return <NativeText {...props} style={[color && styles[color], style]} />;
 }
+
+// A browser works out a style sheet once, and an inline style for each text at each render.
+const useStyles = makeStyles((theme) => {
+  const inks = inksOf(theme).map((ink) => [ink, { color: inkColor(theme, ink) }]);
+  return {
+    ...(Object.fromEntries(inks) as Record<Ink, TextStyle>),
+    tabular: { fontVariant: ['tabular-nums'] },
+    centered: { textAlign: 'center' },
+  };
+});

@@ -85,6 +85,9 @@ export const darkTheme: Theme = {
 /** What text and icons may be coloured with. */
 export type Ink = 'text' | 'muted' | 'onAccent' | Tone;
 
+export const inksOf = (theme: Theme) =>
+  ['text', 'muted', 'onAccent', ...Object.keys(theme.tones)] as Ink[];
+
 export function inkColor(theme: Theme, ink: Ink): string {
   return ink === 'text' || ink === 'muted' || ink === 'onAccent'
     ? theme[ink]

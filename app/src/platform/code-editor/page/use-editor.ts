@@ -61,6 +61,8 @@ function changesOf({ changes }: Transaction): TextChange[] {
 export function useEditor(props: PageSettings & PageCalls) {
   const mount = useRef<HTMLDivElement>(null);
   const stopCheck = useRef<() => void>(undefined);
+  // Made here, so that loading its modules and drawing the text are two tasks.
+  const [editing] = useState(() => textEditing(props.label));
   const [view, setView] = useState<EditorView>();
   const [status, setStatus] = useState(AT_REST);
   const [misses, setMisses] = useState(0);
@@ -119,7 +121,7 @@ export function useEditor(props: PageSettings & PageCalls) {
       parent: mount.current!,
       doc,
       extensions: [
-        textEditing(props.label),
+        editing,
         syntax.of(props.expectsJson ? jsonEditing : []),
         access.of([]),
         EditorView.updateListener.of((update) => onUpdate(update)),
