@@ -1,3 +1,4 @@
+import { ALL_KEYS } from '@cloud-kv/core';
 import { createStandIn } from '@cloud-kv/stand-in';
 import { act, render, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -30,7 +31,7 @@ test('a picked file outlasts a cancelled preview, and goes with the summary', as
   const copy = new File(Paths.cache, 'copy');
   copy.writeSync('Short link;Target\r\n/a;/b\r\n');
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: copy.uri, name: 'links.csv' }] });
-  await act(() => importFile(review, findNamespace(store.id)));
+  await act(() => importFile(review, { namespace: findNamespace(store.id), scope: ALL_KEYS }));
   await find('Target: Value');
   await userEvent.type(screen.getByLabelText('Key prefix'), 'go:');
   await press('Review');
