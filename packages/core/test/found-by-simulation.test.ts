@@ -2,6 +2,7 @@
 
 import { describe, expect, test } from 'vitest';
 import {
+  openPreview,
   planAgain,
   planCopy,
   planDelete,
@@ -195,6 +196,19 @@ describe('Undo', () => {
 });
 
 describe('Review again', () => {
+  test('does not call a key the same that is gone', async () => {
+    const app = await signedInApp({ keys: [['k', 'v', { metadata: '{"a":1}' }]] });
+    const { api, namespace } = app;
+    const edit = { kind: 'replace', find: 'a', replaceWith: 'b' } as const;
+    const plan = planRewrite(api, { namespace, scope: EVERYTHING, part: 'metadata', edit });
+    const reviewed = await review(app, plan);
+    app.store.put('k', 'theirs', { metadata: '{"a":2}' });
+    const run = await confirm(app, reviewed);
+    app.store.store.write('k', null, 0);
+    const preview = await previewOf(app, planAgain(api, run));
+    expect(preview.row(0).operation.skip).toBe('Gone since it was listed');
+  });
+
   test('does not delete an extra that the source has gained', async () => {
     const app = await signedInApp({ otherKeys: [['extra', 'v']] });
     const { api, namespace, other, settle } = app;
@@ -253,6 +267,32 @@ describe('a picked key that the listing no longer holds', () => {
 });
 
 describe('a write', () => {
+  test('that copies a key and is lost ends its move, once the source is gone', async () => {
+    const app = await signedInApp({ keys: [['old', 'v']], switches: LAG });
+    const [from, to] = ['old', 'new'].map((name) => ({ namespace: app.namespace, name }));
+    app.standIn.intercept(
+      ({ call }) => void (call === 'bulk-put' && app.store.store.write('old', null, 0)),
+    );
+    loseReply(app, true);
+    const run = await confirm(app, planKeyCopy(app.api, { from, to, move: true }));
+    await app.settle(run.certain());
+    expect(summaryOf(run)).toEqual({ status: 'done', done: 1 });
+  });
+
+  test('that deletes an extra and is lost counts as done after Resume', async () => {
+    const app = await signedInApp({ otherKeys: [['extra', 'v']] });
+    const { api, namespace, other } = app;
+    const comparison = startComparison(api, { source: namespace, target: other }, EVERYTHING);
+    await app.settle(comparison.rested());
+    loseReply(app, true, { on: 'bulk-delete' });
+    const run = start(app, await review(app, comparison.planSync(api, { deleteExtras: true })));
+    await app.clock.advance(500);
+    run.stop();
+    await app.settle(run.rested());
+    await resume(app, run);
+    expect(summaryOf(run)).toEqual({ status: 'done', done: 1 });
+  });
+
   test('that is lost and then needless does not leave the deletes for another Resume', async () => {
     const app = await signedInApp({ keys: [['copied', 'v']], otherKeys: [['extra', 'v']] });
     const { api, namespace, other, store, standIn } = app;
@@ -356,6 +396,38 @@ describe('a write', () => {
 
 describe('on a server that sends no expiration header', () => {
   const without = (switches) => ({ expirationHeader: false, ...switches });
+
+  test('a lost write can be undone while only the listing shows it', async () => {
+    const app = await signedInApp({
+      keys: [LASTING, ['k', 'old', { expiration: IN_2030 }]],
+      switches: without({ readLagMs: 60_000 }),
+    });
+    await openTree(app);
+    const edit = await reviewEdit(app, 'k', { text: 'new', metadata: '1' });
+    loseReply(app, true, { times: 3 });
+    const run = await confirm(app, edit);
+    await confirm(app, planUndo(app.api, run.changes()));
+    expect([contentsOf(app.store).at(-1), app.store.get('k').expiration]).toEqual([
+      ['k', 'old'],
+      IN_2030,
+    ]);
+  });
+
+  test('a copy waits for an expiration that was imported unread, though it is listed', async () => {
+    const app = await signedInApp({
+      keys: [LASTING, ['k', 'v', { expiration: IN_2030 }], ['k2', 'v', { expiration: IN_2030 }]],
+      switches: without({ bulkGetExpiration: true, readLagMs: 60_000 }),
+    });
+    const { api, namespace, other } = app;
+    await openTree(app);
+    const open = await openKey(app, 'k');
+    const copy = await review(app, planCopy(api, { namespace, scope: under('k'), target: other }));
+    const file = fileOf([{ key: 'k', value: 'v', expiration: IN_2030 + 500 }]);
+    await confirm(app, planImport(api, { namespace, file }), { choices: { reads: false } });
+    await app.settle(open.reload());
+    const run = await confirm(app, copy, { reader: 'fast' });
+    expect([run.outcome(0), app.otherStore.names()]).toEqual(['held-back', ['k2']]);
+  });
 
   test('a lost write goes again while the listing still lags behind the one before', async () => {
     const keys = [LASTING, ['k', 'v', { expiration: IN_2030 }]];
@@ -577,6 +649,27 @@ describe('a screen', () => {
     expect(key.state.shown.record).toMatchObject({ value: 'theirs', expiration: null });
   });
 
+  test.each(['exact', 'fast'] as const)(
+    'does not preview someone else’s value with the app’s expiration, read %s',
+    async (reader) => {
+      const app = await signedInApp({
+        keys: Object.entries({ k: 'v', l: 'v' }),
+        switches: { bulkGetExpiration: reader === 'exact' },
+      });
+      const { api, namespace, settle } = app;
+      const expiry = { expiration: IN_2030 };
+      await confirm(app, planExpiration(api, { namespace, scope: under('k'), expiry }));
+      app.store.put('k', 'theirs');
+      const preview = openPreview(
+        api,
+        await settle(planDeleteKeys(api, { namespace, scope: EVERYTHING })),
+      );
+      preview.read(reader);
+      await settle(preview.rested());
+      expect(preview.row(0).operation.expects).toMatchObject({ size: 6, expiration: null });
+    },
+  );
+
   test('does not take late metadata for the app’s own, rounded', async () => {
     const app = await signedInApp({
       keys: [['k', 'v', { metadata: '9007199254740992' }]],
@@ -586,6 +679,18 @@ describe('a screen', () => {
     await confirm(app, reviewEdit(app, 'k', { metadata: '9007199254740993' }));
     await app.clock.advance(5000);
     expect(key.state.shown.record.metadata).toBe('9007199254740993');
+  });
+
+  test('does not take a late listing’s metadata for the app’s own, rounded', async () => {
+    const app = await signedInApp({
+      keys: [['k', 'v', { metadata: '9007199254740992' }]],
+      switches: LAG,
+    });
+    await confirm(app, reviewEdit(app, 'k', { metadata: '9007199254740993' }));
+    expect((await openTree(app))('k')).toMatchObject({
+      metadata: '9007199254740993',
+      pending: 'written',
+    });
   });
 
   test('keeps a name that a lost undo has put back', async () => {

@@ -13,9 +13,12 @@ export type ListedKey = KeyEntry & Pick<KeyRecord, 'sent'> & { inDoubt?: true };
 
 /** Which state a listed entry is of. It is `unknown` where the app never read what it replaced. */
 function stateOf(listed: KeyEntry, { after, replaced }: OwnWrite) {
-  if (matches(after, listed)) return 'written';
+  const fits = matches(after, listed);
+  // Metadata that fits the write only when rounded may as well be what the write replaced.
+  if (fits && matchesMetadata({ metadata: after?.metadata }, listed)) return 'written';
   if (replaced === undefined) return 'unknown';
-  return matches(replaced, listed) ? 'replaced' : 'other';
+  if (matches(replaced, listed)) return 'replaced';
+  return fits ? 'written' : 'other';
 }
 
 export const ownEntryForScreen = (after: KeyEntry): KeyEntry => ({

@@ -12,7 +12,12 @@ import { matches, matchesMetadata, matchesValue, wasRead, type Version } from '.
 import { looksIntact } from './bulk-texts';
 import type { FetchOptions, Parts } from './fetch-parts';
 import type { Kv } from './store';
-import type { ExpirationSource, LagCheck, Pending } from './weigh-answer';
+import {
+  UNKNOWN_EXPIRATION,
+  type ExpirationSource,
+  type LagCheck,
+  type Pending,
+} from './weigh-answer';
 
 /** `record` is Cloudflare's answer, and `null` no such key. No part of it arrived before `at`. */
 export type Answer = LagCheck & {
@@ -36,9 +41,6 @@ export type Again = { kind: 'again'; hint?: Version; exactly: boolean };
 
 /** `undefined` is a key that was left unread. */
 export type Conclusion = Reading | Again | undefined;
-
-/** No key has it, so a record with it is never taken for the app's own write. */
-const UNKNOWN_EXPIRATION = -1;
 
 const NOT_LISTED_YET =
   'Cloudflare does not list this version of the key yet. Try again in a minute.';
@@ -112,6 +114,12 @@ export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt
     return exactly ? failed('changing', NOT_LISTED_YET) : AGAIN_EXACTLY;
   }
 
+  /** A plan's listing gives the app's own write without its value, which is known here. */
+  function sentWith({ name, hint }: Parts): Version | undefined {
+    if (!hint?.sent) return undefined;
+    return wasRead(hint) ? hint : (pending.lastWrite(namespace.id, name)?.after ?? undefined);
+  }
+
   const againExactly = ({ hint }: Parts): Again => ({ ...AGAIN_EXACTLY, hint: hint ?? undefined });
 
   function fromDownload(parts: Parts, download: NonNullable<Parts['download']>): Conclusion {
@@ -119,12 +127,23 @@ export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt
       parts.text !== undefined ||
       !!parts.isMetadataListed ||
       ownWrites.get(parts.name) !== undefined;
-    const joined = joinDownload(parts, download, { hintMayLead: !isRepeat && isPendingOrChanging });
+    const joined = joinDownload(parts, download, {
+      hintMayLead: !isRepeat && isPendingOrChanging,
+      sent: sentWith(parts),
+    });
     if (!joined) return againExactly(parts);
     if (!download.bytes)
       return { kind: 'large', entry: toEntry(joined.record), size: download.size };
 
     return ifWhole(parts, joined);
+  }
+
+  /** Someone else's value is not shown with the expiration that the app sent with its own. */
+  function fromText(parts: Parts, joined: Joined): Conclusion {
+    const reading = ifWhole(parts, joined);
+    const isAssumed = reading?.kind === 'read' && reading.assumesExpiration && !reading.pending;
+    const sent = isAssumed && purpose === 'show' ? sentWith(parts) : undefined;
+    return sent && !matchesValue(sent, joined.record) ? againExactly(parts) : reading;
   }
 
   /** Such a name can be read only in bulk, which is not exact. */
@@ -149,7 +168,7 @@ export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt
     }
     if (text && textServes) {
       const isComplete = habits.expirationInBulk;
-      return ifWhole(parts, joinText(parts, text, { isComplete, listsAfresh: forWrite }));
+      return fromText(parts, joinText(parts, text, { isComplete, listsAfresh: forWrite }));
     }
     if (!fitsInPath(namespace, name)) return withoutPath(parts);
     if (text === null && hint === null) return answer(parts, null);
@@ -198,19 +217,20 @@ function joinText(
 
 /**
  * A record from a single read, or `null` if its metadata could not be found.
- * `hintMayLead` says that the hint may be newer than the value, as a listing can be.
+ * `hintMayLead` says that the hint may be newer than the value, as a listing can be. `sent` is
+ * the app's write that the hint stands for, if it does.
  */
 function joinDownload(
   { name, hint, listed, text, agrees, lacksHeader = false, ...parts }: Parts,
   { bytes, expiration }: Download,
-  { hintMayLead }: { hintMayLead: boolean },
+  { hintMayLead, sent }: { hintMayLead: boolean; sent: Version | undefined },
 ): Joined | null {
   const metadata = agrees ? text?.metadata : parts.metadata;
   if (metadata === undefined) return null;
   const entry = listed && matchesMetadata(listed, { metadata }) ? listed : null;
   const stored = toStoredValue(bytes ?? new Uint8Array());
   // What the app sent with another value says nothing of this one.
-  const lastSeen = hint?.sent && !matchesValue(hint, stored) ? null : hint;
+  const lastSeen = sent && !matchesValue(sent, stored) ? null : hint;
   const record: KeyRecord = {
     name,
     ...stored,

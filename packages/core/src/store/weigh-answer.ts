@@ -42,6 +42,9 @@ type Write = {
   shownAt: number | undefined;
 };
 
+/** No key has it, so a record with it is never taken for the app's own write. */
+export const UNKNOWN_EXPIRATION = -1;
+
 export const NO_LAG: LagCheck = { pending: null, likeReplaced: false };
 
 /** What the key held before the last of these writes, as far as the app knows. */
@@ -95,7 +98,9 @@ export function weighAnswer(
     const fitsRoughly =
       after && (!!after.sent?.slack || !matches({ ...after, sent: undefined }, answer));
     const isInDoubt = (lost || fitsRoughly) && wasHeld(expirationFrom === 'hint' ? seen : answer);
-    if (!isInDoubt) return { ...NO_LAG, isShown: !isEarlier };
+    // Over a key that was never read, the write may have changed only what the listing gave.
+    const mayBeEarlier = isEarlier || (isListed && earlier.includes(undefined));
+    if (!isInDoubt) return { ...NO_LAG, isShown: !mayBeEarlier };
   }
 
   const listingLags = (write: Write) =>
@@ -109,9 +114,12 @@ export function weighAnswer(
     const confirmed = recent.findLast((write) => !write.lost);
     const lags = confirmed && ((isEarlier && open.includes(confirmed)) || listingLags(confirmed));
     if (lags) return pending('unconfirmed', confirmed.after);
-    // A listing can also run ahead, and lend the lost write's expiration to the value before it.
+    // A listing can also run ahead. It then lends the lost write's expiration to the value before
+    // it, or has none to give.
     const isOldValue = replaced && matches(replaced, seen) && !matches(replaced, answer);
-    const listingLeads = isOldValue && after && matchesExpiration(after, answer!);
+    const listingLeads =
+      isOldValue &&
+      (answer!.expiration === UNKNOWN_EXPIRATION || (after && matchesExpiration(after, answer!)));
     return pending('unconfirmed', listingLeads ? replaced : answer);
   }
   if (listingLags(latest) && expirationFrom === 'listing') {

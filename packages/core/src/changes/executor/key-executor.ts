@@ -138,9 +138,8 @@ async function changeKeys(turn: Turn, work: KeyWork): Promise<void> {
     else (needs !== undefined && plan.bulk ? dependent : first).push(row);
   });
   await changeInRounds(turn, work, first);
+  await settleAwaited(turn, work, dependent.length > 0);
   if (dependent.length === 0) return;
-  // Whether these rows may go is known only once the writes that they wait for are settled.
-  await waitOutLost(turn.kv, log);
 
   // A put that the user saw held back in the preview is not one that the deletes count on.
   const putsLeft = log.outcomes
@@ -158,7 +157,22 @@ async function changeKeys(turn: Turn, work: KeyWork): Promise<void> {
     if (!mayYetGo) log.settle(row, 'held-back', WAITS_FOR_OTHERS);
     return false;
   };
-  await changeInRounds(turn, work, dependent.filter(mayGo));
+  await changeInRounds(turn, work, dependent.filter(log.isOpen).filter(mayGo));
+}
+
+/** What follows a lost write, the rest of its move or other rows, waits until it is settled. */
+async function settleAwaited(turn: Turn, work: KeyWork, hasDependents: boolean): Promise<void> {
+  const { plan, log } = work;
+  const awaited = [...log.lostWrites.keys()].filter((row) => {
+    const { action, needs } = plan.operation(row);
+    return log.isOpen(row) && (action === 'move' || (hasDependents && needs === undefined));
+  });
+  if (awaited.length === 0) return;
+  await waitOutLost(turn.kv, log);
+  const halfMoved = awaited.filter(
+    (row) => log.copies.has(row) && log.outcomes.outcome(row) === 'not-attempted',
+  );
+  await changeInRounds(turn, work, halfMoved);
 }
 
 /** A key whose last write Cloudflare does not show yet is put last, waited for, and read again. */

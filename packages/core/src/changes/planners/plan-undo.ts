@@ -201,6 +201,7 @@ export async function planAgain(
         value: mayBeDone ? { ...value, only: expects ?? undefined } : value,
         // A key that must exist and is not listed is read, to tell.
         expects: place.expects ?? (needsRecord ? (expects ?? {}) : null),
+        inDoubt: !!place.inDoubt || (value?.from === 'itself' && !place.expects),
         anyVersion: action === 'export' && anyVersion,
         source: isStranded
           ? { ...plan.operation(needs), expects: {}, anyVersion: false }
