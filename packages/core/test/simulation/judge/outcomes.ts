@@ -146,11 +146,13 @@ export function judgeOutcomes(world, { visible, pending, isHidden, lagMs }, insi
       states.some((it) => it?.expiration && it.expiration <= world.inSeconds(0))
         ? [...states, null]
         : states;
-    const isAsLeft = (state) =>
-      withLapsed(written).some((it) => same(it, state, change)) ||
+    const isAsLeft = (reader) => (state) =>
+      withLapsed(written).some((it) => same(it, state, reader)) ||
       (hasLostReply(change) && mayHaveWritten(state));
     return {
-      ...{ key, isOptional: true, demands: change.plan.bulk ? isAsLeft : undefined },
+      ...{ key, isOptional: true, demands: change.plan.bulk ? isAsLeft(change) : undefined },
+      // The fast reader may miss a byte-order mark, but an undo that sees one go is right to stop.
+      demandsExactly: isAsLeft({ isFast: false }),
       restores: withLapsed([
         ...(earlier?.restores ?? []),
         ...((isTarget ? row.replaced : row.sourceReplaced) ?? []),

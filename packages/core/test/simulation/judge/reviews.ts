@@ -97,7 +97,7 @@ export function judgeReviews(world, sight, insist) {
       (change.choices.skipExisting && shown(change, key).some(Boolean)) ||
       holdsAlready(change, row) ||
       resultsShown(change, row).some((state) => isExpiring(world, state)) ||
-      (demands && !shown(change, key).every(demands)) ||
+      (demands && !shown(change, key).every(effect.demandsExactly ?? demands)) ||
       (twin && ![key, twin].every((it) => areAlike(visible(it, effect.comparedAt)))) ||
       (movedFrom && !change.rows.some((other) => other.key === movedFrom && other.isChosen))
     );

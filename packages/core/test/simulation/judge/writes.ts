@@ -35,7 +35,8 @@ export function judgeWrites(world, sight, insist) {
       !isGivenUpBefore(request, other) &&
       (!isGivenUpBefore(other, request) || (change.plan.bulk && other.change !== change));
     const since = Math.max(sentAt - windowMs, noLookBefore) - journeyMs;
-    const found = visible(key, since, { isFast: change.isFast, ...(replaces && { knows }) });
+    const isPast = (other) => !isReviewed(other) && other.isAnswered && other.endedAt <= since;
+    const found = visible(key, since, { isFast: change.isFast, knows: replaces ? knows : isPast });
 
     // A single change or an undo may start from a pending write. Other runs never rest on one.
     const isExplained = (state) => looksLikeLag(key, state) || same(state, answered);
