@@ -63,14 +63,15 @@ function withoutOpenEnds(pieces: Piece[]): Piece[] {
   return pieces.slice(start, end);
 }
 
+const variesInLength = ({ atom, repeat }: Piece) =>
+  atom.startsWith('(') || !/^(?:\{\d+\})?$/.test(repeat);
+
 /**
  * Whether a backtracking engine ends quickly on every name. Each free choice multiplies its time by
  * the name's length: where to start, and where to end a repeat. We allow one beside the last.
  */
 function backtracksLittle(pieces: Piece[], flags: string): boolean {
-  const varying = [...pieces.entries()].filter(
-    ([, { atom, repeat }]) => atom.startsWith('(') || !/^(?:\{\d+\})?$/.test(repeat),
-  );
+  const varying = [...pieces.entries()].filter(([, piece]) => variesInLength(piece));
   // A repeat has only one way to end if it cannot match the character that must follow it.
   const choices = varying.slice(0, -1).filter(([at, { atom }]) => {
     const next = pieces[at + 1]!;
@@ -87,15 +88,32 @@ function toNativePiece({ atom, repeat }: Piece): Piece | null {
   return isUsable ? { atom, repeat } : null;
 }
 
+/**
+ * For parts of fixed length with `.*` between them, as every glob is. The first place where a part
+ * fits is the best, so a lookahead finds that, and the engine can never go back into one.
+ */
+function withoutBacktracking(pieces: Piece[]): string | null {
+  const parts = [''];
+  for (const piece of pieces) {
+    if (piece.atom + piece.repeat === '.*') parts.push('');
+    else if (variesInLength(piece)) return null;
+    else parts[parts.length - 1] += piece.atom + piece.repeat;
+  }
+  const [first, last] = [parts.shift()!, parts.pop()!];
+  if (!first.startsWith('^')) parts.unshift(first);
+  const middle = parts.map((part, at) => `(?=(.*?${part}))(?:\\${at + 1})`);
+  return `${first.startsWith('^') ? first : '^'}${middle.join('')}.*${last}`;
+}
+
 function toNative(alternatives: Piece[][], flags: string): RegExp | null {
   try {
-    const sources: string[] = [];
-    for (const alternative of alternatives) {
+    const sources = alternatives.map((alternative) => {
       const pieces = withoutOpenEnds(alternative).map(toNativePiece);
-      if (!pieces.every((piece) => piece !== null) || !backtracksLittle(pieces, flags)) return null;
-      sources.push(pieces.map(({ atom, repeat }) => atom + repeat).join(''));
-    }
-    return new RegExp(sources.join('|'), flags);
+      if (!pieces.every((piece) => piece !== null)) return null;
+      if (backtracksLittle(pieces, flags)) return pieces.map((it) => it.atom + it.repeat).join('');
+      return alternatives.length === 1 ? withoutBacktracking(pieces) : null;
+    });
+    return sources.includes(null) ? null : new RegExp(sources.join('|'), flags);
   } catch {
     // JavaScript refuses a few things that RE2 takes, such as `[\w-.]`.
     return null;
