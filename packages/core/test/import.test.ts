@@ -255,3 +255,17 @@ test('a column that is a field of the metadata leaves the other fields as they a
     expect(isIdentical(comparison.state)).toBe(isSame);
   }
 });
+
+test('the branches of a large file are listed side by side, and the rest not at all', async () => {
+  const [inFile, between] = [[...numberedKeys(5000, 'a:'), ...numberedKeys(5000, 'z😀')], 3000];
+  const app = await signedInApp({ keys: [...inFile, ...numberedKeys(between, 'm:')] });
+  const file = [...inFile, ['z😀new', '']].map(([key, value], at) => ({
+    key,
+    value: at % 5000 ? value : 'new',
+  }));
+  const planned = await preview(app, file);
+
+  const listedAt = app.standIn.requests('list-keys').map(({ at }) => at);
+  expect([listedAt.length, new Set(listedAt).size]).toEqual([10, 5]);
+  expect(groupsOf(await previewOf(app, planned))).toEqual({ changed: 2, new: 1, same: 9998 });
+});

@@ -31,7 +31,13 @@ export type Looked = Decision | { kind: 'failed'; error: KvError } | { kind: 'ag
 
 type Options = { reader: Reader; freeNames: number };
 
-const FREE: Omit<Answer, 'at'> = { kind: 'read', record: null, pending: null, likeReplaced: false };
+const foundFree = (at: number): Answer => ({
+  kind: 'read',
+  record: null,
+  pending: null,
+  likeReplaced: false,
+  at,
+});
 
 /** Looks at the keys of a chunk, as late as it can, and decides what becomes of each. */
 export function createLooker(kv: Kv, plan: KeyPlan, log: RunLog, options: Options) {
@@ -116,7 +122,7 @@ export function createLooker(kv: Kv, plan: KeyPlan, log: RunLog, options: Option
       if (target !== null && target?.kind !== 'read') return unread(row, target);
       return decide(item, {
         source: source ?? undefined,
-        target: freeAt === undefined ? (target ?? undefined) : { ...FREE, at: freeAt },
+        target: freeAt === undefined ? (target ?? undefined) : foundFree(freeAt),
       });
     });
     return { results, look: stamp };

@@ -135,10 +135,11 @@ function createPoster(kv: Kv, { writer, waitsForLost, abandon }: Options) {
     const wasGivenUp = result.isLost && isKind(result.error, 'no-reply', 'offline', 'cancelled');
     const now = kv.serverNow();
     const transitMs = wasGivenUp && now - sentAt >= PROMPT_FAILURE_MS ? IN_TRANSIT_MS : 0;
-    const sent = steps.map(({ json: _, ...step }) => ({
-      ...step,
-      after: step.write && asWritten(step.write, sentAt, now + transitMs),
-    }));
+    // Each field is named, since spreading a step takes a tenth of an import's time.
+    const sent = steps.map(({ row, namespace, name, write, replaced, sendBy, movedFrom }) => {
+      const after = write && asWritten(write, sentAt, now + transitMs);
+      return { row, namespace, name, write, replaced, sendBy, movedFrom, after };
+    });
     return enter({ ...result, sent, pendingUntil: clock.now() + transitMs + PENDING_MS });
   };
 }
@@ -187,7 +188,7 @@ function inRequests(steps: Step[], maxBytes: number): Ready[][] {
       requests.push([]);
       bytes = size;
     }
-    requests.at(-1)!.push({ ...step, json });
+    requests.at(-1)!.push(Object.assign(step, { json }));
   }
   return requests;
 }

@@ -11,6 +11,7 @@ import { listBranches, listKeyPages, listKeys } from '../../store/list-keys';
 import type { ListedKey } from '../../store/own-writes';
 import { readersFor } from '../../store/reader';
 import type { Kv } from '../../store/store';
+import { eachAtOnce } from '../../time/promises';
 import type { KeyPlace, OnProgress } from '../plan';
 
 /** The keys that a bulk plan starts from. */
@@ -24,11 +25,18 @@ export const placeOf = (namespace: Namespace, listed: ListedKey): KeyPlace => ({
   inDoubt: listed.inDoubt,
 });
 
+/** Names that one listing looks for. It gives up at `reached`, if they are too far apart. */
+type Span = { prefix: string; last: string; size: number; reached?: string };
+
+/** A listing cannot be hurried, but several can go at once. Each ends in a page that is not full. */
+const MAX_LISTINGS = 8;
+const NAMES_PER_LISTING = 4 * PAGE_SIZE;
+
 /** The first and last of the names bound them all, and share what they all share. */
-function span(names: ReadonlyMap<string, unknown>) {
-  let [first = ''] = names.keys();
+function spanOf(names: readonly string[]): Span {
+  let [first = ''] = names;
   let last = first;
-  for (const name of names.keys()) {
+  for (const name of names) {
     if (compareKeys(name, first) < 0) first = name;
     else if (compareKeys(name, last) > 0) last = name;
   }
@@ -37,7 +45,21 @@ function span(names: ReadonlyMap<string, unknown>) {
     if (!last.startsWith(prefix + character)) break;
     prefix += character;
   }
-  return { prefix, last };
+  return { prefix, last, size: names.length };
+}
+
+/** One span, or where many names fork only a few ways, one for each way. */
+function spansOf(names: readonly string[]): Span[] {
+  const whole = spanOf(names);
+  const most = Math.min(MAX_LISTINGS, names.length / NAMES_PER_LISTING);
+  const forks = new Map<number, string[]>();
+  for (const name of names) {
+    const next = name.codePointAt(whole.prefix.length);
+    if (next === undefined) return [whole];
+    if (!forks.get(next)?.push(name)) forks.set(next, [name]);
+    if (forks.size > most) return [whole];
+  }
+  return [...forks.values()].map(spanOf);
 }
 
 /**
@@ -51,34 +73,36 @@ export async function findExisting(
   onProgress?: OnProgress,
 ) {
   const existing = new Map<number, ListedKey>();
-  const { prefix, last } = span(rowsByName);
   // The fast reader takes expirations from a listing, so each page spares it many single reads.
   const keysPerPage = readersFor(rowsByName.size).length > 1 ? MIN_KEYS_PER_LIST : READS_PER_LIST;
-  const maxKeys = Math.max(1, Math.floor(rowsByName.size / keysPerPage)) * PAGE_SIZE;
-  let reached: string | null = null;
   let count = 0;
 
-  const pages = rowsByName.size > 0 ? listKeyPages(kv, namespace, { kind: 'prefix', prefix }) : [];
-  for await (const page of pages) {
-    for (const entry of page) {
-      const row = rowsByName.get(entry.name);
-      if (row !== undefined) existing.set(row, entry);
+  async function listSpan(span: Span): Promise<void> {
+    let keysLeft = Math.max(1, Math.floor(span.size / keysPerPage)) * PAGE_SIZE;
+    for await (const page of listKeyPages(kv, namespace, { kind: 'prefix', prefix: span.prefix })) {
+      for (const entry of page) {
+        const row = rowsByName.get(entry.name);
+        if (row !== undefined) existing.set(row, entry);
+      }
+      count += page.length;
+      onProgress?.({ step: 'checking-target', count });
+      const end = page.at(-1)!.name;
+      if (compareKeys(end, span.last) >= 0) return;
+      if ((keysLeft -= page.length) <= 0) return void (span.reached = end);
     }
-    count += page.length;
-    onProgress?.({ step: 'checking-target', count });
-    const end = page.at(-1)!.name;
-    if (compareKeys(end, last) >= 0) break;
-    if (count < maxKeys) continue;
-    reached = end;
-    break;
   }
+
+  const spans = spansOf([...rowsByName.keys()]);
+  await eachAtOnce([...spans], MAX_LISTINGS, listSpan);
+  const cutShort = spans.filter(({ reached }) => reached !== undefined);
 
   return {
     existing,
     placeAt(row: number, name: string): KeyPlace {
       const listed = existing.get(row);
       if (listed) return placeOf(namespace, listed);
-      const inDoubt = reached !== null && compareKeys(name, reached) > 0;
+      const span = cutShort.find(({ prefix }) => name.startsWith(prefix));
+      const inDoubt = !!span && compareKeys(name, span.reached!) > 0;
       return { namespace, name, expects: null, inDoubt };
     },
   };
