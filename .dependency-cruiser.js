@@ -103,7 +103,7 @@ export default {
     rule(
       'ui-knows-nothing-of-kv',
       { path: '^app/src/ui/' },
-      { path: ['^app/src/(features|navigation|state)/', '^packages/'] },
+      { path: ['^app/src/(features|navigation|state|platform)/', '^packages/'] },
     ),
     rule(
       'state-is-below-the-screens',

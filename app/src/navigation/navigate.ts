@@ -100,10 +100,12 @@ export function openSidebar(): void {
 }
 
 export function openNamespace(namespaceId: string): void {
-  openBranch(namespaceId, []);
+  showStack(stepStack(currentStack(), namespaceId, []));
 }
 
+/** Opens a branch on its own keys, whatever was last typed into its filter. */
 export function openBranch(namespaceId: string, segments: readonly string[]): void {
+  clearTreeFilter({ namespaceId, segments });
   showStack(stepStack(currentStack(), namespaceId, segments));
 }
 

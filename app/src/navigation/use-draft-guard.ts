@@ -2,7 +2,7 @@
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { useCloseWarning } from '../platform/close-warning';
+import { useCloseWarning } from '../platform/browser-habits';
 import { askToConfirm } from '../ui';
 
 type Question = Parameters<typeof askToConfirm>[0];

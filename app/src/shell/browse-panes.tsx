@@ -5,8 +5,7 @@ import { Sidebar } from '../features/namespaces';
 import { useNoteOpenedKey } from '../features/pins';
 import { closeScreen, currentStack, goBack, openSidebar } from '../navigation/navigate';
 import { browsingPart, paramsOf, treePane, type StackRoute } from '../navigation/stack';
-import { useBackRequests } from '../platform/back-requests';
-import { useFocusMemory } from '../platform/focus-memory';
+import { useBackRequests, useFocusMemory } from '../platform/browser-habits';
 import {
   ErrorBoundary,
   hairline,

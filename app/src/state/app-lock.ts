@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { proxy, useSnapshot } from 'valtio';
 import { canVerifyOwner, verifyOwner } from '../platform/device-owner';
-import { onActiveChange, onForegroundChange } from '../platform/foreground';
+import { onActiveChange, onForegroundChange } from '../platform/device-status';
 import { preferenceSecrets } from '../platform/secrets';
 
 const PREFERENCE = 'app-lock';

@@ -15,7 +15,7 @@ import {
 import { proxy, useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
-import { onForegroundChange } from '../platform/foreground';
+import { onForegroundChange } from '../platform/device-status';
 import { THIS_START, whenGone } from '../platform/other-starts';
 import {
   findActivity,

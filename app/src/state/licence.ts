@@ -2,8 +2,8 @@ import { createLicensing, systemClock } from '@cloud-kv/core';
 import { useSnapshot } from 'valtio';
 import { checkoutReturnUrl, openCheckout } from '../platform/checkout';
 import { config } from '../platform/config';
+import { onForegroundChange } from '../platform/device-status';
 import { platformFetch } from '../platform/fetch';
-import { onForegroundChange } from '../platform/foreground';
 import { licenceSecrets } from '../platform/secrets';
 
 // A licence belongs to no sign-in, so it outlasts signing out and holds in the demo too.

@@ -31,10 +31,10 @@ import { subscribeKey } from 'valtio/utils';
 import { findActivity, recordActivity, type ActivityEntry } from './activity';
 import { isAppCovered } from './app-lock';
 import { noteUndone, startKeptRun } from './history';
-import { isPaid } from './paid-accounts';
 import { createReviewFile, type ReviewFile } from './review-file';
 import { currentApi } from './session';
 import { addStaged, canBeStaged, unstageDone } from './staged';
+import { isPaid } from './usage';
 import { isCleared, refusingLocked } from './write-guards';
 
 /** `heldBack` is empty at first. It then says why each earlier Confirm was held back. */

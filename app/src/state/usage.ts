@@ -2,6 +2,8 @@
 
 import type { Binding, BindingsCheck, Namespace, Size } from '@cloud-kv/core';
 import { proxy, useSnapshot } from 'valtio';
+import { z } from 'zod';
+import { rememberedByAccount } from './remembered';
 import { useCurrentSession } from './session';
 
 const NONE: readonly Binding[] = [];
@@ -21,3 +23,15 @@ export function useIsCheckedWhole(accountId: string): boolean {
 export function useKnownSize({ id, account }: Namespace): Size | null {
   return useUsage().accounts[account.id]?.answer?.figures.namespaces.get(id)?.size ?? null;
 }
+
+// Cloudflare does not tell a token which plan its account is on, so the user says.
+
+const paid = rememberedByAccount('paid-plan', z.boolean());
+
+export const isPaid = (accountId: string) => paid[accountId] ?? false;
+
+export function setPaid(accountId: string, isOnPaidPlan: boolean): void {
+  paid[accountId] = isOnPaidPlan;
+}
+
+export const useIsPaid = (accountId: string) => useSnapshot(paid)[accountId] ?? false;

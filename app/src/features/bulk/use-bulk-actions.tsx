@@ -34,7 +34,7 @@ import { useSession } from '../../state/session';
 import type { MenuItem } from '../../ui';
 import { deleteFromFile, importFile } from '../import';
 import { describeRewrite, describeScope, useReview } from '../plan';
-import { useProGate } from '../pro';
+import { useWithPro } from '../pro';
 import { ExpirySheet } from './expiry-sheet';
 import { NameSheet } from './name-sheet';
 import { PrefixSheet } from './prefix-sheet';
@@ -47,7 +47,7 @@ type ScopePlanner = (api: Kv, selection: Selection) => Promise<Plan>;
 /** The Pro actions on many keys, as menu items. */
 export function useBulkActions(namespace: Namespace) {
   const review = useReview();
-  const gate = useProGate();
+  const withPro = useWithPro();
   const badge = useIsPro() ? undefined : 'Pro';
   const canWrite = useCanWrite(namespace);
   const canWriteSomewhere = useSession().accounts.some(({ access }) => access === 'write');
@@ -197,12 +197,13 @@ export function useBulkActions(namespace: Namespace) {
       },
     ];
     return items.flatMap((item) =>
-      item ? { ...item, badge, onPress: () => gate(item.onPress) } : [],
+      item ? { ...item, badge, onPress: () => withPro(item.onPress) } : [],
     );
   }
 
   return {
     itemsFor,
-    replaceIn: (scope: KeyScope, searched: Searched) => gate(() => askReplacement(scope, searched)),
+    replaceIn: (scope: KeyScope, searched: Searched) =>
+      withPro(() => askReplacement(scope, searched)),
   };
 }

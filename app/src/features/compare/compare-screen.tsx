@@ -7,9 +7,9 @@ import { useMayList } from '../../state/listings';
 import { useNamespace } from '../../state/session';
 import { Button, EmptyState, Screen } from '../../ui';
 import { compareFile, useHandover } from '../import';
-import { AskToList } from '../instant';
 import { NamespacePicker } from '../namespaces';
 import { describeScope, useReview } from '../plan';
+import { AskToList } from '../usage';
 import { ComparisonView } from './comparison-view';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>) {

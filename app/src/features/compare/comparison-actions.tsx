@@ -1,6 +1,6 @@
 import type { Comparison, NameScope, SyncTicks } from '@cloud-kv/core';
 import { useConnectionStatus } from '../../state/session';
-import { Button, formatDuration, Inline, Notice, Stack, Text } from '../../ui';
+import { Button, formatDuration, Inline, Notice, Stack, Ways } from '../../ui';
 import { Age } from '../freshness';
 import type { Hold } from '../import';
 import { SyncButton } from './sync-button';
@@ -27,21 +27,15 @@ export function ComparisonActions({ comparison, scope, hold, ticks, onRestart }:
     <>
       {phase === 'choosing' && quotaWarning && <Notice tone="warning">{quotaWarning}</Notice>}
       {phase === 'choosing' && (
-        <Inline style={{ alignItems: 'flex-start' }}>
-          {readers.map((reader) => (
-            <Stack key={reader} gap="xs" grow>
-              <Button
-                label={`Compare ${reader}`}
-                variant="primary"
-                disabled={!online}
-                onPress={() => comparison.read(reader)}
-              />
-              <Text variant="caption" color="muted" centered>
-                About {formatDuration(comparison.forecast(reader).seconds * 1000)}
-              </Text>
-            </Stack>
-          ))}
-        </Inline>
+        <Ways
+          ways={readers.map((reader) => ({
+            label: `Compare ${reader}`,
+            note: `About ${formatDuration(comparison.forecast(reader).seconds * 1000)}`,
+            variant: 'primary',
+            disabled: !online,
+            onPress: () => comparison.read(reader),
+          }))}
+        />
       )}
       {phase === 'stopped' && (
         <Button label="Resume" disabled={!online} onPress={comparison.resume} />

@@ -1,14 +1,24 @@
-import { FIRST_TICKS, isFile, type Finding, type NameScope, type Sides } from '@cloud-kv/core';
+import {
+  FIRST_TICKS,
+  isFile,
+  WHOLE_NAMESPACE,
+  type Finding,
+  type NameScope,
+  type Namespace,
+  type Sides,
+} from '@cloud-kv/core';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
 import { useResultGuard } from '../../navigation';
 import { useCanWrite } from '../../state/namespace-marks';
-import { askToConfirm, IconButton, Screen, Stack } from '../../ui';
+import { askToConfirm, IconButton, Notice, Screen, shortened, Stack, visibleText } from '../../ui';
+import { useAge } from '../freshness';
 import type { Hold } from '../import';
+import { useScopeKeys } from '../keys';
+import { refreshLabel } from '../usage';
 import { ComparisonActions } from './comparison-actions';
 import { ComparisonStatus } from './comparison-status';
 import { FindingsList } from './findings-list';
-import { InstantSide } from './instant-side';
 import { KeyDiffSheet } from './key-diff-sheet';
 import { PairRow } from './pair-row';
 import { useComparison, useComparisonState } from './use-comparison';
@@ -110,5 +120,25 @@ export function ComparisonView({ pair, scope, header, hold, onSwap, onChange }: 
         <KeyDiffSheet comparison={comparison} finding={opened} onClose={() => setOpened(null)} />
       )}
     </Screen>
+  );
+}
+
+type InstantSideProps = { namespace: Namespace; onListed: () => void };
+
+/** "Compare again" does not list an instant namespace again, so its listing has an age of its own. */
+function InstantSide({ namespace, onListed }: InstantSideProps) {
+  const { listedAt, busy, error, refresh } = useScopeKeys(namespace, WHOLE_NAMESPACE);
+  const age = useAge(listedAt ?? 0);
+  if (listedAt === null) return null;
+
+  const listAgain = () => void refresh().then((wasListed) => wasListed && onListed());
+  return (
+    <Notice
+      tone={error ? 'danger' : 'neutral'}
+      title={`${shortened(visibleText(namespace.title), 32)} was listed ${age}`}
+      action={busy ? undefined : { label: refreshLabel(namespace), onPress: listAgain }}
+    >
+      {error?.message ?? 'Keys that it has gained since are not compared.'}
+    </Notice>
   );
 }

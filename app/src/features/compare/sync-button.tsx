@@ -9,7 +9,7 @@ import {
 import { Button, formatQuantity, Text } from '../../ui';
 import type { Hold } from '../import';
 import { describeScope, useReview } from '../plan';
-import { useProGate } from '../pro';
+import { useWithPro } from '../pro';
 
 type Props = {
   comparison: Comparison;
@@ -27,7 +27,7 @@ export function SyncButton(props: Props) {
   const { comparison, scope, hold, counts, ticks, disabled, secondary } = props;
   const review = useReview();
   // A comparison can take an hour, and must still be here after a purchase.
-  const gate = useProGate({ keepPlace: true });
+  const gate = useWithPro({ keepPlace: true });
   if (counts.different + counts.onlyInSource + counts.onlyInTarget === 0) return null;
 
   const { different, onlyInSource, onlyInTarget: deletes } = countTicked(ticks, comparison, counts);

@@ -1,22 +1,27 @@
-import { planWrite, type Namespace } from '@cloud-kv/core';
+import {
+  compactJson,
+  isJson,
+  MAX_METADATA_BYTES,
+  planWrite,
+  utf8Length,
+  type Namespace,
+} from '@cloud-kv/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Code from 'lucide-react-native/icons/code';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
 import { currentApi, useConnectionStatus } from '../../state/session';
-import { Button, IconButton, Notice, Screen } from '../../ui';
+import { Button, formatCount, FormField, IconButton, Notice, Screen, visibleText } from '../../ui';
 import { ExpirationField } from '../expiration';
-import { namespaceLabel } from '../keys';
+import { namespaceLabel } from '../labels';
 import { useReview } from '../plan';
 import { useAccessNotice } from '../sign-in';
 import { Fields, ScrollingForm, useFormScroll } from './form-scroll';
 import { formFor, keyFormSchema, toEdit, type KeyForm } from './key-form';
-import { MetadataField } from './metadata-field';
-import { NameField } from './name-field';
 import { useTextForm } from './text-form';
 import { useValueEdit } from './use-value-edit';
 import { ValueField } from './value-field';
@@ -130,5 +135,46 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
         </Fields>
       </ScrollingForm>
     </Screen>
+  );
+}
+
+/** A name that is `fixed` can give its room to the value, as one `bare` line. */
+type NameFieldProps = { control: Control<KeyForm>; fixed: boolean; bare: boolean };
+
+function NameField({ control, fixed, bare }: NameFieldProps) {
+  const name = useWatch({ control, name: 'name' });
+  const visible = visibleText(name);
+  return (
+    <FormField
+      control={control}
+      name="name"
+      label="Key name"
+      readOnly={fixed}
+      bare={bare}
+      autoFocus={!fixed}
+      hint={visible === name ? undefined : `It holds characters that are hard to see: ${visible}`}
+      verbatim
+    />
+  );
+}
+
+function MetadataField({ control }: { control: Control<KeyForm> }) {
+  const typed = useWatch({ control, name: 'metadata' });
+  // Cloudflare counts the compact form, which is what gets sent.
+  const size = utf8Length(isJson(typed) ? compactJson(typed) : typed.trim());
+  return (
+    <FormField
+      control={control}
+      name="metadata"
+      label="Metadata"
+      hint="JSON, or empty for none"
+      counter={{
+        text: `${formatCount(size)} / ${formatCount(MAX_METADATA_BYTES)} bytes`,
+        over: size > MAX_METADATA_BYTES,
+      }}
+      verbatim
+      multiline
+      lines={3}
+    />
   );
 }

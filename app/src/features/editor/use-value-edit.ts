@@ -1,19 +1,37 @@
 import {
+  concatBytes,
   editableEncoding,
   inspectValue,
+  KvError,
   openForEditing,
+  valueSizeProblem,
   type Decoder,
   type InspectedValue,
   type Lazy,
 } from '@cloud-kv/core';
 import { useMemo, useState } from 'react';
 import { proxy, useSnapshot } from 'valtio';
+import type { PickedFile } from '../../platform/pick-file';
 import { useFinished } from '../values';
-import type { ValueFile } from './read-value-file';
 import { createTextEdit, type TextEdit } from './text-edit';
 
+type ValueFile = { name: string; value: InspectedValue };
+
+/** Reads a picked file whole, and deletes the app's copy. One too large to store is not read. */
+export async function readValueFile(file: PickedFile): Promise<ValueFile> {
+  try {
+    const problem = valueSizeProblem(file.size);
+    if (problem) throw new KvError('invalid', problem);
+    const pieces: Uint8Array[] = [];
+    for await (const piece of file.read()) pieces.push(piece);
+    return { name: file.name, value: inspectValue(concatBytes(pieces)) };
+  } finally {
+    file.discard();
+  }
+}
+
 /** Where the new value comes from. Each keeps its own draft, so that switching loses none. */
-export type Source = 'text' | 'decoded' | 'kept' | 'file';
+type Source = 'text' | 'decoded' | 'kept' | 'file';
 
 const NOTHING = inspectValue(new Uint8Array());
 const NO_EDIT = proxy({ isEdited: false, isBusy: false, fitsField: false });

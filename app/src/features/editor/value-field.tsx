@@ -24,10 +24,9 @@ import { ValueSummary } from '../values';
 import { CodeValue } from './code-value';
 import { Fields, type FormScroll } from './form-scroll';
 import { PlainTextField } from './plain-text-field';
-import { readValueFile } from './read-value-file';
 import type { TextEdit } from './text-edit';
 import type { TextForm } from './text-form';
-import type { ValueEdit } from './use-value-edit';
+import { readValueFile, type ValueEdit } from './use-value-edit';
 
 type Props = { value: ValueEdit; form: TextForm; scroll: FormScroll; onReview: () => void };
 

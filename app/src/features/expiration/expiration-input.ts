@@ -1,4 +1,4 @@
-import { expiryProblem, type Expiry } from '@cloud-kv/core';
+import { expiryProblem, type Expiry, type ExpiryRange } from '@cloud-kv/core';
 import { z } from 'zod';
 
 const AN_HOUR_MS = 3_600_000;
@@ -25,3 +25,11 @@ export function toExpiry({ mode, at, ttl }: ExpirationInput): Expiry {
   if (mode === 'ttl') return { expiration: null, ttl: /^\s*\d+\s*$/.test(ttl) ? Number(ttl) : NaN };
   return { expiration: mode === 'at' ? Math.floor(at / 1000) : null };
 }
+
+export const EXPIRY_LABELS: Record<ExpiryRange, string> = {
+  hour: 'Within an hour',
+  day: 'In 1 to 24 hours',
+  week: 'In 1 to 7 days',
+  later: 'After 7 days',
+  never: 'Never',
+};

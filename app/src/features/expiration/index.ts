@@ -1,5 +1,6 @@
 export { ExpirationField } from './expiration-field';
 export {
+  EXPIRY_LABELS,
   expirationInput,
   expirationSchema,
   toExpiry,

@@ -19,7 +19,8 @@ import {
   Stack,
   Text,
 } from '../../ui';
-import { NamespaceGone, namespaceLabel } from '../keys';
+import { NamespaceGone } from '../keys';
+import { namespaceLabel } from '../labels';
 import { askToKeepHistory } from '../remembering';
 import { VersionRow } from './version-row';
 import { VersionSheet } from './version-sheet';

@@ -4,19 +4,20 @@ import {
   toKvError,
   type InspectedValue,
   type Namespace,
+  type ValueType,
 } from '@cloud-kv/core';
 import Copy from 'lucide-react-native/icons/copy';
 import History from 'lucide-react-native/icons/history';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { push, replace } from '../../navigation';
+import { copyWithToast } from '../../platform/clipboard';
+import { createOutputFile } from '../../platform/output-file';
 import type { OpenKey } from '../../state/open-key';
 import { MenuButton, type MenuItem } from '../../ui';
 import { useKeyActions } from '../bulk';
 import { copyItems } from '../links';
 import { usePinItem } from '../pins';
-import { copyWithToast } from '../values';
-import { shareValue } from './share-value';
 
 type Props = {
   namespace: Namespace;
@@ -82,4 +83,26 @@ export function KeyMenu({
   ];
 
   return <MenuButton label="Key actions" title={name} storedTitle items={items} />;
+}
+
+const FILE_TYPES: Record<ValueType, { extension: string; mimeType: string }> = {
+  json: { extension: '.json', mimeType: 'application/json' },
+  text: { extension: '.txt', mimeType: 'text/plain' },
+  png: { extension: '.png', mimeType: 'image/png' },
+  jpeg: { extension: '.jpg', mimeType: 'image/jpeg' },
+  gif: { extension: '.gif', mimeType: 'image/gif' },
+  webp: { extension: '.webp', mimeType: 'image/webp' },
+  binary: { extension: '.bin', mimeType: 'application/octet-stream' },
+};
+
+/** Hands over the bytes as they are, in a file whose extension comes from them. */
+async function shareValue(name: string, { bytes, type }: InspectedValue): Promise<void> {
+  const { extension, mimeType } = FILE_TYPES[type];
+  const file = createOutputFile();
+  try {
+    await file.write(bytes, 0);
+    await file.share(name.endsWith(extension) ? name : name + extension, mimeType);
+  } finally {
+    file.discard();
+  }
 }

@@ -32,8 +32,8 @@ type Props = {
   onMenu: (at: Point) => void;
 };
 
-/** As its keys spell it. Between two separators an empty segment shows without a label. */
-function spell({ segments, separators }: Chain): string {
+/** As it stands in its keys' names. Between two separators an empty segment shows without a label. */
+function pathOf({ segments, separators }: Chain): string {
   const parts = segments.map((segment, at) => {
     const [before, after] = [separators[at - 1], separators[at]];
     const joint = at === 0 ? '' : (before ?? ' › ');
@@ -45,7 +45,7 @@ function spell({ segments, separators }: Chain): string {
 export function BranchRow(props: Props) {
   const { stem, chain, count, deleted, complete, checked, locked, onToggle } = props;
   const [first = '', ...further] = chain.segments;
-  const path = spell(chain);
+  const path = pathOf(chain);
   const firstName = visibleText(segmentLabel(first));
   const shown = formatCount(count) + (complete ? '' : '+');
   const spoken = complete ? formatQuantity(count, 'key') : `${shown} keys`;

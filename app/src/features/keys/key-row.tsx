@@ -12,11 +12,20 @@ import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeySelection } from '../../state/key-selection';
-import { Badge, formatRelative, Icon, Inline, Row, StoredText, Text, visibleText } from '../../ui';
+import {
+  Badge,
+  formatRelative,
+  Icon,
+  Inline,
+  Row,
+  Span,
+  StoredText,
+  Text,
+  visibleText,
+} from '../../ui';
 import { DOUBTS } from '../freshness';
 import { FlagSwitch, MASK, RevealButton } from '../pins';
 import { useReview } from '../plan';
-import { Excerpt } from './excerpt';
 import { FittedName } from './fitted-name';
 import { CONTROL_WIDTH, metadataCells, TableCells, type Columns } from './key-table';
 import { CellText, isSecret, jsonCell, spoken, valueCell } from './row-cell';
@@ -169,6 +178,28 @@ function describeExpiry(at: number, now: number) {
     spoken: `expires ${label}`,
     tone: at - now < SOON_MS ? 'warning' : 'neutral',
   } as const;
+}
+
+/** The piece of a value that a search found, with the words that were sought standing out. */
+function Excerpt({ text, sought = '' }: { text: string; sought?: string }) {
+  const shown = visibleText(text);
+  const start = shown.toLowerCase().indexOf(sought.toLowerCase());
+  const end = start + sought.length;
+  return (
+    <Text variant="monoSmall" color="muted" numberOfLines={1}>
+      {start === -1 ? (
+        shown
+      ) : (
+        <>
+          {shown.slice(0, start)}
+          <Span color="text" style={{ fontWeight: '700' }}>
+            {shown.slice(start, end)}
+          </Span>
+          {shown.slice(end)}
+        </>
+      )}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { scopePath, type NameScope, type Namespace } from '@cloud-kv/core';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useSnapshot } from 'valtio';
-import { openBesideTree, openKey } from '../../navigation';
+import { openBesideTree, openBranch, openKey } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
 import { listingOf } from '../../state/listings';
 import { useCanWrite } from '../../state/namespace-marks';
@@ -13,10 +13,8 @@ import { useAccessNotice } from '../sign-in';
 import { Breadcrumb } from './breadcrumb';
 import { LoadControls } from './load-controls';
 import { NamespaceGone } from './namespace-gone';
-import { NoKeys } from './no-keys';
+import { NoKeys, StraySpace } from './no-keys';
 import { SelectionBar } from './selection-bar';
-import { showBranch } from './show-branch';
-import { StraySpace } from './stray-space';
 import { TreeActions } from './tree-actions';
 import { TreeList } from './tree-list';
 import { askFor, useAskForName } from './use-ask-for-name';
@@ -95,7 +93,7 @@ function TreeLevel({ namespace, segments, selectedKey }: Level & { namespace: Na
               path={path}
               onOpen={(target) => {
                 clearTreeFilter(place);
-                showBranch(namespaceId, target);
+                openBranch(namespaceId, target);
               }}
             />
           )}

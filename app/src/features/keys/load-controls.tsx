@@ -1,8 +1,8 @@
+import { MANY_KEYS, MANY_LIST_CALLS } from '@cloud-kv/core';
 import type { ReactNode } from 'react';
 import { Button, formatCount, Inline, Notice, Spinner, Stack, Text } from '../../ui';
 import { Age, RefreshButton } from '../freshness';
-import { refreshLabel } from '../instant';
-import { ListingWarnings } from './listing-warnings';
+import { refreshLabel } from '../usage';
 import type { Loading, ScopeKeys } from './use-loading';
 
 /** The two buttons fill a phone or a pane, and do not stretch across a table. */
@@ -75,5 +75,24 @@ export function LoadControls({ loaded, children }: Props) {
         )
       )}
     </>
+  );
+}
+
+type ListingWarningsProps = { loaded: number; listCalls: number };
+
+/** What loading more would cost, for as long as there is more to load. */
+export function ListingWarnings({ loaded, listCalls }: ListingWarningsProps) {
+  const manyKeys = loaded > MANY_KEYS;
+  const manyCalls = listCalls > MANY_LIST_CALLS;
+  if (!manyKeys && !manyCalls) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={manyKeys ? `More than ${formatCount(MANY_KEYS)} keys` : undefined}
+    >
+      {manyKeys && 'Loading them all takes time and memory; a prefix is quicker. '}
+      {manyCalls &&
+        `${formatCount(listCalls)} list calls so far. The free plan allows 1,000 a day, shared with your Workers.`}
+    </Notice>
   );
 }

@@ -2,8 +2,17 @@ import { keyNameProblem } from '@cloud-kv/core';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { openKey } from '../../navigation';
-import { EmptyState, ErrorState, LoadingState, type Action } from '../../ui';
-import { AskToList, refreshLabel } from '../instant';
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Notice,
+  shortened,
+  Stack,
+  visibleText,
+  type Action,
+} from '../../ui';
+import { AskToList, refreshLabel } from '../usage';
 import type { ScopeKeys } from './use-loading';
 
 type Props = {
@@ -65,5 +74,23 @@ export function NoKeys({ loaded, canWrite, otherPrefix }: Props) {
       message={canWrite ? 'Add one below.' : undefined}
       action={{ label: refreshLabel(namespace), onPress: () => void loaded.refresh() }}
     />
+  );
+}
+
+type StraySpaceProps = { text: string; onChange: (trimmed: string) => void };
+
+/** A pasted name often brings a space or a line end along. It may be meant, so it is only shown. */
+export function StraySpace({ text, onChange }: StraySpaceProps) {
+  const trimmed = text.trim();
+  if (trimmed === text || trimmed === '') return null;
+  return (
+    <Stack padded style={{ paddingBottom: 0 }}>
+      <Notice
+        tone="warning"
+        action={{ label: 'Remove the space', onPress: () => onChange(trimmed) }}
+      >
+        {`The space counts: this looks for ${shortened(visibleText(text), 80)}`}
+      </Notice>
+    </Stack>
   );
 }

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useCallback, useState } from 'react';
 import { push } from '../../navigation';
+import { copyWithToast } from '../../platform/clipboard';
 import type { KeySelection } from '../../state/key-selection';
 import { listingOf } from '../../state/listings';
 import { useCanWrite } from '../../state/namespace-marks';
@@ -14,7 +15,6 @@ import { useBulkActions, useKeyActions } from '../bulk';
 import { copyItems } from '../links';
 import { usePinItem } from '../pins';
 import { useReview } from '../plan';
-import { copyWithToast } from '../values';
 
 type KeyTarget = { namespace: Namespace; entry: KeyEntry };
 type BranchTarget = { namespace: Namespace; segments: string[] };

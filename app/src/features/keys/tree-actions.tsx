@@ -15,9 +15,9 @@ import { openBesideTree } from '../../navigation';
 import { treeSelection } from '../../state/key-selection';
 import { IconButton, MenuButton, useLayout, visibleText, type MenuItem } from '../../ui';
 import { useBulkActions } from '../bulk';
-import { refreshLabel } from '../instant';
 import { copyItems } from '../links';
 import { usePinItem } from '../pins';
+import { refreshLabel } from '../usage';
 import { chooseListView, listView } from './list-view';
 import type { ScopeKeys } from './use-loading';
 

@@ -1,7 +1,7 @@
 import { branchId, isBelow, rowReader, scopePath, type TreeRow } from '@cloud-kv/core';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useSnapshot } from 'valtio';
-import { openKey } from '../../navigation';
+import { openBranch, openKey } from '../../navigation';
 import { treeSelection, type Selected } from '../../state/key-selection';
 import { List, Stack, Text, type ListHandle } from '../../ui';
 import { useServerNow } from '../freshness';
@@ -11,9 +11,7 @@ import { KeyRow } from './key-row';
 import { chooseColumns, NARROWEST_TABLE, TableHeadings } from './key-table';
 import { listView, useWantsTable } from './list-view';
 import { useRowMenu } from './row-menu';
-import { showBranch } from './show-branch';
 import type { ScopeKeys } from './use-loading';
-import { useRowLimit } from './use-row-limit';
 import { useRowValues } from './use-row-values';
 
 type Props = {
@@ -79,7 +77,7 @@ export function TreeList({ loaded, selectedKey, selected }: Props) {
           deleted={keys.countDeleted({ kind: 'branch', segments })}
           checked={isCovered || selected?.branches.has(branchId(segments))}
           locked={isCovered}
-          onOpen={() => showBranch(namespaceId, segments)}
+          onOpen={() => openBranch(namespaceId, segments)}
           onToggle={() => treeSelection.toggleBranch(namespaceId, segments)}
           onMenu={(at) => openMenu({ namespace, segments }, at)}
         />
@@ -131,4 +129,18 @@ export function TreeList({ loaded, selectedKey, selected }: Props) {
       {menu}
     </Stack>
   );
+}
+
+const FIRST_ROWS = 100;
+const MAX_STEP = 1000;
+
+/** How many rows a list is given. It grows as the user scrolls, until there is a new `subject`. */
+export function useRowLimit(subject: unknown) {
+  const [grown, setGrown] = useState({ subject, limit: FIRST_ROWS });
+  const limit = grown.subject === subject ? grown.limit : FIRST_ROWS;
+
+  return {
+    limit,
+    showMore: () => setGrown({ subject, limit: limit + Math.min(limit, MAX_STEP) }),
+  };
 }

@@ -11,7 +11,7 @@ const TYPING_PAUSE_MS = 250;
 const QUIET_MS = 1000;
 /** Keys that live for a minute would have an open screen list for ever. */
 const MAX_REFILLS = 3;
-const STALE_AFTER_MS = 30_000;
+const OLD_AFTER_MS = 30_000;
 /** Each costs a list call, so further namespaces wait for Load All. */
 const NAMESPACES_OPENED_UNASKED = 20;
 /** A refresh lists up to this many loaded keys again. More start again from one page. */
@@ -39,11 +39,11 @@ async function inEach(namespaces: readonly Namespace[], work: (it: Namespace) =>
 }
 
 /** Coming back to a namespace lists it again, unless that would throw away more than a page. */
-function isStale(namespace: Namespace, scope: NameScope): boolean {
+function isListingOld(namespace: Namespace, scope: NameScope): boolean {
   const { keys, listedAt } = listingOf(namespace).state;
   const isRoot = scope.kind === 'branch' && scope.segments.length === 0;
   const age = listedAt === null ? 0 : currentApi().clock.now() - listedAt;
-  return isRoot && keys.all.length <= PAGE_SIZE && age > STALE_AFTER_MS;
+  return isRoot && keys.all.length <= PAGE_SIZE && age > OLD_AFTER_MS;
 }
 
 function loadAllLabel(namespaces: readonly Namespace[], scope: NameScope) {
@@ -89,7 +89,7 @@ export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope)
 
   function open(): void {
     const opening = inEach(free.slice(0, NAMESPACES_OPENED_UNASKED), (namespace) => {
-      const listsAgain = isOne && !loadingAll && isStale(namespace, scope);
+      const listsAgain = isOne && !loadingAll && isListingOld(namespace, scope);
       return listingOf(namespace)[listsAgain ? 'refresh' : 'open'](scope);
     });
     void track(opening);

@@ -2,7 +2,7 @@ import type { Environment, Namespace } from '@cloud-kv/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 import { useMarks, type Marks } from '../../state/namespace-marks';
-import { Icon, Inline, Text, useTheme, type Tone } from '../../ui';
+import { Icon, Inline, shortened, Text, useTheme, visibleText, type Tone } from '../../ui';
 
 export const ENVIRONMENT_LOOKS: Record<Environment, { name: string; tone: Tone }> = {
   production: { name: 'Production', tone: 'danger' },
@@ -68,6 +68,15 @@ export function LabelledLine({ namespace, words }: { namespace: Namespace; words
       </Text>
     </Inline>
   );
+}
+
+/**
+ * Says which namespace a header or a heading is about, under its label. The title comes before the
+ * account, which is often named after a long e-mail address.
+ */
+export function namespaceLabel(namespace: Namespace, ...more: string[]) {
+  const parts = [shortened(visibleText(namespace.title), 40), namespace.account.name, ...more];
+  return <LabelledLine namespace={namespace} words={parts.join(' · ')} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,3 @@
-export { describeMarks, EnvironmentBadge, LabelledLine } from './environment-badge';
+export { describeMarks, EnvironmentBadge, LabelledLine, namespaceLabel } from './environment-badge';
 export { LabelMenu } from './label-menu';
 export { LockedNotice } from './locked-notice';

@@ -1,9 +1,9 @@
 import { isKeyName, linkPath, wranglerCommand, type Namespace, type Place } from '@cloud-kv/core';
 import Link from 'lucide-react-native/icons/link';
 import Terminal from 'lucide-react-native/icons/terminal';
+import { copyWithToast } from '../../platform/clipboard';
 import { linkStart } from '../../platform/links';
 import type { MenuItem } from '../../ui';
-import { copyWithToast } from '../values';
 
 /** A menu's ways to pass a place on. `prefix` is how a branch's keys spell it. */
 export function copyItems(namespace: Namespace, place: Place, prefix = ''): MenuItem[] {

@@ -1,4 +1,4 @@
-import type { AccountOverview } from '@cloud-kv/core';
+import type { Access, AccountOverview } from '@cloud-kv/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
@@ -13,9 +13,16 @@ import {
   space,
   Text,
   Touchable,
+  type Tone,
 } from '../../ui';
-import { ACCESS_BADGES } from './access-badges';
 import { toggleAccount } from './sidebar-view';
+
+export const ACCESS_BADGES: Record<Access, { label: string; tone: Tone }> = {
+  write: { label: 'Read/Write', tone: 'success' },
+  read: { label: 'Read-only', tone: 'neutral' },
+  none: { label: 'No KV access', tone: 'warning' },
+  'signed-out': { label: 'Signed out', tone: 'danger' },
+};
 
 type Props = {
   account: AccountOverview;

@@ -1,7 +1,9 @@
 import type { AccountOverview } from '@cloud-kv/core';
-import { currentSession } from '../../state/session';
-import { Inline, Notice, Spinner, Stack, Text } from '../../ui';
-import { ObstacleNotice } from '../sign-in';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { openBesideTree } from '../../navigation';
+import { currentSession, useSession } from '../../state/session';
+import { EmptyState, Inline, LoadingState, Notice, Spinner, Stack, Text } from '../../ui';
+import { DamagedStorageNotice, ObstacleNotice, SignedOutNotice } from '../sign-in';
 import { obstacleUnder } from './directory-rows';
 
 const WRITE_ASSUMED =
@@ -31,7 +33,7 @@ function Explanation({ obstacles, problem, namespaces, writeAssumed }: AccountOv
   );
 }
 
-export function ProblemNotice({ problem }: { problem: string }) {
+function ProblemNotice({ problem }: { problem: string }) {
   return (
     <Notice
       tone="danger"
@@ -39,5 +41,58 @@ export function ProblemNotice({ problem }: { problem: string }) {
     >
       {problem}
     </Notice>
+  );
+}
+
+/** Trouble with a sign-in that no account in the list shows. */
+export function IdentityNotices() {
+  const { identities, accounts, storageDamaged } = useSession();
+  const signedOut = identities.filter(
+    ({ id, access }) =>
+      access === 'signed-out' &&
+      !accounts.some(
+        (account) => !account.onlyRemembered && obstacleUnder(account)?.credentialId === id,
+      ),
+  );
+  const problems = new Set(
+    identities.flatMap(({ access, problem }) => (access !== 'signed-out' && problem) || []),
+  );
+  if (!storageDamaged && signedOut.length === 0 && problems.size === 0) return null;
+
+  return (
+    <Stack padded gap="sm">
+      <DamagedStorageNotice />
+      {signedOut.map((identity) => (
+        <SignedOutNotice key={identity.id} identity={identity} />
+      ))}
+      {[...problems].map((problem) => (
+        <ProblemNotice key={problem} problem={problem} />
+      ))}
+    </Stack>
+  );
+}
+
+/** The Sidebar with no rows. A sign-in in trouble already has a notice above it. */
+export function NothingListed() {
+  const { accounts, identities, refreshing } = useSession();
+  if (accounts.some(({ onlyRemembered }) => !onlyRemembered)) {
+    return (
+      <Stack padded gap="xs">
+        <Text variant="label">No namespace matches</Text>
+        <Text variant="caption" color="muted">
+          Go to looks at titles, labels, namespace IDs and account names.
+        </Text>
+      </Stack>
+    );
+  }
+  if (refreshing) return <LoadingState label="Loading accounts" />;
+  if (identities.some(({ access, problem }) => problem || access === 'signed-out')) return null;
+  return (
+    <EmptyState
+      icon={Inbox}
+      title="No accounts"
+      message="This sign-in covers no Cloudflare account. Add one that does."
+      action={{ label: 'Choose another sign-in', onPress: () => openBesideTree('AddSignIn') }}
+    />
   );
 }

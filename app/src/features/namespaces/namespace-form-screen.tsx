@@ -15,7 +15,7 @@ import { Button, FieldFrame, FormField, Notice, Screen, Segmented } from '../../
 import { LabelledLine } from '../labels';
 import { useReview } from '../plan';
 import { useAccessNotice } from '../sign-in';
-import { jurisdictionName } from './jurisdiction-name';
+import { jurisdictionName } from './namespace-row';
 
 const schema = z.object({
   title: z.string().superRefine((title, context) => {

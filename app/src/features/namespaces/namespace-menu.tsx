@@ -10,6 +10,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { openBesideTree, openSidebar } from '../../navigation';
+import { copyWithToast } from '../../platform/clipboard';
 import { setMarks, useMarks } from '../../state/namespace-marks';
 import { offerToRemember } from '../../state/remembered';
 import { useAccount, useConnectionStatus } from '../../state/session';
@@ -18,7 +19,6 @@ import { LabelledLine, LabelMenu } from '../labels';
 import { copyItems } from '../links';
 import { usePinItem } from '../pins';
 import { useReview } from '../plan';
-import { copyWithToast } from '../values';
 
 type Props = {
   namespace: Namespace;

@@ -5,7 +5,9 @@ import { useMarks, type Marks } from '../../state/namespace-marks';
 import { useKnownSize } from '../../state/usage';
 import { Badge, formatBytes, Inline, Row, StoredText, Text, visibleText } from '../../ui';
 import { describeMarks, EnvironmentBadge } from '../labels';
-import { jurisdictionName } from './jurisdiction-name';
+
+export const jurisdictionName = (code: string) =>
+  code === 'fedramp' ? 'FedRAMP' : code.toUpperCase();
 
 /** A title of up to this many characters shares one line with its label. */
 const SHORT_TITLE = 20;

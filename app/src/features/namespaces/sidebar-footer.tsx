@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { openBesideTree } from '../../navigation';
 import { useIsPro } from '../../state/licence';
 import { Badge, IconButton, Inline, space, Touchable, touchTarget } from '../../ui';
-import { ACCESS_BADGES } from './access-badges';
+import { ACCESS_BADGES } from './account-row';
 
 /** `mode` is unknown until an account has loaded. */
 export function SidebarFooter({ mode }: { mode: Access | undefined }) {

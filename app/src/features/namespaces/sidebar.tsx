@@ -15,12 +15,10 @@ import { GoToField, GoToStatus, useFoundPlaces, useGoTo, type FoundPlace } from 
 import { PinnedSection, PlaceRow, RecentSection } from '../pins';
 import { askToLeaveDemo } from '../sign-in';
 import { AccountRow } from './account-row';
-import { AccountStatus } from './account-status';
+import { AccountStatus, IdentityNotices, NothingListed } from './account-status';
 import { directoryRows, type DirectoryRow } from './directory-rows';
-import { IdentityNotices } from './identity-notices';
 import { NamespaceMenu } from './namespace-menu';
 import { NamespaceRow } from './namespace-row';
-import { NothingListed } from './nothing-listed';
 import { SidebarFooter } from './sidebar-footer';
 import { toggleHidden, useSidebarView } from './sidebar-view';
 

@@ -14,10 +14,11 @@ import {
   Segmented,
   Text,
 } from '../../ui';
-import { Insights } from '../insights';
-import { NamespaceGone, namespaceLabel } from '../keys';
+import { NamespaceGone } from '../keys';
+import { namespaceLabel } from '../labels';
 import { BindingsSection, useAccountFigures, useNamespaceFigures } from '../usage';
 import { Headline } from './headline';
+import { Insights } from './insights';
 import { UsageCharts } from './usage-charts';
 import { formatDollars, formatRate, NAMES } from './words';
 

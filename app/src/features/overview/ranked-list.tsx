@@ -15,8 +15,8 @@ import {
   Text,
   visibleText,
 } from '../../ui';
-import { ChartBar } from '../insights';
 import { BindingsStatus } from '../usage';
+import { ChartBar } from './chart-bar';
 import { formatDollars, NAMES } from './words';
 
 const DELETED = 'Deleted or unlisted namespaces';

@@ -2,7 +2,7 @@ import { fitsInPath, glanceAt, type Glance, type KeyName, type Namespace } from 
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { openPlace } from '../../navigation';
-import { onForegroundChange } from '../../platform/foreground';
+import { onForegroundChange } from '../../platform/device-status';
 import { useOpenKey, type OpenKey } from '../../state/open-key';
 import {
   formatBytes,

@@ -9,7 +9,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { proxy, useSnapshot } from 'valtio';
 import { openPlace } from '../../navigation';
-import { onForegroundChange } from '../../platform/foreground';
+import { onForegroundChange } from '../../platform/device-status';
 import { useMarks } from '../../state/namespace-marks';
 import {
   movePinToTop,
@@ -118,11 +118,11 @@ function PinGroup({ pins, isArranging }: { pins: SavedPlace[]; isArranging: bool
 
 /** How old the oldest of these values is. */
 function OldestAge({ namespace, names }: { namespace: Namespace; names: string[] }) {
-  const spelled = JSON.stringify(names);
+  const namesAsText = JSON.stringify(names);
   const states = useMemo(() => {
     const stateOf = (name: string) => currentApi().store.openKey(namespace, name).state;
-    return proxy<OpenKeyState[]>((JSON.parse(spelled) as string[]).map(stateOf));
-  }, [namespace, spelled]);
+    return proxy<OpenKeyState[]>((JSON.parse(namesAsText) as string[]).map(stateOf));
+  }, [namespace, namesAsText]);
   const readAt = Math.min(...useSnapshot(states).map(({ shownAt }) => shownAt ?? Infinity));
   return readAt < Infinity && <Age verb="Checked" at={readAt} />;
 }

@@ -1,11 +1,20 @@
 import { isKeyPlan, type Namespace, type Plan, type Reader } from '@cloud-kv/core';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useMarks } from '../../state/namespace-marks';
 import { useReviewState, type Review } from '../../state/review';
 import { useConnectionStatus } from '../../state/session';
 import { namespacesChangedBy } from '../../state/write-guards';
-import { Button, Inline, Notice, shortened, Stack, Text, TextField, visibleText } from '../../ui';
+import {
+  Button,
+  Inline,
+  Notice,
+  shortened,
+  Text,
+  TextField,
+  visibleText,
+  WayNote,
+  Ways,
+} from '../../ui';
 import { useAccessObstacle } from './obstacles';
 import { formatPrice } from './plan-words';
 
@@ -52,17 +61,14 @@ export function ConfirmControls(props: Props) {
 
   const place = isKeyPlan(plan) ? whereItLands(changed) : undefined;
 
-  const buttonFor = ({ label, dollars, reader, problem }: Offer) => (
-    <Button
-      label={dollars ? `${label} for ${formatPrice(dollars)}` : label}
-      detail={offers.length === 1 ? place : undefined}
-      variant={isRisky || isLive ? 'danger' : 'primary'}
-      grow
-      busy={busy || isSending}
-      disabled={!mayConfirm || !!problem}
-      onPress={() => review.confirm({ reader, typed })}
-    />
-  );
+  const ways = offers.map(({ label, dollars, reader, note, problem }) => ({
+    ...{ note, problem },
+    label: dollars ? `${label} for ${formatPrice(dollars)}` : label,
+    variant: isRisky || isLive ? ('danger' as const) : ('primary' as const),
+    busy: busy || isSending,
+    disabled: !mayConfirm || !!problem,
+    onPress: () => review.confirm({ reader, typed }),
+  }));
   const cancel = <Button label="Cancel" variant="plain" onPress={onCancel} />;
 
   return (
@@ -80,37 +86,19 @@ export function ConfirmControls(props: Props) {
       )}
       {offers.length === 1 ? (
         <>
-          <OfferNote {...offers[0]!} />
+          <WayNote {...ways[0]!} />
           <Inline>
             {cancel}
-            {buttonFor(offers[0]!)}
+            <Button {...ways[0]!} detail={place} grow />
           </Inline>
         </>
       ) : (
         <>
           {place && <Text variant="label" centered>{`Confirm ${place}`}</Text>}
-          <Inline style={styles.fromTop}>
-            {offers.map((offer) => (
-              <Stack key={offer.label} gap="xs" grow>
-                <Inline>{buttonFor(offer)}</Inline>
-                <OfferNote {...offer} />
-              </Stack>
-            ))}
-          </Inline>
+          <Ways ways={ways} />
           {cancel}
         </>
       )}
     </>
   );
 }
-
-function OfferNote({ note, problem }: Offer) {
-  if (!problem && !note) return null;
-  return (
-    <Text variant="caption" color={problem ? 'danger' : 'muted'} centered>
-      {problem ?? note}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({ fromTop: { alignItems: 'flex-start' } });

@@ -18,7 +18,7 @@ import {
   Notice,
   Screen,
 } from '../../ui';
-import { AskToList } from '../instant';
+import { AskToList } from '../usage';
 import { useFailure } from './obstacles';
 import { ReviewFooter } from './review-footer';
 import { showPlanReview } from './use-review';

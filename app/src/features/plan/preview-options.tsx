@@ -14,9 +14,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { setPaid, useIsPaid } from '../../state/paid-accounts';
 import { useIsKeepingHistory } from '../../state/history';
 import { useReviewState } from '../../state/review';
+import { setPaid, useIsPaid } from '../../state/usage';
 import {
   Fact,
   formatQuantity,

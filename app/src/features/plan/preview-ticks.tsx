@@ -15,9 +15,8 @@ import {
   touchTarget,
   visibleText,
 } from '../../ui';
-import type { RowTest } from './row-list';
+import { useRowPass, type RowTest } from './row-list';
 import { usePreviewState } from './use-preview-state';
-import { useRowPass } from './use-row-pass';
 
 /** Without it on each side, a right-to-left name would change places with its count. */
 const LEFT_TO_RIGHT = '\u200e';

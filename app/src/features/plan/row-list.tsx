@@ -1,8 +1,7 @@
-import { findRows, type KeyPlan } from '@cloud-kv/core';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { findRows, isKind, systemClock, type Clock, type KeyPlan } from '@cloud-kv/core';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider, Inline, List, SearchField, space, Stack, Text } from '../../ui';
-import { useRowPass } from './use-row-pass';
 
 export type RowTest = (row: number) => boolean;
 
@@ -91,6 +90,25 @@ export function RowList({ plan, sections, renderRow, header, renderForAll }: Pro
       }
     />
   );
+}
+
+type RowPass<Result> = (pace: { clock: Clock; signal: AbortSignal }) => Promise<Result>;
+
+/** Runs a memoised pass over a plan's rows. Its last result stays until the next one is ready. */
+export function useRowPass<Result>(pass: RowPass<Result>): Result | undefined {
+  const [result, setResult] = useState<Result>();
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    pass({ clock: systemClock, signal }).then(
+      (found) => signal.aborted || setResult(found),
+      (error: unknown) => {
+        if (!isKind(error, 'cancelled')) throw error;
+      },
+    );
+    return () => controller.abort();
+  }, [pass]);
+  return result;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
 import { useSnapshot } from 'valtio';
-import { useCloseWarning } from '../../platform/close-warning';
+import { useCloseWarning } from '../../platform/browser-habits';
 import { useKeepAwake } from '../../platform/keep-awake';
 import { useRunMarker } from '../../state/cut-off-run';
 import { useJobsAtWork, useTrackedJob } from '../../state/jobs';

@@ -1,9 +1,19 @@
 import type { KeyPlan, Outcome, OutcomeCounts, Run } from '@cloud-kv/core';
 import { useMemo, useState } from 'react';
 import { useSnapshot } from 'valtio';
-import { formatCount, formatQuantity, Screen, shortened, Stack, Text, visibleText } from '../../ui';
-import { KeyLine } from './key-line';
-import { OUTCOMES } from './marks';
+import {
+  formatCount,
+  formatQuantity,
+  Icon,
+  Row,
+  Screen,
+  shortened,
+  Stack,
+  StoredText,
+  Text,
+  visibleText,
+} from '../../ui';
+import { OUTCOMES, type Mark } from './marks';
 import { PlanPlace } from './plan-place';
 import { RowList } from './row-list';
 import { describeEnding, outcomeTallies, runTitle, type RunProps } from './run-figures';
@@ -89,5 +99,24 @@ export function RunSummary({ onBackToPlan, ...props }: RunProps & { onBackToPlan
         )}
       />
     </Screen>
+  );
+}
+
+type Props = { name: string; mark: Mark; detail: string };
+
+/** One key of a summary, with what became of it. */
+function KeyLine({ name, mark, detail }: Props) {
+  return (
+    <Row
+      label={[visibleText(name), mark.label, detail].filter(Boolean).join(', ')}
+      leading={<Icon icon={mark.icon} color={mark.tone} size={16} />}
+      title={<StoredText text={name} />}
+      subtitle={detail || undefined}
+      trailing={
+        <Text variant="caption" color={mark.tone}>
+          {mark.label}
+        </Text>
+      }
+    />
   );
 }

@@ -3,7 +3,7 @@
 import type { KeyPlan } from '@cloud-kv/core';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import { View } from 'react-native';
-import { useCloseWarning } from '../../platform/close-warning';
+import { useCloseWarning } from '../../platform/browser-habits';
 import { useReviews } from '../../state/open-reviews';
 import type { Review } from '../../state/review';
 import {

@@ -1,3 +1,2 @@
 export { LicenceSection } from './licence-section';
-export { ProUnlockScreen } from './pro-unlock-screen';
-export { useProGate } from './use-pro-gate';
+export { ProUnlockScreen, useWithPro } from './pro-unlock-screen';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { closeScreen, openSidebar, type ScreenProps } from '../../navigation';
+import { closeScreen, openSidebar, push, type Routes, type ScreenProps } from '../../navigation';
 import { haptics } from '../../platform/haptics';
 import { useIsPro } from '../../state/licence';
 import { showToast } from '../../ui';
@@ -25,4 +25,10 @@ export function ProUnlockScreen({ route }: ScreenProps<'ProUnlock'>) {
   ) : (
     <PurchaseView onRestore={() => setIsRestoring(true)} />
   );
+}
+
+/** `withPro(action)` runs the action with a licence, and opens Pro Unlock without one. */
+export function useWithPro(unlockParams?: Routes['ProUnlock']): (action: () => void) => void {
+  const isPro = useIsPro();
+  return (action) => (isPro ? action() : push('ProUnlock', unlockParams));
 }

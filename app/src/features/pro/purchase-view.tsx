@@ -1,7 +1,10 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import FileDown from 'lucide-react-native/icons/file-down';
+import ListX from 'lucide-react-native/icons/list-x';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { config } from '../../platform/config';
 import { useIsDemo } from '../../state/session';
-import { Button, Inline, Notice, Screen, Spinner, Stack, Text } from '../../ui';
-import { ProBenefits } from './pro-benefits';
+import { Button, Inline, Notice, Row, Screen, Section, Spinner, Stack, Text } from '../../ui';
 import { usePurchase } from './use-purchase';
 
 const FAILED_ORDERS = {
@@ -66,5 +69,37 @@ export function PurchaseView({ onRestore }: { onRestore: () => void }) {
       )}
       <ProBenefits />
     </Screen>
+  );
+}
+
+const BENEFITS = [
+  {
+    icon: FileDown,
+    title: 'Export and import',
+    subtitle: 'Back up and restore in wrangler’s bulk format',
+  },
+  {
+    icon: ListX,
+    title: 'Change a whole prefix',
+    subtitle: 'Delete it, rename it or set its expiration',
+  },
+  { icon: CopyPlus, title: 'Copy and sync', subtitle: 'Between namespaces, and across accounts' },
+  {
+    icon: MonitorSmartphone,
+    title: 'All your devices',
+    subtitle: 'One license code, and no account',
+  },
+];
+
+function ProBenefits() {
+  return (
+    <Section
+      title="What Pro adds"
+      footer="Browsing, searching, comparing and editing single keys stay free."
+    >
+      {BENEFITS.map((benefit) => (
+        <Row key={benefit.title} {...benefit} />
+      ))}
+    </Section>
   );
 }

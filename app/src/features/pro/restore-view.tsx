@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { redeemCode } from '../../state/licence';
 import { Button, FormField, Screen, Text } from '../../ui';
-import { problemMessage } from './problem-message';
+import { problemMessage } from './use-purchase';
 
 const resolver = zodResolver(z.object({ code: licenceCode }));
 

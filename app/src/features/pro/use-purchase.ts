@@ -1,6 +1,10 @@
+import { LicenceError } from '@cloud-kv/core';
 import { useCallback, useEffect, useState } from 'react';
 import { buyPro, checkOrder, fetchPrice, resumeCheckout, useLicence } from '../../state/licence';
-import { problemMessage } from './problem-message';
+
+/** Anything unforeseen, such as a device with no browser, also means that nothing can be bought. */
+export const problemMessage = (error: unknown) =>
+  (error instanceof LicenceError ? error : new LicenceError('unavailable')).message;
 
 const POLL_MS = 1500;
 

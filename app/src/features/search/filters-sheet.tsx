@@ -1,7 +1,7 @@
 import { EXPIRY_RANGES } from '@cloud-kv/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button, Chip, FormField, Inline, Sheet, Stack, SwitchRow, Text } from '../../ui';
-import { EXPIRY_LABELS } from '../keys';
+import { EXPIRY_LABELS } from '../expiration';
 import { NO_FILTERS, type Criteria, type Filters } from './criteria';
 
 const EXPIRY_CHOICES = [

@@ -5,7 +5,8 @@ import { push } from '../../navigation';
 import { searchSelection } from '../../state/key-selection';
 import { formatCount, List, Section } from '../../ui';
 import { useServerNow } from '../freshness';
-import { KeyRow, namespaceLabel, useRowLimit, useRowMenu, useRowValues } from '../keys';
+import { KeyRow, useRowLimit, useRowMenu, useRowValues } from '../keys';
+import { namespaceLabel } from '../labels';
 import type { Criteria } from './criteria';
 
 type HitRow = { namespace: Namespace } & ({ hit: SearchHit } | { count: number });

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { EmptyState, LoadingState } from '../../ui';
-import type { Progress } from './progress';
+import type { Progress } from './criteria';
 
 type Props = { progress?: Progress; opening: boolean; isWhole: boolean; onWiden?: () => void };
 

@@ -1,7 +1,7 @@
 import type { NameSyntax } from '@cloud-kv/core';
 import { useState } from 'react';
 import { Chip, Inline, SearchField, Segmented } from '../../ui';
-import { EXPIRY_LABELS } from '../keys';
+import { EXPIRY_LABELS } from '../expiration';
 import { countFilters, type Criteria } from './criteria';
 import { FiltersSheet } from './filters-sheet';
 

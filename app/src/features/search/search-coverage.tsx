@@ -13,7 +13,7 @@ import {
 } from '../../ui';
 import { Age } from '../freshness';
 import { ListingWarnings, RefreshListing } from '../keys';
-import { countKeys, type Progress } from './progress';
+import { countKeys, type Progress } from './criteria';
 import type { SearchSources } from './use-search-sources';
 
 type Props = {

@@ -8,8 +8,7 @@ import {
 } from '@cloud-kv/core';
 import { useEffect, useMemo, useState } from 'react';
 import { currentApi } from '../../state/session';
-import type { Criteria } from './criteria';
-import { countKeys, type Progress } from './progress';
+import { countKeys, type Criteria, type Progress } from './criteria';
 
 type Results = Pick<Progress, 'found' | 'searched'>;
 

@@ -5,7 +5,7 @@ import { searchSelection } from '../../state/key-selection';
 import { useNamespace } from '../../state/session';
 import { formatQuantity } from '../../ui';
 import { SelectionBar } from '../keys';
-import { countKeys } from './progress';
+import { countKeys } from './criteria';
 
 type Hits = {
   found: readonly KeyGroup[];

@@ -1,5 +1,5 @@
 import { MANAGE_GRANTS_URL, toKvError, type IdentityOverview } from '@cloud-kv/core';
-import { openLink } from '../../platform/open-link';
+import { Linking } from 'react-native';
 import { currentSession } from '../../state/session';
 import { askToConfirm, showToast } from '../../ui';
 
@@ -47,5 +47,5 @@ async function signOutAndReport(identity: Identity): Promise<void> {
     confirmLabel: 'Open dashboard',
     cancelLabel: 'Close',
   });
-  if (openDashboard) await openLink(MANAGE_GRANTS_URL);
+  if (openDashboard) await Linking.openURL(MANAGE_GRANTS_URL);
 }

@@ -3,9 +3,8 @@ import { ListViewSection } from '../keys';
 import { LicenceSection } from '../pro';
 import { RememberingSection } from '../remembering';
 import { AppLockRow } from '../status';
-import { IdentitiesSection } from './identities-section';
+import { IdentitiesSection, WithdrawalSection } from './identities-section';
 import { PrivacySection } from './privacy-section';
-import { WithdrawalSection } from './withdrawal-section';
 
 export function SettingsScreen() {
   return (

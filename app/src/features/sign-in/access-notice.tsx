@@ -3,6 +3,7 @@ import { push } from '../../navigation';
 import { currentSession, useAccount, useIsDemo, useSession } from '../../state/session';
 import { Notice } from '../../ui';
 import { signInAgain } from './sign-in-flow';
+import { useAttempt } from './use-attempt';
 
 type Identity = Parameters<typeof signInAgain>[0];
 
@@ -64,6 +65,23 @@ export function useAccessNotice({ id, name }: Account, need: Need) {
       action={{ label: 'Sign in again', onPress: () => push('AddSignIn', { mustReach }) }}
     >
       {`None of your sign-ins reaches ${name} any more.`}
+    </Notice>
+  );
+}
+
+export function DamagedStorageNotice() {
+  const { storageDamaged } = useSession();
+  const { failure, attempt } = useAttempt();
+  if (!storageDamaged) return null;
+
+  return (
+    <Notice
+      tone="warning"
+      title="A saved sign-in could not be read"
+      action={{ label: 'Remove it', onPress: () => attempt(currentSession().discardDamaged) }}
+    >
+      {failure ??
+        'Restart the app to try again, or remove it and sign in afresh. Nothing at Cloudflare is affected.'}
     </Notice>
   );
 }

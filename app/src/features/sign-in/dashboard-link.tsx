@@ -1,5 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { openLink } from '../../platform/open-link';
+import { Linking } from 'react-native';
 import { Icon, Row } from '../../ui';
 
 type Props = { title: string; subtitle?: string; url: string };
@@ -10,7 +10,7 @@ export function DashboardLink({ url, ...words }: Props) {
     <Row
       {...words}
       trailing={<Icon icon={ExternalLink} color="accent" size={18} />}
-      onPress={() => void openLink(url)}
+      onPress={() => void Linking.openURL(url)}
     />
   );
 }

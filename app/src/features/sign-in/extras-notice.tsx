@@ -1,6 +1,6 @@
 import { tokenFormUrl, type Account, type Extra } from '@cloud-kv/core';
+import { Linking } from 'react-native';
 import { push } from '../../navigation';
-import { openLink } from '../../platform/open-link';
 import { Notice } from '../../ui';
 import { useAccessNotice } from './access-notice';
 import { namesOfExtras } from './extra-switches';
@@ -21,7 +21,7 @@ export function ExtrasNotice({ account, title, missing, onCheckAgain }: Props) {
     {
       label: 'Create a token',
       // Sign-ins add up, so this one need not write.
-      onPress: () => void openLink(tokenFormUrl({ write: false, extras: missing })),
+      onPress: () => void Linking.openURL(tokenFormUrl({ write: false, extras: missing })),
     },
     { label: 'Add sign-in', onPress: () => push('AddSignIn', { mustReach, wants: missing }) },
     { label: 'Check again', onPress: onCheckAgain },

@@ -1,7 +1,17 @@
 // Where a sign-in starts, and where it ends.
 
 import type { Account, IdentityOverview } from '@cloud-kv/core';
-import { closeScreen, findScreen, openSidebar, push, type SignInPurpose } from '../../navigation';
+import {
+  afterDiscardingDrafts,
+  closeScreen,
+  findScreen,
+  openSidebar,
+  push,
+  type SignInPurpose,
+} from '../../navigation';
+import { leaveDemo } from '../../state/session';
+import { countStaged } from '../../state/staged';
+import { askToConfirm, dismissToast, formatQuantity } from '../../ui';
 
 /** Starts a sign-in of the same kind and access, which takes this one's place once it succeeds. */
 export function signInAgain(
@@ -17,4 +27,20 @@ export function signInAgain(
 export function leaveSignIn(purpose: SignInPurpose, routeKey: string): void {
   if (!purpose.replaces && !purpose.mustReach && !purpose.keepPlace) return openSidebar();
   closeScreen(findScreen('AddSignIn', purpose) ?? routeKey);
+}
+
+export async function askToLeaveDemo(): Promise<void> {
+  const title = `Discard ${formatQuantity(countStaged(), 'staged change')}?`;
+  const question = {
+    title,
+    message: 'They end with the demo.',
+    confirmLabel: 'Discard',
+    destructive: true,
+  };
+  if (countStaged() > 0 && !(await askToConfirm(question))) return;
+  afterDiscardingDrafts(() => {
+    // Its Undo would otherwise stay on Welcome.
+    dismissToast();
+    leaveDemo();
+  });
 }

@@ -12,8 +12,8 @@ import {
   Text,
   useLayout,
 } from '../../ui';
+import { DamagedStorageNotice } from './access-notice';
 import { AppMark } from './app-mark';
-import { DamagedStorageNotice } from './damaged-storage-notice';
 import { Promises } from './promises';
 import { ReviewPicture } from './review-picture';
 import { SignInOptions } from './sign-in-options';

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { onForegroundChange } from '../../platform/foreground';
-import { onNetworkChange } from '../../platform/network';
+import { onForegroundChange, onNetworkChange } from '../../platform/device-status';
 import { checkNetwork, setForeground } from '../../state/session';
 
 /** Tells the connection what the device knows, so that it need not wait for a request to fail. */

@@ -1,8 +1,8 @@
 // A forecast against the free plan's day. An instant namespace, or an account marked paid, has no such quota.
 
 import { isKind, quotaLeft, type Forecast, type Namespace, type QuotaLine } from '@cloud-kv/core';
-import { setPaid, useIsPaid } from '../../state/paid-accounts';
 import { currentApi } from '../../state/session';
+import { setPaid, useIsPaid } from '../../state/usage';
 import { Fact, formatCount, formatTime, Notice } from '../../ui';
 import { ExtrasNotice } from '../sign-in';
 import { useAccountFigures } from './use-usage';

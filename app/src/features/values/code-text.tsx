@@ -1,7 +1,12 @@
 import { RIGHT_TO_LEFT, type Span as CodeSpan } from '@cloud-kv/core';
 import type { ComponentProps } from 'react';
 import type { TextStyle } from 'react-native';
-import { makeStyles, Span, Text } from '../../ui';
+import { makeStyles, space, Span, Text } from '../../ui';
+
+/** Deeper levels share one indent, or there would be no room left for their text. */
+const DEEPEST_INDENT = 10;
+
+export const indent = (depth: number) => Math.min(depth, DEEPEST_INDENT) * space.lg;
 
 type Props = ComponentProps<typeof Text> & {
   spans: readonly CodeSpan[];

@@ -1,4 +1,5 @@
-import type { Decoded } from '@cloud-kv/core';
+import { decodeValue, type Decoded, type Decoder, type InspectedValue } from '@cloud-kv/core';
+import { useMemo } from 'react';
 import {
   formatBytes,
   formatDateTime,
@@ -8,7 +9,12 @@ import {
   Text,
   useNow,
 } from '../../ui';
-import { TYPE_NAMES } from './type-names';
+import { useFinished } from './lazy-work';
+import { TYPE_NAMES } from './value-summary';
+
+/** The value as `decoder` reads it: `undefined` until that is known, and without a decoder. */
+export const useDecoded = (value: InspectedValue, decoder: Decoder | undefined) =>
+  useFinished(useMemo(() => decoder && (() => decodeValue(value, decoder)), [value, decoder]));
 
 function TokenNotice({ expiry }: { expiry: number | null }) {
   const now = useNow(10_000);

@@ -12,8 +12,7 @@ import {
   touchTarget,
   useTheme,
 } from '../../ui';
-import { CodeText } from './code-text';
-import { indent } from './indent';
+import { CodeText, indent } from './code-text';
 
 const CHANGES = {
   removed: { glyph: '−', word: 'Removed', tone: 'danger' },

@@ -5,8 +5,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo } from 'react';
+import { copyWithToast } from '../../platform/clipboard';
 import { Button, Inline, Stack } from '../../ui';
-import { copyWithToast } from './copy-with-toast';
 
 export type FieldAction = 'add' | 'rename' | 'duplicate' | 'remove';
 

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { Icon, makeStyles, radius, space, SwitchMark, Text, Touchable } from '../../ui';
 import { CodeText } from './code-text';
-import type { ValueEditing } from './value-editing';
+import type { ValueEditing } from './views';
 
 const LONGEST_SHORT_VALUE = 200;
 /** Up to this, a value fits one line of a phone in the largest type. */

@@ -15,7 +15,7 @@ import {
   useInSlices,
 } from '../../ui';
 import { DiffLine } from './diff-line';
-import { useLazyRows } from './use-lazy-rows';
+import { useLazyRows } from './lazy-work';
 
 const ROWS_PER_PAGE = 60;
 const NONE: ReadonlySet<number> = new Set();

@@ -2,24 +2,31 @@ import { readFlag, type FieldMark, type Flag, type TreeNode } from '@cloud-kv/co
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FoldVertical from 'lucide-react-native/icons/fold-vertical';
 import ListTree from 'lucide-react-native/icons/list-tree';
+import Plus from 'lucide-react-native/icons/plus';
+import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import { View } from 'react-native';
 import {
   Badge,
   hairline,
   Icon,
   IconButton,
+  Inline,
   makeStyles,
   rowProps,
+  SearchField,
   space,
+  Stack,
   SwitchMark,
   Text,
   Touchable,
   touchTarget,
   visibleText,
+  type Action,
 } from '../../ui';
-import { CodeText } from './code-text';
-import { indent } from './indent';
+import { CodeText, indent } from './code-text';
+import type { JsonTree } from './use-json-tree';
 
 type Props = {
   node: TreeNode;
@@ -86,6 +93,23 @@ export function TreeRow({ node, mark, isRevealed, offline, ...actions }: Props) 
         <IconButton label={`Show ${label} in the tree`} icon={ListTree} onPress={onReveal} />
       )}
     </View>
+  );
+}
+
+export function TreeControls({ tree, add }: { tree: JsonTree; add?: Action }) {
+  return (
+    <Inline gap="xs">
+      <Stack grow>
+        <SearchField label="Find a name or value" value={tree.query} onChangeText={tree.setQuery} />
+      </Stack>
+      <IconButton
+        label={tree.allFolded ? 'Unfold all' : 'Fold all'}
+        icon={tree.allFolded ? UnfoldVertical : FoldVertical}
+        disabled={tree.query !== ''}
+        onPress={tree.toggleAll}
+      />
+      {add && <IconButton {...add} icon={Plus} />}
+    </Inline>
   );
 }
 

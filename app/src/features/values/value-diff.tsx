@@ -11,8 +11,8 @@ import {
 } from '@cloud-kv/core';
 import { useCallback, useState } from 'react';
 import { Chip, Inline, Notice, Spinner, Stack, Text } from '../../ui';
+import { useFinished } from './lazy-work';
 import { TextDiff } from './text-diff';
-import { useFinished } from './use-finished';
 import { ValueSummary } from './value-summary';
 
 /** `null` is a key that does not exist. A new object is compared afresh, so keep them stable. */

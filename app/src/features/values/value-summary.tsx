@@ -1,7 +1,16 @@
-import { isImage, type InspectedValue } from '@cloud-kv/core';
+import { isImage, type InspectedValue, type ValueType } from '@cloud-kv/core';
 import { ImageView } from '../../platform/image-view';
 import { Fact, formatQuantity, Stack } from '../../ui';
-import { TYPE_NAMES } from './type-names';
+
+export const TYPE_NAMES: Record<ValueType, string> = {
+  json: 'JSON',
+  text: 'Text',
+  png: 'PNG image',
+  jpeg: 'JPEG image',
+  gif: 'GIF image',
+  webp: 'WebP image',
+  binary: 'Binary',
+};
 
 /** Drawing a larger picture would hold up the screen that only mentions it. */
 const LARGEST_PICTURE_BYTES = 2 * 1024 * 1024;

@@ -23,19 +23,23 @@ import {
   useLayout,
   type ListHandle,
 } from '../../ui';
-import { CodeText } from './code-text';
-import { DecodedNotice } from './decoded-notice';
+import { CodeText, indent } from './code-text';
+import { DecodedNotice, useDecoded } from './decoded-notice';
 import { addLabel } from './field-actions';
-import { indent } from './indent';
+import { useLazyRows } from './lazy-work';
 import { isShort, ShortValue } from './short-value';
-import { TreeControls } from './tree-controls';
-import { TreeRow } from './tree-row';
-import { TYPE_NAMES } from './type-names';
-import { useDecoded } from './use-decoded';
+import { TreeControls, TreeRow } from './tree-row';
 import type { JsonTree } from './use-json-tree';
-import { useLazyRows } from './use-lazy-rows';
-import type { ValueEditing } from './value-editing';
-import { chooseView, DATES, plainView, viewChoice, viewRows, viewsOf } from './views';
+import { TYPE_NAMES } from './value-summary';
+import {
+  chooseView,
+  DATES,
+  plainView,
+  viewChoice,
+  viewRows,
+  viewsOf,
+  type ValueEditing,
+} from './views';
 
 const ROWS_PER_PAGE = 600;
 const HEX_PREVIEW_BYTES = 4096;
@@ -75,13 +79,13 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
     [shown, view, bytesPerRow, limit],
   );
   const makeRows: () => Lazy<Row | TreeNode> = view.kind === 'tree' ? tree.nodes : lines;
-  const { rows, stale, busy, done, readMore } = useLazyRows(makeRows, ROWS_PER_PAGE);
+  const { rows, areEarlier, busy, done, readMore } = useLazyRows(makeRows, ROWS_PER_PAGE);
 
   const list = useRef<ListHandle>(null);
   const { revealed } = tree;
   const scrolledTo = useRef(revealed);
   useEffect(() => {
-    if (!revealed || revealed === scrolledTo.current || stale || view.kind !== 'tree') return;
+    if (!revealed || revealed === scrolledTo.current || areEarlier || view.kind !== 'tree') return;
     const index = rows.findIndex((row) => 'path' in row && row.path === revealed.path);
     if (index < 0 && !done) return readMore(Math.max(rows.length, ROWS_PER_PAGE));
     scrolledTo.current = revealed;
@@ -95,19 +99,19 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
 
   function treeRow(node: TreeNode) {
     const { draft, canWrite, offline } = editing;
-    // A stale row may point into a value that has since been replaced.
-    const unlessStale = (act: () => void) => stale || act();
+    // An earlier row may point into a value that has since been replaced.
+    const ifCurrent = (act: () => void) => areEarlier || act();
     return (
       <TreeRow
         node={node}
         mark={draft && markOf(draft, node.path, node.fold === 'folded')}
         isRevealed={tree.query === '' && node.path === revealed?.path}
         offline={offline && !draft}
-        onFold={() => unlessStale(() => tree.toggle(node))}
-        onOpen={() => unlessStale(() => editing.openField(node))}
+        onFold={() => ifCurrent(() => tree.toggle(node))}
+        onOpen={() => ifCurrent(() => editing.openField(node))}
         onFlip={
           canWrite
-            ? (flag) => unlessStale(() => editing.flip(node, { kind: 'set', token: flag.opposite }))
+            ? (flag) => ifCurrent(() => editing.flip(node, { kind: 'set', token: flag.opposite }))
             : undefined
         }
         onReveal={tree.query === '' ? undefined : () => tree.reveal(node.path)}

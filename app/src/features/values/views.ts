@@ -7,14 +7,17 @@ import {
   textRows,
   withDates,
   type Decoder,
+  type FieldEdit,
+  type FieldPlace,
   type InspectedValue,
+  type JsonDraft,
   type Lazy,
   type Row,
 } from '@cloud-kv/core';
 import { z } from 'zod';
 import { remembered } from '../../state/remembered';
 
-export type View =
+type View =
   | { label: string; kind: 'json' | 'text' | 'dates' | 'tree' | 'image' | 'hex' }
   | { label: string; kind: 'decoded'; decoder: Decoder };
 
@@ -53,7 +56,7 @@ export function viewsOf(value: InspectedValue): View[] {
   return [...views.add(HEX)];
 }
 
-export type HexLayout = { bytesPerRow: number; limit: number };
+type HexLayout = { bytesPerRow: number; limit: number };
 
 /** The rows of the views that are lines of text. The others have none. */
 export function* viewRows(value: InspectedValue | null, { kind }: View, hex: HexLayout): Lazy<Row> {
@@ -66,3 +69,18 @@ export function* viewRows(value: InspectedValue | null, { kind }: View, hex: Hex
     for (const row of viewRows(value, plainView(value), hex)) yield row && withDates(row);
   }
 }
+
+/** What the viewer can ask of whoever owns the value. */
+export type ValueEditing = {
+  canWrite: boolean;
+  offline: boolean;
+  /** Set while the value on screen holds edits that are not saved. */
+  draft: JsonDraft | null;
+  /** Opens a field's sheet, or the form for a new field inside it. */
+  openField: (place: FieldPlace, form?: 'add') => void;
+  /** Opens the whole of a short value to type in. */
+  openText: () => void;
+  /** Opens the review at once, unless there is a draft for the edit to join. */
+  flip: (place: FieldPlace, edit: FieldEdit) => void;
+  reviewText: (text: string) => void;
+};

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Spinner } from '../feedback/spinner';
+import { Spinner } from '../feedback/progress';
 import { Icon, type Glyph } from '../text/icon';
 import { Span, Text } from '../text/text';
 import type { Ink, Theme } from '../theme/themes';

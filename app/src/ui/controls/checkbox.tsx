@@ -1,8 +1,20 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../text/icon';
 import { Text } from '../text/text';
 import { radius, space, touchTarget } from '../theme/tokens';
-import { CheckMark } from './check-mark';
+import { makeStyles } from '../theme/use-theme';
 import { Touchable } from './touchable';
+
+export function CheckMark({ checked }: { checked: boolean | 'mixed' }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, checked && styles.checked]}>
+      {checked && <Icon icon={checked === 'mixed' ? Minus : Check} color="onAccent" size={16} />}
+    </View>
+  );
+}
 
 type Props = {
   label: string;
@@ -48,3 +60,16 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   disabled: { opacity: 0.5 },
 });
+
+const useStyles = makeStyles((theme) => ({
+  box: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+    borderWidth: 1.5,
+    borderColor: theme.control,
+  },
+  checked: { backgroundColor: theme.accent, borderColor: theme.accent },
+}));

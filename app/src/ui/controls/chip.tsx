@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '../text/text';
-import { makeStyles } from '../theme/make-styles';
 import { radius, space, touchTarget } from '../theme/tokens';
+import { makeStyles } from '../theme/use-theme';
 import type { Action } from './button';
 import { Touchable } from './touchable';
 

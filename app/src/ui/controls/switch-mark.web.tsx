@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { makeStyles } from '../theme/make-styles';
 import { radius } from '../theme/tokens';
+import { makeStyles } from '../theme/use-theme';
 import type { SwitchMarkProps } from './switch-mark';
 
 /** Drawn, because react-native-web's switch would be a second control inside the row. */

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { makeStyles } from '../theme/make-styles';
+import { makeStyles } from '../theme/use-theme';
 
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   /** The accessible name. */

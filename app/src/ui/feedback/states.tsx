@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button, type Action } from '../controls/button';
 import { Icon, type Glyph } from '../text/icon';
 import { Text } from '../text/text';
-import { makeStyles } from '../theme/make-styles';
 import { radius, space } from '../theme/tokens';
-import { Spinner } from './spinner';
+import { makeStyles } from '../theme/use-theme';
+import { Spinner } from './progress';
 
 type Words = { title: string; message?: string; action?: Action };
 

@@ -5,9 +5,8 @@ import { TextInput, View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import { shortcutProps } from '../controls/keyboard';
 import { Icon, type Glyph } from '../text/icon';
-import { makeStyles } from '../theme/make-styles';
 import { radius, space, touchTarget, typography } from '../theme/tokens';
-import { useTheme } from '../theme/use-theme';
+import { makeStyles, useTheme } from '../theme/use-theme';
 import { singleLine, verbatimInput } from './input-props';
 
 type Props = {

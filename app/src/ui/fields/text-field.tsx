@@ -1,8 +1,7 @@
 import { useState, type ComponentRef, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { makeStyles } from '../theme/make-styles';
 import { radius, space, typography } from '../theme/tokens';
-import { useTheme } from '../theme/use-theme';
+import { makeStyles, useTheme } from '../theme/use-theme';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { singleLine, verbatimInput } from './input-props';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { readableWidth, space } from '../theme/tokens';
+import { useFocusedFieldInView } from './on-screen-keyboard';
 import { PaddedContext } from './row-inset';
-import { useFocusedFieldInView } from './use-focused-field-in-view';
 
 /** `padded` scrolls a form or prose, `rows` scrolls full-width rows, `fill` leaves room for a list. */
 export type BodyKind = 'padded' | 'rows' | 'fill';

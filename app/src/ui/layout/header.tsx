@@ -1,14 +1,17 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
-import { shortened } from '../text/shortened';
 import { StoredText } from '../text/stored-text';
 import { Text } from '../text/text';
-import { visibleText } from '../text/visible-text';
+import { shortened, visibleText } from '../text/visible-text';
 import { space } from '../theme/tokens';
-import { WayBackContext } from './way-back';
+
+/** How the screen below this provider is left. The navigator supplies it and the header draws it. */
+type WayBack = { kind: 'back' | 'close'; onPress: () => void };
+
+export const WayBackContext = createContext<WayBack | null>(null);
 
 export type HeaderProps = {
   title: string;

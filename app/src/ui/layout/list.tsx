@@ -84,7 +84,7 @@ export function List<Item>({ data, onRefresh, subject, view, ref, ...props }: Pr
 
 /**
  * FlashList draws and measures a whole screenful in one task. So it is given a few more rows in
- * each task, as many as the device draws in `STEP_MS`, until the rest would be out of its reach.
+ * each task, as many as the device draws in `STEP_MS`, until it would draw no more of them anyway.
  */
 function useRowsInSteps<Item>(
   list: RefObject<FlashListRef<Item> | null>,
@@ -103,7 +103,7 @@ function useRowsInSteps<Item>(
       const at = performance.now();
       const affordable = Math.min(2 * step.added, (step.added * STEP_MS) / (at - step.at));
       const added = Math.max(FEWEST_ROWS_A_STEP, isPartial ? Math.floor(affordable) : 0);
-      const limit = fillsReach(list.current, count) ? Infinity : count + added;
+      const limit = fillsWindow(list.current, count) ? Infinity : count + added;
       if (limit !== step.limit) setStep({ view: step.view, limit, added, at });
     });
     return () => clearTimeout(timer);
@@ -117,10 +117,10 @@ function useRowsInSteps<Item>(
 }
 
 /** Whether the first `count` rows go as far down as FlashList draws. */
-function fillsReach<Item>(list: FlashListRef<Item> | null, count: number): boolean {
+function fillsWindow<Item>(list: FlashListRef<Item> | null, count: number): boolean {
   const last = count > 0 && list?.getLayout(count - 1);
   if (!list || !last) return false;
   const bottom = list.getFirstItemOffset() + last.y + last.height;
-  const reach = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
-  return bottom >= reach + 2 * DRAW_DISTANCE;
+  const windowEnd = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+  return bottom >= windowEnd + 2 * DRAW_DISTANCE;
 }

@@ -2,14 +2,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CheckMark } from '../controls/check-mark';
+import { CheckMark } from '../controls/checkbox';
 import { rowProps, type Point } from '../controls/keyboard';
 import { Touchable } from '../controls/touchable';
 import { Icon, type Glyph } from '../text/icon';
 import { Text } from '../text/text';
-import { makeStyles } from '../theme/make-styles';
 import type { Tone } from '../theme/themes';
 import { hairline, space } from '../theme/tokens';
+import { makeStyles } from '../theme/use-theme';
 import { useRowInset } from './row-inset';
 
 type Named = { title: string; label?: string } | { title: ReactNode; label: string };

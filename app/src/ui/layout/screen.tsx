@@ -1,12 +1,12 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme/make-styles';
 import { hairline, space } from '../theme/tokens';
+import { makeStyles } from '../theme/use-theme';
 import { Body, type BodyKind } from './body';
 import { Footer } from './footer';
 import { Header, type HeaderProps } from './header';
+import { useIsCramped } from './on-screen-keyboard';
 import { FrameOnlyContext } from './use-in-slices';
-import { useIsCramped } from './use-is-cramped';
 
 type Props = Partial<HeaderProps> & {
   /** Stays under the header while the body scrolls. */

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../text/text';
-import { makeStyles } from '../theme/make-styles';
 import { hairline, space, touchTarget } from '../theme/tokens';
+import { makeStyles } from '../theme/use-theme';
 import { PaddedContext, useRowInset } from './row-inset';
 
 type Props = {

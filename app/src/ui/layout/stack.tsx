@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
-import { space, type Space } from '../theme/tokens';
+import { hairline, space, type Space } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
 
 type Props = ViewProps & {
   gap?: Space | 'none';
@@ -32,4 +33,8 @@ export function Inline({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: b
       style={[{ flexDirection: 'row', alignItems: 'center' }, wrap && { flexWrap: 'wrap' }, style]}
     />
   );
+}
+
+export function Divider() {
+  return <View style={{ height: hairline, backgroundColor: useTheme().border }} />;
 }

@@ -13,8 +13,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Point } from '../controls/keyboard';
 import { PaddedContext } from '../layout/row-inset';
-import { makeStyles } from '../theme/make-styles';
 import { hairline, radius, space } from '../theme/tokens';
+import { makeStyles } from '../theme/use-theme';
 import { LockedContext } from './cover';
 import { OverlayToasts } from './toast';
 

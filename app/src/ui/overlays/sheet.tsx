@@ -2,10 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { IconButton } from '../controls/icon-button';
 import { Body, type BodyKind } from '../layout/body';
-import { Divider } from '../layout/divider';
 import { Footer } from '../layout/footer';
-import { Header, type HeaderProps } from '../layout/header';
-import { WayBackContext } from '../layout/way-back';
+import { Header, WayBackContext, type HeaderProps } from '../layout/header';
+import { Divider } from '../layout/stack';
 import { useLayout } from '../theme/use-layout';
 import { Overlay } from './overlay';
 

@@ -6,11 +6,11 @@ import { toast, Toaster, type ToasterProps } from 'sonner-native';
 import { proxy, useSnapshot } from 'valtio';
 import type { Action } from '../controls/button';
 import { Touchable } from '../controls/touchable';
-import { useTallestFooter } from '../layout/footer-heights';
+import { useTallestFooter } from '../layout/footer';
 import { Icon } from '../text/icon';
 import { Text } from '../text/text';
-import { makeStyles } from '../theme/make-styles';
 import { radius, space, touchTarget } from '../theme/tokens';
+import { makeStyles } from '../theme/use-theme';
 
 const maxWidth = 420;
 

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Span, Text, type TextProps } from './text';
 import { inStoredOrder, type TextPiece } from './visible-text';
 
@@ -8,7 +9,7 @@ const inks = { plain: undefined, dimmed: 'muted', symbol: 'warning' } as const;
 export function PieceLine({ pieces, style, ...props }: PieceLineProps) {
   return (
     // Stored names read from the left whatever their script, so that prefixes line up.
-    <Text {...props} style={[{ writingDirection: 'ltr', textAlign: 'left' }, style]}>
+    <Text {...props} style={[styles.fromLeft, style]}>
       {inStoredOrder(pieces).map(({ text, kind }, index) =>
         kind === 'plain' ? (
           text
@@ -21,3 +22,5 @@ export function PieceLine({ pieces, style, ...props }: PieceLineProps) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ fromLeft: { writingDirection: 'ltr', textAlign: 'left' } });

@@ -3,9 +3,9 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { makeStyles } from '../theme/make-styles';
 import { inkColor, inksOf, type Ink } from '../theme/themes';
 import { typography, type TextVariant } from '../theme/tokens';
+import { makeStyles } from '../theme/use-theme';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { textPieces, visibleText } from './visible-text';
+import { shortened, textPieces, visibleText } from './visible-text';
 
 test.each([
   ['user:42 profile', 'user:42 profile'],
@@ -30,3 +30,9 @@ test('the pieces spell the whole text, wherever the dimming ends', () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  ['user:42:a', 'user:42:a'],
+  ['user:42:profile', 'user:…ile'],
+  ['😀'.repeat(10), '😀😀😀😀😀…😀😀😀'],
+])('%s in nine characters is %s', (text, shown) => expect(shortened(text, 9)).toBe(shown));

@@ -139,9 +139,9 @@ const colours = ViewPlugin.define(
 
 /** The bracket that closes the one at `opener`, or the text's end. */
 function closerOf(doc: Text, opener: number): number {
-  for (let reach = 65_536; ; reach *= 16) {
-    const end = atOnce(containerEnd(doc.sliceString(opener, opener + reach), 0));
-    if (end < reach) return opener + end - 1;
+  for (let length = 65_536; ; length *= 16) {
+    const end = atOnce(containerEnd(doc.sliceString(opener, opener + length), 0));
+    if (end < length) return opener + end - 1;
   }
 }
 

@@ -1,5 +1,35 @@
+// Long work on a value, run in slices so that the screen keeps answering.
+
 import { inSlices, systemClock, type Lazy } from '@cloud-kv/core';
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+
+/** Runs lazy work to its end in slices. Resolves to `undefined` if `signal` stopped it first. */
+export async function finish<Result>(
+  lazy: Lazy<never, Result>,
+  signal?: AbortSignal,
+): Promise<Result | undefined> {
+  let step = lazy.next();
+  for await (const _ of inSlices(systemClock, () => !step.done && !(step = lazy.next()).done)) {
+    if (signal?.aborted) return undefined;
+  }
+  return step.done ? step.value : undefined;
+}
+
+/** The result of lazy work, run in slices: `undefined` until it is known. Memoise `start`. */
+export function useFinished<Result>(start: (() => Lazy<never, Result>) | undefined) {
+  const [last, setLast] = useState<{ start: typeof start; result: Result }>();
+
+  useEffect(() => {
+    if (!start) return;
+    const stop = new AbortController();
+    void finish(start(), stop.signal).then((result) => {
+      if (result !== undefined) setLast({ start, result });
+    });
+    return () => stop.abort();
+  }, [start]);
+
+  return last?.start === start ? last?.result : undefined;
+}
 
 /** Old rows stay for this many slices, so that folding a row does not lose the scroll position. */
 const SLICES_BEFORE_SHOWING = 6;
@@ -43,14 +73,14 @@ export function useLazyRows<Item>(makeRows: () => Lazy<Item>, pageSize: number) 
 
   const { rows, done } = shown;
   /** The rows are still those of the previous `makeRows`. */
-  const stale = shown.reader !== reader;
+  const areEarlier = shown.reader !== reader;
   return {
     rows,
-    stale,
-    done: done && !stale,
-    busy: stale || (!done && rows.length < wanted),
+    areEarlier,
+    done: done && !areEarlier,
+    busy: areEarlier || (!done && rows.length < wanted),
     readMore(more = pageSize) {
-      if (!done && !stale) setWanted((count) => Math.max(count, rows.length + more));
+      if (!done && !areEarlier) setWanted((count) => Math.max(count, rows.length + more));
     },
   };
 }

@@ -1,6 +1,32 @@
-import { useRef, type RefObject } from 'react';
-import { Platform, TextInput, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+// Making room for the keyboard.
+
+import { useRef, useSyncExternalStore, type RefObject } from 'react';
+import {
+  Keyboard,
+  Platform,
+  TextInput,
+  type ScrollViewInstance,
+  type ScrollViewProps,
+} from 'react-native';
 import { space } from '../theme/tokens';
+import { useIsSideways } from '../theme/use-layout';
+
+function onKeyboardChange(listener: () => void) {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export const useIsKeyboardOpen = () =>
+  useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+
+/** True while the keyboard is open on a phone held sideways, where it leaves about three rows. */
+export function useIsCramped(): boolean {
+  const isShort = useIsSideways();
+  return useSyncExternalStore(onKeyboardChange, () => isShort && Keyboard.isVisible());
+}
 
 /** Room for the error and counter under a field. */
 const margin = space.xxl;

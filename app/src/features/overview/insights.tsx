@@ -2,16 +2,16 @@ import {
   namespaceInsights,
   systemClock,
   type LoadedKeys,
+  type NameScope,
   type Namespace,
   type NamespaceInsights,
-  type NameScope,
 } from '@cloud-kv/core';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import { useEffect, useState, type ComponentProps } from 'react';
 import { currentApi } from '../../state/session';
 import { EmptyState, LoadingState, Screen } from '../../ui';
 import { LoadControls, NoKeys, useScopeKeys } from '../keys';
-import { Charts } from './charts';
+import { Charts } from './insight-charts';
 
 const ALL_KEYS: NameScope = { kind: 'branch', segments: [] };
 

@@ -1,8 +1,12 @@
-import { View } from 'react-native';
-import { makeStyles } from '../theme/make-styles';
-import type { Tone } from '../theme/themes';
+import { ActivityIndicator, View } from 'react-native';
+import { inkColor, type Ink, type Tone } from '../theme/themes';
 import { radius } from '../theme/tokens';
-import { useTheme } from '../theme/use-theme';
+import { makeStyles, useTheme } from '../theme/use-theme';
+
+/** Decoration: the words beside it say what is being waited for. */
+export function Spinner({ color = 'muted' }: { color?: Ink }) {
+  return <ActivityIndicator aria-hidden color={inkColor(useTheme(), color)} />;
+}
 
 type Props = { label: string; /** From 0 to 1. */ value: number; tone?: Tone };
 

@@ -1,5 +1,5 @@
 import { segmentLabel, type ExpiryRange, type NamespaceInsights } from '@cloud-kv/core';
-import { push } from '../../navigation';
+import { openBranch, push } from '../../navigation';
 import {
   formatCount,
   formatQuantity,
@@ -12,7 +12,7 @@ import {
   visibleText,
   type Tone,
 } from '../../ui';
-import { EXPIRY_LABELS, showBranch } from '../keys';
+import { EXPIRY_LABELS } from '../expiration';
 import { ChartBar } from './chart-bar';
 
 const EXPIRY_TONES: Partial<Record<ExpiryRange, Tone>> = { hour: 'warning', never: 'neutral' };
@@ -64,7 +64,7 @@ export function Charts({ namespaceId, insights, isPartial }: Props) {
             atLeast={!complete}
             longest={largestBranches[0]!.count}
             total={keys}
-            onPress={() => showBranch(namespaceId, [...path, segment])}
+            onPress={() => openBranch(namespaceId, [...path, segment])}
           />
         ))}
       </Section>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { browserHistory } from './history.web';
 
 export function useBackRequests(canGoBack: boolean, goBack: () => void): void {
@@ -25,4 +25,30 @@ export function useBackRequests(canGoBack: boolean, goBack: () => void): void {
       window.removeEventListener('keyup', onKeyUp, true);
     };
   }, [canGoBack, goBack]);
+}
+
+export function useCloseWarning(active: boolean): void {
+  useEffect(() => {
+    if (!active) return;
+    const warn = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [active]);
+}
+
+const lastFocused = new Map<string, WeakRef<HTMLElement>>();
+
+export function useFocusMemory(screenKey: string | undefined): void {
+  useLayoutEffect(() => {
+    if (screenKey === undefined) return;
+    lastFocused.get(screenKey)?.deref()?.focus({ preventScroll: true });
+
+    const remember = ({ target }: FocusEvent) => {
+      if (target instanceof HTMLElement && !target.closest('[aria-modal]')) {
+        lastFocused.set(screenKey, new WeakRef(target));
+      }
+    };
+    document.addEventListener('focusin', remember);
+    return () => document.removeEventListener('focusin', remember);
+  }, [screenKey]);
 }

@@ -1,1 +1,0 @@
-export { KeyEditorScreen } from './key-editor-screen';

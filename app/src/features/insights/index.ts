@@ -1,2 +1,0 @@
-export { ChartBar } from './chart-bar';
-export { Insights } from './insights-screen';

@@ -1,1 +1,0 @@
-export { AskToList, refreshLabel } from './ask-to-list';

@@ -1,1 +1,0 @@
-export { KeyDetailScreen } from './key-detail-screen';

@@ -1,2 +1,0 @@
-export const jurisdictionName = (code: string) =>
-  code === 'fedramp' ? 'FedRAMP' : code.toUpperCase();
