@@ -23,15 +23,17 @@ test('a picked file outlasts a cancelled preview, and goes with the summary', as
   const store = standIn.main.addNamespace('LINKS');
   platformFetch.mockImplementation(standIn.fetch);
   await currentSession().signInWithToken({ token: standIn.tokens.readWrite });
+  const namespace = findNamespace(store.id);
   const review = (await renderHook(useReview)).result.current;
   await act(async () => Dimensions.set({ window: { width: 390, height: 844 } }));
   await render(<App />);
+  await waitFor(() => expect(standIn.requests('list-namespaces')).toHaveLength(2), patience);
   await find('LINKS');
 
   const copy = new File(Paths.cache, 'copy');
   copy.writeSync('Short link;Target\r\n/a;/b\r\n');
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: copy.uri, name: 'links.csv' }] });
-  await act(() => importFile(review, { namespace: findNamespace(store.id), scope: ALL_KEYS }));
+  await act(() => importFile(review, { namespace, scope: ALL_KEYS }));
   await find('Target: Value');
   await userEvent.type(screen.getByLabelText('Key prefix'), 'go:');
   await press('Review');
