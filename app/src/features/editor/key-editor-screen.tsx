@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { closeScreen, type ScreenProps } from '../../navigation';
 import { useKeyAsOpened } from '../../state/open-key';
 import { findNamespace } from '../../state/session';
-import { Screen } from '../../ui';
+import { Screen, useInSlices } from '../../ui';
 import { NamespaceGone } from '../keys';
 import { useAccessNotice } from '../sign-in';
 import { UnloadedValue } from '../values';
@@ -17,7 +17,8 @@ function ExistingKeyEditor({
   name: string;
   onSaved: () => void;
 }) {
-  const { openKey, opened } = useKeyAsOpened(editor.namespace, name);
+  const { openKey, opened: read } = useKeyAsOpened(editor.namespace, name);
+  const opened = useInSlices(read);
   const accessNotice = useAccessNotice(editor.namespace.account, 'read');
 
   if (opened) return <KeyEditor {...editor} opened={opened} />;

@@ -60,6 +60,8 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   const expiresTooSoon = formState.errors.expiration && !formState.dirtyFields.expiration;
 
   async function reviewEdit(form: KeyForm) {
+    // The button shows that it is busy before the next screen is drawn.
+    await new Promise((resume) => setTimeout(resume));
     const saved = await value.save();
     setValueProblem('problem' in saved ? saved.problem : null);
     // A large value takes a while to encode, and the user may have left meanwhile.

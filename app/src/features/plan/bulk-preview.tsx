@@ -69,6 +69,8 @@ export function BulkPreview({ review, preview, onClose }: PreviewProps & { onClo
   // A reading or a choice can empty a group, which takes its filter away too.
   const filter = tallies.find(({ id }) => id === picked)?.id ?? null;
   const sections = useMemo(() => sectionsOf(preview, tally, filter), [preview, tally, filter]);
+  // The first values to arrive change every row in sight.
+  const isUnread = !tally || tallies.every(({ id }) => id === 'unread');
 
   return (
     <Screen
@@ -80,6 +82,7 @@ export function BulkPreview({ review, preview, onClose }: PreviewProps & { onClo
       <RowList
         plan={plan}
         sections={sections}
+        view={isUnread ? 'names' : 'changes'}
         header={
           <>
             <PlanPlace plan={plan} />

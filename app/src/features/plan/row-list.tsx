@@ -10,6 +10,8 @@ type Props = {
   /** The rows of the first come first. Keep it stable: they are found again whenever it changes. */
   sections: readonly RowTest[];
   renderRow: (row: number) => ReactElement;
+  /** As for a `List`. */
+  view?: string;
   /** Scrolls away above the filter. */
   header: ReactNode;
   /** A control for all the rows that are listed, which stands before the filter. */
@@ -20,7 +22,7 @@ const FEW_ROWS = 8;
 const ROWS_PER_PAGE = 500;
 
 /** A plan's rows behind a filter. They are found a page at a time, as the user scrolls. */
-export function RowList({ plan, sections, renderRow, header, renderForAll }: Props) {
+export function RowList({ plan, sections, view, renderRow, header, renderForAll }: Props) {
   const [text, setText] = useState('');
   const [limit, setLimit] = useState(ROWS_PER_PAGE);
   const hasText = useCallback<RowTest>(
@@ -53,6 +55,7 @@ export function RowList({ plan, sections, renderRow, header, renderForAll }: Pro
   return (
     <List
       data={rows}
+      view={view}
       extraData={renderRow}
       keyExtractor={String}
       renderItem={({ item }) => renderRow(item)}
