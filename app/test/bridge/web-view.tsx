@@ -20,7 +20,8 @@ export async function startBrowser() {
     args: [LOOPBACK_ONLY],
   });
 }
-export const stopBrowser = () => browser.close();
+const closingPages = [];
+export const stopBrowser = () => Promise.all(closingPages).then(() => browser.close());
 
 async function openPage(props) {
   const page = await browser.newPage({ viewport: { width: 390, height: 500 } });
@@ -48,7 +49,7 @@ export function WebView({ ref, ...given }) {
   useEffect(() => {
     const opening = (page.current = openPage(props));
     bridge.views.push({ page: opening, props });
-    return () => void opening.then((opened) => opened.close());
+    return () => void closingPages.push(opening.then((opened) => opened.close()));
   }, []);
 
   useImperativeHandle(ref, () => ({
