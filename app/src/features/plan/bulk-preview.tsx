@@ -66,11 +66,11 @@ export function BulkPreview({ review, preview, onClose }: PreviewProps & { onClo
   useResultGuard(isCostly, DROP_READING);
 
   const tallies = talliesOf(tally);
+  // The first values to arrive change every row in sight.
+  const isUnread = plan.size > 0 && preview.row(0).group === 'unread';
   // A reading or a choice can empty a group, which takes its filter away too.
   const filter = tallies.find(({ id }) => id === picked)?.id ?? null;
   const sections = useMemo(() => sectionsOf(preview, tally, filter), [preview, tally, filter]);
-  // The first values to arrive change every row in sight.
-  const isUnread = !tally || tallies.every(({ id }) => id === 'unread');
 
   return (
     <Screen
