@@ -11,7 +11,8 @@ export type LaidOut = { text: string; wasCompact: boolean } | { problem: string 
 
 const NOT_JSON = 'The value is not valid JSON';
 const TOO_LONG = 'Formatted, the value would be over 25 MiB';
-const TOO_DEEP = `The value is nested more than ${formatCount(MAX_JSON_DEPTH)} levels deep`;
+// Not a constant, since the first number to be formatted loads the locale's data.
+const tooDeep = () => `The value is nested more than ${formatCount(MAX_JSON_DEPTH)} levels deep`;
 
 const CHARS_PER_STEP = 16_384;
 /** Keeps the place of a string that is set aside. No valid JSON holds it. */
@@ -43,7 +44,7 @@ function track(runs: string[], open: string[]): string | null {
   for (let i = 1; i < runs.length; i += 2) {
     const bracket = runs[i]!;
     if (bracket === '{' || bracket === '[') {
-      if (open.push(bracket) > MAX_JSON_DEPTH) return TOO_DEEP;
+      if (open.push(bracket) > MAX_JSON_DEPTH) return tooDeep();
     } else if (!open.pop()) return NOT_JSON;
   }
   return null;
