@@ -9,9 +9,9 @@ const PICTURES = [
   {
     name: 'phone',
     viewport: { width: 402, height: 800 },
-    screens: ['key-tree', 'key-detail', 'plan-review', 'compare'],
+    screens: ['sidebar', 'key-tree', 'plan-review', 'overview'],
   },
-  { name: 'tablet', viewport: { width: 1280, height: 800 }, screens: ['key-detail'] },
+  { name: 'tablet', viewport: { width: 1280, height: 800 }, screens: ['json-tree'] },
 ];
 
 /** A screen with round corners and an outline, which sets it off from a page of the same colour. */

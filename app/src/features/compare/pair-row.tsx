@@ -1,6 +1,7 @@
 import { isFile, type Sides } from '@cloud-kv/core';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { Icon, Inline, Row, shortened, Stack, StoredText, Text, visibleText } from '../../ui';
+import { EnvironmentBadge } from '../labels';
 
 export const sideInWords = (side: Sides['source']) =>
   isFile(side)
@@ -28,9 +29,12 @@ export function PairRow({ pair, onPress }: { pair: Sides; onPress: () => void })
 function Side({ name, side }: { name: string; side: Sides['source'] }) {
   return (
     <Stack gap="none" grow style={{ alignSelf: 'stretch' }}>
-      <Text variant="label" color="muted">
-        {name}
-      </Text>
+      <Inline wrap style={{ rowGap: 0 }}>
+        <Text variant="label" color="muted">
+          {name}
+        </Text>
+        {!isFile(side) && <EnvironmentBadge namespace={side} />}
+      </Inline>{' '}
       <StoredText text={shortened(isFile(side) ? side.name : side.title, 48)} wrap />
       <Text variant="caption" color="muted">
         {isFile(side) ? 'A file' : side.account.name}

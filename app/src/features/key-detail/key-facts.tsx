@@ -78,7 +78,7 @@ export function KeyFacts({ name, entry, value, checkedAt, refresh }: Props) {
       <Inline gap="none" style={styles.quiet}>
         <Inline wrap grow style={styles.briefs}>
           {value && (
-            <Inline>
+            <Inline wrap style={{ flexShrink: 1, rowGap: 0 }}>
               <Badge label={TYPE_NAMES[value.type]} tone="accent" />
               <Text variant="caption" tabular>
                 {sizeInWords(value.bytes.length)}

@@ -52,15 +52,19 @@ export function EnvironmentBadge({ namespace, quiet }: Props) {
   );
 }
 
+/** A title up to this long fits beside its label, so only the account's name can be cut. */
+const SHORT_TITLE = 14;
+
 /** A header's second line: the namespace's label, then words that give way to it. */
 export function LabelledLine({ namespace, words }: { namespace: Namespace; words: string }) {
+  const hasLongTitle = namespace.title.length > SHORT_TITLE && words !== namespace.account.name;
   return (
     <Inline style={styles.line}>
       <EnvironmentBadge namespace={namespace} />
       <Text
         variant="caption"
         color="muted"
-        numberOfLines={2}
+        numberOfLines={hasLongTitle ? 2 : 1}
         maxFontSizeMultiplier={1.4}
         style={styles.words}
       >
@@ -89,5 +93,5 @@ const styles = StyleSheet.create({
     textTransform: 'uppercase',
   },
   line: { gap: 6 },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, minWidth: 0 },
 });

@@ -2,6 +2,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FileDown from 'lucide-react-native/icons/file-down';
 import ListX from 'lucide-react-native/icons/list-x';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Replace from 'lucide-react-native/icons/replace';
 import { config } from '../../platform/config';
 import { useIsDemo } from '../../state/session';
 import { Button, Inline, Notice, Row, Screen, Section, Spinner, Stack, Text } from '../../ui';
@@ -38,7 +39,7 @@ export function PurchaseView({ onRestore }: { onRestore: () => void }) {
       <Stack gap="xs">
         <Text variant="title">Work on thousands of keys at once</Text>
         <Text color="muted">
-          Every run lists its keys before it starts, and stops when you say.
+          Every run shows what will change before it starts, and can be undone.
         </Text>
       </Stack>
       <Inline wrap>
@@ -76,12 +77,17 @@ const BENEFITS = [
   {
     icon: FileDown,
     title: 'Export and import',
-    subtitle: 'Back up and restore in wrangler’s bulk format',
+    subtitle: 'Backups for wrangler, CSV, JSON Lines and spreadsheets',
   },
   {
     icon: ListX,
     title: 'Change a whole prefix',
     subtitle: 'Delete it, rename it or set its expiration',
+  },
+  {
+    icon: Replace,
+    title: 'Replace in values',
+    subtitle: 'Text or a JSON field, in every key that has it',
   },
   { icon: CopyPlus, title: 'Copy and sync', subtitle: 'Between namespaces, and across accounts' },
   {

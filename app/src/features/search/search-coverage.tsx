@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { currentSession, useSession } from '../../state/session';
 import {
   Button,
@@ -90,6 +91,7 @@ function LeftOut({ loaded }: { loaded: SearchSources }) {
 /** How much was searched, how old that is, and what was left out. No result is shown without it. */
 export function SearchCoverage({ loaded, progress, onRefresh }: Props) {
   const { sources, incomplete, loadingAll, listedAt, unpaid } = loaded;
+  const { fontScale } = useWindowDimensions();
   const loadedCount = countKeys(sources);
   const isWide = sources.length > 1;
   const where = isWide ? ` in ${formatQuantity(sources.length - unpaid.length, 'namespace')}` : '';
@@ -101,9 +103,12 @@ export function SearchCoverage({ loaded, progress, onRefresh }: Props) {
     <>
       <LeftOut loaded={loaded} />
       {incomplete > 0 && <ListingWarnings loaded={loadedCount} listCalls={loaded.listCalls} />}
-      <Inline>
+      <Inline wrap style={{ justifyContent: 'flex-end' }}>
+        {' '}
         {(loadingAll || loaded.opening || progress?.running) && <Spinner />}
-        <Stack grow gap="none">
+        {/* With large text, the buttons go below rather than squeeze the words. */}
+        <Stack grow gap="none" style={{ minWidth: 130 * fontScale }}>
+          {' '}
           <Stack gap="none" role="status" aria-busy={loadingAll || progress?.running}>
             {progress && (
               <Text variant="label" tabular>

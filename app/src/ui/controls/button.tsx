@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Spinner } from '../feedback/progress';
 import { Icon, type Glyph } from '../text/icon';
-import { Span, Text } from '../text/text';
+import { Text } from '../text/text';
 import type { Ink, Theme } from '../theme/themes';
-import { radius, space, touchTarget, typography } from '../theme/tokens';
+import { radius, space, touchTarget } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { shortcutProps } from './keyboard';
 import { Touchable } from './touchable';
@@ -74,10 +74,16 @@ export function Button({
       ]}
     >
       {busy ? <Spinner color={ink} /> : icon && <Icon icon={icon} color={ink} size={18} />}
-      <Text variant={compact ? 'label' : 'heading'} color={ink} centered style={styles.label}>
-        {label}
-        {detail && <Span style={typography.monoSmall}>{`\n${detail}`}</Span>}
-      </Text>
+      <View style={styles.label}>
+        <Text variant={compact ? 'label' : 'heading'} color={ink} centered>
+          {label}
+        </Text>
+        {detail && (
+          <Text variant="monoSmall" color={ink} centered>
+            {detail}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -98,7 +104,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: touchTarget, paddingHorizontal: space.md, gap: 6, outlineOffset: -2 },
   // No taller than its neighbours, so that it stays clear of the row that Resume takes.
-  twoLines: { paddingVertical: 2 },
+  twoLines: { paddingVertical: space.xs },
   grow: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.6 },
   label: { flexShrink: 1 },
