@@ -236,3 +236,17 @@ test('a binary value too long for a bulk call is deleted and put back whole', as
     { metadata: '{"id":9007199254740993}', expiration: 2e9 },
   ]);
 });
+
+test.each([true, false])('settles many new keys in bulk (applied: %s)', async (applied) => {
+  const app = await signedInApp();
+  const file = fileOf(numberedKeys(900).map(([key, value]) => ({ key, value })));
+  const preview = await review(app, planImport(app.api, { namespace: app.namespace, file }));
+  app.standIn.inject({ kind: 'stall', applied }, { on: 'write' });
+  const run = start(app, preview);
+  await app.clock.advance(1000);
+  run.stop();
+  await app.settle(run.rested().then(run.certain));
+
+  expect(run.state.progress.counts[applied ? 'done' : 'not-attempted']).toBe(900);
+  expect(app.standIn.requests().length).toBeLessThan(40);
+});

@@ -37,6 +37,8 @@ export async function readLostKeys(kv: Kv, log: RunLog): Promise<void> {
       namespace,
       name,
       expects: after,
+      // A name that was free and still is then needs no read of its own.
+      listed: reader === 'fast' && replaced === null ? null : undefined,
       row,
       replaced,
       until,
