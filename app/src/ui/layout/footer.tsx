@@ -1,12 +1,10 @@
-import { createContext, useContext, useEffect, useId, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { proxy, useSnapshot } from 'valtio';
 import { hairline, readableWidth, space } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
 import { makeStyles } from '../theme/use-theme';
-
-/** False for a screen that is still mounted under another. */
-export const OnTopContext = createContext(true);
+import { OnTopContext } from './place-in-stack';
 
 const heights = new Map<string, number>();
 const footers = proxy({ tallest: 0 });

@@ -1,17 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import { StoredText } from '../text/stored-text';
 import { Text } from '../text/text';
 import { shortened, visibleText } from '../text/visible-text';
 import { space } from '../theme/tokens';
-
-/** How the screen below this provider is left. The navigator supplies it and the header draws it. */
-type WayBack = { kind: 'back' | 'close'; onPress: () => void };
-
-export const WayBackContext = createContext<WayBack | null>(null);
+import { WayBackContext } from './place-in-stack';
 
 export type HeaderProps = {
   title: string;

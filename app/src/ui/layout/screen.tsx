@@ -6,7 +6,7 @@ import { Body, type BodyKind } from './body';
 import { Footer } from './footer';
 import { Header, type HeaderProps } from './header';
 import { useIsCramped } from './on-screen-keyboard';
-import { FrameOnlyContext } from './use-in-slices';
+import { FrameOnlyContext } from './place-in-stack';
 
 type Props = Partial<HeaderProps> & {
   /** Stays under the header while the body scrolls. */

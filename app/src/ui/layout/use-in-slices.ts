@@ -1,6 +1,6 @@
 // React draws an ordinary update in one task, during which no tap or scroll is answered.
 
-import { createContext, startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /** Every ordinary update starts the slices again, so a run's progress could hold them off for ever. */
 const AT_THE_LATEST_MS = 400;
@@ -19,6 +19,3 @@ export function useInSlices<Value>(value: Value, first = value): Value {
   }, [drawn, value]);
   return drawn;
 }
-
-/** True in a screen that has just been opened. It draws its header and footer, and then its body. */
-export const FrameOnlyContext = createContext(false);
