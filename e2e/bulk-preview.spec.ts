@@ -145,6 +145,8 @@ test('a large delete is backed up and kept by the fast reader, and undone from A
     page.getByText('On Undo, a text value may lose a leading byte-order mark'),
   ).toBeVisible();
   await turnOption(page, 'Back up first');
+  await expect(page.getByRole('switch', { name: 'Exact backup' })).toBeChecked();
+  await turnOption(page, 'Exact backup');
   await expect(page.getByRole('switch', { name: 'Exact Undo' })).not.toBeChecked();
   await expect(page.getByText(/600 deletes, 1 list call/)).toBeVisible();
   const backup = await downloadAfter(page, 'Confirm: delete 600 keys');

@@ -266,8 +266,10 @@ test('a long value under the editor draws no further rows, and keeps its place',
   const lines = Array.from({ length: 5_000 }, (_, line) => `line ${line}`).join('\n');
   await seedAndOpenKey(page, standIn, ['log', lines]);
   await shownText(page, 'line 3').hover();
-  await page.mouse.wheel(0, 2_000);
-  await expect(shownText(page, 'line 110')).toBeInViewport();
+  await expect(async () => {
+    await page.mouse.wheel(0, 250);
+    await expect(shownText(page, 'line 110')).toBeInViewport({ timeout: 400 });
+  }).toPass({ intervals: [0] });
 
   await button(page, 'Edit').click();
   await expect(field(page, 'Value')).toBeVisible();

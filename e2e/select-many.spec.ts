@@ -40,7 +40,7 @@ test('deletes the rows picked from several branches, and no others', async ({ pa
 
   await button(page, 'Actions').click();
   await page.getByRole('button', { name: /^Delete/ }).click();
-  await expect(confirm(page)).toHaveText(/^Confirm: delete 2 keys\sin /);
+  await expect(confirm(page)).toHaveAccessibleName(/^Confirm: delete 2 keys in /);
   await confirm(page).click();
   await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
   expect(standIn.main.findNamespace('KEYS').names()).toEqual(['a:1', 'b:1', 'b:old']);

@@ -150,7 +150,7 @@ export function createReview(
     heldBack: ref([]),
     mayHaveWritten: false,
     failedAccountId: null,
-    choices: { backup: false, exactBackup: false, exactUndo: false },
+    choices: { backup: false, exactBackup: true, exactUndo: false },
     busy: false,
     error: null,
     shared: false,

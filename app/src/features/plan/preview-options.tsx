@@ -140,7 +140,7 @@ function Switches({ review, preview, tally }: PreviewProps & { tally: PreviewTal
       {backup && backupReaders.length > 1 && (
         <SwitchRow
           label="Exact backup"
-          description={`Takes ${backupCost('exact')}. Without it, ${FAST_READER_LOSS}`}
+          description={`Without it the backup takes ${backupCost('fast')}, but ${FAST_READER_LOSS}`}
           value={exactBackup}
           onChange={(on) => review.choose({ exactBackup: on })}
         />
