@@ -105,6 +105,11 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*)$/i]',
           message: 'Take colours from the theme in src/ui.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name=/^(View|Stack|Inline)$/] > JSXExpressionContainer > Literal',
+          message: 'Text outside a Text crashes on a phone, although a browser draws it.',
+        },
       ],
     },
   },

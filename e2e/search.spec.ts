@@ -6,6 +6,7 @@ import {
   numberedKeys,
   openTree,
   shownText,
+  shownValue,
   signIn,
   test,
   treeRow,
@@ -138,7 +139,7 @@ test('searches every namespace of every account', async ({ page, standIn }) => {
   await expect(shownText(page, 'All 3 loaded in 2 namespaces')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'CONFIG · Fernway Wholesale' })).toBeVisible();
   await treeRow(page, 'old-flags').click();
-  await expect(page.getByText('theirs')).toBeVisible();
+  await expect(shownValue(page, 'theirs')).toBeVisible();
 });
 
 test('keys loaded after a search of values count as not searched', async ({ page, standIn }) => {

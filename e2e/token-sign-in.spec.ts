@@ -5,6 +5,7 @@ import {
   expect,
   namespaceRow,
   pasteToken,
+  shownValue,
   signIn,
   signOut,
   test,
@@ -29,7 +30,7 @@ test('acceptance 1: a read token lists its accounts, read-only, with no Edit', a
 
   await namespaceRow(page, 'CONFIG').click();
   await page.getByRole('button', { name: /^greeting/ }).click();
-  await expect(page.getByText('hello')).toBeVisible();
+  await expect(shownValue(page, 'hello')).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Edit|Delete)/ })).toHaveCount(0);
   expect(standIn.requests('write')).toEqual([]);
 });

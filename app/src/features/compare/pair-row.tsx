@@ -34,7 +34,7 @@ function Side({ name, side }: { name: string; side: Sides['source'] }) {
           {name}
         </Text>
         {!isFile(side) && <EnvironmentBadge namespace={side} />}
-      </Inline>{' '}
+      </Inline>
       <StoredText text={shortened(isFile(side) ? side.name : side.title, 48)} wrap />
       <Text variant="caption" color="muted">
         {isFile(side) ? 'A file' : side.account.name}

@@ -104,11 +104,9 @@ export function SearchCoverage({ loaded, progress, onRefresh }: Props) {
       <LeftOut loaded={loaded} />
       {incomplete > 0 && <ListingWarnings loaded={loadedCount} listCalls={loaded.listCalls} />}
       <Inline wrap style={{ justifyContent: 'flex-end' }}>
-        {' '}
         {(loadingAll || loaded.opening || progress?.running) && <Spinner />}
         {/* With large text, the buttons go below rather than squeeze the words. */}
         <Stack grow gap="none" style={{ minWidth: 130 * fontScale }}>
-          {' '}
           <Stack gap="none" role="status" aria-busy={loadingAll || progress?.running}>
             {progress && (
               <Text variant="label" tabular>
