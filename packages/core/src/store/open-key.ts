@@ -51,7 +51,12 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
 
   const shownRecord = () => (state.shown?.kind === 'found' ? state.shown.record : undefined);
 
-  function show(record: KeyRecord | null, at: number, doubt: Doubt | null): void {
+  function show(
+    record: KeyRecord | null,
+    at: number,
+    doubt: Doubt | null,
+    bytes?: Uint8Array,
+  ): void {
     if (at < (state.shownAt ?? -Infinity)) return;
     Object.assign(state, { shownAt: at, doubt, failure: null });
     const shown = shownRecord();
@@ -60,7 +65,7 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
       state.shown = ref<ShownKey>({
         kind: 'found',
         record,
-        value: inspectValue(valueBytes(record)),
+        value: inspectValue(bytes ?? valueBytes(record)),
       });
     } else if (shown.metadata !== record.metadata || shown.expiration !== record.expiration) {
       state.shown = ref({ ...(state.shown as LoadedKey), record });
@@ -113,7 +118,8 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
     learn(answer: Answer): void {
       const record = bestKnown(answer);
       const isExact = !record?.fast || !fitsInPath(namespace, name);
-      if (isExact) show(record, answer.at, doubtOf(answer));
+      const bytes = record === answer.record ? answer.bytes : undefined;
+      if (isExact) show(record, answer.at, doubtOf(answer), bytes);
       else if (!matches(shownRecord() ?? null, record)) void load('check');
     },
 

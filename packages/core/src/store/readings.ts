@@ -28,6 +28,8 @@ export type Answer = LagCheck & {
   assumesExpiration?: boolean;
   /** How far the app's writes had come when it was weighed against them. */
   moment?: number;
+  /** The record's value as it was downloaded, which spares a screen encoding it again. */
+  bytes?: Uint8Array;
 };
 
 export type Reading =
@@ -135,7 +137,9 @@ export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt
     if (!download.bytes)
       return { kind: 'large', entry: toEntry(joined.record), size: download.size };
 
-    return ifWhole(parts, joined);
+    const reading = ifWhole(parts, joined);
+    if (reading?.kind === 'read' && !forWrite) reading.bytes = download.bytes;
+    return reading;
   }
 
   /** Someone else's value is not shown with the expiration that the app sent with its own. */
