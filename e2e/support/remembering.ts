@@ -24,18 +24,19 @@ export async function flipSetting(page: Page, name: string, answer?: string) {
 
 /** All that the browser holds in IndexedDB, by name, with its bytes as text. */
 export const storedPieces = (page: Page) =>
+  // It names no function, since the benchmarks' loader would wrap one in a helper that the page lacks.
   page.evaluate(async () => {
-    const result = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
     if ((await indexedDB.databases()).length === 0) return {};
-    const database = await result(indexedDB.open('remembered'));
-    const store = database.transaction('pieces').objectStore('pieces');
-    const [names, values] = await Promise.all([result(store.getAllKeys()), result(store.getAll())]);
-    const show = (value: CryptoKey | Uint8Array) =>
+    const opening = indexedDB.open('remembered');
+    await new Promise((opened) => opening.addEventListener('success', opened));
+    const reading = opening.result.transaction('pieces');
+    const store = reading.objectStore('pieces');
+    const [names, values] = [store.getAllKeys(), store.getAll()];
+    await new Promise((read) => reading.addEventListener('complete', read));
+    const texts = values.result.map((value: CryptoKey | Uint8Array) =>
       value instanceof CryptoKey
         ? `${value.extractable ? '' : 'not '}extractable`
-        : new TextDecoder('latin1').decode(value);
-    return Object.fromEntries(
-      names.map((name, at) => [name as string, show(values[at] as Uint8Array)]),
+        : new TextDecoder('latin1').decode(value),
     );
+    return Object.fromEntries(names.result.map((name, at) => [name as string, texts[at]!]));
   });

@@ -9,7 +9,7 @@ export const PENDING_MS = 60_000;
 /** A listing can be a minute late and is then used for a minute, so writes are kept for both. */
 const REMEMBER_MS = 2 * PENDING_MS + 15_000;
 /** Roughly bytes. Past it, the oldest writes are forgotten, and runs wait out their minute. */
-const MAX_WEIGHT = 48 * 1024 * 1024;
+const MAX_WEIGHT = 32 * 1024 * 1024;
 const WEIGHT_PER_KEY = 200;
 
 /** Stands for the run that writes. Only the object's identity matters. */

@@ -91,7 +91,7 @@ export async function cutIntoChunks(
 
   return {
     /** The rows in the order in which they will be dealt out. */
-    ordered: stretches.flatMap((stretch) => stretch.rows),
+    ordered: stretches.length === 1 ? stretches[0]!.rows : stretches.flatMap(({ rows }) => rows),
     /** How many of them are names that should be free. */
     freeNames,
     isEmpty: () => sentBack.length + stretches.length === 0,
