@@ -1,5 +1,5 @@
 import { isKind, ROW_READS_UNASKED, skipOf, type Namespace, type RowValue } from '@cloud-kv/core';
-import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useContext, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSnapshot } from 'valtio';
 import { currentApi, useConnectionStatus, useOnAccessBack } from '../../state/session';
 import {
@@ -44,7 +44,10 @@ export function useRowValues<Row>(
   const styles = useStyles();
   const { store } = currentApi();
   const rowValues = store.rowValues(namespace);
-  const state = useSnapshot(rowValues.state);
+  const latest = useSnapshot(rowValues.state);
+  // A screenful of values arrives at once, and drawing it must not hold up a scroll.
+  const [deferred, deferredFrom] = [useDeferredValue(latest), useDeferredValue(rowValues)];
+  const state = deferredFrom === rowValues ? deferred : latest;
   const isPaused = useSnapshot(store.rowBudget).readsLeft <= 0;
   const isOn = useSnapshot(listView).values && isWanted;
   const { online, foreground } = useConnectionStatus();
