@@ -1,5 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
+  createContext,
+  useContext,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -8,7 +10,7 @@ import {
   type Ref,
   type RefObject,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 export type ListHandle = { scrollToRow(index: number): void };
 
@@ -65,20 +67,35 @@ export function List<Item>({ data, onRefresh, subject, view, ref, ...props }: Pr
   }
 
   return (
-    <FlashList
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={stayAtOffset}
-      overrideProps={wholeStep}
-      refreshing={refreshing}
-      onRefresh={onRefresh && (() => void refresh())}
-      {...props}
-      // This is not the end yet. The room for the rows to come keeps the list where it is scrolled to.
-      {...(isPartial && { onEndReached: null, ListFooterComponent: <View style={{ height }} /> })}
-      ref={list}
-      data={rows}
-    />
+    <ListContext value={list}>
+      <FlashList
+        CellRendererComponent={Cell}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={stayAtOffset}
+        overrideProps={wholeStep}
+        refreshing={refreshing}
+        onRefresh={onRefresh && (() => void refresh())}
+        {...props}
+        // This is not the end yet. The room for the rows to come keeps the list where it is scrolled to.
+        {...(isPartial && { onEndReached: null, ListFooterComponent: <View style={{ height }} /> })}
+        ref={list}
+        data={rows}
+      />
+    </ListContext>
+  );
+}
+
+const ListContext = createContext<RefObject<Pick<FlashListRef<never>, 'getLayout'> | null>>({
+  current: null,
+});
+
+/** A row's size is reported late, and FlashList throws if the list has since lost that row. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const list = useContext(ListContext);
+  return (
+    <View {...props} onLayout={(event) => list.current?.getLayout(index) && onLayout?.(event)} />
   );
 }
 
