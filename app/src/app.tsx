@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from './features/bulk';
@@ -10,36 +10,46 @@ import { RememberingStatus } from './features/remembering';
 import { PrivacyCover, StatusBanners, useDeviceStatus } from './features/status';
 import { RootNavigator } from './shell/root-navigator';
 import { restoreFromDevice } from './state/start-up';
-import {
-  ConfirmationHost,
-  ErrorBoundary,
-  SafeFrame,
-  ThemeProvider,
-  ToastHost,
-  useInSlices,
-} from './ui';
+import { ConfirmationHost, ErrorBoundary, SafeFrame, ThemeProvider, ToastHost } from './ui';
 
 export function App() {
+  const [isRestored, setRestored] = useState(false);
+  // Nothing is drawn until the device's storage has been read, so that Welcome never flashes past.
+  useEffect(() => void restoreFromDevice().then(() => setRestored(true)), []);
+  return useDeferredValue(isRestored) && <Window />;
+}
+
+function Window() {
   return (
     <ThemeProvider>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar />
-          <PrivacyCover
-            overlays={
-              <>
-                <ConfirmationHost />
-                <ToastHost />
-              </>
-            }
-          >
-            <SafeFrame>
-              <ErrorBoundary>{useRestored() && <Workspace />}</ErrorBoundary>
-            </SafeFrame>
-          </PrivacyCover>
+          <Frame />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ThemeProvider>
+  );
+}
+
+function Frame() {
+  // The safe area mounts its children in one task, once it has been measured.
+  if (useDeferredValue(false, true)) return null;
+  return (
+    <PrivacyCover
+      overlays={
+        <>
+          <ConfirmationHost />
+          <ToastHost />
+        </>
+      }
+    >
+      <SafeFrame>
+        <ErrorBoundary>
+          <Workspace />
+        </ErrorBoundary>
+      </SafeFrame>
+    </PrivacyCover>
   );
 }
 
@@ -57,11 +67,4 @@ function Workspace() {
       <SheetHost />
     </>
   );
-}
-
-/** True once the device's storage has been read, so that Welcome never flashes past. */
-function useRestored(): boolean {
-  const [restored, setRestored] = useState(false);
-  useEffect(() => void restoreFromDevice().then(() => setRestored(true)), []);
-  return useInSlices(restored);
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyTree, useWantsTable } from '../features/keys';
 import { Sidebar } from '../features/namespaces';
@@ -10,7 +10,6 @@ import {
   ErrorBoundary,
   hairline,
   makeStyles,
-  useInSlices,
   useIsSideways,
   useKeyboard,
   useLayout,
@@ -33,7 +32,7 @@ export function BrowsePanes({ routes, children }: Props) {
   useKeyboard(showGoTo);
   useFocusMemory(routes.at(-1)?.key);
   // Noting it draws the Sidebar again, which can wait until the key is on screen.
-  useNoteOpenedKey(useInSlices(paramsOf('KeyDetail', routes.at(-1))));
+  useNoteOpenedKey(useDeferredValue(paramsOf('KeyDetail', routes.at(-1))));
 
   const tree = treePane(routes);
   // On a phone's side a review needs the whole window: its diff, and its buttons beside that.

@@ -1,22 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { closeScreen } from '../navigation/navigate';
 import { browsingPart, type StackRoute } from '../navigation/stack';
-import {
-  ErrorBoundary,
-  FrameOnlyContext,
-  OnTopContext,
-  useInSlices,
-  useLayout,
-  WayBackContext,
-} from '../ui';
+import { ErrorBoundary, OnTopContext, Screen, useLayout, WayBackContext } from '../ui';
 
 /** Screen options for a short task: it slides up, and is closed rather than gone back from. */
 export const asSheet: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
 
+/** These free what they were opened with, a review or a file, so each must be mounted however soon it closes. */
+const OWNERS = ['PlanReview', 'Import', 'Compare'];
+
 type Props = {
-  route: { key: string };
+  route: { key: string; name: string };
   navigation: { getState(): { routes: readonly StackRoute[] } };
   options: NativeStackNavigationOptions;
   children: ReactNode;
@@ -35,16 +31,14 @@ export function ScreenLayout({ route, navigation, options, children }: Props) {
     () => (isFirst ? null : { kind, onPress: () => closeScreen(route.key) }),
     [isFirst, kind, route.key],
   );
-  // Neither the screen that is covered nor the new one's body holds up the answer to the tap.
-  const isOnTop = useInSlices(useIsFocused());
-  const isFrameOnly = useInSlices(false, true);
+  // Neither the screen that is covered nor the new one holds up the answer to the tap.
+  const isOnTop = useDeferredValue(useIsFocused());
+  const isFrameOnly = useDeferredValue(false, !OWNERS.includes(route.name));
 
   return (
     <WayBackContext value={wayBack}>
       <OnTopContext value={isOnTop}>
-        <FrameOnlyContext value={isFrameOnly}>
-          <ErrorBoundary>{children}</ErrorBoundary>
-        </FrameOnlyContext>
+        <ErrorBoundary>{isFrameOnly ? <Screen title="" body="fill" /> : children}</ErrorBoundary>
       </OnTopContext>
     </WayBackContext>
   );

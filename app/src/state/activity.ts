@@ -14,8 +14,9 @@ import {
   type Run,
   type ValueLine,
 } from '@cloud-kv/core';
-import { proxy, ref, useSnapshot } from 'valtio';
+import { proxy, ref } from 'valtio';
 import { onAccountsGone } from './session';
+import { useSnapshotInSlices } from './use-snapshot-in-slices';
 
 /** One change, old and new, in so few bytes that it can outlive its values. */
 export type ChangeSample = {
@@ -181,4 +182,4 @@ export function forgetKey(namespace: Namespace, name: string): void {
 }
 
 /** Newest first. */
-export const useActivity = (): readonly ActivityEntry[] => useSnapshot(activity).entries;
+export const useActivity = (): readonly ActivityEntry[] => useSnapshotInSlices(activity).entries;

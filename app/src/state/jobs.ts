@@ -3,9 +3,10 @@
 
 import { isAtWork, type Job } from '@cloud-kv/core';
 import { useEffect, useRef } from 'react';
-import { proxy, ref, useSnapshot } from 'valtio';
+import { proxy, ref } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { newId } from '../platform/new-id';
+import { useSnapshotInSlices } from './use-snapshot-in-slices';
 
 export type JobLabel<Progress> = {
   /** What it is doing: "Comparing". */
@@ -48,4 +49,4 @@ export function useTrackedJob<Progress>(job: Job<Progress> | null, label: JobLab
 }
 
 /** Newest first. */
-export const useJobsAtWork = (): readonly TrackedJob[] => useSnapshot(registry).atWork;
+export const useJobsAtWork = (): readonly TrackedJob[] => useSnapshotInSlices(registry).atWork;

@@ -5,10 +5,11 @@ import {
   type Namespace,
   type NameScope,
 } from '@cloud-kv/core';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { proxy, ref, subscribe, useSnapshot } from 'valtio';
+import { useEffect, useMemo } from 'react';
+import { proxy, ref, useSnapshot } from 'valtio';
 import { trackJob, type JobLabel } from './jobs';
 import { currentApi, onAccountsGone } from './session';
+import { useRedrawInSlices, useSnapshotInSlices } from './use-snapshot-in-slices';
 
 const CATCH_UP_EVERY_MS = 15_000;
 
@@ -24,18 +25,13 @@ function holdListings(namespaces: readonly Namespace[]): () => void {
   return () => releases.forEach((release) => release());
 }
 
-/** Whatever else of a listing's state changes, its `keys` change with it. */
+/** Reads the listings' states, and gives the same copies for as long as none has changed. */
 function watch(listings: Listing[]) {
   const readAll = () => listings.map(({ state }) => ({ ...state }));
   let last = readAll();
-  return {
-    subscribe: (onChange: () => void) => {
-      const stops = listings.map(({ state }) => subscribe(state, onChange));
-      return () => stops.forEach((stop) => stop());
-    },
-    read: () =>
-      listings.every(({ state }, at) => state.keys === last[at]!.keys) ? last : (last = readAll()),
-  };
+  // Whatever else of a listing's state changes, its `keys` change with it.
+  return () =>
+    listings.every(({ state }, at) => state.keys === last[at]!.keys) ? last : (last = readAll());
 }
 
 /**
@@ -51,8 +47,13 @@ export function useListings(namespaces: readonly Namespace[]): Listing['state'][
     catchUp();
     return () => clearInterval(timer);
   }, [listings]);
-  const watched = useMemo(() => watch(listings), [listings]);
-  return useSyncExternalStore(watched.subscribe, watched.read);
+  const read = useMemo(() => watch(listings), [listings]);
+  const drawn = read();
+  useRedrawInSlices(
+    listings.map(({ state }) => state),
+    () => read() !== drawn,
+  );
+  return drawn;
 }
 
 /** For a screen that may not list an instant namespace until this is true. */
@@ -92,5 +93,6 @@ export function loadAll(
 /** The Load All that is at work on one of these namespaces, whichever screen started it. */
 export function useLoadAllIn(namespaces: readonly Namespace[]): Job | undefined {
   const isOurs = ({ id }: Namespace) => namespaces.some((namespace) => namespace.id === id);
-  return useSnapshot(loadings).atWork.find((loading) => loading.namespaces.some(isOurs))?.job;
+  return useSnapshotInSlices(loadings).atWork.find((loading) => loading.namespaces.some(isOurs))
+    ?.job;
 }

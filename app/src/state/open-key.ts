@@ -1,7 +1,7 @@
 import type { LoadedKey, Namespace } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
-import { useSnapshot } from 'valtio';
 import { currentApi, useAccount, useConnectionStatus, useOnAccessBack } from './session';
+import { useSnapshotInSlices } from './use-snapshot-in-slices';
 
 export type { LoadedKey };
 
@@ -29,7 +29,7 @@ export function useOpenKey(namespace: Namespace, name: string, { byItself = fals
   }, [online, isAnswering, openKey]);
   useOnAccessBack(namespace.account.id, () => openKey.state.failure && reload());
 
-  const { failure, ...state } = useSnapshot(openKey.state);
+  const { failure, ...state } = useSnapshotInSlices(openKey.state);
   return {
     ...state,
     failure: failure?.message ?? null,

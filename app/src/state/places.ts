@@ -9,11 +9,11 @@ import {
   type Place,
 } from '@cloud-kv/core';
 import { useMemo } from 'react';
-import { useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { z } from 'zod';
 import { rememberedByAccount } from './remembered';
 import { currentApi, currentSession, findNamespace, realSession, useSession } from './session';
+import { useSnapshotInSlices } from './use-snapshot-in-slices';
 
 /** Each pinned key is read at every start and every return to the app. */
 export const MAX_PINS = 50;
@@ -122,7 +122,7 @@ export function clearRecents(): void {
 
 /** Recents leave out what is pinned, and what is gone. */
 export function useSavedPlaces(): Record<List, SavedPlace[]> {
-  const all = useSnapshot(saved);
+  const all = useSnapshotInSlices(saved);
   const { accounts } = useSession();
   return useMemo(() => {
     function current({ place, namespace, rank }: Saved): SavedPlace {

@@ -26,7 +26,7 @@ import {
   type Run,
   type RunOptions,
 } from '@cloud-kv/core';
-import { proxy, ref, subscribe, useSnapshot } from 'valtio';
+import { proxy, ref, subscribe } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { findActivity, recordActivity, type ActivityEntry } from './activity';
 import { isAppCovered } from './app-lock';
@@ -35,6 +35,7 @@ import { createReviewFile, type ReviewFile } from './review-file';
 import { currentApi } from './session';
 import { addStaged, canBeStaged, unstageDone } from './staged';
 import { isPaid } from './usage';
+import { useSnapshotInSlices } from './use-snapshot-in-slices';
 import { isCleared, refusingLocked } from './write-guards';
 
 /** `heldBack` is empty at first. It then says why each earlier Confirm was held back. */
@@ -387,4 +388,5 @@ export function createReview(
 }
 
 /** What it holds below its first level is a `ref`, which a snapshot hands on as it is. */
-export const useReviewState = ({ state }: Review) => useSnapshot(state) as Readonly<ReviewState>;
+export const useReviewState = ({ state }: Review) =>
+  useSnapshotInSlices(state) as Readonly<ReviewState>;

@@ -17,14 +17,16 @@ const INSTALLED = 'installed';
 export async function restoreFromDevice(): Promise<void> {
   restoreCutOffRun();
   const cleared = Platform.OS === 'ios' ? forgetDeletedApp() : Promise.resolve();
+  // Each part is named only when its turn comes, since that is when its modules load.
+  const opened = cleared.then(() => restoreRemembered());
+  const inAnyCase = (step: Promise<void>, next: () => Promise<void>) => step.then(next, next);
   await Promise.allSettled([
-    cleared
-      .then(restoreRemembered)
-      .then(restoreSignIns)
-      .then(restoreShortcuts)
-      .then(restoreHistory),
-    cleared.then(restoreAppLock, restoreAppLock),
-    restoreLicence(),
+    opened
+      .then(() => restoreSignIns())
+      .then(() => restoreShortcuts())
+      .then(() => restoreHistory()),
+    inAnyCase(cleared, () => restoreAppLock()),
+    inAnyCase(opened, () => restoreLicence()),
   ]);
 }
 

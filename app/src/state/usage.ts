@@ -5,18 +5,21 @@ import { proxy, useSnapshot } from 'valtio';
 import { z } from 'zod';
 import { rememberedByAccount } from './remembered';
 import { useCurrentSession } from './session';
+import { useSnapshotInSlices } from './use-snapshot-in-slices';
 
 const NONE: readonly Binding[] = [];
 const NOT_STARTED = proxy<Partial<BindingsCheck['state']>>({});
 
-export const useUsage = () => useSnapshot(useCurrentSession().usage.state);
+export const useUsage = () => useSnapshotInSlices(useCurrentSession().usage.state);
 
 /** Those found so far. None does not mean that the namespace is unused. */
 export const useBindings = (namespaceId: string) => useUsage().bindings[namespaceId] ?? NONE;
 
 /** Whether every Worker and Pages project of the account has been read. */
 export function useIsCheckedWhole(accountId: string): boolean {
-  const { status, progress } = useSnapshot(useUsage().checks[accountId]?.state ?? NOT_STARTED);
+  const { status, progress } = useSnapshotInSlices(
+    useUsage().checks[accountId]?.state ?? NOT_STARTED,
+  );
   return status === 'done' && !progress?.gaps.workers && !progress?.gaps.pages;
 }
 

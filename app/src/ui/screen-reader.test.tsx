@@ -41,6 +41,6 @@ test('a toast leaves the rest of the screen within reach', async () => {
   );
   await act(async () => showToast('Saved'));
 
-  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
   expect(screen.container.queryAll(({ type }) => type === 'RNSFullWindowOverlay')).toEqual([]);
 });

@@ -2,7 +2,8 @@
 // Metro leaves out nothing that an index names, so the main entry would bring the network with it.
 
 export { escapePattern, formatCount } from './model/text';
-export { atOnce } from './time/slicing';
+export { systemClock } from './time/clock';
+export { atOnce, createYielder, finishUnlessStopped, type Lazy } from './time/slicing';
 export type { TextChange } from './values/editing/text-draft';
 export { describeJsonProblem, findJsonProblem, type JsonProblem } from './values/json/json-problem';
 export { tokenSpan } from './values/json/json-rows';

@@ -230,8 +230,8 @@ export {
 export { FAST_READER_LOSS, readersFor, readKey, type Reader } from './store/reader';
 export { ROW_READS_UNASKED, skipOf, type RowValue } from './store/row-values';
 export type { Kv } from './store/store';
-export { systemClock, type Clock } from './time/clock';
-export { atOnce, createYielder, inSlices, type Lazy } from './time/slicing';
+export { sleep, systemClock, type Clock } from './time/clock';
+export { atOnce, createYielder, finish, finishUnlessStopped, type Lazy } from './time/slicing';
 export type { BindingsCheck, CheckProgress } from './usage/check-bindings';
 export {
   accountCost,
@@ -261,6 +261,7 @@ export {
 export type { Decoder } from './values/decoders/decoder';
 export {
   imageType,
+  inspectStored,
   inspectValue,
   isImage,
   isJson,

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
-import { useSnapshot } from 'valtio';
 import { undoCount, type ActivityEntry, type ChangeSample } from '../../state/activity';
 import type { TrackedJob } from '../../state/jobs';
 import { useReviews } from '../../state/open-reviews';
 import { useAccess, useConnectionStatus } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Badge,
   Button,
@@ -116,7 +116,7 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }) {
 
 /** Work that is still going. */
 export function JobRow({ tracked: { job, label } }: { tracked: TrackedJob }) {
-  const { progress } = useSnapshot(job.state);
+  const { progress } = useSnapshotInSlices(job.state);
   const { title, place, describe, show } = label();
   const standing = joined([describe(progress), shortTitle(place)], ' · ');
   return (

@@ -1,7 +1,7 @@
 // Turning a tablet moves the tree into a pane and mounts it anew. So the sheet that asks for a name
 // or an expiration, and what was typed into it, live above every screen.
 
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { proxy, ref, useSnapshot } from 'valtio';
 import { onAccountsGone } from '../../state/session';
 import type { ExpirationInput } from '../expiration';
@@ -30,5 +30,7 @@ onAccountsGone(() => {
 
 /** Mounted once. */
 export function SheetHost() {
-  return (useSnapshot(open).sheet?.element as ReactElement | undefined) ?? null;
+  const { sheet } = useSnapshot(open) as typeof open;
+  // It opens in slices, and closes at once.
+  return useDeferredValue(sheet) === sheet && sheet?.element;
 }

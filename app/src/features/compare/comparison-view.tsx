@@ -2,6 +2,7 @@ import {
   FIRST_TICKS,
   isFile,
   WHOLE_NAMESPACE,
+  type Comparison,
   type Finding,
   type NameScope,
   type Namespace,
@@ -45,8 +46,14 @@ const END_COMPARISON = {
 
 const START_AGAIN = { ...END_COMPARISON, title: 'Compare again?', confirmLabel: 'Start again' };
 
-export function ComparisonView({ pair, scope, header, hold, onSwap, onChange }: Props) {
-  const { comparison, restart } = useComparison(pair, scope);
+export function ComparisonView(props: Props) {
+  const { comparison, restart } = useComparison(props.pair, props.scope);
+  if (!comparison) return <Screen {...props.header} />;
+  return <Started {...props} comparison={comparison} restart={restart} />;
+}
+
+function Started(props: Props & { comparison: Comparison; restart: () => void }) {
+  const { pair, scope, header, hold, onSwap, onChange, comparison, restart } = props;
   const { phase, readers, reader, counts, hasLaterWrites } = useComparisonState(comparison);
   const canSync = useCanWrite(pair.target);
   const [ticks, setTicks] = useState(FIRST_TICKS);

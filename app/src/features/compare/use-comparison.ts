@@ -6,20 +6,28 @@ import {
   type Sides,
 } from '@cloud-kv/core';
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useSnapshot } from 'valtio';
+import { startTransition, useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { returnTo } from '../../navigation';
 import { useTrackedJob } from '../../state/jobs';
 import { currentApi } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { formatCount, formatQuantity } from '../../ui';
 
-/** Starts comparing as it mounts, and stops as it unmounts. Only `restart` takes up new arguments. */
+/**
+ * Starts comparing as it mounts, and stops as it unmounts. Only `restart` takes up new arguments.
+ * It starts in an effect, since React may throw a render away, so at first there is no comparison.
+ */
 export function useComparison(pair: Sides, scope: NameScope) {
-  const start = () => startComparison(currentApi(), pair, scope);
-  const [comparison, setComparison] = useState<Comparison>(start);
+  const [comparison, setComparison] = useState<Comparison | null>(null);
+  const [round, restart] = useReducer((count: number) => count + 1, 0);
   const { key: routeKey } = useRoute();
 
-  useEffect(() => comparison.close, [comparison]);
+  const start = useEffectEvent(() => startComparison(currentApi(), pair, scope));
+  useEffect(() => {
+    const started = start();
+    startTransition(() => setComparison(started));
+    return started.close;
+  }, [round]);
   useTrackedJob(comparison, {
     title: 'Comparing',
     place: pair.target.title,
@@ -30,10 +38,10 @@ export function useComparison(pair: Sides, scope: NameScope) {
     show: () => returnTo(routeKey),
   });
 
-  return { comparison, restart: () => setComparison(start()) };
+  return { comparison, restart };
 }
 
 export function useComparisonState(comparison: Comparison) {
-  const state = useSnapshot(comparison.state);
+  const state = useSnapshotInSlices(comparison.state);
   return { ...state.progress, state, error: state.error, phase: comparisonPhase(state) };
 }

@@ -1,9 +1,9 @@
 import type { Namespace } from '@cloud-kv/core';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { closeScreen, type ScreenProps } from '../../navigation';
 import { useKeyAsOpened } from '../../state/open-key';
 import { findNamespace } from '../../state/session';
-import { Screen, useInSlices } from '../../ui';
+import { Screen } from '../../ui';
 import { NamespaceGone } from '../keys';
 import { useAccessNotice } from '../sign-in';
 import { UnloadedValue } from '../values';
@@ -18,7 +18,7 @@ function ExistingKeyEditor({
   onSaved: () => void;
 }) {
   const { openKey, opened: read } = useKeyAsOpened(editor.namespace, name);
-  const opened = useInSlices(read);
+  const opened = useDeferredValue(read);
   const accessNotice = useAccessNotice(editor.namespace.account, 'read');
 
   if (opened) return <KeyEditor {...editor} opened={opened} />;

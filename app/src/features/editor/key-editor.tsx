@@ -3,6 +3,8 @@ import {
   isJson,
   MAX_METADATA_BYTES,
   planWrite,
+  sleep,
+  systemClock,
   utf8Length,
   type Namespace,
 } from '@cloud-kv/core';
@@ -10,7 +12,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Code from 'lucide-react-native/icons/code';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
@@ -60,9 +62,10 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
   const expiresTooSoon = formState.errors.expiration && !formState.dirtyFields.expiration;
 
   async function reviewEdit(form: KeyForm) {
-    // The button shows that it is busy before the next screen is drawn.
-    await new Promise((resume) => setTimeout(resume));
+    // The button shows that it is busy, the value is encoded and the next screen is drawn in turn.
+    await sleep(systemClock, 0);
     const saved = await value.save();
+    await sleep(systemClock, 0);
     setValueProblem('problem' in saved ? saved.problem : null);
     // A large value takes a while to encode, and the user may have left meanwhile.
     if ('problem' in saved || !navigation.isFocused()) return;
@@ -131,10 +134,7 @@ export function KeyEditor({ namespace, opened, prefix = '', onSaved }: Props) {
           <NameField control={control} fixed={opened !== null} bare={isBare} />
         </Fields>
         <ValueField value={value} form={textForm} scroll={scroll} onReview={submit} />
-        <Fields>
-          <ExpirationField control={control} name="expiration" />
-          <MetadataField control={control} />
-        </Fields>
+        <OtherFields control={control} />
       </ScrollingForm>
     </Screen>
   );
@@ -159,6 +159,15 @@ function NameField({ control, fixed, bare }: NameFieldProps) {
     />
   );
 }
+
+const OtherFields = memo(function OtherFields({ control }: { control: Control<KeyForm> }) {
+  return (
+    <Fields>
+      <ExpirationField control={control} name="expiration" />
+      <MetadataField control={control} />
+    </Fields>
+  );
+});
 
 function MetadataField({ control }: { control: Control<KeyForm> }) {
   const typed = useWatch({ control, name: 'metadata' });

@@ -1,14 +1,17 @@
 import {
   createTextDraft,
+  finish,
   formatJson,
   minifyJson,
   saveEdited,
+  systemClock,
   startsAsContainer,
   type EditableValue,
   type TextDraft,
 } from '@cloud-kv/core';
 import { proxy } from 'valtio';
-import { finish } from '../values';
+
+const pace = { clock: systemClock };
 
 /** The system's field lays out all of its text on every keystroke. */
 const MOST_FIELD_CHARS = 20_000;
@@ -63,7 +66,7 @@ export function createTextEdit(opened: EditableValue) {
     // A keystroke that was already on its way must not be lost.
     do {
       pieces = draft.pieces();
-      result = (await finish(how(draft.text())))!;
+      result = await finish(how(draft.text()), pace);
     } while (pieces !== draft.pieces());
     state.isBusy = false;
     if ('problem' in result) return void (state.refusal = result.problem);
@@ -75,7 +78,7 @@ export function createTextEdit(opened: EditableValue) {
   async function save() {
     // What is typed from here on would not be in the review.
     state.isBusy = true;
-    const saved = (await finish(saveEdited(opened, draft.text(), state.compact)))!;
+    const saved = await finish(saveEdited(opened, draft.text(), state.compact), pace);
     state.isBusy = false;
     return saved;
   }

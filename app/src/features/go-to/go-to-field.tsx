@@ -2,9 +2,9 @@ import { isAtWork, namesMeantBy, readLink, type Namespace } from '@cloud-kv/core
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link from 'lucide-react-native/icons/link';
-import { useSnapshot } from 'valtio';
 import { openBesideTree, openPlace } from '../../navigation';
 import { currentSession, useConnectionStatus, useNamespace } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   formatCount,
@@ -18,7 +18,7 @@ import {
   visibleText,
 } from '../../ui';
 import { DAMAGED_LINK } from '../links';
-import { lookUpKey, setGoTo, submitGoTo, useGoTo, type Lookup } from './go-to-state';
+import { lookUpKey, setGoTo, submitGoTo, useGoTo, useTypedText, type Lookup } from './go-to-state';
 
 /** One field for a key's name, words of a title, an ID or a link.  */
 export function GoToField({ findMatches }: { findMatches: (text: string) => Namespace[] }) {
@@ -28,7 +28,7 @@ export function GoToField({ findMatches }: { findMatches: (text: string) => Name
       placeholder="Go to a key, namespace or link"
       shortcut="go-to"
       icon={CornerDownRight}
-      value={useGoTo().text}
+      value={useTypedText()}
       onChangeText={setGoTo}
       onSubmit={() => void submitGoTo(findMatches)}
     />
@@ -66,7 +66,7 @@ export function GoToStatus() {
 }
 
 function LookupStatus({ job, among, unlisted }: Lookup) {
-  const { status, error, progress } = useSnapshot(job.state);
+  const { status, error, progress } = useSnapshotInSlices(job.state);
   const { asked, found, failed } = progress;
   const all = formatQuantity(among, 'namespace');
 

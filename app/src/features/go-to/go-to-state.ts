@@ -12,6 +12,7 @@ import { proxy, ref, subscribe, useSnapshot } from 'valtio';
 import { currentStack, openPlace } from '../../navigation';
 import { marksOf } from '../../state/namespace-marks';
 import { currentApi, currentSession, onAccountsGone } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { askToConfirm, formatCount, formatQuantity } from '../../ui';
 
 /** `among` counts the namespaces that are asked. `unlisted` names the accounts whose are unknown. */
@@ -23,7 +24,10 @@ const goTo = proxy({ text: '', lookup: null as Lookup | null });
 onAccountsGone(() => setGoTo(currentSession().state.accounts.length === 0 ? '' : goTo.text));
 
 /** Synchronous, or the field would lose its caret. */
-export const useGoTo = () => useSnapshot(goTo, { sync: true }) as Readonly<typeof goTo>;
+export const useTypedText = () => useSnapshot(goTo, { sync: true }).text;
+
+/** For what answers the text, which must not hold up the typing. */
+export const useGoTo = () => useSnapshotInSlices(goTo) as Readonly<typeof goTo>;
 
 export function setGoTo(text: string): void {
   goTo.lookup?.job.stop();

@@ -6,9 +6,10 @@ import {
   type Namespace,
   type Place,
 } from '@cloud-kv/core';
-import { proxy, useSnapshot } from 'valtio';
+import { proxy } from 'valtio';
 import { useSavedPlaces } from '../../state/places';
 import { findNamespace } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { placeName } from '../pins';
 import { useGoTo } from './go-to-state';
 
@@ -24,7 +25,7 @@ const NOTHING_FOUND = proxy<Pick<KeySearch['state']['progress'], 'found'>>({ fou
 export function useFoundPlaces(): FoundPlace[] {
   const { text, lookup } = useGoTo();
   const { pins, recents } = useSavedPlaces();
-  const { found } = useSnapshot(lookup?.job.state.progress ?? NOTHING_FOUND);
+  const { found } = useSnapshotInSlices(lookup?.job.state.progress ?? NOTHING_FOUND);
   if (text.trim() === '') return [];
 
   const link = readLink(text);

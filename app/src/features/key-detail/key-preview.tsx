@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
 import { FieldSheet, TextSheet, ValueViewer } from '../values';
 import type { ValueEdits } from './use-value-edits';
@@ -20,7 +21,9 @@ export function KeyPreview({ loaded, edits, header }: Props) {
 }
 
 /** It stands apart from the preview, which goes if someone deletes the key. */
-export function ValueSheet({ edits: { sheet, editing } }: { edits: ValueEdits }) {
+export function ValueSheet({ edits: { sheet, editing, isUnsaved } }: { edits: ValueEdits }) {
+  // Here, since whatever calls it is drawn again when any screen gains or loses a draft.
+  useDraftGuard(isUnsaved);
   const isOnTop = useIsFocused();
   if (!sheet) return null;
   const { name, text, field } = sheet;

@@ -15,7 +15,6 @@ import {
 } from '@cloud-kv/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useDraftGuard } from '../../navigation';
 import type { LoadedKey } from '../../state/open-key';
 import { useCanWrite } from '../../state/namespace-marks';
 import { useConnectionStatus } from '../../state/session';
@@ -51,7 +50,6 @@ export function useValueEdits(namespace: Namespace, loaded: LoadedKey | null) {
   const tree = useJsonTree(current?.draft.text ?? '');
 
   const isUnsaved = draft !== null || hasTyped || isInReview;
-  useDraftGuard(isUnsaved);
 
   function discard() {
     setKept(null);

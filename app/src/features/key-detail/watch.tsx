@@ -10,11 +10,11 @@ import Radar from 'lucide-react-native/icons/radar';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { haptics } from '../../platform/haptics';
 import { useKeepAwake } from '../../platform/keep-awake';
 import { currentApi, useConnectionStatus } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   formatDateTime,
@@ -89,7 +89,7 @@ type PanelProps = { watch: Watch; isInSight: boolean; onAgain: () => void; onClo
 
 function WatchPanel({ watch, isInSight, onAgain, onClose }: PanelProps) {
   const styles = useStyles();
-  const { ended, until, reads, changes, count, failure } = useSnapshot(watch.state);
+  const { ended, until, reads, changes, count, failure } = useSnapshotInSlices(watch.state);
   const { online } = useConnectionStatus();
   const { height } = useWindowDimensions();
   useKeepAwake(!ended && isInSight);

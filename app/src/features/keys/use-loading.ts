@@ -1,5 +1,13 @@
 import { PAGE_SIZE, toKvError, type KvError, type Namespace, type NameScope } from '@cloud-kv/core';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { openBesideTree, openNamespace } from '../../navigation';
 import { listingOf, loadAll, useListings, useLoadAllIn } from '../../state/listings';
 import { currentApi, useConnectionStatus, useOnAccessBack } from '../../state/session';
@@ -81,7 +89,8 @@ export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope)
       const started = { subject, busy: true, failures: [] };
       setLast(started);
       const failures = await work;
-      setLast((latest) => (latest === started ? { subject, busy: false, failures } : latest));
+      const ended = { subject, busy: false, failures };
+      startTransition(() => setLast((latest) => (latest === started ? ended : latest)));
       return failures;
     },
     [subject],
@@ -127,7 +136,8 @@ export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope)
     setLast({ subject, busy: false, failures: [] });
     await job.rested();
     const { error, progress } = job.state;
-    setLast({ subject, busy: false, failures: error ? [{ error }] : progress.failures });
+    const failures = error ? [{ error }] : progress.failures;
+    startTransition(() => setLast({ subject, busy: false, failures }));
   }
 
   /** Resolves to whether it has listed them all. */

@@ -1,7 +1,8 @@
 import { isKind, ROW_READS_UNASKED, skipOf, type Namespace, type RowValue } from '@cloud-kv/core';
-import { useContext, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSnapshot } from 'valtio';
 import { currentApi, useConnectionStatus, useOnAccessBack } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   formatCount,
@@ -44,11 +45,8 @@ export function useRowValues<Row>(
   const styles = useStyles();
   const { store } = currentApi();
   const rowValues = store.rowValues(namespace);
-  const latest = useSnapshot(rowValues.state);
-  // A screenful of values arrives at once, and drawing it must not hold up a scroll.
-  const [deferred, deferredFrom] = [useDeferredValue(latest), useDeferredValue(rowValues)];
-  const state = deferredFrom === rowValues ? deferred : latest;
-  const isPaused = useSnapshot(store.rowBudget).readsLeft <= 0;
+  const state = useSnapshotInSlices(rowValues.state);
+  const isPaused = useSnapshotInSlices(store.rowBudget).readsLeft <= 0;
   const isOn = useSnapshot(listView).values && isWanted;
   const { online, foreground } = useConnectionStatus();
   const [isOnTop, isLocked] = [useContext(OnTopContext), useContext(LockedContext)];

@@ -28,12 +28,11 @@ const hasStatus = (account: AccountOverview) =>
   !account.namespaces?.length || account.problem || account.writeAssumed || obstacleUnder(account);
 
 /** All that a namespace is found by, besides its ID. */
-const namesOf = (namespace: Namespace, { marks }: View) => [
-  namespace.title,
-  namespace.account.name,
-  marks(namespace).environment ?? '',
-  ...marks(namespace).bindings.flatMap(({ owner, name }) => [owner, name]),
-];
+function namesOf(namespace: Namespace, { marks }: View): string[] {
+  const { environment, bindings } = marks(namespace);
+  const users = bindings.flatMap(({ owner, name }) => [owner, name]);
+  return [namespace.title, namespace.account.name, environment ?? '', ...users];
+}
 
 function isMatch(namespace: Namespace, view: View): boolean {
   const wanted = view.filter.trim().toLowerCase();
@@ -53,7 +52,9 @@ export function directoryRows(accounts: readonly AccountOverview[], view: View):
   return accounts.flatMap((account) => {
     const all = account.namespaces ?? [];
     const hidden = new Set(isFiltered ? [] : all.filter((it) => marks(it).hidden));
-    const shown = all.filter((it) => isMatch(it, view) && (showsHidden || !hidden.has(it)));
+    const shown = all.filter((it) =>
+      isFiltered ? isMatch(it, view) : showsHidden || !hidden.has(it),
+    );
     const isFound = shown.length > 0 || hasEveryWord(filter, [account.name]);
     if (account.onlyRemembered || !isFound) return [];
 

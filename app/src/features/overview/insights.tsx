@@ -7,7 +7,7 @@ import {
   type NamespaceInsights,
 } from '@cloud-kv/core';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import { useEffect, useState, type ComponentProps } from 'react';
+import { startTransition, useEffect, useState, type ComponentProps } from 'react';
 import { currentApi } from '../../state/session';
 import { EmptyState, LoadingState, Screen } from '../../ui';
 import { LoadControls, NoKeys, useScopeKeys } from '../keys';
@@ -53,7 +53,7 @@ function useInsights(keys: LoadedKeys) {
 
   useEffect(() => {
     void namespaceInsights(counting, currentApi().serverNow(), systemClock).then((insights) =>
-      setCounted({ keys: counting, insights }),
+      startTransition(() => setCounted({ keys: counting, insights })),
     );
   }, [counting]);
 

@@ -7,7 +7,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { proxy, useSnapshot } from 'valtio';
+import { proxy } from 'valtio';
 import { openPlace } from '../../navigation';
 import { onForegroundChange } from '../../platform/device-status';
 import { useMarks } from '../../state/namespace-marks';
@@ -19,6 +19,7 @@ import {
   type SavedPlace,
 } from '../../state/places';
 import { currentApi } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   hairline,
   IconButton,
@@ -123,7 +124,7 @@ function OldestAge({ namespace, names }: { namespace: Namespace; names: string[]
     const stateOf = (name: string) => currentApi().store.openKey(namespace, name).state;
     return proxy<OpenKeyState[]>((JSON.parse(namesAsText) as string[]).map(stateOf));
   }, [namespace, namesAsText]);
-  const readAt = Math.min(...useSnapshot(states).map(({ shownAt }) => shownAt ?? Infinity));
+  const readAt = Math.min(...useSnapshotInSlices(states).map(({ shownAt }) => shownAt ?? Infinity));
   return readAt < Infinity && <Age verb="Checked" at={readAt} />;
 }
 

@@ -1,18 +1,11 @@
 import { isAtWork } from '@cloud-kv/core';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
-import { useContext, useEffect } from 'react';
-import { useSnapshot } from 'valtio';
+import { useDeferredValue, useEffect } from 'react';
 import { closeScreen, useResultGuard, type ScreenProps } from '../../navigation';
 import { showReview, useReviews } from '../../state/open-reviews';
 import { useReviewState, type Review } from '../../state/review';
-import {
-  EmptyState,
-  FooterBesideContext,
-  FrameOnlyContext,
-  Screen,
-  useInSlices,
-  useIsSideways,
-} from '../../ui';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
+import { EmptyState, FooterBesideContext, Screen, useIsSideways } from '../../ui';
 import { BulkPreview } from './bulk-preview';
 import { Planning } from './planning';
 import type { RunProps } from './run-figures';
@@ -48,11 +41,9 @@ export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>) {
 }
 
 function CurrentStage(props: { review: Review; onClose: () => void }) {
-  const { stage: latest } = useReviewState(props.review);
-  const drawn = useInSlices(latest);
-  // Confirm is never on screen without the plan that it would carry out.
-  if (useContext(FrameOnlyContext)) return <Screen title="Plan Review" />;
-  const stage = drawn.name === 'planning' && latest.name === 'reviewing' ? drawn : latest;
+  const { stage } = useReviewState(props.review);
+  const isFrameOnly = useDeferredValue(false, true);
+  if (isFrameOnly) return <Screen title="Plan Review" />;
   if (stage.name === 'planning') return <Planning {...props} job={stage.job} />;
   if (stage.name === 'reviewing') {
     const { plan, preview } = stage;
@@ -66,7 +57,7 @@ function CurrentStage(props: { review: Review; onClose: () => void }) {
 }
 
 function BulkRun(props: RunProps) {
-  const isGoing = isAtWork(useSnapshot(props.work.run.state));
+  const isGoing = isAtWork(useSnapshotInSlices(props.work.run.state));
   // One that is still going is not lost by leaving: a bar leads back to it.
   const unlessKept = useResultGuard(props.isBackup && !isGoing, DROP_BACKUP);
   if (isGoing) return <RunProgressView {...props} />;

@@ -6,9 +6,9 @@ import {
   type PlanningProgress,
 } from '@cloud-kv/core';
 import { useEffect, useRef } from 'react';
-import { useSnapshot } from 'valtio';
 import { useTrackedJob } from '../../state/jobs';
 import { useReviewState, type Review } from '../../state/review';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   ErrorState,
@@ -39,7 +39,7 @@ function describe(progress: PlanningProgress | null): string {
 }
 
 export function Planning({ review, job, onClose }: Props) {
-  const { progress, error } = useSnapshot(job.state) as typeof job.state;
+  const { progress, error } = useSnapshotInSlices(job.state) as typeof job.state;
   const { mayHaveWritten } = useReviewState(review);
   const { signIn, hasPassed } = useFailure(review, error);
   const wait = useWait(job);

@@ -8,10 +8,10 @@ import {
   type PreviewTally,
   type Reader,
 } from '@cloud-kv/core';
-import { useSnapshot } from 'valtio';
 import { useTrackedJob } from '../../state/jobs';
 import { useReviewState } from '../../state/review';
 import { currentApi } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   formatCount,
@@ -47,7 +47,7 @@ const WITHOUT_READING = 'Go on without reading';
 export function PreviewFooter(props: Props) {
   const { preview } = props;
   const { asking, reading, choices } = usePreviewState(preview);
-  const { status, progress } = useSnapshot(reading!.state);
+  const { status, progress } = useSnapshotInSlices(reading!.state);
   const isReading = status !== 'done' && !choices.withoutReading;
   const hasRowsToRead = progress.toRead > 0 || status === 'stopped';
 
@@ -90,7 +90,7 @@ const describeReading = ({ read, toRead }: Reading['state']['progress']) =>
   `${formatCount(read)} of ${formatQuantity(toRead, 'key')}`;
 
 function ReadingProgress({ review, preview, job, onClose }: Props & { job: Reading }) {
-  const { progress, error } = useSnapshot(job.state) as Reading['state'];
+  const { progress, error } = useSnapshotInSlices(job.state) as Reading['state'];
   const { signIn, hasPassed } = useFailure(review, error);
   const wait = useWait(job);
   useTrackedJob(job, {

@@ -1,5 +1,5 @@
 import { plannedResult, scopeLabel, type KeyPlan } from '@cloud-kv/core';
-import { useSnapshot } from 'valtio';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { formatQuantity, Notice, Segmented, Stack, Text, visibleText } from '../../ui';
 import { QuotaNotice } from '../usage';
 import { InvalidRows } from './invalid-rows';
@@ -16,7 +16,7 @@ const WHAT_TO_WRITE = [
 export function PreviewNotices({ preview }: Pick<PreviewProps, 'preview'>) {
   const { plan } = preview;
   const { tally, asking, reading, reader, choices } = usePreviewState(preview);
-  const { status } = useSnapshot(reading!.state);
+  const { status } = useSnapshotInSlices(reading!.state);
   if (!tally) return null;
 
   const drops = Array.from(

@@ -1,5 +1,12 @@
 import { findRows, isKind, systemClock, type Clock, type KeyPlan } from '@cloud-kv/core';
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider, Inline, List, SearchField, space, Stack, Text } from '../../ui';
 
@@ -104,7 +111,7 @@ export function useRowPass<Result>(pass: RowPass<Result>): Result | undefined {
     const controller = new AbortController();
     const { signal } = controller;
     pass({ clock: systemClock, signal }).then(
-      (found) => signal.aborted || setResult(found),
+      (found) => signal.aborted || startTransition(() => setResult(found)),
       (error: unknown) => {
         if (!isKind(error, 'cancelled')) throw error;
       },

@@ -2,7 +2,6 @@ import { isAtWork, type Run } from '@cloud-kv/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
-import { useSnapshot } from 'valtio';
 import { useCloseWarning } from '../../platform/browser-habits';
 import { useKeepAwake } from '../../platform/keep-awake';
 import { useRunMarker } from '../../state/cut-off-run';
@@ -10,6 +9,7 @@ import { useJobsAtWork, useTrackedJob } from '../../state/jobs';
 import { useReviews } from '../../state/open-reviews';
 import { isComplete, useReviewState, type Review, type Work } from '../../state/review';
 import { useIsDemo } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { Banner } from '../../ui';
 import { describeEnding, describeProgress, runDoing, runTitle } from './run-figures';
 import { showPlanReview } from './use-review';
@@ -31,7 +31,7 @@ type LineProps = { review: Review; work: Work; isBackup: boolean; isAwaited: boo
 
 function RunLine({ review, work, isBackup, isAwaited }: LineProps) {
   const { run, file } = work;
-  const state = useSnapshot(run.state) as Run['state'];
+  const state = useSnapshotInSlices(run.state) as Run['state'];
   const wait = useWait(run);
   const isOpen = isAtWork(state) || state.progress.settling;
   const action = { label: 'Show', onPress: () => showPlanReview(review.id) };

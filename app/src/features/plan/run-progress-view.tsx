@@ -1,7 +1,7 @@
 import type { Run } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
-import { useSnapshot } from 'valtio';
 import type { Work } from '../../state/review';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   formatCount,
@@ -64,7 +64,7 @@ function Pace({ work }: { work: Work }) {
 
 export function RunProgressView({ review, work, isBackup, onClose }: RunProps) {
   const { run, keys, forecasts } = work;
-  const { status, progress } = useSnapshot(run.state) as Run['state'];
+  const { status, progress } = useSnapshotInSlices(run.state) as Run['state'];
   const wait = useWait(run);
   const stopping = status === 'stopping';
   const fallback = progress.reader !== work.reader && forecasts?.[progress.reader];

@@ -1,6 +1,6 @@
 import type { KeyPlan, Outcome, OutcomeCounts, Run } from '@cloud-kv/core';
 import { useMemo, useState } from 'react';
-import { useSnapshot } from 'valtio';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   formatCount,
   formatQuantity,
@@ -53,7 +53,7 @@ export function RunSummary({ onBackToPlan, ...props }: RunProps & { onBackToPlan
   const { review, work, isBackup } = props;
   const { run } = work;
   const plan = run.plan as KeyPlan;
-  const state = useSnapshot(run.state) as Run['state'];
+  const state = useSnapshotInSlices(run.state) as Run['state'];
   const { counts } = state.progress;
   const [picked, setOnly] = useState<Outcome | null>(null);
   const only = picked && counts[picked] > 0 ? picked : null;

@@ -1,7 +1,7 @@
 import type { Run, RunProgress } from '@cloud-kv/core';
-import { useSnapshot } from 'valtio';
 import { useReviewState, type Review } from '../../state/review';
 import { useConnectionStatus } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { Button, Inline, Notice } from '../../ui';
 import { useAccessObstacle, useFailure } from './obstacles';
 import { ReviewFooter } from './review-footer';
@@ -22,7 +22,7 @@ function describeEffect(
 
 /** The footer of a single change that has come to rest without succeeding. */
 export function SingleFailure({ review, run, onClose }: Props) {
-  const { progress, error } = useSnapshot(run.state) as Run['state'];
+  const { progress, error } = useSnapshotInSlices(run.state) as Run['state'];
   const { mayHaveWritten, heldBack } = useReviewState(review);
   const { online } = useConnectionStatus();
   const obstacle = useAccessObstacle(run.plan);

@@ -12,9 +12,10 @@ import {
   type Run,
 } from '@cloud-kv/core';
 import { memo } from 'react';
-import { proxy, useSnapshot } from 'valtio';
+import { proxy } from 'valtio';
 import { isComplete, useReviewState, type Review } from '../../state/review';
 import { canBeStaged, joinStaged, restage } from '../../state/staged';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   Divider,
@@ -58,7 +59,7 @@ function isRisky(plan: Plan): boolean {
 
 /** A change to a few keys or to a namespace, shown whole. It stays in view while it is sent. */
 export function SingleReview({ review, plan, run, onClose }: Props) {
-  const { status = 'stopped', progress } = useSnapshot(run?.state ?? NOT_STARTED);
+  const { status = 'stopped', progress } = useSnapshotInSlices(run?.state ?? NOT_STARTED);
   const { mayHaveWritten } = useReviewState(review);
   // One that is held back or complete is about to make way for what comes next.
   const isPassing = !!run && (!!progress?.counts['held-back'] || isComplete(run));

@@ -1,10 +1,10 @@
 import type { Run } from '@cloud-kv/core';
 import { Platform } from 'react-native';
-import { useSnapshot } from 'valtio';
 import { replace } from '../../navigation';
 import { useActivity } from '../../state/activity';
 import { isComplete, useReviewState } from '../../state/review';
 import { useConnectionStatus } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { Button, formatCount, Inline } from '../../ui';
 import { useAccessObstacle } from './obstacles';
 import { ReviewFooter } from './review-footer';
@@ -18,7 +18,7 @@ const SAVE = Platform.OS === 'android' ? 'Save' : HAND_OVER;
 export function SummaryActions(props: RunProps & { onBackToPlan: () => void }) {
   const { review, work, isBackup, onClose, onBackToPlan } = props;
   const { run, file } = work;
-  const { error, progress } = useSnapshot(run.state) as Run['state'];
+  const { error, progress } = useSnapshotInSlices(run.state) as Run['state'];
   const { counts } = progress;
   const { busy, shared } = useReviewState(review);
   const { online } = useConnectionStatus();

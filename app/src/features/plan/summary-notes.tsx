@@ -1,7 +1,7 @@
 import { FAST_READER_LOSS, type KeyPlan, type Run } from '@cloud-kv/core';
-import { useSnapshot } from 'valtio';
 import { useActivity } from '../../state/activity';
 import { isComplete, useReviewState } from '../../state/review';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { formatQuantity, Notice } from '../../ui';
 import { useAccessObstacle, useFailure } from './obstacles';
 import { describeUndoGap } from './plan-words';
@@ -11,7 +11,7 @@ import { reviewAgain } from './use-review';
 /** Whatever the counts alone would leave untold. */
 export function SummaryNotes({ review, work, isBackup }: RunProps) {
   const { run, file } = work;
-  const { error, progress } = useSnapshot(run.state) as Run['state'];
+  const { error, progress } = useSnapshotInSlices(run.state) as Run['state'];
   const { counts, halfMoved, settling, usedBulk, mayHaveLostMarks } = progress;
   const { stage, error: fileError, busy } = useReviewState(review);
   const { hasPassed } = useFailure(review, error);

@@ -1,7 +1,7 @@
 import type { Preview, PreviewTally, Reader } from '@cloud-kv/core';
-import { useCallback, useSyncExternalStore } from 'react';
-import { snapshot, subscribe } from 'valtio';
+import { snapshot } from 'valtio';
 import type { Review } from '../../state/review';
+import { useRedrawInSlices } from '../../state/use-snapshot-in-slices';
 
 export type PreviewProps = { review: Review; preview: Preview };
 
@@ -10,9 +10,9 @@ export type PreviewProps = { review: Review; preview: Preview };
  * since `row`, `asks` and `isReady` rest on all of them.
  */
 export function usePreviewState({ state }: Preview) {
-  const read = () => snapshot(state) as Readonly<Preview['state']>;
-  const follow = useCallback((onChange: () => void) => subscribe(state, onChange), [state]);
-  return useSyncExternalStore(follow, read);
+  const drawn = snapshot(state);
+  useRedrawInSlices([state], () => snapshot(state) !== drawn);
+  return drawn as Readonly<Preview['state']>;
 }
 
 /** Whether the user picks the reader by the button that confirms: its values are written somewhere. */

@@ -2,8 +2,8 @@ import type { Job } from '@cloud-kv/core';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pause from 'lucide-react-native/icons/pause';
-import { useSnapshot } from 'valtio';
 import { useConnectionStatus } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { Notice, type Glyph } from '../../ui';
 
 /** Why a job that is running gets nothing done. */
@@ -12,7 +12,7 @@ type Wait = { heading: string; icon: Glyph; message: string };
 const GOES_ON = 'It goes on by itself, and no key fails for the wait.';
 
 export function useWait(job: Job): Wait | null {
-  const { status, fault, lagUntil } = useSnapshot(job.state);
+  const { status, fault, lagUntil } = useSnapshotInSlices(job.state);
   const { online, waitingUntil } = useConnectionStatus();
   if (status !== 'running') return null;
   if (!online) {

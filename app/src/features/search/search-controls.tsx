@@ -1,5 +1,5 @@
 import type { NameSyntax } from '@cloud-kv/core';
-import { useState } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 import { Chip, Inline, SearchField, Segmented } from '../../ui';
 import { EXPIRY_LABELS } from '../expiration';
 import { countFilters, type Criteria } from './criteria';
@@ -21,11 +21,11 @@ type Props = {
   /** The search began in a namespace, to which it can be kept. */
   hasHome: boolean;
   onChange: (change: Partial<Criteria>) => void;
-  onSubmit: () => void;
+  onSubmit: (text: string) => void;
 };
 
 export function SearchControls({ criteria, hasHome, onChange, onSubmit }: Props) {
-  const { text, target, syntax, ignoreCase } = criteria;
+  const { target, syntax, ignoreCase } = criteria;
   const [filtering, setFiltering] = useState(false);
 
   const syntaxChip = (label: string, value: NameSyntax) => (
@@ -38,14 +38,7 @@ export function SearchControls({ criteria, hasHome, onChange, onSubmit }: Props)
 
   return (
     <>
-      <SearchField
-        label="Search for"
-        placeholder={target === 'names' ? PLACEHOLDERS[syntax] : 'Text inside a value'}
-        autoFocus={countFilters(criteria) === 0}
-        value={text}
-        onChangeText={(typed) => onChange({ text: typed })}
-        onSubmit={onSubmit}
-      />
+      <SoughtField criteria={criteria} onChange={onChange} onSubmit={onSubmit} />
       <Segmented
         label="Search in"
         role="radio"
@@ -76,6 +69,31 @@ export function SearchControls({ criteria, hasHome, onChange, onSubmit }: Props)
         />
       )}
     </>
+  );
+}
+
+function SoughtField({ criteria, onChange, onSubmit }: Omit<Props, 'hasHome'>) {
+  const isNames = criteria.target === 'names';
+  const [text, showText] = useOptimistic(criteria.text);
+
+  function type(typed: string) {
+    // A search of values costs reads, so its button must never be a keystroke behind.
+    if (!isNames) return onChange({ text: typed });
+    startTransition(() => {
+      showText(typed);
+      onChange({ text: typed });
+    });
+  }
+
+  return (
+    <SearchField
+      label="Search for"
+      placeholder={isNames ? PLACEHOLDERS[criteria.syntax] : 'Text inside a value'}
+      autoFocus={countFilters(criteria) === 0}
+      value={text}
+      onChangeText={type}
+      onSubmit={() => onSubmit(text)}
+    />
   );
 }
 

@@ -36,8 +36,10 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
   });
   const { everywhere, target, text } = criteria;
   function change(changed: Partial<Criteria>) {
-    const next = { ...criteria, ...changed };
-    if (!isSameSearch(criteria, next)) setCriteria(next);
+    setCriteria((last) => {
+      const next = { ...last, ...changed };
+      return isSameSearch(last, next) ? last : next;
+    });
   }
 
   const loaded = useSearchSources(home, criteria);
@@ -91,7 +93,7 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
           criteria={criteria}
           hasHome={Boolean(home)}
           onChange={change}
-          onSubmit={() => void (mayBeName && askFor(loaded.namespaces, text))}
+          onSubmit={(typed) => void (mayBeName && askFor(loaded.namespaces, typed))}
         />
       }
       body="fill"

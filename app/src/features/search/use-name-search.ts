@@ -6,7 +6,7 @@ import {
   type KeyGroup,
   type KeyMatcher,
 } from '@cloud-kv/core';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { currentApi } from '../../state/session';
 import { countKeys, type Criteria, type Progress } from './criteria';
 
@@ -45,7 +45,7 @@ export function useNameSearch(sources: readonly KeyGroup[], criteria: Criteria) 
     async function run(matcher: KeyMatcher) {
       for await (const results of searchAll(search.sources, matcher)) {
         if (!isWanted) return;
-        setLatest({ search, results });
+        startTransition(() => setLatest({ search, results }));
       }
     }
     if (!('problem' in search.matcher)) void run(search.matcher);

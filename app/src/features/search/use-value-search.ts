@@ -8,10 +8,11 @@ import {
 } from '@cloud-kv/core';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { proxy, useSnapshot } from 'valtio';
+import { proxy } from 'valtio';
 import { returnTo, useResultGuard } from '../../navigation';
 import { useTrackedJob } from '../../state/jobs';
 import { currentApi } from '../../state/session';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import { formatCount, formatQuantity } from '../../ui';
 import { useServerNow } from '../freshness';
 import { isSameSearch, type Criteria } from './criteria';
@@ -38,7 +39,7 @@ const withoutExpired = (found: readonly KeyGroup[], now: number) =>
 export function useValueSearch(candidates: readonly KeyGroup[], criteria: Criteria) {
   const [latest, setLatest] = useState<Latest>();
   const job = latest?.job;
-  const { status, error, fault, progress } = useSnapshot(job?.state ?? NOT_STARTED);
+  const { status, error, fault, progress } = useSnapshotInSlices(job?.state ?? NOT_STARTED);
   const isShown =
     latest !== undefined && !latest.isSetAside && isSameSearch(latest.criteria, criteria);
   const running = status !== undefined && isAtWork({ status });

@@ -1,6 +1,6 @@
 import { isKind, tokenFormUrl, toKvError } from '@cloud-kv/core';
 import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState, type Control } from 'react-hook-form';
 import { Platform } from 'react-native';
 import type { ScreenProps } from '../../navigation';
 import { isTokenKept, keepNewestToken } from '../../state/remembered-sign-ins';
@@ -23,7 +23,7 @@ type AccountQuestion = 'none' | 'offered' | 'asked';
 
 export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
   const { readOnly: startsReadOnly, extras: startsWith = [], ...purpose } = route.params;
-  const { control, handleSubmit, setError, formState } = useForm<Values>({
+  const { control, handleSubmit, setError } = useForm<Values>({
     defaultValues: { token: '', accountId: '', readOnly: startsReadOnly },
   });
   const { field: readOnly } = useController({ control, name: 'readOnly' });
@@ -59,14 +59,7 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
     <Screen
       title={purpose.replaces ? 'Replace token' : 'Connect with a token'}
       subtitle={purpose.mustReach?.name}
-      footer={
-        <Button
-          label="Connect"
-          variant="primary"
-          busy={formState.isSubmitting}
-          onPress={() => void connect()}
-        />
-      }
+      footer={<ConnectButton control={control} onPress={() => void connect()} />}
     >
       <FormField
         control={control}
@@ -96,7 +89,7 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
           onSubmitEditing={() => void connect()}
         />
       )}
-      {formState.errors.root && <Notice tone="danger">{formState.errors.root.message}</Notice>}
+      <Failure control={control} />
       <SwitchRow
         label="Connect read-only"
         description="Hides every control that writes, whatever the token allows"
@@ -122,6 +115,18 @@ export function TokenEntryScreen({ route }: ScreenProps<'TokenEntry'>) {
       </Section>
     </Screen>
   );
+}
+
+// These follow the form's state by themselves, so that a tap does not draw the whole form again.
+
+function ConnectButton({ control, onPress }: { control: Control<Values>; onPress: () => void }) {
+  const { isSubmitting } = useFormState({ control });
+  return <Button label="Connect" variant="primary" busy={isSubmitting} onPress={onPress} />;
+}
+
+function Failure({ control }: { control: Control<Values> }) {
+  const { root } = useFormState({ control }).errors;
+  return root && <Notice tone="danger">{root.message}</Notice>;
 }
 
 function fieldAtFault(error: unknown) {

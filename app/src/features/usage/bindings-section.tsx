@@ -11,9 +11,9 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
-import { useSnapshot } from 'valtio';
 import { useConnectionStatus } from '../../state/session';
 import { useBindings } from '../../state/usage';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   formatCount,
@@ -106,7 +106,7 @@ export function BindingsStatus(props: StatusProps) {
 type CheckProps = StatusProps & { check: BindingsCheck; checkAgain: () => void };
 
 function Status({ account, isEmpty, check, checkAgain }: CheckProps) {
-  const { status, error, progress } = useSnapshot(check.state);
+  const { status, error, progress } = useSnapshotInSlices(check.state);
   const { online } = useConnectionStatus();
   const { workers, checked, startedAt, gaps } = progress;
 

@@ -1,6 +1,6 @@
 export { FieldSheet } from './field-sheet';
 export { FoldedFact, MetadataFact } from './folded-fact';
-export { finish, useFinished } from './lazy-work';
+export { useFinished } from './lazy-work';
 export { TextSheet } from './text-sheet';
 export { UnloadedValue } from './unloaded-value';
 export { useJsonTree } from './use-json-tree';

@@ -1,38 +1,21 @@
 // Long work on a value, run in slices so that the screen keeps answering.
 
-import { inSlices, systemClock, type Lazy } from '@cloud-kv/core';
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
-
-/** Runs lazy work to its end in slices. Resolves to `undefined` if `signal` stopped it first. */
-export async function finish<Result>(
-  lazy: Lazy<never, Result>,
-  signal?: AbortSignal,
-): Promise<Result | undefined> {
-  let step = lazy.next();
-  for await (const _ of inSlices(systemClock, () => !step.done && !(step = lazy.next()).done)) {
-    if (signal?.aborted) return undefined;
-  }
-  return step.done ? step.value : undefined;
-}
+import { createYielder, finishUnlessStopped, systemClock, type Lazy } from '@cloud-kv/core';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
 /** The result of lazy work, run in slices: `undefined` until it is known. Memoise `start`. */
 export function useFinished<Result>(start: (() => Lazy<never, Result>) | undefined) {
   const [last, setLast] = useState<{ start: typeof start; result: Result }>();
-
-  useEffect(() => {
-    if (!start) return;
-    const stop = new AbortController();
-    void finish(start(), stop.signal).then((result) => {
-      if (result !== undefined) setLast({ start, result });
-    });
-    return () => stop.abort();
-  }, [start]);
-
+  useEffect(
+    () =>
+      start && finishUnlessStopped(start(), systemClock, (result) => setLast({ start, result })),
+    [start],
+  );
   return last?.start === start ? last?.result : undefined;
 }
 
 /** Old rows stay for this many slices, so that folding a row does not lose the scroll position. */
-const SLICES_BEFORE_SHOWING = 6;
+const SLICES_BEFORE_SHOWING = 9;
 
 function createReader<Item>(lazy: Lazy<Item>) {
   const rows: Item[] = [];
@@ -56,19 +39,17 @@ export function useLazyRows<Item>(makeRows: () => Lazy<Item>, pageSize: number) 
   const [wanted, setWanted] = useState(pageSize);
   const [shown, setShown] = useState({ reader, rows: [] as Item[], done: false });
 
-  useLayoutEffect(() => {
-    let cancelled = false;
-    void (async () => {
-      let slices = 0;
-      for await (const _ of inSlices(systemClock, () => !cancelled && reader.stepTowards(wanted))) {
-        if (!cancelled && ++slices % SLICES_BEFORE_SHOWING === 0)
-          setShown({ reader, ...reader.read() });
+  useEffect(() => {
+    let isWanted = true;
+    const show = () => isWanted && startTransition(() => setShown({ reader, ...reader.read() }));
+    async function read() {
+      const yieldToScreen = createYielder(systemClock);
+      for (let slices = 0; isWanted && reader.stepTowards(wanted);) {
+        if ((await yieldToScreen()) && ++slices % SLICES_BEFORE_SHOWING === 0) show();
       }
-      if (!cancelled) setShown({ reader, ...reader.read() });
-    })();
-    return () => {
-      cancelled = true;
-    };
+    }
+    void read().then(show);
+    return () => void (isWanted = false);
   }, [reader, wanted]);
 
   const { rows, done } = shown;

@@ -12,7 +12,6 @@ import {
   Spinner,
   Stack,
   Text,
-  useInSlices,
 } from '../../ui';
 import { DiffLine } from './diff-line';
 import { useLazyRows } from './lazy-work';
@@ -29,10 +28,7 @@ export function TextDiff({
   const styles = useStyles();
   const [options, setOptions] = useState({ asStored: false, unfolded: NONE });
   const makeRows = useCallback(() => difference.rows(options), [difference, options]);
-  const read = useLazyRows(makeRows, ROWS_PER_PAGE);
-  const rows = useInSlices(read.rows);
-  const done = read.done && rows === read.rows;
-  const busy = read.busy || rows !== read.rows;
+  const { rows, done, busy, readMore } = useLazyRows(makeRows, ROWS_PER_PAGE);
   const unfold = useCallback(
     (id: number) => setOptions((last) => ({ ...last, unfolded: new Set(last.unfolded).add(id) })),
     [],
@@ -74,9 +70,7 @@ export function TextDiff({
           {busy ? (
             <Spinner />
           ) : (
-            !done && (
-              <Button label="Show more" variant="plain" compact onPress={() => read.readMore()} />
-            )
+            !done && <Button label="Show more" variant="plain" compact onPress={() => readMore()} />
           )}
         </Inline>
       )}

@@ -1,6 +1,6 @@
 import {
   diffValues,
-  inspectValue,
+  inspectStored,
   isImage,
   valueBytes,
   type DecodedDifference,
@@ -22,7 +22,7 @@ type Props = { before: StoredValue | null; after: StoredValue | null };
 function* inspect(stored: StoredValue): Lazy<never, InspectedValue> {
   const bytes = valueBytes(stored);
   yield null;
-  const value = inspectValue(bytes);
+  const value = inspectStored(stored, bytes);
   yield null;
   return value;
 }

@@ -8,8 +8,8 @@ import {
 } from '@cloud-kv/core';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View as Box } from 'react-native';
-import { useSnapshot } from 'valtio';
 import { ImageView } from '../../platform/image-view';
+import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
 import {
   Button,
   formatBytes,
@@ -62,7 +62,7 @@ type Props = {
 export function ValueViewer({ name, value, header, tree, editing }: Props) {
   const views = useMemo(() => viewsOf(value), [value]);
   const isPhone = useLayout() === 'stack';
-  const { label } = useSnapshot(viewChoice);
+  const { label } = useSnapshotInSlices(viewChoice);
   const chosen = views.find((view) => view.label === label) ?? plainView(value);
 
   const decoded = useDecoded(value, chosen.kind === 'decoded' ? chosen.decoder : undefined);
@@ -80,6 +80,9 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
   );
   const makeRows: () => Lazy<Row | TreeNode> = view.kind === 'tree' ? tree.nodes : lines;
   const { rows, areEarlier, busy, done, readMore } = useLazyRows(makeRows, ROWS_PER_PAGE);
+
+  const [rowsKind, setRowsKind] = useState(view.kind);
+  if (!areEarlier && rowsKind !== view.kind) setRowsKind(view.kind);
 
   const list = useRef<ListHandle>(null);
   const { revealed } = tree;
@@ -120,7 +123,7 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
   }
 
   // While it stays the same function, the list does not draw its lines again with the screen.
-  const variant = view.kind === 'hex' ? 'monoSmall' : 'mono';
+  const variant = rowsKind === 'hex' ? 'monoSmall' : 'mono';
   const drawLine = useCallback(
     ({ item }: { item: Row | TreeNode }) =>
       'field' in item ? null : (
@@ -165,7 +168,7 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
     >
       <List
         ref={list}
-        view={view.kind}
+        view={rowsKind}
         data={isLarge ? [] : rows}
         getItemType={(item) => ('field' in item ? 'node' : 'line')}
         onEndReached={() => readMore()}

@@ -8,7 +8,7 @@ const listOf = (rows) => <List data={rows} renderItem={({ item }) => <Text>{item
 
 test("a row's size may be reported after the list has become shorter", async () => {
   await render(listOf(['first', 'second', 'third']));
-  const reportSize = screen.getByText('third').parent.props.onLayout;
+  const reportSize = (await screen.findByText('third')).parent.props.onLayout;
 
   await screen.rerender(listOf(['first']));
   await act(() => reportSize({ nativeEvent: { layout: { x: 0, y: 0, width: 9, height: 9 } } }));

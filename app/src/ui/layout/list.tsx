@@ -1,16 +1,22 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
-  createContext,
-  useContext,
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  useCallback,
   useEffect,
   useImperativeHandle,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
   type Ref,
   type RefObject,
 } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { Cell, LateRow } from './list-cell';
 
 export type ListHandle = { scrollToRow(index: number): void };
 
@@ -26,7 +32,7 @@ type Props<Item> = Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> & {
 
 /** The phones' default. The browser's is twice that, and every extra row takes time to draw. */
 const DRAW_DISTANCE = 250;
-const FEWEST_ROWS_A_STEP = 4;
+const FEWEST_ROWS_A_STEP = 2;
 const STEP_MS = 12;
 
 // Rows that arrive above the first one must come into view, not push the list down.
@@ -35,7 +41,9 @@ const stayAtOffset = { disabled: true };
 const wholeStep = { initialDrawBatchSize: 48 };
 
 /** A virtualised list. It needs a parent with a height, such as a `Screen` with `body="fill"`. */
-export function List<Item>({ data, onRefresh, subject, view, ref, ...props }: Props<Item>) {
+export function List<Item>({ onRefresh, subject, ref, ...given }: Props<Item>) {
+  const { view: _, ...props } = given;
+  const { data, view, ...drawing } = useCommittedRows(given);
   const list = useRef<FlashListRef<Item>>(null);
   const { height } = useWindowDimensions();
   const { rows, isPartial, drawAll } = useRowsInSteps(list, data, view);
@@ -67,36 +75,54 @@ export function List<Item>({ data, onRefresh, subject, view, ref, ...props }: Pr
   }
 
   return (
-    <ListContext value={list}>
-      <FlashList
-        CellRendererComponent={Cell}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={stayAtOffset}
-        overrideProps={wholeStep}
-        refreshing={refreshing}
-        onRefresh={onRefresh && (() => void refresh())}
-        {...props}
-        // This is not the end yet. The room for the rows to come keeps the list where it is scrolled to.
-        {...(isPartial && { onEndReached: null, ListFooterComponent: <View style={{ height }} /> })}
-        ref={list}
-        data={rows}
-      />
-    </ListContext>
+    <FlashList
+      CellRendererComponent={Cell}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={stayAtOffset}
+      overrideProps={wholeStep}
+      refreshing={refreshing}
+      onRefresh={onRefresh && (() => void refresh())}
+      {...props}
+      {...drawing}
+      // This is not the end yet. The room for the rows to come keeps the list where it is scrolled to.
+      {...(isPartial && {
+        onEndReached: null,
+        ListEmptyComponent: null,
+        ListFooterComponent: <View style={{ height }} />,
+      })}
+      ref={list}
+      data={rows}
+    />
   );
 }
 
-const ListContext = createContext<RefObject<Pick<FlashListRef<never>, 'getLayout'> | null>>({
-  current: null,
-});
-
-/** A row's size is reported late, and FlashList throws if the list has since lost that row. */
-function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
-  const list = useContext(ListContext);
-  return (
-    <View {...props} onLayout={(event) => list.current?.getLayout(index) && onLayout?.(event)} />
+/**
+ * FlashList lays out its data while it renders, so it must never get the data of a sliced render,
+ * which React may throw away. It gets the rows once that render is committed, before it is painted.
+ */
+function useCommittedRows<Item>({
+  data,
+  view,
+  renderItem,
+  keyExtractor,
+  getItemType,
+}: Props<Item>) {
+  const drawRow = useCallback<ListRenderItem<Item>>(
+    (row) => (
+      <LateRow id={keyExtractor?.(row.item, row.index) ?? row.item}>{renderItem?.(row)}</LateRow>
+    ),
+    [renderItem, keyExtractor],
   );
+  const latest = useMemo(
+    () => ({ data, view, renderItem: drawRow, keyExtractor, getItemType }),
+    [data, view, drawRow, keyExtractor, getItemType],
+  );
+  const [committed, setCommitted] = useState(latest);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- Only an effect knows of the commit.
+  useLayoutEffect(() => setCommitted(latest), [latest]);
+  return committed;
 }
 
 /**
@@ -109,7 +135,8 @@ function useRowsInSteps<Item>(
   view: string | undefined,
 ) {
   const first = { view, limit: FEWEST_ROWS_A_STEP, added: FEWEST_ROWS_A_STEP, at: 0 };
-  const [step, setStep] = useState(first);
+  // The task that draws the list itself draws none of its rows.
+  const [step, setStep] = useState({ ...first, limit: 0 });
   if (step.view !== view) setStep(first);
   const total = data?.length ?? 0;
   const count = Math.min(total, step.limit);

@@ -9,6 +9,3 @@ export const WayBackContext = createContext<WayBack | null>(null);
 
 /** False for a screen that is still mounted under another. It follows a moment after the change. */
 export const OnTopContext = createContext(true);
-
-/** True in a screen that has just been opened. It draws its header and footer, and then its body. */
-export const FrameOnlyContext = createContext(false);

@@ -6,7 +6,6 @@ import { Body, type BodyKind } from './body';
 import { Footer } from './footer';
 import { Header, type HeaderProps } from './header';
 import { useIsCramped } from './on-screen-keyboard';
-import { FrameOnlyContext } from './place-in-stack';
 
 type Props = Partial<HeaderProps> & {
   /** Stays under the header while the body scrolls. */
@@ -34,7 +33,6 @@ export function Screen({
   const styles = useStyles();
   const cramped = useIsCramped();
   const isBeside = useContext(FooterBesideContext);
-  const isFrameOnly = useContext(FrameOnlyContext);
   return (
     <View style={styles.screen}>
       {title !== undefined && (
@@ -47,7 +45,7 @@ export function Screen({
         </View>
       )}
       <View collapsable={false} style={[styles.rest, isBeside && styles.sideBySide]}>
-        {isFrameOnly ? <View style={styles.rest} /> : <Body kind={body}>{children}</Body>}
+        <Body kind={body}>{children}</Body>
         {footer && (
           <Footer isBeside={isBeside} isWide={wideFooter}>
             {footer}

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import type { Action } from '../controls/button';
 import { IconButton } from '../controls/icon-button';
@@ -7,7 +7,6 @@ import type { Point } from '../controls/keyboard';
 import { Badge } from '../feedback/badge';
 import type { HeaderProps } from '../layout/header';
 import { Row } from '../layout/row';
-import { useInSlices } from '../layout/use-in-slices';
 import type { Glyph } from '../text/icon';
 import { StoredText } from '../text/stored-text';
 import { visibleText } from '../text/visible-text';
@@ -53,7 +52,7 @@ function MenuRows({ items, onChoose }: RowsProps) {
 
 export function Menu({ items, ...sheet }: Props) {
   const chosen = useRef<MenuItem>(null);
-  const isDrawn = useInSlices(sheet.visible);
+  const isDrawn = useDeferredValue(sheet.visible);
 
   function runChosen() {
     const item = chosen.current;

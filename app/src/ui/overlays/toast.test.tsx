@@ -25,6 +25,7 @@ test('a toast is drawn in the sheet that opened last, and outlasts it', async ()
   await render(app('Second'));
   await screen.rerender(app('First', 'Second'));
   await act(async () => showToast('Copied', { label: 'Undo', onPress() {} }));
+  await screen.findByText('Copied');
   expect(sheetsWithToast()).toEqual(['First']);
   expect(screen.queryByText('Undo')).toBeNull();
 

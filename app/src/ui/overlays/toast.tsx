@@ -17,15 +17,22 @@ const maxWidth = 420;
 /** A sheet or dialog is a window above the app's, so the last of them to open draws the toasts. */
 const overlays = proxy<string[]>([]);
 
+let coming: ReturnType<typeof setTimeout> | undefined;
+
 /** Reports a success. A failure belongs in the page, where it stays until it is dealt with. */
 export function showToast(message: string, action?: Action): void {
-  toast.dismiss();
-  toast.custom(<Toast message={message} action={action} />, { duration: action ? 8000 : 3000 });
+  dismissToast();
+  const duration = action ? 8000 : 3000;
+  // In a task of its own, since a toast often comes just as a screen closes.
+  coming = setTimeout(() =>
+    toast.custom(<Toast message={message} action={action} />, { duration }),
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** For a screen whose main action a toast must not cover. */
 export function dismissToast(): void {
+  clearTimeout(coming);
   toast.dismiss();
 }
 

@@ -20,11 +20,12 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
 
 type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 
-/** Builds a style sheet once for each theme, and returns a hook that picks the current one. */
+/** Returns a hook for the current theme's style sheet, which is built when it is first used. */
 export function makeStyles<const T extends Styles>(build: (theme: Theme) => T): () => T {
-  const light = StyleSheet.create(build(lightTheme));
-  const dark = StyleSheet.create(build(darkTheme));
+  const sheets = new Map<Theme, T>();
   return function useStyles() {
-    return useTheme() === darkTheme ? dark : light;
+    const theme = useTheme();
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(build(theme)));
+    return sheets.get(theme)!;
   };
 }

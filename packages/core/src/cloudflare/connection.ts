@@ -3,6 +3,7 @@ import { encodeUtf8 } from '../model/bytes';
 import { isKind, isPassingFault, KvError, toKvError } from '../model/kv-error';
 import { sleep, steadyClock, throwIfCancelled, type Clock } from '../time/clock';
 import { sharedWhileRunning } from '../time/promises';
+import { createYielder } from '../time/slicing';
 import type { ApiRequest } from './api';
 import { openExtraReply } from './extras';
 import { createHttp, type Fetch, type HttpReply, type HttpRequest } from './http';
@@ -76,7 +77,11 @@ export function createConnection(options: ConnectionOptions) {
     }
   }
 
-  async function sendOnce(request: ApiRequest, token: () => Promise<string>): Promise<Reply> {
+  async function sendOnce(
+    request: ApiRequest,
+    body: ReturnType<typeof encodeBody>,
+    token: () => Promise<string>,
+  ): Promise<Reply> {
     const { method, path, signal, write, extra, maxBytes, onProgress } = request;
     const release = await pacer.acquire(request.background ? 'background' : 'tap', signal);
     let reply: HttpReply | undefined;
@@ -84,7 +89,6 @@ export function createConnection(options: ConnectionOptions) {
     try {
       // Asked for only now: a token can expire while its request waits.
       const headers: Record<string, string> = { Authorization: `Bearer ${await token()}` };
-      const body = encodeBody(request);
       if (body) headers['Content-Type'] = body.type;
       throwIfCancelled(signal);
       write?.onLeave();
@@ -113,10 +117,14 @@ export function createConnection(options: ConnectionOptions) {
 
   async function send(request: ApiRequest, token: () => Promise<string>): Promise<Reply> {
     const retryDelay = createRetryPolicy(request);
+    // Encoding a large body and handing it to the platform each take a while.
+    const yieldToScreen = createYielder(clock);
+    const body = encodeBody(request);
+    if (body) await yieldToScreen();
     for (;;) {
       const leave = await request.limit?.enter(request.write !== undefined);
       try {
-        const reply = await sendOnce(request, token);
+        const reply = await sendOnce(request, body, token);
         leave?.(null);
         return reply;
       } catch (thrown) {

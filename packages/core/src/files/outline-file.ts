@@ -1,5 +1,6 @@
 // What the user is shown while saying how a file is to be read.
 
+import type { Yielder } from '../time/slicing';
 import { parseWithRawMetadata } from '../values/json/parse-with-raw-metadata';
 import {
   BulkFileError,
@@ -128,25 +129,26 @@ async function* outline(file: BulkFile): Opening<FileOutline> {
   };
 }
 
-/** Awaited between steps. It may throw, to give up. */
-type Pause = () => Promise<void>;
-
-async function finish<Result>(steps: Opening<Result>, pause: Pause): Promise<Result> {
+async function finishOpening<Result>(
+  steps: Opening<Result>,
+  yieldToScreen: Yielder,
+): Promise<Result> {
   for (;;) {
     const step = await steps.next();
     if (step.done) return step.value;
     // Thrown from inside, a cancel closes the file on its way out.
-    await pause().catch((cancel: unknown) => steps.throw(cancel));
+    await yieldToScreen().catch((cancel: unknown) => steps.throw(cancel));
   }
 }
 
 /** Throws a `BulkFileError` where the file cannot be read even this far. */
-export const outlineFile = (file: BulkFile, pause: Pause) => finish(outline(file), pause);
+export const outlineFile = (file: BulkFile, yieldToScreen: Yielder) =>
+  finishOpening(outline(file), yieldToScreen);
 
 /** Whether the first rows leave the user something to choose, be it only a column's use. */
-export async function needsChoices(file: BulkFile, pause: Pause): Promise<boolean> {
+export async function needsChoices(file: BulkFile, yieldToScreen: Yielder): Promise<boolean> {
   try {
-    const source = await finish(openSource(file), pause);
+    const source = await finishOpening(openSource(file), yieldToScreen);
     if (source.doubt || source.hasOnlyNames || !source.isPlain) return true;
     const isLeftOut = ({ role }: Column, at: number) =>
       role === null && source.sample.some(({ cells }) => isFilled(cells[at]));

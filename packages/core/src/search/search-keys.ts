@@ -3,7 +3,7 @@ import type { KeyEntry } from '../model/key-entry';
 import { hasExpired } from '../model/limits';
 import { caselessLiteral, containsText, escapePattern } from '../model/text';
 import type { Clock } from '../time/clock';
-import { inSlices } from '../time/slicing';
+import { createYielder } from '../time/slicing';
 import { compactJson } from '../values/json/json-text';
 import { compileLinear, patternLengthProblem } from '../values/linear-pattern';
 import { findShortcut } from './pattern-shortcut';
@@ -150,20 +150,14 @@ export async function* searchKeys(
   matcher: KeyMatcher,
   clock: Clock,
 ): AsyncGenerator<SearchStep, void> {
-  let step: SearchStep = { hits: [], searched: 0 };
+  const yieldToScreen = createYielder(clock);
   let at = 0;
-  function searchOn() {
-    const end = matcher.collect(entries, at, step.hits);
-    step.searched += end - at;
-    at = end;
-    return at < entries.length;
-  }
-
-  const slices = inSlices(clock, searchOn);
-  while (!(await slices.next()).done) {
-    yield step;
-    step = { hits: [], searched: 0 };
-  }
+  do {
+    const [from, hits]: [number, SearchHit[]] = [at, []];
+    do at = matcher.collect(entries, at, hits);
+    while (at < entries.length && !(await yieldToScreen()));
+    yield { hits, searched: at - from };
+  } while (at < entries.length);
 }
 
 const HOUR = 3600;

@@ -1,12 +1,12 @@
 import { proxy, ref } from 'valtio/vanilla';
 import { withOptions } from '../cloudflare/api';
 import { fitsInPath } from '../cloudflare/paths';
-import { valueBytes, type KeyRecord } from '../model/key-record';
+import type { KeyRecord } from '../model/key-record';
 import { toKvError, type KvError } from '../model/kv-error';
 import { MAX_VALUE_BYTES } from '../model/limits';
 import type { Namespace } from '../model/namespace';
 import { matches } from '../model/version';
-import { inspectValue, type InspectedValue } from '../values/detect-type';
+import { inspectStored, type InspectedValue } from '../values/detect-type';
 import { readKey } from './reader';
 import type { Answer, Reading } from './readings';
 import type { Kv, WriteNews } from './store';
@@ -65,7 +65,7 @@ export function createOpenKey(kv: Kv, namespace: Namespace, name: string) {
       state.shown = ref<ShownKey>({
         kind: 'found',
         record,
-        value: inspectValue(bytes ?? valueBytes(record)),
+        value: inspectStored(record, bytes),
       });
     } else if (shown.metadata !== record.metadata || shown.expiration !== record.expiration) {
       state.shown = ref({ ...(state.shown as LoadedKey), record });

@@ -1,20 +1,23 @@
-// Long work must let the screen draw every few milliseconds. A loop that only returns at its end
-// awaits a yielder. Work that shows its results as it goes runs through `inSlices`.
+// Long work must let the screen draw. There is one way to do so: await a yielder inside the loop.
 
 import { sleep, throwIfCancelled, type Clock } from './clock';
 
-const SLICE_MS = 25;
+/** About one frame. */
+const SLICE_MS = 16;
 /** An `await` for each row would cost more than the row. */
-const ROWS_PER_YIELD = 2000;
+const ROWS_PER_YIELD = 250;
 
-/** Await the result inside a long loop: it lets the screen draw, and notices a cancel. */
-export function createYielder(clock: Clock, signal?: AbortSignal): () => Promise<void> {
+/** Gives the screen a turn if a slice of time is used up, and says whether it did. It notices a cancel. */
+export type Yielder = () => Promise<boolean>;
+
+export function createYielder(clock: Clock, signal?: AbortSignal): Yielder {
   let sliceStart = clock.now();
   return async () => {
     throwIfCancelled(signal);
-    if (clock.now() - sliceStart < SLICE_MS) return;
+    if (clock.now() - sliceStart < SLICE_MS) return false;
     await sleep(clock, 0, signal);
     sliceStart = clock.now();
+    return true;
   };
 }
 
@@ -34,27 +37,38 @@ export async function visitRows(
 }
 
 /**
- * Calls `step` until it returns `false`, and gives the screen a turn whenever a slice of time is
- * used up. Yields after each slice, the last one included. Leaving the loop stops the work.
- */
-export async function* inSlices(clock: Clock, step: () => boolean): AsyncGenerator<void> {
-  for (;;) {
-    const deadline = clock.now() + SLICE_MS;
-    let more = step();
-    while (more && clock.now() < deadline) more = step();
-    yield;
-    if (!more) return;
-    await sleep(clock, 0);
-  }
-}
-
-/**
  * Work that is done only as far as it is read. It yields `null` now and then when it has nothing
  * to show yet, so that the reader can hand the thread back to the screen.
  */
 export type Lazy<Item, Result = void> = Generator<Item | null, Result, void>;
 
+/** Runs lazy work to its end, and lets the screen draw. */
+export async function finish<Result>(steps: Lazy<never, Result>, { clock, signal }: Pace) {
+  for (const yieldToScreen = createYielder(clock, signal); ; await yieldToScreen()) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
 /** Runs lazy work to its end without a pause. */
 export function atOnce<Result>(steps: Lazy<never, Result>): Result {
   for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
+}
+
+/** Finishes lazy work for a screen, from `delayMs` on. Returns what stops it. */
+export function finishUnlessStopped<Result>(
+  steps: Lazy<never, Result>,
+  clock: Clock,
+  onDone: (result: Result) => void,
+  delayMs = 0,
+): () => void {
+  const stop = new AbortController();
+  const { signal } = stop;
+  sleep(clock, delayMs, signal)
+    .then(() => finish(steps, { clock, signal }))
+    .then((result) => signal.aborted || onDone(result))
+    .catch((error: unknown) => {
+      if (!signal.aborted) throw error;
+    });
+  return () => stop.abort();
 }

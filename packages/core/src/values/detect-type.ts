@@ -1,5 +1,5 @@
 import { decodeUtf8 } from '../model/bytes';
-import { withoutByteOrderMark } from '../model/key-record';
+import { valueBytes, withoutByteOrderMark, type StoredValue } from '../model/key-record';
 import { isStrictJson } from './json/json-text';
 
 export type ImageType = 'png' | 'jpeg' | 'gif' | 'webp';
@@ -24,10 +24,14 @@ export function imageType(bytes: Uint8Array): ImageType | undefined {
   return SIGNATURES.find(([, signature]) => signature.test(head))?.[0];
 }
 
-export function inspectValue(bytes: Uint8Array): InspectedValue {
-  const image = imageType(bytes);
-  const text = decodeUtf8(bytes);
-  const type = image ?? (text === null ? 'binary' : isJson(text) ? 'json' : 'text');
+export const inspectValue = (bytes: Uint8Array) => inspected(bytes, decodeUtf8(bytes));
+
+/** Give the `bytes` where they are at hand, since encoding a large value takes a while. */
+export const inspectStored = (stored: StoredValue, bytes: Uint8Array = valueBytes(stored)) =>
+  stored.base64 ? inspectValue(bytes) : inspected(bytes, stored.value);
+
+function inspected(bytes: Uint8Array, text: string | null): InspectedValue {
+  const type = imageType(bytes) ?? (text === null ? 'binary' : isJson(text) ? 'json' : 'text');
   return { bytes, text, type };
 }
 

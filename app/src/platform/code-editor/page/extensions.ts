@@ -98,8 +98,8 @@ const newLine: Command = ({ state, dispatch }) => {
   return true;
 };
 
-/** What any text gets. Tab is left alone, so that the keyboard can still leave the editor. */
-export const textEditing = (label: string): Extension => [
+/** How any text is drawn. */
+export const textLook = (label: string): Extension => [
   EditorView.contentAttributes.of({ 'aria-label': label, tabindex: '0' }),
   EditorView.lineWrapping,
   hangingIndent,
@@ -112,6 +112,10 @@ export const textEditing = (label: string): Extension => [
     specialChars: new RegExp(`[${UNSEEN}]`, 'g'),
     render: (code) => element('unseen', symbolFor(String.fromCharCode(code))),
   }),
+];
+
+/** What the keys do. Tab is left alone, so that the keyboard can still leave the editor. */
+export const textCommands = (): Extension => [
   history(),
   search({
     // The find bar is React's. CodeMirror marks matches only while it has a panel of its own.

@@ -1,4 +1,9 @@
-import { escapePattern, formatCount } from '@cloud-kv/core/for-editor-page';
+import {
+  escapePattern,
+  finishUnlessStopped,
+  formatCount,
+  systemClock,
+} from '@cloud-kv/core/for-editor-page';
 import {
   closeSearchPanel,
   findNext,
@@ -14,7 +19,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type KeyboardEvent } from 'react';
-import { inBackground } from './in-background';
 import { Key } from './key';
 import type { Status } from './use-editor';
 
@@ -59,7 +63,7 @@ function useMatches(doc: Text, { find, matchCase }: Wanted) {
   const [last, setLast] = useState<{ of: unknown[]; starts: number[] }>();
   useEffect(() => {
     if (find === '') return;
-    return inBackground(matchesIn(doc, find, matchCase), 0, (starts) =>
+    return finishUnlessStopped(matchesIn(doc, find, matchCase), systemClock, (starts) =>
       setLast({ of: [doc, find, matchCase], starts }),
     );
   }, [doc, find, matchCase]);

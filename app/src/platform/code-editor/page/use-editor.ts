@@ -1,15 +1,26 @@
 import {
+  createYielder,
   describeJsonProblem,
   findJsonProblem,
+  finishUnlessStopped,
+  systemClock,
+  type JsonProblem,
+  type Lazy,
   type TextChange,
 } from '@cloud-kv/core/for-editor-page';
 import { isolateHistory, redoDepth, undoDepth } from '@codemirror/commands';
 import { searchPanelOpen } from '@codemirror/search';
-import { Annotation, Compartment, EditorState, Text, type Transaction } from '@codemirror/state';
+import {
+  Annotation,
+  Compartment,
+  EditorState,
+  Text,
+  type Extension,
+  type Transaction,
+} from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { textEditing } from './extensions';
-import { inBackground } from './in-background';
+import { textCommands, textLook } from './extensions';
 import { jsonEditing, markProblem } from './json-editing';
 import type { PageCalls, PageSettings } from './protocol';
 
@@ -35,7 +46,6 @@ const AT_REST: Status = {
 
 /** Half-typed JSON is always wrong, so the check waits for a pause. */
 const CHECK_AFTER_MS = 350;
-const PIECES_PER_TASK = 8;
 
 /** Marks a change that the app made, and so need not be told of. */
 const fromApp = Annotation.define<true>();
@@ -43,12 +53,24 @@ const syntax = new Compartment();
 const access = new Compartment();
 
 async function readText(readPiece: PageCalls['readPiece']): Promise<Text> {
+  const yieldToScreen = createYielder(systemClock);
   let text = Text.empty;
   for (let index = 0, piece; (piece = await readPiece(index++)) !== null;) {
     text = text.append(Text.of(piece.split('\n')));
-    if (index % PIECES_PER_TASK === 0) await new Promise((resume) => setTimeout(resume));
+    await yieldToScreen();
   }
   return text;
+}
+
+/** Each step loads modules of its own, and the screen gets a turn between them. */
+function* firstState(doc: Text, label: string, more: () => Extension): Lazy<never, EditorState> {
+  const look = textLook(label);
+  yield null;
+  const commands = textCommands();
+  yield null;
+  const state = EditorState.create({ doc, extensions: [look, commands, more()] });
+  yield null;
+  return state;
 }
 
 function changesOf({ changes }: Transaction): TextChange[] {
@@ -61,8 +83,7 @@ function changesOf({ changes }: Transaction): TextChange[] {
 export function useEditor(props: PageSettings & PageCalls) {
   const mount = useRef<HTMLDivElement>(null);
   const stopCheck = useRef<() => void>(undefined);
-  // Made here, so that loading its modules and drawing the text are two tasks.
-  const [editing] = useState(() => textEditing(props.label));
+
   const [view, setView] = useState<EditorView>();
   const [status, setStatus] = useState(AT_REST);
   const [misses, setMisses] = useState(0);
@@ -80,14 +101,16 @@ export function useEditor(props: PageSettings & PageCalls) {
   function check(editor: EditorView) {
     if (!props.expectsJson) return;
     const { doc } = editor.state;
-    stopCheck.current?.();
-    stopCheck.current = inBackground(findJsonProblem(doc.iterLines()), CHECK_AFTER_MS, (found) => {
+    function mark(found: JsonProblem | null) {
       editor.dispatch({ effects: markProblem.of(found) });
       if (!found) return report({ problem: null });
       const line = doc.lineAt(found.from).number;
       const message = describeJsonProblem(found.cause, line, props.wasJson);
       report({ problem: { to: found.to, message } });
-    });
+    }
+    stopCheck.current?.();
+    const steps = findJsonProblem(doc.iterLines());
+    stopCheck.current = finishUnlessStopped(steps, systemClock, mark, CHECK_AFTER_MS);
   }
 
   const onUpdate = useEffectEvent(({ view, state, transactions, docChanged }: ViewUpdate) => {
@@ -109,33 +132,37 @@ export function useEditor(props: PageSettings & PageCalls) {
     });
   });
 
-  const show = useEffectEvent((doc: Text) => {
+  const start = useEffectEvent((state: EditorState) => {
     setLoaded(wanted);
-    if (view) {
-      const changes = { from: 0, to: view.state.doc.length, insert: doc };
-      const annotations = [fromApp.of(true), isolateHistory.of('full')];
-      if (!doc.eq(view.state.doc)) view.dispatch({ changes, annotations });
-      return;
-    }
-    const editor = new EditorView({
-      parent: mount.current!,
-      doc,
-      extensions: [
-        editing,
+    setView(new EditorView({ parent: mount.current!, state }));
+    props.onReady();
+  });
+
+  /** Returns what calls it off. */
+  const show = useEffectEvent((doc: Text) => {
+    if (!view) {
+      const steps = firstState(doc, props.label, () => [
         syntax.of(props.expectsJson ? jsonEditing : []),
         access.of([]),
         EditorView.updateListener.of((update) => onUpdate(update)),
-      ],
-    });
-    setView(editor);
-    props.onReady();
+      ]);
+      return finishUnlessStopped(steps, systemClock, (state) => start(state));
+    }
+    setLoaded(wanted);
+    const changes = { from: 0, to: view.state.doc.length, insert: doc };
+    const annotations = [fromApp.of(true), isolateHistory.of('full')];
+    if (!doc.eq(view.state.doc)) view.dispatch({ changes, annotations });
   });
 
   const read = useEffectEvent(() => readText(props.readPiece));
   useEffect(() => {
     let isWanted = true;
-    void read().then((doc) => isWanted && show(doc));
-    return () => void (isWanted = false);
+    let callOff: (() => void) | undefined;
+    void read().then((doc) => (callOff = isWanted ? show(doc) : undefined));
+    return () => {
+      isWanted = false;
+      callOff?.();
+    };
   }, [wanted]);
 
   useEffect(() => {

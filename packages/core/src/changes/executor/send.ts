@@ -16,6 +16,7 @@ import {
 import { PENDING_MS, type Writer } from '../../store/pending-writes';
 import type { Kv } from '../../store/store';
 import { sleep } from '../../time/clock';
+import { createYielder } from '../../time/slicing';
 import type { KeyPlan } from '../plan';
 import type { RunLog, Sent, Step } from './run-log';
 
@@ -270,6 +271,10 @@ export function createSender(kv: Kv, plan: KeyPlan, log: RunLog, abandon: AbortS
     return [];
   }
 
-  return (steps: Step[], look: LookStamp): Promise<Setback[]> =>
-    sendEach(inRequests(steps, plan.bulk ? MAX_CHUNK_BYTES : MAX_REQUEST_BYTES), look);
+  return async (steps: Step[], look: LookStamp): Promise<Setback[]> => {
+    const yieldToScreen = createYielder(kv.clock);
+    const requests = inRequests(steps, plan.bulk ? MAX_CHUNK_BYTES : MAX_REQUEST_BYTES);
+    await yieldToScreen();
+    return sendEach(requests, look);
+  };
 }

@@ -19,9 +19,10 @@ import type { Namespace } from '../../model/namespace';
 import { matches, type Version } from '../../model/version';
 import { readWholeKey } from '../../store/reader';
 import type { Kv } from '../../store/store';
-import { createYielder } from '../../time/slicing';
+import { createYielder, finish, type Lazy } from '../../time/slicing';
 import { editableEncoding } from '../../values/decoders/decode-value';
-import { detectType, inspectValue, isJson } from '../../values/detect-type';
+import { detectType, inspectStored, isJson } from '../../values/detect-type';
+import { startsAsContainer } from '../../values/editing/editable-value';
 import { diffValues } from '../../values/diff/diff-values';
 import { compactJson } from '../../values/json/json-text';
 import { mergeRecords, type Picks } from '../../values/merge/merge-records';
@@ -137,20 +138,13 @@ export function valueWarnings(before: KeyRecord | null, after: KeyWrite): PlanWa
 }
 
 /** Compression and base64 hide from `valueWarnings` that the JSON inside them breaks. */
-async function breaksEncodedJson(
-  before: KeyRecord,
-  after: KeyWrite,
-  yieldToScreen: () => Promise<void>,
-) {
-  if (before.value === after.value || after.value === '') return false;
-  const old = inspectValue(valueBytes(before));
+function* breaksEncodedJson(before: KeyRecord, after: KeyWrite): Lazy<never, boolean> {
+  const isPlain = !before.base64 && startsAsContainer(before.value);
+  if (isPlain || before.value === after.value || after.value === '') return false;
+  const old = inspectStored(before);
   if (!editableEncoding(old)) return false;
-  const difference = diffValues(old, inspectValue(valueBytes(after)));
-  if (difference.kind === 'same') return false;
-  for (const steps = difference.decoded(); ; await yieldToScreen()) {
-    const step = steps.next();
-    if (step.done) return !!step.value?.breaksJson;
-  }
+  const difference = diffValues(old, inspectStored(after));
+  return difference.kind !== 'same' && !!(yield* difference.decoded())?.breaksJson;
 }
 
 function planOfConflict(kv: Kv, place: ReadPlace, given: Omit<Conflict, 'clashes'>): KeyPlan {
@@ -200,8 +194,7 @@ export async function planWrite(kv: Kv, edit: KeyEdit): Promise<KeyPlan> {
   if (!basis && before && !(isOwn && holdsAlready(before, after))) warnings.unshift(NAME_TAKEN);
   if (basis && !before) warnings.unshift(GONE_SINCE);
   await yieldToScreen();
-  if (before && (await breaksEncodedJson(before, after, yieldToScreen)))
-    warnings.push(BREAKS_INSIDE);
+  if (before && (await finish(breaksEncodedJson(before, after), kv))) warnings.push(BREAKS_INSIDE);
   return planOfKeys(kv, [putOf(place, after)], { kind: 'write-key', warnings });
 }
 
