@@ -18,7 +18,8 @@ function project(platform) {
   const babel = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    // One configuration for both, since Jest shares no compiled file between two.
+    testMatch: ['<rootDir>/{src,test/bridge}/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [

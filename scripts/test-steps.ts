@@ -22,7 +22,7 @@ export const STEPS = new Map<string, (output: Output) => Promise<unknown>>([
   ['lint', () => run`eslint --max-warnings 0`],
   ['unit', () => run`vitest run`],
   ['go', testServer],
-  ['components', () => runInApp`jest`],
+  ['components', () => runInApp`jest ./src/`],
   ['bundles', bundleForPhones],
   ['bridge', testBridge],
   ['browser', testInBrowser],
@@ -57,7 +57,8 @@ async function testBridge() {
   await needBrowser();
   await bundleForPhones();
   const env = { BUNDLES, CHROME_PATH: findBrowser() };
-  await runInApp({ env })`jest --config test/bridge/jest.config.js`;
+  // A real page needs real timers, and a session that is signed in always has one running.
+  await runInApp({ env })`jest test/bridge/ --forceExit`;
 }
 
 async function testInBrowser(output: Output) {
