@@ -24,9 +24,9 @@ const heading = (name: string) => styleText('bold', `\n▶ ${name}`);
 async function runInTurn(steps: typeof chosen, { isLive }: { isLive: boolean }) {
   for (const [name, step] of steps) {
     const log = join(LOGS, `${name}.log`);
-    writeFileSync(log, '');
     const startedAt = Date.now();
     if (isLive) console.log(heading(name));
+    else writeFileSync(log, '');
     const error = await step(isLive ? 'inherit' : { file: log }).then(
       () => null,
       (error: Error) => error,

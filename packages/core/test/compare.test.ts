@@ -166,13 +166,13 @@ describe('comparing', () => {
     expect(isIdentical(comparison.state)).toBe(true);
   });
 
-  it('has at most eight reads in flight', async () => {
+  it('has at most ten reads in flight', async () => {
     const { compare, standIn } = await twoNamespaces(numbered(100), numbered(100));
 
     await compare();
 
     const times = standIn.requests('get-value').map(({ at }) => at);
-    expect(Math.max(...times.map((at) => times.filter((other) => other === at).length))).toBe(8);
+    expect(Math.max(...times.map((at) => times.filter((other) => other === at).length))).toBe(10);
   });
 });
 

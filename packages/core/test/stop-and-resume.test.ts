@@ -151,13 +151,13 @@ describe('delete by prefix', () => {
     expect(summaryOf(app.run)).toEqual({ status: 'done', done: 5000 });
   });
 
-  test('sends eight chunks at a time, and one at a time after a 429', async () => {
+  test('sends ten chunks at a time, and one at a time after a 429', async () => {
     const app = await signedInApp({ keys: numberedKeys(100_000) });
-    app.standIn.inject({ kind: 'throttle' }, { on: 'bulk-delete', skip: 16, times: 8 });
+    app.standIn.inject({ kind: 'throttle' }, { on: 'bulk-delete', skip: 20, times: 10 });
     await confirm(app, JOBS.delete(app), { choices: { reads: false } });
     const times = app.standIn.requests('bulk-delete').map(({ at }) => at);
     const waves = [...new Set(times)].map((at) => times.filter((other) => other === at).length);
-    expect(waves.slice(0, 5)).toEqual([8, 8, 8, 1, 1]);
+    expect(waves.slice(0, 5)).toEqual([10, 10, 10, 1, 1]);
     expect(app.store.names()).toEqual([]);
   });
 

@@ -3,7 +3,7 @@ import type { Api, RequestLimit } from '../cloudflare/api';
 import { isKind, isPassingFault, type KvError } from '../model/kv-error';
 import { waitFor } from '../time/clock';
 
-export const REQUESTS_AT_ONCE = 8;
+export const REQUESTS_AT_ONCE = 10;
 /**
  * After a 429 or a server error, each run of this many successes allows one more request at once.
  */

@@ -3,6 +3,7 @@ import type { Connection } from '../cloudflare/connection';
 import { listAccounts, listNamespaces, tokenStatus } from '../cloudflare/directory';
 import { isKind, KvError, recoverWith, refuse, toKvError } from '../model/kv-error';
 import { isCloudflareId, type Account } from '../model/namespace';
+import { inBackground } from '../time/promises';
 
 export type PastedToken = { token: string; accountId?: string };
 
@@ -17,6 +18,7 @@ type ValidToken = {
   accessToken: string;
   ownerId: string | null;
   typedAccountId: string | null;
+  accounts: Account[];
 };
 
 const MAY_BELONG_TO_ACCOUNT = /^(cfat_.+|(?!cfut_)[\w-]{40})$/;
@@ -76,8 +78,9 @@ export async function checkToken(
   const send: Send = (request) =>
     connection.send({ ...request, signal }, () => Promise.resolve(accessToken));
 
+  const listing = inBackground(visibleAccounts(send));
   const ownedByUser = await verifies(send, null);
-  const listed = await visibleAccounts(send);
+  const listed = await listing;
   const accountId = listed?.[0]?.id ?? typedAccountId;
   if (!accountId) {
     const recognised = ownedByUser || listed !== null;
@@ -99,5 +102,6 @@ export async function checkToken(
     accessToken,
     ownerId: ownedByUser ? null : accountId,
     typedAccountId: typed ? accountId : null,
+    accounts: listed ?? [],
   };
 }

@@ -81,10 +81,12 @@ export function addShortcut(
   memberships.set(account.id, membership);
 }
 
-async function accountsOf({ send, credential }: Login): Promise<Account[]> {
+async function accountsOf({ send, credential }: Login, justListed?: Account[]): Promise<Account[]> {
   const { typedAccountId } = credential();
-  if (!typedAccountId) return listAccounts(send);
-  const listed = await listAccounts(send).catch(recoverWith<Account[]>([], 'refused', 'rejected'));
+  if (!typedAccountId) return justListed ?? listAccounts(send);
+  const listed =
+    justListed ??
+    (await listAccounts(send).catch(recoverWith<Account[]>([], 'refused', 'rejected')));
   return listed.some(({ id }) => id === typedAccountId)
     ? listed
     : [...listed, unnamedAccount(typedAccountId)];
@@ -142,11 +144,11 @@ const forEachMembership = (identity: Identity, work: (membership: Membership) =>
 export async function loadIdentity(
   identity: Identity,
   onChange: () => void,
-  options: LoadOptions = {},
+  { justListed, ...options }: LoadOptions & { justListed?: Account[] } = {},
 ): Promise<void> {
   const login = sendingWith(identity.login, options);
   try {
-    const accounts = await accountsOf(login);
+    const accounts = await accountsOf(login, justListed);
     identity.error = null;
     identity.memberships = new Map(
       accounts.map((account) => {

@@ -94,8 +94,9 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
   }
 
   /** Loads a new identity, and throws if it is not to be kept. */
-  async function vet(identity: Identity, { replaces, mustReach, signal }: SignInOptions) {
-    await loadIdentity(identity, () => {}, { signal });
+  async function vet(identity: Identity, options: SignInOptions, justListed?: Account[]) {
+    const { replaces, mustReach, signal } = options;
+    await loadIdentity(identity, () => {}, { signal, justListed });
     throwIfCancelled(signal);
     // Without its accounts there is no telling which of the old sign-in's would go.
     if (identity.error && (replaces || mustReach)) throw identity.error;
@@ -104,10 +105,10 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
     }
   }
 
-  async function add(credential: Credential, options: SignInOptions): Promise<void> {
+  async function add(credential: Credential, options: SignInOptions, justListed?: Account[]) {
     const added = open(credential);
     try {
-      await vet(added, options);
+      await vet(added, options, justListed);
       await store.save(added.login.credential());
     } catch (error) {
       void added.login.revoke();
@@ -185,8 +186,12 @@ export function createSession({ connection, secrets, newId }: SessionOptions) {
     ): Promise<{ kind: 'signed-in' } | NeedsAccountId> {
       const checked = await checkToken(connection, given, given.signal);
       if (checked.kind !== 'valid') return checked;
-      const canWrite = !given.readOnly;
-      await add({ ...blankCredential('token'), ...checked, kind: 'token', canWrite }, given);
+      const { accounts, kind: _, ...token } = checked;
+      await add(
+        { ...blankCredential('token'), ...token, canWrite: !given.readOnly },
+        given,
+        accounts,
+      );
       return { kind: 'signed-in' };
     },
 

@@ -32,31 +32,39 @@ type Span = { prefix: string; last: string; size: number; reached?: string };
 const MAX_LISTINGS = 8;
 const NAMES_PER_LISTING = 4 * PAGE_SIZE;
 
-/** The first and last of the names bound them all, and share what they all share. */
-function spanOf(names: readonly string[]): Span {
-  let [first = ''] = names;
-  let last = first;
-  for (const name of names) {
-    if (compareKeys(name, first) < 0) first = name;
-    else if (compareKeys(name, last) > 0) last = name;
-  }
+/** The first and last of some names bound them all. */
+type Bounds = { first: string; last: string; size: number };
+
+function widen(bounds: Bounds | undefined, name: string): Bounds {
+  if (!bounds) return { first: name, last: name, size: 1 };
+  if (compareKeys(name, bounds.first) < 0) bounds.first = name;
+  else if (compareKeys(name, bounds.last) > 0) bounds.last = name;
+  bounds.size++;
+  return bounds;
+}
+
+/** The first and last names share what all those between them share. */
+function spanOf({ first, last, size }: Bounds): Span {
   let prefix = '';
   for (const character of first) {
     if (!last.startsWith(prefix + character)) break;
     prefix += character;
   }
-  return { prefix, last, size: names.length };
+  return { prefix, last, size };
 }
 
 /** One span, or where many names fork only a few ways, one for each way. */
-function spansOf(names: readonly string[]): Span[] {
-  const whole = spanOf(names);
-  const most = Math.min(MAX_LISTINGS, names.length / NAMES_PER_LISTING);
-  const forks = new Map<number, string[]>();
-  for (const name of names) {
+function spansOf(rowsByName: ReadonlyMap<string, number>): Span[] {
+  let all: Bounds | undefined;
+  for (const name of rowsByName.keys()) all = widen(all, name);
+  if (!all) return [];
+  const whole = spanOf(all);
+  const most = Math.min(MAX_LISTINGS, all.size / NAMES_PER_LISTING);
+  const forks = new Map<number, Bounds>();
+  for (const name of rowsByName.keys()) {
     const next = name.codePointAt(whole.prefix.length);
     if (next === undefined) return [whole];
-    if (!forks.get(next)?.push(name)) forks.set(next, [name]);
+    forks.set(next, widen(forks.get(next), name));
     if (forks.size > most) return [whole];
   }
   return [...forks.values()].map(spanOf);
@@ -92,7 +100,7 @@ export async function findExisting(
     }
   }
 
-  const spans = spansOf([...rowsByName.keys()]);
+  const spans = spansOf(rowsByName);
   await eachAtOnce([...spans], MAX_LISTINGS, listSpan);
   const cutShort = spans.filter(({ reached }) => reached !== undefined);
 
