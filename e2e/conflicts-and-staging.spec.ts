@@ -92,3 +92,35 @@ test('staged flags wait, are held back together, go in one request and are undon
     .poll(() => names.map((name) => storedText(namespace, name)))
     .toEqual(names.map(() => 'false'));
 });
+
+test('leaving the demo asks before it drops a staged change', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Try the demo').click();
+  await expect(button(page, 'Leave the demo')).toBeVisible();
+  await page.getByRole('switch').first().click();
+  await button(page, 'Stage').click();
+  await expect(page.getByText('1 change is staged')).toBeVisible();
+
+  await button(page, 'Leave the demo').click();
+  const question = page.getByRole('dialog', { name: 'Discard 1 staged change?' });
+  await button(question, 'Cancel').click();
+  await expect(page.getByText('1 change is staged')).toBeVisible();
+  await button(page, 'Leave the demo').click();
+  await button(question, 'Discard').click();
+  await expect(button(page, 'Try the demo')).toBeVisible();
+  await expect(page.getByText('1 change is staged')).toBeHidden();
+});
+
+test('a key shows its old value, and says why, while a write has no reply', async ({
+  page,
+  standIn,
+}) => {
+  await seedAndOpenKey(page, standIn, ['k', 'off']);
+  standIn.inject({ kind: 'drop' }, { on: 'write', times: Infinity });
+  await flag(page, 'k').click();
+  await button(page, /^Confirm/).click();
+  await expect.poll(() => standIn.requests('write')).not.toEqual([]);
+  await button(page, 'Back').click();
+  await expect(page.getByText('A change may still arrive')).toBeVisible();
+  await expect(flag(page, 'k')).not.toBeChecked();
+});

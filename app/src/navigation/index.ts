@@ -21,6 +21,7 @@ export type { Ranking, Routes, ScreenProps, SignInPurpose } from './routes';
 export {
   afterDiscardingDrafts,
   askToDiscard,
+  askToDiscardStaged,
   noteDraftsConfirmed,
   useDraftGuard,
   useResultGuard,

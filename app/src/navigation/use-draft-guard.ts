@@ -3,7 +3,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useCloseWarning } from '../platform/browser-habits';
-import { askToConfirm } from '../ui';
+import { countStaged } from '../state/staged';
+import { askToConfirm, formatQuantity } from '../ui';
 
 type Question = Parameters<typeof askToConfirm>[0];
 
@@ -33,6 +34,11 @@ export function noteDraftsConfirmed(): void {
 
 /** For a draft's own Discard button. */
 export const askToDiscard = () => [...guards].at(-1)?.ask() ?? askToConfirm(DISCARD_DRAFT);
+
+export function askToDiscardStaged(message: string): Promise<boolean> {
+  const title = `Discard ${formatQuantity(countStaged(), 'staged change')}?`;
+  return askToConfirm({ title, message, confirmLabel: 'Discard', destructive: true });
+}
 
 /** For what closes every screen without asking them. */
 export function afterDiscardingDrafts(leave: () => void): void {

@@ -83,10 +83,16 @@ function noteLiveNamespaces(): void {
   }
 }
 
+/** A check finds bindings hundreds of times, and each of its turns is waited for once. */
+const awaited = new WeakSet<Promise<void>>();
+
 subscribe(realSession.usage.state, () => {
   noteLiveNamespaces();
-  const checks = Object.values(realSession.usage.state.checks);
-  void Promise.all(checks.map((check) => check.rested())).then(noteLiveNamespaces);
+  for (const check of Object.values(realSession.usage.state.checks)) {
+    const turn = check.rested();
+    if (!awaited.has(turn)) void turn.then(noteLiveNamespaces);
+    awaited.add(turn);
+  }
 });
 
 export const lockedIdsIn = (accountId: string) =>

@@ -3,6 +3,7 @@
 import type { KeyPlan } from '@cloud-kv/core';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import { View } from 'react-native';
+import { askToDiscardStaged } from '../../navigation';
 import { useCloseWarning } from '../../platform/browser-habits';
 import { useReviews } from '../../state/open-reviews';
 import type { Review } from '../../state/review';
@@ -45,12 +46,8 @@ export function StageButton({ review, plan }: { review: Review; plan: KeyPlan })
 }
 
 export function DiscardStagedButton({ onDiscarded }: { onDiscarded: () => void }) {
-  const count = formatQuantity(useStaged().length, 'staged change');
-
   async function discard() {
-    const question = { title: `Discard ${count}?`, confirmLabel: 'Discard', destructive: true };
-    if (!(await askToConfirm({ ...question, message: 'They will not be sent to Cloudflare.' })))
-      return;
+    if (!(await askToDiscardStaged('They will not be sent to Cloudflare.'))) return;
     discardStaged();
     onDiscarded();
   }

@@ -3,6 +3,7 @@
 import type { Account, IdentityOverview } from '@cloud-kv/core';
 import {
   afterDiscardingDrafts,
+  askToDiscardStaged,
   closeScreen,
   findScreen,
   openSidebar,
@@ -11,7 +12,7 @@ import {
 } from '../../navigation';
 import { leaveDemo } from '../../state/session';
 import { countStaged } from '../../state/staged';
-import { askToConfirm, dismissToast, formatQuantity } from '../../ui';
+import { dismissToast } from '../../ui';
 
 /** Starts a sign-in of the same kind and access, which takes this one's place once it succeeds. */
 export function signInAgain(
@@ -30,14 +31,7 @@ export function leaveSignIn(purpose: SignInPurpose, routeKey: string): void {
 }
 
 export async function askToLeaveDemo(): Promise<void> {
-  const title = `Discard ${formatQuantity(countStaged(), 'staged change')}?`;
-  const question = {
-    title,
-    message: 'They end with the demo.',
-    confirmLabel: 'Discard',
-    destructive: true,
-  };
-  if (countStaged() > 0 && !(await askToConfirm(question))) return;
+  if (countStaged() > 0 && !(await askToDiscardStaged('They end with the demo.'))) return;
   afterDiscardingDrafts(() => {
     // Its Undo would otherwise stay on Welcome.
     dismissToast();
