@@ -1,13 +1,15 @@
 import { join } from 'node:path';
 import { execa } from 'execa';
+import { glob } from 'tinyglobby';
 import which from 'which';
 import { buildWeb } from './build-web';
 import { ensureBrowser } from './ensure-browser';
 import { findBrowser } from './find-browser';
-import { CACHE_DIR, SERVER_DIR } from './paths';
+import { CACHE_DIR, ROOT, SERVER_DIR } from './paths';
 import { run, runInApp } from './run';
 
 const BUNDLES = join(CACHE_DIR, 'bundles');
+const HERMES_FOLDERS: Record<string, string> = { darwin: 'osx-bin', win32: 'win64-bin' };
 const TYPESCRIPT_PROJECTS = ['.', 'app', 'packages/core', 'packages/stand-in'];
 
 /** The terminal, or a file for a step that runs beside others. */
@@ -23,7 +25,7 @@ export const STEPS = new Map<string, (output: Output) => Promise<unknown>>([
   ['unit', () => run`vitest run`],
   ['go', testServer],
   ['components', () => runInApp`jest ./src/`],
-  ['bundles', bundleForPhones],
+  ['bundles', testBundles],
   ['bridge', testBridge],
   ['browser', testInBrowser],
 ]);
@@ -46,10 +48,21 @@ const needBrowser = () => (installed ??= ensureBrowser());
 
 let bundled: Promise<unknown> | undefined;
 
-function bundleForPhones() {
-  // Hermes ships no compiler for Linux on Arm.
-  const options = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  return (bundled ??= runInApp`expo export --platform ios --platform android --output-dir ${BUNDLES} ${options}`);
+const bundleForPhones = () =>
+  (bundled ??= runInApp`expo export --platform ios --platform android --no-bytecode --no-minify --output-dir ${BUNDLES}`);
+
+/** Each phone's bundle must work in Node, and compile to Hermes's bytecode. */
+async function testBundles() {
+  await bundleForPhones();
+  for (const phone of ['ios', 'android']) {
+    const [bundle = ''] = await glob(`**/${phone}/*.js`, { cwd: BUNDLES, absolute: true });
+    await runInApp`tsx test/bundle/walk.ts ${bundle}`;
+    // Hermes ships no compiler for Linux on Arm.
+    if (process.platform === 'linux' && process.arch !== 'x64') continue;
+    const folder = HERMES_FOLDERS[process.platform] ?? 'linux64-bin';
+    const compiler = join(ROOT, 'node_modules/hermes-compiler/hermesc', folder, 'hermesc');
+    await run`${compiler} -emit-binary -w -O0 -out ${`${bundle}.hbc`} ${bundle}`;
+  }
 }
 
 /** The app under the phones' presets, with the editor's page from their bundles in a browser. */
