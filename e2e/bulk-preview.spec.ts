@@ -1,6 +1,7 @@
 import {
   bulkAction,
   button,
+  doubleTap,
   downloadAfter,
   expect,
   expectAccessible,
@@ -11,6 +12,8 @@ import {
   openTreeAsPro,
   pickImport,
   previewRow,
+  shownText,
+  shownValue,
   tally,
   test,
   treeRow,
@@ -192,12 +195,6 @@ test('a double tap neither stops what it confirms nor resumes what it stops', as
   page,
   standIn,
 }) => {
-  async function doubleTap(name) {
-    await button(page, name).click({ trial: true });
-    const box = await button(page, name).boundingBox();
-    await page.mouse.dblclick(box.x + box.width / 2, box.y + box.height / 2, { delay: 30 });
-    return box;
-  }
   const overlap = (a, b) =>
     Math.abs(2 * (a.x - b.x) + a.width - b.width) < a.width + b.width &&
     Math.abs(2 * (a.y - b.y) + a.height - b.height) < a.height + b.height;
@@ -206,10 +203,10 @@ test('a double tap neither stops what it confirms nor resumes what it stops', as
   await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
   await pickImport(page, fileOf(numberedKeys('k:', 3)));
   standIn.inject({ kind: 'stall' }, { on: 'bulk-put' });
-  const confirm = await doubleTap('Confirm: import 3 keys');
+  const confirm = await doubleTap(page, 'Confirm: import 3 keys');
   await expectHeading(page, 'Importing');
   await expect.poll(() => standIn.requests('write')).toHaveLength(1);
-  const stop = await doubleTap('Stop');
+  const stop = await doubleTap(page, 'Stop');
 
   // The upload has stalled, and Stop does not wait it out.
   await expectHeading(page, 'Stopped');
@@ -221,4 +218,42 @@ test('a double tap neither stops what it confirms nor resumes what it stops', as
     false,
   ]);
   expect(standIn.requests('write')).toHaveLength(1);
+});
+
+test('a run that outgrows Undo pauses, and goes on only when told to', async ({
+  page,
+  standIn,
+}) => {
+  const value = Buffer.alloc(17_000_000, 0xff);
+  const namespace = standIn.main.addNamespace('CONFIG', { keys: [['other', 'v']] });
+  for (const [name] of numberedKeys('big:', 7)) namespace.put(name, value);
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
+  await treeRow(page, 'big').click();
+  await bulkAction(page, 'Delete prefix');
+  await button(page, 'Confirm: delete 7 keys').click();
+  await expect(page.getByText('Go on without Undo?')).toBeVisible();
+  expect(namespace.names()).toContain('big:100006');
+
+  await button(page, 'Go on without Undo').click();
+  await expectHeading(page, 'Done');
+  expect(namespace.names()).toEqual(['other']);
+});
+
+test('a key that was overwritten unread says so while Cloudflare shows something else', async ({
+  page,
+  standIn,
+}) => {
+  standIn.main.addNamespace('CONFIG', { keys: [['motd', 'old']] });
+  await openTreeAsPro(page, standIn.tokens.readWrite, 'CONFIG');
+  standIn.inject({ kind: 'stall' }, { on: 'get-value' });
+  await pickImport(page, fileOf([['motd', 'new']]));
+  await button(page, 'Go on without reading').click();
+  standIn.switches.readLagMs = 60_000;
+  await button(page, 'Confirm: import 1 key').click();
+  await expectHeading(page, 'Done');
+  await button(page, 'Close').click();
+
+  await treeRow(page, 'motd').click();
+  await expect(shownText(page, 'Not what this app just left here')).toBeVisible();
+  await expect(shownValue(page, 'old')).toBeVisible();
 });

@@ -8,8 +8,10 @@ import {
   namespaceRow,
   openCheckout,
   openTreeAsPro,
+  previewRow,
   shownText,
   signIn,
+  tapInHaste,
   test,
   treeRow,
   giveLicence,
@@ -245,4 +247,34 @@ test('an instant namespace is compared only once its listing is agreed to', asyn
   instant.put(...numbered(1)[0]);
   await button(page, 'Refresh for $0.10').click();
   await expect(shownText(page, 'Identical')).toBeVisible();
+});
+
+test('a sync whose only key was fixed since the comparison offers a fresh review', async ({
+  page,
+  standIn,
+}) => {
+  standIn.main.addNamespace('STAGING', { keys: [['limit', '20']] });
+  const production = standIn.main.addNamespace('PRODUCTION', { keys: [['limit', '10']] });
+  await giveLicence(page);
+  await signIn(page, standIn.tokens.readWrite);
+  await compare(page, 'STAGING', 'PRODUCTION');
+  await expect(button(page, 'Sync 1 key to target')).toBeEnabled();
+  production.put('limit', 'hot fix');
+  await button(page, 'Sync 1 key to target').click();
+  await expect(shownText(page, 'Nothing to do')).toBeVisible();
+
+  await button(page, 'Review again').click();
+  await expect(previewRow(page, 'limit, Changed, hot fix → 20')).toBeVisible();
+  expect(standIn.requests('write')).toEqual([]);
+});
+
+test('keys that are unticked in haste are all left out of the sync', async ({ page, standIn }) => {
+  standIn.main.addNamespace('STAGING', { keys: numbered(3) });
+  standIn.main.addNamespace('PRODUCTION');
+  await signIn(page, standIn.tokens.readWrite);
+  await compare(page, 'STAGING', 'PRODUCTION');
+  const tick = (name) => page.getByRole('checkbox', { name, exact: true });
+  await expect(tick('item:2')).toBeChecked();
+  await tapInHaste(page, tick('item:0'), tick('item:1'));
+  await expect(button(page, 'Sync 1 key to target')).toBeEnabled();
 });

@@ -1,13 +1,17 @@
 import {
+  addToken,
   button,
   changedLines,
   confirm,
   expect,
   expectAccessible,
   field,
+  goTo,
   openTree,
   seedAndOpenKey,
+  signIn,
   storedText,
+  tapInHaste,
   test,
   treeRow,
 } from './support';
@@ -123,4 +127,46 @@ test('a key shows its old value, and says why, while a write has no reply', asyn
   await button(page, 'Back').click();
   await expect(page.getByText('A change may still arrive')).toBeVisible();
   await expect(flag(page, 'k')).not.toBeChecked();
+});
+
+test('staged changes in two accounts wait for the sign-in that has lapsed', async ({
+  page,
+  standIn,
+}) => {
+  const ours = standIn.main.addNamespace('OURS', { keys: [['checkout', 'false']] });
+  const theirs = standIn.second.addNamespace('THEIRS', { keys: [['payments', 'false']] });
+  const theirToken = standIn.addToken([[standIn.second, 'write']]);
+  await signIn(page, standIn.tokens.readWrite);
+  await addToken(page, theirToken);
+  for (const name of ['checkout', 'payments']) {
+    await goTo(page, name);
+    await flag(page, name).click();
+    await button(page, 'Stage').click();
+    await button(page, 'Back').click();
+  }
+  await button(page, 'Review all').click();
+  await expect(button(page, 'Confirm: apply 2 changes')).toBeEnabled();
+
+  standIn.credentials.get(theirToken).status = 'revoked';
+  await button(page, 'Confirm: apply 2 changes').click();
+  await button(page, 'Sign in again').click();
+  expect(standIn.requests('write')).toEqual([]);
+  await field(page, 'API token').fill(standIn.addToken([[standIn.second, 'write']]));
+  await button(page, 'Connect').click();
+  await button(page, 'Try again').click();
+  await expect(page.getByText('Changed 2 keys')).toBeVisible();
+  expect([storedText(ours, 'checkout'), storedText(theirs, 'payments')]).toEqual(['true', 'true']);
+});
+
+test('sides that are picked in haste are all kept', async ({ page, standIn }) => {
+  const namespace = await seedAndOpenKey(page, standIn, ['k', 'a=0\n\nb=0']);
+  await button(page, 'Edit').click();
+  await field(page, 'Value').fill('a=mine\n\nb=mine');
+  namespace.put('k', 'a=theirs\n\nb=theirs');
+  await button(page, 'Review').click();
+  await button(page, 'Apply to the new value').click();
+  const side = (name) => page.getByRole('radio', { name });
+  await tapInHaste(page, side('Yours: a=mine'), side('Theirs: b=theirs'));
+  await confirm(page);
+  expect(storedText(namespace, 'k')).toBe('a=mine\n\nb=theirs');
 });

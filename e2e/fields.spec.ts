@@ -10,6 +10,7 @@ import {
   seedAndOpenKey,
   shownText,
   storedText,
+  tapInHaste,
   test,
   treeRow,
 } from './support';
@@ -208,4 +209,13 @@ test.describe('an edit that is not saved', () => {
     await button(page, 'Keep editing').click();
     await expect(button(page, 'Review 1 edit')).toBeVisible();
   });
+});
+
+test('a flip in haste does not take back the one before it', async ({ page, standIn }) => {
+  await openAsTree(page, standIn, ['flags', '{"a":true,"b":true,"c":true}']);
+  await button(page, 'a: true').click();
+  await button(page, 'Add false to draft').click();
+  await expect(flag(page, 'a')).not.toBeChecked();
+  await tapInHaste(page, flag(page, 'b'), flag(page, 'c'));
+  await expect(flag(page, 'b')).not.toBeChecked();
 });

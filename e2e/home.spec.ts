@@ -197,3 +197,11 @@ test('Go to waits for the namespaces, and names an account that it could not loo
   await expect(shownText(page, `Not looked in: ${standIn.second.name}`)).toBeVisible();
   await expectAccessible(page);
 });
+
+test('a pinned flag that its namespace cannot address has no switch', async ({ page, standIn }) => {
+  standIn.main.addNamespace('OLD', { keys: [['a b', 'true']], supportsUrlEncoding: false });
+  await signInToStay(page, standIn.tokens.readWrite);
+  await pinKey(page, 'a b');
+  await expect(button(page, 'Pinned: a b, true')).toBeVisible();
+  await expect(flag(page, 'a b')).toHaveCount(0);
+});

@@ -123,6 +123,10 @@ test('a branch is restored from its CSV export, which an incomplete one cannot d
   await turnOption(page, MIRROR);
   await expect(previewRow(page, 'a:3, Delete, extra')).toBeVisible();
   await expectAccessible(page);
+  await turnOption(page, MIRROR);
+  await expect(button(page, 'Confirm: import 1 key')).toBeEnabled();
+  await expect(previewRow(page, 'a:3')).toBeHidden();
+  await turnOption(page, MIRROR);
   await button(page, 'Confirm: import 1 key, delete 1').click();
   await expectHeading(page, 'Done');
   expect(namespace.snapshot()).toEqual(before);

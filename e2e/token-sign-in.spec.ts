@@ -166,12 +166,13 @@ test('a throttled sign-in counts down, and backing out of it signs nobody in', a
   await page.goto('/');
   await pasteToken(page, standIn.tokens.readWrite);
   await expect(page.getByRole('timer')).toContainText('Throttled – continuing in');
+  await expect.poll(() => standIn.requests()).toHaveLength(2);
   await button(page, 'Back').click();
   await expect(page.getByRole('timer')).toBeHidden();
   await page.clock.fastForward('06:00');
   await button(page, 'Paste API token').click();
   await expect(tokenField(page)).toBeEmpty();
-  expect(standIn.requests()).toHaveLength(1);
+  expect(standIn.requests()).toHaveLength(2);
 });
 
 test('the write probe is disclosed, and connecting read-only skips it', async ({

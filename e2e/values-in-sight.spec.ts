@@ -2,6 +2,7 @@ import {
   button,
   changedLines,
   confirm,
+  doubleTap,
   expect,
   expectAccessible,
   numberedKeys,
@@ -153,4 +154,18 @@ test("Watch lists a colleague's changes, and ends with its screen", async ({ pag
   await button(page, 'Refresh keys').click();
   await expect.poll(() => standIn.requests('list-keys')).toHaveLength(1);
   expect(standIn.requests('get-value')).toEqual([]);
+});
+
+test('a double tap stops a watch, and leaves its changes in sight', async ({ page, standIn }) => {
+  const namespace = await seedAndOpenKey(page, standIn, ['kill', 'off']);
+  await expect(flag(page, 'kill')).toBeVisible();
+  await button(page, 'Key actions').click();
+  await doubleTap(page, 'Watch');
+  namespace.put('kill', 'on');
+  const change = page.getByRole('group', { name: /, off → on$/ });
+  await expect(change).toBeVisible();
+
+  await doubleTap(page, 'Stop watching');
+  await button(page, 'Watch again').click({ trial: true });
+  await expect(change).toBeVisible();
 });

@@ -17,12 +17,14 @@ export {
   button,
   changedLines,
   confirm,
+  doubleTap,
   field,
   reviewAndConfirm,
   seedAndOpenKey,
   shownText,
   shownValue,
   storedText,
+  tapInHaste,
 } from './key-detail';
 export { tour } from './tour';
 export {

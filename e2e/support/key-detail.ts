@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { StandIn } from '@cloud-kv/stand-in';
 import { openTree } from './key-tree';
 
@@ -27,6 +27,26 @@ export function button(page: Page, name: string | RegExp) {
   const isConfirm = typeof name === 'string' && /^Confirm: [\w ,]+$/.test(name);
   const wanted = isConfirm ? new RegExp(`^${name}( in .+)?$`) : name;
   return page.getByRole('button', { name: wanted, exact: true });
+}
+
+/** Taps twice where a button is, whatever takes its place after the first tap. */
+export async function doubleTap(page: Page, name: string) {
+  await button(page, name).click({ trial: true });
+  const box = (await button(page, name).boundingBox())!;
+  await page.mouse.dblclick(box.x + box.width / 2, box.y + box.height / 2, { delay: 30 });
+  return box;
+}
+
+/** Taps each in turn, with no time in between for a render in slices. */
+export async function tapInHaste(page: Page, ...controls: Locator[]) {
+  const elements = await Promise.all(controls.map((control) => control.elementHandle()));
+  await page.evaluate(async (all) => {
+    for (const element of all) {
+      (element as HTMLElement).click();
+      // What is drawn at once is drawn within a few microtasks.
+      for (let turn = 0; turn < 20; turn++) await Promise.resolve();
+    }
+  }, elements);
 }
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });

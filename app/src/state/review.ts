@@ -98,6 +98,8 @@ export type Stage =
 
 export type ReviewState = {
   stage: Stage;
+  /** How often the user has put another plan in place of the one in review. */
+  revisions: number;
   /** The latest run. It stays alive through a fresh plan, since a lost write may yet show. */
   latest: Work | null;
   /** `awaited` was left with its outcome open. `aside` was left with work that Activity leads to. */
@@ -146,6 +148,7 @@ export function createReview(
   };
   const state = proxy<ReviewState>({
     stage: ref(startPlanning()),
+    revisions: 0,
     latest: null,
     presence: 'shown',
     heldBack: ref([]),
@@ -278,9 +281,10 @@ export function createReview(
     enter({ name: 'backing-up', work, reviewed, goOn });
   }
 
-  async function confirm(given: Pick<RunOptions, 'reader' | 'typed'>): Promise<void> {
+  async function confirm(shown: Plan, given: Pick<RunOptions, 'reader' | 'typed'>): Promise<void> {
     const { stage } = state;
-    if (stage.name !== 'reviewing') return;
+    // A fresh plan may have been made that the screen has yet to draw.
+    if (stage.name !== 'reviewing' || stage.plan !== shown) return;
     // The review may have been left while the system's prompt was up.
     if (!(await isCleared(stage.plan)) || hasEnded) return;
     const { preview } = stage;
@@ -316,7 +320,7 @@ export function createReview(
     options,
     state,
     handOver,
-    confirm: (given: Parameters<typeof confirm>[0]) => void attempt(() => confirm(given)),
+    confirm: (...given: Parameters<typeof confirm>) => void attempt(() => confirm(...given)),
     choose: (changed: Partial<ReviewState['choices']>) =>
       void Object.assign(state.choices, changed),
 
@@ -325,6 +329,7 @@ export function createReview(
       const { stage } = state;
       if (stage.name !== 'reviewing' || state.busy) return;
       stage.preview?.close();
+      state.revisions++;
       enter(startPlanning(makePlan, hasSameRows ? stage.preview?.soFar() : undefined));
     },
 
@@ -335,6 +340,7 @@ export function createReview(
         const plan = change(kv);
         // Should it be held back, the user's picks are not asked for again.
         if (plan.conflict) planner = (through) => planAfresh(through, plan);
+        state.revisions++;
         enter({ name: 'reviewing', plan, preview: null });
       }),
 

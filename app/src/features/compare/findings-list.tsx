@@ -42,14 +42,15 @@ type Props = {
   header: ReactElement;
   /** `null` where the target cannot be written to. */
   ticks: SyncTicks | null;
-  onTicks: (ticks: SyncTicks) => void;
+  onTicks: (change: (last: SyncTicks) => SyncTicks) => void;
   onOpen: (finding: Finding) => void;
 };
 
 export function FindingsList({ comparison, header, ticks, onTicks, onOpen }: Props) {
   const { counts } = useComparisonState(comparison);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const show = (verdict: Verdict, count: number) => setShown({ ...shown, [verdict]: count });
+  const show = (verdict: Verdict, count: number) =>
+    setShown((last) => ({ ...last, [verdict]: count }));
 
   function groupTick(group: Verdict) {
     if (!ticks || !counts || !isSyncGroup(group)) return undefined;
@@ -58,7 +59,8 @@ export function FindingsList({ comparison, header, ticks, onTicks, onOpen }: Pro
     return {
       label: group === 'onlyInTarget' ? deleteAll : VERDICTS[group].title,
       checked: ticked === all || (ticked > 0 && ('mixed' as const)),
-      onChange: (checked: boolean) => onTicks(tickGroup(ticks, comparison, group, checked)),
+      onChange: (checked: boolean) =>
+        onTicks((last) => tickGroup(last, comparison, group, checked)),
     };
   }
 
@@ -67,7 +69,7 @@ export function FindingsList({ comparison, header, ticks, onTicks, onOpen }: Pro
     return {
       label: visibleText(name),
       checked: isTicked(ticks, comparison, name),
-      onChange: (checked: boolean) => onTicks(tickKey(ticks, group, name, checked)),
+      onChange: (checked: boolean) => onTicks((last) => tickKey(last, group, name, checked)),
     };
   }
 

@@ -35,7 +35,6 @@ function RecentRow({ namespace, place }: SavedPlace) {
     <PlaceRow
       {...{ namespace, place }}
       kind="Recent"
-
       action={
         <IconButton
           label={`Pin ${visibleText(placeName(namespace, place))}`}

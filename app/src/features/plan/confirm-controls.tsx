@@ -67,7 +67,7 @@ export function ConfirmControls(props: Props) {
     variant: isRisky || isLive ? ('danger' as const) : ('primary' as const),
     busy: busy || isSending,
     disabled: !mayConfirm || !!problem,
-    onPress: () => review.confirm({ reader, typed }),
+    onPress: () => review.confirm(plan, { reader, typed }),
   }));
   const cancel = <Button label="Cancel" variant="plain" onPress={onCancel} />;
 

@@ -1,6 +1,7 @@
 import { isAtWork } from '@cloud-kv/core';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { useDeferredValue, useEffect } from 'react';
+import { useSnapshot } from 'valtio';
 import { closeScreen, useResultGuard, type ScreenProps } from '../../navigation';
 import { showReview, useReviews } from '../../state/open-reviews';
 import { useReviewState, type Review } from '../../state/review';
@@ -42,12 +43,14 @@ export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>) {
 
 function CurrentStage(props: { review: Review; onClose: () => void }) {
   const { stage } = useReviewState(props.review);
+  // The user's own revision is drawn at once, since their next tap builds on it.
+  const { revisions } = useSnapshot(props.review.state);
   const isFrameOnly = useDeferredValue(false, true);
   if (isFrameOnly) return <Screen title="Plan Review" />;
   if (stage.name === 'planning') return <Planning {...props} job={stage.job} />;
   if (stage.name === 'reviewing') {
     const { plan, preview } = stage;
-    if (preview) return <BulkPreview {...props} preview={preview} />;
+    if (preview) return <BulkPreview {...props} key={revisions} preview={preview} />;
     return <SingleReview {...props} plan={plan} run={null} />;
   }
   const { run } = stage.work;

@@ -8,6 +8,7 @@ import {
   type PreviewTally,
   type Reader,
 } from '@cloud-kv/core';
+import { useSnapshot } from 'valtio';
 import { useTrackedJob } from '../../state/jobs';
 import { useReviewState } from '../../state/review';
 import { currentApi } from '../../state/session';
@@ -158,6 +159,8 @@ function offersFor({ plan, state }: Preview, tally: PreviewTally, exactUndo: boo
 function Confirmation({ review, preview, onClose }: Props) {
   const { plan } = preview;
   const { tally } = usePreviewState(preview);
+  // Confirm must count what it will do, so a recount reaches it at once.
+  const { counting } = useSnapshot(preview.state, { sync: true });
   const { exactUndo } = useReviewState(review).choices;
   if (!tally) return <Button label="Cancel" onPress={onClose} />;
 
@@ -190,7 +193,7 @@ function Confirmation({ review, preview, onClose }: Props) {
         tally.groups.delete.chosen + tally.drops.size > 0 ||
         warnings.some(({ level }) => level === 'danger')
       }
-      isReady={preview.isReady() && tally.keys > 0 && !tally.problem}
+      isReady={!counting && preview.isReady() && tally.keys > 0 && !tally.problem}
       onCancel={onClose}
     />
   );

@@ -76,13 +76,7 @@ export function RunProgressView({ review, work, isBackup, onClose }: RunProps) {
       footer={
         <ReviewFooter>
           <Inline>
-            <Button
-              label="Stop"
-
-              variant="destructive"
-              busy={stopping}
-              onPress={run.stop}
-            />
+            <Button label="Stop" variant="destructive" busy={stopping} onPress={run.stop} />
             <Button label="Browse meanwhile" grow onPress={onClose} />
           </Inline>
         </ReviewFooter>

@@ -85,7 +85,7 @@ export function SummaryNotes({ review, work, isBackup }: RunProps) {
           {formatQuantity(plan.invalid.length, 'invalid row')}.
         </Notice>
       )}
-      {stage.name === 'running' && stage.wasBackedUp && (
+      {!isBackup && stage.name === 'running' && stage.wasBackedUp && (
         <Notice tone="success">The keys at risk were backed up first.</Notice>
       )}
       {counts.done > 0 && (carriesValues || mayHaveLostMarks) && (

@@ -6,7 +6,15 @@ import {
   type Row,
   type TreeNode,
 } from '@cloud-kv/core';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View as Box } from 'react-native';
 import { ImageView } from '../../platform/image-view';
 import { useSnapshotInSlices } from '../../state/use-snapshot-in-slices';
@@ -100,10 +108,13 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
     [view, value],
   );
 
+  // Rows are drawn late, and an earlier one may point into a value that has since been replaced.
+  const latestRows = useRef(makeRows);
+  useLayoutEffect(() => void (latestRows.current = makeRows));
+  const ifCurrent = (act: () => void) => !areEarlier && latestRows.current === makeRows && act();
+
   function treeRow(node: TreeNode) {
     const { draft, canWrite, offline } = editing;
-    // An earlier row may point into a value that has since been replaced.
-    const ifCurrent = (act: () => void) => areEarlier || act();
     return (
       <TreeRow
         node={node}

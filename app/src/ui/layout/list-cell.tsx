@@ -12,7 +12,10 @@ export function Cell({ index, onLayout, ...props }: ViewProps & { index: number 
   );
 }
 
-/** A change to a row is drawn in slices. A cell that is given another row draws it at once. */
+/**
+ * A change to a row is drawn in slices. A cell that is given another row draws it at once. Until
+ * then the row keeps its old handlers, so none may build the next state from the one it was drawn with.
+ */
 export function LateRow({ id, children }: { id: unknown; children: ReactNode }) {
   const list = useFlashListContext()!;
   const latest = useMemo(() => ({ id, children }), [id, children]);
