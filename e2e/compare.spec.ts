@@ -140,6 +140,7 @@ test('many keys wait for a choice of reader, can be stopped, and read fast are n
   const held = standIn.hold({ on: 'bulk-get', skip: 10 });
   await button(page, 'Compare fast').click();
   await held.reached;
+  await expect(button(page, 'Stop')).toBeVisible();
   await button(page, 'Back').last().click();
   await button(page, 'Keep comparing').click();
   await button(page, 'Stop').click();
@@ -214,7 +215,9 @@ test('two of seven differences are synced, as their diff showed them', async ({
   await button(page, 'b, Differs in value').click();
   await expect(page.getByRole('dialog')).toContainText('newer');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  for (const name of ['Different', 'b', 'f']) await tick(name).click();
+  await tick('Different').click();
+  await expect(tick('b')).not.toBeChecked();
+  for (const name of ['b', 'f']) await tick(name).click();
   await expect(tick('Different')).toHaveAttribute('aria-checked', 'mixed');
   await button(page, 'Sync 2 keys to target').click();
   await button(page, /^Confirm/).click();
@@ -231,7 +234,7 @@ test('an instant namespace is compared only once its listing is agreed to', asyn
   page,
   standIn,
 }) => {
-  standIn.main.addNamespace('STAGING', { keys: numbered(1) });
+  const staging = standIn.main.addNamespace('STAGING', { keys: numbered(1) });
   const instant = standIn.main.addNamespace('FLAGS', { mode: 'instant' });
   const lists = () =>
     standIn.requests('list-keys').filter(({ target }) => target.includes(instant.id));
@@ -240,11 +243,13 @@ test('an instant namespace is compared only once its listing is agreed to', asyn
   await expect(button(page, 'List keys for $0.10')).toBeVisible();
   expect(lists()).toEqual([]);
   await button(page, 'List keys for $0.10').click();
-  await button(page, 'Compare again').click();
   await expect(shownText(page, '1 key differs')).toBeVisible();
+  staging.put(...numbered(2)[1]);
+  await button(page, 'Compare again').click();
+  await expect(shownText(page, '2 keys differ')).toBeVisible();
   expect(lists()).toHaveLength(1);
 
-  instant.put(...numbered(1)[0]);
+  for (const key of numbered(2)) instant.put(...key);
   await button(page, 'Refresh for $0.10').click();
   await expect(shownText(page, 'Identical')).toBeVisible();
 });

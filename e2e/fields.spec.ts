@@ -205,6 +205,7 @@ test.describe('an edit that is not saved', () => {
     await button(page, 'Keep editing').click();
 
     await page.setViewportSize({ width: 390, height: 844 });
+    await expect(page.getByRole('navigation', { name: 'Keys' })).toBeHidden();
     await button(page, 'Back').click();
     await button(page, 'Keep editing').click();
     await expect(button(page, 'Review 1 edit')).toBeVisible();

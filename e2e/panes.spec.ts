@@ -6,6 +6,13 @@ const desktop = { width: 1280, height: 800 };
 
 const valueField = (page) => field(page, 'Value');
 
+/** A tap that came before the panes had moved would land on the old layout. */
+async function resize(page, size) {
+  await page.setViewportSize(size);
+  const pane = page.getByRole('navigation', { name: /^(Keys|Accounts and namespaces)$/ }).first();
+  await expect(pane).toBeVisible({ visible: size !== phone });
+}
+
 async function openProfile(page) {
   await treeRow(page, 'CONFIG').click();
   await treeRow(page, 'user').click();
@@ -50,12 +57,12 @@ test('the window’s width decides the panes, and the selection survives each ch
 test('keys opened from the pane replace each other, so Back still goes up the tree', async ({
   page,
 }) => {
-  await page.setViewportSize(tablet);
+  await resize(page, tablet);
   await openProfile(page);
   await treeRow(page, 'user:42:prefs').click();
   await expect(shownValue(page, 'dark')).toBeVisible();
 
-  await page.setViewportSize(phone);
+  await resize(page, phone);
   for (const expected of ['user:42:profile', '42', 'user', 'CONFIG']) {
     await button(page, 'Back').click();
     await expect(treeRow(page, expected).last()).toBeVisible();
@@ -76,7 +83,7 @@ test('a draft survives rotation and resizing', async ({ page }) => {
 });
 
 test('every way out of a draft asks first', async ({ page }) => {
-  await page.setViewportSize(desktop);
+  await resize(page, desktop);
   await openProfile(page);
   await button(page, 'Edit').click();
   await valueField(page).fill('Grace');
@@ -113,7 +120,7 @@ test('screens have no address, so no key name reaches the browser’s history', 
 test('a crash in one screen leaves the rest usable', async ({ page, standIn }) => {
   const expiration = Math.floor(Date.now() / 1000) + 3600;
   standIn.main.findNamespace('SESSIONS').put('expiring', 'soon', { expiration });
-  await page.setViewportSize(desktop);
+  await resize(page, desktop);
   await treeRow(page, 'SESSIONS').click();
   // Key Detail is the only screen here that formats a date.
   await page.evaluate(() => {
@@ -127,7 +134,7 @@ test('a crash in one screen leaves the rest usable', async ({ page, standIn }) =
 });
 
 test('a hit of the Sidebar’s search opens beside its own namespace’s tree', async ({ page }) => {
-  await page.setViewportSize(desktop);
+  await resize(page, desktop);
   const tree = page.getByRole('navigation', { name: 'Keys' });
   await treeRow(page, 'SESSIONS').click();
   await button(page, 'Search all namespaces').click();

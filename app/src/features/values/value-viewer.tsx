@@ -174,7 +174,9 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
 
   return (
     <Box
-      style={styles.fill}
+      // A row that would ignore a tap must not seem to take it.
+      style={[styles.fill, areEarlier && holdsNodes && styles.untouchable]}
+      collapsable={false}
       onLayout={(event) => setBytesPerRow(event.nativeEvent.layout.width >= WIDE_HEX ? 16 : 8)}
     >
       <List
@@ -236,6 +238,7 @@ export function ValueViewer({ name, value, header, tree, editing }: Props) {
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   fill: { flex: 1 },
   header: { paddingBottom: space.md },
   spread: { justifyContent: 'space-between' },
