@@ -92,7 +92,9 @@ test('1,000 namespaces are all listed, drawn a screenful at a time, and filtered
   await namespaceRow(page, 'CONFIG').hover();
   await page.mouse.wheel(0, 20_000);
   await expect(namespaceRow(page, 'CONFIG')).not.toBeInViewport();
-  await filter.fill('tenant-19');
+  // The first letter scrolls the list back to its top, which must leave the field its focus.
+  await filter.pressSequentially('tenant-19', { delay: 100 });
+  await expect(filter).toHaveValue('tenant-19');
   await expect(namespaceRow(page, 'tenant-1900')).toBeInViewport();
 
   await filter.clear();

@@ -85,8 +85,8 @@ export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope)
   const onTap = isOne ? namespaces : free;
 
   const track = useCallback(
-    async (work: Promise<LoadFailure[]>) => {
-      const started = { subject, busy: true, failures: [] };
+    async (work: Promise<LoadFailure[]>, { busy = true } = {}) => {
+      const started = { subject, busy, failures: [] };
       setLast(started);
       const failures = await work;
       const ended = { subject, busy: false, failures };
@@ -101,7 +101,8 @@ export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope)
       const listsAgain = isOne && !loadingAll && isListingOld(namespace, scope);
       return listingOf(namespace)[listsAgain ? 'refresh' : 'open'](scope);
     });
-    void track(opening);
+    // With nothing to list, a moment of being busy would only take a button from under a finger.
+    void track(opening, { busy: free.length > 0 });
   }
   const openLater = useEffectEvent(open);
   useOnAccessBack(namespaces[0]?.account.id ?? '', () => attempt?.failures.length && open());

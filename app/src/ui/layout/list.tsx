@@ -15,7 +15,7 @@ import {
   type Ref,
   type RefObject,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Cell, LateRow } from './list-cell';
 
 export type ListHandle = { scrollToRow(index: number): void };
@@ -86,6 +86,8 @@ export function List<Item>({ onRefresh, subject, ref, ...given }: Props<Item>) {
       onRefresh={onRefresh && (() => void refresh())}
       {...props}
       {...drawing}
+      // The browser build takes any scroll for a drag, also the one that typing a filter causes.
+      {...(Platform.OS === 'web' && { keyboardDismissMode: 'none' })}
       // This is not the end yet. The room for the rows to come keeps the list where it is scrolled to.
       {...(isPartial && {
         onEndReached: null,
