@@ -327,6 +327,31 @@ describe('a write', () => {
     expect(warnings).toMatchObject([{ message: expect.stringContaining('just deleted') }]);
   });
 
+  test('over a key that was just deleted unread is not held back by that delete after a lost reply', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: LAG });
+    const deleting = planDeleteKeys(app.api, { namespace: app.namespace, scope: EVERYTHING });
+    await confirm(app, deleting, { choices: { reads: false } });
+    const edit = await reviewEdit(app, 'k', { text: 'mine' });
+    loseReply(app, true);
+    expect(summaryOf(await confirm(app, edit))).toEqual({ status: 'done', done: 1 });
+  });
+
+  test('of a value is not called the same on the word of a pending write', async () => {
+    const app = await signedInApp({ keys: [['k', 'old']], switches: { readLagMs: 60_000 } });
+    const { api, namespace } = app;
+    await confirm(app, reviewEdit(app, 'k', { text: 'mine' }));
+    app.store.put('k', 'old');
+    const edit = { kind: 'replace', find: 'old', replaceWith: 'new' };
+    const preview = await review(
+      app,
+      planRewrite(api, { namespace, scope: EVERYTHING, part: 'value', edit }),
+    );
+    expect(preview.row(0)).toMatchObject({
+      group: 'skipped',
+      operation: { skip: expect.stringContaining('does not show') },
+    });
+  });
+
   test('of metadata is not skipped as the same on the word of a pending write', async () => {
     const app = await signedInApp({ switches: { listLagMs: 60_000 } });
     const { api, namespace } = app;
@@ -511,6 +536,19 @@ describe('on a server that sends no expiration header', () => {
     expect(await basisOf(app, 'k')).toMatchObject({ value: 'new', metadata: '1' });
   });
 
+  test('a value that the app’s write has raced is not given that write’s expiration', async () => {
+    const app = await signedInApp({ keys: [LASTING], switches: without({ readLagMs: 60_000 }) });
+    await openTree(app);
+    writeLate(app, 'k', 'theirs', { expiration: IN_2030 });
+    await app.clock.advance(30_000);
+    const run = await confirm(app, reviewEdit(app, 'k', { text: 'mine' }));
+    await app.clock.advance(40_000);
+    const undoing = () => app.settle(planUndo(app.api, run.changes()));
+    await expect(undoing()).rejects.toMatchObject({ kind: 'changing' });
+    await app.clock.advance(30_000);
+    expect((await undoing()).operation(0).expects).toMatchObject({ value: 'mine' });
+  });
+
   test('Reload of a key keeps the expiration that a newer listing gives', async () => {
     const app = await signedInApp({ keys: [['k', 'v']], switches: without({}) });
     const key = await openKey(app, 'k');
@@ -584,6 +622,29 @@ describe('a screen', () => {
     api.store.listing(namespace).catchUp(api.serverNow());
     await clock.advance(1000);
     expect(listed('key:00001')).not.toEqual({ name: 'key:00001', ...expiry, metadata: null });
+  });
+
+  test('keeps a listed expiration while checks that give none wait for the app’s write', async () => {
+    const app = await signedInApp();
+    const { api, namespace, store, clock } = app;
+    const rows = ['a', 'b'].map((key) => ({ key, value: 'v', expiration_ttl: 3600 }));
+    loseReply(app, false);
+    await confirm(app, planImport(api, { namespace, file: fileOf(rows) }));
+    for (const { key } of rows) store.put(key, 'v');
+    const listed = await openTree(app);
+    await clock.advance(70_000);
+    expect(listed('a').expiration).toBe(null);
+  });
+
+  test('marks an expiration that a lost write may have taken away', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: { readLagMs: 60_000 } });
+    const listed = await openTree(app);
+    const run = await confirm(app, reviewEdit(app, 'k', { expiry: { expiration: IN_2030 } }));
+    const undo = await app.settle(planUndo(app.api, run.changes()));
+    loseReply(app, true, { times: 99 });
+    start(app, undo);
+    await app.clock.advance(10_000);
+    expect(listed('k')).toMatchObject({ expiration: IN_2030, pending: 'written' });
   });
 
   test('lists a new key of the app’s although the reply to its next edit is lost', async () => {

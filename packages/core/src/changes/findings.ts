@@ -46,6 +46,9 @@ export const MAX_ROWS_WITH_A_LINE = 20_000;
 /** When the keys of a plan that `wasCompared` were seen. */
 const LAST_SEEN: Partial<Record<PlanKind, string>> = { undo: 'the run', sync: 'the comparison' };
 
+const SAME_AS_PENDING =
+  'Nothing to change in this app’s last write, which Cloudflare does not show yet';
+
 type RowToRead = { row: number; operation: Operation; fromFile?: KeyWrite };
 type Found = { finding: Finding; change?: KeyChange };
 
@@ -105,7 +108,8 @@ function judge(
   const skip =
     rewriteSkip(operation, found) ??
     (fromFile && after?.metadata && metadataSizeProblem(after.metadata));
-  if (skip) return { finding: { verdict: 'skipped', reason: skip }, change };
+  const reason = skip === SAME && isPending ? SAME_AS_PENDING : skip;
+  if (reason) return { finding: { verdict: 'skipped', reason }, change };
 
   const line = valueLine(found, after);
   const isSame = action !== 'export' && holdsAlready(found, after);

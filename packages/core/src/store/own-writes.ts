@@ -64,13 +64,15 @@ export function entryAfter(
 ): KeyEntry | null {
   const { pending, assumesExpiration } = answer;
   const record = bestKnown(answer) ?? (pending?.why === 'unsure' ? pending.written : null);
-  const isOtherValue = !matches(
-    record,
-    answer.record && { ...answer.record, expiration: undefined },
-  );
-  if (pending && (pending.why !== 'unconfirmed' || isOtherValue)) {
-    // A name that Cloudflare still lists and answers for may have been put back, so it stays.
-    const entry = record ?? listed;
+  const answered =
+    answer.record && assumesExpiration
+      ? { ...answer.record, expiration: undefined }
+      : answer.record;
+  if (pending && (pending.why !== 'unconfirmed' || !matches(record, answered))) {
+    // A listed name may have been put back, and a listed expiration may be someone else's change.
+    const staysAsListed =
+      !record || (assumesExpiration && listed && matchesMetadata(record, listed));
+    const entry = staysAsListed ? listed : record;
     return entry && { ...toEntry(entry), pending: pending.written ? 'written' : 'deleted' };
   }
   if (!record || !assumesExpiration) return record && toEntry(record);

@@ -179,7 +179,7 @@ export function createPendingWrites(clock: Clock, serverNow: () => number) {
       const get = (name: string) => {
         const latest = historyIn(logs, name).at(-1);
         return latest && at < latest.batch.until
-          ? { ...latest.write, lost: latest.batch.lost }
+          ? { ...latest.write, lost: latest.batch.lost, hasShown: shown.has(latest.write) }
           : undefined;
       };
       return {

@@ -106,13 +106,21 @@ export function createConcluder(kv: Kv, namespace: Namespace, { purpose, askedAt
     };
   }
 
+  /** A listing can show the app's write while reads still give a value that the write raced. */
+  function mayHaveOwnExpiration({ record, expirationFrom }: Joined): boolean {
+    const own = expirationFrom === 'listing' ? ownWrites.get(record.name) : undefined;
+    if (!own?.after || own.hasShown) return false;
+    return matches(entryPart(own.after), record) && !matchesValue(own.after, record);
+  }
+
   /** Parts that may be of different versions can be shown, but no write or file may use them. */
   function ifWhole(parts: Parts, joined: Joined): Conclusion {
     const { record, fit } = joined;
     const exactly = !!parts.download;
     if (fit === 'changed') return { kind: 'again', hint: entryPart(record), exactly };
     const reading = answer(parts, joined);
-    if (fit === 'whole' || !forWrite || startsFromOwnWrite(reading.pending)) return reading;
+    if (!forWrite || startsFromOwnWrite(reading.pending)) return reading;
+    if (fit === 'whole' && !mayHaveOwnExpiration(joined)) return reading;
     return exactly ? failed('changing', NOT_LISTED_YET) : AGAIN_EXACTLY;
   }
 

@@ -94,7 +94,9 @@ export function createDecider(plan: KeyPlan, log: RunLog) {
     // A read may show the write's value before a listing shows its expiration.
     const mayBeIt = ({ after }: Sent) =>
       record && after && matchesValue(after, record) && matchesMetadata(after, record);
-    return lost.some(mayBeIt) && !matches(place.expects, record) ? NOT_YET : pending.written;
+    if (!matches(place.expects, record)) return lost.some(mayBeIt) ? NOT_YET : pending.written;
+    // A review that was warned of an unread delete rests on the answer, and so does each try.
+    return place.inDoubt && !plan.bulk ? record : pending.written;
   }
 
   /** The app replaced the key unread, so the answer may be older than that write, or newer. */
