@@ -336,6 +336,27 @@ describe('a write', () => {
     expect(summaryOf(await confirm(app, edit))).toEqual({ status: 'done', done: 1 });
   });
 
+  test('over a key that was just deleted unread yields, on Resume, to a later write', async () => {
+    const app = await signedInApp({ keys: [['k', 'v']], switches: LAG });
+    async function loseAndStop(text) {
+      const edit = await reviewEdit(app, 'k', { text });
+      loseReply(app, false);
+      app.standIn.clearLog();
+      const run = start(app, edit);
+      while (app.standIn.requests('bulk-put').length === 0) await app.clock.advance(50);
+      run.stop();
+      await app.settle(run.rested());
+      return run;
+    }
+    const deleting = planDeleteKeys(app.api, { namespace: app.namespace, scope: EVERYTHING });
+    await confirm(app, deleting, { choices: { reads: false } });
+    const first = await loseAndStop('first');
+    await confirm(app, reviewEdit(app, 'k', { text: 'second' }));
+    await loseAndStop('third');
+    await resume(app, first);
+    expect(contentsOf(app.store)).toEqual([['k', 'second']]);
+  });
+
   test('of a value is not called the same on the word of a pending write', async () => {
     const app = await signedInApp({ keys: [['k', 'old']], switches: { readLagMs: 60_000 } });
     const { api, namespace } = app;
@@ -635,6 +656,22 @@ describe('a screen', () => {
     await clock.advance(70_000);
     expect(listed('a').expiration).toBe(null);
   });
+
+  test.each([0, 5000])(
+    'keeps a key past a late listing’s expiration that the app removed, with reads %i ms late',
+    async (readLagMs) => {
+      const app = await signedInApp({ switches: { listLagMs: 5000, readLagMs } });
+      const { api, namespace, store, clock } = app;
+      const rows = ['a', 'b'].map((key) => ({ key, value: 'new' }));
+      for (const { key } of rows) store.put(key, 'old', { expiration: app.inSeconds(300) });
+      const importing = planImport(api, { namespace, file: fileOf(rows) });
+      await confirm(app, importing, { choices: { reads: false } });
+      const listed = await openTree(app);
+      await clock.advance(400_000);
+      api.store.listing(namespace).catchUp(api.serverNow());
+      expect(listed('a')).toMatchObject({ pending: 'written' });
+    },
+  );
 
   test('marks an expiration that a lost write may have taken away', async () => {
     const app = await signedInApp({ keys: [['k', 'v']], switches: { readLagMs: 60_000 } });

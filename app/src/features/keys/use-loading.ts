@@ -97,12 +97,13 @@ export function useLoading(wanted: readonly Namespace[], wantedScope: NameScope)
   );
 
   function open(): void {
-    const opening = inEach(free.slice(0, NAMESPACES_OPENED_UNASKED), (namespace) => {
-      const listsAgain = isOne && !loadingAll && isListingOld(namespace, scope);
-      return listingOf(namespace)[listsAgain ? 'refresh' : 'open'](scope);
-    });
+    const listsAgain = (it: Namespace) => isOne && !loadingAll && isListingOld(it, scope);
+    const due = free
+      .slice(0, NAMESPACES_OPENED_UNASKED)
+      .filter((it) => listsAgain(it) || !listingOf(it).isOpen(scope));
+    const opening = inEach(due, (it) => listingOf(it)[listsAgain(it) ? 'refresh' : 'open'](scope));
     // With nothing to list, a moment of being busy would only take a button from under a finger.
-    void track(opening, { busy: free.length > 0 });
+    void track(opening, { busy: due.length > 0 });
   }
   const openLater = useEffectEvent(open);
   useOnAccessBack(namespaces[0]?.account.id ?? '', () => attempt?.failures.length && open());

@@ -47,7 +47,7 @@ export const MAX_ROWS_WITH_A_LINE = 20_000;
 const LAST_SEEN: Partial<Record<PlanKind, string>> = { undo: 'the run', sync: 'the comparison' };
 
 const SAME_AS_PENDING =
-  'Nothing to change in this app’s last write, which Cloudflare does not show yet';
+  'Nothing to change so far, but Cloudflare does not show this app’s last write yet';
 
 type RowToRead = { row: number; operation: Operation; fromFile?: KeyWrite };
 type Found = { finding: Finding; change?: KeyChange };

@@ -86,6 +86,8 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   /** Every name whose entry is pending. `newlyMarked` has those that are yet to be checked. */
   const marked = new Set<string>();
   const newlyMarked = new Set<string>();
+  /** The expiration that the app sent with a marked key, whose listed one may be from before. */
+  const sentExpirations = new Map<string, number>();
   /** No loaded key expires before this. */
   let firstExpiration = Infinity;
   const walks: Pager[] = [];
@@ -95,7 +97,7 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   function change(changes: readonly EntryChange[]): void {
     for (const { name, entry } of changes) {
       if (entry?.pending) marked.add(name);
-      else if (marked.size > 0) marked.delete(name);
+      else if (marked.size > 0 && marked.delete(name)) sentExpirations.delete(name);
       if (entry?.expiration) firstExpiration = Math.min(firstExpiration, entry.expiration);
     }
     index.apply(changes);
@@ -122,11 +124,11 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
       const ownSince = unlistedWrites();
       const changes = listed.map((entry) => ({ name: entry.name, entry }));
       for (const key of own.isEmpty && ownSince.isEmpty ? [] : changes) {
-        key.entry = entryForScreen(
-          key.entry,
-          ownSince.confirmed(key.name) ?? own.confirmed(key.name),
-        );
-        if (key.entry.pending) newlyMarked.add(key.name);
+        const write = ownSince.confirmed(key.name) ?? own.confirmed(key.name);
+        key.entry = entryForScreen(key.entry, write);
+        if (!key.entry.pending) continue;
+        newlyMarked.add(key.name);
+        if (write?.after) sentExpirations.set(key.name, write.after.expiration ?? Infinity);
       }
       change(changes);
     } finally {
@@ -201,7 +203,9 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
       if (!hasExpired(firstExpiration, now)) return false;
       const gone: EntryChange[] = [];
       firstExpiration = Infinity;
-      for (const { name, expiration } of index.entries()) {
+      for (const { name, expiration: listed, pending } of index.entries()) {
+        const sent = pending && sentExpirations.get(name);
+        const expiration = listed && Math.max(listed, sent ?? 0);
         if (hasExpired(expiration, now)) gone.push({ name, entry: null });
         else if (expiration) firstExpiration = Math.min(firstExpiration, expiration);
       }

@@ -142,16 +142,20 @@ export function createListing(sources: ListingSources) {
 
   const loadNext = (scope: NameScope) => load(() => nextPage(loader, scope));
 
+  /** Whether a scope has a first page to show. */
+  const isOpen = (scope: NameScope) =>
+    (!listsOnce && state.keys.count(scope) >= PAGE_SIZE) || state.keys.isComplete(scope);
+
   return {
     state,
     loadNext,
+    isOpen,
     size: () => loader.size(),
     hasListed: () => loader.hasListed(),
 
     /** Makes sure that a scope has a first page to show. It costs nothing when one is loaded. */
     async open(scope: NameScope): Promise<void> {
-      const hasPage = !listsOnce && state.keys.count(scope) >= PAGE_SIZE;
-      if (!hasPage && !state.keys.isComplete(scope)) await loadNext(scope);
+      if (!isOpen(scope)) await loadNext(scope);
     },
 
     /** Loads a scope to its end through a job's own calls, which Stop cancels. */

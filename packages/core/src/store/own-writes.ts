@@ -70,8 +70,8 @@ export function entryAfter(
       : answer.record;
   if (pending && (pending.why !== 'unconfirmed' || !matches(record, answered))) {
     // A listed name may have been put back, and a listed expiration may be someone else's change.
-    const staysAsListed =
-      !record || (assumesExpiration && listed && matchesMetadata(record, listed));
+    const showsWrite = assumesExpiration && matches(pending.written, answered);
+    const staysAsListed = !record || (showsWrite && listed && matchesMetadata(record, listed));
     const entry = staysAsListed ? listed : record;
     return entry && { ...toEntry(entry), pending: pending.written ? 'written' : 'deleted' };
   }

@@ -96,7 +96,7 @@ export function createDecider(plan: KeyPlan, log: RunLog) {
       record && after && matchesValue(after, record) && matchesMetadata(after, record);
     if (!matches(place.expects, record)) return lost.some(mayBeIt) ? NOT_YET : pending.written;
     // A review that was warned of an unread delete rests on the answer, and so does each try.
-    return place.inDoubt && !plan.bulk ? record : pending.written;
+    return pending.written ?? (place.inDoubt && !plan.bulk ? record : null);
   }
 
   /** The app replaced the key unread, so the answer may be older than that write, or newer. */
