@@ -83,11 +83,12 @@ const MAX_UNLISTED_SHOWN = PAGE_SIZE;
 /** Fills an index a page at a time, and marks the keys on which the app knows better, or might. */
 export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   const index = createKeyIndex();
-  /** Every name whose entry is pending. `newlyMarked` has those that are yet to be checked. */
-  const marked = new Set<string>();
+  /**
+   * Every name whose entry is pending, and until when it stays at least: its listed expiration may
+   * be from before the app's write. `newlyMarked` has those that are yet to be checked.
+   */
+  const marked = new Map<string, number>();
   const newlyMarked = new Set<string>();
-  /** The expiration that the app sent with a marked key, whose listed one may be from before. */
-  const sentExpirations = new Map<string, number>();
   /** No loaded key expires before this. */
   let firstExpiration = Infinity;
   const walks: Pager[] = [];
@@ -96,8 +97,8 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
   /** Takes changes sorted by name. */
   function change(changes: readonly EntryChange[]): void {
     for (const { name, entry } of changes) {
-      if (entry?.pending) marked.add(name);
-      else if (marked.size > 0 && marked.delete(name)) sentExpirations.delete(name);
+      if (entry?.pending) marked.set(name, marked.get(name) ?? 0);
+      else if (marked.size > 0) marked.delete(name);
       if (entry?.expiration) firstExpiration = Math.min(firstExpiration, entry.expiration);
     }
     index.apply(changes);
@@ -128,7 +129,7 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
         key.entry = entryForScreen(key.entry, write);
         if (!key.entry.pending) continue;
         newlyMarked.add(key.name);
-        if (write?.after) sentExpirations.set(key.name, write.after.expiration ?? Infinity);
+        if (write?.after) marked.set(key.name, write.after.expiration ?? Infinity);
       }
       change(changes);
     } finally {
@@ -196,16 +197,15 @@ export function createKeyLoader(unlistedWrites: () => UnlistedWrites) {
     /** The entries that are still marked although their write's minute is over. */
     overdue(): KeyEntry[] {
       const own = unlistedWrites();
-      return [...marked].flatMap((name) => (own.get(name) ? [] : (index.find(name) ?? [])));
+      return [...marked.keys()].flatMap((name) => (own.get(name) ? [] : (index.find(name) ?? [])));
     },
     /** Returns whether any had. `now` is the server's time in milliseconds. */
     dropExpired(now: number): boolean {
       if (!hasExpired(firstExpiration, now)) return false;
       const gone: EntryChange[] = [];
       firstExpiration = Infinity;
-      for (const { name, expiration: listed, pending } of index.entries()) {
-        const sent = pending && sentExpirations.get(name);
-        const expiration = listed && Math.max(listed, sent ?? 0);
+      for (const { name, expiration: listed } of index.entries()) {
+        const expiration = listed && Math.max(listed, marked.get(name) ?? 0);
         if (hasExpired(expiration, now)) gone.push({ name, entry: null });
         else if (expiration) firstExpiration = Math.min(firstExpiration, expiration);
       }
